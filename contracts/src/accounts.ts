@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { emailSchema, timestampSchema } from './common';
+import { companySchema, roleSchema } from './companies';
+import { createTextSchema } from './text';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const ONE_TIME_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 30;
+
+export const personNameSchema = createTextSchema({ requiredMessage: 'Enter a name.', maxLength: 120 });
+
+export const newPasswordSchema = z
+  .string({ error: 'Choose a password.' })
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(256, 'Use at most 256 characters.');
+
+export const currentPasswordSchema = z
+  .string({ error: 'Enter your password.' })
+  .min(1, 'Enter your password.')
+  .max(256, 'Use at most 256 characters.');
+
+/** A reset or invite code in Crockford's Base32: case, spaces and dashes are ignored, O is 0, I and L are 1. */
+export const oneTimeCodeSchema = z
+  .string({ error: 'Enter the code from the email.' })
+  .toUpperCase()
+  .overwrite((code) =>
+    code
+      .replace(/[^A-Z0-9]/g, '')
+      .replaceAll('O', '0')
+      .replace(/[IL]/g, '1'),
+  )
+  .length(ONE_TIME_CODE_LENGTH, `Enter the ${ONE_TIME_CODE_LENGTH}-character code from the email.`);
+
+export const signUpSchema = z.object({ name: personNameSchema, email: emailSchema, password: newPasswordSchema });
+export type SignUpRequest = z.output<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type SignInRequest = z.output<typeof signInSchema>;
+
+export const requestResetSchema = z.object({ email: emailSchema });
+
+export const confirmResetSchema = z.object({
+  email: emailSchema,
+  code: oneTimeCodeSchema,
+  password: newPasswordSchema,
+});
+export type ConfirmResetRequest = z.output<typeof confirmResetSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  notifyNewApplicant: z.boolean(),
+  notifyNewMessage: z.boolean(),
+  createdAt: timestampSchema,
+  role: roleSchema.nullable(),
+  company: companySchema.nullable(),
+});
+export type User = z.output<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.output<typeof sessionSchema>;

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+export const MAX_PAGE_SIZE = 100;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_JSON_BYTES = 256 * 1024;
+
+/** Response header with the server clock's time in epoch milliseconds. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An ISO 8601 UTC time in a response. The format is metadata only, so serialization runs no regex. */
+export const timestampSchema = z.string().meta({ format: 'date-time' });
+
+export const emailSchema = z
+  .string({ error: 'Enter an email address.' })
+  .trim()
+  .toLowerCase()
+  // Mail clients copy an address as `Name <address>` or `mailto:address`.
+  .overwrite((text) => (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/, '').normalize('NFC'))
+  .min(1, { error: 'Enter an email address.', abort: true })
+  .max(254, { error: 'That email address is too long.', abort: true })
+  .regex(
+    /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u,
+    'Enter an email address like name@example.com.',
+  );
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE, `limit must be at most ${MAX_PAGE_SIZE}`)
+    .default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<ItemSchema extends z.ZodType>(itemSchema: ItemSchema) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    /** Maps a dotted field path to the sentence that the field's schema declares. */
+    fields: z.record(z.string(), z.string()).optional(),
+    /** Structured data specific to `code`. */
+    details: z.unknown().optional(),
+  }),
+});
+export type ErrorResponse = z.output<typeof errorResponseSchema>;
+
+/** Returns the first message of each invalid field, keyed by its dotted path. */
+export function getFieldErrors(error: z.ZodError): Record<string, string> {
+  const fieldErrors: Record<string, string> = {};
+  for (const issue of error.issues) fieldErrors[issue.path.join('.')] ??= issue.message;
+  return fieldErrors;
+}

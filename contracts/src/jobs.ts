@@ -1,0 +1,169 @@
+import { z } from 'zod';
+
+import { boardDistributionSchema, boardIdSchema } from './boards';
+import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import { countryCodeSchema, currencyCodeSchema, formatCompanyLocation, regionSchema, type Company } from './companies';
+import { createTextSchema } from './text';
+
+export const TITLE_LENGTH = { minLength: 5, maxLength: 100 };
+export const DESCRIPTION_LENGTH = { minLength: 100, maxLength: 10_000 };
+export const MAX_LOCATION_LENGTH = 200;
+export const MAX_SCREENING_QUESTIONS = 5;
+
+export const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
+export type JobStatus = z.output<typeof jobStatusSchema>;
+
+export const employmentTypeSchema = z.enum(['full_time', 'part_time', 'contract', 'temporary']);
+export type EmploymentType = z.output<typeof employmentTypeSchema>;
+
+export const EMPLOYMENT_TYPE_LABELS: Record<EmploymentType, string> = {
+  full_time: 'Full-time',
+  part_time: 'Part-time',
+  contract: 'Contract',
+  temporary: 'Temporary',
+};
+
+export const payPeriodSchema = z.enum(['hour', 'day', 'week', 'month', 'year']);
+export type PayPeriod = z.output<typeof payPeriodSchema>;
+
+export const screeningQuestionSchema = z.object({
+  id: idSchema,
+  type: z.enum(['yes_no', 'single_choice', 'short_text']),
+  prompt: createTextSchema({ maxLength: 200 }),
+  /** The choices of a `single_choice` question; empty for the other types. */
+  options: z
+    .array(createTextSchema({ maxLength: 80 }))
+    .max(8, 'Offer at most 8 choices.')
+    .default([]),
+  required: z.boolean().default(false),
+});
+export type ScreeningQuestion = z.output<typeof screeningQuestionSchema>;
+
+const payAmountSchema = z.int().min(1, 'Enter an amount above zero.').max(1e12, 'That amount is too large.').nullable();
+
+/** The editable fields of a job. A draft may leave any of them incomplete. */
+export const jobFieldsSchema = z.object({
+  title: createTextSchema({ maxLength: TITLE_LENGTH.maxLength }),
+  description: createTextSchema({ maxLength: DESCRIPTION_LENGTH.maxLength, multiline: true }),
+  location: createTextSchema({ maxLength: MAX_LOCATION_LENGTH }),
+  city: createTextSchema({ maxLength: 80 }),
+  region: regionSchema,
+  country: countryCodeSchema,
+  remote: z.boolean(),
+  employmentType: employmentTypeSchema,
+  payMin: payAmountSchema,
+  payMax: payAmountSchema,
+  payPeriod: payPeriodSchema,
+  currency: currencyCodeSchema,
+  premiumBoardIds: z
+    .array(boardIdSchema)
+    .max(50)
+    .overwrite((boardIds) => [...new Set(boardIds)]),
+  screeningQuestions: z
+    .array(screeningQuestionSchema)
+    .max(MAX_SCREENING_QUESTIONS, `Ask at most ${MAX_SCREENING_QUESTIONS} questions.`),
+});
+export type JobFields = z.output<typeof jobFieldsSchema>;
+
+/** The rules for the title and description at publish time and in every later edit. */
+export const publishedTextSchema = z.object({
+  title: createTextSchema({ requiredMessage: 'Enter a job title.', ...TITLE_LENGTH }),
+  description: createTextSchema({ requiredMessage: 'Describe the job.', ...DESCRIPTION_LENGTH, multiline: true }),
+});
+
+export const publishableJobSchema = jobFieldsSchema
+  .extend({
+    ...publishedTextSchema.shape,
+    location: createTextSchema({ requiredMessage: 'Enter where the job is.', maxLength: MAX_LOCATION_LENGTH }),
+  })
+  .refine(({ payMin, payMax }) => payMin === null || payMax === null || payMin <= payMax, {
+    path: ['payMax'],
+    error: 'The maximum can’t be lower than the minimum.',
+  });
+
+export function createDefaultJobFields(company: Pick<Company, 'city' | 'region' | 'country' | 'currency'>): JobFields {
+  return {
+    title: '',
+    description: '',
+    location: formatCompanyLocation(company),
+    city: company.city,
+    region: company.region,
+    country: company.country,
+    remote: false,
+    employmentType: 'full_time',
+    payMin: null,
+    payMax: null,
+    payPeriod: 'hour',
+    currency: company.currency,
+    premiumBoardIds: [],
+    screeningQuestions: [],
+  };
+}
+
+const jobWriteShape = {
+  /** The version that the write is based on; 0 for a job that the server has not stored yet. */
+  version: z.int().min(0).optional(),
+  mutationId: idSchema.optional(),
+};
+
+export const saveDraftSchema = jobFieldsSchema.partial().extend(jobWriteShape);
+export type SaveDraftRequest = z.output<typeof saveDraftSchema>;
+
+export const editJobTextSchema = jobFieldsSchema
+  .pick({ title: true, description: true })
+  .partial()
+  .extend(jobWriteShape)
+  .strict();
+export type EditJobTextRequest = z.output<typeof editJobTextSchema>;
+
+export const jobTabSchema = z.enum(['active', 'drafts', 'closed']);
+export type JobTab = z.output<typeof jobTabSchema>;
+
+export const jobListQuerySchema = pageQuerySchema.extend({ tab: jobTabSchema.default('active') });
+export type JobListQuery = z.output<typeof jobListQuerySchema>;
+
+export const jobSummarySchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  location: z.string(),
+  remote: z.boolean(),
+  status: jobStatusSchema,
+  /** Null unless the job is live. */
+  daysLeft: z.number().nullable(),
+  expiresAt: timestampSchema.nullable(),
+  closedAt: timestampSchema.nullable(),
+  updatedAt: timestampSchema,
+  applicantCount: z.number(),
+  /** Applicants that the caller has not opened. */
+  newApplicantCount: z.number(),
+});
+export type JobSummary = z.output<typeof jobSummarySchema>;
+
+export const jobPageSchema = createPageSchema(jobSummarySchema);
+
+export const jobCountsSchema = z.record(jobTabSchema, z.number());
+export type JobCounts = z.output<typeof jobCountsSchema>;
+
+export const jobSchema = jobSummarySchema.extend({
+  companyId: z.string(),
+  description: z.string(),
+  city: z.string(),
+  region: z.string().nullable(),
+  country: z.string(),
+  employmentType: employmentTypeSchema,
+  payMin: z.number().nullable(),
+  payMax: z.number().nullable(),
+  payPeriod: payPeriodSchema,
+  currency: z.string(),
+  premiumBoardIds: z.array(z.string()),
+  screeningQuestions: z.array(screeningQuestionSchema),
+  version: z.number(),
+  postedAt: timestampSchema.nullable(),
+  repostOfJobId: z.string().nullable(),
+  /** The next hiring round, a draft included. */
+  repostedAsJobId: z.string().nullable(),
+  publicUrl: z.string(),
+  shortUrl: z.string(),
+  distributions: z.array(boardDistributionSchema),
+});
+export type Job = z.output<typeof jobSchema>;

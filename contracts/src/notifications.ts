@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const pushTokenSchema = z.object({
+  token: z.string().regex(/^[\x21-\x7e]{1,512}$/),
+  platform: z.enum(['ios', 'android']),
+});
+export type PushTokenRequest = z.output<typeof pushTokenSchema>;
+
+export const pushDataSchema = z.object({
+  type: z.enum([
+    'new_applicant',
+    'new_message',
+    'publish_request',
+    'payment_succeeded',
+    'payment_failed',
+    'refund',
+    'expiry_reminder',
+    'job_expired',
+  ]),
+  jobId: z.string(),
+  applicantId: z.string().optional(),
+});
+export type PushData = z.output<typeof pushDataSchema>;
+
+export const pushPayloadSchema = pushDataSchema.extend({ title: z.string(), body: z.string() });
+export type PushPayload = z.output<typeof pushPayloadSchema>;
+
+export const unreadCountsSchema = z.object({ unreadApplicantCount: z.number(), unreadConversationCount: z.number() });
+export type UnreadCounts = z.output<typeof unreadCountsSchema>;

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+const LINE_SEPARATORS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// Control characters, unpaired surrogates and noncharacters: XML 1.0 cannot represent them.
+// eslint-disable-next-line no-control-regex
+const INVALID_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff\ufeff\ufffe\uffff]/gu;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+/** Returns the length in Unicode code points, the unit of MySQL's VARCHAR and of every text limit. */
+export function countCodePoints(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  if (countCodePoints(text) <= maxLength) return text;
+  const codePoints = Array.from(text.slice(0, maxLength * 2));
+  return `${codePoints
+    .slice(0, maxLength - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+export function normalizeMultilineText(text: string): string {
+  return text.replace(LINE_SEPARATORS, '\n').replace(INVALID_CHARACTERS, '').trim();
+}
+
+export function normalizeSingleLineText(text: string): string {
+  return normalizeMultilineText(text).replace(/\s+/g, ' ');
+}
+
+/** Lower-cases text and removes diacritics, so that the query "cafe" matches "Café". */
+export function normalizeSearchText(text: string): string {
+  return normalizeSingleLineText(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('’', "'")
+    .toLowerCase();
+}
+
+const integerFormat = new Intl.NumberFormat('en-US');
+
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+interface TextSchemaOptions {
+  /** Error for an empty value. When omitted, the empty string is valid. */
+  requiredMessage?: string;
+  minLength?: number;
+  maxLength: number;
+  multiline?: boolean;
+}
+
+/** Creates a schema that normalizes typed or pasted text, then checks its length in code points. */
+export function createTextSchema({ requiredMessage, minLength = 0, maxLength, multiline }: TextSchemaOptions) {
+  return z
+    .string({ error: requiredMessage })
+    .overwrite(multiline ? normalizeMultilineText : normalizeSingleLineText)
+    .superRefine((text, context) => {
+      const length = countCodePoints(text);
+      if (length === 0) {
+        if (requiredMessage) context.addIssue(requiredMessage);
+      } else if (length < minLength) {
+        context.addIssue(`Use at least ${formatCount(minLength, 'character')}.`);
+      } else if (length > maxLength) {
+        context.addIssue(
+          `Use at most ${formatCount(maxLength, 'character')}. That’s ${formatInteger(length - maxLength)} too many.`,
+        );
+      }
+    });
+}
