@@ -1,0 +1,60 @@
+import type { Context, ServerDependencies } from './context';
+import { createHttpApp } from './http/http-app';
+import { serverModules } from './modules';
+import type { HttpApp } from './server-module';
+import type { QueueName } from './tasks/queues';
+import { Scheduler } from './tasks/schedule';
+import { QueueWorker } from './tasks/worker';
+
+export interface Server {
+  app: HttpApp;
+  context: Context;
+  /** Starts the HTTP listener, the modules' services, the task workers and the schedule. */
+  start(address: { host: string; port: number }): Promise<void>;
+  /** Finishes the requests and tasks in progress. The caller closes the dependencies afterwards. */
+  stop(): Promise<void>;
+  runScheduledJobs(): Promise<void>;
+}
+
+export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
+  const workers = new Map<QueueName, QueueWorker>();
+  const context: Context = {
+    ...dependencies,
+    runAfterCommit: (callback) => callback(),
+    notifyWorker: (queue) => workers.get(queue)?.requestPoll(),
+  };
+
+  const tasks = serverModules.flatMap((module) => module.tasks ?? []);
+  const tasksByType = new Map(tasks.map((task) => [task.type, task]));
+  for (const queue of new Set(tasks.map((task) => task.queue)))
+    workers.set(queue, new QueueWorker(context, queue, tasksByType));
+
+  const scheduler = new Scheduler(
+    context,
+    serverModules.flatMap((module) => module.scheduledJobs ?? []),
+  );
+  const app = await createHttpApp(context, serverModules);
+  const serviceStoppers: (() => Promise<void>)[] = [];
+
+  return {
+    app,
+    context,
+    async start(address) {
+      await app.listen(address);
+      for (const module of serverModules) {
+        if (module.startService) serviceStoppers.push(await module.startService(context));
+      }
+      for (const worker of workers.values()) worker.start();
+      scheduler.start();
+    },
+    async stop() {
+      await app.close();
+      await Promise.all(serviceStoppers.splice(0).map((stopService) => stopService()));
+      await Promise.all([scheduler, ...workers.values()].map((runner) => runner.stop()));
+    },
+    async runScheduledJobs() {
+      await scheduler.runAllJobs();
+      for (const worker of workers.values()) worker.requestPoll();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { Migrator, sql, type Migration } from 'kysely';
+
+import type { Database } from './connection';
+import { accountMigrations } from './migrations/accounts';
+import { applicantMigrations } from './migrations/applicants';
+import { billingMigrations } from './migrations/billing';
+import { boardMigrations } from './migrations/boards';
+import { careersMigrations } from './migrations/careers';
+import { companyMigrations } from './migrations/companies';
+import { infrastructureMigrations } from './migrations/infrastructure';
+import { jobMigrations } from './migrations/jobs';
+import { messageMigrations } from './migrations/messages';
+
+// One DDL statement per migration, applied in name order: MySQL cannot roll DDL back, so a migration
+// that stopped between two statements could not be rerun.
+const statementsByName: Record<string, string> = {
+  ...infrastructureMigrations,
+  ...accountMigrations,
+  ...companyMigrations,
+  ...jobMigrations,
+  ...boardMigrations,
+  ...billingMigrations,
+  ...careersMigrations,
+  ...applicantMigrations,
+  ...messageMigrations,
+};
+
+/** Applies pending migrations. Kysely holds a MySQL named lock meanwhile, so instances may start together. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, statement] of Object.entries(statementsByName)) {
+    migrations[name] = {
+      async up(connection) {
+        await sql.raw(statement).execute(connection);
+      },
+    };
+  }
+  const { error } = await new Migrator({
+    db: database,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,33 @@
+import { ASCII, EMAIL, ID, TABLE_OPTIONS } from './ddl';
+
+export const accountMigrations = {
+  '0100_create_users': `CREATE TABLE IF NOT EXISTS users (
+    id ${ID} NOT NULL PRIMARY KEY,
+    email ${EMAIL} NOT NULL,
+    name VARCHAR(120) NOT NULL,
+    phone VARCHAR(40) NULL,
+    passwordHash VARCHAR(255) ${ASCII} NOT NULL,
+    notifyNewApplicant BOOLEAN NOT NULL DEFAULT TRUE,
+    notifyNewMessage BOOLEAN NOT NULL DEFAULT TRUE,
+    createdAt DATETIME(3) NOT NULL,
+    UNIQUE KEY byEmail (email)
+  ) ${TABLE_OPTIONS}`,
+
+  '0110_create_sessions': `CREATE TABLE IF NOT EXISTS sessions (
+    tokenHash BINARY(32) NOT NULL PRIMARY KEY,
+    userId ${ID} NOT NULL,
+    pushToken VARCHAR(512) ${ASCII} NULL,
+    pushPlatform ENUM('ios', 'android') NULL,
+    createdAt DATETIME(3) NOT NULL,
+    expiresAt DATETIME(3) NOT NULL,
+    UNIQUE KEY byPushToken (pushToken),
+    FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '0120_create_password_resets': `CREATE TABLE IF NOT EXISTS password_resets (
+    userId ${ID} NOT NULL PRIMARY KEY,
+    codeHash BINARY(32) NOT NULL,
+    expiresAt DATETIME(3) NOT NULL,
+    FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+};

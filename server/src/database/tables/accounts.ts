@@ -1,0 +1,23 @@
+import type { BooleanColumn } from '../columns';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string;
+    name: string;
+    phone: string | null;
+    passwordHash: string;
+    notifyNewApplicant: BooleanColumn;
+    notifyNewMessage: BooleanColumn;
+    createdAt: Date;
+  };
+  sessions: {
+    tokenHash: Buffer;
+    userId: string;
+    pushToken: string | null;
+    pushPlatform: 'ios' | 'android' | null;
+    createdAt: Date;
+    expiresAt: Date;
+  };
+  password_resets: { userId: string; codeHash: Buffer; expiresAt: Date };
+}

@@ -1,0 +1,28 @@
+import type { BoardDelivery, DistributionStatus } from '@hirebell/contracts/boards';
+import type { Generated } from 'kysely';
+
+import type { BooleanColumn } from '../columns';
+
+export interface BoardTables {
+  distributions: {
+    jobId: string;
+    boardId: string;
+    id: string;
+    boardName: string;
+    premium: BooleanColumn;
+    delivery: BoardDelivery;
+    status: DistributionStatus;
+    revision: Generated<number>;
+    externalRef: string | null;
+    error: string | null;
+    /** Null while the board has never shown the ad. */
+    firstLiveAt: Date | null;
+  };
+  job_events: {
+    id: Generated<number>;
+    jobId: string;
+    type: 'posted' | 'edited' | 'reminded' | 'refunded' | 'closed' | 'expired' | 'reposted';
+    detail: string | null;
+    createdAt: Date;
+  };
+}

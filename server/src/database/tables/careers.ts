@@ -1,0 +1,3 @@
+export interface CareersTables {
+  page_views: { jobId: string; sourceId: string; viewCount: number };
+}

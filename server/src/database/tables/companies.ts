@@ -1,0 +1,32 @@
+import type { Role } from '@hirebell/contracts/companies';
+import type { GeneratedAlways } from 'kysely';
+
+export interface CompanyTables {
+  companies: {
+    id: string;
+    name: string;
+    slug: string;
+    city: string;
+    postcode: string;
+    region: string | null;
+    country: string;
+    timeZone: string;
+    currency: string;
+    logoId: string | null;
+    ownerId: string;
+    trialStartedAt: Date | null;
+    trialEndsAt: Date | null;
+    createdAt: Date;
+    updatedAt: Date;
+  };
+  memberships: {
+    id: string;
+    companyId: string;
+    userId: string | null;
+    role: Role;
+    status: 'invited' | 'active' | 'removed';
+    invitedEmail: string;
+    createdAt: Date;
+    activeFlag: GeneratedAlways<1 | null>;
+  };
+}

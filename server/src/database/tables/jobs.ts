@@ -1,0 +1,40 @@
+import type { EmploymentType, JobStatus, PayPeriod, ScreeningQuestion } from '@hirebell/contracts/jobs';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+import type { BooleanColumn, JsonText } from '../columns';
+
+export interface JobTables {
+  jobs: {
+    id: string;
+    companyId: string;
+    shortCode: string;
+    title: string;
+    description: string;
+    location: string;
+    city: string;
+    region: string | null;
+    country: string;
+    remote: BooleanColumn;
+    employmentType: EmploymentType;
+    payMin: number | null;
+    payMax: number | null;
+    payPeriod: PayPeriod;
+    currency: string;
+    premiumBoardIds: JsonText<string[]>;
+    screeningQuestions: JsonText<ScreeningQuestion[]>;
+    /** The stored status. Readers derive the current one with getEffectiveStatus(). */
+    status: JobStatus;
+    /** Incremented when an editable field changes, and not on a status change. */
+    version: number;
+    lastMutationId: string | null;
+    applicantCount: Generated<number>;
+    postedAt: Date | null;
+    expiresAt: Date | null;
+    closedAt: Date | null;
+    repostOfJobId: string | null;
+    createdAt: Date;
+    updatedAt: Date;
+    /** The sort key of the Jobs list. */
+    listedAt: GeneratedAlways<Date>;
+  };
+}

@@ -1,0 +1,3 @@
+export interface MessageTables {
+  unread_conversations: { userId: string; applicantId: string; unreadCount: number };
+}

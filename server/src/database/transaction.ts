@@ -1,0 +1,30 @@
+import type { Context } from '../context';
+import { getErrorCode } from '../errors';
+
+const MAX_DEADLOCK_ATTEMPTS = 4;
+
+/**
+ * Runs `operation` with a context whose `database` is a transaction; a nested call joins the outer one.
+ * A deadlock reruns `operation`, so it must have no effect outside the database.
+ */
+export async function runTransaction<Result>(
+  context: Context,
+  operation: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  if (context.database.isTransaction) return operation(context);
+
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const commitCallbacks: (() => void)[] = [];
+    try {
+      const result = await context.database
+        .transaction()
+        .execute((database) =>
+          operation({ ...context, database, runAfterCommit: (callback) => commitCallbacks.push(callback) }),
+        );
+      for (const callback of commitCallbacks) callback();
+      return result;
+    } catch (error) {
+      if (getErrorCode(error) !== 'ER_LOCK_DEADLOCK' || attemptCount === MAX_DEADLOCK_ATTEMPTS) throw error;
+    }
+  }
+}

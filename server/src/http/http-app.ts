@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { MAX_JSON_BYTES, SERVER_TIME_HEADER } from '@hirebell/contracts/common';
+import fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { Context } from '../context';
+import type { HttpApp, ServerModule } from '../server-module';
+import { registerAccessControl } from './access';
+import { handleRequestError } from './error-handler';
+import { HttpError } from './http-error';
+
+export async function createHttpApp(context: Context, modules: ServerModule[]): Promise<HttpApp> {
+  const { settings, clock } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app: HttpApp = fastify({
+    loggerInstance,
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleRequestError);
+  app.setNotFoundHandler((request) => {
+    throw new HttpError(404, 'not_found', `No ${request.method} route matches this path`);
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(cors, {
+    origin: [settings.appUrl],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+    maxAge: 7200,
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+    done();
+  });
+  registerAccessControl(app, context);
+
+  for (const module of modules) {
+    await app.register(async (scope: HttpApp) => module.registerRoutes?.(scope, context));
+  }
+  return app;
+}

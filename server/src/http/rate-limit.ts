@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
+import { hashToken } from '../secrets';
+import { HttpError } from './http-error';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+function getKeyHash(limit: RateLimit, subject: string): Buffer {
+  return hashToken(`${limit.name}:${subject}`);
+}
+
+/**
+ * Adds `cost` to the fixed-window counter of `subject` and returns whether it is within the limit. The
+ * counter is in MySQL, so it is shared by every instance, and a surrounding transaction's rollback undoes it.
+ */
+export async function consumeRateLimit(
+  { database, clock }: Context,
+  limit: RateLimit,
+  subject: string,
+  cost = 1,
+): Promise<boolean> {
+  const now = clock.now();
+  const expiresAt = new Date(now.getTime() + limit.windowMs);
+  // LAST_INSERT_ID(expression) returns the updated count in the same round trip; it is 0 for a new row.
+  const { insertId } = await sql`
+    INSERT INTO rate_limits (keyHash, hitCount, expiresAt) VALUES (${getKeyHash(limit, subject)}, ${cost}, ${expiresAt})
+    ON DUPLICATE KEY UPDATE
+      hitCount = LAST_INSERT_ID(IF(expiresAt > ${now}, hitCount, 0) + ${cost}),
+      expiresAt = IF(expiresAt > ${now}, expiresAt, ${expiresAt})`.execute(database);
+  return (Number(insertId ?? 0) || cost) <= limit.maxCount;
+}
+
+/** Like consumeRateLimit(), but throws a 429 error over the limit. */
+export async function enforceRateLimit(context: Context, limit: RateLimit, subject: string, cost = 1): Promise<void> {
+  if (await consumeRateLimit(context, limit, subject, cost)) return;
+  const windowSeconds = Math.ceil(limit.windowMs / 1000);
+  throw new HttpError(429, 'rate_limited', `Rate limit ${limit.name} allows ${limit.maxCount} per ${windowSeconds} s`, {
+    details: { retryAfterSeconds: windowSeconds },
+    headers: { 'retry-after': String(windowSeconds) },
+  });
+}
+
+export async function resetRateLimit({ database }: Context, limit: RateLimit, subject: string): Promise<void> {
+  await database.deleteFrom('rate_limits').where('keyHash', '=', getKeyHash(limit, subject)).execute();
+}

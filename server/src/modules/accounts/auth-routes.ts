@@ -1,0 +1,48 @@
+import {
+  confirmResetSchema,
+  requestResetSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+} from '@hirebell/contracts/accounts';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { FastifyRequest } from 'fastify';
+
+import type { Context } from '../../context';
+import { getActor } from '../../http/access';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
+import type { HttpApp } from '../../server-module';
+import { signIn, signOut, signUp } from './authentication';
+import { confirmPasswordReset, requestPasswordReset } from './password-reset';
+
+const ADDRESS_LIMIT: RateLimit = { name: 'auth_per_address', maxCount: 300, windowMs: 15 * millisecondsInMinute };
+
+export function registerAuthRoutes(app: HttpApp, context: Context): void {
+  const publicRoute = {
+    config: { access: 'public' as const },
+    preHandler: (request: FastifyRequest) => enforceRateLimit(context, ADDRESS_LIMIT, request.ip),
+  };
+  const response = { 200: sessionSchema };
+
+  app.post('/auth/signup', { ...publicRoute, schema: { body: signUpSchema, response } }, (request) =>
+    signUp(context, request.body),
+  );
+
+  app.post('/auth/login', { ...publicRoute, schema: { body: signInSchema, response } }, (request) =>
+    signIn(context, request.body),
+  );
+
+  app.post('/auth/logout', { config: { access: 'user' } }, async (request, reply) => {
+    await signOut(context, getActor(request));
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/reset', { ...publicRoute, schema: { body: requestResetSchema } }, async (request, reply) => {
+    await requestPasswordReset(context, request.body.email);
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/reset/confirm', { ...publicRoute, schema: { body: confirmResetSchema, response } }, (request) =>
+    confirmPasswordReset(context, request.body),
+  );
+}

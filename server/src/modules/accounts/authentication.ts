@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Session, SignInRequest, SignUpRequest } from '@hirebell/contracts/accounts';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Context } from '../../context';
+import { isDuplicateKeyError } from '../../errors';
+import { HttpError } from '../../http/http-error';
+import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
+import { createSession, type Actor } from '../../http/sessions';
+import { hashPassword, verifyPassword } from '../../passwords';
+import { getUser } from './user-queries';
+
+export const SIGN_IN_LIMIT: RateLimit = {
+  name: 'sign_in_per_email',
+  maxCount: 10,
+  windowMs: 15 * millisecondsInMinute,
+};
+
+export async function startSession(context: Context, userId: string): Promise<Session> {
+  return { token: await createSession(context, userId), user: await getUser(context, userId) };
+}
+
+export async function signUp(context: Context, { name, email, password }: SignUpRequest): Promise<Session> {
+  const user = {
+    id: randomUUID(),
+    name,
+    email,
+    passwordHash: await hashPassword(password),
+    createdAt: context.clock.now(),
+  };
+  try {
+    await context.database.insertInto('users').values(user).execute();
+  } catch (error) {
+    if (!isDuplicateKeyError(error)) throw error;
+    throw new HttpError(409, 'email_taken', 'A user with this email already exists', {
+      fields: { email: 'This email already has an account. Sign in instead.' },
+    });
+  }
+  return startSession(context, user.id);
+}
+
+export async function signIn(context: Context, { email, password }: SignInRequest): Promise<Session> {
+  await enforceRateLimit(context, SIGN_IN_LIMIT, email);
+  const user = await context.database
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  // An unknown email also costs one hash, so the response time does not distinguish it.
+  if (!user) await hashPassword(password);
+  if (!user || !(await verifyPassword(user.passwordHash, password))) {
+    throw new HttpError(401, 'invalid_credentials', 'email and password do not match a user');
+  }
+  await resetRateLimit(context, SIGN_IN_LIMIT, email);
+  return startSession(context, user.id);
+}
+
+export async function signOut({ database }: Context, { tokenHash }: Actor): Promise<void> {
+  await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}

@@ -1,0 +1,92 @@
+import { RESET_CODE_LIFETIME_MINUTES, type ConfirmResetRequest, type Session } from '@hirebell/contracts/accounts';
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { HttpError } from '../../http/http-error';
+import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
+import { hashPassword } from '../../passwords';
+import { formatCode, generateCode, hashCode } from '../../secrets';
+import { defineTask, enqueueTasks } from '../../tasks/task';
+import { sendNoticeMail } from '../notifications/mail';
+import { SIGN_IN_LIMIT, startSession } from './authentication';
+
+const RESET_REQUEST_LIMIT: RateLimit = { name: 'reset_requests_per_email', maxCount: 5, windowMs: millisecondsInHour };
+const RESET_ATTEMPT_LIMIT: RateLimit = {
+  name: 'reset_attempts_per_email',
+  maxCount: 10,
+  windowMs: 15 * millisecondsInMinute,
+};
+
+// The task generates the code, so that no table ever holds it in plain text.
+export const sendResetCodeTask = defineTask({
+  type: 'accounts.send_reset_code',
+  queue: 'mail',
+  payloadSchema: z.object({ email: z.string() }),
+  maxAttempts: 8,
+  async run(context, { email }) {
+    const { database, settings, clock } = context;
+    const user = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+    if (!user) return;
+
+    const code = generateCode();
+    const reset = {
+      codeHash: hashCode(settings, code),
+      expiresAt: addMinutes(clock.now(), RESET_CODE_LIFETIME_MINUTES),
+    };
+    await database
+      .insertInto('password_resets')
+      .values({ userId: user.id, ...reset })
+      .onDuplicateKeyUpdate(reset)
+      .execute();
+    await sendNoticeMail(context, {
+      to: email,
+      subject: 'Your Hirebell password reset code',
+      heading: 'Reset your password',
+      paragraphs: [`Enter this code in the app. It works once, for the next ${RESET_CODE_LIFETIME_MINUTES} minutes.`],
+      code: formatCode(code),
+      footnote: 'If you didn’t ask for this, ignore this email. Your password stays the same.',
+    });
+  },
+});
+
+/** Does the same work for every email, so the response does not reveal whether the account exists. */
+export async function requestPasswordReset(context: Context, email: string): Promise<void> {
+  await enforceRateLimit(context, RESET_REQUEST_LIMIT, email);
+  await enqueueTasks(context, sendResetCodeTask, [{ email }]);
+}
+
+/** Sets the password, revokes every bearer token and starts a new session. */
+export async function confirmPasswordReset(
+  context: Context,
+  { email, code, password }: ConfirmResetRequest,
+): Promise<Session> {
+  await enforceRateLimit(context, RESET_ATTEMPT_LIMIT, email);
+  const passwordHash = await hashPassword(password);
+
+  return runTransaction(context, async (transaction) => {
+    const { database, settings, clock } = transaction;
+    const reset = await database
+      .selectFrom('users')
+      .innerJoin('password_resets', 'password_resets.userId', 'users.id')
+      .select('userId')
+      .where('email', '=', email)
+      .where('codeHash', '=', hashCode(settings, code))
+      .where('expiresAt', '>', clock.now())
+      .forUpdate()
+      .executeTakeFirst();
+    if (!reset) {
+      throw new HttpError(400, 'invalid_code', 'code is incorrect, expired or already used', {
+        fields: { code: 'That code isn’t right, or it has expired. Check it or ask for a new one.' },
+      });
+    }
+
+    await database.deleteFrom('password_resets').where('userId', '=', reset.userId).execute();
+    await database.updateTable('users').set({ passwordHash }).where('id', '=', reset.userId).execute();
+    await database.deleteFrom('sessions').where('userId', '=', reset.userId).execute();
+    await resetRateLimit(transaction, SIGN_IN_LIMIT, email);
+    return startSession(transaction, reset.userId);
+  });
+}

@@ -1,0 +1,31 @@
+import type { User } from '@hirebell/contracts/accounts';
+
+import type { Context } from '../../context';
+import { createNotFoundError } from '../../http/http-error';
+import { getCompany } from '../companies/company-queries';
+
+export async function getUser(context: Context, userId: string): Promise<User> {
+  const { companyId, ...user } = await context.database
+    .selectFrom('users')
+    .leftJoin('memberships', (join) => join.onRef('memberships.userId', '=', 'users.id').on('activeFlag', '=', 1))
+    .select([
+      'users.id',
+      'email',
+      'name',
+      'phone',
+      'notifyNewApplicant',
+      'notifyNewMessage',
+      'users.createdAt',
+      'role',
+      'companyId',
+    ])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+  return {
+    ...user,
+    notifyNewApplicant: user.notifyNewApplicant === 1,
+    notifyNewMessage: user.notifyNewMessage === 1,
+    createdAt: user.createdAt.toISOString(),
+    company: companyId ? await getCompany(context, companyId) : null,
+  };
+}

@@ -1,0 +1,27 @@
+import type { BoardDistribution } from '@hirebell/contracts/boards';
+
+import type { Context } from '../../context';
+import { prepareQuery } from '../../database/prepared-query';
+
+const selectDistributions = prepareQuery((database, { jobId }: { jobId: string }) =>
+  database
+    .selectFrom('distributions')
+    .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error'])
+    .where('jobId', '=', jobId)
+    .orderBy('boardId'),
+);
+
+/** `hasEnded` reports every board as removed, which covers the time between `expiresAt` and the expiry job. */
+export async function listDistributions(
+  { database }: Context,
+  jobId: string,
+  hasEnded: boolean,
+): Promise<BoardDistribution[]> {
+  const rows = await selectDistributions(database, { jobId });
+  return rows.map((row) => ({
+    ...row,
+    jobId,
+    premium: row.premium === 1,
+    ...(hasEnded && { status: 'removed', error: null }),
+  }));
+}

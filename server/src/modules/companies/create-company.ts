@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CreateCompanyRequest } from '@hirebell/contracts/companies';
+import { normalizeSearchText } from '@hirebell/contracts/text';
+
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { isDuplicateKeyError } from '../../errors';
+import { HttpError } from '../../http/http-error';
+import { generateCode } from '../../secrets';
+
+const DEFAULT_LOCALE_FIELDS = { country: 'US', timeZone: 'UTC', currency: 'USD' };
+
+function createSlug(name: string): string {
+  const words = normalizeSearchText(name)
+    .replaceAll("'", '')
+    .slice(0, 40)
+    .match(/[a-z0-9]+/g);
+  return words?.join('-') ?? 'company';
+}
+
+/** Creates a company with `userId` as its owner and returns its id. */
+export function createCompany(context: Context, userId: string, fields: CreateCompanyRequest): Promise<string> {
+  return runTransaction(context, async ({ database, clock }) => {
+    const user = await database
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirstOrThrow();
+    const membership = await database
+      .selectFrom('memberships')
+      .select('companyId')
+      .where('userId', '=', userId)
+      .where('activeFlag', '=', 1)
+      .executeTakeFirst();
+    if (membership)
+      throw new HttpError(
+        409,
+        'already_in_company',
+        `userId ${userId} is an active member of companyId ${membership.companyId}`,
+      );
+
+    const createdAt = clock.now();
+    const company = {
+      ...DEFAULT_LOCALE_FIELDS,
+      ...fields,
+      id: randomUUID(),
+      slug: createSlug(fields.name),
+      ownerId: userId,
+      createdAt,
+      updatedAt: createdAt,
+    };
+    try {
+      await database.insertInto('companies').values(company).execute();
+    } catch (error) {
+      if (!isDuplicateKeyError(error)) throw error;
+      await database
+        .insertInto('companies')
+        .values({ ...company, slug: `${company.slug}-${generateCode(6).toLowerCase()}` })
+        .execute();
+    }
+    await database
+      .insertInto('memberships')
+      .values({
+        id: randomUUID(),
+        companyId: company.id,
+        userId,
+        role: 'owner',
+        status: 'active',
+        invitedEmail: user.email,
+        createdAt,
+      })
+      .execute();
+    return company.id;
+  });
+}

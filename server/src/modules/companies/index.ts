@@ -1,0 +1,20 @@
+import { companySchema, createCompanySchema } from '@hirebell/contracts/companies';
+
+import { getActor, getMember } from '../../http/access';
+import type { ServerModule } from '../../server-module';
+import { getCompany } from './company-queries';
+import { createCompany } from './create-company';
+
+export const companiesModule: ServerModule = {
+  registerRoutes(app, context) {
+    app.post(
+      '/company',
+      { config: { access: 'user' }, schema: { body: createCompanySchema, response: { 200: companySchema } } },
+      async (request) => getCompany(context, await createCompany(context, getActor(request).userId, request.body)),
+    );
+
+    app.get('/company', { config: { access: 'member' }, schema: { response: { 200: companySchema } } }, (request) =>
+      getCompany(context, getMember(request).companyId),
+    );
+  },
+};

@@ -1,0 +1,30 @@
+import type { ServerModule } from '../server-module';
+import { accountsModule } from './accounts';
+import { applicantsModule } from './applicants';
+import { billingModule } from './billing';
+import { boardsModule } from './boards';
+import { careersModule } from './careers';
+import { companiesModule } from './companies';
+import { documentsModule } from './documents';
+import { jobsModule } from './jobs';
+import { liveWindowModule } from './live-window';
+import { messagesModule } from './messages';
+import { notificationsModule } from './notifications';
+import { operationsModule } from './operations';
+import { supportModule } from './support';
+
+export const serverModules: ServerModule[] = [
+  operationsModule,
+  notificationsModule,
+  accountsModule,
+  companiesModule,
+  jobsModule,
+  boardsModule,
+  liveWindowModule,
+  billingModule,
+  documentsModule,
+  applicantsModule,
+  careersModule,
+  messagesModule,
+  supportModule,
+];

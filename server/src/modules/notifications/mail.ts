@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import { lightColors } from '@hirebell/contracts/design-tokens';
+import type { SendMailOptions } from 'nodemailer';
+import { z } from 'zod';
+
+import { renderTemplate } from '../../assets';
+import type { Context } from '../../context';
+import { defineTask, enqueueTasks } from '../../tasks/task';
+
+/** About a day of retries with the default backoff. */
+export const MAX_MAIL_ATTEMPTS = 32;
+
+const noticeMailSchema = z.object({
+  to: z.string(),
+  replyTo: z.string().optional(),
+  subject: z.string(),
+  heading: z.string(),
+  paragraphs: z.array(z.string()),
+  code: z.string().optional(),
+  rows: z.array(z.object({ label: z.string(), value: z.string() })).optional(),
+  action: z.object({ label: z.string(), url: z.string() }).optional(),
+  footnote: z.string().optional(),
+});
+
+/** An email under Hirebell's own name. Every value is plain text. */
+export type NoticeMail = z.output<typeof noticeMailSchema>;
+
+function renderNoticeText({ heading, paragraphs, code, rows, action, footnote }: NoticeMail): string {
+  const rowText = rows?.map(({ label, value }) => `${label}: ${value}`).join('\n');
+  const actionText = action && `${action.label}: ${action.url}`;
+  return [heading, ...paragraphs, code, rowText, actionText, footnote].filter(Boolean).join('\n\n');
+}
+
+/** Sends over SMTP now. Call it from a task; other code uses enqueueNoticeMail(). */
+export async function sendNoticeMail(
+  { mailTransport, settings }: Context,
+  mail: NoticeMail,
+  options: Pick<SendMailOptions, 'attachments' | 'messageId'> = {},
+): Promise<void> {
+  await mailTransport.sendMail({
+    from: { name: 'Hirebell', address: `notifications@${settings.mailDomain}` },
+    to: { name: '', address: mail.to },
+    replyTo: { name: '', address: mail.replyTo ?? settings.supportEmail },
+    subject: mail.subject,
+    text: renderNoticeText(mail),
+    html: renderTemplate('mail/notice', { ...mail, colors: lightColors }),
+    headers: { 'Auto-Submitted': 'auto-generated' },
+    ...options,
+  });
+}
+
+export const sendNoticeMailTask = defineTask({
+  type: 'notifications.send_mail',
+  queue: 'mail',
+  // A constant Message-ID lets the recipient's server discard a repeated delivery.
+  payloadSchema: z.object({ messageId: z.string(), mail: noticeMailSchema }),
+  maxAttempts: MAX_MAIL_ATTEMPTS,
+  run: (context, { mail, messageId }) => sendNoticeMail(context, mail, { messageId }),
+});
+
+/** The mail is stored until it is sent, so it must not contain a secret: generate a code inside a task instead. */
+export function enqueueNoticeMail(context: Context, mail: Omit<NoticeMail, 'code'>): Promise<void> {
+  return enqueueTasks(context, sendNoticeMailTask, [
+    { messageId: `<${randomUUID()}@${context.settings.mailDomain}>`, mail },
+  ]);
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { pingDatabase } from '../../database/connection';
+import { HttpError } from '../../http/http-error';
+import type { ServerModule } from '../../server-module';
+
+export const operationsModule: ServerModule = {
+  registerRoutes(app, context) {
+    app.get(
+      '/health',
+      { config: { access: 'public' }, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } },
+      async (request) => {
+        await pingDatabase(context.database).catch((error: unknown) => {
+          request.log.error({ err: error }, 'Health check failed');
+          throw new HttpError(503, 'database_unavailable', 'The database did not answer');
+        });
+        return { status: 'ok' as const };
+      },
+    );
+  },
+};

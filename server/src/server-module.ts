@@ -1,0 +1,30 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { Context } from './context';
+import type { ScheduledJob } from './tasks/schedule';
+import type { TaskDefinition } from './tasks/task';
+
+export type HttpApp = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** What a directory of modules/ contributes to the server. */
+export interface ServerModule {
+  /** Runs in an encapsulated Fastify scope, so hooks, parsers and error handlers stay within the module. */
+  registerRoutes?(app: HttpApp, context: Context): void | Promise<void>;
+  tasks?: TaskDefinition[];
+  scheduledJobs?: ScheduledJob[];
+  /** Starts a background service, such as a listener, and returns the function that stops it. */
+  startService?(context: Context): Promise<() => Promise<void>>;
+}

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import type { z } from 'zod';
+
+import type { Context } from '../context';
+import type { QueueName } from './queues';
+
+export interface TaskDefinition<Payload = unknown> {
+  /** Stored with each task, so it is part of the database format. */
+  type: string;
+  queue: QueueName;
+  payloadSchema: z.ZodType<Payload>;
+  maxAttempts: number;
+  /** Defaults to 5 s, doubling after each attempt up to one hour. */
+  getRetryDelayMs?(attemptCount: number): number;
+  /**
+   * Tasks with equal keys share one row and never run concurrently. Enqueueing a key again resets its
+   * attempts, and reruns it if it is running.
+   */
+  getUniqueKey?(payload: Payload): string;
+  /**
+   * Runs at least once, so it must be idempotent. A rejection uses one attempt. Returning `deferMs` runs
+   * the task again later without using one.
+   */
+  run(context: Context, payload: Payload, attemptCount: number): Promise<void | { deferMs: number }>;
+  /** Called after the last attempt, and the task is then deleted. Without it the task is kept for an operator. */
+  handleExhaustion?(context: Context, payload: Payload, error: unknown): Promise<void>;
+}
+
+export function defineTask<Payload>(definition: TaskDefinition<Payload>): TaskDefinition<Payload> {
+  return definition;
+}
+
+/** Stores one task per payload. Call it in the transaction of the change that causes the tasks. */
+export async function enqueueTasks<Payload>(
+  context: Context,
+  task: TaskDefinition<Payload>,
+  payloads: Payload[],
+  { delayMs = 0 } = {},
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const createdAt = context.clock.now();
+  const runAt = new Date(createdAt.getTime() + delayMs);
+  const rows = payloads.map((payload) => {
+    const uniqueKey = task.getUniqueKey ? `${task.type}:${task.getUniqueKey(payload)}` : null;
+    return [task.queue, task.type, JSON.stringify(payload), uniqueKey, runAt, createdAt];
+  });
+  // mysql2 expands one nested array into a VALUES list, at a fraction of the query builder's cost.
+  await sql`
+    INSERT INTO tasks (queue, type, payload, uniqueKey, runAt, createdAt) VALUES ${sql.val(rows)}
+    ON DUPLICATE KEY UPDATE generation = generation + 1, payload = VALUES(payload), attemptCount = 0, failedAt = NULL,
+      runAt = IF(leaseId IS NULL, VALUES(runAt), runAt)`.execute(context.database);
+  context.runAfterCommit(() => context.notifyWorker(task.queue));
+}

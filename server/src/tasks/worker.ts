@@ -1,0 +1,117 @@
+import { truncateText } from '@hirebell/contracts/text';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Context } from '../context';
+import { getErrorMessage } from '../errors';
+import { QUEUE_CONCURRENCY, type QueueName } from './queues';
+import type { TaskDefinition } from './task';
+import { claimTasks, completeTask, releaseTask, type ClaimedTask } from './task-store';
+
+const POLL_INTERVAL_MS = 500;
+
+function getDefaultRetryDelayMs(attemptCount: number): number {
+  return Math.min(5000 * 2 ** (attemptCount - 1), millisecondsInHour);
+}
+
+/** Runs the due tasks of one queue, refilling each free slot without waiting for the other tasks. */
+export class QueueWorker {
+  private readonly runningTasks = new Set<Promise<void>>();
+  private pollTimer: NodeJS.Timeout | undefined;
+  private activePoll: Promise<void> | undefined;
+  private isPollRequested = false;
+
+  constructor(
+    private readonly context: Context,
+    private readonly queue: QueueName,
+    private readonly definitions: ReadonlyMap<string, TaskDefinition>,
+  ) {}
+
+  start(): void {
+    this.pollTimer = setInterval(() => this.requestPoll(), POLL_INTERVAL_MS);
+    this.requestPoll();
+  }
+
+  /** Stops claiming tasks and waits for the running ones. */
+  async stop(): Promise<void> {
+    clearInterval(this.pollTimer);
+    this.pollTimer = undefined;
+    await this.activePoll;
+    await Promise.all(this.runningTasks);
+  }
+
+  requestPoll(): void {
+    if (!this.pollTimer) return;
+    this.isPollRequested = this.activePoll !== undefined;
+    this.activePoll ??= this.fillSlots()
+      .catch((error: unknown) => this.context.logger.error({ err: error, queue: this.queue }, 'Task claim failed'))
+      .finally(() => {
+        this.activePoll = undefined;
+        if (this.isPollRequested) this.requestPoll();
+      });
+  }
+
+  private async fillSlots(): Promise<void> {
+    const freeSlotCount = QUEUE_CONCURRENCY[this.queue] - this.runningTasks.size;
+    if (freeSlotCount === 0) return;
+
+    for (const task of await claimTasks(this.context, this.queue, freeSlotCount)) {
+      const execution = this.executeTask(task)
+        .catch((error: unknown) =>
+          this.context.logger.error(
+            { err: error, taskId: task.id },
+            'Task result was not stored; it reruns when its lease ends',
+          ),
+        )
+        .finally(() => {
+          this.runningTasks.delete(execution);
+          this.requestPoll();
+        });
+      this.runningTasks.add(execution);
+    }
+  }
+
+  private async executeTask(task: ClaimedTask): Promise<void> {
+    const definition = this.definitions.get(task.type);
+    let result;
+    try {
+      if (!definition) throw new Error(`No definition is registered for task type ${task.type}`);
+      result = await definition.run(
+        this.context,
+        definition.payloadSchema.parse(JSON.parse(task.payload)),
+        task.attemptCount,
+      );
+    } catch (error) {
+      return this.recordFailure(task, definition, error);
+    }
+    if (!result) return completeTask(this.context, task);
+    await releaseTask(this.context, task, {
+      runAt: this.getTimeAfter(result.deferMs),
+      attemptCount: task.attemptCount - 1,
+    });
+  }
+
+  private async recordFailure(
+    task: ClaimedTask,
+    definition: TaskDefinition | undefined,
+    error: unknown,
+  ): Promise<void> {
+    const { id: taskId, type, attemptCount } = task;
+    const lastError = truncateText(getErrorMessage(error), 500);
+    this.context.logger.warn({ taskId, type, attemptCount, lastError }, 'Task attempt failed');
+
+    // An unknown type is retried: during a rolling deployment, a newer instance can run it.
+    if (!definition || attemptCount < definition.maxAttempts) {
+      const delayMs = definition?.getRetryDelayMs?.(attemptCount) ?? getDefaultRetryDelayMs(attemptCount);
+      await releaseTask(this.context, task, { runAt: this.getTimeAfter(delayMs), lastError });
+    } else if (definition.handleExhaustion) {
+      await definition.handleExhaustion(this.context, definition.payloadSchema.parse(JSON.parse(task.payload)), error);
+      await completeTask(this.context, task);
+    } else {
+      await releaseTask(this.context, task, { runAt: null, failedAt: this.context.clock.now(), lastError });
+    }
+  }
+
+  private getTimeAfter(delayMs: number): Date {
+    return new Date(this.context.clock.now().getTime() + delayMs);
+  }
+}
