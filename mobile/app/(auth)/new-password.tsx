@@ -1,0 +1,59 @@
+import { confirmResetSchema, MIN_PASSWORD_LENGTH, RESET_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
+import { useMutation } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { AuthForm } from '@/components/auth/auth-form';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { showToast } from '@/components/ui/toast';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { confirmPasswordReset, requestPasswordReset } from '@/lib/api/auth';
+import { getErrorText } from '@/lib/api/error-text';
+import { startSession } from '@/lib/session/session';
+
+export default function NewPasswordRoute() {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: confirmResetSchema,
+    defaultValues: { email, code: '', password: '' },
+    onSubmit: async (values) => startSession(await confirmPasswordReset(values)),
+  });
+  const resendCode = useMutation({
+    mutationFn: () => requestPasswordReset(email),
+    onSuccess: () => showToast('We sent a new code. The old one no longer works.'),
+    onError: (error) => showToast(getErrorText(error)),
+  });
+  if (!email) return <Redirect href="/reset-password" />;
+
+  return (
+    <AuthForm
+      title="Check your email"
+      subtitle={`If ${email} has an account, a code is on its way. It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`}
+      errorText={errorText}
+      fallbackHref="/reset-password"
+      submitButton={{ label: 'Save and sign in', loading: isSubmitting, onPress: submitForm }}
+      footerLink={{ label: 'Send a new code', loading: resendCode.isPending, onPress: () => resendCode.mutate() }}
+    >
+      <FormTextField
+        control={control}
+        name="code"
+        label="Code"
+        placeholder="XXXX-XXXX"
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="New password"
+        helperText={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        secureTextEntry
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+    </AuthForm>
+  );
+}

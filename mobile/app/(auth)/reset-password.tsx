@@ -1,0 +1,40 @@
+import { requestResetSchema } from '@hirebell/contracts/accounts';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { AuthForm } from '@/components/auth/auth-form';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { requestPasswordReset } from '@/lib/api/auth';
+
+export default function ResetPasswordRoute() {
+  const params = useLocalSearchParams<{ email?: string }>();
+  const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: requestResetSchema,
+    defaultValues: { email: params.email ?? '' },
+    async onSubmit({ email }) {
+      await requestPasswordReset(email);
+      router.push({ pathname: '/new-password', params: { email } });
+    },
+  });
+
+  return (
+    <AuthForm
+      title="Reset your password"
+      subtitle="We’ll email you a code to choose a new one."
+      errorText={errorText}
+      fallbackHref="/sign-in"
+      submitButton={{ label: 'Email me a code', loading: isSubmitting, onPress: submitForm }}
+    >
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+    </AuthForm>
+  );
+}

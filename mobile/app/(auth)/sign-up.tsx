@@ -1,0 +1,60 @@
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@hirebell/contracts/accounts';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { AuthForm } from '@/components/auth/auth-form';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { signUp } from '@/lib/api/auth';
+import { startSession } from '@/lib/session/session';
+
+export default function SignUpRoute() {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: signUpSchema,
+    defaultValues: { name: '', email, password: '' },
+    onSubmit: async (values) => startSession(await signUp(values)),
+  });
+
+  return (
+    <AuthForm
+      title="Create your account"
+      subtitle="No subscription. You pay only when you post a job."
+      errorText={errorText}
+      submitButton={{ label: 'Create account', loading: isSubmitting, onPress: submitForm }}
+      footerLink={{
+        label: 'Have an account? Sign in',
+        onPress: () => router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } }),
+      }}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        helperText={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        secureTextEntry
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+    </AuthForm>
+  );
+}

@@ -1,0 +1,60 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { AppFrame } from '@/components/navigation/app-frame';
+import { EmptyState } from '@/components/ui/empty-state';
+import { WarningIcon } from '@/components/ui/icons';
+import { ToastHost } from '@/components/ui/toast';
+import { SessionProvider } from '@/context/session-provider';
+import { AppThemeProvider } from '@/context/theme-provider';
+import { queryClient } from '@/lib/api/query-client';
+import { fontAssets } from '@/lib/theme/typography';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppThemeProvider>
+      <AppFrame>
+        <EmptyState
+          illustration={<SpotIllustration icon={WarningIcon} />}
+          title="Something went wrong"
+          text="Your jobs, drafts and unsent messages are safe."
+          action={{ label: 'Try again', onPress: () => void retry() }}
+        />
+      </AppFrame>
+    </AppThemeProvider>
+  );
+}
+
+/** Mounts once the fonts and the session have loaded. */
+function RootStack() {
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export default function AppLayout() {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <AppThemeProvider>
+            <StatusBar style="auto" />
+            <AppFrame>
+              <SessionProvider>{(areFontsLoaded || fontError) && <RootStack />}</SessionProvider>
+              <ToastHost />
+            </AppFrame>
+          </AppThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

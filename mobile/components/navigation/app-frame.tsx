@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/lib/theme/colors';
+import { MAX_CONTENT_WIDTH } from '@/lib/theme/metrics';
+
+/** Keeps the app in a centered column on a wide window. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.window}>
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.surfaceVariant },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, backgroundColor: colors.background },
+}));

@@ -1,0 +1,63 @@
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/sheet';
+import { writeDefinitions } from '@/lib/api/write-definitions';
+import { discardWrite, retryWrite } from '@/lib/offline/write-queue';
+import { writeStore } from '@/lib/offline/write-store';
+import { useStore } from '@/lib/store';
+
+interface FailedWrite {
+  id: string;
+  title: string;
+  text?: string;
+  reason: string;
+}
+
+/** Returns the failed writes that no screen of their own shows. */
+export function useFailedWrites(): FailedWrite[] {
+  return useStore(writeStore).flatMap(({ id, type, payload, failure }) => {
+    const description =
+      failure && writeDefinitions.find((definition) => definition.type === type)?.describeFailure?.(payload);
+    return description ? [{ ...description, id, reason: failure.text }] : [];
+  });
+}
+
+export function FailedWritesSheet({
+  failedWrites,
+  ...sheetProps
+}: {
+  failedWrites: FailedWrite[];
+  visible: boolean;
+  onClose(): void;
+}) {
+  return (
+    <Sheet {...sheetProps} title="Not saved">
+      {failedWrites.map(({ id, title, text, reason }) => (
+        <Column key={id} gap="sm">
+          <AppText variant="cardTitle">{title}</AppText>
+          {Boolean(text) && <AppText selectable>{text}</AppText>}
+          <AppText variant="metadata" color="error">
+            {reason}
+          </AppText>
+          <Row>
+            <AppButton
+              compact
+              variant="secondary"
+              label="Retry"
+              onPress={() => void retryWrite(id)}
+              style={flexStyles.fill}
+            />
+            <AppButton
+              compact
+              variant="destructive"
+              label="Discard"
+              onPress={() => void discardWrite(id)}
+              style={flexStyles.fill}
+            />
+          </Row>
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

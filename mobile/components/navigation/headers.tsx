@@ -1,0 +1,160 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppIconButton } from '@/components/ui/app-icon-button';
+import { AppText } from '@/components/ui/app-text';
+import { ArrowLeftIcon } from '@/components/ui/icons';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { ProgressTrack } from '@/components/ui/progress-track';
+import { navigateBack } from '@/lib/navigation';
+import { createStylesHook } from '@/lib/theme/colors';
+import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
+
+const POSTING_STEP_COUNT = 4;
+
+interface HeaderProps {
+  actions?: ReactNode;
+  /** Shown below the title row, inside the header block. */
+  children?: ReactNode;
+}
+
+interface BackProps {
+  /** Where Back leads when there is no history, as after a reload or a link. */
+  fallbackHref?: Href;
+  onBack?(): void;
+}
+
+function HeaderBlock({ titleRow, children }: { titleRow: ReactNode; children?: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.block, { paddingTop: insets.top }]}>
+      <Row gap="xs" style={styles.titleRow}>
+        {titleRow}
+      </Row>
+      {children && (
+        <Column gap="md" style={styles.content}>
+          {children}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+function BackButton({ fallbackHref, onBack }: BackProps) {
+  return (
+    <AppIconButton
+      icon={ArrowLeftIcon}
+      label="Back"
+      color="onSurface"
+      onPress={onBack ?? (() => navigateBack(fallbackHref))}
+    />
+  );
+}
+
+/** The header of a tab: a left title. */
+export function TabHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+  children,
+}: HeaderProps & { title: string; subtitle?: string; leading?: ReactNode }) {
+  const styles = useStyles();
+  const titleRow = (
+    <>
+      <Row fill gap="md" style={styles.tabTitle}>
+        {leading}
+        <Column fill>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      {actions}
+    </>
+  );
+  return <HeaderBlock titleRow={titleRow}>{children}</HeaderBlock>;
+}
+
+/** The header of a pushed screen: Back and a centered title. */
+export function NavigationHeader({
+  title,
+  subtitle,
+  actions,
+  children,
+  ...backProps
+}: HeaderProps & BackProps & { title?: string; subtitle?: string }) {
+  const styles = useStyles();
+  const titleRow = (
+    <>
+      <Row style={styles.side}>
+        <BackButton {...backProps} />
+      </Row>
+      <Column style={styles.centeredTitle}>
+        {Boolean(title) && (
+          <AppText role="heading" variant="section" align="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(subtitle) && (
+          <AppText
+            variant="metadata"
+            color="onSurfaceVariant"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      <Row justify="flex-end" style={[styles.side, Boolean(actions) && styles.actions]}>
+        {actions}
+      </Row>
+    </>
+  );
+  return <HeaderBlock titleRow={titleRow}>{children}</HeaderBlock>;
+}
+
+/** The header of a posting step. */
+export function StepHeader({
+  step,
+  actions,
+  ...backProps
+}: Pick<HeaderProps, 'actions'> & BackProps & { step: number }) {
+  const titleRow = (
+    <>
+      <BackButton {...backProps} />
+      <AppText
+        weight="semibold"
+        color="onSurfaceVariant"
+        style={flexStyles.fill}
+      >{`Step ${step} of ${POSTING_STEP_COUNT}`}</AppText>
+      {actions}
+    </>
+  );
+  return (
+    <HeaderBlock titleRow={titleRow}>
+      <ProgressTrack height={8} fraction={step / POSTING_STEP_COUNT} />
+    </HeaderBlock>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  block: { backgroundColor: colors.surface },
+  titleRow: { minHeight: 60, paddingHorizontal: 6 },
+  tabTitle: { paddingLeft: spacing.lg - 6, paddingVertical: spacing.md },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE },
+  // Room for two icon buttons or one short text button.
+  actions: { gap: 0, minWidth: MIN_TOUCH_SIZE * 2 },
+  centeredTitle: { flexShrink: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

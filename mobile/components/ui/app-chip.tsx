@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/lib/theme/colors';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
+
+import { AppIcon } from './app-icon';
+import { AppText } from './app-text';
+import type { IconComponent } from './icons';
+import { flexStyles } from './layout';
+import { Touchable } from './touchable';
+
+interface AppChipProps {
+  label: string;
+  onPress(): void;
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  disabled?: boolean;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+}
+
+export function AppChip({
+  label,
+  role = 'button',
+  selected = false,
+  icon,
+  trailingIcon,
+  ...touchableProps
+}: AppChipProps) {
+  const styles = useStyles();
+  const color = selected ? 'onPrimaryContainer' : 'onSurface';
+  return (
+    <Touchable
+      {...touchableProps}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <AppIcon icon={icon} size={16} color={color} />}
+      <AppText variant="label" color={color} style={flexStyles.shrink}>
+        {label}
+      </AppText>
+      {trailingIcon && <AppIcon icon={trailingIcon} size={14} color={color} />}
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A single choice among a few short options. */
+export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <AppChip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

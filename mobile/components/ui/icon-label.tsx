@@ -1,0 +1,26 @@
+import type { ColorName } from '@hirebell/contracts/design-tokens';
+
+import { AppIcon } from './app-icon';
+import { AppText } from './app-text';
+import type { IconComponent } from './icons';
+import { flexStyles, Row } from './layout';
+
+/** A line of metadata, such as a location or a date. */
+export function IconLabel({
+  icon,
+  label,
+  color = 'onSurfaceVariant',
+}: {
+  icon: IconComponent;
+  label: string;
+  color?: ColorName;
+}) {
+  return (
+    <Row gap="xs" style={flexStyles.shrink}>
+      <AppIcon icon={icon} size={16} color={color} />
+      <AppText variant="metadata" color={color} style={flexStyles.shrink}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}

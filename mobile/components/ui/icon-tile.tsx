@@ -1,0 +1,20 @@
+import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
+import { radii } from '@/lib/theme/metrics';
+
+import { AppIcon } from './app-icon';
+import type { IconComponent } from './icons';
+import { Column } from './layout';
+
+export function IconTile({ icon, tone = 'primary', size = 32 }: { icon: IconComponent; tone?: Tone; size?: number }) {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: radii.input, backgroundColor: colors[background] }}
+    >
+      <AppIcon icon={icon} color={foreground} size={Math.round(size * 0.56)} />
+    </Column>
+  );
+}

@@ -1,0 +1,55 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
+
+import { AppText } from './app-text';
+import { Column } from './layout';
+
+const AVATAR_TONES: Tone[] = ['primary', 'info', 'success', 'warning'];
+
+interface InitialsAvatarProps {
+  name: string;
+  size?: number;
+  /** People are round; a company is a rounded square. */
+  shape?: 'circle' | 'square';
+  imageUrl?: string | null;
+}
+
+function getInitials(name: string): string {
+  const initials = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return (initials.length > 1 ? `${initials[0]}${initials.at(-1)}` : (initials[0] ?? '?')).toUpperCase();
+}
+
+export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: InitialsAvatarProps) {
+  const colors = useColors();
+  const toneIndex = shape === 'square' ? 0 : (name.length + (name.codePointAt(0) ?? 0)) % AVATAR_TONES.length;
+  const { foreground, background } = TONE_COLORS[AVATAR_TONES[toneIndex] ?? 'primary'];
+  const frame = {
+    width: size,
+    height: size,
+    borderRadius: size / (shape === 'circle' ? 2 : 4),
+    backgroundColor: colors[background],
+  };
+
+  return (
+    <Column aria-hidden align="center" justify="center" style={[styles.avatar, frame]}>
+      {imageUrl ? (
+        <Image source={imageUrl} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      ) : (
+        <AppText
+          weight="semibold"
+          color={foreground}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
+          {getInitials(name)}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { overflow: 'hidden' },
+});

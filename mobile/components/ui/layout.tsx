@@ -1,0 +1,34 @@
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/lib/theme/metrics';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the remaining space of the parent. */
+  fill?: boolean;
+}
+
+export function Column({ gap, align, justify, fill, style, ...viewProps }: LayoutProps) {
+  return (
+    <View
+      {...viewProps}
+      style={[{ gap: gap && spacing[gap], alignItems: align, justifyContent: justify }, fill && styles.fill, style]}
+    />
+  );
+}
+
+export function Row({ gap = 'sm', align = 'center', wrap, style, ...layoutProps }: LayoutProps & { wrap?: boolean }) {
+  return <Column {...layoutProps} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+});
+
+/** For a child of a Row, typically text: `fill` takes the remaining width, and `shrink` wraps when there is too little. */
+export const flexStyles = { fill: styles.fill, shrink: styles.shrink };

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Tone } from '@/lib/theme/colors';
+import { spacing } from '@/lib/theme/metrics';
+
+import { AppIcon } from './app-icon';
+import { AppText } from './app-text';
+import { IconTile } from './icon-tile';
+import { CaretRightIcon, type IconComponent } from './icons';
+import { Column } from './layout';
+import { Touchable } from './touchable';
+
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
+  label: string;
+  description?: string;
+  /** Shown at the right, before the chevron. */
+  value?: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ListRow({
+  label,
+  description,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  style,
+  ...touchableProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Column fill>
+        <AppText variant="label" color={tone === 'error' ? 'error' : 'onSurface'}>
+          {label}
+        </AppText>
+        {Boolean(description) && (
+          <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        )}
+      </Column>
+      {Boolean(value) && (
+        <AppText color="onSurfaceVariant" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing ?? (onPress && <AppIcon icon={CaretRightIcon} size={16} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...touchableProps} onPress={onPress} style={[styles.row, style]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,59 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { spacing, TAB_CONTENT_INSET } from '@/lib/theme/metrics';
+
+import { AppButton } from './app-button';
+import { LoadingIndicator } from './loading-indicator';
+import { QueryFallback } from './query-fallback';
+
+interface PagedListProps<Item> extends FlashListProps<Item> {
+  query: UseInfiniteQueryResult;
+  emptyState: ReactElement;
+}
+
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/** A virtualized list over an infinite query, with its loading, error, empty and next-page states. */
+export function PagedList<Item>({ query, emptyState, ...listProps }: PagedListProps<Item>) {
+  const footer = query.hasNextPage ? (
+    <View style={styles.footer}>
+      {query.isFetchingNextPage ? (
+        <LoadingIndicator />
+      ) : (
+        <AppButton
+          variant="text"
+          label="Show more"
+          offlineLabel="Connect to see more"
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </View>
+  ) : null;
+
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      // By default, a row inserted at the top stays out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={CardSeparator}
+      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+      ListFooterComponent={footer}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingBottom: TAB_CONTENT_INSET },
+  separator: { height: spacing.md },
+  footer: { paddingTop: spacing.lg },
+});

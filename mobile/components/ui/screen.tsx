@@ -1,0 +1,75 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, RefreshControl, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SyncBanner } from '@/components/navigation/sync-banner';
+import { createStylesHook } from '@/lib/theme/colors';
+import { spacing, TAB_CONTENT_INSET } from '@/lib/theme/metrics';
+
+import { Column } from './layout';
+
+interface ScreenProps {
+  /** One of the components in navigation/headers, which cover the top safe area. */
+  header?: ReactNode;
+  /** Pinned to the bottom, above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Set to false when the content is a list that scrolls by itself. The content then has no padding. */
+  scrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  gap?: keyof typeof spacing;
+  refresh?: { refreshing: boolean; onRefresh(): void };
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, scrollable = true, scrollRef, gap = 'lg', refresh, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
+      {header}
+      <SyncBanner />
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          // Lets a keyboard user scroll content that has no control.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          bottomOffset={footerHeight + spacing.xl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refresh && <RefreshControl {...refresh} />}
+          contentContainerStyle={[
+            styles.content,
+            { gap: spacing[gap] },
+            !footer && { paddingBottom: Math.max(TAB_CONTENT_INSET, insets.bottom + spacing.lg) },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <Column fill>{children}</Column>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, padding: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
+}));

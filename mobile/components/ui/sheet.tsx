@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/lib/theme/colors';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
+
+import { AppIconButton } from './app-icon-button';
+import { AppText } from './app-text';
+import { XIcon } from './icons';
+import { Column, flexStyles, Row } from './layout';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose(): void;
+  /** Called on iOS and the web once the sheet has left the screen. */
+  onDismiss?(): void;
+  /** A card with a margin, for actions and confirmations. Otherwise the sheet is attached to the bottom edge. */
+  floating?: boolean;
+  /** Stays above the scrolling content, such as a search field. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, such as buttons. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, onDismiss, floating, header, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
+        <View style={[styles.frame, floating && { paddingHorizontal: spacing.lg, paddingBottom: bottomInset }]}>
+          <View style={[styles.sheet, floating ? styles.floatingSheet : { paddingBottom: bottomInset }]}>
+            {!floating && <View style={styles.handle} />}
+            <Row style={styles.titleRow}>
+              <AppText role="heading" variant="title" style={flexStyles.fill}>
+                {title}
+              </AppText>
+              <AppIconButton icon={XIcon} label="Dismiss" onPress={onClose} />
+            </Row>
+            {header && <View style={styles.header}>{header}</View>}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer && (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+        </View>
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  frame: { zIndex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  floatingSheet: { paddingTop: spacing.sm, paddingBottom: spacing.lg, borderRadius: radii.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.outlineVariant,
+  },
+  titleRow: { paddingVertical: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+}));

@@ -1,0 +1,3 @@
+import type { WriteDefinition } from '@/lib/offline/write-definition';
+
+export const accountWrites: WriteDefinition[] = [];

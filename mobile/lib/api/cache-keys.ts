@@ -1,0 +1,23 @@
+import type { JobTab } from '@hirebell/contracts/jobs';
+
+/** Query keys. Invalidating a key also invalidates every key that extends it. */
+export const cacheKeys = {
+  currentUser: ['current-user'],
+  unreadCounts: ['unread-counts'],
+  boards: ['boards'],
+  members: ['members'],
+  billing: ['billing'],
+
+  jobs: ['jobs'],
+  jobLists: ['jobs', 'list'],
+  jobList: (tab: JobTab) => ['jobs', 'list', tab],
+  jobCounts: ['jobs', 'list', 'counts'],
+  job: (jobId: string) => ['jobs', 'detail', jobId],
+
+  applicants: ['applicants'],
+  applicantLists: (jobId: string) => ['applicants', 'list', jobId],
+  applicant: (applicantId: string) => ['applicants', 'detail', applicantId],
+
+  conversations: ['conversations'],
+  messages: (applicantId: string) => ['messages', applicantId],
+} as const;

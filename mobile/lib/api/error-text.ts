@@ -1,0 +1,24 @@
+import { HttpRequestError } from './http-error';
+
+/** Maps an error `code` of the API to the user's words. */
+export type ErrorTexts = Record<string, string>;
+
+const COMMON_ERROR_TEXTS: ErrorTexts = {
+  network_error: 'We can’t reach Hirebell. Check your connection and try again.',
+  timeout: 'That took too long. Please try again.',
+  rate_limited: 'That’s too many in a short time. Please wait a while and try again.',
+  not_found: 'This isn’t available any more. It may have been deleted.',
+  owner_required: 'Only the owner of the company can do this.',
+  membership_required: 'You’re no longer on this team.',
+  unauthenticated: 'Please sign in again.',
+  payload_too_large: 'That’s too large to send. Make it smaller and try again.',
+  link_expired: 'This link has expired. Go back and open it again.',
+};
+
+/** Returns the sentence to show for an error. A feature passes the texts of its own codes. */
+export function getErrorText(error: unknown, featureTexts: ErrorTexts = {}): string {
+  const text =
+    error instanceof HttpRequestError &&
+    (featureTexts[error.code] ?? COMMON_ERROR_TEXTS[error.code] ?? Object.values(error.fields)[0]);
+  return text || 'Something went wrong on our side. Please try again.';
+}

@@ -1,0 +1,36 @@
+import { errorResponseSchema } from '@hirebell/contracts/common';
+import { AxiosError } from 'axios';
+
+/** A failed request. `status` is 0 when no response arrived; `code` is then `network_error` or `timeout`. */
+export class HttpRequestError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields: Record<string, string> = {},
+    readonly details?: unknown,
+  ) {
+    super(message);
+  }
+
+  /** Whether the same request can succeed later. */
+  get isTransient(): boolean {
+    return this.status === 0 || this.status === 408 || this.status >= 500;
+  }
+}
+
+export function convertAxiosError({ response, code, message }: AxiosError): HttpRequestError {
+  if (!response) return new HttpRequestError(0, code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error', message);
+  const error = errorResponseSchema.safeParse(response.data).data?.error;
+  return new HttpRequestError(
+    response.status,
+    error?.code ?? 'unexpected_response',
+    error?.message ?? message,
+    error?.fields,
+    error?.details,
+  );
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): error is HttpRequestError {
+  return error instanceof HttpRequestError && codes.includes(error.code);
+}

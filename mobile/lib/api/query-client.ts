@@ -1,0 +1,31 @@
+import type { Page } from '@hirebell/contracts/common';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+
+import { HttpRequestError } from './http-error';
+
+/** How often a visible screen refetches data that other people change. */
+export const POLL_INTERVAL_MS = 5000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 2000,
+      // Cached data is what the app shows offline, so it is never collected.
+      gcTime: Infinity,
+      retry: (failureCount, error) =>
+        error instanceof HttpRequestError && error.isTransient && error.code !== 'timeout' && failureCount < 2,
+    },
+    // Offline writes use the write queue. Any other mutation must fail now instead of running later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** The paging options of a `{ items, nextCursor }` list. */
+export const cursorPaging = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: <Item>(page: Page<Item>) => page.nextCursor,
+};
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -1,0 +1,49 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
+import { addNetworkStateListener } from 'expo-network';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { apiUrl } from '@/lib/config';
+
+const PROBE_INTERVAL_MS = 2000;
+const PROBE_TIMEOUT_MS = 10_000;
+
+let isProbing = false;
+
+/** "Online" means that the backend is reachable, which the device's network state alone does not show. */
+export function setOnline(isOnline: boolean): void {
+  onlineManager.setOnline(isOnline);
+}
+
+async function probeBackend(): Promise<void> {
+  if (isProbing || onlineManager.isOnline() || !focusManager.isFocused()) return;
+  isProbing = true;
+  const response = await axios.get(`${apiUrl}/health`, { timeout: PROBE_TIMEOUT_MS }).catch(() => undefined);
+  isProbing = false;
+  if (response) setOnline(true);
+}
+
+/** Tracks the network and the app's foreground state. Returns the function that stops tracking. */
+export function monitorConnectivity(): () => void {
+  const probeTimer = setInterval(probeBackend, PROBE_INTERVAL_MS);
+  const networkSubscription = addNetworkStateListener(({ isConnected }) =>
+    isConnected ? void probeBackend() : setOnline(false),
+  );
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    clearInterval(probeTimer);
+    networkSubscription.remove();
+    appStateSubscription.remove();
+  };
+}
+
+function subscribeToOnlineState(listener: () => void): () => void {
+  return onlineManager.subscribe(listener);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createStore } from '@/lib/store';
+
+import { getUserStorageKey, listUserStorageKeys } from './user-storage';
+import { queuedWriteSchema, type QueuedWrite } from './write-definition';
+
+const KEY_PREFIX = 'write:';
+
+/** The signed-in user's queue, in order. Each entry is also one AsyncStorage value, apart from the query cache. */
+export const writeStore = createStore<QueuedWrite[]>([]);
+
+let queueUserId: string | null = null;
+
+function getEntryKey({ entryId }: QueuedWrite): string {
+  if (!queueUserId) throw new Error('The write queue is not loaded');
+  return getUserStorageKey(queueUserId, `${KEY_PREFIX}${entryId}`);
+}
+
+export async function loadWrites(userId: string): Promise<void> {
+  const entries = await AsyncStorage.multiGet(await listUserStorageKeys(userId, KEY_PREFIX));
+  const writes = entries.flatMap(([, value]) => (value ? [queuedWriteSchema.parse(JSON.parse(value))] : []));
+  queueUserId = userId;
+  writeStore.setState(writes.sort((first, second) => first.sequence - second.sequence));
+}
+
+/** Empties the in-memory queue and leaves the stored entries. */
+export function unloadWrites(): void {
+  queueUserId = null;
+  writeStore.setState([]);
+}
+
+export function findWrite(writeId: string): QueuedWrite | undefined {
+  return writeStore.getState().find((write) => write.id === writeId);
+}
+
+/** Adds or replaces an entry. Memory changes synchronously; the promise resolves once the entry is stored. */
+export function saveWrite(write: QueuedWrite): Promise<void> {
+  const storing = AsyncStorage.setItem(getEntryKey(write), JSON.stringify(write));
+  const writes = writeStore.getState();
+  const isNew = !writes.some(({ entryId }) => entryId === write.entryId);
+  writeStore.setState(
+    isNew ? [...writes, write] : writes.map((entry) => (entry.entryId === write.entryId ? write : entry)),
+  );
+  return storing;
+}
+
+export async function updateWrite(writeId: string, changes: Partial<QueuedWrite>): Promise<void> {
+  const write = findWrite(writeId);
+  if (write) await saveWrite({ ...write, ...changes });
+}
+
+export async function deleteWrite(writeId: string): Promise<void> {
+  const write = findWrite(writeId);
+  if (!write) return;
+  const removal = AsyncStorage.removeItem(getEntryKey(write));
+  writeStore.setState(writeStore.getState().filter((entry) => entry !== write));
+  await removal;
+}

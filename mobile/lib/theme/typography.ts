@@ -1,0 +1,35 @@
+import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
+import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
+import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
+import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
+
+export const fontAssets = { Geist_400Regular, Geist_500Medium, Geist_600SemiBold, Geist_700Bold };
+
+export const FONT_FAMILIES = {
+  regular: 'Geist_400Regular',
+  medium: 'Geist_500Medium',
+  semibold: 'Geist_600SemiBold',
+  bold: 'Geist_700Bold',
+} as const satisfies Record<string, keyof typeof fontAssets>;
+
+export type FontWeight = keyof typeof FONT_FAMILIES;
+
+function createTextStyle(fontSize: number, weight: FontWeight, lineHeight: number, letterSpacing: number) {
+  return { fontSize, fontFamily: FONT_FAMILIES[weight], lineHeight, letterSpacing };
+}
+
+export const textStyles = {
+  amount: createTextStyle(34, 'bold', 40, -0.5),
+  headline: createTextStyle(24, 'semibold', 30, -0.26),
+  title: createTextStyle(22, 'bold', 28, -0.26),
+  section: createTextStyle(20, 'semibold', 25, -0.45),
+  cardTitle: createTextStyle(17, 'semibold', 22, -0.41),
+  control: createTextStyle(17, 'medium', 22, -0.41),
+  body: createTextStyle(15, 'regular', 20, -0.24),
+  label: createTextStyle(15, 'medium', 20, -0.24),
+  metadata: createTextStyle(13, 'medium', 18, -0.08),
+  pill: createTextStyle(12, 'medium', 16, 0),
+  caption: { ...createTextStyle(12, 'semibold', 16, 0.5), textTransform: 'uppercase' as const },
+};
+
+export type TextVariant = keyof typeof textStyles;
