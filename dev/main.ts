@@ -1,0 +1,66 @@
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { describeStartupError } from '@hirebell/server/startup-errors';
+
+import { startDevConsole } from './console/console-app';
+import { getDatabaseName } from './database-admin';
+import { startEnvironment } from './environment';
+import { spawnExpo, warmWebBundle } from './expo';
+import { allocatePorts, LOOPBACK_HOST } from './ports';
+import { projectDirectory, readDevSettings } from './settings';
+
+const { databaseUrl, basePort } = readDevSettings();
+const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' }, 'server-only': { type: 'boolean' } } });
+
+function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (!lanInterface) throw new Error('--lan requires a network interface with an IPv4 address');
+  return lanInterface.address;
+}
+
+async function main(): Promise<void> {
+  const ports = await allocatePorts(basePort);
+  const hostName = flags.lan ? getLanAddress() : 'localhost';
+  const publicUrl = `http://${flags.lan ? hostName : LOOPBACK_HOST}:${ports.backend}`;
+  const appUrl = `http://${hostName}:${ports.app}`;
+  const stateDirectory = join(projectDirectory, '.dev-state', getDatabaseName(databaseUrl));
+
+  const environment = await startEnvironment(ports, stateDirectory, {
+    databaseUrl,
+    host: flags.lan ? '0.0.0.0' : LOOPBACK_HOST,
+    settings: { publicUrl, appUrl },
+  });
+  const devConsole = await startDevConsole(environment);
+  console.log(`Backend      ${publicUrl}`);
+  console.log(`Job listing  ${publicUrl}/careers`);
+  console.log(`Dev console  http://${LOOPBACK_HOST}:${ports.console}  (test logins, test cards, mail, clock)`);
+
+  const expo = flags['server-only']
+    ? undefined
+    : spawnExpo(['start', '--port', String(ports.app), flags.lan ? '--lan' : '--localhost'], {
+        EXPO_PUBLIC_API_URL: publicUrl,
+      });
+
+  let shutdown: Promise<void> | undefined;
+  function stopProcess(exitCode: number): void {
+    expo?.kill();
+    shutdown ??= Promise.all([devConsole.close(), environment.stop()]).then(() => process.exit(exitCode));
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopProcess(0));
+  if (!expo) return;
+
+  expo.on('exit', (exitCode) => stopProcess(exitCode ?? 0));
+  console.log('Bundling the app. The first time takes about a minute.');
+  await warmWebBundle(appUrl);
+  console.log(`App          ${appUrl}`);
+  if (flags.lan) console.log(`Phone        exp://${hostName}:${ports.app}`);
+}
+
+await main().catch((error: unknown) => {
+  console.error(describeStartupError(error, databaseUrl) ?? error);
+  process.exit(1);
+});

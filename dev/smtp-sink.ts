@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+
+import { simpleParser, type ParsedMail } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import { LOOPBACK_HOST } from './ports';
+
+export interface CapturedMail {
+  id: string;
+  /** The envelope recipient. */
+  to: string;
+  envelopeSender: string;
+  subject: string;
+  text: string;
+  parsed: ParsedMail;
+}
+
+/** An SMTP server that keeps every message in memory and delivers none. */
+export class SmtpSink {
+  readonly mails: CapturedMail[] = [];
+  readonly url: string;
+  private server: SMTPServer | undefined;
+
+  constructor(private readonly port: number) {
+    this.url = `smtp://${LOOPBACK_HOST}:${port}`;
+  }
+
+  async start(): Promise<void> {
+    const server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData: (stream, { envelope }, callback) => {
+        simpleParser(stream).then((parsed) => {
+          const envelopeSender = envelope.mailFrom ? envelope.mailFrom.address : '';
+          for (const { address } of envelope.rcptTo) {
+            this.mails.push({
+              id: randomUUID(),
+              to: address,
+              envelopeSender,
+              subject: parsed.subject ?? '',
+              text: parsed.text ?? '',
+              parsed,
+            });
+          }
+          callback();
+        }, callback);
+      },
+    });
+    // A client that disconnects mid-message is not a failure of the sink.
+    server.on('error', () => undefined);
+    await once(server.listen(this.port, LOOPBACK_HOST), 'listening');
+    this.server = server;
+  }
+
+  async stop(): Promise<void> {
+    const { server } = this;
+    this.server = undefined;
+    if (server) await new Promise<void>((resolve) => server.close(() => resolve()));
+  }
+}

@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { LOOPBACK_HOST } from '../../../dev/ports';
+import { TEST_API_HOST } from './web-app';
+
+function findChromiumPath() {
+  const candidates = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => join(directory, name)));
+  return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+}
+
+/** Uses the Chromium in CHROMIUM_PATH or on PATH, and otherwise an installed Chrome. */
+export function getLaunchOptions(backendPort) {
+  const executablePath = findChromiumPath();
+  return {
+    ...(executablePath ? { executablePath } : { channel: 'chrome' }),
+    args: [
+      // Every other outside host fails to resolve, so a test cannot reach the network.
+      `--host-resolver-rules=MAP ${TEST_API_HOST} ${LOOPBACK_HOST}:${backendPort}, MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${LOOPBACK_HOST}`,
+      '--font-render-hinting=none',
+      '--disable-gpu',
+    ],
+  };
+}
