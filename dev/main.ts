@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { describeStartupError } from '@hirebell/server/startup-errors';
+import { ConfigurationError, exitWithStartupError } from '@hirebell/server/startup-errors';
 
 import { startDevConsole } from './console/console-app';
 import { getDatabaseName } from './database-admin';
@@ -18,7 +18,7 @@ function getLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((entry) => entry?.family === 'IPv4' && !entry.internal);
-  if (!lanInterface) throw new Error('--lan requires a network interface with an IPv4 address');
+  if (!lanInterface) throw new ConfigurationError('--lan requires a network interface with an IPv4 address');
   return lanInterface.address;
 }
 
@@ -60,7 +60,4 @@ async function main(): Promise<void> {
   if (flags.lan) console.log(`Phone        exp://${hostName}:${ports.app}`);
 }
 
-await main().catch((error: unknown) => {
-  console.error(describeStartupError(error, databaseUrl) ?? error);
-  process.exit(1);
-});
+await main().catch((error: unknown) => exitWithStartupError(error, databaseUrl));

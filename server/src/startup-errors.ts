@@ -2,8 +2,12 @@ import { getErrorCode, getErrorMessage } from './errors';
 
 const DATABASE_URL_HINT = 'set DATABASE_URL=mysql://user:password@host:3306/database';
 
+/** An invalid setting. Its message is shown to the operator without a stack. */
+export class ConfigurationError extends Error {}
+
 /** Returns one line for a start-up failure that the environment caused, or undefined for any other error. */
-export function describeStartupError(error: unknown, databaseUrl: string): string | undefined {
+function describeStartupError(error: unknown, databaseUrl: string): string | undefined {
+  if (error instanceof ConfigurationError) return error.message;
   const { host, username, pathname } = new URL(databaseUrl);
   switch (getErrorCode(error)) {
     case 'ECONNREFUSED':
@@ -23,4 +27,9 @@ export function describeStartupError(error: unknown, databaseUrl: string): strin
     default:
       return undefined;
   }
+}
+
+export function exitWithStartupError(error: unknown, databaseUrl = process.env.DATABASE_URL ?? ''): never {
+  console.error(describeStartupError(error, databaseUrl) ?? error);
+  process.exit(1);
 }

@@ -11,6 +11,7 @@ import type { HttpApp, ServerModule } from '../server-module';
 import { registerAccessControl } from './access';
 import { handleRequestError } from './error-handler';
 import { HttpError } from './http-error';
+import { registerOpenApi } from './openapi';
 
 export async function createHttpApp(context: Context, modules: ServerModule[]): Promise<HttpApp> {
   const { settings, clock } = context;
@@ -41,6 +42,7 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
     done();
   });
   registerAccessControl(app, context);
+  await registerOpenApi(app);
 
   for (const module of modules) {
     await app.register(async (scope: HttpApp) => module.registerRoutes?.(scope, context));

@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { pingDatabase } from '../../database/connection';
 import { HttpError } from '../../http/http-error';
 import type { ServerModule } from '../../server-module';
+import { deleteExpiredRowsJob } from './expired-rows';
 
 export const operationsModule: ServerModule = {
+  scheduledJobs: [deleteExpiredRowsJob],
   registerRoutes(app, context) {
     app.get(
       '/health',

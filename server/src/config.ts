@@ -1,0 +1,78 @@
+import { emailSchema } from '@hirebell/contracts/common';
+import { secureUrlSchema } from '@hirebell/contracts/secure-url';
+import { z } from 'zod';
+
+import { ConfigurationError } from './startup-errors';
+
+const originSchema = secureUrlSchema
+  .refine((url) => new URL(url).href === `${new URL(url).origin}/`, 'must be an origin, without a path')
+  .transform((url) => new URL(url).origin);
+
+const portSchema = z.coerce.number('must be a port number').int().min(1).max(65_535);
+
+export const databaseUrlSchema = z.url({
+  protocol: /^mysql$/,
+  error: (issue) =>
+    issue.input === undefined ? undefined : 'must have the form mysql://user:password@host:3306/database',
+});
+
+/** .env.example documents each setting. */
+export const configSchema = z
+  .object({
+    DATABASE_URL: databaseUrlSchema,
+    DATABASE_CONNECTION_LIMIT: z.coerce.number().int().min(4).default(20),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: portSchema.default(3000),
+    PUBLIC_URL: originSchema,
+    APP_URL: originSchema,
+    TRUSTED_PROXIES: z
+      .string()
+      .transform((list) => list.split(',').map((entry) => entry.trim()))
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')))
+      .default([]),
+    SIGNING_SECRET: z.string().min(32, 'must have at least 32 characters'),
+    FILE_DIRECTORY: z.string(),
+    BOARD_CATALOG_FILE: z.string(),
+    BILLING_CURRENCY: z
+      .string()
+      .toUpperCase()
+      .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'must be an ISO 4217 code')
+      .default('USD'),
+    BASE_PRICE: z
+      .string()
+      .regex(/^\d{1,9}$/, 'must be an integer in minor units, such as 4900')
+      .transform(Number)
+      .default(4900),
+    PAYMENT_GATEWAY_URL: secureUrlSchema,
+    PAYMENT_GATEWAY_API_KEY: z.string(),
+    PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }),
+    IOS_BUNDLE_ID: z.string().default('com.hirebell.app'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_DOMAIN: z.hostname().toLowerCase(),
+    SUPPORT_EMAIL: z.string().pipe(emailSchema),
+    INBOUND_SMTP_PORT: portSchema.default(2525),
+    INBOUND_SMTP_KEY_FILE: z.string().optional(),
+    INBOUND_SMTP_CERT_FILE: z.string().optional(),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  })
+  // Candidates' documents render on PUBLIC_URL, and the web app keeps its bearer token in APP_URL's storage.
+  .refine((config) => config.APP_URL !== config.PUBLIC_URL, { path: ['APP_URL'], error: 'must differ from PUBLIC_URL' })
+  .refine((config) => !config.INBOUND_SMTP_KEY_FILE === !config.INBOUND_SMTP_CERT_FILE, {
+    path: ['INBOUND_SMTP_KEY_FILE'],
+    error: 'and INBOUND_SMTP_CERT_FILE must be set together',
+  });
+
+export type Config = z.output<typeof configSchema>;
+
+/** Parses environment variables, treating an empty one as missing. The error names every invalid setting. */
+export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, variables = process.env): z.output<Schema> {
+  const values = Object.fromEntries(
+    Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(values, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
+  throw new ConfigurationError(`Invalid settings: ${problems.join('; ')}`);
+}
