@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+
+import { getDocumentFormat, type DocumentLinks } from '@hirebell/contracts/documents';
+import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
+import { z } from 'zod';
+
+import { getCompanyFileKey } from '../../adapters/file-store';
+import type { Context } from '../../context';
+import { getErrorCode } from '../../errors';
+import { createNotFoundError } from '../../http/http-error';
+import { createSignedUrl } from '../../http/signed-url';
+import { detectMimeType } from './mime-type';
+
+const MAX_FILE_NAME_LENGTH = 200;
+// These can display "fdp.exe" as "exe.pdf".
+const BIDIRECTIONAL_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+export const storedDocumentSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  fileName: z.string(),
+  mimeType: z.string(),
+  byteCount: z.number(),
+});
+export type StoredDocument = z.output<typeof storedDocumentSchema>;
+
+type DocumentKey = Pick<StoredDocument, 'companyId' | 'id'>;
+
+function getContentKey({ companyId, id }: DocumentKey): string {
+  return getCompanyFileKey(companyId, 'documents', id);
+}
+
+// The routes read this copy, so they do not depend on the table that references the document.
+function getMetadataKey(document: DocumentKey): string {
+  return `${getContentKey(document)}.json`;
+}
+
+function normalizeFileName(fileName: string): string {
+  const baseName = normalizeSingleLineText(fileName.replace(BIDIRECTIONAL_CONTROLS, '').split(/[/\\]/).at(-1) ?? '');
+  const extension = /\.\w{1,10}$/.exec(baseName)?.[0] ?? '';
+  const stem = baseName.slice(0, baseName.length - extension.length) || 'document';
+  return truncateText(stem, MAX_FILE_NAME_LENGTH - extension.length) + extension;
+}
+
+/** Resolves once the file is on durable storage. Call it before the transaction that stores the result. */
+export async function storeDocument(
+  { fileStore }: Context,
+  companyId: string,
+  { fileName, content }: { fileName: string; content: Buffer },
+): Promise<StoredDocument> {
+  const document = {
+    id: randomUUID(),
+    companyId,
+    fileName: normalizeFileName(fileName),
+    mimeType: await detectMimeType(content),
+    byteCount: content.length,
+  };
+  await Promise.all([
+    fileStore.writeFile(getContentKey(document), content),
+    fileStore.writeFile(getMetadataKey(document), Buffer.from(JSON.stringify(document))),
+  ]);
+  return document;
+}
+
+export async function deleteDocument({ fileStore }: Context, document: DocumentKey): Promise<void> {
+  await fileStore.deleteFiles(getMetadataKey(document));
+  await fileStore.deleteFiles(getContentKey(document));
+}
+
+export function openDocument({ fileStore }: Context, document: DocumentKey): Promise<Readable> {
+  return fileStore.openReadStream(getContentKey(document));
+}
+
+export async function getDocument({ fileStore }: Context, key: DocumentKey): Promise<StoredDocument> {
+  const metadata = await fileStore.readFile(getMetadataKey(key)).catch((error: unknown) => {
+    throw getErrorCode(error) === 'ENOENT' ? createNotFoundError('Document', key.id) : error;
+  });
+  return storedDocumentSchema.parse(JSON.parse(metadata.toString()));
+}
+
+export function createDocumentUrl(
+  context: Context,
+  { companyId, id }: DocumentKey,
+  resource: 'file' | 'viewer' | 'text',
+): string {
+  return createSignedUrl(context, `/documents/${companyId}/${id}/${resource}`);
+}
+
+export function describeDocument(context: Context, document: StoredDocument): DocumentLinks {
+  const { id, fileName, mimeType, byteCount } = document;
+  return {
+    id,
+    fileName,
+    mimeType,
+    byteCount,
+    fileUrl: createDocumentUrl(context, document, 'file'),
+    viewerUrl: getDocumentFormat(mimeType) ? createDocumentUrl(context, document, 'viewer') : null,
+  };
+}
