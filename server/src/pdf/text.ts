@@ -1,0 +1,126 @@
+// pdfkit draws a string in one font and has no fallback, so lines are broken and drawn here, run by run.
+
+import { lightColors } from '@hirebell/contracts/design-tokens';
+import type { Font } from 'fontkit';
+
+import type { PdfDocument } from './document';
+import { findFont, type PdfFontWeight } from './fonts';
+
+export interface PdfTextStyle {
+  /** In points, like every other length. */
+  size: number;
+  weight?: PdfFontWeight;
+  /** Wraps at this width. Without it the text is one line. */
+  width?: number;
+  /** A multiple of `size`. */
+  lineHeight?: number;
+  /** Ends the last line with an ellipsis when the text needs more lines. */
+  maxLines?: number;
+}
+
+export interface PdfTextOptions extends PdfTextStyle {
+  x: number;
+  /** The top of the first line. */
+  y: number;
+  color?: string;
+  /** Relative to `width`. */
+  align?: keyof typeof ALIGNMENT_FACTORS;
+}
+
+interface TextRun {
+  font: Font;
+  text: string;
+}
+
+const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
+const DEFAULT_LINE_HEIGHT = 1.3;
+/** Half of Geist's cap height in em: the distance from the middle of a line to its baseline. */
+const BASELINE_OFFSET = 0.355;
+const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+
+function splitGraphemes(text: string): string[] {
+  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
+}
+
+/** A grapheme that no font has is left out, because it would print as a box. */
+function splitRuns(text: string, { weight = 'regular' }: PdfTextStyle): TextRun[] {
+  const runs: TextRun[] = [];
+  for (const grapheme of splitGraphemes(text)) {
+    const font = findFont(grapheme, weight);
+    if (!font) continue;
+    // Words in one font share a run, so that a right-to-left phrase is reversed as a whole.
+    const separator = runs.at(-1)?.text === ' ' && runs.at(-2)?.font === font ? runs.pop()?.text : '';
+    const lastRun = runs.at(-1);
+    if (lastRun?.font === font) lastRun.text += `${separator}${grapheme}`;
+    else runs.push({ font, text: grapheme });
+  }
+  return runs;
+}
+
+// With `features`, pdfkit shapes a whole run instead of each word separately.
+function createRunOptions(): PDFKit.Mixins.TextOptions {
+  return { features: [], lineBreak: false, baseline: 'alphabetic' };
+}
+
+function measureRun(document: PdfDocument, { font, text }: TextRun, size: number): number {
+  return document.font(font).fontSize(size).widthOfString(text, createRunOptions());
+}
+
+function measureLine(document: PdfDocument, line: string, style: PdfTextStyle): number {
+  return splitRuns(line, style).reduce((width, run) => width + measureRun(document, run, style.size), 0);
+}
+
+function breakLines(document: PdfDocument, text: string, style: PdfTextStyle): string[] {
+  const { width = Infinity, maxLines = Infinity } = style;
+  const fitsWidth = (line: string) => measureLine(document, line.trimEnd(), style) <= width;
+
+  const lines: string[] = [];
+  for (const paragraph of text.normalize('NFC').split('\n')) {
+    const words = fitsWidth(paragraph) ? [paragraph] : paragraph.split(/(?<= )/);
+    let line = '';
+    for (const segment of words.flatMap((word) => (fitsWidth(word) ? word : splitGraphemes(word)))) {
+      if (line !== '' && !fitsWidth(line + segment)) {
+        lines.push(line.trimEnd());
+        line = '';
+      }
+      line += segment;
+    }
+    lines.push(line.trimEnd());
+  }
+  if (lines.length <= maxLines) return lines;
+
+  const lastGraphemes = splitGraphemes(lines[maxLines - 1] ?? '');
+  while (lastGraphemes.length > 0 && !fitsWidth(`${lastGraphemes.join('')}…`)) lastGraphemes.pop();
+  return [...lines.slice(0, maxLines - 1), `${lastGraphemes.join('')}…`];
+}
+
+function getLineHeight({ size, lineHeight = DEFAULT_LINE_HEIGHT }: PdfTextStyle): number {
+  return size * lineHeight;
+}
+
+/** Returns the size of the box that drawText() fills. */
+export function measureText(document: PdfDocument, text: string, style: PdfTextStyle) {
+  const lines = breakLines(document, text, style);
+  return {
+    width: Math.max(...lines.map((line) => measureLine(document, line, style))),
+    height: lines.length * getLineHeight(style),
+  };
+}
+
+/** Draws `text` and returns the y coordinate below its last line. It never adds a page. */
+export function drawText(document: PdfDocument, text: string, options: PdfTextOptions): number {
+  const { size, width = 0, color = lightColors.onSurface, align = 'left' } = options;
+  const lineHeight = getLineHeight(options);
+  let { y } = options;
+  document.fillColor(color);
+  for (const line of breakLines(document, text, options)) {
+    let x = options.x + (width - measureLine(document, line, options)) * ALIGNMENT_FACTORS[align];
+    const baselineY = y + lineHeight / 2 + size * BASELINE_OFFSET;
+    for (const run of splitRuns(line, options)) {
+      document.font(run.font).fontSize(size).text(run.text, x, baselineY, createRunOptions());
+      x += measureRun(document, run, size);
+    }
+    y += lineHeight;
+  }
+  return y;
+}
