@@ -37,6 +37,11 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
+export function getInitials(name: string): string {
+  const initials = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return (initials.length > 1 ? `${initials[0]}${initials.at(-1)}` : (initials[0] ?? '?')).toUpperCase();
+}
+
 const integerFormat = new Intl.NumberFormat('en-US');
 
 export function formatInteger(value: number): string {

@@ -1,12 +1,9 @@
-import type { FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Level, type Logger } from 'pino';
 
 import { getErrorCode } from './errors';
 
 export function createLogger(level: Level | 'silent', destination?: DestinationStream): Logger {
   const serializers = {
-    // The query string can hold a URL signature or a feed key.
-    req: (request: FastifyRequest) => ({ method: request.method, path: request.url.split('?')[0] }),
     // An allowlist, because a driver error also carries its SQL text with the bound values.
     err: (error: unknown) =>
       error instanceof Error

@@ -1,3 +1,4 @@
+import { getInitials } from '@hirebell/contracts/text';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
@@ -14,11 +15,6 @@ interface InitialsAvatarProps {
   /** People are round; a company is a rounded square. */
   shape?: 'circle' | 'square';
   imageUrl?: string | null;
-}
-
-function getInitials(name: string): string {
-  const initials = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
-  return (initials.length > 1 ? `${initials[0]}${initials.at(-1)}` : (initials[0] ?? '?')).toUpperCase();
 }
 
 export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: InitialsAvatarProps) {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { MAX_JSON_BYTES, SERVER_TIME_HEADER } from '@hirebell/contracts/common';
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -12,12 +11,14 @@ import { registerAccessControl } from './access';
 import { handleRequestError } from './error-handler';
 import { HttpError } from './http-error';
 import { registerOpenApi } from './openapi';
+import { SECURITY_HEADERS } from './security-headers';
 
 export async function createHttpApp(context: Context, modules: ServerModule[]): Promise<HttpApp> {
   const { settings, clock } = context;
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app: HttpApp = fastify({
     loggerInstance,
+    disableRequestLogging: true,
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
@@ -30,15 +31,31 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
     throw new HttpError(404, 'not_found', `No ${request.method} route matches this path`);
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(cors, {
     origin: [settings.appUrl],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply
+      .headers(SECURITY_HEADERS)
+      .header('x-request-id', request.id)
+      .header(SERVER_TIME_HEADER, clock.now().getTime());
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    // The route pattern, not the URL: a URL can hold a signature, a feed key or a file name.
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        statusCode: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+        userId: request.actor?.userId,
+      },
+      'Request completed',
+    );
     done();
   });
   registerAccessControl(app, context);
