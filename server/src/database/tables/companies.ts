@@ -1,6 +1,8 @@
 import type { Role } from '@hirebell/contracts/companies';
 import type { GeneratedAlways } from 'kysely';
 
+import type { BooleanColumn } from '../columns';
+
 export interface CompanyTables {
   companies: {
     id: string;
@@ -26,6 +28,10 @@ export interface CompanyTables {
     role: Role;
     status: 'invited' | 'active' | 'removed';
     invitedEmail: string;
+    /** Null until the invite's task has generated a code, and again once the code is used or replaced. */
+    inviteCodeHash: Buffer | null;
+    inviteExpiresAt: Date | null;
+    inviteDeliveryFailed: BooleanColumn;
     createdAt: Date;
     activeFlag: GeneratedAlways<1 | null>;
   };

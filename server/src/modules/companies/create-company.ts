@@ -6,8 +6,8 @@ import { normalizeSearchText } from '@hirebell/contracts/text';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
-import { HttpError } from '../../http/http-error';
 import { generateCode } from '../../secrets';
+import { createMembershipConflictError, deleteUnreadRows, lockActorUser } from './memberships';
 
 const DEFAULT_LOCALE_FIELDS = { country: 'US', timeZone: 'UTC', currency: 'USD' };
 
@@ -21,25 +21,11 @@ function createSlug(name: string): string {
 
 /** Creates a company with `userId` as its owner and returns its id. */
 export function createCompany(context: Context, userId: string, fields: CreateCompanyRequest): Promise<string> {
-  return runTransaction(context, async ({ database, clock }) => {
-    const user = await database
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', userId)
-      .forUpdate()
-      .executeTakeFirstOrThrow();
-    const membership = await database
-      .selectFrom('memberships')
-      .select('companyId')
-      .where('userId', '=', userId)
-      .where('activeFlag', '=', 1)
-      .executeTakeFirst();
-    if (membership)
-      throw new HttpError(
-        409,
-        'already_in_company',
-        `userId ${userId} is an active member of companyId ${membership.companyId}`,
-      );
+  return runTransaction(context, async (transaction) => {
+    const { database, clock } = transaction;
+    const user = await lockActorUser(transaction, userId);
+    if (user.membership) throw createMembershipConflictError(userId, user.membership.companyId);
+    await deleteUnreadRows(transaction, userId);
 
     const createdAt = clock.now();
     const company = {

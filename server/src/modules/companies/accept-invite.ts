@@ -1,0 +1,77 @@
+import type { AcceptInviteRequest } from '@hirebell/contracts/team';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Context } from '../../context';
+import { lockCompanyRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { createNotFoundError, HttpError } from '../../http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
+import { hashCode } from '../../secrets';
+import { createMembershipConflictError, createOwnerConflictError, endMembership, lockActorUser } from './memberships';
+
+// Keyed by email and not by user, so that deleting and recreating the account does not reset the count.
+const ATTEMPT_LIMIT: RateLimit = {
+  name: 'invite_attempts_per_email',
+  maxCount: 10,
+  windowMs: 15 * millisecondsInMinute,
+};
+
+async function getValidInvite({ database, settings, clock }: Context, email: string, code: string) {
+  const invite = await database
+    .selectFrom('memberships')
+    .select(['id', 'companyId', 'inviteExpiresAt'])
+    .where('invitedEmail', '=', email)
+    .where('inviteCodeHash', '=', hashCode(settings, code))
+    .where('status', '=', 'invited')
+    .executeTakeFirst();
+  if (!invite?.inviteExpiresAt) {
+    throw new HttpError(400, 'invalid_code', 'code does not match a pending invite for the email of the caller', {
+      fields: {
+        code: `That code doesn’t match an invite for ${email}. Use the newest invite email, and the address it was sent to.`,
+      },
+    });
+  }
+  if (invite.inviteExpiresAt <= clock.now()) {
+    throw new HttpError(
+      400,
+      'invite_expired',
+      `Invite ${invite.id} expired at ${invite.inviteExpiresAt.toISOString()}`,
+      {
+        fields: { code: 'This invite has expired. Ask the owner to resend it.' },
+      },
+    );
+  }
+  return invite;
+}
+
+/** Makes `userId` a member of the inviting company and returns that company's id. */
+export async function acceptInvite(
+  context: Context,
+  userId: string,
+  { code, leaveCurrentCompany }: AcceptInviteRequest,
+): Promise<string> {
+  const { email } = await context.database
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+  await enforceRateLimit(context, ATTEMPT_LIMIT, email);
+  const { companyId } = await getValidInvite(context, email, code);
+
+  await runTransaction(context, async (transaction) => {
+    await lockCompanyRow(transaction, companyId);
+    // A resend, a revocation or another acceptance may have committed before the lock.
+    const invite = await getValidInvite(transaction, email, code);
+    const { membership } = await lockActorUser(transaction, userId);
+    if (membership && !leaveCurrentCompany) throw createMembershipConflictError(userId, membership.companyId);
+    if (membership?.role === 'owner') throw createOwnerConflictError(userId);
+
+    await endMembership(transaction, userId);
+    await transaction.database
+      .updateTable('memberships')
+      .set({ status: 'active', userId, inviteCodeHash: null, inviteExpiresAt: null })
+      .where('id', '=', invite.id)
+      .execute();
+  });
+  return companyId;
+}

@@ -1,0 +1,70 @@
+import { idSchema, type Page, type PageQuery } from '@hirebell/contracts/common';
+import type { Invite, Membership } from '@hirebell/contracts/team';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { prepareQuery } from '../../database/prepared-query';
+import type { TableRow } from '../../database/schema';
+import { createPage, decodeCursor } from '../../http/pagination';
+
+const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+
+export function mapInviteRow(row: TableRow<'memberships'>): Invite {
+  return {
+    id: row.id,
+    status: 'invited',
+    role: row.role,
+    invitedEmail: row.invitedEmail,
+    expiresAt: (row.inviteExpiresAt ?? row.createdAt).toISOString(),
+    deliveryFailed: row.inviteDeliveryFailed === 1,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+const selectMemberships = prepareQuery(
+  (
+    database,
+    { companyId, createdAt, id, rowCount }: { companyId: string; createdAt: Date; id: string; rowCount: number },
+  ) =>
+    database
+      .selectFrom('memberships')
+      .leftJoin('users', 'users.id', 'memberships.userId')
+      .selectAll('memberships')
+      .select(['users.name', 'users.email'])
+      .where('companyId', '=', companyId)
+      .where('status', '!=', 'removed')
+      .where((eb) =>
+        eb('memberships.createdAt', '>', createdAt).or(
+          eb('memberships.createdAt', '=', createdAt).and('memberships.id', '>', id),
+        ),
+      )
+      .orderBy('memberships.createdAt')
+      .orderBy('memberships.id')
+      .limit(rowCount),
+);
+
+/** Lists the active members and the pending invites, oldest first. */
+export async function listMemberships(
+  { database }: Context,
+  companyId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Membership>> {
+  const [createdAt, id] = cursor ? decodeCursor(cursor, sortKeySchema) : [0, ''];
+  const rows = await selectMemberships(database, {
+    companyId,
+    createdAt: new Date(createdAt),
+    id,
+    rowCount: limit + 1,
+  });
+  return createPage(
+    rows,
+    limit,
+    (row) => [row.createdAt, row.id],
+    (row): Membership => {
+      const { userId, role, name, email } = row;
+      return userId === null || name === null || email === null
+        ? mapInviteRow(row)
+        : { id: row.id, status: 'active', userId, role, name, email, createdAt: row.createdAt.toISOString() };
+    },
+  );
+}

@@ -1,0 +1,94 @@
+// Every change of a membership locks the company's row and then the user's row, and reads the role after both.
+
+import type { Context } from '../../context';
+import type { TableRow } from '../../database/schema';
+import { lockCompanyRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { createNotFoundError, HttpError } from '../../http/http-error';
+import type { MemberActor } from '../../http/sessions';
+
+export function createMembershipConflictError(userId: string, companyId: string): HttpError {
+  return new HttpError(409, 'already_in_company', `userId ${userId} is an active member of companyId ${companyId}`);
+}
+
+export function createOwnerConflictError(userId: string): HttpError {
+  return new HttpError(409, 'user_is_owner', `userId ${userId} must first transfer ownership or close the company`);
+}
+
+/** The route's access check precedes the lock, so a concurrent transfer may have changed the owner since. */
+export async function lockOwnedCompany(
+  transaction: Context,
+  { companyId, userId }: MemberActor,
+): Promise<TableRow<'companies'>> {
+  const company = await lockCompanyRow(transaction, companyId);
+  if (company.ownerId !== userId)
+    throw new HttpError(403, 'owner_required', `userId ${userId} is not the owner of companyId ${companyId}`);
+  return company;
+}
+
+async function lockUser({ database }: Context, userId: string) {
+  const user = await database
+    .selectFrom('users')
+    .select(['name', 'email'])
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirst();
+  const membership = await database
+    .selectFrom('memberships')
+    .select(['companyId', 'role'])
+    .where('userId', '=', userId)
+    .where('activeFlag', '=', 1)
+    .executeTakeFirst();
+  return user && { ...user, membership };
+}
+
+/** Locks the caller's row and returns it with the active membership, if any. */
+export async function lockActorUser(transaction: Context, userId: string) {
+  const user = await lockUser(transaction, userId);
+  if (!user) throw new HttpError(401, 'unauthenticated', `userId ${userId} has been deleted`);
+  return user;
+}
+
+/** Locks the row of an active member other than the owner. */
+export async function lockMemberUser(transaction: Context, companyId: string, userId: string) {
+  const user = await lockUser(transaction, userId);
+  if (user?.membership?.companyId !== companyId) throw createNotFoundError('Member', userId);
+  if (user.membership.role === 'owner') throw createOwnerConflictError(userId);
+  return user;
+}
+
+/**
+ * Unread rows are keyed by user and not by company. They are deleted on joining as well as on leaving, because
+ * a delivery that listed the members just before a removal can insert one just after it.
+ */
+export async function deleteUnreadRows({ database }: Context, userId: string): Promise<void> {
+  for (const table of ['unread_applicants', 'unread_applicant_counts', 'unread_conversations'] as const)
+    await database.deleteFrom(table).where('userId', '=', userId).execute();
+}
+
+/** Requests and queued pushes both read the membership, so both end with this transaction. */
+export async function endMembership(transaction: Context, userId: string): Promise<void> {
+  await transaction.database
+    .updateTable('memberships')
+    .set({ status: 'removed' })
+    .where('userId', '=', userId)
+    .where('activeFlag', '=', 1)
+    .execute();
+  await deleteUnreadRows(transaction, userId);
+}
+
+export function removeMember(context: Context, owner: MemberActor, userId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockOwnedCompany(transaction, owner);
+    await lockMemberUser(transaction, owner.companyId, userId);
+    await endMembership(transaction, userId);
+  });
+}
+
+export function leaveCompany(context: Context, { companyId, userId }: MemberActor): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockCompanyRow(transaction, companyId);
+    await lockMemberUser(transaction, companyId, userId);
+    await endMembership(transaction, userId);
+  });
+}

@@ -1,0 +1,67 @@
+import { idParamsSchema, idSchema, pageQuerySchema } from '@hirebell/contracts/common';
+import { companySchema } from '@hirebell/contracts/companies';
+import { acceptInviteSchema, createInviteSchema, inviteSchema, membershipPageSchema } from '@hirebell/contracts/team';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { getActor, getMember } from '../../http/access';
+import type { HttpApp } from '../../server-module';
+import { acceptInvite } from './accept-invite';
+import { getCompany } from './company-queries';
+import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';
+import { listMemberships } from './membership-queries';
+import { leaveCompany, removeMember } from './memberships';
+
+function getInviteSender(request: FastifyRequest): InviteSender {
+  return { ...getMember(request), ipAddress: request.ip };
+}
+
+export function registerTeamRoutes(app: HttpApp, context: Context): void {
+  app.get(
+    '/members',
+    { config: { access: 'member' }, schema: { querystring: pageQuerySchema, response: { 200: membershipPageSchema } } },
+    (request) => listMemberships(context, getMember(request).companyId, request.query),
+  );
+
+  app.delete(
+    '/members/:userId',
+    { config: { access: 'owner' }, schema: { params: z.object({ userId: idSchema }) } },
+    async (request, reply) => {
+      await removeMember(context, getMember(request), request.params.userId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post('/company/leave', { config: { access: 'member' } }, async (request, reply) => {
+    await leaveCompany(context, getMember(request));
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/invites',
+    { config: { access: 'owner' }, schema: { body: createInviteSchema, response: { 200: inviteSchema } } },
+    (request) => createInvite(context, getInviteSender(request), request.body.email),
+  );
+
+  app.post(
+    '/invites/:id/resend',
+    { config: { access: 'owner' }, schema: { params: idParamsSchema, response: { 200: inviteSchema } } },
+    (request) => resendInvite(context, getInviteSender(request), request.params.id),
+  );
+
+  app.delete(
+    '/invites/:id',
+    { config: { access: 'owner' }, schema: { params: idParamsSchema } },
+    async (request, reply) => {
+      await revokeInvite(context, getMember(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/invites/accept',
+    { config: { access: 'user' }, schema: { body: acceptInviteSchema, response: { 200: companySchema } } },
+    async (request) => getCompany(context, await acceptInvite(context, getActor(request).userId, request.body)),
+  );
+}
