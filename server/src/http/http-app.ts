@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import cors from '@fastify/cors';
 import { MAX_JSON_BYTES, SERVER_TIME_HEADER } from '@hirebell/contracts/common';
-import fastify, { type FastifyBaseLogger } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Context } from '../context';
@@ -18,7 +18,7 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app: HttpApp = fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
