@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** The Android notification channel that the app creates and every push names. */
+export const PUSH_CHANNEL_ID = 'hiring';
+
 export const pushTokenSchema = z.object({
   token: z.string().regex(/^[\x21-\x7e]{1,512}$/),
   platform: z.enum(['ios', 'android']),

@@ -1,0 +1,34 @@
+import { formatCount } from '@hirebell/contracts/text';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Notice } from '@/components/ui/notice';
+import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
+import { useUnsentWriteCount } from '@/lib/offline/write-queue';
+import { signOut } from '@/lib/session/session';
+
+export function SignOutSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
+  const unsentCount = useUnsentWriteCount();
+  const { closeThenRun, onDismiss } = useSheetDismissal(onClose);
+
+  return (
+    <ConfirmSheet
+      {...{ visible, onClose, onDismiss }}
+      title="Sign out?"
+      text="Notifications stop and everything saved on this device is removed. Your live jobs keep running."
+      cancelLabel="Stay signed in"
+      confirmButton={{
+        label: unsentCount > 0 ? 'Discard and sign out' : 'Sign out',
+        variant: 'destructive',
+        onPress: () => closeThenRun(() => void signOut()),
+      }}
+    >
+      {unsentCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(unsentCount, 'change hasn’t', 'changes haven’t')} been sent`}
+          text="Unsent drafts, notes, messages and other changes are lost if you sign out now."
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
