@@ -21,7 +21,16 @@ interface FontFamily {
 }
 
 /** In order of preference. A family is read from disk only when the earlier ones lack a character. */
-const FONT_FAMILIES: FontFamily[] = [{ packageName: '@expo-google-fonts/geist', filePrefix: 'Geist' }];
+const FONT_FAMILIES: FontFamily[] = [
+  { packageName: '@expo-google-fonts/geist', filePrefix: 'Geist' },
+  { packageName: '@expo-google-fonts/noto-sans', filePrefix: 'NotoSans' },
+  { packageName: '@expo-google-fonts/noto-sans-arabic', filePrefix: 'NotoSansArabic' },
+  { packageName: '@expo-google-fonts/noto-sans-hebrew', filePrefix: 'NotoSansHebrew' },
+  { packageName: '@expo-google-fonts/noto-sans-thai', filePrefix: 'NotoSansThai' },
+  { packageName: '@expo-google-fonts/noto-emoji', filePrefix: 'NotoEmoji' },
+  { packageName: '@expo-google-fonts/noto-sans-sc', filePrefix: 'NotoSansSC' },
+  { packageName: '@expo-google-fonts/noto-sans-kr', filePrefix: 'NotoSansKR' },
+];
 
 const fontsBySpecifier = new Map<string, Font>();
 
