@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createPageSchema, idSchema } from './common';
+
 export const boardIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,39}$/, 'Choose a board from the list.');
 
 export const boardSchema = z.object({
@@ -13,11 +15,17 @@ export const boardSchema = z.object({
 });
 export type Board = z.output<typeof boardSchema>;
 
+export const boardPageSchema = createPageSchema(boardSchema);
+
 export const distributionStatusSchema = z.enum(['pending', 'live', 'failed', 'removed']);
 export type DistributionStatus = z.output<typeof distributionStatusSchema>;
 
 export const boardDeliverySchema = z.enum(['api', 'feed']);
 export type BoardDelivery = z.output<typeof boardDeliverySchema>;
+
+/** An unreachable board is retried with backoff. A rejected ad waits for an edit or a manual retry. */
+export const failureTypeSchema = z.enum(['unreachable', 'rejected']);
+export type FailureType = z.output<typeof failureTypeSchema>;
 
 export const boardDistributionSchema = z.object({
   id: z.string(),
@@ -29,5 +37,17 @@ export const boardDistributionSchema = z.object({
   status: distributionStatusSchema,
   externalRef: z.string().nullable(),
   error: z.string().nullable(),
+  failureType: failureTypeSchema.nullable(),
+  /** Whether the board has accepted any revision. Such a board may show older text while pending or failed. */
+  hasBeenLive: z.boolean(),
 });
 export type BoardDistribution = z.output<typeof boardDistributionSchema>;
+
+export const distributionPageSchema = createPageSchema(boardDistributionSchema);
+
+export const distributeRequestSchema = z.object({
+  jobId: idSchema,
+  /** Defaults to every board of the job. */
+  boardIds: z.array(boardIdSchema).min(1, 'Choose at least one board.').max(1000).optional(),
+});
+export type DistributeRequest = z.output<typeof distributeRequestSchema>;

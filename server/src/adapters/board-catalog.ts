@@ -1,18 +1,82 @@
-import type { BoardDelivery } from '@hirebell/contracts/boards';
-import { BUILT_IN_SOURCE_NAMES, isBuiltInSourceId } from '@hirebell/contracts/sources';
+import { readFileSync } from 'node:fs';
 
-export interface CatalogBoard {
-  id: string;
-  name: string;
-  premium: boolean;
-  price: number;
-  audience: string | null;
-  delivery: BoardDelivery;
+import { boardIdSchema } from '@hirebell/contracts/boards';
+import { BUILT_IN_SOURCE_NAMES, isBuiltInSourceId } from '@hirebell/contracts/sources';
+import { z } from 'zod';
+
+const LOOPBACK_URL_PATTERN = /^http:\/\/(?:localhost|127\.0\.0\.1|\[::1\])(?::\d+)?(?:\/|$)/;
+
+const commonBoardShape = {
+  id: z
+    .string()
+    .refine((id) => boardIdSchema.safeParse(id).success, 'must be 1 to 40 lower-case letters, digits or hyphens')
+    .refine((id): boolean => !isBuiltInSourceId(id), 'is reserved for a built-in source'),
+  name: z.string().trim().min(1).max(80),
+  premium: z.boolean().default(false),
+  /** In minor units of the billing currency. */
+  price: z.int().min(0).max(10_000_000).default(0),
+  audience: z.string().trim().min(1).max(120).nullable().default(null),
   /** Signs requests in both directions. */
-  secret: string;
+  secret: z.string().min(32),
+};
+
+const catalogBoardSchema = z
+  .discriminatedUnion('delivery', [
+    z.strictObject({
+      ...commonBoardShape,
+      delivery: z.literal('api'),
+      endpointUrl: z
+        .url({ abort: true })
+        .refine((url) => url.startsWith('https://') || LOOPBACK_URL_PATTERN.test(url), 'must use https'),
+    }),
+    z.strictObject({
+      ...commonBoardShape,
+      delivery: z.literal('feed'),
+      /** Separate from `secret`, because it is part of a URL that proxies may log. */
+      feedKey: z.string().regex(/^[\w-]{32,200}$/, 'must be 32 to 200 letters, digits, hyphens or underscores'),
+    }),
+  ])
+  .refine(({ premium, price }) => premium === price > 0, {
+    path: ['price'],
+    error: 'must be above 0 for a premium board and 0 for a standard board',
+  });
+
+const catalogFileSchema = z.strictObject({
+  boards: z.array(catalogBoardSchema).superRefine((boards, context) => {
+    const seenIds = new Set<string>();
+    for (const [index, { id }] of boards.entries()) {
+      if (seenIds.has(id)) context.addIssue({ code: 'custom', path: [index, 'id'], message: `duplicates id ${id}` });
+      seenIds.add(id);
+    }
+  }),
+});
+
+export type CatalogBoard = z.output<typeof catalogBoardSchema>;
+export type ApiBoard = Extract<CatalogBoard, { delivery: 'api' }>;
+export type FeedBoard = Extract<CatalogBoard, { delivery: 'feed' }>;
+export type BoardCatalog = ReadonlyMap<string, CatalogBoard>;
+
+function readCatalogJson(filePath: string): unknown {
+  // TextDecoder drops the byte order mark that some editors write.
+  const text = new TextDecoder().decode(readFileSync(filePath));
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    // The parser's own message can quote the file, which holds secrets.
+    const position = / at position \d+/.exec(String(error))?.[0] ?? '';
+    throw new Error(`Board catalog ${filePath} is not valid JSON${position}`);
+  }
 }
 
-export type BoardCatalog = ReadonlyMap<string, CatalogBoard>;
+/** Reads a catalog file. Throws an error that names every invalid field. */
+export function loadBoardCatalog(filePath: string): BoardCatalog {
+  const result = catalogFileSchema.safeParse(readCatalogJson(filePath));
+  if (!result.success) {
+    const problems = result.error.issues.map(({ path, message }) => `${z.core.toDotPath(path) || 'root'}: ${message}`);
+    throw new Error(`Board catalog ${filePath} is invalid. ${problems.join('; ')}`);
+  }
+  return new Map(result.data.boards.map((board) => [board.id, board]));
+}
 
 /** Returns the display name of an applicant's source, or its id when the board has left the catalog. */
 export function getSourceName(catalog: BoardCatalog, sourceId: string): string {

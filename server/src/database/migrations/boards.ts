@@ -1,7 +1,6 @@
 import { BOARD_ID, ID, TABLE_OPTIONS } from './ddl';
 
 export const boardMigrations = {
-  // No foreign key on jobId: the removal calls of a closed company outlive its jobs.
   '0400_create_distributions': `CREATE TABLE IF NOT EXISTS distributions (
     jobId ${ID} NOT NULL,
     boardId ${BOARD_ID} NOT NULL,
@@ -13,8 +12,10 @@ export const boardMigrations = {
     revision INT NOT NULL DEFAULT 1,
     externalRef VARCHAR(200) NULL,
     error VARCHAR(300) NULL,
+    failureType ENUM('unreachable', 'rejected') NULL,
     firstLiveAt DATETIME(3) NULL,
-    PRIMARY KEY (jobId, boardId)
+    PRIMARY KEY (jobId, boardId),
+    FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 
   '0410_create_job_events': `CREATE TABLE IF NOT EXISTS job_events (
@@ -23,6 +24,13 @@ export const boardMigrations = {
     type ENUM('posted', 'edited', 'reminded', 'refunded', 'closed', 'expired', 'reposted') NOT NULL,
     detail VARCHAR(200) NULL,
     createdAt DATETIME(3) NOT NULL,
+    FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '0420_create_expiry_notices': `CREATE TABLE IF NOT EXISTS expiry_notices (
+    jobId ${ID} NOT NULL,
+    daysBefore TINYINT NOT NULL,
+    PRIMARY KEY (jobId, daysBefore),
     FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 };

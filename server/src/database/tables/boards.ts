@@ -1,4 +1,4 @@
-import type { BoardDelivery, DistributionStatus } from '@hirebell/contracts/boards';
+import type { BoardDelivery, DistributionStatus, FailureType } from '@hirebell/contracts/boards';
 import type { Generated } from 'kysely';
 
 import type { BooleanColumn } from '../columns';
@@ -11,10 +11,12 @@ export interface BoardTables {
     boardName: string;
     premium: BooleanColumn;
     delivery: BoardDelivery;
+    /** `removed` is final. */
     status: DistributionStatus;
     revision: Generated<number>;
     externalRef: string | null;
     error: string | null;
+    failureType: FailureType | null;
     /** Null while the board has never shown the ad. */
     firstLiveAt: Date | null;
   };
@@ -25,4 +27,6 @@ export interface BoardTables {
     detail: string | null;
     createdAt: Date;
   };
+  /** The notices that were sent. `daysBefore` is 0 for the notice at expiry. */
+  expiry_notices: { jobId: string; daysBefore: number };
 }

@@ -6,7 +6,8 @@ import { prepareQuery } from '../../database/prepared-query';
 const selectDistributions = prepareQuery((database, { jobId }: { jobId: string }) =>
   database
     .selectFrom('distributions')
-    .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error'])
+    .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error', 'failureType'])
+    .select((eb) => eb('firstLiveAt', 'is not', null).as('hasBeenLive'))
     .where('jobId', '=', jobId)
     .orderBy('boardId'),
 );
@@ -22,6 +23,7 @@ export async function listDistributions(
     ...row,
     jobId,
     premium: row.premium === 1,
-    ...(hasEnded && { status: 'removed', error: null }),
+    hasBeenLive: row.hasBeenLive === 1,
+    ...(hasEnded && { status: 'removed', error: null, failureType: null }),
   }));
 }

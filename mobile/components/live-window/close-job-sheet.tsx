@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { showToast } from '@/components/ui/toast';
+import { getErrorText } from '@/lib/api/error-text';
+import { closeJob } from '@/lib/api/live-window';
+
+const ERROR_TEXTS = { job_not_live: 'This job has already ended.' };
+
+interface CloseJobSheetProps {
+  jobId: string;
+  visible: boolean;
+  onClose(): void;
+}
+
+export function CloseJobSheet({ jobId, visible, onClose }: CloseJobSheetProps) {
+  const closeMutation = useMutation({
+    mutationFn: () => closeJob(jobId),
+    onSuccess() {
+      onClose();
+      showToast('Job closed. Your applicants are still here.');
+    },
+  });
+
+  function dismissSheet(): void {
+    closeMutation.reset();
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title="Close this job early?"
+      text="The ad comes down from Hirebell and every board, and there’s no refund for the days left. You keep all your applicants and can repost later as a new post."
+      errorText={closeMutation.error ? getErrorText(closeMutation.error, ERROR_TEXTS) : undefined}
+      confirmButton={{
+        label: 'Close job',
+        variant: 'destructive',
+        offlineLabel: 'Connect to close this job',
+        loading: closeMutation.isPending,
+        onPress: () => closeMutation.mutate(),
+      }}
+      cancelLabel="Keep it live"
+      onClose={dismissSheet}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { BoardAd } from '../../adapters/board-client';
+import type { ServerSettings } from '../../context';
+import type { Database } from '../../database/connection';
+import { renderDescriptionHtml } from '../../description-html';
+import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
+
+/** Selects the ads that a board should show at `now`. One statement reads each text together with its revision. */
+export function selectBoardAds(database: Database, boardId: string, now: Date) {
+  return database
+    .selectFrom('jobs')
+    .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .select(['jobId', 'revision', 'distributions.status', 'shortCode', 'title', 'description', 'postedAt', 'expiresAt'])
+    .select(['location', 'jobs.city', 'jobs.region', 'jobs.country', 'remote', 'employmentType'])
+    .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency'])
+    .select(['companyId', 'companies.name as companyName', 'slug', 'logoId'])
+    .select((eb) =>
+      // The company's postcode is wrong for a job in another city.
+      eb
+        .case()
+        .when(eb('jobs.city', '=', eb.ref('companies.city')).and('jobs.region', '<=>', eb.ref('companies.region')))
+        .then(eb.ref('companies.postcode'))
+        .end()
+        .as('postcode'),
+    )
+    .$narrowType<{ postedAt: Date; expiresAt: Date }>()
+    .where('boardId', '=', boardId)
+    .where('distributions.status', '!=', 'removed')
+    .where('jobs.status', '=', 'live')
+    .where('expiresAt', '>', now);
+}
+
+export type BoardAdRow = Awaited<ReturnType<ReturnType<typeof selectBoardAds>['executeTakeFirstOrThrow']>>;
+
+export function mapBoardAd(settings: ServerSettings, boardId: string, row: BoardAdRow): BoardAd {
+  return {
+    title: row.title,
+    description: row.description,
+    descriptionHtml: renderDescriptionHtml(row.description),
+    location: row.location,
+    city: row.city,
+    region: row.region,
+    postcode: row.postcode,
+    country: row.country,
+    remote: row.remote === 1,
+    employmentType: row.employmentType,
+    payMin: row.payMin,
+    payMax: row.payMax,
+    payPeriod: row.payPeriod,
+    currency: row.currency,
+    company: {
+      name: row.companyName,
+      url: getCompanyPageUrl(settings, row.slug),
+      logoUrl: getLogoUrl(settings, row.companyId, row.logoId),
+    },
+    url: getJobPageUrl(settings, row.slug, row.jobId, boardId),
+    postedAt: row.postedAt.toISOString(),
+    expiresAt: row.expiresAt.toISOString(),
+  };
+}

@@ -1,0 +1,107 @@
+// Every function here runs in a transaction that has locked the job's row.
+
+import { randomUUID } from 'node:crypto';
+
+import { millisecondsInHour } from 'date-fns/constants';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+
+import type { CatalogBoard } from '../../adapters/board-catalog';
+import type { Context } from '../../context';
+import type { DatabaseSchema, TableRow } from '../../database/schema';
+import { enqueueTasks } from '../../tasks/task';
+import { deliverDistributionTask } from './delivery-task';
+
+/** Tasks are claimed in `runAt` order, so backdating puts a new ad ahead of a backlog of removals. */
+const PUBLICATION_DELAY_MS = -millisecondsInHour;
+
+type DistributionFilter = (eb: ExpressionBuilder<DatabaseSchema, 'distributions'>) => Expression<SqlBool>;
+type DistributionTarget = Pick<TableRow<'distributions'>, 'jobId' | 'boardId' | 'delivery'>;
+type NewBoard = Pick<CatalogBoard, 'id' | 'name' | 'premium' | 'delivery'>;
+
+function enqueuePublications(transaction: Context, targets: DistributionTarget[]): Promise<void> {
+  const payloads = targets.flatMap(({ jobId, boardId, delivery }) => (delivery === 'api' ? [{ jobId, boardId }] : []));
+  return enqueueTasks(transaction, deliverDistributionTask, payloads, { delayMs: PUBLICATION_DELAY_MS });
+}
+
+/** Sets `status` on the matching distributions that are not removed, and returns them with their new revision. */
+async function incrementRevisions({ database }: Context, filter: DistributionFilter, status: 'pending' | 'removed') {
+  const activeFilter: DistributionFilter = (eb) => eb('status', '!=', 'removed').and(filter(eb));
+  const nextRevision = sql<number>`revision + 1`;
+  const rows = await database
+    .selectFrom('distributions')
+    .select(['jobId', 'boardId', 'delivery', nextRevision.as('revision')])
+    .where(activeFilter)
+    .forUpdate()
+    .execute();
+  if (rows.length > 0) {
+    await database
+      .updateTable('distributions')
+      .set({ status, revision: nextRevision, error: null, failureType: null })
+      .where(activeFilter)
+      .execute();
+  }
+  return rows;
+}
+
+/** Returns the number of distributions that it removed. */
+async function removeMatchingDistributions(transaction: Context, filter: DistributionFilter): Promise<number> {
+  const rows = await incrementRevisions(transaction, filter, 'removed');
+  // A pending or failed board gets the removal too: it may have applied a request whose response was lost.
+  const payloads = rows.flatMap(({ jobId, boardId, delivery, revision }) =>
+    delivery === 'api' ? [{ jobId, boardId, removalRevision: revision }] : [],
+  );
+  await enqueueTasks(transaction, deliverDistributionTask, payloads);
+  return rows.length;
+}
+
+export async function insertDistributions(transaction: Context, jobId: string, boards: NewBoard[]): Promise<void> {
+  if (boards.length === 0) return;
+  const rows = boards.map(({ id, name, premium, delivery }) => [
+    jobId,
+    id,
+    randomUUID(),
+    name,
+    premium,
+    delivery,
+    'pending',
+  ]);
+  await sql`
+    INSERT INTO distributions (jobId, boardId, id, boardName, premium, delivery, status)
+    VALUES ${sql.val(rows)}`.execute(transaction.database);
+  await enqueuePublications(
+    transaction,
+    boards.map(({ id, delivery }) => ({ jobId, boardId: id, delivery })),
+  );
+}
+
+/** Sends a job that has just become live to every standard board and to its paid premium boards. */
+export function createDistributions(transaction: Context, jobId: string, premiumBoardIds: string[]): Promise<void> {
+  const { boardCatalog } = transaction;
+  const catalogBoards = [...boardCatalog.values()].filter(
+    ({ id, premium }) => !premium || premiumBoardIds.includes(id),
+  );
+  // A paid board that left the catalog during payment still gets a row, so that it fails visibly and is refunded.
+  const missingBoards = premiumBoardIds
+    .filter((id) => !boardCatalog.has(id))
+    .map((id): NewBoard => ({ id, name: id, premium: true, delivery: 'api' }));
+  return insertDistributions(transaction, jobId, [...catalogBoards, ...missingBoards]);
+}
+
+/** Sends the job's current text to `boardIds`, or to all of its boards. Removed boards stay removed. */
+export async function reviseDistributions(transaction: Context, jobId: string, boardIds?: string[]): Promise<void> {
+  if (boardIds?.length === 0) return;
+  const filter: DistributionFilter = (eb) =>
+    boardIds ? eb('jobId', '=', jobId).and('boardId', 'in', boardIds) : eb('jobId', '=', jobId);
+  await enqueuePublications(transaction, await incrementRevisions(transaction, filter, 'pending'));
+}
+
+/** Marks every board of the jobs as removed. The removal calls go out even if the jobs are deleted afterwards. */
+export async function removeDistributions(transaction: Context, jobIds: string[]): Promise<void> {
+  if (jobIds.length > 0) await removeMatchingDistributions(transaction, (eb) => eb('jobId', 'in', jobIds));
+}
+
+/** Removes a board that has never shown the ad. Returns false if it has, or if it is already removed. */
+export async function withdrawDistribution(transaction: Context, jobId: string, boardId: string): Promise<boolean> {
+  const filter: DistributionFilter = (eb) => eb.and({ jobId, boardId }).and('firstLiveAt', 'is', null);
+  return (await removeMatchingDistributions(transaction, filter)) > 0;
+}

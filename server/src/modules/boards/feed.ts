@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { rm, stat, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { finished } from 'node:stream/promises';
+
+import type { FastifyReply } from 'fastify';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { selectBoardAds } from './board-ads';
+import { FEED_FOOTER, renderFeedHeader, renderFeedJob } from './feed-xml';
+
+export const FEED_BATCH_SIZE = 200;
+
+type JobRevision = { jobId: string; revision: number };
+
+/** Yields the feed in batches, and appends the pending distributions of each batch to `pendingBatches`. */
+async function* generateFeed(context: Context, boardId: string, pendingBatches: JobRevision[][]) {
+  const { database, settings } = context;
+  const now = context.clock.now();
+  yield renderFeedHeader(settings);
+
+  // A job's expiresAt never changes, so concurrent writes cannot make this keyset skip or repeat one.
+  let cursor: { expiresAt: Date; jobId: string } | undefined = { expiresAt: now, jobId: '' };
+  while (cursor) {
+    const { expiresAt, jobId }: NonNullable<typeof cursor> = cursor;
+    const rows = await selectBoardAds(database, boardId, now)
+      .where((eb) => eb('expiresAt', '>', expiresAt).or(eb('expiresAt', '=', expiresAt).and('jobs.id', '>', jobId)))
+      .orderBy('expiresAt')
+      .orderBy('jobs.id')
+      .limit(FEED_BATCH_SIZE)
+      // Starting from another table would sort every live job for each batch.
+      .modifyFront(sql`STRAIGHT_JOIN`)
+      .execute();
+    const pendingRows = rows.filter((row) => row.status === 'pending');
+    if (pendingRows.length > 0)
+      pendingBatches.push(pendingRows.map((row) => ({ jobId: row.jobId, revision: row.revision })));
+    yield rows.map((row) => renderFeedJob(settings, boardId, row)).join('');
+    cursor = rows[FEED_BATCH_SIZE - 1];
+  }
+  yield FEED_FOOTER;
+}
+
+/** A job that was edited or ended during the fetch has a newer revision, and keeps its status. */
+function recordFeedPickup(context: Context, boardId: string, revisions: JobRevision[]): Promise<void> {
+  // The transaction provides the retry after a deadlock with the expiry job.
+  return runTransaction(context, async ({ database, clock }) => {
+    await database
+      .updateTable('distributions')
+      .set((eb) => ({
+        status: sql`IF(${eb.or(revisions.map((revision) => eb.and(revision)))}, 'live', status)`,
+        firstLiveAt: eb.fn.coalesce('firstLiveAt', eb.val(clock.now())),
+      }))
+      .where('boardId', '=', boardId)
+      .where(
+        'jobId',
+        'in',
+        revisions.map(({ jobId }) => jobId),
+      )
+      .where('status', '!=', 'removed')
+      .execute();
+  });
+}
+
+/**
+ * Streams a board's feed. A board removes every job that a feed omits, so the feed is completed in a
+ * temporary file first: a failure then answers 5xx instead of truncating a 200 response.
+ */
+export async function sendFeed(context: Context, boardId: string, reply: FastifyReply): Promise<void> {
+  const filePath = join(tmpdir(), `hirebell-feed-${randomUUID()}.xml`);
+  const pendingBatches: JobRevision[][] = [];
+  try {
+    await writeFile(filePath, generateFeed(context, boardId, pendingBatches), { flag: 'wx', mode: 0o600 });
+    const { size } = await stat(filePath);
+    void reply
+      .type('application/xml; charset=utf-8')
+      .headers({ 'content-length': size, 'cache-control': 'no-store' })
+      .send(createReadStream(filePath));
+    const [transfer] = await Promise.allSettled([finished(reply.raw)]);
+    if (transfer.status === 'rejected' || reply.statusCode !== 200) return;
+  } finally {
+    await rm(filePath, { force: true });
+  }
+  for (const revisions of pendingBatches) await recordFeedPickup(context, boardId, revisions);
+}
