@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { amountsSchema, lineItemSchema, TRIAL_PRICE_LABEL, type LineItem, type Quote } from './billing';
+import { formatCardLabel } from './cards';
+import { createPageSchema, timestampSchema } from './common';
+import { formatDate } from './dates';
+import { calculateExpiresAt } from './live-window';
+import { formatMoney } from './money';
+
+/** A snapshot taken when the payment settled. Only a refund changes it. */
+export const receiptSchema = amountsSchema.extend({
+  /** The id of the Posting. */
+  id: z.string(),
+  number: z.string(),
+  jobId: z.string(),
+  jobTitle: z.string(),
+  companyName: z.string(),
+  companyAddress: z.string(),
+  companyCountry: z.string(),
+  timeZone: z.string(),
+  issuedAt: timestampSchema,
+  card: z.object({ brand: z.string(), last4: z.string() }),
+  lineItems: z.array(lineItemSchema.extend({ refundStatus: z.enum(['pending', 'refunded']).nullable() })),
+  refundedAmount: z.number(),
+  refundedAt: timestampSchema.nullable(),
+});
+export type Receipt = z.output<typeof receiptSchema>;
+
+export const receiptPageSchema = createPageSchema(receiptSchema);
+
+export function getReceiptFileName({ number }: Pick<Receipt, 'number'>): string {
+  return `Hirebell receipt ${number}.pdf`;
+}
+
+export interface ReceiptRow {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}
+
+export function formatLineItemAmount(item: LineItem, { trial, currency }: Pick<Quote, 'trial' | 'currency'>): string {
+  return trial && item.boardId === null ? TRIAL_PRICE_LABEL : formatMoney(item.amount, currency);
+}
+
+/** The descriptive rows of a receipt, shared by the screen, the PDF and the email. */
+export function listReceiptDetailRows(receipt: Receipt): ReceiptRow[] {
+  const { issuedAt, timeZone } = receipt;
+  const expiresAt = calculateExpiresAt(new Date(issuedAt));
+  return [
+    { label: 'Job', value: receipt.jobTitle },
+    { label: 'Ad period', value: `${formatDate(issuedAt, timeZone, 'day')} – ${formatDate(expiresAt, timeZone)}` },
+    { label: 'Billed to', value: `${receipt.companyName}, ${receipt.companyAddress}` },
+    { label: 'Paid with', value: receipt.total > 0 ? formatCardLabel(receipt.card) : 'No charge' },
+  ];
+}
+
+/** The itemized rows of a receipt, shared by the screen, the PDF and the email. */
+export function listReceiptAmountRows(receipt: Receipt): ReceiptRow[] {
+  const { lineItems, total, refundedAmount, currency } = receipt;
+  const rows: ReceiptRow[] = lineItems.map((item) => ({
+    label: item.label,
+    value: formatLineItemAmount(item, receipt),
+  }));
+  rows.push({ label: 'Total paid', value: formatMoney(total, currency), isTotal: true });
+
+  for (const { label, amount, refundStatus } of lineItems) {
+    if (!refundStatus) continue;
+    const prefix = refundStatus === 'pending' ? 'Refund on its way' : 'Refund';
+    rows.push({ label: `${prefix} for ${label}`, value: formatMoney(-amount, currency) });
+  }
+  if (refundedAmount > 0)
+    rows.push({ label: 'Total after refund', value: formatMoney(total - refundedAmount, currency), isTotal: true });
+  return rows;
+}

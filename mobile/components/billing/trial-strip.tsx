@@ -1,0 +1,43 @@
+import { TRIAL_DAYS } from '@hirebell/contracts/billing';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { AppIcon } from '@/components/ui/app-icon';
+import { AppText } from '@/components/ui/app-text';
+import { GiftIcon } from '@/components/ui/icons';
+import { flexStyles, Row } from '@/components/ui/layout';
+import { useMembership } from '@/context/session-provider';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { useServerTime } from '@/hooks/use-server-time';
+import { pricingQuery } from '@/lib/api/billing';
+import { createStylesHook } from '@/lib/theme/colors';
+import { radii, spacing } from '@/lib/theme/metrics';
+
+import { describeTrial } from './trial-status';
+
+/** Renders nothing once the trial has ended, so the gap below it is its own margin. */
+export function TrialStrip({ style }: { style?: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  const { company } = useMembership();
+  const now = useServerTime();
+  const { data: pricing } = useScreenQuery(pricingQuery);
+  const trial = pricing && describeTrial(pricing, now, company.timeZone);
+  if (!trial || trial.daysLeft === 0) return null;
+
+  return (
+    <Row style={[styles.strip, style]}>
+      <AppIcon icon={GiftIcon} color="onPrimaryContainer" />
+      <AppText variant="label" color="onPrimaryContainer" style={flexStyles.fill}>
+        {trial.daysLeft === null ? `Your first post starts a ${TRIAL_DAYS}-day free trial` : trial.title}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  strip: {
+    marginBottom: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

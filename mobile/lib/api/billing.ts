@@ -1,0 +1,65 @@
+import {
+  billingSummarySchema,
+  checkoutQuoteSchema,
+  postingSchema,
+  pricingSchema,
+  type CheckoutRequest,
+  type Posting,
+} from '@hirebell/contracts/billing';
+import type { CardDetails } from '@hirebell/contracts/cards';
+import { getReceiptFileName, receiptPageSchema, receiptSchema, type Receipt } from '@hirebell/contracts/receipts';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+
+import { downloadFile } from '@/lib/platform/download';
+
+import { cacheKeys } from './cache-keys';
+import { requestJson } from './http-client';
+import { cursorPaging, flattenPages, queryClient } from './query-client';
+
+export const pricingQuery = queryOptions({
+  queryKey: [...cacheKeys.billing, 'pricing'],
+  queryFn: () => requestJson(pricingSchema, { url: '/pricing' }),
+});
+
+export const billingSummaryQuery = queryOptions({
+  queryKey: [...cacheKeys.billing, 'summary'],
+  queryFn: () => requestJson(billingSummarySchema, { url: '/billing' }),
+});
+
+export const receiptListQuery = infiniteQueryOptions({
+  queryKey: [...cacheKeys.billing, 'receipts'],
+  queryFn: ({ pageParam }) =>
+    requestJson(receiptPageSchema, { url: '/billing/receipts', params: { cursor: pageParam } }),
+  ...cursorPaging,
+});
+
+/** Starts from the list's copy, so that every listed receipt opens at once and offline. */
+export function createReceiptQuery(receiptId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.billing, 'receipt', receiptId],
+    queryFn: () => requestJson(receiptSchema, { url: `/billing/receipts/${receiptId}` }),
+    initialData: () =>
+      flattenPages(queryClient.getQueryData(receiptListQuery.queryKey)).find((receipt) => receipt.id === receiptId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** A quote is never reused: `requestId` is new each time that Checkout gains focus. */
+export function createQuoteQuery(jobId: string, requestId: string) {
+  return queryOptions({
+    queryKey: ['quote', jobId, requestId],
+    queryFn: () => requestJson(checkoutQuoteSchema, { url: `/jobs/${jobId}/quote` }),
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export async function saveCard(card: CardDetails): Promise<void> {
+  const summary = await requestJson(billingSummarySchema, { method: 'PUT', url: '/billing/card', data: card });
+  queryClient.setQueryData(billingSummaryQuery.queryKey, summary);
+}
+
+export function confirmCheckout(jobId: string, request: CheckoutRequest): Promise<Posting> {
+  return requestJson(postingSchema, { method: 'POST', url: `/jobs/${jobId}/checkout`, data: request });
+}

@@ -1,0 +1,126 @@
+import type { CheckoutRequest, Posting, Quote } from '@hirebell/contracts/billing';
+import { publishableJobSchema } from '@hirebell/contracts/jobs';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Context } from '../../context';
+import type { TableRow } from '../../database/schema';
+import { lockCompanyRow, lockJobRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { HttpError, parseInput } from '../../http/http-error';
+import { enforceRateLimit } from '../../http/rate-limit';
+import type { MemberActor } from '../../http/sessions';
+import { parseJobFields, type JobRow } from '../jobs/job-rows';
+import { assertCurrentOwner, createDeclineError } from './billing-errors';
+import { findPaymentMethod } from './payment-methods';
+import { findPostingRow, getPostingRow, mapPosting, type PostingRow } from './posting-rows';
+import { calculateJobQuote, calculatePricing } from './quotes';
+import { enqueueReconciliation } from './reconciliation';
+import { chargePosting, settlePosting } from './settlement';
+
+/** Per job. Card networks penalize repeated attempts on a declined card. */
+const CHECKOUT_LIMIT = { name: 'checkout', maxCount: 20, windowMs: millisecondsInHour };
+
+async function insertPosting(
+  { database, clock }: Context,
+  postingId: string,
+  job: JobRow,
+  { baseAmount, premiumAmount, total, currency, trial, lineItems }: Quote,
+  card: TableRow<'payment_methods'>,
+): Promise<void> {
+  await database
+    .insertInto('postings')
+    .values({
+      id: postingId,
+      companyId: job.companyId,
+      jobId: job.id,
+      baseAmount,
+      premiumAmount,
+      total,
+      currency,
+      trial,
+      paymentMethodRef: card.paymentMethodRef,
+      cardBrand: card.brand,
+      cardLast4: card.last4,
+      status: 'pending',
+      createdAt: clock.now(),
+    })
+    .execute();
+  const lines = lineItems.flatMap(({ boardId, label, amount }, lineIndex) =>
+    boardId ? { postingId, boardId, boardName: label, amount, lineIndex } : [],
+  );
+  if (lines.length > 0) await database.insertInto('posting_lines').values(lines).execute();
+}
+
+function assertPublishable(job: JobRow, expectedVersion: number | undefined): void {
+  if (job.status !== 'draft') {
+    const code = job.status === 'pending_payment' ? 'payment_pending' : 'job_not_draft';
+    throw new HttpError(409, code, `jobId ${job.id} has status ${job.status}`);
+  }
+  if (expectedVersion !== undefined && expectedVersion !== job.version) {
+    const message = `expectedVersion ${expectedVersion} does not match version ${job.version} of jobId ${job.id}`;
+    throw new HttpError(409, 'version_conflict', message);
+  }
+  parseInput(publishableJobSchema, parseJobFields(job));
+}
+
+/** Records the intent to charge. Only the request that inserted the Posting gets `shouldCharge`. */
+async function beginCheckout(
+  transaction: Context,
+  { companyId, userId }: MemberActor,
+  jobId: string,
+  { postingId, expectedTotal, expectedVersion }: CheckoutRequest,
+): Promise<{ posting: PostingRow; shouldCharge: boolean }> {
+  const company = await lockCompanyRow(transaction, companyId);
+  assertCurrentOwner(company, userId);
+  const job = await lockJobRow(transaction, companyId, jobId);
+
+  const replayedPosting = await findPostingRow(transaction, postingId);
+  if (replayedPosting) {
+    if (replayedPosting.jobId === jobId && replayedPosting.total === expectedTotal)
+      return { posting: replayedPosting, shouldCharge: false };
+    throw new HttpError(409, 'posting_id_reused', `postingId ${postingId} was used with another jobId or total`);
+  }
+
+  assertPublishable(job, expectedVersion);
+  const card = await findPaymentMethod(transaction, companyId);
+  if (!card) throw new HttpError(409, 'card_required', `companyId ${companyId} has no saved card`);
+  const quote = calculateJobQuote(transaction, calculatePricing(transaction, company.trialEndsAt), job);
+  if (quote.total !== expectedTotal) {
+    const message = `expectedTotal ${expectedTotal} does not match quote total ${quote.total} for jobId ${jobId}`;
+    throw new HttpError(409, 'price_changed', message);
+  }
+  await enforceRateLimit(transaction, CHECKOUT_LIMIT, jobId);
+
+  await insertPosting(transaction, postingId, job, quote, card);
+  const posting = await getPostingRow(transaction, postingId);
+  if (posting.total === 0) {
+    await settlePosting(transaction, posting, { status: 'succeeded', paymentRef: null });
+    return { posting, shouldCharge: false };
+  }
+  await transaction.database.updateTable('jobs').set({ status: 'pending_payment' }).where('id', '=', jobId).execute();
+  await enqueueReconciliation(transaction, postingId);
+  return { posting, shouldCharge: true };
+}
+
+/** Returns a succeeded or pending Posting, or throws a 402 error for a failed one. Safe to repeat. */
+export async function confirmCheckout(
+  context: Context,
+  owner: MemberActor,
+  jobId: string,
+  request: CheckoutRequest,
+): Promise<Posting> {
+  const { posting, shouldCharge } = await runTransaction(context, (transaction) =>
+    beginCheckout(transaction, owner, jobId, request),
+  );
+  if (shouldCharge) {
+    try {
+      await settlePosting(context, posting, await chargePosting(context, posting));
+    } catch (error) {
+      context.logger.warn({ err: error, postingId: posting.id }, 'Charge is unresolved; the reconciler replays it');
+    }
+  }
+
+  const currentPosting = await getPostingRow(context, posting.id);
+  if (currentPosting.failureReason) throw createDeclineError(currentPosting.failureReason);
+  return mapPosting(currentPosting);
+}

@@ -1,0 +1,63 @@
+import { getCardExpiryError, getCardExpiryStatus, type CardDetails, type SavedCard } from '@hirebell/contracts/cards';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Context } from '../../context';
+import { prepareQuery } from '../../database/prepared-query';
+import type { TableRow } from '../../database/schema';
+import { lockCompanyRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { createValidationError, HttpError } from '../../http/http-error';
+import { enforceRateLimit } from '../../http/rate-limit';
+import type { MemberActor } from '../../http/sessions';
+import { assertCurrentOwner, createDeclineError } from './billing-errors';
+
+/** Keeps an account from being used to test stolen card numbers. */
+const SAVE_CARD_LIMIT = { name: 'save-card', maxCount: 20, windowMs: millisecondsInHour };
+
+type PaymentMethodRow = TableRow<'payment_methods'>;
+
+const selectPaymentMethod = prepareQuery((database, { companyId }: { companyId: string }) =>
+  database.selectFrom('payment_methods').selectAll().where('companyId', '=', companyId),
+);
+
+export async function findPaymentMethod({ database }: Context, companyId: string): Promise<PaymentMethodRow | null> {
+  return (await selectPaymentMethod(database, { companyId }))[0] ?? null;
+}
+
+export function mapSavedCard(row: PaymentMethodRow, now: Date): SavedCard {
+  const { brand, last4, expiryMonth, expiryYear } = row;
+  return { brand, last4, expiryMonth, expiryYear, expiryStatus: getCardExpiryStatus(row, now) };
+}
+
+/** Replaces the company's card once the processor has accepted the new one. */
+export async function savePaymentMethod(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  card: CardDetails,
+): Promise<void> {
+  const expiryError = getCardExpiryError(card, context.clock.now());
+  if (expiryError) throw createValidationError({ expiryYear: expiryError });
+  await enforceRateLimit(context, SAVE_CARD_LIMIT, companyId);
+
+  const result = await context.paymentGateway.saveCard(companyId, card).catch((error: unknown) => {
+    context.logger.warn({ err: error, companyId }, 'saveCard failed');
+    throw new HttpError(424, 'processor_unavailable', 'The card processor did not answer saveCard');
+  });
+  if (result.status === 'declined') throw createDeclineError(result.reason);
+
+  const columns = {
+    paymentMethodRef: result.paymentMethodRef,
+    brand: result.brand,
+    last4: card.number.slice(-4),
+    expiryMonth: card.expiryMonth,
+    expiryYear: card.expiryYear,
+  };
+  await runTransaction(context, async (transaction) => {
+    assertCurrentOwner(await lockCompanyRow(transaction, companyId), userId);
+    await transaction.database
+      .insertInto('payment_methods')
+      .values({ companyId, ...columns })
+      .onDuplicateKeyUpdate(columns)
+      .execute();
+  });
+}

@@ -1,0 +1,36 @@
+import type { Posting } from '@hirebell/contracts/billing';
+
+import type { Context } from '../../context';
+import { prepareQuery } from '../../database/prepared-query';
+import type { TableRow } from '../../database/schema';
+
+export type PostingRow = TableRow<'postings'>;
+export type PostingLineRow = TableRow<'posting_lines'>;
+
+const selectPosting = prepareQuery((database, { postingId }: { postingId: string }) =>
+  database.selectFrom('postings').selectAll().where('id', '=', postingId),
+);
+
+export async function findPostingRow({ database }: Context, postingId: string): Promise<PostingRow | undefined> {
+  return (await selectPosting(database, { postingId }))[0];
+}
+
+export async function getPostingRow(context: Context, postingId: string): Promise<PostingRow> {
+  const posting = await findPostingRow(context, postingId);
+  if (!posting) throw new Error(`postingId ${postingId} does not exist`);
+  return posting;
+}
+
+export async function listPostingLines({ database }: Context, postingIds: string[]): Promise<PostingLineRow[]> {
+  if (postingIds.length === 0) return [];
+  return database
+    .selectFrom('posting_lines')
+    .selectAll()
+    .where('postingId', 'in', postingIds)
+    .orderBy('lineIndex')
+    .execute();
+}
+
+export function mapPosting(row: PostingRow): Posting {
+  return { ...row, trial: row.trial === 1, createdAt: row.createdAt.toISOString() };
+}

@@ -1,0 +1,84 @@
+import {
+  calculateQuote,
+  isTrialApplicable,
+  type BillingSummary,
+  type CheckoutQuote,
+  type Pricing,
+} from '@hirebell/contracts/billing';
+import { calculateExpiresAt } from '@hirebell/contracts/live-window';
+
+import type { Context } from '../../context';
+import { formatTimestamp, parseJsonColumn } from '../../database/columns';
+import { prepareQuery } from '../../database/prepared-query';
+import { createNotFoundError } from '../../http/http-error';
+import type { MemberActor } from '../../http/sessions';
+import type { JobRow } from '../jobs/job-rows';
+import { findPaymentMethod, mapSavedCard } from './payment-methods';
+
+export function calculatePricing({ settings, clock }: Context, trialEndsAt: Date | null): Pricing {
+  return {
+    basePrice: settings.basePrice,
+    currency: settings.billingCurrency,
+    trial: isTrialApplicable(trialEndsAt, clock.now()),
+    trialEndsAt: formatTimestamp(trialEndsAt),
+  };
+}
+
+/** Prices the job's premium boards that are still in the catalog. */
+export function calculateJobQuote({ boardCatalog }: Context, pricing: Pricing, job: Pick<JobRow, 'premiumBoardIds'>) {
+  const boardIds = parseJsonColumn(job.premiumBoardIds);
+  const boards = boardIds.flatMap((boardId) => boardCatalog.get(boardId) ?? []).filter((board) => board.premium);
+  return { ...calculateQuote(pricing, boards), unavailableBoardCount: boardIds.length - boards.length };
+}
+
+const selectTrial = prepareQuery((database, { companyId }: { companyId: string }) =>
+  database.selectFrom('companies').select('trialEndsAt').where('id', '=', companyId),
+);
+
+export async function getPricing(context: Context, companyId: string): Promise<Pricing> {
+  const [company] = await selectTrial(context.database, { companyId });
+  if (!company) throw createNotFoundError('Company', companyId);
+  return calculatePricing(context, company.trialEndsAt);
+}
+
+export async function getBillingSummary(context: Context, companyId: string): Promise<BillingSummary> {
+  const [pricing, card] = await Promise.all([getPricing(context, companyId), findPaymentMethod(context, companyId)]);
+  return { ...pricing, card: card && mapSavedCard(card, context.clock.now()) };
+}
+
+const selectQuotedJob = prepareQuery((database, { companyId, jobId }: { companyId: string; jobId: string }) =>
+  database
+    .selectFrom('jobs')
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .leftJoin('postings as lastPosting', 'lastPosting.jobId', 'jobs.id')
+    .select(['title', 'version', 'premiumBoardIds', 'trialEndsAt', 'failureReason', 'paymentMethodRef'])
+    .where('jobs.id', '=', jobId)
+    .where('jobs.companyId', '=', companyId)
+    .orderBy('lastPosting.createdAt', 'desc')
+    .limit(1),
+);
+
+export async function getCheckoutQuote(
+  context: Context,
+  { companyId, role }: MemberActor,
+  jobId: string,
+): Promise<CheckoutQuote> {
+  const [[job], card] = await Promise.all([
+    selectQuotedJob(context.database, { companyId, jobId }),
+    role === 'owner' ? findPaymentMethod(context, companyId) : null,
+  ]);
+  if (!job) throw createNotFoundError('Job', jobId);
+
+  const now = context.clock.now();
+  const pricing = calculatePricing(context, job.trialEndsAt);
+  return {
+    ...pricing,
+    ...calculateJobQuote(context, pricing, job),
+    jobTitle: job.title,
+    jobVersion: job.version,
+    standardBoardCount: [...context.boardCatalog.values()].filter((board) => !board.premium).length,
+    expiresAt: calculateExpiresAt(now).toISOString(),
+    card: card && mapSavedCard(card, now),
+    failureReason: card?.paymentMethodRef === job.paymentMethodRef ? job.failureReason : null,
+  };
+}

@@ -1,0 +1,86 @@
+import { formatCardLabel } from '@hirebell/contracts/cards';
+import { formatDateTime } from '@hirebell/contracts/dates';
+import { calculateExpiresAt } from '@hirebell/contracts/live-window';
+import { formatMoney } from '@hirebell/contracts/money';
+import {
+  getReceiptFileName,
+  listReceiptAmountRows,
+  listReceiptDetailRows,
+  type Receipt,
+} from '@hirebell/contracts/receipts';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { defineTask, enqueueTasks } from '../../tasks/task';
+import { getAppUrl } from '../../urls';
+import { MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from '../notifications/mail';
+import type { PostingRow } from './posting-rows';
+import { renderReceiptPdf } from './receipt-pdf';
+import { getReceipt } from './receipt-queries';
+
+const receiptEventSchema = z.enum(['payment', 'refund']);
+type ReceiptEvent = z.output<typeof receiptEventSchema>;
+
+function createMailText(receipt: Receipt, event: ReceiptEvent): Pick<NoticeMail, 'subject' | 'heading' | 'paragraphs'> {
+  if (event === 'payment') {
+    const endTime = formatDateTime(calculateExpiresAt(new Date(receipt.issuedAt)), receipt.timeZone);
+    return {
+      subject: `Your Hirebell receipt ${receipt.number}`,
+      heading: 'Your job is live',
+      paragraphs: [`${receipt.jobTitle} runs until ${endTime}. It won’t renew, and you won’t be charged for it again.`],
+    };
+  }
+
+  const amount = formatMoney(receipt.refundedAmount, receipt.currency);
+  const boardNames = receipt.lineItems.filter((item) => item.refundStatus).map((item) => item.label);
+  return {
+    subject: `Your ${amount} refund for ${receipt.jobTitle}`,
+    heading: `We’ve refunded ${amount}`,
+    paragraphs: [
+      `${receipt.jobTitle} never went live on ${boardNames.join(' or ')}, so you don’t pay for that. Your other boards aren’t affected.`,
+      `The money goes back to your ${formatCardLabel(receipt.card)}. Your bank can take several days to show it.`,
+    ],
+  };
+}
+
+export const sendReceiptMailTask = defineTask({
+  type: 'billing.send_receipt',
+  queue: 'mail',
+  payloadSchema: z.object({ companyId: z.string(), postingId: z.string(), to: z.string(), event: receiptEventSchema }),
+  maxAttempts: MAX_MAIL_ATTEMPTS,
+  async run(context, { companyId, postingId, to, event }) {
+    const receipt = await getReceipt(context, companyId, postingId);
+    await sendNoticeMail(
+      context,
+      {
+        to,
+        ...createMailText(receipt, event),
+        rows: [
+          { label: 'Receipt', value: receipt.number },
+          ...listReceiptDetailRows(receipt),
+          ...listReceiptAmountRows(receipt),
+        ],
+        action: { label: 'View receipt', url: getAppUrl(context.settings, `/billing/receipts/${postingId}`) },
+      },
+      {
+        messageId: `<${event}.${postingId}@${context.settings.mailDomain}>`,
+        attachments: [{ filename: getReceiptFileName(receipt), content: await renderReceiptPdf(context, receipt) }],
+      },
+    );
+  },
+});
+
+/** Queues the receipt for the company's current owner. A closed company has none. */
+export async function enqueueReceiptMail(
+  transaction: Context,
+  { id: postingId, companyId }: PostingRow,
+  event: ReceiptEvent,
+): Promise<void> {
+  const owner = await transaction.database
+    .selectFrom('companies')
+    .innerJoin('users', 'users.id', 'companies.ownerId')
+    .select('users.email')
+    .where('companies.id', '=', companyId)
+    .executeTakeFirst();
+  if (owner) await enqueueTasks(transaction, sendReceiptMailTask, [{ companyId, postingId, to: owner.email, event }]);
+}

@@ -1,0 +1,70 @@
+// The retry policy that charges and refunds share.
+
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { ProcessorReceipt } from '../../adapters/payment-gateway';
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { enqueueNoticeMail } from '../notifications/mail';
+import type { PostingRow } from './posting-rows';
+
+/** Processors may forget an idempotency key after 24 hours. The margin covers clock skew and a delayed request. */
+const REPLAY_WINDOW_MS = 23 * millisecondsInHour;
+const MAX_RETRY_DELAY_MS = 10 * millisecondsInMinute;
+
+/** A payment task has no last attempt: money may have moved, so it runs until the outcome is known. */
+export const PAYMENT_TASK_OPTIONS = {
+  queue: 'payments' as const,
+  payloadSchema: z.object({ postingId: z.string() }),
+  maxAttempts: Infinity,
+  getRetryDelayMs: (attemptCount: number) => Math.min(5000 * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS),
+};
+
+export function isWithinReplayWindow({ clock }: Context, firstAttemptAt: Date): boolean {
+  return clock.now().getTime() - firstAttemptAt.getTime() < REPLAY_WINDOW_MS;
+}
+
+/** The processor's list can lag or be unavailable, so `undefined` does not prove that there is no charge. */
+export async function findProcessorReceipt(
+  { paymentGateway, logger }: Context,
+  posting: PostingRow,
+): Promise<ProcessorReceipt | undefined> {
+  const receipts = await paymentGateway.listReceipts(posting.companyId).catch((error: unknown) => {
+    logger.warn({ err: error, postingId: posting.id }, 'listReceipts failed');
+    return [];
+  });
+  return receipts.find((receipt) => receipt.idempotencyKey === posting.id);
+}
+
+/** Emails support once per unresolved operation, and returns the task result that keeps checking it. */
+export async function escalateToSupport(
+  context: Context,
+  posting: PostingRow,
+  { heading, instructions }: { heading: string; instructions: string },
+): Promise<{ deferMs: number }> {
+  await runTransaction(context, async (transaction) => {
+    const { numUpdatedRows } = await transaction.database
+      .updateTable('postings')
+      .set({ escalatedAt: transaction.clock.now() })
+      .where('id', '=', posting.id)
+      .where('status', '=', posting.status)
+      .where('escalatedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) return;
+
+    await enqueueNoticeMail(transaction, {
+      to: transaction.settings.supportEmail,
+      subject: `${heading}: Posting ${posting.id}`,
+      heading,
+      paragraphs: ['The processor has not confirmed it, and its idempotency key is too old to replay.', instructions],
+      rows: [
+        { label: 'Posting id', value: posting.id },
+        { label: 'Customer id', value: posting.companyId },
+        { label: 'Payment reference', value: posting.paymentRef ?? 'None' },
+        { label: 'Created', value: posting.createdAt.toISOString() },
+      ],
+    });
+  });
+  return { deferMs: MAX_RETRY_DELAY_MS };
+}
