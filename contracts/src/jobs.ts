@@ -9,6 +9,7 @@ export const TITLE_LENGTH = { minLength: 5, maxLength: 100 };
 export const DESCRIPTION_LENGTH = { minLength: 100, maxLength: 10_000 };
 export const MAX_LOCATION_LENGTH = 200;
 export const MAX_SCREENING_QUESTIONS = 5;
+export const MAX_PROMPT_LENGTH = 200;
 
 export const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
 export type JobStatus = z.output<typeof jobStatusSchema>;
@@ -29,17 +30,22 @@ export type PayPeriod = z.output<typeof payPeriodSchema>;
 export const screeningQuestionSchema = z.object({
   id: idSchema,
   type: z.enum(['yes_no', 'single_choice', 'short_text']),
-  prompt: createTextSchema({ maxLength: 200 }),
+  prompt: createTextSchema({ maxLength: MAX_PROMPT_LENGTH }),
   /** The choices of a `single_choice` question; empty for the other types. */
   options: z
     .array(createTextSchema({ maxLength: 80 }))
+    .overwrite((options) => [...new Set(options)].filter(Boolean))
     .max(8, 'Offer at most 8 choices.')
     .default([]),
   required: z.boolean().default(false),
 });
 export type ScreeningQuestion = z.output<typeof screeningQuestionSchema>;
 
-const payAmountSchema = z.int().min(1, 'Enter an amount above zero.').max(1e12, 'That amount is too large.').nullable();
+const payAmountSchema = z
+  .int('Enter a valid amount.')
+  .min(1, 'Enter an amount above zero.')
+  .max(1e12, 'That amount is too large.')
+  .nullable();
 
 /** The editable fields of a job. A draft may leave any of them incomplete. */
 export const jobFieldsSchema = z.object({
@@ -71,15 +77,29 @@ export const publishedTextSchema = z.object({
   description: createTextSchema({ requiredMessage: 'Describe the job.', ...DESCRIPTION_LENGTH, multiline: true }),
 });
 
-export const publishableJobSchema = jobFieldsSchema
-  .extend({
-    ...publishedTextSchema.shape,
-    location: createTextSchema({ requiredMessage: 'Enter where the job is.', maxLength: MAX_LOCATION_LENGTH }),
-  })
-  .refine(({ payMin, payMax }) => payMin === null || payMax === null || payMin <= payMax, {
-    path: ['payMax'],
-    error: 'The maximum can’t be lower than the minimum.',
-  });
+/** The fields whose rules are stricter at publish time than in a draft. */
+export const publishableShape = {
+  ...publishedTextSchema.shape,
+  location: createTextSchema({ requiredMessage: 'Enter where the job is.', maxLength: MAX_LOCATION_LENGTH }),
+  screeningQuestions: jobFieldsSchema.shape.screeningQuestions.superRefine((questions, context) => {
+    for (const [index, { type, prompt, options }] of questions.entries()) {
+      if (prompt === '')
+        context.addIssue({ code: 'custom', path: [index, 'prompt'], message: 'Write the question, or remove it.' });
+      if (type === 'single_choice' && options.length < 2)
+        context.addIssue({ code: 'custom', path: [index, 'options'], message: 'Offer at least 2 different choices.' });
+    }
+  }),
+};
+
+export function checkPayRange(
+  { payMin, payMax }: Pick<JobFields, 'payMin' | 'payMax'>,
+  context: z.RefinementCtx,
+): void {
+  if (payMin !== null && payMax !== null && payMin > payMax)
+    context.addIssue({ code: 'custom', path: ['payMax'], message: 'The maximum can’t be lower than the minimum.' });
+}
+
+export const publishableJobSchema = jobFieldsSchema.extend(publishableShape).superRefine(checkPayRange);
 
 export function createDefaultJobFields(company: Pick<Company, 'city' | 'region' | 'country' | 'currency'>): JobFields {
   return {
@@ -118,6 +138,14 @@ export type EditJobTextRequest = z.output<typeof editJobTextSchema>;
 
 export const jobTabSchema = z.enum(['active', 'drafts', 'closed']);
 export type JobTab = z.output<typeof jobTabSchema>;
+
+export const TABS_BY_STATUS: Record<JobStatus, JobTab> = {
+  draft: 'drafts',
+  pending_payment: 'active',
+  live: 'active',
+  closed: 'closed',
+  expired: 'closed',
+};
 
 export const jobListQuerySchema = pageQuerySchema.extend({ tab: jobTabSchema.default('active') });
 export type JobListQuery = z.output<typeof jobListQuerySchema>;

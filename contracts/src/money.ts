@@ -62,3 +62,8 @@ export function formatPayRange({ payMin, payMax, payPeriod, currency }: PayRange
   if (maximum === null) return `From ${minimum} ${suffix}`;
   return minimum === maximum ? `${minimum} ${suffix}` : `${minimum} – ${maximum} ${suffix}`;
 }
+
+/** Returns what precedes a formatted amount: "$", "CA$" or "CHF". */
+export function getCurrencySymbol(currency: string): string {
+  return formatCompactMoney(0, currency).replace(/[\d\s]/g, '');
+}

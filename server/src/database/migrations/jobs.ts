@@ -21,7 +21,6 @@ export const jobMigrations = {
     screeningQuestions TEXT NOT NULL,
     status ENUM('draft', 'pending_payment', 'live', 'closed', 'expired') NOT NULL,
     version INT NOT NULL,
-    lastMutationId ${ID} NULL,
     applicantCount INT NOT NULL DEFAULT 0,
     postedAt DATETIME(3) NULL,
     expiresAt DATETIME(3) NULL,
@@ -34,6 +33,20 @@ export const jobMigrations = {
     UNIQUE KEY byPreviousRound (repostOfJobId),
     KEY byCompany (companyId, listedAt, id, status, expiresAt),
     KEY byExpiry (status, expiresAt),
+    FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '0301_create_job_mutations': `CREATE TABLE IF NOT EXISTS job_mutations (
+    jobId ${ID} NOT NULL,
+    mutationId ${ID} NOT NULL,
+    PRIMARY KEY (jobId, mutationId),
+    FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '0302_create_deleted_drafts': `CREATE TABLE IF NOT EXISTS deleted_drafts (
+    companyId ${ID} NOT NULL,
+    jobId ${ID} NOT NULL,
+    PRIMARY KEY (companyId, jobId),
     FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 };

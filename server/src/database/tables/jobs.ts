@@ -26,7 +26,6 @@ export interface JobTables {
     status: JobStatus;
     /** Incremented when an editable field changes, and not on a status change. */
     version: number;
-    lastMutationId: string | null;
     applicantCount: Generated<number>;
     postedAt: Date | null;
     expiresAt: Date | null;
@@ -37,4 +36,8 @@ export interface JobTables {
     /** The sort key of the Jobs list. */
     listedAt: GeneratedAlways<Date>;
   };
+  /** The writes that were applied, so that a replay is recognized after any number of later ones. */
+  job_mutations: { jobId: string; mutationId: string };
+  /** Tombstones, so that a queued save does not create a deleted draft again. */
+  deleted_drafts: { companyId: string; jobId: string };
 }

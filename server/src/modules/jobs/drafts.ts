@@ -1,17 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { createDefaultJobFields, type JobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
+import { parseLocation } from '@hirebell/contracts/location';
 
 import type { Context } from '../../context';
 import { lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { generateCode } from '../../secrets';
+import { assertDraftStatus, assertJobVersion, recordMutation } from './job-mutations';
 import { parseJobFields, serializeJobFields } from './job-rows';
 
 interface DraftIdentity {
   id: string;
   companyId: string;
   repostOfJobId?: string;
-  lastMutationId?: string;
 }
 
 export async function insertDraft(
@@ -34,6 +37,29 @@ export async function insertDraft(
     .execute();
 }
 
+/** The company lock serializes writes to a jobId that has no row to lock yet. */
+async function lockDraftRows(transaction: Context, companyId: string, jobId: string) {
+  const company = await lockCompanyRow(transaction, companyId);
+  const job = await transaction.database
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', jobId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (job && job.companyId !== companyId) throw createNotFoundError('Job', jobId);
+  return { company, job };
+}
+
+async function assertNotDeleted({ database }: Context, companyId: string, jobId: string): Promise<void> {
+  const tombstone = await database
+    .selectFrom('deleted_drafts')
+    .select('jobId')
+    .where('companyId', '=', companyId)
+    .where('jobId', '=', jobId)
+    .executeTakeFirst();
+  if (tombstone) throw new HttpError(410, 'job_deleted', `jobId ${jobId} was deleted`);
+}
+
 /** Creates the draft or updates the given fields. Repeating a `mutationId` changes nothing. */
 export function saveDraft(
   context: Context,
@@ -42,33 +68,43 @@ export function saveDraft(
   { version, mutationId, ...changes }: SaveDraftRequest,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const { database, clock } = transaction;
-    // The company lock serializes two first saves of one jobId, which have no job row to lock.
-    const company = await lockCompanyRow(transaction, companyId);
-    const job = await database.selectFrom('jobs').selectAll().where('id', '=', jobId).forUpdate().executeTakeFirst();
+    const { company, job } = await lockDraftRows(transaction, companyId, jobId);
+    const currentFields = job ? parseJobFields(job) : createDefaultJobFields(company);
+    const { location = currentFields.location } = changes;
+    const fields = {
+      ...currentFields,
+      ...(location !== currentFields.location && parseLocation(location, company)),
+      ...changes,
+    };
+
     if (!job) {
-      return insertDraft(
-        transaction,
-        { id: jobId, companyId, lastMutationId: mutationId },
-        { ...createDefaultJobFields(company), ...changes },
-      );
+      await assertNotDeleted(transaction, companyId, jobId);
+      await insertDraft(transaction, { id: jobId, companyId }, fields);
+      await recordMutation(transaction, jobId, mutationId);
+      return;
     }
 
-    if (job.companyId !== companyId) throw createNotFoundError('Job', jobId);
-    if (mutationId === job.lastMutationId) return;
-    if (job.status !== 'draft') throw new HttpError(409, 'job_not_draft', `jobId ${jobId} has status ${job.status}`);
-    if (version !== undefined && version !== job.version) {
-      throw new HttpError(
-        409,
-        'version_conflict',
-        `version ${version} does not match version ${job.version} of jobId ${jobId}`,
-      );
-    }
-    await database
+    if ((await recordMutation(transaction, jobId, mutationId)).isReplay) return;
+    assertDraftStatus(job);
+    assertJobVersion(job, version);
+    if (isDeepStrictEqual(fields, currentFields)) return;
+    await transaction.database
       .updateTable('jobs')
-      .set(serializeJobFields({ ...parseJobFields(job), ...changes }))
-      .set({ version: job.version + 1, lastMutationId: mutationId ?? null, updatedAt: clock.now() })
+      .set({ ...serializeJobFields(fields), version: job.version + 1, updatedAt: transaction.clock.now() })
       .where('id', '=', jobId)
       .execute();
+  });
+}
+
+/** An unknown `jobId` also gets a tombstone, because the draft's first save may still be in transit. */
+export function deleteDraft(context: Context, companyId: string, jobId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const { job } = await lockDraftRows(transaction, companyId, jobId);
+    if (job) {
+      assertDraftStatus(job);
+      await database.deleteFrom('jobs').where('id', '=', jobId).execute();
+    }
+    await database.insertInto('deleted_drafts').ignore().values({ companyId, jobId }).execute();
   });
 }

@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@hirebell/contracts/common';
 import {
+  editJobTextSchema,
   jobCountsSchema,
   jobListQuerySchema,
   jobPageSchema,
@@ -9,8 +10,10 @@ import {
 
 import { getMember } from '../../http/access';
 import type { ServerModule } from '../../server-module';
-import { saveDraft } from './drafts';
+import { deleteDraft, saveDraft } from './drafts';
+import { editJobText } from './edit-job-text';
 import { countJobsByTab, getJob, listJobs } from './job-queries';
+import { requestPublication } from './publish-request';
 
 export const jobsModule: ServerModule = {
   registerRoutes(app, context) {
@@ -35,6 +38,22 @@ export const jobsModule: ServerModule = {
       const member = getMember(request);
       await saveDraft(context, member.companyId, request.params.id, request.body);
       return getJob(context, member, request.params.id);
+    });
+
+    app.patch('/jobs/:id', { config, schema: { ...jobRouteSchema, body: editJobTextSchema } }, async (request) => {
+      const member = getMember(request);
+      await editJobText(context, member.companyId, request.params.id, request.body);
+      return getJob(context, member, request.params.id);
+    });
+
+    app.delete('/jobs/:id', { config, schema: { params: idParamsSchema } }, async (request, reply) => {
+      await deleteDraft(context, getMember(request).companyId, request.params.id);
+      return reply.code(204).send();
+    });
+
+    app.post('/jobs/:id/publish-request', { config, schema: { params: idParamsSchema } }, async (request, reply) => {
+      await requestPublication(context, getMember(request), request.params.id);
+      return reply.code(204).send();
     });
   },
 };

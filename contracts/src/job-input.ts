@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { checkPayRange, jobFieldsSchema, publishableShape, screeningQuestionSchema } from './jobs';
+import { formatMoneyInput, parseMoney } from './money-input';
+
+/** The fields that the editor saves. The server derives the city, region and country from `location`. */
+export const jobContentSchema = jobFieldsSchema.omit({ city: true, region: true, country: true });
+export type JobContent = z.output<typeof jobContentSchema>;
+
+/** The editor's values exactly as typed: of any length, and with pay as text. */
+export const jobInputSchema = jobContentSchema.omit({ currency: true }).extend({
+  title: z.string(),
+  description: z.string(),
+  location: z.string(),
+  payMin: z.string(),
+  payMax: z.string(),
+  screeningQuestions: z.array(
+    screeningQuestionSchema.extend({ prompt: z.string(), options: z.array(z.string()), required: z.boolean() }),
+  ),
+});
+export type JobInput = z.output<typeof jobInputSchema>;
+export type JobInputName = keyof JobInput;
+
+export const JOB_INPUT_NAMES = jobInputSchema.keyof().options;
+
+function createPayInputShape(currency: string) {
+  const payInputSchema = z
+    .string()
+    .transform((text, context) => {
+      if (text.trim() === '') return null;
+      const result = parseMoney(text, currency);
+      if ('minorUnits' in result) return result.minorUnits;
+      context.addIssue(result.errorText);
+      return z.NEVER;
+    })
+    .pipe(jobFieldsSchema.shape.payMin);
+  return { payMin: payInputSchema, payMax: payInputSchema };
+}
+
+/** Creates the schema that the editor's values must pass before the job can be published. */
+export function createJobFormSchema(currency: string) {
+  return jobInputSchema
+    .extend({
+      ...publishableShape,
+      ...createPayInputShape(currency),
+      screeningQuestions: z.preprocess(
+        (questions: JobInput['screeningQuestions']) => questions,
+        publishableShape.screeningQuestions,
+      ),
+    })
+    .superRefine(checkPayRange);
+}
+
+export function formatJobInput(content: JobContent): JobInput {
+  const formatPay = (amount: number | null) => (amount === null ? '' : formatMoneyInput(amount, content.currency));
+  return jobInputSchema.parse({ ...content, payMin: formatPay(content.payMin), payMax: formatPay(content.payMax) });
+}
+
+/** Splits typed values into those that a draft can store, parsed, and those that it cannot, as typed. */
+export function parseJobInput(input: Partial<JobInput>, currency: string) {
+  const shape = { ...jobContentSchema.shape, ...createPayInputShape(currency) };
+  const changes: Partial<JobContent> = {};
+  const invalidInput: Partial<JobInput> = {};
+  for (const name of listInputNames(input)) {
+    const result = shape[name].safeParse(input[name]);
+    if (result.success) Object.assign(changes, { [name]: result.data });
+    else Object.assign(invalidInput, { [name]: input[name] });
+  }
+  return { changes, invalidInput };
+}
+
+/** Returns `content` with the values of `input` that a draft can store. */
+export function applyJobInput<Content extends JobContent>(content: Content, input: Partial<JobInput>): Content {
+  return { ...content, ...parseJobInput(input, content.currency).changes };
+}
+
+export function listInputNames(input: Partial<JobInput>): JobInputName[] {
+  return JOB_INPUT_NAMES.filter((name) => name in input);
+}
+
+export function pickFields<Values, Name extends keyof Values>(values: Values, names: readonly Name[]): Partial<Values> {
+  const fields: Partial<Values> = {};
+  for (const name of names) if (values[name] !== undefined) fields[name] = values[name];
+  return fields;
+}
+
+/** Compares two values of one field. The schemas give a question's keys a fixed order. */
+export function isSameValue(first: unknown, second: unknown): boolean {
+  return first === second || (typeof first === 'object' && JSON.stringify(first) === JSON.stringify(second));
+}

@@ -1,0 +1,98 @@
+import { findRegions, type Region } from './regions';
+import { normalizeSearchText, normalizeSingleLineText, truncateText } from './text';
+
+export interface Locality {
+  city: string;
+  region: string | null;
+  country: string;
+}
+
+const MAX_CITY_LENGTH = 80;
+const MAX_REGION_WORDS = 3;
+
+const COUNTRY_CODES = new Map(
+  Object.entries({
+    US: ['us', 'usa', 'united states', 'united states of america'],
+    CA: ['canada'],
+    AU: ['australia'],
+    GB: ['uk', 'united kingdom', 'england', 'scotland', 'wales', 'northern ireland'],
+  }).flatMap(([code, names]) => names.map((name) => [name, code] as const)),
+);
+
+/** Cities that people name without their state. */
+const CITY_ALIASES = new Map(
+  ['new york', 'new york city', 'nyc'].map((name) => [name, { city: 'New York', region: 'NY', country: 'US' }]),
+);
+
+const PART_SEPARATOR = /[,;()/|]| [-–—] /;
+const POSTCODE = /(?:^| )(?:\d{4,6}(?:-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2})$/i;
+const STREET_ADDRESS = /\d| (?:st|street|ave|avenue|rd|road|blvd|boulevard|mall)\.?$/i;
+const UNSPECIFIC_LOCATION =
+  /^(?:(?:fully )?remote|hybrid|on-?site|anywhere|work from home|downtown|(?:various|multiple) locations)$/i;
+
+function findCountryCode(text: string): string | undefined {
+  return COUNTRY_CODES.get(normalizeSearchText(text).replaceAll('.', ''));
+}
+
+/** Splits "Austin TX" or "Texas" into the words before the region and the region. */
+function splitRegion(text: string, country: string, isCountryStated: boolean): [string, Region] | undefined {
+  const words = text.split(' ');
+  for (let wordCount = Math.min(words.length, MAX_REGION_WORDS); wordCount > 0; wordCount -= 1) {
+    const regions = findRegions(words.slice(-wordCount).join(' '));
+    const region = regions.find((match) => match.country === country) ?? (isCountryStated ? undefined : regions[0]);
+    const prefix = words.slice(0, -wordCount).join(' ');
+    // "Port Washington" is a city, not "Port" in Washington.
+    if (region && !/^(?:port|fort|mount|new|north|south|east|west|downtown)$/i.test(prefix)) return [prefix, region];
+  }
+  return undefined;
+}
+
+function formatCity(city: string): string {
+  const isLowerCase = city === city.toLowerCase();
+  return truncateText(
+    isLowerCase ? city.replace(/(?:^|[ -])\p{L}/gu, (start) => start.toUpperCase()) : city,
+    MAX_CITY_LENGTH,
+  );
+}
+
+/** Reads the city, region and country from a typed location. What it does not state comes from `company`. */
+export function parseLocation(location: string, company: Locality): Locality {
+  const parts = normalizeSingleLineText(location)
+    .split(PART_SEPARATOR)
+    .map((part) => part.trim().replace(POSTCODE, ''))
+    .filter((part) => part !== '' && !UNSPECIFIC_LOCATION.test(part));
+
+  const statedCountry = findCountryCode(parts.at(-1) ?? '');
+  if (statedCountry) parts.pop();
+  const alias = CITY_ALIASES.get(normalizeSearchText(parts.join(',')));
+  if (alias) return alias;
+
+  const lastPart = parts.pop() ?? '';
+  const companyCityKey = normalizeSearchText(company.city);
+  const isOnlyCompanyCity = parts.length === 0 && normalizeSearchText(lastPart) === companyCityKey;
+  const [prefix = lastPart, region] = isOnlyCompanyCity
+    ? []
+    : (splitRegion(lastPart, statedCountry ?? company.country, Boolean(statedCountry)) ?? []);
+  const country = region?.country ?? statedCountry ?? company.country;
+  const candidates = [...parts, prefix].filter((part) => part !== '' && !STREET_ADDRESS.test(part));
+
+  const companyRegionCode = getRegionCode(company);
+  const isCompanyArea =
+    country === company.country && (!region || !companyRegionCode || region.code === companyRegionCode);
+  const hasCompanyCity = candidates.some(
+    (part) =>
+      normalizeSearchText(part).replace(/^(?:downtown|central|greater) | (?:area|metro)$/g, '') === companyCityKey,
+  );
+  if (isCompanyArea && (hasCompanyCity || candidates.length === 0))
+    return { city: company.city, region: region?.code ?? company.region, country };
+  if (region) return { city: formatCity(candidates.at(-1) ?? ''), region: region.code, country };
+
+  // Without a known region, "Leeds, West Yorkshire" is read as a city and its region.
+  const [city = '', regionName] = candidates.slice(-2).map(formatCity);
+  return { city, region: regionName ?? (isCompanyArea ? company.region : null), country };
+}
+
+/** Returns the postal abbreviation of a region that may be stored by name, such as "CO" for "Colorado". */
+export function getRegionCode({ region, country }: Omit<Locality, 'city'>): string | undefined {
+  return findRegions(region ?? '').find((match) => match.country === country)?.code;
+}

@@ -1,0 +1,22 @@
+import { useMembership } from '@/context/session-provider';
+import { createJobQuery } from '@/lib/api/jobs';
+import { applyEditWrites, getSyncState } from '@/lib/jobs/queued-edits';
+
+import { useEditWrites } from './use-job-sync-state';
+import { useScreenQuery } from './use-screen-query';
+
+type JobQueryOptions = Pick<ReturnType<typeof createJobQuery>, 'refetchInterval'> & { enabled?: boolean };
+
+/** Returns the server's job with this device's queued edits applied, or the draft that only this device has. */
+export function useJob(jobId: string, { refetchInterval, enabled = true }: JobQueryOptions = {}) {
+  const { company } = useMembership();
+  const writes = useEditWrites(jobId);
+  const isSaving = getSyncState(writes) === 'pending';
+  const query = useScreenQuery({
+    ...createJobQuery(jobId),
+    refetchInterval,
+    // Until its first save arrives, a new draft would answer 404.
+    enabled: ({ state }) => state.data !== undefined || (enabled && !isSaving),
+  });
+  return { job: applyEditWrites(query.data, writes, company), query };
+}

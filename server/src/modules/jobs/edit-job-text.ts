@@ -1,0 +1,45 @@
+import { publishedTextSchema, type EditJobTextRequest } from '@hirebell/contracts/jobs';
+import { getEffectiveStatus } from '@hirebell/contracts/live-window';
+
+import type { Context } from '../../context';
+import { lockJobRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { parseInput } from '../../http/http-error';
+import { indexJob } from '../../search/job-index';
+import { recordJobEvent } from './job-events';
+import { assertJobVersion, recordMutation } from './job-mutations';
+
+/** Changes the title and description in any state. Only a live job's change goes to its boards. */
+export function editJobText(
+  context: Context,
+  companyId: string,
+  jobId: string,
+  request: EditJobTextRequest,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const job = await lockJobRow(transaction, companyId, jobId);
+    if ((await recordMutation(transaction, jobId, request.mutationId)).isReplay) return;
+    assertJobVersion(job, request.version);
+
+    const { title = job.title, description = job.description } = request;
+    if (job.status !== 'draft') parseInput(publishedTextSchema, { title, description });
+    if (title === job.title && description === job.description) return;
+
+    const now = transaction.clock.now();
+    await transaction.database
+      .updateTable('jobs')
+      .set({ title, description, version: job.version + 1, updatedAt: now })
+      .where('id', '=', jobId)
+      .execute();
+    if (getEffectiveStatus(job, now) === 'live') {
+      await indexJob(transaction, jobId);
+    }
+    if (job.postedAt)
+      await recordJobEvent(
+        transaction,
+        jobId,
+        'edited',
+        title === job.title ? 'New description' : `New title: ${title}`,
+      );
+  });
+}

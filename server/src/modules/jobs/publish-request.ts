@@ -1,0 +1,40 @@
+import { publishableJobSchema } from '@hirebell/contracts/jobs';
+
+import type { Context } from '../../context';
+import { getJobRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { parseInput } from '../../http/http-error';
+import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
+import type { MemberActor } from '../../http/sessions';
+import { getAppUrl } from '../../urls';
+import { notifyOwner } from '../notifications/recipients';
+import { assertDraftStatus } from './job-mutations';
+import { parseJobFields } from './job-rows';
+
+const NOTIFICATION_LIMIT: RateLimit = { name: 'publish-request', maxCount: 1, windowMs: 3_600_000 };
+
+/** Asks the owner to publish a complete draft. A repeat within the limit's window succeeds and sends nothing. */
+export function requestPublication(context: Context, { companyId, userId }: MemberActor, jobId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const job = await getJobRow(transaction, companyId, jobId);
+    assertDraftStatus(job);
+    parseInput(publishableJobSchema, parseJobFields(job));
+    if (!(await consumeRateLimit(transaction, NOTIFICATION_LIMIT, `${jobId} ${userId}`))) return;
+
+    const { name } = await transaction.database
+      .selectFrom('users')
+      .select('name')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    const summary = `${name} asked you to publish “${job.title}”`;
+    await notifyOwner(transaction, companyId, {
+      push: { type: 'publish_request', jobId, title: 'A job ad is ready', body: `${summary}.` },
+      mail: {
+        subject: summary,
+        heading: 'A job ad is ready',
+        paragraphs: [`${summary}.`, 'Nothing goes live and nothing is charged until you confirm it at checkout.'],
+        action: { label: 'Review the ad', url: getAppUrl(context.settings, `/jobs/${jobId}/edit`) },
+      },
+    });
+  });
+}
