@@ -6,6 +6,8 @@ import { savedCardSchema } from './cards';
 import { idSchema, timestampSchema } from './common';
 
 export const TRIAL_DAYS = 10;
+/** A premium board that has not gone live this long after publishing is withdrawn and refunded. */
+export const PREMIUM_DEADLINE_HOURS = 72;
 export const STANDARD_POST_LABEL = 'Standard post';
 export const TRIAL_PRICE_LABEL = 'Free – trial';
 

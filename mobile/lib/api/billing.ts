@@ -63,3 +63,11 @@ export async function saveCard(card: CardDetails): Promise<void> {
 export function confirmCheckout(jobId: string, request: CheckoutRequest): Promise<Posting> {
   return requestJson(postingSchema, { method: 'POST', url: `/jobs/${jobId}/checkout`, data: request });
 }
+
+export function downloadReceipt(receipt: Receipt): Promise<void> {
+  return downloadFile({
+    url: `/billing/receipts/${receipt.id}/pdf`,
+    fileName: getReceiptFileName(receipt),
+    mimeType: 'application/pdf',
+  });
+}

@@ -19,9 +19,10 @@ import { sendReceiptMailTask } from './receipt-mail';
 import { renderReceiptPdf } from './receipt-pdf';
 import { getReceipt, listReceipts } from './receipt-queries';
 import { reconcilePostingTask } from './reconciliation';
+import { auditPremiumBoardsTask, refundPostingTask } from './refunds';
 
 export const billingModule: ServerModule = {
-  tasks: [reconcilePostingTask, sendReceiptMailTask],
+  tasks: [reconcilePostingTask, auditPremiumBoardsTask, refundPostingTask, sendReceiptMailTask],
   registerRoutes(app, context) {
     const memberConfig = { access: 'member' } as const;
     const config = { access: 'owner' } as const;

@@ -34,3 +34,21 @@ export async function listPostingLines({ database }: Context, postingIds: string
 export function mapPosting(row: PostingRow): Posting {
   return { ...row, trial: row.trial === 1, createdAt: row.createdAt.toISOString() };
 }
+
+/**
+ * Records an operator's finding that an escalated charge never reached the processor. The reconciler checks once
+ * more, then fails the Posting. Returns false unless the Posting is pending and escalated.
+ */
+export async function markPostingNotCharged(
+  { database }: Pick<Context, 'database'>,
+  postingId: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('postings')
+    .set({ confirmedNotCharged: true })
+    .where('id', '=', postingId)
+    .where('status', '=', 'pending')
+    .where('escalatedAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}

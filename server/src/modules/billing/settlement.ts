@@ -9,11 +9,13 @@ import { serializeJsonColumn } from '../../database/columns';
 import type { TableRow } from '../../database/schema';
 import { lockCompanyRow, lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
+import { indexJob } from '../../search/job-index';
 import { createDistributions } from '../boards/distributions';
 import { recordJobEvent } from '../jobs/job-events';
 import type { JobRow } from '../jobs/job-rows';
 import { listPostingLines, type PostingRow } from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
+import { enqueuePremiumBoardAudit } from './refunds';
 
 export type PostingOutcome =
   { status: 'succeeded'; paymentRef: string | null } | { status: 'declined'; reason: FailureReason };
@@ -55,7 +57,9 @@ async function publishJob(
     })
     .where('id', '=', job.id)
     .execute();
+  await indexJob(transaction, job.id);
   await createDistributions(transaction, job.id, paidBoardIds);
+  if (paidBoardIds.length > 0) await enqueuePremiumBoardAudit(transaction, posting.id);
   const detail = posting.total > 0 ? `Paid ${formatMoney(posting.total, posting.currency)}` : 'No charge';
   await recordJobEvent(transaction, job.id, 'posted', detail);
 
