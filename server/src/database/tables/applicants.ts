@@ -1,18 +1,50 @@
-import type { Stage } from '@hirebell/contracts/applicants';
-import type { Generated } from 'kysely';
+import type { ScreeningAnswer, Stage } from '@hirebell/contracts/applicants';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+import type { BooleanColumn, JsonText } from '../columns';
+
+export interface SubmissionColumns {
+  name: string;
+  phone: string | null;
+  formattedPhone: string | null;
+  coverLetter: string | null;
+  answers: JsonText<ScreeningAnswer[]>;
+  /** A StoredDocument. */
+  resume: JsonText<{ id: string; companyId: string; fileName: string; mimeType: string; byteCount: number }> | null;
+  resumeTooLarge: BooleanColumn;
+  submittedAt: Date;
+}
 
 export interface ApplicantTables {
-  applicants: {
+  applicants: SubmissionColumns & {
     jobId: string;
     id: string;
     companyId: string;
-    name: string;
     email: string;
-    phone: string | null;
     sourceBoardId: string;
     stage: Generated<Stage>;
     appliedAt: Date;
+    ratingSum: Generated<number>;
+    ratingCount: Generated<number>;
+    hasEarlierSubmissions: BooleanColumn;
+    /** The search terms, each preceded by a space. */
+    searchText: string;
+    /** The average rating in millionths; 0 when unrated. */
+    ratingScore: GeneratedAlways<number>;
+    hasCoverLetter: GeneratedAlways<0 | 1>;
   };
   unread_applicants: { userId: string; jobId: string; applicantId: string };
   unread_applicant_counts: { userId: string; jobId: string; unreadCount: number };
+  applicant_counts: { jobId: string; facet: 'stage' | 'source'; facetValue: string; applicantCount: number };
+  applicant_search_terms: { jobId: string; term: string; applicantId: string };
+  earlier_submissions: SubmissionColumns & { id: Generated<number>; applicantId: string };
+  ratings: { applicantId: string; userId: string; stars: number; updatedAt: Date };
+  notes: {
+    sequence: Generated<number>;
+    id: string;
+    applicantId: string;
+    authorId: string | null;
+    body: string;
+    createdAt: Date;
+  };
 }

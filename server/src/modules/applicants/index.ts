@@ -1,3 +1,10 @@
-import type { ServerModule } from '../../server-module';
+import type { HttpApp, ServerModule } from '../../server-module';
+import { registerGatewayRoutes } from './gateway-routes';
+import { registerReviewRoutes } from './review-routes';
 
-export const applicantsModule: ServerModule = {};
+export const applicantsModule: ServerModule = {
+  async registerRoutes(app, context) {
+    registerReviewRoutes(app, context);
+    await app.register(async (scope: HttpApp) => registerGatewayRoutes(scope, context));
+  },
+};

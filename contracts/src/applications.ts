@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { personNameSchema } from './accounts';
+import { emailSchema, idSchema } from './common';
+import type { ScreeningQuestion } from './jobs';
+import { createTextSchema } from './text';
+
+export const MAX_PHONE_LENGTH = 40;
+export const MAX_COVER_LETTER_LENGTH = 10_000;
+export const MAX_ANSWER_LENGTH = 500;
+export const RESUME_TOO_LARGE_MESSAGE = 'That file is over 10 MB. Choose a smaller one.';
+
+const YES_NO_OPTIONS = ['Yes', 'No'];
+
+const contactSchema = z.object({
+  name: personNameSchema,
+  email: emailSchema,
+  phone: createTextSchema({ maxLength: MAX_PHONE_LENGTH }).nullish(),
+});
+
+const coverLetterSchema = createTextSchema({ maxLength: MAX_COVER_LETTER_LENGTH, multiline: true }).nullish();
+
+const resumeUploadSchema = z.object({ fileName: z.string().max(1000), base64: z.string() });
+export type ResumeUpload = z.output<typeof resumeUploadSchema>;
+
+/** Returns the answers that a question allows, or an empty array when the answer is free text. */
+export function getAnswerOptions({ type, options }: ScreeningQuestion): string[] {
+  if (type === 'short_text') return [];
+  return type === 'yes_no' ? YES_NO_OPTIONS : options;
+}
+
+function createAnswerSchema(question: ScreeningQuestion) {
+  const options = getAnswerOptions(question);
+  const requiredMessage = options.length > 0 ? 'Choose an answer.' : 'Answer this question.';
+  return createTextSchema({ maxLength: MAX_ANSWER_LENGTH, ...(question.required && { requiredMessage }) })
+    .refine((answer) => !answer || options.length === 0 || options.includes(answer), 'Choose one of the answers.')
+    .prefault('');
+}
+
+/** Creates the rules of a job's public form. `answers` is keyed by question id, so errors are at `answers.<id>`. */
+export function createApplicationSchema(questions: ScreeningQuestion[]) {
+  const answerShape = Object.fromEntries(questions.map((question) => [question.id, createAnswerSchema(question)]));
+  return contactSchema.extend({ coverLetter: coverLetterSchema, answers: z.object(answerShape).prefault({}) });
+}
+
+/** A board may not ask a job's questions, or may word the choices differently, so any answer text is accepted. */
+export const gatewayApplicationSchema = contactSchema.extend({
+  jobId: idSchema,
+  coverLetter: coverLetterSchema,
+  answers: z.record(z.string(), createTextSchema({ maxLength: MAX_ANSWER_LENGTH })).nullish(),
+  resume: resumeUploadSchema.nullish(),
+});
+export type GatewayApplication = z.output<typeof gatewayApplicationSchema>;
+
+export const walkInSchema = contactSchema.extend({ resume: resumeUploadSchema.nullish() });
+export type WalkInRequest = z.output<typeof walkInSchema>;
+
+export const applicationReceiptSchema = z.object({
+  /** The applicant's id. */
+  id: z.string(),
+  /** False when the email address had already applied to the job. */
+  isNew: z.boolean(),
+});
+export type ApplicationReceipt = z.output<typeof applicationReceiptSchema>;

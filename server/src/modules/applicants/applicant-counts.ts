@@ -1,0 +1,60 @@
+import { stageSchema, type ApplicantCounts } from '@hirebell/contracts/applicants';
+import { sql } from 'kysely';
+
+import { getSourceName } from '../../adapters/board-catalog';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { prepareQuery } from '../../database/prepared-query';
+import type { TableRow } from '../../database/schema';
+import { createNotFoundError } from '../../http/http-error';
+import type { MemberActor } from '../../http/sessions';
+
+export type CountChange = [facet: TableRow<'applicant_counts'>['facet'], facetValue: string, delta: number];
+
+/** The caller holds the job's row lock. */
+export async function adjustApplicantCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
+  await sql`
+    INSERT INTO applicant_counts (jobId, facet, facetValue, applicantCount)
+    VALUES ${sql.val(changes.map((change) => [jobId, ...change]))}
+    ON DUPLICATE KEY UPDATE applicantCount = applicantCount + VALUES(applicantCount)`.execute(database);
+}
+
+const selectCounts = prepareQuery(
+  (database, { companyId, userId, jobId }: { companyId: string; userId: string; jobId: string }) =>
+    database
+      .selectFrom('jobs')
+      .leftJoin('unread_applicant_counts as unread', (join) =>
+        join.onRef('unread.jobId', '=', 'jobs.id').on('userId', '=', userId),
+      )
+      .leftJoin('applicant_counts as counts', 'counts.jobId', 'jobs.id')
+      .select(['unreadCount', 'facet', 'facetValue', 'counts.applicantCount'])
+      .where('jobs.id', '=', jobId)
+      .where('companyId', '=', companyId),
+);
+
+export async function getApplicantCounts(
+  { database, boardCatalog }: Context,
+  { companyId, userId }: MemberActor,
+  jobId: string,
+): Promise<ApplicantCounts> {
+  const rows = await selectCounts(database, { companyId, userId, jobId });
+  if (!rows[0]) throw createNotFoundError('Job', jobId);
+
+  const counts: ApplicantCounts = {
+    total: 0,
+    unread: rows[0].unreadCount ?? 0,
+    stages: { new: 0, reviewing: 0, interview: 0, offer: 0, hired: 0, rejected: 0 },
+    sources: [],
+  };
+  for (const { facet, facetValue, applicantCount } of rows) {
+    if (!facetValue || !applicantCount) continue;
+    if (facet === 'source') {
+      counts.sources.push({ id: facetValue, name: getSourceName(boardCatalog, facetValue), count: applicantCount });
+    } else {
+      counts.stages[stageSchema.parse(facetValue)] = applicantCount;
+      counts.total += applicantCount;
+    }
+  }
+  counts.sources.sort((first, second) => second.count - first.count);
+  return counts;
+}

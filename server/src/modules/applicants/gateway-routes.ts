@@ -1,0 +1,116 @@
+import { applicationReceiptSchema, gatewayApplicationSchema } from '@hirebell/contracts/applications';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
+import type { FastifyRequest } from 'fastify';
+
+import type { CatalogBoard } from '../../adapters/board-catalog';
+import {
+  BOARD_ID_HEADER,
+  calculateBoardSignature,
+  SIGNATURE_HEADER,
+  TIMESTAMP_HEADER,
+} from '../../adapters/board-signature';
+import type { Context } from '../../context';
+import { prepareQuery } from '../../database/prepared-query';
+import { createNotFoundError, HttpError } from '../../http/http-error';
+import { isEqualSecret } from '../../secrets';
+import type { HttpApp } from '../../server-module';
+import { receiveApplication, type ReceivingJob } from './receive-application';
+import { decodeResumeUpload } from './resume-upload';
+
+const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
+const MAX_CLOCK_SKEW_SECONDS = 300;
+/** Boards remove ads late, so an ended job accepts their applicants for this long. */
+const GRACE_PERIOD_HOURS = 72;
+
+function createSignatureError(message: string): HttpError {
+  return new HttpError(401, 'invalid_signature', message);
+}
+
+function getSendingBoard({ boardCatalog }: Context, request: FastifyRequest): CatalogBoard {
+  const board = boardCatalog.get(String(request.headers[BOARD_ID_HEADER] ?? ''));
+  if (!board) throw createSignatureError(`${BOARD_ID_HEADER} is missing or is not a known board id`);
+  return board;
+}
+
+function verifyHeaders(context: Context, request: FastifyRequest): void {
+  getSendingBoard(context, request);
+  const skewSeconds = context.clock.now().getTime() / millisecondsInSecond - Number(request.headers[TIMESTAMP_HEADER]);
+  if (!(Math.abs(skewSeconds) <= MAX_CLOCK_SKEW_SECONDS)) {
+    throw createSignatureError(
+      `${TIMESTAMP_HEADER} must be in epoch seconds, within ${MAX_CLOCK_SKEW_SECONDS} s of the server's clock`,
+    );
+  }
+}
+
+function parseSignedBody(context: Context, request: FastifyRequest, rawBody: Buffer): unknown {
+  const { secret } = getSendingBoard(context, request);
+  const expectedSignature = calculateBoardSignature(secret, String(request.headers[TIMESTAMP_HEADER]), rawBody);
+  if (!isEqualSecret(String(request.headers[SIGNATURE_HEADER]).toLowerCase(), expectedSignature))
+    throw createSignatureError(`${SIGNATURE_HEADER} does not match the timestamp and the body`);
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(rawBody));
+  } catch {
+    throw new HttpError(400, 'bad_request', 'The request body is not valid JSON in UTF-8');
+  }
+}
+
+const selectDistributedJob = prepareQuery((database, { jobId, boardId }: { jobId: string; boardId: string }) =>
+  database
+    .selectFrom('jobs')
+    .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
+    .select([
+      'jobs.id',
+      'jobs.companyId',
+      'jobs.title',
+      'jobs.country',
+      'jobs.screeningQuestions',
+      'jobs.closedAt',
+      'jobs.expiresAt',
+    ])
+    .where('jobs.id', '=', jobId)
+    .where('boardId', '=', boardId),
+);
+
+/** A board reaches only the jobs that were distributed to it. */
+async function getAcceptingJob({ database, clock }: Context, jobId: string, boardId: string): Promise<ReceivingJob> {
+  const [job] = await selectDistributedJob(database, { jobId, boardId });
+  const endsAt = job?.closedAt ?? job?.expiresAt;
+  if (!job || !endsAt) throw createNotFoundError('Job', jobId);
+  if (clock.now().getTime() >= endsAt.getTime() + GRACE_PERIOD_HOURS * millisecondsInHour)
+    throw new HttpError(410, 'job_ended', `Job ${jobId} ended more than ${GRACE_PERIOD_HOURS} hours ago`);
+  return job;
+}
+
+/** `app` must be a scope of its own: its only body parser verifies the signature, so no unsigned body is handled. */
+export function registerGatewayRoutes(app: HttpApp, context: Context): void {
+  app.addHook('onRequest', async (request) => verifyHeaders(context, request));
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'buffer' },
+    async (request: FastifyRequest, rawBody: Buffer) => parseSignedBody(context, request, rawBody),
+  );
+
+  app.post(
+    '/gateway/applicants',
+    {
+      config: { access: 'public' },
+      bodyLimit: MAX_REQUEST_BYTES,
+      schema: {
+        body: gatewayApplicationSchema,
+        response: { 200: applicationReceiptSchema, 201: applicationReceiptSchema },
+      },
+    },
+    async (request, reply) => {
+      const sourceBoardId = getSendingBoard(context, request).id;
+      const { jobId, resume, ...fields } = request.body;
+      const job = await getAcceptingJob(context, jobId, sourceBoardId);
+      const { applicantId, isNew } = await receiveApplication(context, job, {
+        ...fields,
+        sourceBoardId,
+        resume: resume && decodeResumeUpload(resume),
+      });
+      return reply.code(isNew ? 201 : 200).send({ id: applicantId, isNew });
+    },
+  );
+}

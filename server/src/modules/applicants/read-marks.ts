@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transaction';
+import type { MemberActor } from '../../http/sessions';
+import { getApplicantJobId } from './applicant-rows';
+
+/** Marks applicants that were just inserted as unread for each of `userIds`. */
+export async function insertUnreadMarks(
+  database: Database,
+  jobId: string,
+  userIds: string[],
+  applicantIds: string[],
+): Promise<void> {
+  const marks = userIds.flatMap((userId) => applicantIds.map((applicantId) => [userId, jobId, applicantId]));
+  if (marks.length === 0) return;
+  await sql`INSERT INTO unread_applicants (userId, jobId, applicantId) VALUES ${sql.val(marks)}`.execute(database);
+  await sql`
+    INSERT INTO unread_applicant_counts (userId, jobId, unreadCount)
+    VALUES ${sql.val(userIds.map((userId) => [userId, jobId, applicantIds.length]))}
+    ON DUPLICATE KEY UPDATE unreadCount = unreadCount + VALUES(unreadCount)`.execute(database);
+}
+
+export async function markApplicantRead(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  applicantId: string,
+): Promise<void> {
+  const jobId = await getApplicantJobId(context, companyId, applicantId);
+  await runTransaction(context, async ({ database }) => {
+    const { numDeletedRows } = await database
+      .deleteFrom('unread_applicants')
+      .where(({ and }) => and({ userId, jobId, applicantId }))
+      .executeTakeFirst();
+    if (numDeletedRows === 0n) return;
+    await database
+      .updateTable('unread_applicant_counts')
+      .set((eb) => ({ unreadCount: eb('unreadCount', '-', 1) }))
+      .where(({ and }) => and({ userId, jobId }))
+      .execute();
+  });
+}

@@ -1,0 +1,66 @@
+import {
+  applicantSchema,
+  changeStageSchema,
+  createNoteSchema,
+  noteSchema,
+  rateApplicantSchema,
+} from '@hirebell/contracts/applicants';
+import { idParamsSchema, idSchema } from '@hirebell/contracts/common';
+
+import type { Context } from '../../context';
+import { getMember } from '../../http/access';
+import type { HttpApp } from '../../server-module';
+import { getApplicant } from './applicant-detail';
+import { getApplicantJobId } from './applicant-rows';
+import { createNote, deleteNote } from './notes';
+import { rateApplicant } from './ratings';
+import { markApplicantRead } from './read-marks';
+import { changeStage } from './stages';
+
+/** Registers the routes of one applicant. */
+export function registerReviewRoutes(app: HttpApp, context: Context): void {
+  const config = { access: 'member' } as const;
+  const schema = { params: idParamsSchema, response: { 200: applicantSchema } };
+
+  app.get('/applicants/:id', { config, schema }, (request) =>
+    getApplicant(context, getMember(request), request.params.id),
+  );
+
+  app.patch('/applicants/:id', { config, schema: { ...schema, body: changeStageSchema } }, async (request) => {
+    const member = getMember(request);
+    const { id } = request.params;
+    const jobId = await getApplicantJobId(context, member.companyId, id);
+    await changeStage(context, member.companyId, jobId, { applicantIds: [id], stage: request.body.stage });
+    return getApplicant(context, member, id);
+  });
+
+  app.put('/applicants/:id/rating', { config, schema: { ...schema, body: rateApplicantSchema } }, async (request) => {
+    await rateApplicant(context, getMember(request), request.params.id, request.body.stars);
+    return getApplicant(context, getMember(request), request.params.id);
+  });
+
+  app.delete('/applicants/:id/rating', { config, schema }, async (request) => {
+    await rateApplicant(context, getMember(request), request.params.id, null);
+    return getApplicant(context, getMember(request), request.params.id);
+  });
+
+  app.put('/applicants/:id/read', { config, schema: { params: idParamsSchema } }, async (request, reply) => {
+    await markApplicantRead(context, getMember(request), request.params.id);
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/applicants/:id/notes',
+    { config, schema: { params: idParamsSchema, body: createNoteSchema, response: { 200: noteSchema } } },
+    (request) => createNote(context, getMember(request), request.params.id, request.body),
+  );
+
+  app.delete(
+    '/applicants/:id/notes/:noteId',
+    { config, schema: { params: idParamsSchema.extend({ noteId: idSchema }) } },
+    async (request, reply) => {
+      await deleteNote(context, getMember(request), request.params.id, request.params.noteId);
+      return reply.code(204).send();
+    },
+  );
+}

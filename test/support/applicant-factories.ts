@@ -1,0 +1,16 @@
+import { getJobRow } from '@hirebell/server/database/tenant-rows';
+import { receiveApplication } from '@hirebell/server/modules/applicants/receive-application';
+
+import { createTestEmail } from './factories';
+
+/**
+ * Stores an application as the public form does, with its unread marks and pushes. `job` may be a draft.
+ * Returns the submitted fields with `id`, `jobId` and `isNew`.
+ */
+export async function createTestApplicant(environment, job, fields = {}) {
+  const { context } = environment.server;
+  const submission = { name: 'Sam Rivera', email: createTestEmail('sam'), sourceBoardId: 'hirebell', ...fields };
+  const jobRow = await getJobRow(context, job.companyId, job.id);
+  const { applicantId, isNew } = await receiveApplication(context, jobRow, submission);
+  return { ...submission, id: applicantId, jobId: job.id, isNew };
+}
