@@ -1,9 +1,27 @@
 import { jobSchema, type Job } from '@hirebell/contracts/jobs';
+import { jobResultsSchema } from '@hirebell/contracts/results';
+import { timelineSchema } from '@hirebell/contracts/timeline';
+import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
 import { requestJson } from './http-client';
 import { storeJobInCache } from './jobs';
 import { queryClient } from './query-client';
+
+/** The query is disabled while `jobId` is null. */
+export function createResultsQuery(jobId: string | null) {
+  return queryOptions({
+    queryKey: [...cacheKeys.job(jobId ?? ''), 'results'],
+    queryFn: jobId ? () => requestJson(jobResultsSchema, { url: `/jobs/${jobId}/results` }) : skipToken,
+  });
+}
+
+export function createTimelineQuery(jobId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.job(jobId), 'timeline'],
+    queryFn: async () => (await requestJson(timelineSchema, { url: `/jobs/${jobId}/timeline` })).items,
+  });
+}
 
 async function requestJobAction(jobId: string, action: 'close' | 'repost'): Promise<Job> {
   try {

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { formatMoney } from './money';
+import { formatCount } from './text';
+
+const premiumBoardResultSchema = z.object({
+  boardId: z.string(),
+  boardName: z.string(),
+  /** The surcharge at checkout. */
+  amount: z.number(),
+  refunded: z.boolean(),
+  applicantCount: z.number(),
+  costPerApplicant: z.number().nullable(),
+});
+export type PremiumBoardResult = z.output<typeof premiumBoardResultSchema>;
+
+/** What one hiring round brought. Amounts are in minor units of `currency`. */
+export const jobResultsSchema = z.object({
+  pageViewCount: z.number(),
+  applicantCount: z.number(),
+  hiredCount: z.number(),
+  currency: z.string(),
+  /** The amount paid, less refunds. */
+  totalCost: z.number(),
+  costPerApplicant: z.number().nullable(),
+  /** Each day of the round so far, then any later day with an applicant. `date` is in the company's time zone. */
+  dailyApplicants: z.array(z.object({ date: z.string().meta({ format: 'date' }), applicantCount: z.number() })),
+  /** Sources with an applicant or a page view, most applicants first. */
+  sources: z.array(
+    z.object({ sourceId: z.string(), name: z.string(), applicantCount: z.number(), pageViewCount: z.number() }),
+  ),
+  premiumBoards: z.array(premiumBoardResultSchema),
+});
+export type JobResults = z.output<typeof jobResultsSchema>;
+
+/** Rounds to a minor unit. Returns null when there is no applicant. */
+export function calculateCostPerApplicant(cost: number, applicantCount: number): number | null {
+  return applicantCount === 0 ? null : Math.round(cost / applicantCount);
+}
+
+/** Formats as "3 applicants, $5.00 each". */
+export function formatPremiumBoardResult(
+  { refunded, applicantCount, costPerApplicant }: PremiumBoardResult,
+  currency: string,
+): string {
+  if (refunded) return 'Never went live, refunded';
+  if (costPerApplicant === null) return 'No applicants';
+  const cost = formatMoney(costPerApplicant, currency);
+  return applicantCount === 1 ? `1 applicant for ${cost}` : `${formatCount(applicantCount, 'applicant')}, ${cost} each`;
+}

@@ -1,0 +1,68 @@
+import { ENDING_SOON_DAYS, getDaysLeft } from '@hirebell/contracts/live-window';
+import { formatCount } from '@hirebell/contracts/text';
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { getCompanyRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { defineTask, enqueueTasks } from '../../tasks/task';
+import { recordJobEvent } from '../jobs/job-events';
+import { notifyOwner } from '../notifications/recipients';
+import { createExpiredNotice, createReminderNotice } from './notice-content';
+import { calculateJobResults } from './results';
+
+/** Days before expiry, in ascending order. */
+const REMINDER_DAYS = [1, ENDING_SOON_DAYS];
+
+/** Sends only the latest notice that is due, and only once. */
+async function sendDueNotice(transaction: Context, jobId: string): Promise<void> {
+  const { database, clock, settings } = transaction;
+  const job = await database.selectFrom('jobs').selectAll().where('id', '=', jobId).forUpdate().executeTakeFirst();
+  if (!job?.expiresAt || job.status === 'closed') return;
+
+  const daysLeft = getDaysLeft(job.expiresAt, clock.now());
+  const daysBefore = [0, ...REMINDER_DAYS].find((days) => daysLeft <= days);
+  if (daysBefore === undefined) return;
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto('expiry_notices')
+    .ignore()
+    .values({ jobId, daysBefore })
+    .executeTakeFirstOrThrow();
+  if (!numInsertedOrUpdatedRows) return;
+
+  const { timeZone } = await getCompanyRow(transaction, job.companyId);
+  const results = await calculateJobResults(transaction, job, timeZone);
+  const round = { jobId, title: job.title, expiresAt: job.expiresAt, timeZone, results };
+  if (daysLeft === 0) return notifyOwner(transaction, job.companyId, createExpiredNotice(settings, round));
+  await notifyOwner(transaction, job.companyId, createReminderNotice(settings, round, daysLeft));
+  await recordJobEvent(transaction, jobId, 'reminded', `${formatCount(daysLeft, 'day')} left`);
+}
+
+export const sendExpiryNoticeTask = defineTask({
+  type: 'live_window.send_notice',
+  queue: 'mail',
+  payloadSchema: z.object({ jobId: z.string() }),
+  maxAttempts: 20,
+  getUniqueKey: ({ jobId }) => jobId,
+  run: (context, { jobId }) => runTransaction(context, (transaction) => sendDueNotice(transaction, jobId)),
+});
+
+export async function enqueueDueReminders(context: Context): Promise<void> {
+  const now = context.clock.now();
+  let rangeStart = now;
+  for (const daysBefore of REMINDER_DAYS) {
+    const rangeEnd = new Date(now.getTime() + daysBefore * millisecondsInDay);
+    const payloads = await context.database
+      .selectFrom('jobs')
+      .leftJoin('expiry_notices', (join) => join.onRef('jobId', '=', 'id').on('daysBefore', '=', daysBefore))
+      .select('id as jobId')
+      .where('status', '=', 'live')
+      .where('expiresAt', '>', rangeStart)
+      .where('expiresAt', '<=', rangeEnd)
+      .where('daysBefore', 'is', null)
+      .execute();
+    await runTransaction(context, (transaction) => enqueueTasks(transaction, sendExpiryNoticeTask, payloads));
+    rangeStart = rangeEnd;
+  }
+}
