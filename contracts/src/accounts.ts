@@ -47,6 +47,32 @@ export const confirmResetSchema = z.object({
 });
 export type ConfirmResetRequest = z.output<typeof confirmResetSchema>;
 
+export const profileSchema = z.object({
+  name: personNameSchema,
+  /** Kept as typed. The empty string removes it. */
+  phone: createTextSchema({ maxLength: 40 }).refine(
+    (phone) => phone === '' || /\p{Nd}/u.test(phone),
+    'Enter a phone number, or leave this empty.',
+  ),
+});
+
+export const profileChangesSchema = profileSchema
+  .extend({
+    phone: profileSchema.shape.phone.nullable(),
+    notifyNewApplicant: z.boolean(),
+    notifyNewMessage: z.boolean(),
+  })
+  .partial();
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
+
+export const changePasswordSchema = z
+  .object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
+  .refine(({ currentPassword, newPassword }) => currentPassword !== newPassword, {
+    path: ['newPassword'],
+    error: 'Choose a password that’s different from your current one.',
+  });
+export type ChangePasswordRequest = z.output<typeof changePasswordSchema>;
+
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),

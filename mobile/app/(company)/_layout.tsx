@@ -1,8 +1,10 @@
 import { Redirect, Stack, useUnstableGlobalHref, type Href } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { PushListener } from '@/components/notifications/push-listener';
 import { useSessionUser } from '@/context/session-provider';
 import { setReturnHref } from '@/lib/navigation';
+import { isPushSupported } from '@/lib/platform/push';
 
 export default function CompanyLayout() {
   const user = useSessionUser();
@@ -13,5 +15,10 @@ export default function CompanyLayout() {
 
   if (!user) return <Redirect href="/welcome" />;
   if (!user.company) return <Redirect href="/create-company" />;
-  return <Stack key={user.company.id} screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack key={user.company.id} screenOptions={{ headerShown: false }} />
+      {isPushSupported && <PushListener />}
+    </>
+  );
 }

@@ -1,3 +1,6 @@
+import type { SupportTopic } from '@hirebell/contracts/support';
+import type { Generated } from 'kysely';
+
 import type { BooleanColumn } from '../columns';
 
 export interface AccountTables {
@@ -20,4 +23,15 @@ export interface AccountTables {
     expiresAt: Date;
   };
   password_resets: { userId: string; codeHash: Buffer; expiresAt: Date };
+  support_requests: {
+    referenceNumber: Generated<number>;
+    id: string;
+    companyId: string;
+    userId: string;
+    jobId: string | null;
+    jobTitle: string | null;
+    topic: SupportTopic | null;
+    body: string;
+    createdAt: Date;
+  };
 }

@@ -72,6 +72,10 @@ export function openDocument({ fileStore }: Context, document: DocumentKey): Pro
   return fileStore.openReadStream(getContentKey(document));
 }
 
+export function readDocument({ fileStore }: Context, document: DocumentKey): Promise<Buffer> {
+  return fileStore.readFile(getContentKey(document));
+}
+
 export async function getDocument({ fileStore }: Context, key: DocumentKey): Promise<StoredDocument> {
   const metadata = await fileStore.readFile(getMetadataKey(key)).catch((error: unknown) => {
     throw getErrorCode(error) === 'ENOENT' ? createNotFoundError('Document', key.id) : error;

@@ -1,9 +1,16 @@
+import compress from '@fastify/compress';
 import { idSchema } from '@hirebell/contracts/common';
+import { getDocumentFormat } from '@hirebell/contracts/documents';
 import { z } from 'zod';
 
 import { sendDownload } from '../../http/download';
-import type { ServerModule } from '../../server-module';
-import { getDocument, openDocument } from './documents';
+import { convertToHttpError } from '../../http/error-handler';
+import { createNotFoundError } from '../../http/http-error';
+import type { HttpApp, ServerModule } from '../../server-module';
+import { createDocumentUrl, getDocument, openDocument, readDocument } from './documents';
+import { registerViewerAssets } from './viewer-assets';
+import { sendViewerPage } from './viewer-page';
+import { extractWordText } from './word-text';
 
 const documentRoute = {
   config: { access: 'signed' as const },
@@ -11,10 +18,41 @@ const documentRoute = {
 };
 
 export const documentsModule: ServerModule = {
-  registerRoutes(app, context) {
+  async registerRoutes(app, context) {
     app.get('/documents/:companyId/:id/file', documentRoute, async (request, reply) => {
       const document = await getDocument(context, request.params);
-      return sendDownload(reply, { ...document, content: await openDocument(context, document) });
+      const content = await openDocument(context, document);
+      return sendDownload(reply.header('content-length', document.byteCount), { ...document, content });
+    });
+
+    app.get('/documents/:companyId/:id/text', documentRoute, async (request, reply) => {
+      const content = await readDocument(context, await getDocument(context, request.params));
+      return reply.type('text/plain; charset=utf-8').send(await extractWordText(content));
+    });
+
+    app.get(
+      '/documents/:companyId/:id/viewer',
+      {
+        ...documentRoute,
+        // The parent of an iframe cannot read its status, so an error is also a page that reports to the app.
+        errorHandler(error, request, reply) {
+          const { statusCode, code } = convertToHttpError(error, request);
+          const failure = code === 'link_expired' ? code : 'unavailable';
+          void sendViewerPage(reply.code(statusCode), context.settings, { title: 'Document', failure });
+        },
+      },
+      async (request, reply) => {
+        const document = await getDocument(context, request.params);
+        const format = getDocumentFormat(document.mimeType);
+        if (!format) throw createNotFoundError('Viewer of document', document.id);
+        const contentUrl = createDocumentUrl(context, document, format === 'doc' ? 'text' : 'file');
+        return sendViewerPage(reply, context.settings, { title: document.fileName, format, contentUrl });
+      },
+    );
+
+    await app.register(async (assetScope: HttpApp) => {
+      await assetScope.register(compress, { encodings: ['gzip'] });
+      await registerViewerAssets(assetScope);
     });
   },
 };

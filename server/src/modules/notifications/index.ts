@@ -1,14 +1,24 @@
-import { unreadCountsSchema } from '@hirebell/contracts/notifications';
+import { pushTokenSchema, unreadCountsSchema } from '@hirebell/contracts/notifications';
 
-import { getMember } from '../../http/access';
+import { getActor, getMember } from '../../http/access';
 import type { ServerModule } from '../../server-module';
 import { sendNoticeMailTask } from './mail';
 import { sendPushTask } from './push';
+import { registerPushToken } from './push-registration';
 import { getUnreadCounts } from './unread-counts';
 
 export const notificationsModule: ServerModule = {
   tasks: [sendNoticeMailTask, sendPushTask],
   registerRoutes(app, context) {
+    app.put(
+      '/me/push-token',
+      { config: { access: 'user' }, schema: { body: pushTokenSchema } },
+      async (request, reply) => {
+        await registerPushToken(context, getActor(request), request.body);
+        return reply.code(204).send();
+      },
+    );
+
     app.get(
       '/me/unread-counts',
       { config: { access: 'member' }, schema: { response: { 200: unreadCountsSchema } } },

@@ -1,0 +1,84 @@
+import type { ProfileChanges } from '@hirebell/contracts/accounts';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { CompanySettingsGroup } from '@/components/company/company-settings-group';
+import { TabHeader } from '@/components/navigation/headers';
+import { PushPermissionNotice } from '@/components/notifications/push-permission-notice';
+import { ProfileSummary } from '@/components/settings/profile-summary';
+import { SignOutSheet } from '@/components/settings/sign-out-sheet';
+import { useCurrentProfile } from '@/components/settings/use-current-profile';
+import { AppText } from '@/components/ui/app-text';
+import {
+  ChatCircleIcon,
+  LifebuoyIcon,
+  LockSimpleIcon,
+  SignOutIcon,
+  TrashIcon,
+  UserIcon,
+  UserPlusIcon,
+} from '@/components/ui/icons';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { profileWrite } from '@/lib/api/account-writes';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+
+function saveChanges(changes: ProfileChanges): void {
+  void enqueueWrite(profileWrite, changes);
+}
+
+export default function SettingsRoute() {
+  const profile = useCurrentProfile();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+  return (
+    <Screen header={<TabHeader title="Settings" subtitle={profile.company?.name} />} gap="xl">
+      <ProfileSummary profile={profile} />
+      <PushPermissionNotice />
+
+      <ListGroup caption="Notifications">
+        <SwitchRow
+          icon={UserPlusIcon}
+          label="New applicant"
+          description="When someone applies to a job"
+          checked={profile.notifyNewApplicant}
+          onChange={(notifyNewApplicant) => saveChanges({ notifyNewApplicant })}
+        />
+        <SwitchRow
+          icon={ChatCircleIcon}
+          tone="info"
+          label="New message"
+          description="When a candidate replies"
+          checked={profile.notifyNewMessage}
+          onChange={(notifyNewMessage) => saveChanges({ notifyNewMessage })}
+        />
+      </ListGroup>
+
+      <ListGroup caption="Support">
+        <ListRow
+          icon={LifebuoyIcon}
+          tone="success"
+          label="Get help with my listing"
+          onPress={() => router.push('/support')}
+        />
+      </ListGroup>
+
+      <CompanySettingsGroup />
+
+      <ListGroup caption="Account">
+        <ListRow icon={UserIcon} tone="info" label="Edit profile" onPress={() => router.push('/account/profile')} />
+        <ListRow icon={LockSimpleIcon} label="Change password" onPress={() => router.push('/account/password')} />
+        <ListRow icon={SignOutIcon} tone="neutral" label="Sign out" onPress={() => setIsSignOutOpen(true)} />
+        <ListRow icon={TrashIcon} tone="error" label="Delete account" onPress={() => router.push('/delete-account')} />
+      </ListGroup>
+
+      <AppText variant="metadata" weight="regular" color="onSurfaceVariant" align="center" selectable>
+        {`Hirebell ${Constants.expoConfig?.version ?? ''}`}
+      </AppText>
+      <SignOutSheet visible={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { changePasswordSchema, MIN_PASSWORD_LENGTH } from '@hirebell/contracts/accounts';
+
+import { NavigationHeader } from '@/components/navigation/headers';
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { showToast } from '@/components/ui/toast';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { replacePassword } from '@/lib/api/account';
+import { navigateBack } from '@/lib/navigation';
+
+export default function ChangePasswordRoute() {
+  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: changePasswordSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(values) {
+      await replacePassword(values);
+      showToast('Password changed');
+      navigateBack('/settings');
+    },
+  });
+
+  return (
+    <Screen
+      header={<NavigationHeader title="Change password" fallbackHref="/settings" />}
+      footer={
+        <AppButton
+          label="Save password"
+          offlineLabel="Connect to change it"
+          loading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText color="onSurfaceVariant">You’ll stay signed in here. Your other devices will be signed out.</AppText>
+      {errorText && <Notice tone="error" text={errorText} />}
+      <FormTextField
+        control={control}
+        name="currentPassword"
+        label="Current password"
+        helperText="Forgot it? Sign out, then choose “Forgot password?”"
+        secureTextEntry
+        autoComplete="current-password"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormTextField
+        control={control}
+        name="newPassword"
+        label="New password"
+        helperText={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        secureTextEntry
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ChangePasswordRequest } from '@hirebell/contracts/accounts';
+import type { PushTokenRequest } from '@hirebell/contracts/notifications';
+import { supportRequestPageSchema } from '@hirebell/contracts/support';
+import { queryOptions } from '@tanstack/react-query';
+
+import { requestJson, sendRequest } from './http-client';
+
+const RECENT_SUPPORT_REQUEST_COUNT = 10;
+
+export async function replacePassword(data: ChangePasswordRequest): Promise<void> {
+  await sendRequest({ method: 'PUT', url: '/me/password', data });
+}
+
+export async function savePushToken(data: PushTokenRequest): Promise<void> {
+  await sendRequest({ method: 'PUT', url: '/me/push-token', data });
+}
+
+export const supportRequestsQuery = queryOptions({
+  queryKey: ['support-requests'],
+  async queryFn() {
+    const params = { limit: RECENT_SUPPORT_REQUEST_COUNT };
+    return (await requestJson(supportRequestPageSchema, { url: '/support-requests', params })).items;
+  },
+});

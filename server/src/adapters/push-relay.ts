@@ -1,0 +1,84 @@
+import { hash } from 'node:crypto';
+
+import { PUSH_CHANNEL_ID, type PushPayload, type PushTokenRequest } from '@hirebell/contracts/notifications';
+import { truncateText } from '@hirebell/contracts/text';
+import { z } from 'zod';
+
+import type { Database } from '../database/connection';
+import { clearPushToken, listPushTokens } from '../database/push-tokens';
+import type { PushService } from './push-service';
+
+const RELAY_TIMEOUT_MS = 10_000;
+// APNs and FCM refuse a payload over 4 KB.
+const MAX_TITLE_LENGTH = 100;
+const MAX_BODY_LENGTH = 240;
+const DEAD_TOKEN_ERRORS = { ios: 'Unregistered', android: 'Requested entity was not found.' };
+
+// The relay answers 200 even when a send fails, and lists the failure in `logs`.
+const relayResponseSchema = z.object({
+  logs: z.array(z.object({ type: z.string(), error: z.string() })).nullish(),
+});
+
+interface PushRelayOptions {
+  /** Origin of a relay that implements gorush's `POST /api/push`. */
+  url: string;
+  /** The app's iOS bundle identifier, which is its APNs topic. */
+  iosBundleId: string;
+  database: Database;
+}
+
+function createNotification({ token, platform }: PushTokenRequest, payload: PushPayload, iosBundleId: string) {
+  const { title, body, ...data } = payload;
+  // A retry repeats the send to every device. With the same id, it replaces a notification that has arrived.
+  const collapseId = hash('sha256', JSON.stringify(payload), 'base64url');
+  const alert = {
+    tokens: [token],
+    title: truncateText(title, MAX_TITLE_LENGTH),
+    message: truncateText(body, MAX_BODY_LENGTH),
+  };
+
+  // expo-notifications reads custom data from `body`. FCM data values are strings.
+  return platform === 'ios'
+    ? { ...alert, platform: 1, topic: iosBundleId, sound: 'default', collapse_id: collapseId, data: { body: data } }
+    : {
+        ...alert,
+        platform: 2,
+        android: { priority: 'high', notification: { channel_id: PUSH_CHANNEL_ID, tag: collapseId } },
+        data: { body: JSON.stringify(data) },
+      };
+}
+
+export function createPushRelayService({ url, iosBundleId, database }: PushRelayOptions): PushService {
+  const pushUrl = `${url.replace(/\/$/, '')}/api/push`;
+
+  // One request per device, because the relay masks the token in a log entry by default.
+  async function sendToDevice(device: PushTokenRequest, payload: PushPayload): Promise<void> {
+    const response = await fetch(pushUrl, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ notifications: [createNotification(device, payload, iosBundleId)] }),
+      signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
+    });
+    const responseText = await response.text();
+    if (!response.ok) throw new Error(`Push relay answered status ${response.status}`);
+
+    const failure = relayResponseSchema
+      .parse(JSON.parse(responseText))
+      .logs?.find(({ type }) => type === 'failed-push');
+    if (!failure) return;
+    if (!failure.error.includes(DEAD_TOKEN_ERRORS[device.platform]))
+      throw new Error(`Push relay failed for platform ${device.platform}: ${failure.error}`);
+    await clearPushToken(database, device.token);
+  }
+
+  return {
+    // The relay keeps no device list: each send names its token.
+    register: () => Promise.resolve(),
+    async send(userId, payload) {
+      const devices = await listPushTokens(database, userId);
+      const results = await Promise.allSettled(devices.map((device) => sendToDevice(device, payload)));
+      const rejection = results.find((result) => result.status === 'rejected');
+      if (rejection) throw rejection.reason;
+    },
+  };
+}

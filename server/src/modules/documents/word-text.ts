@@ -1,0 +1,42 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { resolveAssetPath } from '../../assets';
+import { HttpError } from '../../http/http-error';
+
+const MAX_PROCESS_COUNT = 4;
+const MAX_HEAP_MEGABYTES = 96;
+const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;
+const EXTRACTION_TIMEOUT_MS = 10_000;
+
+const executeFile = promisify(execFile);
+let processCount = 0;
+
+/**
+ * Returns the text of a Word 97–2003 file. Its parser loops and allocates without bound on a cyclic sector
+ * chain, so it runs in a child process: exhausting a worker thread's heap can abort the whole server.
+ */
+export async function extractWordText(content: Buffer): Promise<string> {
+  if (processCount >= MAX_PROCESS_COUNT)
+    throw new HttpError(503, 'converter_busy', `${MAX_PROCESS_COUNT} Word conversions are already running`);
+
+  processCount += 1;
+  try {
+    const execution = executeFile(
+      process.execPath,
+      [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, resolveAssetPath('processes/extract-word-text.js')],
+      { env: {}, timeout: EXTRACTION_TIMEOUT_MS, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES },
+    );
+    // EPIPE means that the process ended early, which `execution` reports.
+    execution.child.stdin?.on('error', () => undefined).end(content);
+    return (await execution).stdout;
+  } catch {
+    throw new HttpError(
+      422,
+      'document_unreadable',
+      `The Word file is damaged, or exceeds ${EXTRACTION_TIMEOUT_MS} ms, ${MAX_HEAP_MEGABYTES} MB of heap or ${MAX_OUTPUT_BYTES} bytes of text`,
+    );
+  } finally {
+    processCount -= 1;
+  }
+}
