@@ -17,7 +17,7 @@ function selectReceipts(database: Database, companyId: string) {
   return database
     .selectFrom('receipts')
     .innerJoin('postings', 'postings.id', 'receipts.postingId')
-    .select(['number', 'jobTitle', 'companyName', 'companyAddress', 'timeZone', 'issuedAt'])
+    .select(['number', 'jobTitle', 'companyName', 'companyAddress', 'companyCountry', 'timeZone', 'issuedAt'])
     .select(['id', 'jobId', 'baseAmount', 'premiumAmount', 'total', 'currency', 'trial', 'cardBrand', 'cardLast4'])
     .where('receipts.companyId', '=', companyId);
 }
