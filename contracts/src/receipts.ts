@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { amountsSchema, lineItemSchema, TRIAL_PRICE_LABEL, type LineItem, type Quote } from './billing';
+import { amountsSchema, lineItemSchema, sumAmounts, TRIAL_PRICE_LABEL, type LineItem, type Quote } from './billing';
 import { formatCardLabel } from './cards';
 import { createPageSchema, timestampSchema } from './common';
 import { formatDate } from './dates';
@@ -71,4 +71,15 @@ export function listReceiptAmountRows(receipt: Receipt): ReceiptRow[] {
   if (refundedAmount > 0)
     rows.push({ label: 'Total after refund', value: formatMoney(total - refundedAmount, currency), isTotal: true });
   return rows;
+}
+
+/** Explains the receipt's refund to the owner, or returns null when it has none. */
+export function describeRefund({ lineItems, card, currency, refundedAt, timeZone }: Receipt): string | null {
+  const items = lineItems.filter((item) => item.refundStatus);
+  if (items.length === 0) return null;
+  const cause = `Your ad never went live on ${items.map((item) => item.label).join(' or ')}`;
+  const refund = `${formatMoney(sumAmounts(items), currency)} to your ${formatCardLabel(card)}`;
+  return refundedAt
+    ? `${cause}, so we refunded ${refund} on ${formatDate(refundedAt, timeZone)}. Your bank can take several days to show it.`
+    : `${cause}, so we’re refunding ${refund}.`;
 }

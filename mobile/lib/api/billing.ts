@@ -44,12 +44,12 @@ export function createReceiptQuery(receiptId: string) {
   });
 }
 
-/** A quote is never reused: `requestId` is new each time that Checkout gains focus. */
-export function createQuoteQuery(jobId: string, requestId: string) {
+/** Each `postingId` has one quote. It is never reused, and never refetched while the owner is reading it. */
+export function createQuoteQuery(jobId: string, postingId: string | undefined) {
   return queryOptions({
-    queryKey: ['quote', jobId, requestId],
+    queryKey: ['quote', jobId, postingId],
     queryFn: () => requestJson(checkoutQuoteSchema, { url: `/jobs/${jobId}/quote` }),
-    staleTime: 0,
+    staleTime: Infinity,
     gcTime: 0,
     meta: { isPersisted: false },
   });

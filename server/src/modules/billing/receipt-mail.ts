@@ -3,6 +3,7 @@ import { formatDateTime } from '@hirebell/contracts/dates';
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 import { formatMoney } from '@hirebell/contracts/money';
 import {
+  describeRefund,
   getReceiptFileName,
   listReceiptAmountRows,
   listReceiptDetailRows,
@@ -22,7 +23,8 @@ const receiptEventSchema = z.enum(['payment', 'refund']);
 type ReceiptEvent = z.output<typeof receiptEventSchema>;
 
 function createMailText(receipt: Receipt, event: ReceiptEvent): Pick<NoticeMail, 'subject' | 'heading' | 'paragraphs'> {
-  if (event === 'payment') {
+  const refundText = event === 'refund' && describeRefund(receipt);
+  if (!refundText) {
     const endTime = formatDateTime(calculateExpiresAt(new Date(receipt.issuedAt)), receipt.timeZone);
     return {
       subject: `Your Hirebell receipt ${receipt.number}`,
@@ -32,14 +34,10 @@ function createMailText(receipt: Receipt, event: ReceiptEvent): Pick<NoticeMail,
   }
 
   const amount = formatMoney(receipt.refundedAmount, receipt.currency);
-  const boardNames = receipt.lineItems.filter((item) => item.refundStatus).map((item) => item.label);
   return {
     subject: `Your ${amount} refund for ${receipt.jobTitle}`,
     heading: `We’ve refunded ${amount}`,
-    paragraphs: [
-      `${receipt.jobTitle} never went live on ${boardNames.join(' or ')}, so you don’t pay for that. Your other boards aren’t affected.`,
-      `The money goes back to your ${formatCardLabel(receipt.card)}. Your bank can take several days to show it.`,
-    ],
+    paragraphs: [refundText, 'Your other boards aren’t affected.'],
   };
 }
 

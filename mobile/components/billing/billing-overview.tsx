@@ -1,0 +1,73 @@
+import { TRIAL_DAYS, type BillingSummary } from '@hirebell/contracts/billing';
+import { formatCardExpiry, formatCardLabel } from '@hirebell/contracts/cards';
+import { router } from 'expo-router';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppIcon } from '@/components/ui/app-icon';
+import { AppText } from '@/components/ui/app-text';
+import { IconTile } from '@/components/ui/icon-tile';
+import { CreditCardIcon, GiftIcon } from '@/components/ui/icons';
+import { Column, Row } from '@/components/ui/layout';
+import { ProgressTrack } from '@/components/ui/progress-track';
+import { SurfaceCard } from '@/components/ui/surface-card';
+import { useMembership } from '@/context/session-provider';
+import { useServerTime } from '@/hooks/use-server-time';
+import { createStylesHook } from '@/lib/theme/colors';
+import { spacing } from '@/lib/theme/metrics';
+
+import { CardExpiryNotice } from './card-expiry-notice';
+import { describeTrial } from './trial-status';
+
+export function BillingOverview({ summary }: { summary: BillingSummary }) {
+  const styles = useStyles();
+  const { card } = summary;
+  const trial = describeTrial(summary, useServerTime(), useMembership().company.timeZone);
+
+  return (
+    <Column gap="md">
+      <SurfaceCard style={styles.accentCard}>
+        <Row align="flex-start">
+          <Column fill gap="xs">
+            <AppText variant="label" color="onPrimary">
+              {card?.brand ?? 'Payment card'}
+            </AppText>
+            <AppText
+              role="heading"
+              aria-level={2}
+              aria-label={card ? formatCardLabel(card) : undefined}
+              variant="amount"
+              color="onPrimary"
+            >
+              {card ? `•••• ${card.last4}` : 'No card yet'}
+            </AppText>
+            <AppText variant="metadata" color="onPrimary">
+              {card ? `Valid through ${formatCardExpiry(card)}` : 'You need one to publish a job.'}
+            </AppText>
+          </Column>
+          <AppIcon icon={CreditCardIcon} size={28} color="onPrimary" />
+        </Row>
+        <AppButton
+          variant="inverse"
+          label={card ? 'Replace card' : 'Add a card'}
+          onPress={() => router.push('/billing/card')}
+        />
+      </SurfaceCard>
+      {card && <CardExpiryNotice card={card} />}
+      <SurfaceCard style={styles.trialCard}>
+        <Row gap="md" align="flex-start">
+          <IconTile icon={GiftIcon} size={40} tone={trial.daysLeft === 0 ? 'neutral' : 'success'} />
+          <Column fill gap="xs">
+            <AppText variant="cardTitle">{trial.title}</AppText>
+            <AppText color="onSurfaceVariant">{trial.text}</AppText>
+          </Column>
+        </Row>
+        {trial.daysLeft ? <ProgressTrack color="success" fraction={trial.daysLeft / TRIAL_DAYS} /> : null}
+      </SurfaceCard>
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  accentCard: { gap: spacing.lg, padding: 20, backgroundColor: colors.primary },
+  trialCard: { gap: spacing.md },
+}));

@@ -1,0 +1,58 @@
+import type { BoardDistribution } from '@hirebell/contracts/boards';
+import { formatCount } from '@hirebell/contracts/text';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/app-text';
+import { ProgressTrack } from '@/components/ui/progress-track';
+import { SurfaceCard } from '@/components/ui/surface-card';
+
+const ANIMATION_STEP_MS = 40;
+const ANIMATION_STEP_FRACTION = 0.15;
+
+/** Counts up to `targetCount`, and never exceeds it. */
+function useAnimatedCount(targetCount: number): number {
+  const isMotionReduced = useReducedMotion();
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (isMotionReduced || count >= targetCount) return;
+    const increment = Math.ceil((targetCount - count) * ANIMATION_STEP_FRACTION);
+    const timer = setTimeout(() => setCount(count + increment), ANIMATION_STEP_MS);
+    return () => clearTimeout(timer);
+  }, [count, targetCount, isMotionReduced]);
+  return isMotionReduced ? targetCount : Math.min(count, targetCount);
+}
+
+function describeRemainingBoards(pendingCount: number, failedCount: number): string {
+  if (failedCount > 0) return `${formatCount(failedCount, 'board')} didn’t take it. View the job to see why.`;
+  return pendingCount > 0 ? 'The rest are on their way. Some can take up to a day.' : 'Every board has your ad.';
+}
+
+export function LiveBoardCounter({ distributions }: { distributions: BoardDistribution[] }) {
+  const countBoards = (status: BoardDistribution['status']) =>
+    distributions.filter((item) => item.status === status).length;
+  const boardCount = distributions.length - countBoards('removed');
+  const liveCount = useAnimatedCount(countBoards('live'));
+
+  return (
+    <SurfaceCard>
+      <AppText variant="label" color="onSurfaceVariant" style={styles.countLine}>
+        <AppText variant="amount" color="primary" style={styles.count}>
+          {liveCount}
+        </AppText>
+        {` of ${formatCount(boardCount, 'board')} live`}
+      </AppText>
+      <ProgressTrack height={8} fraction={liveCount / Math.max(1, boardCount)} />
+      <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+        {describeRemainingBoards(countBoards('pending'), countBoards('failed'))}
+      </AppText>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a phone, nested text takes the line height of its parent.
+  countLine: { lineHeight: 40 },
+  count: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,91 @@
+import { PREMIUM_DEADLINE_HOURS, TRIAL_DAYS, type CheckoutQuote } from '@hirebell/contracts/billing';
+import { formatDateTime } from '@hirebell/contracts/dates';
+import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
+import { formatMoney } from '@hirebell/contracts/money';
+import { formatLineItemAmount } from '@hirebell/contracts/receipts';
+import { formatCount } from '@hirebell/contracts/text';
+import { Divider } from 'react-native-paper';
+
+import { AppIcon } from '@/components/ui/app-icon';
+import { AppText } from '@/components/ui/app-text';
+import {
+  CalendarBlankIcon,
+  GiftIcon,
+  LockSimpleIcon,
+  ShieldCheckIcon,
+  type IconComponent,
+} from '@/components/ui/icons';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { SummaryRow } from '@/components/ui/summary-row';
+import { SurfaceCard } from '@/components/ui/surface-card';
+
+interface QuoteProps {
+  quote: CheckoutQuote;
+  timeZone: string;
+}
+
+export function OrderSummary({ quote, timeZone }: QuoteProps) {
+  const boardCount = quote.standardBoardCount + quote.lineItems.filter((item) => item.boardId).length;
+  const trialText = quote.trialEndsAt
+    ? `Your free trial ends ${formatDateTime(quote.trialEndsAt, timeZone)}.`
+    : `This starts your ${TRIAL_DAYS}-day free trial.`;
+
+  return (
+    <SurfaceCard>
+      <Column>
+        <AppText variant="cardTitle">{quote.jobTitle}</AppText>
+        <AppText variant="metadata" color="onSurfaceVariant">
+          {`${LIVE_WINDOW_DAYS} days on ${formatCount(boardCount, 'job board')}`}
+        </AppText>
+      </Column>
+      <Divider />
+      {quote.lineItems.map((item) => (
+        <SummaryRow
+          key={item.boardId ?? ''}
+          label={item.label}
+          value={formatLineItemAmount(item, quote)}
+          valueColor={item.amount === 0 ? 'success' : undefined}
+        />
+      ))}
+      <Divider />
+      <SummaryRow emphasized label="Total" value={formatMoney(quote.total, quote.currency)} valueColor="primary" />
+      {quote.trial && (
+        <Notice
+          tone="success"
+          icon={GiftIcon}
+          text={`${trialText} This ad still runs its full ${LIVE_WINDOW_DAYS} days.`}
+        />
+      )}
+    </SurfaceCard>
+  );
+}
+
+function OrderTerm({ icon, text }: { icon: IconComponent; text: string }) {
+  return (
+    <Row align="flex-start">
+      <AppIcon icon={icon} size={18} />
+      <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={flexStyles.fill}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+export function OrderTerms({ quote, timeZone }: QuoteProps) {
+  return (
+    <Column gap="sm">
+      <OrderTerm icon={CalendarBlankIcon} text={`Ends ${formatDateTime(quote.expiresAt, timeZone)}. Nothing renews.`} />
+      <OrderTerm
+        icon={LockSimpleIcon}
+        text="Location, job type, pay, questions and boards lock. You can always edit the title and description."
+      />
+      {quote.premiumAmount > 0 && (
+        <OrderTerm
+          icon={ShieldCheckIcon}
+          text={`If a premium board hasn’t shown your live ad after ${PREMIUM_DEADLINE_HOURS} hours, we refund that board.`}
+        />
+      )}
+    </Column>
+  );
+}
