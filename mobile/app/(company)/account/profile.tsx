@@ -1,0 +1,71 @@
+import { profileSchema } from '@hirebell/contracts/accounts';
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { NavigationHeader } from '@/components/navigation/headers';
+import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
+import { useCurrentProfile } from '@/components/settings/use-current-profile';
+import { AppButton } from '@/components/ui/app-button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { profileWrite } from '@/lib/api/account-writes';
+import { navigateBack } from '@/lib/navigation';
+import { useIsOnline } from '@/lib/offline/connectivity';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+
+export default function ProfileRoute() {
+  const profile = useCurrentProfile();
+  const isOnline = useIsOnline();
+  const [isSaved, setIsSaved] = useState(false);
+  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: profileSchema,
+    defaultValues: { name: profile.name, phone: profile.phone ?? '' },
+    async onSubmit(values) {
+      await enqueueWrite(profileWrite, values);
+      showToast(isOnline ? 'Profile saved' : 'Saved. It will sync when you’re back online.');
+      setIsSaved(true);
+    },
+  });
+  const { isDirty } = useFormState({ control });
+
+  // Runs after the render that disables the discard prompt.
+  useEffect(() => {
+    if (isSaved) navigateBack('/settings');
+  }, [isSaved]);
+
+  return (
+    <Screen
+      header={<NavigationHeader title="Edit profile" fallbackHref="/settings" />}
+      footer={<AppButton label="Save profile" loading={isSubmitting} onPress={submitForm} />}
+    >
+      {errorText && <Notice tone="error" text={errorText} />}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Your name"
+        helperText="Shown on your notes and messages."
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Phone"
+        optional
+        helperText="Lets support call you. Candidates never see it."
+        inputMode="tel"
+        autoComplete="tel"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <TextField label="Email" value={profile.email} readOnly helperText="You sign in with this address." />
+      <DiscardChangesSheet hasChanges={isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  MAX_SUPPORT_BODY_LENGTH,
+  newSupportRequestSchema,
+  SUPPORT_TOPIC_LABELS,
+  supportTopicSchema,
+} from '@hirebell/contracts/support';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+
+import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
+import { AppButton } from '@/components/ui/app-button';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { PaperPlaneTiltIcon } from '@/components/ui/icons';
+import { Column } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { SelectField } from '@/components/ui/select-field';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { supportRequestWrite } from '@/lib/api/account-writes';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+
+import { SupportHistory } from './support-history';
+import { useJobOptions } from './use-job-options';
+
+const TOPIC_QUESTION = 'What do you need?';
+const supportFormSchema = newSupportRequestSchema.omit({ id: true });
+
+interface SupportFormProps {
+  header: ReactNode;
+  attachedJobId?: string;
+  onQueued(requestId: string): void;
+}
+
+export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProps) {
+  const jobOptions = useJobOptions(attachedJobId);
+
+  /** Until the user chooses, the job is the attached one, or else the first in the picker. */
+  function resolveJobId(chosenJobId: string | null | undefined): string | null {
+    return chosenJobId === undefined ? (attachedJobId ?? jobOptions[0]?.value ?? null) : chosenJobId;
+  }
+
+  const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: supportFormSchema,
+    defaultValues: { topic: 'wording', body: '' },
+    async onSubmit(values) {
+      const id = randomUUID();
+      await enqueueWrite(supportRequestWrite, { ...values, id, jobId: resolveJobId(values.jobId) });
+      onQueued(id);
+    },
+  });
+  const { field: jobField } = useController({ control, name: 'jobId' });
+  const { field: topicField } = useController({ control, name: 'topic' });
+  const { dirtyFields } = useFormState({ control });
+  const jobId = resolveJobId(jobField.value);
+
+  return (
+    <Screen
+      header={header}
+      footer={<AppButton label="Send request" icon={PaperPlaneTiltIcon} loading={isSubmitting} onPress={submitForm} />}
+    >
+      {errorText && <Notice tone="error" text={errorText} />}
+      <SelectField
+        label="Job"
+        helperText={jobId ? 'We attach this ad, so you don’t need to paste it.' : undefined}
+        options={jobOptions}
+        value={jobId}
+        onChange={jobField.onChange}
+      />
+      <Column role="radiogroup" aria-label={TOPIC_QUESTION}>
+        <ListGroup caption={TOPIC_QUESTION}>
+          {supportTopicSchema.options.map((topic) => (
+            <ChoiceRow
+              key={topic}
+              role="radio"
+              label={SUPPORT_TOPIC_LABELS[topic]}
+              checked={topicField.value === topic}
+              onPress={() => topicField.onChange(topic)}
+            />
+          ))}
+        </ListGroup>
+      </Column>
+      <FormTextField
+        control={control}
+        name="body"
+        label="How can we help?"
+        placeholder="Tell us who you hope to hire, and what’s happened so far."
+        helperText="We answer by email."
+        multiline
+        maxLength={MAX_SUPPORT_BODY_LENGTH}
+      />
+      <SupportHistory />
+      <DiscardChangesSheet hasChanges={Boolean(dirtyFields.body)} />
+    </Screen>
+  );
+}
