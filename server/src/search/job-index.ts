@@ -1,6 +1,7 @@
 // The inverted index behind the public job search. A FULLTEXT index cannot return matches in date order.
 
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
+import { findRegions } from '@hirebell/contracts/regions';
 
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
@@ -19,8 +20,11 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
       .where('id', '=', job.companyId)
       .executeTakeFirstOrThrow();
     const postcode = job.city === company.city ? `${company.postcode} ${company.postcode.replaceAll(' ', '')}` : '';
+    const regionNames = findRegions(job.region ?? '').flatMap(({ code, name, country }) =>
+      country === job.country ? [code, name] : [],
+    );
     const locationTerms = extractTermsWithPrefixes(
-      [job.location, job.city, job.region, postcode, job.remote ? 'remote' : ''].join(' '),
+      [job.location, job.city, job.region, ...regionNames, postcode, job.remote ? 'remote' : ''].join(' '),
     );
     const keywordTerms = [
       ...extractTermsWithPrefixes(`${job.title} ${company.name}`),

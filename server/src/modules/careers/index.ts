@@ -1,3 +1,58 @@
-import type { ServerModule } from '../../server-module';
+import { idParamsSchema } from '@hirebell/contracts/common';
+import { getEffectiveStatus } from '@hirebell/contracts/live-window';
+import { getFlyerFileName } from '@hirebell/contracts/sources';
+import type { FastifyError } from 'fastify';
 
-export const careersModule: ServerModule = {};
+import type { Context } from '../../context';
+import { getJobRow } from '../../database/tenant-rows';
+import { getMember } from '../../http/access';
+import { sendDownload } from '../../http/download';
+import { convertToHttpError } from '../../http/error-handler';
+import { HttpError } from '../../http/http-error';
+import { reconcileJobIndex } from '../../search/job-index';
+import type { HttpApp, ServerModule } from '../../server-module';
+import { registerApplyRoutes } from './apply-routes';
+import { renderErrorPage } from './error-page';
+import { renderFlyer } from './flyer';
+import { registerAssetRoutes } from './page-assets';
+import { sendPage } from './page-response';
+import { registerPageRoutes } from './page-routes';
+import { deletePendingResumeTask } from './pending-resumes';
+import { getPublicJob } from './public-jobs';
+import { registerSitemapRoutes } from './sitemap';
+
+function registerFlyerRoute(app: HttpApp, context: Context): void {
+  app.get(
+    '/jobs/:id/flyer.pdf',
+    { config: { access: 'member' }, schema: { params: idParamsSchema } },
+    async (request, reply) => {
+      const job = await getJobRow(context, getMember(request).companyId, request.params.id);
+      const status = getEffectiveStatus(job, context.clock.now());
+      if (status !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${job.id} has status ${status}`);
+      const content = await renderFlyer(context, await getPublicJob(context, job.id));
+      return sendDownload(reply, { fileName: getFlyerFileName(job.title), mimeType: 'application/pdf', content });
+    },
+  );
+}
+
+/** The routes that a candidate's browser opens. Their errors are pages instead of JSON. */
+async function registerHtmlRoutes(app: HttpApp, context: Context): Promise<void> {
+  app.setErrorHandler<FastifyError | HttpError>((error, request, reply) => {
+    const { statusCode } = convertToHttpError(error, request);
+    void sendPage(context.settings, reply.code(statusCode), renderErrorPage(context.settings, statusCode));
+  });
+  registerPageRoutes(app, context);
+  // In a scope of its own, so that the multipart plugin's hooks do not run for page views.
+  await app.register((scope: HttpApp) => registerApplyRoutes(scope, context));
+}
+
+export const careersModule: ServerModule = {
+  tasks: [deletePendingResumeTask],
+  scheduledJobs: [{ name: 'careers.reconcile_job_index', cronPattern: '20 * * * *', run: reconcileJobIndex }],
+  async registerRoutes(app, context) {
+    registerFlyerRoute(app, context);
+    registerAssetRoutes(app);
+    registerSitemapRoutes(app, context);
+    await app.register((scope: HttpApp) => registerHtmlRoutes(scope, context));
+  },
+};

@@ -1,0 +1,31 @@
+import type { ServerSettings } from '../../context';
+import type { CompressibleBody } from './compressible-body';
+import { renderPage } from './page-response';
+
+const NOT_FOUND_TEXT = {
+  heading: 'We can’t find that page',
+  text: 'The link may be mistyped, or the job may have been removed.',
+};
+const TOO_LARGE_TEXT = {
+  heading: 'That file is too large',
+  text: 'Your application wasn’t sent. Go back and choose a résumé of at most 10 MB.',
+};
+const BAD_REQUEST_TEXT = {
+  heading: 'That didn’t come through',
+  text: 'Part of the link or form was missing. Go back and try again.',
+};
+const SERVER_ERROR_TEXT = {
+  heading: 'Something went wrong on our side',
+  text: 'Please wait a moment, then reload this page.',
+};
+
+function getErrorPageText(statusCode: number) {
+  if (statusCode === 404) return NOT_FOUND_TEXT;
+  if (statusCode === 413) return TOO_LARGE_TEXT;
+  return statusCode < 500 ? BAD_REQUEST_TEXT : SERVER_ERROR_TEXT;
+}
+
+export function renderErrorPage(settings: ServerSettings, statusCode: number): CompressibleBody {
+  const pageText = getErrorPageText(statusCode);
+  return renderPage(settings, 'error', { title: pageText.heading }, pageText);
+}

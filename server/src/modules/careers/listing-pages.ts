@@ -1,0 +1,61 @@
+import { formatCompanyLocation } from '@hirebell/contracts/companies';
+import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
+
+import type { Context } from '../../context';
+import { prepareQuery } from '../../database/prepared-query';
+import { createNotFoundError } from '../../http/http-error';
+import type { CompressibleBody } from './compressible-body';
+import { createCompanyCard } from './job-cards';
+import { listCompanyJobs, searchJobs, type JobSearch } from './job-search';
+import { renderPage } from './page-response';
+
+export async function renderListingPage(context: Context, search: JobSearch): Promise<CompressibleBody> {
+  const { items, nextCursor } = await searchJobs(context, search);
+  const { cursor, ...filters } = search;
+  const activeFilters = Object.entries(filters).flatMap<[string, string]>(([name, value]) =>
+    value ? [[name, String(value)]] : [],
+  );
+  const preview = {
+    path: '/careers',
+    description: 'Find work at cafés, shops and other small businesses. Apply in a minute, with no account.',
+  };
+  return renderPage(
+    context.settings,
+    'listing',
+    { title: 'Jobs at small businesses', preview },
+    {
+      search,
+      employmentTypes: EMPLOYMENT_TYPE_LABELS,
+      isFiltered: activeFilters.length > 0,
+      jobs: items,
+      nextPageUrl: nextCursor && `/careers?${new URLSearchParams([...activeFilters, ['cursor', nextCursor]])}`,
+    },
+  );
+}
+
+const selectCompany = prepareQuery((database, { slug }: { slug: string }) =>
+  database
+    .selectFrom('companies')
+    .select(['id as companyId', 'name as companyName', 'slug as companySlug', 'logoId', 'city', 'region'])
+    .where('slug', '=', slug),
+);
+
+export async function renderCompanyPage(context: Context, slug: string, cursor?: string): Promise<CompressibleBody> {
+  const [row] = await selectCompany(context.database, { slug });
+  if (!row) throw createNotFoundError('Company with slug', slug);
+
+  const { items, nextCursor } = await listCompanyJobs(context, row.companyId, cursor);
+  const company = createCompanyCard(context.settings, row);
+  const location = formatCompanyLocation(row);
+  const preview = {
+    path: company.path,
+    description: `See the open jobs at ${company.name} in ${location}, and apply in a minute.`,
+    imageUrl: company.logoUrl,
+  };
+  return renderPage(
+    context.settings,
+    'company',
+    { title: `Jobs at ${company.name}`, preview: items.length > 0 ? preview : undefined },
+    { company, location, jobs: items, nextPageUrl: nextCursor && `${company.path}?cursor=${nextCursor}` },
+  );
+}

@@ -1,0 +1,64 @@
+// A page cannot prefill a file input, so the résumé of a rejected form is stored until the form is sent again.
+
+import { randomUUID } from 'node:crypto';
+
+import { idSchema } from '@hirebell/contracts/common';
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import { getCompanyFileKey } from '../../adapters/file-store';
+import type { Context } from '../../context';
+import { getErrorCode } from '../../errors';
+import { defineTask, enqueueTasks } from '../../tasks/task';
+import type { FormValues, ResumeFile } from './application-request';
+
+const RETENTION_MS = millisecondsInDay;
+
+/** The form's hidden reference to a stored file. `id` is random, so only that form can attach the file. */
+export interface PendingResume {
+  id: string;
+  fileName: string;
+}
+
+export function getPendingResume({ pendingResumeId, pendingResumeName = '' }: FormValues): PendingResume | undefined {
+  return pendingResumeId ? { id: pendingResumeId, fileName: pendingResumeName } : undefined;
+}
+
+function getPendingResumeKey(companyId: string, id: string): string {
+  return getCompanyFileKey(companyId, 'pending-resumes', id);
+}
+
+export const deletePendingResumeTask = defineTask({
+  type: 'careers.delete_pending_resume',
+  queue: 'maintenance',
+  payloadSchema: z.object({ companyId: idSchema, id: idSchema }),
+  maxAttempts: 10,
+  run: ({ fileStore }, { companyId, id }) => fileStore.deleteFiles(getPendingResumeKey(companyId, id)),
+});
+
+export async function storePendingResume(
+  context: Context,
+  companyId: string,
+  { fileName, content }: ResumeFile,
+): Promise<PendingResume> {
+  const id = randomUUID();
+  // The task is stored first, so that a crash leaves no file without one.
+  await enqueueTasks(context, deletePendingResumeTask, [{ companyId, id }], { delayMs: RETENTION_MS });
+  await context.fileStore.writeFile(getPendingResumeKey(companyId, id), content);
+  return { id, fileName };
+}
+
+/** Returns undefined when the file has been deleted or `id` is invalid. */
+export async function readPendingResume(
+  { fileStore }: Context,
+  companyId: string,
+  { id, fileName }: PendingResume,
+): Promise<ResumeFile | undefined> {
+  if (!idSchema.safeParse(id).success) return undefined;
+  try {
+    return { fileName, content: await fileStore.readFile(getPendingResumeKey(companyId, id)) };
+  } catch (error) {
+    if (getErrorCode(error) === 'ENOENT') return undefined;
+    throw error;
+  }
+}

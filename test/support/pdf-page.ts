@@ -1,0 +1,15 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+/** Renders the first page of a PDF to a canvas and extracts its text. A missing glyph extracts as U+0000. */
+export async function renderFirstPdfPage(content) {
+  const document = await getDocument({ data: new Uint8Array(content), isEvalSupported: false }).promise;
+  const page = await document.getPage(1);
+  const viewport = page.getViewport({ scale: 1.5 });
+  const canvas = createCanvas(viewport.width, viewport.height);
+  await page.render({ canvas, viewport }).promise;
+  const { items } = await page.getTextContent();
+  const pageCount = document.numPages;
+  await document.destroy();
+  return { pageCount, canvas, text: items.map((item) => item.str + (item.hasEOL ? ' ' : '')).join('') };
+}
