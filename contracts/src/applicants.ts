@@ -139,3 +139,12 @@ export const createNoteSchema = z.object({
   body: createTextSchema({ requiredMessage: 'Write a note first.', maxLength: MAX_NOTE_LENGTH, multiline: true }),
 });
 export type CreateNoteRequest = z.output<typeof createNoteSchema>;
+
+/** Rounds down to one decimal, so that an applicant shown as "4.0" always passes the filter for 4 stars. */
+export function formatAverageRating(averageRating: number): string {
+  return (Math.floor(averageRating * 10 + 1e-9) / 10).toFixed(1);
+}
+
+export function getExportFileName(jobTitle: string): string {
+  return `${jobTitle.replace(/[/\\]/g, '-')} applicants.csv`;
+}

@@ -95,7 +95,7 @@ export async function getApplicant(
     resumeFileUrl: submission.resume?.fileUrl ?? null,
     resumeViewerUrl: submission.resume?.viewerUrl ?? null,
     resumeMime: submission.resume?.mimeType ?? null,
-    notes: row.hasNotes ? await listNotes(context, companyId, applicantId) : [],
+    notes: row.hasNotes ? await listNotes(context, companyId, [applicantId]) : [],
     earlierSubmissions: row.hasEarlierSubmissions ? await listEarlierSubmissions(context, applicantId) : [],
     otherApplications: row.hasOtherApplications ? await listOtherApplications(context, companyId, row) : [],
   });

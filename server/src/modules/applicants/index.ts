@@ -1,9 +1,11 @@
 import type { HttpApp, ServerModule } from '../../server-module';
 import { registerGatewayRoutes } from './gateway-routes';
+import { registerListRoutes } from './list-routes';
 import { registerReviewRoutes } from './review-routes';
 
 export const applicantsModule: ServerModule = {
   async registerRoutes(app, context) {
+    registerListRoutes(app, context);
     registerReviewRoutes(app, context);
     await app.register(async (scope: HttpApp) => registerGatewayRoutes(scope, context));
   },

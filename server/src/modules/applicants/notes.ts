@@ -1,34 +1,39 @@
 import { FORMER_MEMBER_NAME, type CreateNoteRequest, type Note } from '@hirebell/contracts/applicants';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import type { Context } from '../../context';
-import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
-import { HttpError } from '../../http/http-error';
+import { createNotFoundError, HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
 import { getApplicantJobId } from './applicant-rows';
 
-/** The author's columns are null unless the author is still an active member of the company. */
-function selectNotes(database: Database, { companyId, applicantId }: { companyId: string; applicantId: string }) {
-  return database
-    .selectFrom('notes')
-    .leftJoin('memberships', (join) =>
-      join.onRef('memberships.userId', '=', 'authorId').on('activeFlag', '=', 1).on('companyId', '=', companyId),
-    )
-    .leftJoin('users', 'users.id', 'memberships.userId')
-    .select(['notes.id', 'applicantId', 'users.id as authorId', 'users.name as authorName', 'body', 'notes.createdAt'])
-    .where('applicantId', '=', applicantId)
-    .orderBy('sequence');
-}
+// The author's columns are null unless the author is still an active member of the company.
+const selectNotes = prepareQuery(
+  (database, { companyId, applicantIds }: { companyId: string; applicantIds: string[] }) =>
+    database
+      .selectFrom('notes')
+      .leftJoin('memberships', (join) =>
+        join.onRef('memberships.userId', '=', 'authorId').on('activeFlag', '=', 1).on('companyId', '=', companyId),
+      )
+      .leftJoin('users', 'users.id', 'memberships.userId')
+      .select([
+        'notes.id',
+        'applicantId',
+        'users.id as authorId',
+        'users.name as authorName',
+        'body',
+        'notes.createdAt',
+      ])
+      .where(sql<SqlBool>`applicantId IN (${sql.val(applicantIds)})`)
+      .orderBy('sequence'),
+);
 
-const selectAllNotes = prepareQuery(selectNotes);
-
-function mapNote(row: Awaited<ReturnType<typeof selectAllNotes>>[number]): Note {
-  return { ...row, authorName: row.authorName ?? FORMER_MEMBER_NAME, createdAt: row.createdAt.toISOString() };
-}
-
-export async function listNotes({ database }: Context, companyId: string, applicantId: string): Promise<Note[]> {
-  return (await selectAllNotes(database, { companyId, applicantId })).map(mapNote);
+export async function listNotes({ database }: Context, companyId: string, applicantIds: string[]): Promise<Note[]> {
+  return (await selectNotes(database, { companyId, applicantIds })).map((row) => ({
+    ...row,
+    authorName: row.authorName ?? FORMER_MEMBER_NAME,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }
 
 /** A replay with the same `id` returns the stored note. */
@@ -45,9 +50,9 @@ export async function createNote(
     .values({ id, applicantId, authorId: userId, body, createdAt: clock.now() })
     .onDuplicateKeyUpdate({ id: sql`id` })
     .execute();
-  return mapNote(
-    await selectNotes(database, { companyId, applicantId }).where('notes.id', '=', id).executeTakeFirstOrThrow(),
-  );
+  const note = (await listNotes(context, companyId, [applicantId])).find((storedNote) => storedNote.id === id);
+  if (!note) throw createNotFoundError('Note', id);
+  return note;
 }
 
 /** Deleting a note that no longer exists succeeds, so a replay is harmless. */

@@ -1,0 +1,100 @@
+import type { ApplicantCriteria, ApplicantSort } from '@hirebell/contracts/applicants';
+import { sql, type RawBuilder } from 'kysely';
+
+import { splitSearchWords } from './search-terms';
+
+type SqlFragment = RawBuilder<unknown>;
+
+/** A way to read the applicants of a job. */
+export interface AccessPath {
+  /** A FROM clause that includes the table `applicants`. */
+  source: SqlFragment;
+  /** The sorts for which it yields rows in order, so that a scan stops at the end of the page. */
+  sorts: ApplicantSort[];
+  /** Whether it reads a table row for each applicant, rather than only an index entry. */
+  readsRows: boolean;
+}
+
+export interface ListFilter {
+  condition: SqlFragment;
+  /** A scalar expression for the number of applicants that satisfy `condition`. It may refer to the table `jobs`. */
+  matchCount?: SqlFragment;
+  /** Reads only the applicants that satisfy `condition`. */
+  accessPath?: AccessPath;
+}
+
+const RATING_SCORE_SCALE = 1_000_000;
+/** A filter without a stored count is counted in its index, up to this many entries. */
+const MAX_PROBED_ROWS = 1500;
+const MAX_PROBED_WORDS = 4;
+
+export function createIndexPath(indexName: string, sorts: ApplicantSort[]): AccessPath {
+  return { source: sql.raw(`applicants FORCE INDEX (${indexName})`), sorts, readsRows: false };
+}
+
+function createIdListPath(idQuery: SqlFragment): AccessPath {
+  const source = sql`(${idQuery}) AS matches STRAIGHT_JOIN applicants FORCE INDEX (PRIMARY) ON id = applicantId`;
+  return { source, sorts: [], readsRows: true };
+}
+
+function createBoundedCount(tableAndCondition: SqlFragment): SqlFragment {
+  return sql`(SELECT COUNT(*) FROM (SELECT 1 FROM ${tableAndCondition} LIMIT ${MAX_PROBED_ROWS}) AS probe)`;
+}
+
+function createFacetFilter(jobId: string, facet: 'stage' | 'source', value: string): ListFilter {
+  return {
+    condition: facet === 'stage' ? sql`stage = ${value}` : sql`sourceBoardId = ${value}`,
+    matchCount: sql`(SELECT applicantCount FROM applicant_counts
+      WHERE jobId = ${jobId} AND facet = ${facet} AND facetValue = ${value})`,
+    accessPath: createIndexPath(facet === 'stage' ? 'byStage' : 'bySource', ['newest', 'oldest']),
+  };
+}
+
+function createRatingFilter(jobId: string, minRating: number): ListFilter {
+  const condition = sql`ratingScore >= ${Math.round(minRating * RATING_SCORE_SCALE)}`;
+  const accessPath = createIndexPath('byRating', ['rating']);
+  const matchCount = createBoundedCount(sql`${accessPath.source} WHERE jobId = ${jobId} AND ${condition}`);
+  return { condition, matchCount, accessPath };
+}
+
+function createUnreadFilter(jobId: string, userId: string, isUnread: boolean): ListFilter {
+  const marks = sql`unread_applicants WHERE userId = ${userId} AND jobId = ${jobId}`;
+  // A scalar subquery, because the optimizer turns EXISTS into a join and chooses its own order.
+  const mark = sql`(SELECT 1 FROM ${marks} AND applicantId = applicants.id)`;
+  const unreadCount = sql`(SELECT unreadCount FROM unread_applicant_counts WHERE userId = ${userId} AND jobId = ${jobId})`;
+  return isUnread
+    ? {
+        condition: sql`${mark} IS NOT NULL`,
+        matchCount: unreadCount,
+        accessPath: createIdListPath(sql`SELECT applicantId FROM ${marks}`),
+      }
+    : { condition: sql`${mark} IS NULL`, matchCount: sql`jobs.applicantCount - COALESCE(${unreadCount}, 0)` };
+}
+
+function createWordFilter(jobId: string, word: string, isProbed: boolean): ListFilter {
+  // A word has only letters and digits, so it contains no LIKE wildcard.
+  const condition = sql`searchText LIKE ${`% ${word}%`}`;
+  if (!isProbed) return { condition };
+  const terms = sql`applicant_search_terms WHERE jobId = ${jobId} AND term LIKE ${`${word}%`}`;
+  return {
+    condition,
+    matchCount: createBoundedCount(terms),
+    accessPath: createIdListPath(sql`SELECT DISTINCT applicantId FROM ${terms}`),
+  };
+}
+
+export function createListFilters(jobId: string, userId: string, criteria: ApplicantCriteria): ListFilter[] {
+  const { stage, sourceBoardId, minRating, hasCoverLetter, unread, search } = criteria;
+  const filters: ListFilter[] = [];
+  if (stage) filters.push(createFacetFilter(jobId, 'stage', stage));
+  if (sourceBoardId) filters.push(createFacetFilter(jobId, 'source', sourceBoardId));
+  if (minRating) filters.push(createRatingFilter(jobId, minRating));
+  if (hasCoverLetter !== undefined) filters.push({ condition: sql`hasCoverLetter = ${hasCoverLetter}` });
+  if (search) {
+    const words = [...new Set(splitSearchWords(search))];
+    if (words.length === 0) filters.push({ condition: sql`FALSE` });
+    filters.push(...words.map((word, index) => createWordFilter(jobId, word, index < MAX_PROBED_WORDS)));
+  }
+  if (unread !== undefined) filters.push(createUnreadFilter(jobId, userId, unread));
+  return filters;
+}

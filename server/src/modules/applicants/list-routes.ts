@@ -1,0 +1,71 @@
+import {
+  applicantCountsSchema,
+  applicantListQuerySchema,
+  applicantPageSchema,
+  bulkChangeStageSchema,
+  getExportFileName,
+  MAX_RESUME_BYTES,
+} from '@hirebell/contracts/applicants';
+import { applicationReceiptSchema, walkInSchema } from '@hirebell/contracts/applications';
+import { idParamsSchema, MAX_JSON_BYTES } from '@hirebell/contracts/common';
+
+import type { Context } from '../../context';
+import { getCompanyRow, getJobRow } from '../../database/tenant-rows';
+import { getMember } from '../../http/access';
+import { sendDownload } from '../../http/download';
+import type { HttpApp } from '../../server-module';
+import { getApplicantCounts } from './applicant-counts';
+import { listApplicants } from './applicant-list';
+import { createApplicantCsvStream } from './csv-export';
+import { changeStage } from './stages';
+import { addWalkIn } from './walk-ins';
+
+const MAX_WALK_IN_BYTES = Math.ceil(MAX_RESUME_BYTES / 3) * 4 + MAX_JSON_BYTES;
+
+/** Registers the routes of one job's applicants. */
+export function registerListRoutes(app: HttpApp, context: Context): void {
+  const config = { access: 'member' } as const;
+  const params = idParamsSchema;
+
+  app.get(
+    '/jobs/:id/applicants',
+    { config, schema: { params, querystring: applicantListQuerySchema, response: { 200: applicantPageSchema } } },
+    (request) => listApplicants(context, getMember(request), request.params.id, request.query),
+  );
+
+  app.get(
+    '/jobs/:id/applicants/counts',
+    { config, schema: { params, response: { 200: applicantCountsSchema } } },
+    (request) => getApplicantCounts(context, getMember(request), request.params.id),
+  );
+
+  app.get('/jobs/:id/applicants.csv', { config, schema: { params } }, async (request, reply) => {
+    const { companyId } = getMember(request);
+    const job = await getJobRow(context, companyId, request.params.id);
+    return sendDownload(reply, {
+      fileName: getExportFileName(job.title),
+      mimeType: 'text/csv; charset=utf-8',
+      content: createApplicantCsvStream(context, await getCompanyRow(context, companyId), job),
+    });
+  });
+
+  app.post(
+    '/jobs/:id/applicants',
+    {
+      config,
+      bodyLimit: MAX_WALK_IN_BYTES,
+      schema: { params, body: walkInSchema, response: { 200: applicationReceiptSchema } },
+    },
+    (request) => addWalkIn(context, getMember(request), request.params.id, request.body),
+  );
+
+  app.patch(
+    '/jobs/:id/applicants',
+    { config, schema: { params, body: bulkChangeStageSchema, response: { 200: applicantCountsSchema } } },
+    async (request) => {
+      const member = getMember(request);
+      await changeStage(context, member.companyId, request.params.id, request.body);
+      return getApplicantCounts(context, member, request.params.id);
+    },
+  );
+}
