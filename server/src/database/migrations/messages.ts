@@ -1,12 +1,56 @@
-import { ID, TABLE_OPTIONS } from './ddl';
+import { ASCII, EMAIL, ID, TABLE_OPTIONS } from './ddl';
 
 export const messageMigrations = {
+  '0800_create_conversations': `CREATE TABLE IF NOT EXISTS conversations (
+    applicantId ${ID} NOT NULL PRIMARY KEY,
+    companyId ${ID} NOT NULL,
+    jobId ${ID} NOT NULL,
+    replyToken CHAR(24) ${ASCII} NOT NULL,
+    subject VARCHAR(255) NOT NULL,
+    lastPosition INT NOT NULL,
+    lastMessageAt DATETIME(3) NOT NULL,
+    UNIQUE KEY byReplyToken (replyToken),
+    KEY byActivity (companyId, lastMessageAt, applicantId, jobId, lastPosition),
+    FOREIGN KEY (applicantId) REFERENCES applicants (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '0810_create_messages': `CREATE TABLE IF NOT EXISTS messages (
+    applicantId ${ID} NOT NULL,
+    position INT NOT NULL,
+    id ${ID} NOT NULL,
+    direction ENUM('out', 'in') NOT NULL,
+    senderUserId ${ID} NULL,
+    senderEmail ${EMAIL} NULL,
+    body TEXT NOT NULL,
+    fullEmailText MEDIUMTEXT NULL,
+    attachments MEDIUMTEXT NULL,
+    status ENUM('queued', 'sent', 'delivered', 'failed') NOT NULL,
+    failureReason VARCHAR(300) NULL,
+    isAutoReply BOOLEAN NOT NULL DEFAULT FALSE,
+    mailMessageId VARCHAR(255) ${ASCII} NULL,
+    deduplicationHash BINARY(32) NULL,
+    bounceToken CHAR(24) ${ASCII} NULL,
+    attemptCount TINYINT NOT NULL DEFAULT 0,
+    nextAttemptAt DATETIME(3) NULL,
+    createdAt DATETIME(3) NOT NULL,
+    PRIMARY KEY (applicantId, position),
+    UNIQUE KEY byId (id),
+    UNIQUE KEY byBounceToken (bounceToken),
+    UNIQUE KEY byDeduplicationHash (deduplicationHash),
+    KEY byStatus (applicantId, status),
+    FOREIGN KEY (applicantId) REFERENCES conversations (applicantId) ON DELETE CASCADE,
+    FOREIGN KEY (senderUserId) REFERENCES users (id) ON DELETE SET NULL
+  ) ${TABLE_OPTIONS}`,
+
+  // lastMessageAt copies the conversation's, so that a user's unread conversations are read in index order.
   '0850_create_unread_conversations': `CREATE TABLE IF NOT EXISTS unread_conversations (
     userId ${ID} NOT NULL,
     applicantId ${ID} NOT NULL,
     unreadCount INT NOT NULL,
+    lastMessageAt DATETIME(3) NOT NULL,
     PRIMARY KEY (userId, applicantId),
+    KEY byActivity (userId, lastMessageAt, applicantId),
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE,
-    FOREIGN KEY (applicantId) REFERENCES applicants (id) ON DELETE CASCADE
+    FOREIGN KEY (applicantId) REFERENCES conversations (applicantId) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 };

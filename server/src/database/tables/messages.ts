@@ -1,3 +1,42 @@
+import type { MessageDirection, MessageStatus } from '@hirebell/contracts/messages';
+import type { Generated } from 'kysely';
+
+import type { StoredDocument } from '../../modules/documents/documents';
+import type { BooleanColumn, JsonText } from '../columns';
+
 export interface MessageTables {
-  unread_conversations: { userId: string; applicantId: string; unreadCount: number };
+  conversations: {
+    applicantId: string;
+    companyId: string;
+    jobId: string;
+    replyToken: string;
+    /** Fixed by the first message: mail clients start a new thread when the subject changes. */
+    subject: string;
+    lastPosition: number;
+    lastMessageAt: Date;
+  };
+  messages: {
+    applicantId: string;
+    position: number;
+    id: string;
+    direction: MessageDirection;
+    senderUserId: string | null;
+    /** The From address of a reply, when it is not the applicant's. */
+    senderEmail: string | null;
+    body: string;
+    /** Null when `body` is the whole text. */
+    fullEmailText: string | null;
+    attachments: JsonText<StoredDocument[]> | null;
+    status: MessageStatus;
+    failureReason: string | null;
+    isAutoReply: BooleanColumn;
+    /** The Message-ID header, with its angle brackets. */
+    mailMessageId: string | null;
+    deduplicationHash: Buffer | null;
+    bounceToken: string | null;
+    attemptCount: Generated<number>;
+    nextAttemptAt: Date | null;
+    createdAt: Date;
+  };
+  unread_conversations: { userId: string; applicantId: string; unreadCount: number; lastMessageAt: Date };
 }

@@ -1,3 +1,93 @@
-import type { ServerModule } from '../../server-module';
+import { idParamsSchema, pageQuerySchema } from '@hirebell/contracts/common';
+import {
+  bulkMessageSchema,
+  conversationListQuerySchema,
+  conversationPageSchema,
+  createMessageSchema,
+  fullEmailSchema,
+  messagePageSchema,
+  messageSchema,
+  readMarkSchema,
+  waitingApplicantsSchema,
+} from '@hirebell/contracts/messages';
+import { z } from 'zod';
 
-export const messagesModule: ServerModule = {};
+import { getMember } from '../../http/access';
+import type { ServerModule } from '../../server-module';
+import { saveReadMark } from './conversations';
+import { deliverMessagesTask } from './delivery';
+import { listConversations } from './inbox';
+import { getFullEmailText, getMessage, listMessages, listWaitingApplicants } from './message-queries';
+import { createBulkMessages, createOutboundMessage, retryMessage } from './outbound-messages';
+import { startSmtpListener } from './smtp-listener';
+
+export const messagesModule: ServerModule = {
+  tasks: [deliverMessagesTask],
+  startService: startSmtpListener,
+  registerRoutes(app, context) {
+    const config = { access: 'member' } as const;
+    const params = idParamsSchema;
+
+    app.get(
+      '/conversations',
+      { config, schema: { querystring: conversationListQuerySchema, response: { 200: conversationPageSchema } } },
+      (request) => listConversations(context, getMember(request), request.query),
+    );
+
+    app.get(
+      '/applicants/:id/messages',
+      { config, schema: { params, querystring: pageQuerySchema, response: { 200: messagePageSchema } } },
+      (request) => listMessages(context, getMember(request), request.params.id, request.query),
+    );
+
+    app.post(
+      '/applicants/:id/messages',
+      { config, schema: { params, body: createMessageSchema, response: { 200: messageSchema } } },
+      async (request) => {
+        const member = getMember(request);
+        await createOutboundMessage(context, member, request.params.id, request.body);
+        return getMessage(context, member.companyId, request.body.id);
+      },
+    );
+
+    app.put(
+      '/applicants/:id/messages/read',
+      { config, schema: { params, body: readMarkSchema, response: { 204: z.undefined() } } },
+      async (request, reply) => {
+        await saveReadMark(context, getMember(request), request.params.id, request.body.position);
+        return reply.code(204).send();
+      },
+    );
+
+    app.post(
+      '/messages/bulk',
+      { config, schema: { body: bulkMessageSchema, response: { 204: z.undefined() } } },
+      async (request, reply) => {
+        await createBulkMessages(context, getMember(request), request.body);
+        return reply.code(204).send();
+      },
+    );
+
+    app.post(
+      '/messages/:id/retry',
+      { config, schema: { params, response: { 200: messageSchema } } },
+      async (request) => {
+        const { companyId } = getMember(request);
+        await retryMessage(context, companyId, request.params.id);
+        return getMessage(context, companyId, request.params.id);
+      },
+    );
+
+    app.get(
+      '/messages/:id/full-text',
+      { config, schema: { params, response: { 200: fullEmailSchema } } },
+      async (request) => ({ text: await getFullEmailText(context, getMember(request).companyId, request.params.id) }),
+    );
+
+    app.get(
+      '/jobs/:id/waiting-applicants',
+      { config, schema: { params, response: { 200: waitingApplicantsSchema } } },
+      (request) => listWaitingApplicants(context, getMember(request).companyId, request.params.id),
+    );
+  },
+};

@@ -1,0 +1,127 @@
+import { z } from 'zod';
+
+import { MAX_BULK_APPLICANTS, MAX_SEARCH_LENGTH } from './applicants';
+import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import { documentLinksSchema } from './documents';
+import { createTextSchema } from './text';
+
+export const MAX_MESSAGE_LENGTH = 5000;
+/** Applies separately to the app's requests and to the server's SMTP deliveries. */
+export const MAX_SEND_ATTEMPTS = 3;
+
+export const messageBodySchema = createTextSchema({
+  requiredMessage: 'Write a message.',
+  maxLength: MAX_MESSAGE_LENGTH,
+  multiline: true,
+});
+
+export const createMessageSchema = z.object({ id: idSchema, body: messageBodySchema });
+
+export const FIRST_NAME_PLACEHOLDER = '{first name}';
+const FIRST_NAME_PLACEHOLDERS = /[{[]{1,2} ?first[ _-]?name ?[}\]]{1,2}/gi;
+const HONORIFIC = /^(?:mr|mrs|ms|mx|miss|dr|prof)\.? /i;
+
+/** Returns the name to greet a person by. An initial is no greeting, so "J. Ortiz" stays whole. */
+export function getGreetingName(fullName: string): string {
+  const invertedGivenName = /^[^\s,]+, (\S+)/.exec(fullName)?.[1];
+  const words = fullName.replace(HONORIFIC, '').split(' ');
+  const givenName = invertedGivenName ?? words[0] ?? fullName;
+  const isAmbiguous = /^\p{L}\.?$/u.test(givenName) || (words.length === 1 && HONORIFIC.test(fullName));
+  return isAmbiguous ? fullName : givenName;
+}
+
+export function personalizeBody(template: string, fullName: string): string {
+  return template.replace(FIRST_NAME_PLACEHOLDERS, () => getGreetingName(fullName));
+}
+
+export const bulkMessageBodySchema = messageBodySchema.superRefine((template, context) => {
+  const unknownPlaceholder = /\{[\w ]{1,30}\}/.exec(template.replace(FIRST_NAME_PLACEHOLDERS, ''))?.[0];
+  if (unknownPlaceholder)
+    context.addIssue(
+      `We can only fill in ${FIRST_NAME_PLACEHOLDER}. Replace ${unknownPlaceholder} with your own words.`,
+    );
+});
+
+export const bulkMessageSchema = z.object({
+  body: bulkMessageBodySchema,
+  recipients: z
+    .array(z.object({ messageId: idSchema, applicantId: idSchema }))
+    .min(1, 'Choose at least one applicant.')
+    .max(MAX_BULK_APPLICANTS, `Choose at most ${MAX_BULK_APPLICANTS} applicants.`)
+    .refine(
+      (recipients) =>
+        new Set(recipients.flatMap(({ messageId, applicantId }) => [messageId, applicantId])).size ===
+        recipients.length * 2,
+      'Each messageId and applicantId must be unique',
+    ),
+});
+export type BulkMessageRequest = z.output<typeof bulkMessageSchema>;
+
+/** `position` is that of the newest message that the user has seen. */
+export const readMarkSchema = z.object({ position: z.int32().min(1) });
+
+export const messageDirectionSchema = z.enum(['out', 'in']);
+export type MessageDirection = z.output<typeof messageDirectionSchema>;
+
+export const messageStatusSchema = z.enum(['queued', 'sent', 'delivered', 'failed']);
+export type MessageStatus = z.output<typeof messageStatusSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  applicantId: z.string(),
+  /** The 1-based order within the conversation. */
+  position: z.number(),
+  direction: messageDirectionSchema,
+  senderUserId: z.string().nullable(),
+  /** Null for an inbound message, and for a sender who has left the company. */
+  senderName: z.string().nullable(),
+  /** Set when a reply came from another address than the applicant's. */
+  senderEmail: z.string().nullable(),
+  body: z.string(),
+  status: messageStatusSchema,
+  failureReason: z.string().nullable(),
+  isAutoReply: z.boolean(),
+  /** Whether the email has text beyond `body`, such as quoted history. */
+  hasFullText: z.boolean(),
+  attachments: z.array(documentLinksSchema),
+  createdAt: timestampSchema,
+});
+export type Message = z.output<typeof messageSchema>;
+
+/** Newest first. */
+export const messagePageSchema = createPageSchema(messageSchema).extend({ unreadCount: z.number() });
+export type MessagePage = z.output<typeof messagePageSchema>;
+
+export const fullEmailSchema = z.object({ text: z.string() });
+
+export const conversationListQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema({ maxLength: MAX_SEARCH_LENGTH }).optional(),
+});
+export type ConversationListQuery = z.output<typeof conversationListQuerySchema>;
+
+export const conversationSummarySchema = z.object({
+  applicantId: z.string(),
+  applicantName: z.string(),
+  jobId: z.string(),
+  jobTitle: z.string(),
+  unreadCount: z.number(),
+  /** `body` holds only the start of the message. */
+  lastMessage: messageSchema.pick({
+    position: true,
+    direction: true,
+    body: true,
+    status: true,
+    isAutoReply: true,
+    createdAt: true,
+  }),
+});
+export type ConversationSummary = z.output<typeof conversationSummarySchema>;
+
+export const conversationPageSchema = createPageSchema(conversationSummarySchema);
+
+export const recipientSchema = z.object({ id: z.string(), name: z.string() });
+export type Recipient = z.output<typeof recipientSchema>;
+
+/** `items` holds one bulk message's worth of the `totalCount` applicants. */
+export const waitingApplicantsSchema = z.object({ items: z.array(recipientSchema), totalCount: z.number() });
+export type WaitingApplicants = z.output<typeof waitingApplicantsSchema>;

@@ -1,0 +1,109 @@
+// A transaction locks a conversation before it changes that conversation's messages or unread rows.
+
+import { sql, type Insertable } from 'kysely';
+
+import type { Context } from '../../context';
+import type { DatabaseSchema } from '../../database/schema';
+import { runTransaction } from '../../database/transaction';
+import { createNotFoundError } from '../../http/http-error';
+import type { MemberActor } from '../../http/sessions';
+
+type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
+
+/** Returns the `lastPosition` of each conversation that exists, by applicantId. */
+export async function lockConversations({ database }: Context, applicantIds: string[]): Promise<Map<string, number>> {
+  const rows = await database
+    .selectFrom('conversations')
+    .select(['applicantId', 'lastPosition'])
+    .where('applicantId', 'in', applicantIds)
+    .orderBy('applicantId')
+    .forUpdate()
+    .execute();
+  return new Map(rows.map((row) => [row.applicantId, row.lastPosition]));
+}
+
+/** Appends one message to each of several conversations. `lastPositions` is the result of lockConversations(). */
+export async function appendMessages(
+  { database, clock }: Context,
+  lastPositions: Map<string, number>,
+  messages: NewMessage[],
+): Promise<void> {
+  const createdAt = clock.now();
+  const applicantIds = messages.map((message) => message.applicantId);
+  await database
+    .insertInto('messages')
+    .values(
+      messages.map((message) => ({
+        ...message,
+        position: (lastPositions.get(message.applicantId) ?? 0) + 1,
+        createdAt,
+      })),
+    )
+    .execute();
+  await database
+    .updateTable('conversations')
+    .set({ lastPosition: sql`lastPosition + 1`, lastMessageAt: createdAt })
+    .where('applicantId', 'in', applicantIds)
+    .execute();
+  await database
+    .updateTable('unread_conversations')
+    .set({ lastMessageAt: createdAt })
+    .where('applicantId', 'in', applicantIds)
+    .execute();
+}
+
+/** Adds one to the unread count of each of `userIds`, in a locked conversation. */
+export async function incrementUnreadCounts(
+  { database }: Context,
+  applicantId: string,
+  userIds: string[],
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const { lastMessageAt } = await database
+    .selectFrom('conversations')
+    .select('lastMessageAt')
+    .where('applicantId', '=', applicantId)
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('unread_conversations')
+    .values(userIds.map((userId) => ({ userId, applicantId, unreadCount: 1, lastMessageAt })))
+    .onDuplicateKeyUpdate({ unreadCount: sql`unreadCount + 1` })
+    .execute();
+}
+
+/** Replies after `position` stay unread, because a mark that waited offline can arrive after them. */
+export function saveReadMark(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  applicantId: string,
+  position: number,
+): Promise<void> {
+  return runTransaction(context, async ({ database }) => {
+    await database
+      .selectFrom('conversations')
+      .select('subject')
+      .where('applicantId', '=', applicantId)
+      .where('companyId', '=', companyId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => createNotFoundError('Conversation', applicantId));
+    const { laterReplyCount } = await database
+      .selectFrom('messages')
+      .select(({ fn }) => fn.countAll<number>().as('laterReplyCount'))
+      .where('applicantId', '=', applicantId)
+      .where('position', '>', position)
+      .where('direction', '=', 'in')
+      .where('isAutoReply', '=', 0)
+      .executeTakeFirstOrThrow();
+
+    const isUnreadRow = sql<boolean>`userId = ${userId} AND applicantId = ${applicantId}`;
+    if (laterReplyCount === 0) {
+      await database.deleteFrom('unread_conversations').where(isUnreadRow).execute();
+    } else {
+      await database
+        .updateTable('unread_conversations')
+        .set({ unreadCount: sql`LEAST(unreadCount, ${laterReplyCount})` })
+        .where(isUnreadRow)
+        .execute();
+    }
+  });
+}

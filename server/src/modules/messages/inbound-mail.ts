@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+
+import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
+
+import type { Context } from '../../context';
+import { serializeJsonColumn } from '../../database/columns';
+import { runTransaction } from '../../database/transaction';
+import { isDuplicateKeyError } from '../../errors';
+import { hashToken } from '../../secrets';
+import { deleteDocument, storeDocument } from '../documents/documents';
+import { enqueuePushes } from '../notifications/push';
+import { listActiveMemberIds } from '../notifications/recipients';
+import { appendMessages, incrementUnreadCounts, lockConversations } from './conversations';
+import { describeRefusal, failMessage } from './delivery-status';
+import type { InboundMail } from './mail-parsing';
+import { removeQuotedHistory } from './quoted-history';
+import { parseRelayAddress } from './relay-addresses';
+
+const MAX_BODY_LENGTH = 10_000;
+const PUSH_PREVIEW_LENGTH = 140;
+
+export interface MailDestination {
+  applicantId: string;
+  applicantName: string;
+  applicantEmail: string;
+  companyId: string;
+  jobId: string;
+  /** The message whose bounce address the email was sent to. */
+  messageId?: string;
+}
+
+export async function findMailDestination(
+  { database, settings }: Context,
+  address: string,
+): Promise<MailDestination | undefined> {
+  const relayAddress = parseRelayAddress(settings, address);
+  if (!relayAddress) return undefined;
+  const destinations = database
+    .selectFrom('conversations')
+    .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
+    .select([
+      'conversations.applicantId',
+      'applicants.name as applicantName',
+      'applicants.email as applicantEmail',
+      'conversations.companyId',
+      'conversations.jobId',
+    ]);
+  if (relayAddress.type === 'reply')
+    return destinations.where('replyToken', '=', relayAddress.token).executeTakeFirst();
+  return destinations
+    .innerJoin('messages', 'messages.applicantId', 'conversations.applicantId')
+    .select('messages.id as messageId')
+    .where('bounceToken', '=', relayAddress.token)
+    .executeTakeFirst();
+}
+
+/** Finds the message that an email is about: by its bounce address, by its references, or else the last one sent. */
+async function findOriginalMessage(
+  { database }: Context,
+  { applicantId, messageId }: MailDestination,
+  { references }: InboundMail,
+) {
+  const outboundMessages = database
+    .selectFrom('messages')
+    .select(['id', 'position', 'status'])
+    .where('applicantId', '=', applicantId)
+    .where('direction', '=', 'out')
+    .orderBy('position', 'desc')
+    .limit(1);
+  if (messageId) return outboundMessages.where('id', '=', messageId).executeTakeFirst();
+  const referencedMessage =
+    references.length > 0 && (await outboundMessages.where('mailMessageId', 'in', references).executeTakeFirst());
+  if (referencedMessage) return referencedMessage;
+  // Skipping a failed message would let a repeated bounce fail the one before it.
+  const lastMessage = await outboundMessages.where('status', '!=', 'queued').executeTakeFirst();
+  return lastMessage?.status === 'sent' ? lastMessage : undefined;
+}
+
+function updateToDelivered({ database }: Context) {
+  return database.updateTable('messages').set({ status: 'delivered', failureReason: null });
+}
+
+async function recordReply(transaction: Context, destination: MailDestination, mail: InboundMail, body: string) {
+  const { applicantId, applicantName, companyId, jobId } = destination;
+  const originalMessage = await findOriginalMessage(transaction, destination, mail);
+  if (originalMessage) {
+    await updateToDelivered(transaction).where('id', '=', originalMessage.id).execute();
+    await updateToDelivered(transaction)
+      .where('applicantId', '=', applicantId)
+      .where('status', '=', 'sent')
+      .where('position', '<', originalMessage.position)
+      .execute();
+  }
+
+  const memberIds = await listActiveMemberIds(transaction, companyId);
+  await incrementUnreadCounts(transaction, applicantId, memberIds);
+  await enqueuePushes(transaction, companyId, memberIds, {
+    type: 'new_message',
+    jobId,
+    applicantId,
+    title: applicantName,
+    body: truncateText(normalizeSingleLineText(body), PUSH_PREVIEW_LENGTH) || 'Replied to your message',
+  });
+}
+
+async function storeInboundMessage(context: Context, destination: MailDestination, mail: InboundMail): Promise<void> {
+  const { applicantId, applicantEmail, companyId } = destination;
+  const isAutoReply = mail.classification.type === 'auto_reply';
+  // With neither text nor a file of their own, the candidate has probably written inside the quote.
+  const ownText = removeQuotedHistory(mail.text) || (mail.attachments.length > 0 ? '' : mail.text);
+  const body = truncateText(ownText, MAX_BODY_LENGTH);
+  const documents = await Promise.all(mail.attachments.map((file) => storeDocument(context, companyId, file)));
+
+  try {
+    await runTransaction(context, async (transaction) => {
+      await appendMessages(transaction, await lockConversations(transaction, [applicantId]), [
+        {
+          id: randomUUID(),
+          applicantId,
+          direction: 'in',
+          senderEmail: mail.senderEmail === applicantEmail ? null : mail.senderEmail,
+          body,
+          fullEmailText: body === mail.text ? null : mail.text,
+          attachments: documents.length > 0 ? serializeJsonColumn(documents) : null,
+          status: 'delivered',
+          isAutoReply,
+          mailMessageId: mail.messageId,
+          deduplicationHash: hashToken(`${applicantId}:${mail.identity}`),
+        },
+      ]);
+      if (!isAutoReply) await recordReply(transaction, destination, mail, body);
+    });
+  } catch (error) {
+    // After any other error the commit may have succeeded, so the files stay.
+    if (!isDuplicateKeyError(error)) throw error;
+    await Promise.all(documents.map((document) => deleteDocument(context, document)));
+  }
+}
+
+/** Resolves once the email's effect is stored. A repeated delivery has no further effect. */
+export async function receiveMail(context: Context, destination: MailDestination, mail: InboundMail): Promise<void> {
+  const { classification } = mail;
+  if (classification.type === 'progress_report') return;
+  if (classification.type === 'reply' || classification.type === 'auto_reply')
+    return storeInboundMessage(context, destination, mail);
+
+  const originalMessage = await findOriginalMessage(context, destination, mail);
+  if (!originalMessage) return;
+  if (classification.type === 'bounce') {
+    await failMessage(context, {
+      ...destination,
+      messageId: originalMessage.id,
+      expectedStatuses: ['queued', 'sent', 'delivered'],
+      failureReason: describeRefusal(classification.diagnostic),
+    });
+  } else {
+    await updateToDelivered(context).where('id', '=', originalMessage.id).execute();
+  }
+}

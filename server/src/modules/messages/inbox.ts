@@ -1,0 +1,115 @@
+import { idSchema, type Page } from '@hirebell/contracts/common';
+import type { ConversationListQuery, ConversationSummary } from '@hirebell/contracts/messages';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { createContainsPattern } from '../../database/columns';
+import { prepareQuery } from '../../database/prepared-query';
+import type { TableRow } from '../../database/schema';
+import { createPage, decodeCursor } from '../../http/pagination';
+import type { MemberActor } from '../../http/sessions';
+
+const PREVIEW_LENGTH = 140;
+
+const sortKeySchema = z.tuple([z.enum(['unread', 'read']), z.coerce.date(), idSchema]);
+const SECTION_START = { beforeTime: new Date('9999-01-01'), beforeId: '' };
+
+interface SectionParameters {
+  companyId: string;
+  userId: string;
+  /** Null lists every conversation. */
+  pattern: string | null;
+  beforeTime: Date;
+  beforeId: string;
+  rowLimit: number;
+}
+
+type InboxRow = Omit<ConversationSummary, 'lastMessage'> &
+  Pick<TableRow<'messages'>, 'position' | 'direction' | 'body' | 'status' | 'isAutoReply' | 'createdAt'>;
+
+// STRAIGHT_JOIN keeps `sortTable` first, so that the scan follows its byActivity index and ends at the limit.
+function prepareSectionQuery(
+  sortTable: 'unread' | 'conversations',
+  createSource: (userId: string) => RawBuilder<unknown>,
+  condition: RawBuilder<unknown>,
+) {
+  const sortTime = sql.ref(`${sortTable}.lastMessageAt`);
+  const sortId = sql.ref(`${sortTable}.applicantId`);
+  return prepareQuery(
+    (database, { companyId, userId, pattern, beforeTime, beforeId, rowLimit }: SectionParameters) => ({
+      compile: () =>
+        sql<InboxRow>`
+          SELECT STRAIGHT_JOIN conversations.applicantId, applicants.name AS applicantName, conversations.jobId,
+            jobs.title AS jobTitle, COALESCE(unread.unreadCount, 0) AS unreadCount, messages.position,
+            messages.direction, LEFT(messages.body, ${PREVIEW_LENGTH}) AS body, messages.status, messages.isAutoReply,
+            messages.createdAt
+          FROM ${createSource(userId)}
+          JOIN jobs ON jobs.id = conversations.jobId
+          JOIN applicants ON applicants.jobId = conversations.jobId AND applicants.id = conversations.applicantId
+          JOIN messages ON messages.applicantId = conversations.applicantId
+            AND messages.position = conversations.lastPosition
+          WHERE conversations.companyId = ${companyId} AND ${condition}
+            AND (${sortTime} < ${beforeTime} OR (${sortTime} = ${beforeTime} AND ${sortId} < ${beforeId}))
+            AND (${pattern} IS NULL OR applicants.name LIKE ${pattern} OR jobs.title LIKE ${pattern})
+          ORDER BY ${sortTime} DESC, ${sortId} DESC
+          LIMIT ${rowLimit}`.compile(database),
+    }),
+  );
+}
+
+const selectUnreadSection = prepareSectionQuery(
+  'unread',
+  (userId) => sql`unread_conversations AS unread FORCE INDEX (byActivity)
+    JOIN conversations ON conversations.applicantId = unread.applicantId AND unread.userId = ${userId}`,
+  sql`TRUE`,
+);
+
+const selectReadSection = prepareSectionQuery(
+  'conversations',
+  (userId) => sql`conversations FORCE INDEX (byActivity)
+    LEFT JOIN unread_conversations AS unread
+      ON unread.applicantId = conversations.applicantId AND unread.userId = ${userId}`,
+  sql`unread.userId IS NULL`,
+);
+
+function mapConversation(row: InboxRow): ConversationSummary {
+  const { position, direction, body, status, isAutoReply, createdAt, ...conversation } = row;
+  return {
+    ...conversation,
+    lastMessage: {
+      position,
+      direction,
+      body,
+      status,
+      isAutoReply: isAutoReply === 1,
+      createdAt: createdAt.toISOString(),
+    },
+  };
+}
+
+/** Lists the user's unread conversations and then the rest, each newest first. */
+export async function listConversations(
+  { database }: Context,
+  { companyId, userId }: MemberActor,
+  { search, cursor, limit }: ConversationListQuery,
+): Promise<Page<ConversationSummary>> {
+  const [section, beforeTime = SECTION_START.beforeTime, beforeId = SECTION_START.beforeId] = cursor
+    ? decodeCursor(cursor, sortKeySchema)
+    : [];
+  // A phone's keyboard types ’ where the stored name may have ', and the collation distinguishes them.
+  const pattern = search ? createContainsPattern(search).replace(/['’]/g, '_') : null;
+  const parameters = { companyId, userId, pattern, beforeTime, beforeId, rowLimit: limit + 1 };
+
+  const rows = await (section === 'read' ? selectReadSection : selectUnreadSection)(database, parameters);
+  if (section !== 'read' && rows.length <= limit) {
+    const rowLimit = limit + 1 - rows.length;
+    rows.push(...(await selectReadSection(database, { ...parameters, ...SECTION_START, rowLimit })));
+  }
+  return createPage(
+    rows,
+    limit,
+    (row) => [row.unreadCount > 0 ? 'unread' : 'read', row.createdAt, row.applicantId],
+    mapConversation,
+  );
+}

@@ -1,0 +1,87 @@
+import type { Readable } from 'node:stream';
+
+import { emailSchema } from '@hirebell/contracts/common';
+import { normalizeMultilineText, truncateText } from '@hirebell/contracts/text';
+import { compile as compileHtmlConverter } from 'html-to-text';
+import { simpleParser, type ParsedMail } from 'mailparser';
+import { detectExtension } from 'nodemailer/lib/mime-funcs/mime-types';
+
+import { classifyMail, type MailClassification } from './mail-classification';
+
+// Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
+const MAX_TEXT_LENGTH = 100_000;
+const MAX_HTML_LENGTH = 500_000;
+const MAX_REFERENCE_COUNT = 50;
+const MESSAGE_ID_PATTERN = /^<[\x21-\x7e]{1,253}>$/;
+
+export interface InboundMail {
+  classification: MailClassification;
+  senderEmail: string | null;
+  messageId: string | null;
+  /** Equal for repeated deliveries of one email. */
+  identity: string;
+  /** The Message-IDs that the email answers or reports on. */
+  references: string[];
+  text: string;
+  attachments: { fileName: string; content: Buffer }[];
+}
+
+const convertHtmlToText = compileHtmlConverter({
+  wordwrap: false,
+  limits: { maxDepth: 200 },
+  selectors: [
+    { selector: 'img', format: 'skip' },
+    { selector: 'title', format: 'skip' },
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
+    { selector: 'a[href^="mailto:"]', format: 'inline' },
+    { selector: 'a[href^="tel:"]', format: 'inline' },
+    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'td', 'th'].map((selector) => ({
+      selector,
+      format: 'block',
+      options: { leadingLineBreaks: 1, trailingLineBreaks: 1 },
+    })),
+  ],
+});
+
+function getIdentity({ messageId, headerLines, from, text, html, attachments }: ParsedMail): string {
+  const dateLine = headerLines.find(({ key }) => key === 'date')?.line;
+  return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map(({ checksum }) => checksum)]);
+}
+
+/** Rejects when `source` is not a MIME message within the parser's limits. */
+export async function parseInboundMail(source: Readable, hasNullSender: boolean): Promise<InboundMail> {
+  const mail = await simpleParser(source, {
+    // mailparser's own conversion skips HTML that has an attachment beside it, and wraps lines.
+    skipHtmlToText: true,
+    skipTextToHtml: true,
+    keepCidLinks: true,
+    keepDeliveryStatus: true,
+    ignoreEmbedded: true,
+    maxChildNodes: 200,
+  });
+  const attachments = mail.attachments.map(({ filename, contentType, content }, index) => ({
+    fileName: filename ?? `Attachment ${index + 1}.${detectExtension(contentType)}`,
+    content,
+  }));
+
+  let text = normalizeMultilineText(mail.text ?? '');
+  if (!text && mail.html) {
+    text = normalizeMultilineText(convertHtmlToText(mail.html.slice(0, MAX_HTML_LENGTH)));
+    if (mail.html.length > MAX_HTML_LENGTH)
+      attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
+  }
+  if (text.length > MAX_TEXT_LENGTH) attachments.push({ fileName: 'Full email.txt', content: Buffer.from(text) });
+
+  return {
+    classification: classifyMail(mail, text, hasNullSender),
+    senderEmail: emailSchema.safeParse(mail.from?.value[0]?.address).data ?? null,
+    messageId: mail.messageId && MESSAGE_ID_PATTERN.test(mail.messageId) ? mail.messageId : null,
+    identity: getIdentity(mail),
+    references: [mail.references ?? [], mail.inReplyTo ?? []]
+      .flat()
+      .filter((messageId) => MESSAGE_ID_PATTERN.test(messageId))
+      .slice(-MAX_REFERENCE_COUNT),
+    text: truncateText(text.slice(0, MAX_TEXT_LENGTH * 2 + 2), MAX_TEXT_LENGTH),
+    attachments,
+  };
+}

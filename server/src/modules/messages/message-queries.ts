@@ -1,0 +1,146 @@
+import { MAX_BULK_APPLICANTS } from '@hirebell/contracts/applicants';
+import type { PageQuery } from '@hirebell/contracts/common';
+import { type Message, type MessagePage, type WaitingApplicants } from '@hirebell/contracts/messages';
+import { sql, type InferResult } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { parseJsonColumn } from '../../database/columns';
+import type { Database } from '../../database/connection';
+import { prepareQuery } from '../../database/prepared-query';
+import { getJobRow } from '../../database/tenant-rows';
+import { createNotFoundError } from '../../http/http-error';
+import { createPage, decodeCursor } from '../../http/pagination';
+import type { MemberActor } from '../../http/sessions';
+import { describeDocument } from '../documents/documents';
+
+const sortKeySchema = z.tuple([z.int()]);
+
+function selectMessages(database: Database, companyId: string) {
+  return database
+    .selectFrom('conversations')
+    .innerJoin('messages', 'messages.applicantId', 'conversations.applicantId')
+    .leftJoin('memberships', (join) =>
+      join
+        .onRef('memberships.userId', '=', 'senderUserId')
+        .on('activeFlag', '=', 1)
+        .on('memberships.companyId', '=', companyId),
+    )
+    .leftJoin('users', 'users.id', 'memberships.userId')
+    .select([
+      'messages.id',
+      'messages.applicantId',
+      'messages.position',
+      'direction',
+      'senderUserId',
+      'users.name as senderName',
+      'senderEmail',
+      'body',
+      'messages.status',
+      'failureReason',
+      'isAutoReply',
+      sql<0 | 1>`fullEmailText IS NOT NULL`.as('hasFullText'),
+      'attachments',
+      'messages.createdAt',
+    ])
+    .where('conversations.companyId', '=', companyId);
+}
+
+function mapMessage(context: Context, row: InferResult<ReturnType<typeof selectMessages>>[number]): Message {
+  const documents = row.attachments ? parseJsonColumn(row.attachments) : [];
+  return {
+    ...row,
+    isAutoReply: row.isAutoReply === 1,
+    hasFullText: row.hasFullText === 1,
+    attachments: documents.map((document) => describeDocument(context, document)),
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+const selectMessage = prepareQuery((database, { companyId, messageId }: { companyId: string; messageId: string }) =>
+  selectMessages(database, companyId).where('messages.id', '=', messageId),
+);
+
+export async function getMessage(context: Context, companyId: string, messageId: string): Promise<Message> {
+  const [row] = await selectMessage(context.database, { companyId, messageId });
+  if (!row) throw createNotFoundError('Message', messageId);
+  return mapMessage(context, row);
+}
+
+interface MessagePageParameters {
+  companyId: string;
+  userId: string;
+  applicantId: string;
+  beforePosition: number;
+  rowLimit: number;
+}
+
+const selectUnreadCount = prepareQuery((database, { companyId, userId, applicantId }: MessagePageParameters) =>
+  database
+    .selectFrom('applicants')
+    .leftJoin('unread_conversations', (join) => join.onRef('applicantId', '=', 'id').on('userId', '=', userId))
+    .select('unreadCount')
+    .where('id', '=', applicantId)
+    .where('companyId', '=', companyId),
+);
+
+const selectMessagePage = prepareQuery(
+  (database, { companyId, applicantId, beforePosition, rowLimit }: MessagePageParameters) =>
+    selectMessages(database, companyId)
+      .where('conversations.applicantId', '=', applicantId)
+      .where('messages.position', '<', beforePosition)
+      .orderBy('messages.position', 'desc')
+      .limit(rowLimit),
+);
+
+export async function listMessages(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  applicantId: string,
+  { cursor, limit }: PageQuery,
+): Promise<MessagePage> {
+  const [beforePosition] = cursor ? decodeCursor(cursor, sortKeySchema) : [Number.MAX_SAFE_INTEGER];
+  const parameters = { companyId, userId, applicantId, beforePosition, rowLimit: limit + 1 };
+  const [applicant] = await selectUnreadCount(context.database, parameters);
+  if (!applicant) throw createNotFoundError('Applicant', applicantId);
+
+  const page = createPage(
+    await selectMessagePage(context.database, parameters),
+    limit,
+    (row) => [row.position],
+    (row) => mapMessage(context, row),
+  );
+  return { ...page, unreadCount: applicant.unreadCount ?? 0 };
+}
+
+export async function getFullEmailText({ database }: Context, companyId: string, messageId: string): Promise<string> {
+  const { body, fullEmailText } = await database
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.applicantId', 'messages.applicantId')
+    .select(['body', 'fullEmailText'])
+    .where('id', '=', messageId)
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Message', messageId));
+  return fullEmailText ?? body;
+}
+
+/** Lists those who await a decision: applicants before the offer stage, and rejected ones who were never messaged. */
+export async function listWaitingApplicants(
+  context: Context,
+  companyId: string,
+  jobId: string,
+): Promise<WaitingApplicants> {
+  await getJobRow(context, companyId, jobId);
+  const waitingApplicants = context.database
+    .selectFrom('applicants')
+    .where('jobId', '=', jobId)
+    .where(
+      sql<boolean>`(stage IN ('new', 'reviewing', 'interview')
+        OR (stage = 'rejected' AND NOT EXISTS (SELECT 1 FROM conversations WHERE applicantId = applicants.id)))`,
+    );
+  const [items, { totalCount }] = await Promise.all([
+    waitingApplicants.select(['id', 'name']).orderBy('name').limit(MAX_BULK_APPLICANTS).execute(),
+    waitingApplicants.select(({ fn }) => fn.countAll<number>().as('totalCount')).executeTakeFirstOrThrow(),
+  ]);
+  return { items, totalCount };
+}

@@ -1,0 +1,150 @@
+import { messageBodySchema, personalizeBody, type BulkMessageRequest } from '@hirebell/contracts/messages';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { isDuplicateKeyError } from '../../errors';
+import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
+import type { MemberActor } from '../../http/sessions';
+import { appendMessages, lockConversations } from './conversations';
+import { enqueueDeliveries } from './delivery';
+import { getMessage } from './message-queries';
+import { generateRelayToken } from './relay-addresses';
+import { enforceRetryLimits, enforceSendingLimits } from './sending-limits';
+
+type MessageRecipients = BulkMessageRequest['recipients'];
+
+const personalizedMessageSchema = z.object({ body: messageBodySchema });
+
+/** Throws a 404 error unless every recipient is an applicant of the company. */
+async function resolveRecipients({ database }: Context, companyId: string, recipients: MessageRecipients) {
+  const rows = await database
+    .selectFrom('applicants')
+    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
+    .innerJoin('companies', 'companies.id', 'applicants.companyId')
+    .select(['applicants.id', 'applicants.name', 'jobId', 'sourceBoardId', 'title', 'companies.name as companyName'])
+    .where(
+      'applicants.id',
+      'in',
+      recipients.map(({ applicantId }) => applicantId),
+    )
+    .where('applicants.companyId', '=', companyId)
+    .execute();
+  const rowsById = new Map(rows.map(({ id, ...row }) => [id, row]));
+  return recipients
+    .map((recipient) => {
+      const row = rowsById.get(recipient.applicantId);
+      if (!row) throw createNotFoundError('Applicant', recipient.applicantId);
+      return { ...recipient, ...row };
+    })
+    .sort((first, second) => (first.applicantId < second.applicantId ? -1 : 1));
+}
+
+/** Stores one queued message per recipient, or none. A messageId that its conversation already has is skipped. */
+function queueMessages(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  requestedRecipients: MessageRecipients,
+  getBody: (applicantName: string) => string,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { database, clock, settings } = transaction;
+    const recipients = await resolveRecipients(transaction, companyId, requestedRecipients);
+    const applicantIds = recipients.map(({ applicantId }) => applicantId);
+    const messageIds = recipients.map(({ messageId }) => messageId);
+    await database
+      .insertInto('conversations')
+      .values(
+        recipients.map(({ applicantId, jobId, title, companyName }) => ({
+          applicantId,
+          companyId,
+          jobId,
+          replyToken: generateRelayToken(),
+          subject: `Your application: ${title} at ${companyName}`,
+          lastPosition: 0,
+          lastMessageAt: clock.now(),
+        })),
+      )
+      .onDuplicateKeyUpdate({ lastPosition: sql`lastPosition` })
+      .execute();
+    const lastPositions = await lockConversations(transaction, applicantIds);
+
+    const storedRows = await database
+      .selectFrom('messages')
+      .select(['id', 'applicantId'])
+      .where('id', 'in', messageIds)
+      .where('direction', '=', 'out')
+      .execute();
+    const storedApplicantIds = new Map(storedRows.map((row) => [row.id, row.applicantId]));
+    const newRecipients = recipients
+      .filter(({ messageId, applicantId }) => storedApplicantIds.get(messageId) !== applicantId)
+      .map((recipient) => ({ ...recipient, isFirstMessage: lastPositions.get(recipient.applicantId) === 0 }));
+    if (newRecipients.length === 0) return;
+
+    await enforceSendingLimits(transaction, companyId, newRecipients);
+    await appendMessages(
+      transaction,
+      lastPositions,
+      newRecipients.map(({ messageId, applicantId, name }) => ({
+        id: messageId,
+        applicantId,
+        direction: 'out',
+        senderUserId: userId,
+        body: getBody(name),
+        status: 'queued',
+        mailMessageId: `<${messageId}@${settings.mailDomain}>`,
+        bounceToken: generateRelayToken(),
+      })),
+    ).catch((error: unknown) => {
+      throw isDuplicateKeyError(error) ? new HttpError(409, 'id_conflict', 'Another message has this id') : error;
+    });
+    await enqueueDeliveries(transaction, applicantIds);
+  });
+}
+
+export function createOutboundMessage(
+  context: Context,
+  member: MemberActor,
+  applicantId: string,
+  { id, body }: { id: string; body: string },
+): Promise<void> {
+  return queueMessages(context, member, [{ messageId: id, applicantId }], () => body);
+}
+
+export function createBulkMessages(
+  context: Context,
+  member: MemberActor,
+  { recipients, body }: BulkMessageRequest,
+): Promise<void> {
+  return queueMessages(
+    context,
+    member,
+    recipients,
+    (name) => parseInput(personalizedMessageSchema, { body: personalizeBody(body, name) }).body,
+  );
+}
+
+/** Queues a failed message again. In any other status it changes nothing, so a repeated request is harmless. */
+export function retryMessage(context: Context, companyId: string, messageId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { applicantId } = await getMessage(transaction, companyId, messageId);
+    await lockConversations(transaction, [applicantId]);
+    // A new bounceToken keeps a late report about an earlier attempt from failing this one.
+    const { numUpdatedRows } = await transaction.database
+      .updateTable('messages')
+      .set({
+        status: 'queued',
+        failureReason: null,
+        attemptCount: 0,
+        nextAttemptAt: null,
+        bounceToken: generateRelayToken(),
+      })
+      .where('id', '=', messageId)
+      .where('status', '=', 'failed')
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) return;
+    await enforceRetryLimits(transaction, companyId, messageId);
+    await enqueueDeliveries(transaction, [applicantId]);
+  });
+}

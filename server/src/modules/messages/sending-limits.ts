@@ -1,0 +1,61 @@
+import { isBuiltInSourceId } from '@hirebell/contracts/sources';
+import { millisecondsInDay } from 'date-fns/constants';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { HttpError } from '../../http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
+
+const COMPANY_LIMIT: RateLimit = { name: 'messages_per_company', maxCount: 3000, windowMs: millisecondsInDay };
+// A company can enter any address as a walk-in or on its own public form. It cannot forge a board's applicant.
+const WALK_IN_LIMIT: RateLimit = { name: 'first_messages_to_walk_ins', maxCount: 200, windowMs: millisecondsInDay };
+const DIRECT_LIMIT: RateLimit = {
+  name: 'first_messages_to_direct_applicants',
+  maxCount: 500,
+  windowMs: millisecondsInDay,
+};
+const RETRY_LIMIT: RateLimit = { name: 'retries_per_message', maxCount: 10, windowMs: millisecondsInDay };
+const MAX_DAILY_MESSAGES_PER_CONVERSATION = 150;
+
+async function enforceConversationLimit({ database, clock }: Context, applicantIds: string[]): Promise<void> {
+  const fullConversation = await database
+    .selectFrom('conversations')
+    .innerJoin('messages', 'messages.applicantId', 'conversations.applicantId')
+    .select('conversations.applicantId')
+    .where('conversations.applicantId', 'in', applicantIds)
+    .where('messages.position', '=', sql<number>`lastPosition - ${MAX_DAILY_MESSAGES_PER_CONVERSATION - 1}`)
+    .where('createdAt', '>', new Date(clock.now().getTime() - millisecondsInDay))
+    .executeTakeFirst();
+  if (!fullConversation) return;
+  throw new HttpError(
+    429,
+    'rate_limited',
+    `applicantId ${fullConversation.applicantId} has reached the limit of ${MAX_DAILY_MESSAGES_PER_CONVERSATION} messages per day`,
+  );
+}
+
+/** Call it in the transaction that appends the messages, so that a refused request uses none of any limit. */
+export async function enforceSendingLimits(
+  transaction: Context,
+  companyId: string,
+  recipients: { applicantId: string; sourceBoardId: string; isFirstMessage: boolean }[],
+): Promise<void> {
+  await enforceConversationLimit(
+    transaction,
+    recipients.map(({ applicantId }) => applicantId),
+  );
+  const sourceIds = recipients.flatMap(({ isFirstMessage, sourceBoardId }) => (isFirstMessage ? [sourceBoardId] : []));
+  const costs = [
+    [COMPANY_LIMIT, recipients.length],
+    [DIRECT_LIMIT, sourceIds.filter(isBuiltInSourceId).length],
+    [WALK_IN_LIMIT, sourceIds.filter((sourceId) => sourceId === 'walk-in').length],
+  ] as const;
+  for (const [limit, cost] of costs) {
+    if (cost > 0) await enforceRateLimit(transaction, limit, companyId, cost);
+  }
+}
+
+export async function enforceRetryLimits(transaction: Context, companyId: string, messageId: string): Promise<void> {
+  await enforceRateLimit(transaction, COMPANY_LIMIT, companyId);
+  await enforceRateLimit(transaction, RETRY_LIMIT, messageId);
+}
