@@ -1,7 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { MAX_BULK_APPLICANTS, MAX_SEARCH_LENGTH } from './applicants';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import { formatDate } from './dates';
 import { documentLinksSchema } from './documents';
 import { createTextSchema } from './text';
 
@@ -125,3 +127,18 @@ export type Recipient = z.output<typeof recipientSchema>;
 /** `items` holds one bulk message's worth of the `totalCount` applicants. */
 export const waitingApplicantsSchema = z.object({ items: z.array(recipientSchema), totalCount: z.number() });
 export type WaitingApplicants = z.output<typeof waitingApplicantsSchema>;
+
+const WEEKDAY_PREFIXES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** Formats a conversation's date separator: "Today", "Yesterday", "Friday, Aug 13", or the date with its year. */
+export function formatDayHeading(createdAt: string, now: Date, timeZone: string): string {
+  const elapsedDays = (now.getTime() - Date.parse(createdAt)) / millisecondsInDay;
+  const heading = formatDate(createdAt, timeZone, elapsedDays < 300 ? 'weekday' : 'date');
+  if (elapsedDays > 3) return heading;
+
+  // Weekdays are compared because subtracting 24 hours can skip or repeat a day at a daylight-saving change.
+  const todayHeading = formatDate(now, timeZone, 'weekday');
+  if (heading === todayHeading) return 'Today';
+  const yesterdayPrefix = WEEKDAY_PREFIXES.at(WEEKDAY_PREFIXES.indexOf(todayHeading.slice(0, 3)) - 1);
+  return heading.slice(0, 3) === yesterdayPrefix ? 'Yesterday' : heading;
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { InboxRow } from '@/components/messages/inbox-row';
+import { useInbox } from '@/components/messages/use-inbox';
+import { TabHeader } from '@/components/navigation/headers';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ChatCircleIcon, MagnifyingGlassIcon } from '@/components/ui/icons';
+import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { useRefresh } from '@/hooks/use-refresh';
+import { useServerTime } from '@/hooks/use-server-time';
+
+export default function InboxRoute() {
+  const now = useServerTime();
+  const [searchText, setSearchText] = useState('');
+  const { query, search, entries } = useInbox(searchText);
+  const refresh = useRefresh(query.refetch);
+
+  const header = (
+    <TabHeader title="Inbox" actions={<RefreshButton {...refresh} />}>
+      <SearchField label="Search by name or job" value={searchText} onChangeText={setSearchText} />
+    </TabHeader>
+  );
+  const emptyState = search ? (
+    <EmptyState
+      illustration={<SpotIllustration icon={MagnifyingGlassIcon} />}
+      title="No conversations found"
+      text="Check the spelling, or try part of a name or job title."
+    />
+  ) : (
+    <EmptyState
+      illustration={<SpotIllustration icon={ChatCircleIcon} />}
+      title="No messages yet"
+      text="Open an applicant and tap Message. They get it by email, and their reply comes back here."
+      action={{ label: 'Go to Jobs', variant: 'secondary', onPress: () => router.navigate('/') }}
+    />
+  );
+
+  return (
+    <Screen header={header} scrollable={false}>
+      <PagedList
+        {...refresh}
+        query={query}
+        data={entries}
+        keyExtractor={(entry) => entry.applicantId}
+        renderItem={({ item }) => <InboxRow entry={item} now={now} />}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, type FlatList } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { MessageComposer } from '@/components/messages/message-composer';
+import { MessageList } from '@/components/messages/message-list';
+import { useThread, type ThreadMessage } from '@/components/messages/use-thread';
+import { NavigationHeader } from '@/components/navigation/headers';
+import { AppIconButton } from '@/components/ui/app-icon-button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { EnvelopeSimpleIcon, UserIcon } from '@/components/ui/icons';
+import { flexStyles } from '@/components/ui/layout';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { createApplicantQuery } from '@/lib/api/applicants';
+import { findCachedConversation } from '@/lib/api/messages';
+import { useUnsentMessages } from '@/lib/messages/unsent-messages';
+import { spacing } from '@/lib/theme/metrics';
+
+/** Offline, an applicant whose details were never opened is known only from the Inbox or the write queue. */
+function useAddressee(applicantId: string): { applicantName: string; jobTitle: string } | undefined {
+  const { data: applicant } = useScreenQuery(createApplicantQuery(applicantId));
+  const unsentMessage = useUnsentMessages().find((message) => message.applicantId === applicantId);
+  if (applicant) return { applicantName: applicant.name, jobTitle: applicant.jobTitle };
+  return findCachedConversation(applicantId) ?? unsentMessage;
+}
+
+export default function ConversationRoute() {
+  const { applicantId } = useLocalSearchParams<{ applicantId: string }>();
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlatList<ThreadMessage>>(null);
+  const addressee = useAddressee(applicantId);
+  const { query, messages } = useThread(applicantId);
+
+  const header = (
+    <NavigationHeader
+      title={addressee?.applicantName ?? 'Conversation'}
+      subtitle={addressee?.jobTitle}
+      fallbackHref="/inbox"
+      actions={
+        addressee && (
+          <AppIconButton
+            icon={UserIcon}
+            label="View applicant"
+            color="onSurface"
+            onPress={() => router.push(`/applicants/${applicantId}`)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    // The keyboard covers the home indicator, for which the composer already has padding.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={flexStyles.fill}>
+      <Screen header={header} scrollable={false}>
+        {messages.length > 0 ? (
+          <MessageList ref={listRef} messages={messages} query={query} />
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+            {query.data ? (
+              <EmptyState
+                illustration={<SpotIllustration icon={EnvelopeSimpleIcon} />}
+                title="Start the conversation"
+                text="Your message goes out by email. The reply comes back here, where your whole team can see it."
+              />
+            ) : (
+              <QueryFallback query={query} />
+            )}
+          </ScrollView>
+        )}
+        {addressee && (
+          <MessageComposer
+            applicantId={applicantId}
+            applicantName={addressee.applicantName}
+            jobTitle={addressee.jobTitle}
+            onQueued={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, padding: spacing.lg },
+});

@@ -1,0 +1,130 @@
+import {
+  bulkMessageSchema,
+  FIRST_NAME_PLACEHOLDER,
+  MAX_MESSAGE_LENGTH,
+  type Recipient,
+} from '@hirebell/contracts/messages';
+import { formatCount } from '@hirebell/contracts/text';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { Notice } from '@/components/ui/notice';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { useJob } from '@/hooks/use-job';
+import { getErrorText } from '@/lib/api/error-text';
+import { bulkMessageWrite } from '@/lib/api/message-writes';
+import { composeDecline } from '@/lib/messages/reply-templates';
+import { useIsOnline } from '@/lib/offline/connectivity';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+
+import { BulkMessageReview } from './bulk-message-review';
+import { ReplyChips } from './reply-chips';
+import { useComposerText } from './use-composer-text';
+import { useTemplateNames } from './use-template-names';
+
+interface BulkMessageSheetProps {
+  jobId: string;
+  applicants: Recipient[];
+  /** Starts from the decline text, and offers no other. */
+  isDecline?: boolean;
+  visible: boolean;
+  onClose(): void;
+  /** Called once the message is queued, with those who will receive it. */
+  onSent?(recipients: Recipient[]): void | Promise<void>;
+}
+
+/** Writes one message, shows it for review, and sends it to each applicant separately. */
+export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClose, onSent }: BulkMessageSheetProps) {
+  const isOnline = useIsOnline();
+  const { job, query: jobQuery } = useJob(jobId);
+  const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
+  const [text, setText] = useComposerText(
+    `${isDecline ? 'decline' : 'bulk'}:${jobId}`,
+    isDecline ? composeDecline(names) : '',
+  );
+  const [step, setStep] = useState<'writing' | 'correcting' | 'reviewing'>('writing');
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const recipients = applicants.filter(({ id }) => !excludedIds.includes(id));
+  const { data: body = '', error } = bulkMessageSchema.shape.body.safeParse(text);
+
+  function closeSheet(): void {
+    onClose();
+    setStep('writing');
+    setExcludedIds([]);
+  }
+
+  const sendMutation = useMutation({
+    async mutationFn() {
+      await enqueueWrite(bulkMessageWrite, {
+        body,
+        jobTitle: names.jobTitle,
+        recipients: recipients.map(({ id, name }) => ({
+          messageId: randomUUID(),
+          applicantId: id,
+          applicantName: name,
+        })),
+      });
+      await onSent?.(recipients);
+      const audience = formatCount(recipients.length, 'applicant');
+      showToast(isOnline ? `Sending to ${audience}.` : `We’ll send it to ${audience} when you’re back online.`);
+      setText(null);
+      closeSheet();
+    },
+  });
+
+  if (step === 'reviewing') {
+    const footer = (
+      <>
+        <AppButton
+          label={`Send to ${formatCount(recipients.length, 'applicant')}`}
+          disabled={recipients.length === 0}
+          loading={sendMutation.isPending}
+          onPress={() => sendMutation.mutate()}
+        />
+        <AppButton variant="secondary" label="Edit message" onPress={() => setStep('writing')} />
+      </>
+    );
+    return (
+      <Sheet visible={visible} title="Review and send" footer={footer} onClose={closeSheet}>
+        {sendMutation.error && <Notice tone="error" text={getErrorText(sendMutation.error)} />}
+        <BulkMessageReview body={body} applicants={applicants} excludedIds={excludedIds} onChange={setExcludedIds} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={isDecline ? 'Tell the others' : `Message ${formatCount(applicants.length, 'applicant')}`}
+      footer={job && <AppButton label="Review" onPress={() => setStep(error ? 'correcting' : 'reviewing')} />}
+      onClose={closeSheet}
+    >
+      {job ? (
+        <>
+          <AppText color="onSurfaceVariant">
+            {`Each person gets their own email and can’t see the others.${isDecline ? ' They’ll move to Rejected.' : ''}`}
+          </AppText>
+          {!isDecline && <ReplyChips names={names} text={text} onSelect={setText} />}
+          <TextField
+            multiline
+            label="Message"
+            height={220}
+            maxLength={MAX_MESSAGE_LENGTH}
+            helperText={`${FIRST_NAME_PLACEHOLDER} becomes each person’s name.`}
+            errorText={step === 'correcting' ? error?.issues[0]?.message : undefined}
+            value={text}
+            onChangeText={setText}
+          />
+        </>
+      ) : (
+        <QueryFallback query={jobQuery} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { getGreetingName, MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messages';
+import { countCodePoints } from '@hirebell/contracts/text';
+import { useMutation } from '@tanstack/react-query';
+import { Platform, TextInput, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppIconButton } from '@/components/ui/app-icon-button';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { PaperPlaneTiltIcon } from '@/components/ui/icons';
+import { Column, Row } from '@/components/ui/layout';
+import { getErrorText } from '@/lib/api/error-text';
+import { messageWrite } from '@/lib/api/message-writes';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+import { createStylesHook, useColors } from '@/lib/theme/colors';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
+import { textStyles } from '@/lib/theme/typography';
+
+import { ReplyChips } from './reply-chips';
+import { useComposerText } from './use-composer-text';
+import { useTemplateNames } from './use-template-names';
+
+const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
+// On the smallest phones, this leaves room for the header and the chips above an open keyboard.
+const MAX_WINDOW_FRACTION = 0.22;
+
+interface MessageComposerProps {
+  applicantId: string;
+  applicantName: string;
+  jobTitle: string;
+  onQueued(): void;
+}
+
+export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued }: MessageComposerProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const names = useTemplateNames(getGreetingName(applicantName), jobTitle);
+  const [text, setText] = useComposerText(applicantId);
+  const queueMutation = useMutation({
+    mutationFn: (body: string) => enqueueWrite(messageWrite, { applicantId, applicantName, jobTitle, body }),
+    onSuccess() {
+      setText(null);
+      onQueued();
+    },
+  });
+
+  const { data: body, error } = messageBodySchema.safeParse(text);
+  const length = countCodePoints(text.trim());
+  const count = length >= MIN_COUNTED_LENGTH ? { length, maxLength: MAX_MESSAGE_LENGTH } : undefined;
+  const errorText = queueMutation.error ? getErrorText(queueMutation.error) : count && error?.issues[0]?.message;
+
+  return (
+    <Column gap="sm" style={[styles.composer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <ReplyChips names={names} text={text} onSelect={setText} />
+      <FieldFrame hideLabel label="Message" count={count} errorText={errorText}>
+        <Row align="flex-end">
+          <TextInput
+            multiline
+            aria-label="Message"
+            placeholder="Write a message"
+            placeholderTextColor={colors.placeholder}
+            maxFontSizeMultiplier={2}
+            value={text}
+            onChangeText={setText}
+            style={[styles.input, { maxHeight: windowHeight * MAX_WINDOW_FRACTION }]}
+          />
+          <AppIconButton
+            icon={PaperPlaneTiltIcon}
+            label="Send"
+            color={body ? 'onPrimary' : 'placeholder'}
+            background={body ? 'primary' : 'surfaceVariant'}
+            disabled={!body || queueMutation.isPending}
+            onPress={() => body && queueMutation.mutate(body)}
+          />
+        </Row>
+      </FieldFrame>
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  composer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
+  input: {
+    ...textStyles.body,
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceVariant,
+    color: colors.onSurface,
+    outlineColor: colors.primary,
+    fontSize: 16,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+    // A phone's multiline input grows with its text by default.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
+}));

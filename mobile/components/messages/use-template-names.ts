@@ -1,0 +1,9 @@
+import { getGreetingName } from '@hirebell/contracts/messages';
+
+import { useMembership } from '@/context/session-provider';
+import type { TemplateNames } from '@/lib/messages/reply-templates';
+
+export function useTemplateNames(greetingName: string, jobTitle: string): TemplateNames {
+  const { user, company } = useMembership();
+  return { greetingName, jobTitle, companyName: company.name, senderName: getGreetingName(user.name) };
+}

@@ -1,0 +1,121 @@
+import type { Page } from '@hirebell/contracts/common';
+import {
+  conversationPageSchema,
+  fullEmailSchema,
+  messagePageSchema,
+  messageSchema,
+  waitingApplicantsSchema,
+  type ConversationSummary,
+  type Message,
+  type MessagePage,
+} from '@hirebell/contracts/messages';
+import { infiniteQueryOptions, keepPreviousData, queryOptions, type InfiniteData } from '@tanstack/react-query';
+
+import { cacheKeys } from './cache-keys';
+import { requestJson } from './http-client';
+import { cursorPaging, flattenPages, POLL_INTERVAL_MS, queryClient } from './query-client';
+
+const DELIVERY_POLL_INTERVAL_MS = 1000;
+
+export const MESSAGE_ERROR_TEXTS = {
+  rate_limited: 'You’ve reached today’s limit for messages. Try again tomorrow.',
+  not_found: 'This applicant is no longer available.',
+};
+
+export function createInboxQuery(search: string) {
+  return infiniteQueryOptions({
+    queryKey: [...cacheKeys.conversations, search],
+    queryFn: ({ pageParam }) =>
+      requestJson(conversationPageSchema, {
+        url: '/conversations',
+        params: { search: search || undefined, cursor: pageParam },
+      }),
+    ...cursorPaging,
+    placeholderData: keepPreviousData,
+    refetchInterval: search ? false : POLL_INTERVAL_MS,
+    meta: { isPersisted: !search },
+  });
+}
+
+export function findCachedConversation(applicantId: string): ConversationSummary | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<ConversationSummary>>>({ queryKey: cacheKeys.conversations })
+    .flatMap(([, data]) => flattenPages(data))
+    .find((conversation) => conversation.applicantId === applicantId);
+}
+
+export function createMessageListQuery(applicantId: string) {
+  return infiniteQueryOptions({
+    queryKey: cacheKeys.messages(applicantId),
+    queryFn: ({ pageParam }) =>
+      requestJson(messagePageSchema, { url: `/applicants/${applicantId}/messages`, params: { cursor: pageParam } }),
+    ...cursorPaging,
+    refetchInterval: ({ state }) =>
+      state.data?.pages[0]?.items[0]?.status === 'queued' ? DELIVERY_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+  });
+}
+
+export function createFullEmailQuery(messageId: string) {
+  return queryOptions({
+    queryKey: ['full-email', messageId],
+    queryFn: () => requestJson(fullEmailSchema, { url: `/messages/${messageId}/full-text` }),
+    staleTime: Infinity,
+    meta: { isPersisted: false },
+  });
+}
+
+export function createWaitingApplicantsQuery(jobId: string) {
+  return queryOptions({
+    queryKey: ['waiting-applicants', jobId],
+    queryFn: () => requestJson(waitingApplicantsSchema, { url: `/jobs/${jobId}/waiting-applicants` }),
+    // An outdated list could send a rejection to someone who has since been hired.
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** Applies a write's result to the cached pages of a list, then refetches them. */
+async function updateCachedPages<ListPage>(
+  queryKey: readonly string[],
+  updatePage: (page: ListPage, pageIndex: number) => ListPage,
+): Promise<void> {
+  // A response that is already in flight would predate the write.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueriesData<InfiniteData<ListPage>>(
+    { queryKey },
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+function updateCachedConversation(applicantId: string, changes: Partial<ConversationSummary>): Promise<void> {
+  return updateCachedPages<Page<ConversationSummary>>(cacheKeys.conversations, (page) => ({
+    ...page,
+    items: page.items.map((item) => (item.applicantId === applicantId ? { ...item, ...changes } : item)),
+  }));
+}
+
+export async function addMessageToCache(message: Message): Promise<void> {
+  await updateCachedPages<MessagePage>(cacheKeys.messages(message.applicantId), (page, pageIndex) =>
+    pageIndex === 0 && message.position > (page.items[0]?.position ?? 0)
+      ? { ...page, items: [message, ...page.items] }
+      : page,
+  );
+  await updateCachedConversation(message.applicantId, { lastMessage: message });
+}
+
+export async function clearCachedUnreadCount(applicantId: string): Promise<void> {
+  await updateCachedPages<MessagePage>(cacheKeys.messages(applicantId), (page) => ({ ...page, unreadCount: 0 }));
+  await updateCachedConversation(applicantId, { unreadCount: 0 });
+  void queryClient.invalidateQueries({ queryKey: cacheKeys.unreadCounts });
+}
+
+/** Asks the server to email a failed message again. */
+export async function retryDelivery(messageId: string): Promise<void> {
+  const message = await requestJson(messageSchema, { method: 'POST', url: `/messages/${messageId}/retry` });
+  await updateCachedPages<MessagePage>(cacheKeys.messages(message.applicantId), (page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === messageId ? message : item)),
+  }));
+  void queryClient.invalidateQueries({ queryKey: cacheKeys.conversations });
+}

@@ -1,0 +1,40 @@
+export interface TemplateNames {
+  greetingName: string;
+  jobTitle: string;
+  companyName: string;
+  senderName: string;
+}
+
+export interface ReplyTemplate {
+  label: string;
+  body: string;
+}
+
+function composeLetter({ greetingName, senderName }: TemplateNames, paragraph: string, closing: string): string {
+  return `Hi ${greetingName},\n\n${paragraph}\n\n${closing},\n${senderName}`;
+}
+
+function composeThanks({ jobTitle, companyName }: TemplateNames): string {
+  return `Thank you for applying to ${companyName} for the ${jobTitle} job.`;
+}
+
+export function composeDecline(names: TemplateNames): string {
+  return composeLetter(
+    names,
+    `${composeThanks(names)} We’ve decided to move forward with someone else this time. We appreciate the time you took, and wish you the best in your search.`,
+    'Kind regards',
+  );
+}
+
+export function listReplyTemplates(names: TemplateNames): ReplyTemplate[] {
+  const invitation = 'We’d like to invite you to an interview. Which days and times work for you in the coming week?';
+  const availabilityQuestion = 'Which days and hours can you work, and when could you start?';
+  return [
+    { label: 'Invite to interview', body: composeLetter(names, `${composeThanks(names)} ${invitation}`, 'Thanks') },
+    {
+      label: 'Ask availability',
+      body: composeLetter(names, `${composeThanks(names)} ${availabilityQuestion}`, 'Thanks'),
+    },
+    { label: 'Decline kindly', body: composeDecline(names) },
+  ];
+}

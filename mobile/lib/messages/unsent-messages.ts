@@ -1,0 +1,47 @@
+import { personalizeBody } from '@hirebell/contracts/messages';
+
+import { bulkMessageWrite, messageWrite } from '@/lib/api/message-writes';
+import { useQueuedWrites } from '@/lib/offline/write-queue';
+
+/** A message that is still in this device's write queue. */
+export interface UnsentMessage {
+  /** For a failed message, this is also the id of its write. */
+  id: string;
+  sequence: number;
+  applicantId: string;
+  applicantName: string;
+  jobTitle: string;
+  body: string;
+  status: 'queued' | 'failed';
+  failureReason: string | null;
+  createdAt: string;
+}
+
+/** Oldest first. A failed bulk message is left out, because it is retried as a whole from the sync banner. */
+export function useUnsentMessages(): UnsentMessage[] {
+  const singleMessages = useQueuedWrites(messageWrite).map(
+    ({ id, sequence, createdAt, payload, failure }): UnsentMessage => ({
+      ...payload,
+      id,
+      sequence,
+      createdAt,
+      status: failure ? 'failed' : 'queued',
+      failureReason: failure?.text ?? null,
+    }),
+  );
+  const bulkMessages = useQueuedWrites(bulkMessageWrite)
+    .filter((write) => !write.failure)
+    .flatMap(({ sequence, createdAt, payload: { recipients, jobTitle, body } }) =>
+      recipients.map(({ messageId, ...addressee }): UnsentMessage => ({
+        ...addressee,
+        id: messageId,
+        sequence,
+        createdAt,
+        jobTitle,
+        body: personalizeBody(body, addressee.applicantName),
+        status: 'queued',
+        failureReason: null,
+      })),
+    );
+  return [...singleMessages, ...bulkMessages].sort((first, second) => first.sequence - second.sequence);
+}
