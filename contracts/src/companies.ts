@@ -7,6 +7,16 @@ import { createTextSchema } from './text';
 export const MAX_LOGO_BYTES = 10 * 1024 * 1024;
 export const MAX_LOGO_PIXELS = 50_000_000;
 
+/** The user's words for each way that a logo is refused, by error code. */
+export const LOGO_ERROR_TEXTS = {
+  payload_too_large: 'That image is over 10 MB. Choose a smaller one.',
+  too_many_pixels: 'That image is over 50 megapixels. Choose a smaller one.',
+  unsupported_image: 'We can’t read that image. Choose a PNG, JPEG or WebP file.',
+};
+
+export const DEFAULT_LOCALE_FIELDS = { country: 'US', timeZone: 'UTC', currency: 'USD' };
+export type LocaleFields = typeof DEFAULT_LOCALE_FIELDS;
+
 export const roleSchema = z.enum(['owner', 'member']);
 export type Role = z.output<typeof roleSchema>;
 
@@ -22,15 +32,16 @@ export const currencyCodeSchema = z
   .regex(/^[A-Z]{3}$/, 'Choose a currency.');
 export const regionSchema = createTextSchema({ maxLength: 80 }).nullable();
 
-const companyFieldsSchema = z.object({
+export const companyFieldsSchema = z.object({
   name: createTextSchema({ requiredMessage: 'Enter your company’s name.', minLength: 2, maxLength: 80 }),
   city: createTextSchema({ requiredMessage: 'Enter your city or town.', maxLength: 80 }),
   postcode: createTextSchema({ requiredMessage: 'Enter your postcode or ZIP code.', maxLength: 16 }).toUpperCase(),
-  region: regionSchema,
+  region: regionSchema.overwrite((region) => region || null),
   country: countryCodeSchema,
   timeZone: z.string().max(64).refine(isValidTimeZone, 'Choose a time zone.'),
   currency: currencyCodeSchema,
 });
+export type CompanyFields = z.output<typeof companyFieldsSchema>;
 
 export const createCompanySchema = companyFieldsSchema.partial({
   region: true,
@@ -60,6 +71,9 @@ export const companySchema = z.object({
   trialEndsAt: timestampSchema.nullable(),
 });
 export type Company = z.output<typeof companySchema>;
+
+export const companyExportSchema = z.object({ url: z.string(), fileName: z.string() });
+export type CompanyExport = z.output<typeof companyExportSchema>;
 
 /** Returns the default job location, such as "Denver, CO". */
 export function formatCompanyLocation({ city, region }: Pick<Company, 'city' | 'region'>): string {

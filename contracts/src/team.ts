@@ -51,3 +51,5 @@ export const membershipSchema = z.discriminatedUnion('status', [memberSchema, in
 export type Membership = z.output<typeof membershipSchema>;
 
 export const membershipPageSchema = createPageSchema(membershipSchema);
+
+export const formerCompanySchema = z.object({ name: z.string().nullable() });

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { ApiClient } from '../../dev/api-client';
 import { createTestCompany, createTestDraft, createTestEmail, createTestUser } from '../support/factories';
@@ -6,8 +6,7 @@ import { captureInvite, createTestInvite, createTestMember } from '../support/te
 import { startAdditionalBackend, startTestEnvironment } from '../support/test-environment';
 import { waitForIdleTasks, waitUntil } from '../support/wait';
 
-let environment;
-beforeAll(async () => void (environment = await startTestEnvironment()));
+const environment = await startTestEnvironment();
 afterAll(() => environment.stop());
 
 function createOwner(fields) {

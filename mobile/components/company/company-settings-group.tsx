@@ -1,17 +1,40 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
-import { ArrowsLeftRightIcon, BuildingsIcon, CreditCardIcon, XCircleIcon } from '@/components/ui/icons';
+import { LeaveCompanySheet } from '@/components/team/leave-company-sheet';
+import { ArrowsLeftRightIcon, BuildingsIcon, CreditCardIcon, UserMinusIcon, XCircleIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/context/session-provider';
 
+import { CompanyExportRow } from './export-row';
+
 export function CompanySettingsGroup() {
-  const { isOwner } = useMembership();
-  if (!isOwner) return null;
+  const { company, isOwner } = useMembership();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  if (!isOwner) {
+    return (
+      <>
+        <ListGroup caption="Company">
+          <ListRow
+            icon={UserMinusIcon}
+            tone="warning"
+            label="Leave company"
+            description={company.name}
+            onPress={() => setIsLeaving(true)}
+          />
+        </ListGroup>
+        <LeaveCompanySheet visible={isLeaving} onClose={() => setIsLeaving(false)} />
+      </>
+    );
+  }
+
   return (
     <ListGroup caption="Company">
       <ListRow icon={BuildingsIcon} label="Company details" onPress={() => router.push('/company/details')} />
       <ListRow icon={CreditCardIcon} tone="success" label="Billing" onPress={() => router.push('/billing')} />
+      <CompanyExportRow />
       <ListRow
         icon={ArrowsLeftRightIcon}
         tone="warning"

@@ -33,6 +33,7 @@ export const companyMigrations = {
     inviteExpiresAt DATETIME(3) NULL,
     inviteDeliveryFailed BOOLEAN NOT NULL DEFAULT FALSE,
     createdAt DATETIME(3) NOT NULL,
+    removedAt DATETIME(3) NULL,
     activeFlag TINYINT AS (IF(status = 'active', 1, NULL)) STORED,
     ownerFlag TINYINT AS (IF(role = 'owner', 1, NULL)) STORED,
     UNIQUE KEY byActiveUser (userId, activeFlag),

@@ -33,6 +33,7 @@ export interface CompanyTables {
     inviteExpiresAt: Date | null;
     inviteDeliveryFailed: BooleanColumn;
     createdAt: Date;
+    removedAt: Date | null;
     activeFlag: GeneratedAlways<1 | null>;
   };
 }

@@ -15,3 +15,14 @@ export async function getCompany(context: Context, companyId: string): Promise<C
     trialEndsAt: formatTimestamp(company.trialEndsAt),
   };
 }
+
+/** Includes jobs that are past `expiresAt` but not yet marked as expired. */
+export function lockLiveJobs({ database }: Context, companyId: string) {
+  return database
+    .selectFrom('jobs')
+    .select(['id', 'expiresAt'])
+    .where('companyId', '=', companyId)
+    .where('status', '=', 'live')
+    .forUpdate()
+    .execute();
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CreateCompanyRequest } from '@hirebell/contracts/companies';
+import { DEFAULT_LOCALE_FIELDS, type CreateCompanyRequest } from '@hirebell/contracts/companies';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 
 import type { Context } from '../../context';
@@ -8,8 +8,6 @@ import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { generateCode } from '../../secrets';
 import { createMembershipConflictError, deleteUnreadRows, lockActorUser } from './memberships';
-
-const DEFAULT_LOCALE_FIELDS = { country: 'US', timeZone: 'UTC', currency: 'USD' };
 
 function createSlug(name: string): string {
   const words = normalizeSearchText(name)

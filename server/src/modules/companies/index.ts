@@ -1,24 +1,15 @@
-import { companySchema, createCompanySchema } from '@hirebell/contracts/companies';
-
-import { getActor, getMember } from '../../http/access';
-import type { ServerModule } from '../../server-module';
-import { getCompany } from './company-queries';
-import { createCompany } from './create-company';
+import type { HttpApp, ServerModule } from '../../server-module';
+import { deleteFilesTask } from './company-files';
+import { registerCompanyRoutes } from './company-routes';
 import { sendInviteTask } from './invites';
+import { registerLogoRoutes } from './logo-routes';
 import { registerTeamRoutes } from './team-routes';
 
 export const companiesModule: ServerModule = {
-  tasks: [sendInviteTask],
-  registerRoutes(app, context) {
+  tasks: [sendInviteTask, deleteFilesTask],
+  async registerRoutes(app, context) {
+    registerCompanyRoutes(app, context);
     registerTeamRoutes(app, context);
-    app.post(
-      '/company',
-      { config: { access: 'user' }, schema: { body: createCompanySchema, response: { 200: companySchema } } },
-      async (request) => getCompany(context, await createCompany(context, getActor(request).userId, request.body)),
-    );
-
-    app.get('/company', { config: { access: 'member' }, schema: { response: { 200: companySchema } } }, (request) =>
-      getCompany(context, getMember(request).companyId),
-    );
+    await app.register(async (scope: HttpApp) => registerLogoRoutes(scope, context));
   },
 };

@@ -95,6 +95,7 @@ async function issueInvite(transaction: Context, sender: InviteSender, invitedEm
   const inviteColumns = {
     status: 'invited' as const,
     userId: null,
+    removedAt: null,
     inviteCodeHash: null,
     inviteExpiresAt: new Date(now.getTime() + INVITE_LIFETIME_DAYS * millisecondsInDay),
     inviteDeliveryFailed: false,

@@ -6,6 +6,7 @@ import { lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
+import { assertCurrentOwner } from '../billing/billing-errors';
 
 export function createMembershipConflictError(userId: string, companyId: string): HttpError {
   return new HttpError(409, 'already_in_company', `userId ${userId} is an active member of companyId ${companyId}`);
@@ -21,8 +22,7 @@ export async function lockOwnedCompany(
   { companyId, userId }: MemberActor,
 ): Promise<TableRow<'companies'>> {
   const company = await lockCompanyRow(transaction, companyId);
-  if (company.ownerId !== userId)
-    throw new HttpError(403, 'owner_required', `userId ${userId} is not the owner of companyId ${companyId}`);
+  assertCurrentOwner(company, userId);
   return company;
 }
 
@@ -70,7 +70,7 @@ export async function deleteUnreadRows({ database }: Context, userId: string): P
 export async function endMembership(transaction: Context, userId: string): Promise<void> {
   await transaction.database
     .updateTable('memberships')
-    .set({ status: 'removed' })
+    .set({ status: 'removed', removedAt: transaction.clock.now() })
     .where('userId', '=', userId)
     .where('activeFlag', '=', 1)
     .execute();

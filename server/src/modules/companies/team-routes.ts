@@ -1,6 +1,13 @@
 import { idParamsSchema, idSchema, pageQuerySchema } from '@hirebell/contracts/common';
 import { companySchema } from '@hirebell/contracts/companies';
-import { acceptInviteSchema, createInviteSchema, inviteSchema, membershipPageSchema } from '@hirebell/contracts/team';
+import {
+  acceptInviteSchema,
+  createInviteSchema,
+  formerCompanySchema,
+  transferOwnershipSchema,
+  inviteSchema,
+  membershipPageSchema,
+} from '@hirebell/contracts/team';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -10,8 +17,9 @@ import type { HttpApp } from '../../server-module';
 import { acceptInvite } from './accept-invite';
 import { getCompany } from './company-queries';
 import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';
-import { listMemberships } from './membership-queries';
+import { findFormerCompanyName, listMemberships } from './membership-queries';
 import { leaveCompany, removeMember } from './memberships';
+import { transferOwnership } from './transfer-ownership';
 
 function getInviteSender(request: FastifyRequest): InviteSender {
   return { ...getMember(request), ipAddress: request.ip };
@@ -37,6 +45,24 @@ export function registerTeamRoutes(app: HttpApp, context: Context): void {
     await leaveCompany(context, getMember(request));
     return reply.code(204).send();
   });
+
+  app.get(
+    '/me/former-company',
+    { config: { access: 'user' }, schema: { response: { 200: formerCompanySchema } } },
+    async (request) => ({
+      name: await findFormerCompanyName(context, getActor(request).userId),
+    }),
+  );
+
+  app.post(
+    '/company/transfer',
+    { config: { access: 'owner' }, schema: { body: transferOwnershipSchema, response: { 200: companySchema } } },
+    async (request) => {
+      const owner = getMember(request);
+      await transferOwnership(context, owner, request.body);
+      return getCompany(context, owner.companyId);
+    },
+  );
 
   app.post(
     '/invites',

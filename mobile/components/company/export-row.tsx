@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { DownloadSimpleIcon } from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
+import { showToast } from '@/components/ui/toast';
+import { createCompanyExport } from '@/lib/api/company';
+import { getErrorText } from '@/lib/api/error-text';
+import { useIsOnline } from '@/lib/offline/connectivity';
+import { downloadArchive } from '@/lib/platform/archive-download';
+
+export function CompanyExportRow() {
+  const isOnline = useIsOnline();
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => downloadArchive(await createCompanyExport()),
+    onError: (error) => showToast(getErrorText(error)),
+  });
+
+  return (
+    <ListRow
+      icon={DownloadSimpleIcon}
+      tone="info"
+      label="Export company data"
+      description={isOnline ? 'Jobs, applicants, messages and receipts' : 'Connect to export'}
+      disabled={isPending || !isOnline}
+      trailing={isPending && <LoadingIndicator />}
+      onPress={() => mutate()}
+    />
+  );
+}

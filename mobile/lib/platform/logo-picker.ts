@@ -1,0 +1,46 @@
+import { LOGO_ERROR_TEXTS, MAX_LOGO_BYTES, MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+
+const LOGO_MIME_TYPES = ['image/png', 'image/jpeg', 'image/webp', 'image/gif', 'image/avif', 'image/tiff'];
+
+export interface PickedLogo {
+  uri: string;
+  content: ArrayBuffer;
+}
+
+interface PickerAsset {
+  uri: string;
+  mimeType?: string;
+  width?: number;
+  height?: number;
+  /** Set in a browser only. */
+  file?: Blob;
+}
+
+export type LogoSource = 'photos' | 'files';
+
+function openPicker(source: LogoSource): Promise<{ assets: PickerAsset[] | null }> {
+  if (source === 'files') return getDocumentAsync({ type: LOGO_MIME_TYPES, base64: false });
+  // The server cannot decode HEIC. iOS converts it in Compatible mode, and Android when quality is below 1.
+  return launchImageLibraryAsync({
+    mediaTypes: 'images',
+    quality: 0.9,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+}
+
+/** Opens the system's picker. Resolves to an empty object when the user cancels. */
+export async function pickLogo(source: LogoSource): Promise<{ logo?: PickedLogo; errorText?: string }> {
+  const asset = (await openPicker(source)).assets?.[0];
+  if (!asset) return {};
+
+  const { uri, mimeType, width = 0, height = 0 } = asset;
+  const file = asset.file ?? new File(uri);
+  if (source === 'files' && mimeType && !LOGO_MIME_TYPES.includes(mimeType))
+    return { errorText: LOGO_ERROR_TEXTS.unsupported_image };
+  if (file.size > MAX_LOGO_BYTES) return { errorText: LOGO_ERROR_TEXTS.payload_too_large };
+  if (width * height > MAX_LOGO_PIXELS) return { errorText: LOGO_ERROR_TEXTS.too_many_pixels };
+  return { logo: { uri, content: await file.arrayBuffer() } };
+}

@@ -1,0 +1,47 @@
+import { companySchema, createCompanySchema, updateCompanySchema } from '@hirebell/contracts/companies';
+import { passwordConfirmationSchema } from '@hirebell/contracts/team';
+
+import type { Context } from '../../context';
+import { getActor, getMember } from '../../http/access';
+import type { HttpApp } from '../../server-module';
+import { closeCompany } from './close-company';
+import { getCompany } from './company-queries';
+import { createCompany } from './create-company';
+import { deleteUserAccount } from './delete-account';
+import { updateCompany } from './update-company';
+
+export function registerCompanyRoutes(app: HttpApp, context: Context): void {
+  const response = { 200: companySchema };
+
+  app.post(
+    '/company',
+    { config: { access: 'user' }, schema: { body: createCompanySchema, response } },
+    async (request) => getCompany(context, await createCompany(context, getActor(request).userId, request.body)),
+  );
+
+  app.get('/company', { config: { access: 'member' }, schema: { response } }, (request) =>
+    getCompany(context, getMember(request).companyId),
+  );
+
+  app.patch('/company', { config: { access: 'owner' }, schema: { body: updateCompanySchema, response } }, (request) =>
+    updateCompany(context, getMember(request), request.body),
+  );
+
+  app.delete(
+    '/company',
+    { config: { access: 'owner' }, schema: { body: passwordConfirmationSchema } },
+    async (request, reply) => {
+      await closeCompany(context, getMember(request), request.body.password);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/me',
+    { config: { access: 'user' }, schema: { body: passwordConfirmationSchema } },
+    async (request, reply) => {
+      await deleteUserAccount(context, getActor(request).userId, request.body.password);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,18 @@
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { confirmPassword } from './confirm-password';
+import { createOwnerConflictError, lockActorUser } from './memberships';
+
+/**
+ * Deletes the user's row. Foreign keys delete the sessions, memberships and unread rows with it, and detach
+ * the notes and messages, which then show as a former member's.
+ */
+export async function deleteUserAccount(context: Context, userId: string, password: string): Promise<void> {
+  await confirmPassword(context, userId, password);
+
+  await runTransaction(context, async (transaction) => {
+    const { membership } = await lockActorUser(transaction, userId);
+    if (membership?.role === 'owner') throw createOwnerConflictError(userId);
+    await transaction.database.deleteFrom('users').where('id', '=', userId).execute();
+  });
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { idSchema } from '@hirebell/contracts/common';
+import { companySchema, MAX_LOGO_BYTES } from '@hirebell/contracts/companies';
+import { millisecondsInHour } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { getErrorCode } from '../../errors';
+import { getMember } from '../../http/access';
+import { createNotFoundError, HttpError } from '../../http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
+import type { HttpApp } from '../../server-module';
+import { getLogoKey } from './company-files';
+import { convertLogo } from './logo-image';
+import { updateCompany } from './update-company';
+
+const UPLOAD_LIMIT: RateLimit = { name: 'logo_uploads_per_address', maxCount: 60, windowMs: millisecondsInHour };
+
+/** Needs a scope of its own, because it replaces the body parsers. */
+export function registerLogoRoutes(app: HttpApp, context: Context): void {
+  // The bytes decide the format, so the declared media type is ignored.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  const ownerRoute = { config: { access: 'owner' as const }, schema: { response: { 200: companySchema } } };
+
+  app.put(
+    '/company/logo',
+    {
+      ...ownerRoute,
+      bodyLimit: MAX_LOGO_BYTES,
+      onRequest: (request) => enforceRateLimit(context, UPLOAD_LIMIT, request.ip),
+    },
+    async (request) => {
+      const owner = getMember(request);
+      const logoId = randomUUID();
+      const key = getLogoKey(owner.companyId, logoId);
+      await context.fileStore.writeFile(
+        key,
+        await convertLogo(Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0)),
+      );
+      return updateCompany(context, owner, { logoId }).catch(async (error: unknown) => {
+        // After any other error the transaction may have committed.
+        if (error instanceof HttpError) await context.fileStore.deleteFiles(key);
+        throw error;
+      });
+    },
+  );
+
+  app.delete('/company/logo', ownerRoute, (request) => updateCompany(context, getMember(request), { logoId: null }));
+
+  app.get(
+    '/logos/:companyId/:logoId.png',
+    { config: { access: 'public' }, schema: { params: z.object({ companyId: idSchema, logoId: idSchema }) } },
+    async ({ params: { companyId, logoId } }, reply) => {
+      const content = await context.fileStore.readFile(getLogoKey(companyId, logoId)).catch((error: unknown) => {
+        throw getErrorCode(error) === 'ENOENT' ? createNotFoundError('Logo', logoId) : error;
+      });
+      return reply.type('image/png').header('cache-control', 'public, max-age=31536000, immutable').send(content);
+    },
+  );
+}
