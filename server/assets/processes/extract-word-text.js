@@ -1,18 +1,34 @@
-// Reads a Word 97–2003 file from standard input and writes its text to standard output.
-import { stdin, stdout } from 'node:process';
+// Reads a Word 97–2003 file from standard input and writes its text to standard output. A worker thread
+// parses it while the main thread watches resident memory, because a heap limit does not cover buffers.
+import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
+import { isMainThread, Worker, workerData } from 'node:worker_threads';
 
-import WordExtractor from 'word-extractor';
+const MAX_RESIDENT_BYTES = 256 * 1024 * 1024;
+const MEMORY_CHECK_INTERVAL_MS = 10;
 
-const wordDocument = await new WordExtractor().extract(await buffer(stdin));
+/** @param {Buffer} content */
+async function extractText(content) {
+  const { default: WordExtractor } = await import('word-extractor');
+  const wordDocument = await new WordExtractor().extract(content);
+  // A résumé often has the name and contact details in a header or a text box.
+  return [
+    wordDocument.getHeaders({ includeFooters: false }),
+    wordDocument.getBody(),
+    wordDocument.getTextboxes(),
+    wordDocument.getFootnotes(),
+    wordDocument.getEndnotes(),
+    wordDocument.getFooters(),
+  ].join('\n');
+}
 
-// A résumé often has the name and contact details in a header or a text box.
-const sections = [
-  wordDocument.getHeaders({ includeFooters: false }),
-  wordDocument.getBody(),
-  wordDocument.getTextboxes(),
-  wordDocument.getFootnotes(),
-  wordDocument.getEndnotes(),
-  wordDocument.getFooters(),
-];
-stdout.write(sections.join('\n'));
+function enforceMemoryLimit() {
+  if (process.memoryUsage.rss() > MAX_RESIDENT_BYTES) process.kill(process.pid, 'SIGKILL');
+}
+
+if (isMainThread) {
+  new Worker(new URL(import.meta.url), { workerData: await buffer(process.stdin) });
+  setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
+} else {
+  process.stdout.write(await extractText(Buffer.from(workerData)));
+}

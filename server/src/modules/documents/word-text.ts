@@ -5,7 +5,6 @@ import { resolveAssetPath } from '../../assets';
 import { HttpError } from '../../http/http-error';
 
 const MAX_PROCESS_COUNT = 4;
-const MAX_HEAP_MEGABYTES = 96;
 const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;
 const EXTRACTION_TIMEOUT_MS = 10_000;
 
@@ -22,11 +21,12 @@ export async function extractWordText(content: Buffer): Promise<string> {
 
   processCount += 1;
   try {
-    const execution = executeFile(
-      process.execPath,
-      [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, resolveAssetPath('processes/extract-word-text.js')],
-      { env: {}, timeout: EXTRACTION_TIMEOUT_MS, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES },
-    );
+    const execution = executeFile(process.execPath, [resolveAssetPath('processes/extract-word-text.js')], {
+      env: {},
+      timeout: EXTRACTION_TIMEOUT_MS,
+      killSignal: 'SIGKILL',
+      maxBuffer: MAX_OUTPUT_BYTES,
+    });
     // EPIPE means that the process ended early, which `execution` reports.
     execution.child.stdin?.on('error', () => undefined).end(content);
     return (await execution).stdout;
@@ -34,7 +34,7 @@ export async function extractWordText(content: Buffer): Promise<string> {
     throw new HttpError(
       422,
       'document_unreadable',
-      `The Word file is damaged, or exceeds ${EXTRACTION_TIMEOUT_MS} ms, ${MAX_HEAP_MEGABYTES} MB of heap or ${MAX_OUTPUT_BYTES} bytes of text`,
+      `The Word file is damaged, or exceeds ${EXTRACTION_TIMEOUT_MS} ms, ${MAX_OUTPUT_BYTES} bytes of text or the memory limit`,
     );
   } finally {
     processCount -= 1;
