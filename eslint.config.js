@@ -35,7 +35,7 @@ export default defineConfig(
   },
   { files: ['server/assets/**/*.js'], languageOptions: { globals: globals.browser } },
   {
-    files: ['**/*.cjs'],
+    files: ['**/*.cjs', 'mobile/*.config.js'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

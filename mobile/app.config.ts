@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The offline cache holds applicants' personal data, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -31,7 +32,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: ACCENT_COLOR }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'hiring' }],
     [
       'expo-image-picker',
       {

@@ -1,10 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { sendRequest } from '@/lib/api/http-client';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 interface DownloadRequest {
   /** A backend path, which is sent with the bearer token, or an absolute signed URL. */
@@ -26,8 +27,15 @@ export async function downloadFile({ url, fileName, mimeType }: DownloadRequest)
     return;
   }
 
-  const file = new File(Paths.cache, fileName.replace(/[/\\:*?"<>|%#]/g, '_'));
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName.replace(/[/\\:*?"<>|%#]/g, '_'));
+  file.create({ overwrite: true, intermediates: true });
   file.write(new Uint8Array(data));
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+}
+
+/** Deletes the phone's copies, which can hold applicants' personal data. */
+export function deleteDownloadedFiles(): void {
+  if (Platform.OS === 'web') return;
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
 }

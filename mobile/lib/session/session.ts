@@ -10,6 +10,7 @@ import { clearUserStorage, getUserStorageKey } from '@/lib/offline/user-storage'
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { startWriteSender } from '@/lib/offline/write-sender';
 import { loadWrites, unloadWrites } from '@/lib/offline/write-store';
+import { deleteDownloadedFiles } from '@/lib/platform/download';
 import { secureStorage } from '@/lib/platform/secure-storage';
 import { createStore } from '@/lib/store';
 
@@ -29,7 +30,7 @@ function handleAccessDenied({ code }: HttpRequestError): void {
   if (code === 'membership_required' || code === 'owner_required') refreshSessionUser().catch(() => undefined);
 }
 
-/** Stops the queue and deletes the query cache. The stored queue remains. */
+/** Stops the queue and deletes the query cache and downloads. The stored queue remains. */
 async function closeUserData(): Promise<void> {
   const stopServices = stopOfflineServices;
   stopOfflineServices = undefined;
@@ -49,6 +50,7 @@ async function openUserData(user: User): Promise<void> {
   stopOfflineServices = () => {
     stopWriteSender();
     unloadWrites();
+    deleteDownloadedFiles();
     return stopCachePersistence();
   };
 }
