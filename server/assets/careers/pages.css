@@ -249,7 +249,8 @@ a:active,
 .job-card {
   position: relative;
   display: grid;
-  align-content: space-between;
+  grid-template-rows: auto 1fr;
+  align-items: start;
   gap: 12px;
 }
 .job-card a {

@@ -1,4 +1,6 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+
+import { create as parseFont, type Font } from 'fontkit';
 
 import { resolvePackagePath } from '../assets';
 
@@ -40,7 +42,7 @@ function loadFont({ packageName, filePrefix }: FontFamily, weight: PdfFontWeight
   let font = fontsBySpecifier.get(specifier);
   if (!font) {
     // A .ttf file holds one font, never a collection.
-    font = openSync(resolvePackagePath(specifier)) as Font;
+    font = parseFont(readFileSync(resolvePackagePath(specifier))) as Font;
     fontsBySpecifier.set(specifier, font);
   }
   return font;

@@ -70,28 +70,45 @@ function measureLine(document: PdfDocument, line: string, style: PdfTextStyle): 
   return splitRuns(line, style).reduce((width, run) => width + measureRun(document, run, style.size), 0);
 }
 
-function breakLines(document: PdfDocument, text: string, style: PdfTextStyle): string[] {
-  const { width = Infinity, maxLines = Infinity } = style;
-  const fitsWidth = (line: string) => measureLine(document, line.trimEnd(), style) <= width;
+/** Lines keep their trailing space. A word wider than `style.width` is broken between graphemes. */
+function wrapParagraph(document: PdfDocument, paragraph: string, style: PdfTextStyle): string[] {
+  const { width } = style;
+  if (width === undefined || measureLine(document, paragraph, style) <= width) return [paragraph];
 
-  const lines: string[] = [];
-  for (const paragraph of text.normalize('NFC').split('\n')) {
-    const words = fitsWidth(paragraph) ? [paragraph] : paragraph.split(/(?<= )/);
-    let line = '';
-    for (const segment of words.flatMap((word) => (fitsWidth(word) ? word : splitGraphemes(word)))) {
-      if (line !== '' && !fitsWidth(line + segment)) {
-        lines.push(line.trimEnd());
-        line = '';
-      }
-      line += segment;
+  const segments = paragraph
+    .split(/( )/)
+    .flatMap((word) => (measureLine(document, word, style) <= width ? word : splitGraphemes(word)));
+  const lines = [''];
+  let lineWidth = 0;
+  for (const segment of segments) {
+    const segmentWidth = measureLine(document, segment, style);
+    if (segment !== ' ' && lineWidth > 0 && lineWidth + segmentWidth > width) {
+      lines.push('');
+      lineWidth = 0;
     }
-    lines.push(line.trimEnd());
+    lines[lines.length - 1] += segment;
+    lineWidth += segmentWidth;
   }
-  if (lines.length <= maxLines) return lines;
+  return lines;
+}
 
-  const lastGraphemes = splitGraphemes(lines[maxLines - 1] ?? '');
-  while (lastGraphemes.length > 0 && !fitsWidth(`${lastGraphemes.join('')}…`)) lastGraphemes.pop();
-  return [...lines.slice(0, maxLines - 1), `${lastGraphemes.join('')}…`];
+function appendEllipsis(document: PdfDocument, text: string, style: PdfTextStyle): string {
+  let remainingWidth = (style.width ?? Infinity) - measureLine(document, '…', style);
+  let line = '';
+  for (const grapheme of splitGraphemes(text)) {
+    remainingWidth -= measureLine(document, grapheme, style);
+    if (remainingWidth < 0) break;
+    line += grapheme;
+  }
+  return `${line.trimEnd()}…`;
+}
+
+function breakLines(document: PdfDocument, text: string, style: PdfTextStyle): string[] {
+  const { maxLines = Infinity } = style;
+  const paragraphs = text.normalize('NFC').split('\n');
+  const lines = paragraphs.flatMap((paragraph) => wrapParagraph(document, paragraph.trimEnd(), style));
+  if (lines.length > maxLines) lines.push(appendEllipsis(document, lines.splice(maxLines - 1).join(''), style));
+  return lines.map((line) => line.trimEnd());
 }
 
 function getLineHeight({ size, lineHeight = DEFAULT_LINE_HEIGHT }: PdfTextStyle): number {

@@ -1,6 +1,7 @@
+import type { FastifyReply } from 'fastify';
+
 import type { ServerSettings } from '../../context';
-import type { CompressibleBody } from './compressible-body';
-import { renderPage } from './page-response';
+import { renderPage, sendPage } from './page-response';
 
 const NOT_FOUND_TEXT = {
   heading: 'We can’t find that page',
@@ -25,7 +26,17 @@ function getErrorPageText(statusCode: number) {
   return statusCode < 500 ? BAD_REQUEST_TEXT : SERVER_ERROR_TEXT;
 }
 
-export function renderErrorPage(settings: ServerSettings, statusCode: number): CompressibleBody {
+/** Removes the capitals and the trailing slash that a link gets when it is typed by hand. */
+function normalizePageUrl(url: string): string {
+  return url.replace(/^\/(careers|j)\b[^?]*/i, (path) => path.toLowerCase().replace(/\/$/, ''));
+}
+
+export function sendErrorPage(settings: ServerSettings, reply: FastifyReply, statusCode: number): FastifyReply {
+  const { method, url } = reply.request;
+  const normalizedUrl = normalizePageUrl(url);
+  if (statusCode === 404 && method === 'GET' && normalizedUrl !== url) return reply.redirect(normalizedUrl);
+
   const pageText = getErrorPageText(statusCode);
-  return renderPage(settings, 'error', { title: pageText.heading }, pageText);
+  const page = renderPage(settings, 'error', { title: pageText.heading }, pageText);
+  return sendPage(settings, reply.code(statusCode), page);
 }

@@ -12,10 +12,9 @@ import { HttpError } from '../../http/http-error';
 import { reconcileJobIndex } from '../../search/job-index';
 import type { HttpApp, ServerModule } from '../../server-module';
 import { registerApplyRoutes } from './apply-routes';
-import { renderErrorPage } from './error-page';
+import { sendErrorPage } from './error-page';
 import { renderFlyer } from './flyer';
 import { registerAssetRoutes } from './page-assets';
-import { sendPage } from './page-response';
 import { registerPageRoutes } from './page-routes';
 import { deletePendingResumeTask } from './pending-resumes';
 import { getPublicJob } from './public-jobs';
@@ -38,8 +37,7 @@ function registerFlyerRoute(app: HttpApp, context: Context): void {
 /** The routes that a candidate's browser opens. Their errors are pages instead of JSON. */
 async function registerHtmlRoutes(app: HttpApp, context: Context): Promise<void> {
   app.setErrorHandler<FastifyError | HttpError>((error, request, reply) => {
-    const { statusCode } = convertToHttpError(error, request);
-    void sendPage(context.settings, reply.code(statusCode), renderErrorPage(context.settings, statusCode));
+    void sendErrorPage(context.settings, reply, convertToHttpError(error, request).statusCode);
   });
   registerPageRoutes(app, context);
   // In a scope of its own, so that the multipart plugin's hooks do not run for page views.

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { HttpApp } from '../../server-module';
 import { getJobPageUrl } from '../../urls';
-import { renderErrorPage } from './error-page';
+import { sendErrorPage } from './error-page';
 import { JobPageCache } from './job-page-cache';
 import { renderEndedPage } from './job-pages';
 import { jobSearchSchema } from './job-search';
@@ -75,10 +75,7 @@ export function registerPageRoutes(app: HttpApp, context: Context): void {
   );
 
   // A browser that opens an unknown path gets a page. Other clients get the API's JSON error.
-  app.get('/*', { config, schema: { hide: true } }, (request, reply) => {
-    const normalizedUrl = request.url.replace(/^[^?]*/, (path) => path.toLowerCase().replace(/\/$/, ''));
-    if (normalizedUrl !== request.url && /^\/(careers|j)\b/.test(normalizedUrl)) return reply.redirect(normalizedUrl);
-    if (!request.headers.accept?.includes('text/html')) return reply.callNotFound();
-    return sendPage(settings, reply.code(404), renderErrorPage(settings, 404));
-  });
+  app.get('/*', { config, schema: { hide: true } }, (request, reply) =>
+    request.headers.accept?.includes('text/html') ? sendErrorPage(settings, reply, 404) : reply.callNotFound(),
+  );
 }
