@@ -17,15 +17,14 @@ export interface AccessPath {
 
 export interface ListFilter {
   condition: SqlFragment;
-  /** A scalar expression for the number of applicants that satisfy `condition`. It may refer to the table `jobs`. */
+  /** An expression over `jobs` for the number of applicants that satisfy `condition`. It is 0 only when none does. */
   matchCount?: SqlFragment;
   /** Reads only the applicants that satisfy `condition`. */
   accessPath?: AccessPath;
 }
 
 const RATING_SCORE_SCALE = 1_000_000;
-/** A filter without a stored count is counted in its index, up to this many entries. */
-const MAX_PROBED_ROWS = 1500;
+const MAX_PROBED_ROWS = 200;
 const MAX_PROBED_WORDS = 4;
 
 export function createIndexPath(indexName: string, sorts: ApplicantSort[]): AccessPath {
@@ -37,8 +36,16 @@ function createIdListPath(idQuery: SqlFragment): AccessPath {
   return { source, sorts: [], readsRows: true };
 }
 
-function createBoundedCount(tableAndCondition: SqlFragment): SqlFragment {
-  return sql`(SELECT COUNT(*) FROM (SELECT 1 FROM ${tableAndCondition} LIMIT ${MAX_PROBED_ROWS}) AS probe)`;
+/**
+ * Estimates a count at a cost that is independent of the job's size. A rare condition is counted in its index.
+ * A frequent one is extrapolated from the first rows by primary key, a uniform sample because ids are random.
+ */
+function createCountEstimate(jobId: string, condition: SqlFragment, indexRange: SqlFragment): SqlFragment {
+  return sql`GREATEST(
+    (SELECT COUNT(*) FROM (SELECT 1 FROM ${indexRange} LIMIT ${MAX_PROBED_ROWS}) AS probe),
+    jobs.applicantCount * (SELECT AVG(isMatch) FROM (
+      SELECT ${condition} AS isMatch FROM applicants FORCE INDEX (PRIMARY) WHERE jobId = ${jobId} LIMIT ${MAX_PROBED_ROWS}
+    ) AS sampledRows))`;
 }
 
 function createFacetFilter(jobId: string, facet: 'stage' | 'source', value: string): ListFilter {
@@ -53,8 +60,8 @@ function createFacetFilter(jobId: string, facet: 'stage' | 'source', value: stri
 function createRatingFilter(jobId: string, minRating: number): ListFilter {
   const condition = sql`ratingScore >= ${Math.round(minRating * RATING_SCORE_SCALE)}`;
   const accessPath = createIndexPath('byRating', ['rating']);
-  const matchCount = createBoundedCount(sql`${accessPath.source} WHERE jobId = ${jobId} AND ${condition}`);
-  return { condition, matchCount, accessPath };
+  const indexRange = sql`${accessPath.source} WHERE jobId = ${jobId} AND ${condition}`;
+  return { condition, matchCount: createCountEstimate(jobId, condition, indexRange), accessPath };
 }
 
 function createUnreadFilter(jobId: string, userId: string, isUnread: boolean): ListFilter {
@@ -78,7 +85,7 @@ function createWordFilter(jobId: string, word: string, isProbed: boolean): ListF
   const terms = sql`applicant_search_terms WHERE jobId = ${jobId} AND term LIKE ${`${word}%`}`;
   return {
     condition,
-    matchCount: createBoundedCount(terms),
+    matchCount: createCountEstimate(jobId, condition, terms),
     accessPath: createIdListPath(sql`SELECT DISTINCT applicantId FROM ${terms}`),
   };
 }
