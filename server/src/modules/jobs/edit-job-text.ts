@@ -6,6 +6,7 @@ import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { parseInput } from '../../http/http-error';
 import { indexJob } from '../../search/job-index';
+import { reviseDistributions } from '../boards/distributions';
 import { recordJobEvent } from './job-events';
 import { assertJobVersion, recordMutation } from './job-mutations';
 
@@ -32,6 +33,7 @@ export function editJobText(
       .where('id', '=', jobId)
       .execute();
     if (getEffectiveStatus(job, now) === 'live') {
+      await reviseDistributions(transaction, jobId);
       await indexJob(transaction, jobId);
     }
     if (job.postedAt)
