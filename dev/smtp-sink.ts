@@ -19,6 +19,8 @@ export interface CapturedMail {
 /** An SMTP server that keeps every message in memory and delivers none. */
 export class SmtpSink {
   readonly mails: CapturedMail[] = [];
+  /** Recipients that RCPT TO refuses as unknown users. */
+  readonly refusedAddresses = new Set<string>();
   readonly url: string;
   private server: SMTPServer | undefined;
 
@@ -31,6 +33,8 @@ export class SmtpSink {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onRcptTo: ({ address }, _session, callback) =>
+        callback(this.refusedAddresses.has(address) ? new Error('5.1.1 User unknown') : null),
       onData: (stream, { envelope }, callback) => {
         simpleParser(stream).then((parsed) => {
           const envelopeSender = envelope.mailFrom ? envelope.mailFrom.address : '';

@@ -124,6 +124,9 @@ export const conversationPageSchema = createPageSchema(conversationSummarySchema
 export const recipientSchema = z.object({ id: z.string(), name: z.string() });
 export type Recipient = z.output<typeof recipientSchema>;
 
+/** The hire is named because its stage change may still be in the app's write queue. */
+export const waitingApplicantsQuerySchema = z.object({ hiredApplicantId: idSchema.optional() });
+
 /** `items` holds one bulk message's worth of the `totalCount` applicants. */
 export const waitingApplicantsSchema = z.object({ items: z.array(recipientSchema), totalCount: z.number() });
 export type WaitingApplicants = z.output<typeof waitingApplicantsSchema>;

@@ -64,10 +64,12 @@ export function createFullEmailQuery(messageId: string) {
   });
 }
 
-export function createWaitingApplicantsQuery(jobId: string) {
+export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId: string) {
   return queryOptions({
-    queryKey: ['waiting-applicants', jobId],
-    queryFn: () => requestJson(waitingApplicantsSchema, { url: `/jobs/${jobId}/waiting-applicants` }),
+    queryKey: ['waiting-applicants', jobId, hiredApplicantId],
+    queryFn: () =>
+      requestJson(waitingApplicantsSchema, { url: `/jobs/${jobId}/waiting-applicants`, params: { hiredApplicantId } }),
+    refetchInterval: POLL_INTERVAL_MS,
     // An outdated list could send a rejection to someone who has since been hired.
     gcTime: 0,
     meta: { isPersisted: false },

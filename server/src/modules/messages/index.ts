@@ -8,6 +8,7 @@ import {
   messagePageSchema,
   messageSchema,
   readMarkSchema,
+  waitingApplicantsQuerySchema,
   waitingApplicantsSchema,
 } from '@hirebell/contracts/messages';
 import { z } from 'zod';
@@ -86,8 +87,12 @@ export const messagesModule: ServerModule = {
 
     app.get(
       '/jobs/:id/waiting-applicants',
-      { config, schema: { params, response: { 200: waitingApplicantsSchema } } },
-      (request) => listWaitingApplicants(context, getMember(request).companyId, request.params.id),
+      {
+        config,
+        schema: { params, querystring: waitingApplicantsQuerySchema, response: { 200: waitingApplicantsSchema } },
+      },
+      (request) =>
+        listWaitingApplicants(context, getMember(request).companyId, request.params.id, request.query.hiredApplicantId),
     );
   },
 };

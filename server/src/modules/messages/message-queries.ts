@@ -129,11 +129,13 @@ export async function listWaitingApplicants(
   context: Context,
   companyId: string,
   jobId: string,
+  hiredApplicantId = '',
 ): Promise<WaitingApplicants> {
   await getJobRow(context, companyId, jobId);
   const waitingApplicants = context.database
     .selectFrom('applicants')
     .where('jobId', '=', jobId)
+    .where('id', '!=', hiredApplicantId)
     .where(
       sql<boolean>`(stage IN ('new', 'reviewing', 'interview')
         OR (stage = 'rejected' AND NOT EXISTS (SELECT 1 FROM conversations WHERE applicantId = applicants.id)))`,
