@@ -50,6 +50,7 @@ export const configSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_DOMAIN: z.hostname().toLowerCase(),
     SUPPORT_EMAIL: z.string().pipe(emailSchema),
+    INBOUND_SMTP_HOST: z.string().default('0.0.0.0'),
     INBOUND_SMTP_PORT: portSchema.default(2525),
     INBOUND_SMTP_KEY_FILE: z.string().optional(),
     INBOUND_SMTP_CERT_FILE: z.string().optional(),

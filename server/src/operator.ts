@@ -1,32 +1,59 @@
+import { idSchema } from '@hirebell/contracts/common';
 import { z } from 'zod';
 
 import { systemClock } from './adapters/clock';
 import { databaseUrlSchema, parseEnvironment } from './config';
 import { createDatabase } from './database/connection';
-import { listFailedTasks, listStuckPayments, retryFailedTasks } from './modules/operations/operator-queries';
+import { markPostingNotCharged } from './modules/billing/posting-rows';
+import {
+  listFailedTasks,
+  listStuckPayments,
+  retryFailedTasks,
+  type OperatorContext,
+} from './modules/operations/operator-queries';
 import { ConfigurationError, exitWithStartupError } from './startup-errors';
 
-const USAGE = 'Usage: npm run operator -- failed-tasks | retry-tasks all | retry-tasks <id>... | stuck-payments';
+const USAGE = `Usage: npm run operator -- <command>
+  failed-tasks
+  retry-tasks all | <taskId>...
+  stuck-payments
+  release-payment <postingId>`;
 
-const taskIdsSchema = z.array(z.coerce.number().int().positive()).min(1);
+function parseArguments<Schema extends z.ZodType>(schema: Schema, commandArguments: string[]): z.output<Schema> {
+  const result = schema.safeParse(commandArguments);
+  if (!result.success) throw new ConfigurationError(USAGE);
+  return result.data;
+}
 
-function printRows(rows: object[]): void {
-  for (const row of rows) console.log(JSON.stringify(row));
+async function runCommand(context: OperatorContext, [command, ...commandArguments]: string[]): Promise<object[]> {
+  switch (command) {
+    case 'failed-tasks':
+      return listFailedTasks(context);
+    case 'retry-tasks': {
+      const taskIds =
+        commandArguments.join() === 'all'
+          ? undefined
+          : parseArguments(z.array(z.coerce.number().int()).min(1), commandArguments);
+      return [{ retriedTaskCount: await retryFailedTasks(context, taskIds) }];
+    }
+    case 'stuck-payments':
+      return listStuckPayments(context);
+    case 'release-payment': {
+      const [postingId] = parseArguments(z.tuple([idSchema]), commandArguments);
+      if (await markPostingNotCharged(context, postingId)) return [{ releasedPostingId: postingId }];
+      throw new ConfigurationError(`postingId ${postingId} is not a pending Posting that has been reported to support`);
+    }
+    default:
+      throw new ConfigurationError(USAGE);
+  }
 }
 
 async function main(): Promise<void> {
-  const [command, ...commandArguments] = process.argv.slice(2);
   const { DATABASE_URL } = parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }));
-  const context = { database: createDatabase(DATABASE_URL, 1), clock: systemClock };
-  const taskIds = taskIdsSchema.safeParse(commandArguments).data;
-
-  if (command === 'failed-tasks') printRows(await listFailedTasks(context));
-  else if (command === 'stuck-payments') printRows(await listStuckPayments(context));
-  else if (command === 'retry-tasks' && (taskIds || commandArguments.join() === 'all')) {
-    printRows([{ retriedTaskCount: await retryFailedTasks(context, taskIds) }]);
-  } else throw new ConfigurationError(USAGE);
-
-  await context.database.destroy();
+  const database = createDatabase(DATABASE_URL, 1);
+  for (const row of await runCommand({ database, clock: systemClock }, process.argv.slice(2)))
+    console.log(JSON.stringify(row));
+  await database.destroy();
 }
 
 await main().catch((error: unknown) => exitWithStartupError(error));

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 const STUCK_PAYMENT_MINUTES = 10;
 const MAX_LISTED_ROWS = 200;
 
-type OperatorContext = Pick<Context, 'database' | 'clock'>;
+export type OperatorContext = Pick<Context, 'database' | 'clock'>;
 
 /** Returns tasks whose last attempt failed: those that have stopped first, then those that are still retried. */
 export function listFailedTasks({ database }: OperatorContext) {
@@ -33,7 +33,7 @@ export async function retryFailedTasks({ database, clock }: OperatorContext, tas
 export function listStuckPayments({ database, clock }: OperatorContext) {
   return database
     .selectFrom('postings')
-    .select(['id as postingId', 'companyId', 'jobId', 'total', 'currency', 'createdAt'])
+    .select(['id as postingId', 'companyId', 'jobId', 'total', 'currency', 'createdAt', 'escalatedAt'])
     .where('status', '=', 'pending')
     .where('createdAt', '<', subMinutes(clock.now(), STUCK_PAYMENT_MINUTES))
     .orderBy('createdAt')

@@ -1,0 +1,87 @@
+import { accessSync, constants, mkdirSync, readFileSync } from 'node:fs';
+
+import { loadBoardCatalog } from './adapters/board-catalog';
+import { createHttpBoardClient } from './adapters/board-client';
+import { systemClock } from './adapters/clock';
+import { createDirectoryFileStore } from './adapters/file-store';
+import { createHttpPaymentGateway } from './adapters/http-payment-gateway';
+import { createSmtpTransport } from './adapters/mail-transport';
+import { createPushRelayService } from './adapters/push-relay';
+import { buildServer } from './app';
+import { configSchema, parseEnvironment, type Config } from './config';
+import type { ServerDependencies } from './context';
+import { createDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { getErrorMessage } from './errors';
+import { createLogger } from './logger';
+import { ConfigurationError, exitWithStartupError } from './startup-errors';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function loadConfiguredFiles(config: Config) {
+  const { FILE_DIRECTORY, INBOUND_SMTP_KEY_FILE: keyFile, INBOUND_SMTP_CERT_FILE: certFile } = config;
+  try {
+    mkdirSync(FILE_DIRECTORY, { recursive: true });
+    accessSync(FILE_DIRECTORY, constants.W_OK);
+    return {
+      boardCatalog: loadBoardCatalog(config.BOARD_CATALOG_FILE),
+      tls: keyFile && certFile ? { key: readFileSync(keyFile), cert: readFileSync(certFile) } : undefined,
+    };
+  } catch (error) {
+    throw new ConfigurationError(getErrorMessage(error));
+  }
+}
+
+function createDependencies(config: Config): ServerDependencies {
+  const { boardCatalog, tls } = loadConfiguredFiles(config);
+  const database = createDatabase(config.DATABASE_URL, config.DATABASE_CONNECTION_LIMIT);
+  return {
+    settings: {
+      publicUrl: config.PUBLIC_URL,
+      appUrl: config.APP_URL,
+      signingSecret: config.SIGNING_SECRET,
+      trustedProxies: config.TRUSTED_PROXIES,
+      billingCurrency: config.BILLING_CURRENCY,
+      basePrice: config.BASE_PRICE,
+      mailDomain: config.MAIL_DOMAIN,
+      supportEmail: config.SUPPORT_EMAIL,
+      inboundSmtp: { host: config.INBOUND_SMTP_HOST, port: config.INBOUND_SMTP_PORT, tls },
+    },
+    logger: createLogger(config.LOG_LEVEL),
+    database,
+    clock: systemClock,
+    paymentGateway: createHttpPaymentGateway({
+      url: config.PAYMENT_GATEWAY_URL,
+      apiKey: config.PAYMENT_GATEWAY_API_KEY,
+    }),
+    pushService: createPushRelayService({ url: config.PUSH_RELAY_URL, iosBundleId: config.IOS_BUNDLE_ID, database }),
+    boardCatalog,
+    boardClient: createHttpBoardClient(systemClock),
+    mailTransport: createSmtpTransport(config.SMTP_URL),
+    fileStore: createDirectoryFileStore(config.FILE_DIRECTORY),
+  };
+}
+
+async function main(): Promise<void> {
+  const config = parseEnvironment(configSchema);
+  const dependencies = createDependencies(config);
+  const { database, logger, mailTransport } = dependencies;
+  await migrateDatabase(database);
+  const server = await buildServer(dependencies);
+
+  async function stopProcess(signal: string): Promise<void> {
+    logger.info({ signal }, 'Shutdown started');
+    // A task that is interrupted at the timeout reruns when its lease ends.
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
+    await server.stop();
+    mailTransport.close();
+    await database.destroy();
+    process.exit(0);
+  }
+
+  let shutdown: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (shutdown ??= stopProcess(signal)));
+  await server.start({ host: config.HOST, port: config.PORT });
+}
+
+await main().catch((error: unknown) => exitWithStartupError(error));
