@@ -42,8 +42,8 @@ function createMarginParagraphs(xmlParts) {
 /** @param {ArrayBuffer} content */
 export async function renderDocx(content) {
   const { html, headerParts, footerParts } = await convertInWorker(content);
-  const fragment = DOMPurify.sanitize(html, { ...SANITIZER_OPTIONS, RETURN_DOM_FRAGMENT: true });
-  fragment.prepend(createMarginParagraphs(headerParts));
-  fragment.append(createMarginParagraphs(footerParts));
+  const body = DOMPurify.sanitize(html, { ...SANITIZER_OPTIONS, RETURN_DOM_FRAGMENT: true });
+  const fragment = createMarginParagraphs(headerParts);
+  fragment.append(body ?? '', createMarginParagraphs(footerParts));
   appendSheet(fragment);
 }
