@@ -23,6 +23,12 @@ export type JobInputName = keyof JobInput;
 
 export const JOB_INPUT_NAMES = jobInputSchema.keyof().options;
 
+/** The editor keeps the choices of a question whose type was changed, but they are not saved. */
+export const questionsInputSchema = jobInputSchema.shape.screeningQuestions.transform(
+  (questions): z.input<typeof screeningQuestionSchema>[] =>
+    questions.map((question) => (question.type === 'single_choice' ? question : { ...question, options: [] })),
+);
+
 function createPayInputShape(currency: string) {
   const payInputSchema = z
     .string()
@@ -37,16 +43,30 @@ function createPayInputShape(currency: string) {
   return { payMin: payInputSchema, payMax: payInputSchema };
 }
 
+function createDraftInputShape(currency: string) {
+  return {
+    ...jobContentSchema.shape,
+    ...createPayInputShape(currency),
+    screeningQuestions: questionsInputSchema.pipe(jobContentSchema.shape.screeningQuestions),
+  };
+}
+
+// Constructing a schema costs far more than parsing with it.
+const shapesByCurrency = new Map<string, ReturnType<typeof createDraftInputShape>>();
+
+function getDraftInputShape(currency: string) {
+  const shape = shapesByCurrency.get(currency) ?? createDraftInputShape(currency);
+  shapesByCurrency.set(currency, shape);
+  return shape;
+}
+
 /** Creates the schema that the editor's values must pass before the job can be published. */
 export function createJobFormSchema(currency: string) {
   return jobInputSchema
     .extend({
       ...publishableShape,
       ...createPayInputShape(currency),
-      screeningQuestions: z.preprocess(
-        (questions: JobInput['screeningQuestions']) => questions,
-        publishableShape.screeningQuestions,
-      ),
+      screeningQuestions: questionsInputSchema.pipe(publishableShape.screeningQuestions),
     })
     .superRefine(checkPayRange);
 }
@@ -58,7 +78,7 @@ export function formatJobInput(content: JobContent): JobInput {
 
 /** Splits typed values into those that a draft can store, parsed, and those that it cannot, as typed. */
 export function parseJobInput(input: Partial<JobInput>, currency: string) {
-  const shape = { ...jobContentSchema.shape, ...createPayInputShape(currency) };
+  const shape = getDraftInputShape(currency);
   const changes: Partial<JobContent> = {};
   const invalidInput: Partial<JobInput> = {};
   for (const name of listInputNames(input)) {
@@ -87,4 +107,12 @@ export function pickFields<Values, Name extends keyof Values>(values: Values, na
 /** Compares two values of one field. The schemas give a question's keys a fixed order. */
 export function isSameValue(first: unknown, second: unknown): boolean {
   return first === second || (typeof first === 'object' && JSON.stringify(first) === JSON.stringify(second));
+}
+
+/** Whether two inputs mean the same in one field, such as "17.5" and "$17.50". */
+export function isEquivalentInput(name: JobInputName, first: JobInput, second: JobInput, currency: string): boolean {
+  if (isSameValue(first[name], second[name])) return true;
+  const parseField = (input: JobInput) => parseJobInput(pickFields(input, [name]), currency).changes[name];
+  const firstValue = parseField(first);
+  return firstValue !== undefined && isSameValue(firstValue, parseField(second));
 }

@@ -195,3 +195,13 @@ export const jobSchema = jobSummarySchema.extend({
   distributions: z.array(boardDistributionSchema),
 });
 export type Job = z.output<typeof jobSchema>;
+
+export function formatJobTitle({ title }: Pick<JobSummary, 'title'>): string {
+  return title.trim() || 'Untitled job';
+}
+
+export function formatJobLocation({ location, remote }: Pick<JobSummary, 'location' | 'remote'>): string {
+  return (
+    [remote && !/\bremote\b/i.test(location) && 'Remote', location].filter(Boolean).join(' · ') || 'No location yet'
+  );
+}

@@ -76,7 +76,7 @@ export function parseLocation(location: string, company: Locality): Locality {
   const country = region?.country ?? statedCountry ?? company.country;
   const candidates = [...parts, prefix].filter((part) => part !== '' && !STREET_ADDRESS.test(part));
 
-  const companyRegionCode = getRegionCode(company);
+  const companyRegionCode = findRegion(company)?.code;
   const isCompanyArea =
     country === company.country && (!region || !companyRegionCode || region.code === companyRegionCode);
   const hasCompanyCity = candidates.some(
@@ -92,7 +92,7 @@ export function parseLocation(location: string, company: Locality): Locality {
   return { city, region: regionName ?? (isCompanyArea ? company.region : null), country };
 }
 
-/** Returns the postal abbreviation of a region that may be stored by name, such as "CO" for "Colorado". */
-export function getRegionCode({ region, country }: Omit<Locality, 'city'>): string | undefined {
-  return findRegions(region ?? '').find((match) => match.country === country)?.code;
+/** Looks up a region that may be stored as "CO" or as "Colorado". */
+export function findRegion({ region, country }: Locality): Region | undefined {
+  return findRegions(region ?? '').find((match) => match.country === country);
 }

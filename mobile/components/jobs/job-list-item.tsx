@@ -1,29 +1,71 @@
-import type { JobSummary } from '@hirebell/contracts/jobs';
+import { formatDate, formatElapsedTime } from '@hirebell/contracts/dates';
+import { formatJobLocation, formatJobTitle } from '@hirebell/contracts/jobs';
+import { getDaysLeft, getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
-import { MapPinIcon } from '@/components/ui/icons';
+import {
+  CalendarBlankIcon,
+  ClockIcon,
+  MapPinIcon,
+  PencilSimpleIcon,
+  UsersIcon,
+  WarningIcon,
+} from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { spacing } from '@/lib/theme/metrics';
 
 import { DaysLeftBar } from './days-left-bar';
 import { JobStatusPill } from './job-status-pill';
+import type { ListedJob } from './use-job-list';
 
-export function JobListItem({ job }: { job: JobSummary }) {
+export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date; timeZone: string }) {
+  // A cached card can be days old, so its status and days left follow the clock.
+  const expiresAt = job.expiresAt === null ? null : new Date(job.expiresAt);
+  const status = getEffectiveStatus({ status: job.status, expiresAt }, now);
+  const isDraft = status === 'draft';
+  const isLive = status === 'live';
+
   return (
-    <SurfaceCard onPress={() => router.push(job.status === 'draft' ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
+    <SurfaceCard onPress={() => router.push(isDraft ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
       <Row wrap justify="space-between">
-        <JobStatusPill status={job.status} />
+        <JobStatusPill status={status} />
+        {job.syncState === 'pending' && <StatusPill tone="info" icon={ClockIcon} label="Waiting to sync" />}
+        {job.syncState === 'failed' && <StatusPill tone="warning" icon={WarningIcon} label="Unsaved changes" />}
         {job.newApplicantCount > 0 && (
           <StatusPill tone="primary" label={formatCount(job.newApplicantCount, 'new applicant')} />
         )}
       </Row>
-      <AppText variant="cardTitle">{job.title || 'Untitled job'}</AppText>
-      <IconLabel icon={MapPinIcon} label={job.location} />
-      {job.daysLeft !== null && <DaysLeftBar daysLeft={job.daysLeft} />}
+      <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
+      <Row wrap gap="md" style={styles.metadata}>
+        <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
+        {isDraft && !job.syncState && (
+          <IconLabel icon={PencilSimpleIcon} label={formatElapsedTime(job.updatedAt, now, timeZone)} />
+        )}
+        {expiresAt && <IconLabel icon={UsersIcon} label={formatCount(job.applicantCount, 'applicant')} />}
+        {expiresAt && (
+          <IconLabel
+            icon={CalendarBlankIcon}
+            label={
+              isLive
+                ? `Ends ${formatDate(expiresAt, timeZone, 'day')}`
+                : `Ended ${formatDate(job.closedAt ?? expiresAt, timeZone)}`
+            }
+          />
+        )}
+      </Row>
+      {isLive && expiresAt && (
+        <DaysLeftBar daysLeft={Math.min(job.daysLeft ?? Infinity, getDaysLeft(expiresAt, now))} />
+      )}
     </SurfaceCard>
   );
 }
+
+const styles = StyleSheet.create({
+  metadata: { rowGap: spacing.xs },
+});

@@ -1,6 +1,6 @@
 import type { Company } from '@hirebell/contracts/companies';
-import { mergeJobEdits, type JobEdit } from '@hirebell/contracts/job-edits';
-import { applyJobInput, type JobContent } from '@hirebell/contracts/job-input';
+import { listConflictingFields, mergeJobEdits, type JobEdit } from '@hirebell/contracts/job-edits';
+import { applyJobInput, type JobContent, type JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
 import { parseLocation } from '@hirebell/contracts/location';
 
@@ -18,6 +18,14 @@ export function getSyncState(writes: EditWrite[]): JobSyncState {
 
 export function mergeEditWrites(writes: EditWrite[]): JobEdit | undefined {
   return writes.length > 0 ? writes.map(({ payload }) => payload).reduce(mergeJobEdits) : undefined;
+}
+
+/** A server value that one of the writes produced or started from is this user's own, and no conflict. */
+export function listQueuedConflicts(writes: EditWrite[], serverJob: Job): JobInputName[] {
+  const edit = mergeEditWrites(writes);
+  return (edit ? listConflictingFields(edit, serverJob) : []).filter((name) =>
+    writes.every(({ payload }) => !(name in payload.input) || listConflictingFields(payload, serverJob).includes(name)),
+  );
 }
 
 /** Creates the job for a draft that exists only on this device. */

@@ -1,11 +1,14 @@
 import { jobTabSchema, type JobTab } from '@hirebell/contracts/jobs';
 import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
-import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { TrialStrip } from '@/components/billing/trial-strip';
+import { JobListEmptyState } from '@/components/jobs/job-list-empty-state';
 import { JobListItem } from '@/components/jobs/job-list-item';
+import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
+import { useJobList } from '@/components/jobs/use-job-list';
+import { usePostingPrefetch } from '@/components/jobs/use-posting-prefetch';
 import { TabHeader } from '@/components/navigation/headers';
-import { EmptyState } from '@/components/ui/empty-state';
-import { MegaphoneIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { PagedList } from '@/components/ui/paged-list';
 import { RefreshButton } from '@/components/ui/refresh-button';
@@ -13,18 +16,18 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useMembership } from '@/context/session-provider';
 import { useRefresh } from '@/hooks/use-refresh';
-import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
-import { createJobListQuery, jobCountsQuery } from '@/lib/api/jobs';
-import { flattenPages, POLL_INTERVAL_MS } from '@/lib/api/query-client';
+import { useServerTime } from '@/hooks/use-server-time';
+import { spacing } from '@/lib/theme/metrics';
 
 const TAB_LABELS: Record<JobTab, string> = { active: 'Active', drafts: 'Drafts', closed: 'Closed' };
 
 export default function JobsRoute() {
   const { company } = useMembership();
+  const now = useServerTime();
   const tab = jobTabSchema.catch('active').parse(useLocalSearchParams().tab);
-  const jobsQuery = useScreenInfiniteQuery({ ...createJobListQuery(tab), refetchInterval: POLL_INTERVAL_MS });
-  const countsQuery = useScreenQuery({ ...jobCountsQuery, refetchInterval: POLL_INTERVAL_MS });
-  const refresh = useRefresh(() => Promise.all([jobsQuery.refetch(), countsQuery.refetch()]));
+  const { jobs, counts, failedJobs, listQuery, refetchAll } = useJobList(tab);
+  const refresh = useRefresh(refetchAll);
+  usePostingPrefetch();
 
   const header = (
     <TabHeader
@@ -35,34 +38,39 @@ export default function JobsRoute() {
     >
       <SegmentedControl
         label="Job status"
-        segments={jobTabSchema.options.map((value) => ({
-          value,
-          label: TAB_LABELS[value],
-          count: countsQuery.data?.[value],
-        }))}
+        segments={jobTabSchema.options.map((value) => ({ value, label: TAB_LABELS[value], count: counts[value] }))}
         value={tab}
         onChange={(nextTab) => router.setParams({ tab: nextTab })}
       />
     </TabHeader>
   );
+  const notices = (
+    <>
+      <TrialStrip />
+      {failedJobs.map((job) => (
+        <View key={job.id} style={styles.notice}>
+          <UnsavedEditNotice job={job} />
+        </View>
+      ))}
+    </>
+  );
 
   return (
     <Screen header={header} scrollable={false}>
       <PagedList
+        key={tab}
         {...refresh}
-        query={jobsQuery}
-        data={flattenPages(jobsQuery.data)}
+        query={listQuery}
+        data={jobs}
         keyExtractor={(job) => job.id}
-        renderItem={({ item }) => <JobListItem job={item} />}
-        emptyState={
-          <EmptyState
-            illustration={<SpotIllustration icon={MegaphoneIcon} />}
-            title="No jobs yet"
-            text="Pick a role and we’ll write the first draft of your ad."
-            action={{ label: 'Post a job', onPress: () => router.push('/post') }}
-          />
-        }
+        renderItem={({ item }) => <JobListItem job={item} now={now} timeZone={company.timeZone} />}
+        ListHeaderComponent={notices}
+        emptyState={<JobListEmptyState tab={tab} counts={counts} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.md },
+});

@@ -1,0 +1,114 @@
+import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+
+export const SALON_TEMPLATES: JobTemplate[] = [
+  {
+    title: 'Hair Stylist',
+    keywords: 'hairdresser cosmetologist colorist beauty',
+    introduction:
+      'You’ll listen to what clients want, tell them honestly what will work, and send them out feeling like themselves on a very good day.',
+    duties: [
+      'Begin every appointment with a proper consultation',
+      'Cut, color and style a range of hair types and textures',
+      'Keep formulas and notes so that results can be repeated',
+      'Recommend home care and book the next visit',
+      'Disinfect your tools and keep your station ready for the next client',
+    ],
+    requirements: [
+      'A current cosmetology license, where one is required',
+      'Sound cutting and color technique',
+      'The time management to stay on schedule without rushing anyone',
+      'Curiosity about new techniques and a generous attitude toward colleagues',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current cosmetology license?'),
+      createTextQuestion('Where can we see photos of your work?'),
+    ],
+  },
+  {
+    title: 'Barber',
+    keywords: 'barbershop haircut fade shave beard',
+    introduction: 'You’ll give sharp, consistent cuts and the kind of welcome that turns a walk-in into a regular.',
+    duties: [
+      'Talk through the cut with each client before you start',
+      'Deliver fades, tapers and scissor cuts on all hair types',
+      'Shape beards and give razor lineups and hot towel shaves',
+      'Balance booked appointments with walk-ins',
+      'Disinfect clippers, combs and razors between clients and keep your chair spotless',
+    ],
+    requirements: [
+      'A current barber license, where one is required',
+      'Confident clipper, shear and straight razor work',
+      'An eye for what suits a face and how a cut will grow out',
+      'The sense to know who wants to talk and who wants a quiet half hour',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current barber license?'),
+      createTextQuestion('Where can we see photos of your work?'),
+    ],
+  },
+  {
+    title: 'Nail Technician',
+    keywords: 'manicurist pedicure manicure gel beauty spa',
+    introduction: 'You’ll give clients beautiful, long-lasting nails and an appointment that they look forward to.',
+    duties: [
+      'Perform manicures and pedicures with careful preparation',
+      'Apply, fill and safely remove gel, dip and acrylic',
+      'Help clients choose shapes, colors and nail art',
+      'Recognize nail conditions that should not be treated in a salon',
+      'Disinfect tools and foot baths after every client and keep products stocked',
+    ],
+    requirements: [
+      'A current nail or cosmetology license, where one is required',
+      'A steady hand and a clean finish',
+      'Uncompromising hygiene',
+      'A gentle, friendly manner and the ability to keep your appointments on time',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current nail or cosmetology license?'),
+      createTextQuestion('Where can we see photos of your work?'),
+    ],
+  },
+  {
+    title: 'Massage Therapist',
+    keywords: 'spa bodywork lmt wellness masseuse',
+    introduction:
+      'You’ll help our clients move more easily and leave calmer than they arrived, with treatments fitted to each person.',
+    duties: [
+      'Review health history and goals before each session',
+      'Give relaxation and deep tissue massage, adjusting pressure to feedback',
+      'Recognize when massage isn’t advisable and refer clients on',
+      'Write session notes and suggest simple aftercare',
+      'Change linens and reset the room between appointments',
+    ],
+    requirements: [
+      'A current massage license, where one is required',
+      'A solid grounding in anatomy and body mechanics',
+      'Clear professional boundaries and careful draping',
+      'A calm presence and the habit of listening before you begin',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current massage license?'),
+      createTextQuestion('Which techniques are you trained in?'),
+    ],
+  },
+  {
+    title: 'Pet Groomer',
+    keywords: 'dog cat grooming bather animal',
+    introduction:
+      'You’ll send pets home clean, comfortable and looking their best, and treat each one as kindly as its owner would.',
+    duties: [
+      'Agree on the style with the owner and check the coat and skin',
+      'Bathe, dry, brush and de-shed coats of all kinds',
+      'Clip and scissor to breed patterns or the owner’s wishes',
+      'Trim nails, clean ears and mention anything that a vet should see',
+      'Disinfect tables, tubs and tools between appointments',
+    ],
+    requirements: [
+      'Grooming experience or formal training',
+      'Gentle, confident handling of nervous animals',
+      'The ability to read stress signals and pause when a pet needs it',
+      'Tact when you explain matting or coat care to an owner',
+    ],
+    questions: [createExperienceQuestion('grooming'), createTextQuestion('Which breeds are you most confident with?')],
+  },
+];

@@ -1,0 +1,124 @@
+import type { AdChanges, AdFinding } from '@hirebell/contracts/ad-check/finding';
+import { lintJobAd } from '@hirebell/contracts/ad-check/lint-job-ad';
+import { AD_RULES_DATE } from '@hirebell/contracts/ad-check/pay-rules';
+import { listInputNames, pickFields, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
+import type { Job } from '@hirebell/contracts/jobs';
+import { formatCount } from '@hirebell/contracts/text';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { ArrowCounterClockwiseIcon, CheckCircleIcon, LightbulbIcon } from '@/components/ui/icons';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { flexStyles } from '@/components/ui/layout';
+import { useMembership } from '@/context/session-provider';
+import { useScreenInfiniteQuery } from '@/hooks/use-screen-query';
+import { useServerTime } from '@/hooks/use-server-time';
+import { createJobListQuery } from '@/lib/api/jobs';
+import { flattenPages } from '@/lib/api/query-client';
+import { isEditableAfterPublishing } from '@/lib/jobs/edit-actions';
+
+import { FIELD_LABELS } from './field-text';
+
+interface AdCheckProps {
+  job: Job;
+  input: JobInput;
+  onOpen(): void;
+  onApplyChanges(changes: Partial<JobInput>): void;
+  onFocusField(name: JobInputName): void;
+}
+
+function useFindings(job: Job, { title, description, screeningQuestions }: JobInput): AdFinding[] {
+  const { company } = useMembership();
+  const now = useServerTime();
+  const activeJobs = flattenPages(useScreenInfiniteQuery(createJobListQuery('active')).data);
+  const liveJobs = job.status === 'draft' || job.status === 'live' ? activeJobs.filter(({ id }) => id !== job.id) : [];
+  // A fix rewrites the text as typed, which may be longer than the saved text.
+  const findings = lintJobAd({ ...job, title, description, screeningQuestions }, { company, now, liveJobs });
+  return findings.filter(({ field }) => job.status === 'draft' || isEditableAfterPublishing(field));
+}
+
+export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField }: AdCheckProps) {
+  const findings = useFindings(job, input);
+  const [isOpen, setIsOpen] = useState(false);
+  const [undoStack, setUndoStack] = useState<Partial<JobInput>[]>([]);
+  const [fieldToFocus, setFieldToFocus] = useState<JobInputName>();
+  const [firstFinding] = findings;
+  const undoChanges = undoStack.at(-1);
+
+  function openSheet(): void {
+    onOpen();
+    setUndoStack([]);
+    setFieldToFocus(undefined);
+    setIsOpen(true);
+  }
+
+  function applyFix(changes: AdChanges): void {
+    setUndoStack([...undoStack, pickFields(input, listInputNames(changes))]);
+    onApplyChanges(changes);
+  }
+
+  function undoFix(changes: Partial<JobInput>): void {
+    setUndoStack(undoStack.slice(0, -1));
+    onApplyChanges(changes);
+  }
+
+  function editField(name: JobInputName): void {
+    setIsOpen(false);
+    // A sheet holds the focus until it is dismissed, an event that Android does not report.
+    if (Platform.OS === 'android') onFocusField(name);
+    else setFieldToFocus(name);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={firstFinding ? LightbulbIcon : CheckCircleIcon}
+          tone={firstFinding ? 'warning' : 'success'}
+          label={`Ad check: ${firstFinding ? formatCount(findings.length, 'suggestion') : 'looks good'}`}
+          description={firstFinding?.summary ?? 'Nothing that boards usually reject'}
+          onPress={openSheet}
+        />
+      </ListGroup>
+      <Sheet
+        title="Ad check"
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        onDismiss={() => fieldToFocus && requestAnimationFrame(() => onFocusField(fieldToFocus))}
+        footer={
+          undoChanges && (
+            <AppButton
+              variant="secondary"
+              icon={ArrowCounterClockwiseIcon}
+              label="Undo last fix"
+              onPress={() => undoFix(undoChanges)}
+            />
+          )
+        }
+      >
+        {!firstFinding && (
+          <Notice tone="success" title="Looks good" text="We found nothing that boards usually reject." />
+        )}
+        {findings.map(({ ruleId, field, summary, reason, fix }) => (
+          <Notice key={`${ruleId} ${field}`} tone="warning" icon={LightbulbIcon} title={summary} text={reason}>
+            <AppButton
+              compact
+              variant="inverse"
+              label={fix?.label ?? `Go to ${FIELD_LABELS[field].toLowerCase()}`}
+              onPress={() => (fix ? applyFix(fix.changes) : editField(field))}
+              style={flexStyles.shrink}
+            />
+          </Notice>
+        ))}
+        <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+          {`You can publish either way. This is general guidance as of ${AD_RULES_DATE}, not legal advice.`}
+        </AppText>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { JobContent } from '@hirebell/contracts/job-input';
+import {
+  EMPLOYMENT_TYPE_LABELS,
+  formatJobLocation,
+  formatJobTitle,
+  type ScreeningQuestion,
+} from '@hirebell/contracts/jobs';
+import { formatPayRange } from '@hirebell/contracts/money';
+import { Divider } from 'react-native-paper';
+
+import { DescriptionText } from '@/components/jobs/description-text';
+import { AppText } from '@/components/ui/app-text';
+import { IconLabel } from '@/components/ui/icon-label';
+import { BriefcaseIcon, MapPinIcon, MoneyIcon } from '@/components/ui/icons';
+import { InitialsAvatar } from '@/components/ui/initials-avatar';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { useMembership } from '@/context/session-provider';
+
+function formatAnswerHint({ type, options }: ScreeningQuestion): string {
+  if (type === 'short_text') return 'A short written answer';
+  return (type === 'yes_no' ? ['Yes', 'No'] : options).join(' · ');
+}
+
+function AdPreview({ ad }: { ad: JobContent }) {
+  const { company } = useMembership();
+  const payText = formatPayRange(ad);
+  return (
+    <>
+      <Column gap="sm">
+        <Row gap="md">
+          <InitialsAvatar shape="square" size={40} name={company.name} imageUrl={company.logoUrl} />
+          <AppText variant="label" style={flexStyles.fill}>
+            {company.name}
+          </AppText>
+        </Row>
+        <AppText role="heading" aria-level={2} variant="headline">
+          {formatJobTitle(ad)}
+        </AppText>
+        <Row wrap gap="md">
+          <IconLabel icon={MapPinIcon} label={formatJobLocation(ad)} />
+          <IconLabel icon={BriefcaseIcon} label={EMPLOYMENT_TYPE_LABELS[ad.employmentType]} />
+          {payText && <IconLabel icon={MoneyIcon} color="success" label={payText} />}
+        </Row>
+      </Column>
+      <Divider />
+      {ad.description === '' ? (
+        <AppText color="onSurfaceVariant">Your description will appear here.</AppText>
+      ) : (
+        <DescriptionText description={ad.description} />
+      )}
+      <Divider />
+      <Column gap="xs">
+        <AppText variant="cardTitle">Apply for this job</AppText>
+        <AppText color="onSurfaceVariant">
+          Candidates give their name and email, and can add a phone number, résumé and cover letter.
+        </AppText>
+      </Column>
+      {ad.screeningQuestions.map((question) => (
+        <Column key={question.id}>
+          <AppText variant="label">{question.required ? question.prompt : `${question.prompt} (optional)`}</AppText>
+          <AppText color="onSurfaceVariant">{formatAnswerHint(question)}</AppText>
+        </Column>
+      ))}
+    </>
+  );
+}
+
+export function AdPreviewSheet({ ad, ...sheetProps }: { ad: JobContent } & Pick<SheetProps, 'visible' | 'onClose'>) {
+  return (
+    <Sheet {...sheetProps} title="Preview">
+      <AdPreview ad={ad} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Board } from '@hirebell/contracts/boards';
+import type { Job } from '@hirebell/contracts/jobs';
+import { formatCompactMoney } from '@hirebell/contracts/money';
+
+import { usePreviousRoundResults } from '@/components/live-window/use-previous-round-results';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { enqueueJobEdit } from '@/lib/api/job-writes';
+
+import { IncludedBoards } from './included-boards';
+
+export function BoardPicker({ job, boards }: { job: Job; boards: Board[] }) {
+  const previousResults = usePreviousRoundResults(job.repostOfJobId);
+  const premiumBoards = boards.filter(({ premium }) => premium);
+
+  function toggleBoard(boardId: string): void {
+    const premiumBoardIds = premiumBoards
+      .map(({ id }) => id)
+      .filter((id) => job.premiumBoardIds.includes(id) !== (id === boardId));
+    void enqueueJobEdit({ jobId: job.id, base: job, input: { premiumBoardIds } });
+  }
+
+  return (
+    <>
+      <IncludedBoards boards={boards.filter(({ premium }) => !premium)} />
+      {premiumBoards.length > 0 && (
+        <ListGroup caption="Premium boards (optional)">
+          {premiumBoards.map(({ id, name, audience, price, currency }) => (
+            <ChoiceRow
+              key={id}
+              role="checkbox"
+              label={name}
+              description={[audience, previousResults.get(id)].filter(Boolean).join('\n')}
+              value={`+${formatCompactMoney(price, currency)}`}
+              checked={job.premiumBoardIds.includes(id)}
+              onPress={() => toggleBoard(id)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}

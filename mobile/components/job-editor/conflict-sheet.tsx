@@ -1,0 +1,105 @@
+import { formatJobInput, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
+import type { Job } from '@hirebell/contracts/jobs';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { Column } from '@/components/ui/layout';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { boardCatalogQuery } from '@/lib/api/boards';
+import { createStylesHook } from '@/lib/theme/colors';
+import { radii, spacing } from '@/lib/theme/metrics';
+
+import { FIELD_LABELS, formatFieldValue } from './field-text';
+
+interface VersionChoiceProps {
+  label: string;
+  text: string;
+  otherText: string;
+  checked: boolean;
+  onPress(): void;
+}
+
+/** Emphasizes the lines that the other version lacks. */
+function VersionChoice({ text, otherText, ...choiceProps }: VersionChoiceProps) {
+  const styles = useStyles();
+  const otherLines = new Set(otherText.split('\n'));
+  return (
+    <Column style={[styles.version, choiceProps.checked && styles.checkedVersion]}>
+      <ChoiceRow {...choiceProps} role="radio" style={styles.choice} />
+      <AppText selectable color="onSurfaceVariant" style={styles.text}>
+        {(text || '(empty)').split('\n').map((line, index) => {
+          const lineText = index === 0 ? line : `\n${line}`;
+          return otherLines.has(line) ? (
+            lineText
+          ) : (
+            <AppText key={index} weight="semibold">
+              {lineText}
+            </AppText>
+          );
+        })}
+      </AppText>
+    </Column>
+  );
+}
+
+interface ConflictSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
+  names: JobInputName[];
+  input: JobInput;
+  serverJob: Job;
+  /** Receives the fields in which the user chose the teammate's version. */
+  onResolve(discardedNames: JobInputName[]): void;
+}
+
+export function ConflictSheet({ names, input, serverJob, onResolve, ...sheetProps }: ConflictSheetProps) {
+  const { data: boards } = useQuery(boardCatalogQuery);
+  const [discardedNames, setDiscardedNames] = useState<JobInputName[]>([]);
+  const serverInput = formatJobInput(serverJob);
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Choose what to keep"
+      footer={<AppButton label="Keep selected" onPress={() => onResolve(discardedNames)} />}
+    >
+      <AppText color="onSurfaceVariant">
+        A teammate saved this ad while you were editing it. The differences are in bold.
+      </AppText>
+      {names.map((name) => {
+        const ownText = formatFieldValue(name, input, boards);
+        const serverText = formatFieldValue(name, serverInput, boards);
+        const otherNames = discardedNames.filter((discardedName) => discardedName !== name);
+        return (
+          <Column key={name} role="radiogroup" aria-label={FIELD_LABELS[name]} gap="sm">
+            <AppText variant="caption" color="onSurfaceVariant">
+              {FIELD_LABELS[name]}
+            </AppText>
+            <VersionChoice
+              label="Your version"
+              text={ownText}
+              otherText={serverText}
+              checked={!discardedNames.includes(name)}
+              onPress={() => setDiscardedNames(otherNames)}
+            />
+            <VersionChoice
+              label="Your teammate’s version"
+              text={serverText}
+              otherText={ownText}
+              checked={discardedNames.includes(name)}
+              onPress={() => setDiscardedNames([...otherNames, name])}
+            />
+          </Column>
+        );
+      })}
+    </Sheet>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  version: { borderRadius: radii.button, borderWidth: 1, borderColor: colors.outlineVariant, overflow: 'hidden' },
+  checkedVersion: { borderColor: colors.primary },
+  choice: { minHeight: 48, backgroundColor: colors.background },
+  text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,74 @@
+import type { Job } from '@hirebell/contracts/jobs';
+import { router } from 'expo-router';
+
+import { AppButton } from '@/components/ui/app-button';
+import { Notice } from '@/components/ui/notice';
+import { moveEditsToNewDraft } from '@/lib/jobs/edit-actions';
+import { retryWrite } from '@/lib/offline/write-queue';
+
+import type { EditState } from './use-edit-state';
+
+interface EditNoticeProps {
+  job: Job;
+  state: EditState;
+  /** Whether the ad's unpublished changes were typed before it was published or before the editor opened. */
+  hasEarlierChanges: boolean;
+  flushChanges(): Promise<void>;
+  onCompare(): void;
+  onDiscard(): void;
+}
+
+/** Says why the server does not have what the user typed, and offers the ways to keep it. */
+export function EditNotice({ job, state, hasEarlierChanges, flushChanges, onCompare, onDiscard }: EditNoticeProps) {
+  const { isDeleted, refusedWrite } = state;
+  const discardButton = <AppButton compact variant="inverse" label="Discard" onPress={onDiscard} />;
+
+  async function keepAsNewDraft(): Promise<void> {
+    await flushChanges();
+    router.replace(`/jobs/${await moveEditsToNewDraft(job)}/edit`);
+  }
+
+  if (isDeleted || state.hasLockedChanges) {
+    return (
+      <Notice
+        tone="warning"
+        title={isDeleted ? 'This draft was deleted' : 'This ad was published without your changes'}
+        text={
+          isDeleted
+            ? 'Everything you wrote is still on this device.'
+            : 'Some of them are to details that are now locked. A new draft keeps them all.'
+        }
+      >
+        <AppButton compact variant="inverse" label="Keep as a new draft" onPress={keepAsNewDraft} />
+        {discardButton}
+      </Notice>
+    );
+  }
+  if (state.conflictNames.length > 0) {
+    return (
+      <Notice tone="warning" title="A teammate also changed this ad" text="Both versions are safe until you choose.">
+        <AppButton compact variant="inverse" label="Compare versions" onPress={onCompare} />
+      </Notice>
+    );
+  }
+  if (refusedWrite?.failure) {
+    return (
+      <Notice tone="error" title="Your changes are only on this device" text={refusedWrite.failure.text}>
+        <AppButton compact variant="inverse" label="Retry" onPress={() => void retryWrite(refusedWrite.id)} />
+        {discardButton}
+      </Notice>
+    );
+  }
+  return (
+    hasEarlierChanges &&
+    state.hasUnpublishedChanges && (
+      <Notice
+        tone="info"
+        title="Your changes aren’t in the published ad"
+        text="We kept what you typed. Candidates see it once you save."
+      >
+        {discardButton}
+      </Notice>
+    )
+  );
+}

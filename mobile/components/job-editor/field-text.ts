@@ -1,0 +1,55 @@
+import type { Board } from '@hirebell/contracts/boards';
+import type { JobInput, JobInputName } from '@hirebell/contracts/job-input';
+import { EMPLOYMENT_TYPE_LABELS, screeningQuestionSchema, type ScreeningQuestion } from '@hirebell/contracts/jobs';
+
+export const FIELD_LABELS: Record<JobInputName, string> = {
+  title: 'Job title',
+  description: 'Description',
+  location: 'Location',
+  remote: 'Remote',
+  employmentType: 'Employment type',
+  payMin: 'Minimum pay',
+  payMax: 'Maximum pay',
+  payPeriod: 'Pay period',
+  premiumBoardIds: 'Premium boards',
+  screeningQuestions: 'Screening questions',
+};
+
+const QUESTION_TYPE_LABELS: Record<ScreeningQuestion['type'], string> = {
+  yes_no: 'Yes or no',
+  single_choice: 'Single choice',
+  short_text: 'Short text',
+};
+
+export const QUESTION_TYPE_OPTIONS = screeningQuestionSchema.shape.type.options.map((value) => ({
+  value,
+  label: QUESTION_TYPE_LABELS[value],
+}));
+
+export function describeQuestion({ type, required }: ScreeningQuestion): string {
+  return `${QUESTION_TYPE_LABELS[type]} · ${required ? 'Required' : 'Optional'}`;
+}
+
+function formatQuestion(question: ScreeningQuestion): string {
+  return [question.prompt, ...question.options.map((option) => `• ${option}`), describeQuestion(question)].join('\n');
+}
+
+/** Returns one field's value as text; empty when the field has no value. */
+export function formatFieldValue(name: JobInputName, input: JobInput, boards: Board[] = []): string {
+  switch (name) {
+    case 'remote':
+      return input.remote ? 'Yes' : 'No';
+    case 'employmentType':
+      return EMPLOYMENT_TYPE_LABELS[input.employmentType];
+    case 'payPeriod':
+      return `Per ${input.payPeriod}`;
+    case 'premiumBoardIds':
+      return input.premiumBoardIds
+        .map((boardId) => boards.find(({ id }) => id === boardId)?.name ?? boardId)
+        .join(', ');
+    case 'screeningQuestions':
+      return input.screeningQuestions.map(formatQuestion).join('\n\n');
+    default:
+      return input[name];
+  }
+}

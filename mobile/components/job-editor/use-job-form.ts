@@ -1,0 +1,109 @@
+import { mergeJobEdits, type JobEdit } from '@hirebell/contracts/job-edits';
+import {
+  applyJobInput,
+  createJobFormSchema,
+  formatJobInput,
+  isEquivalentInput,
+  isSameValue,
+  JOB_INPUT_NAMES,
+  jobInputSchema,
+  listInputNames,
+  parseJobInput,
+  pickFields,
+  type JobInput,
+} from '@hirebell/contracts/job-input';
+import { publishedTextSchema, type Job } from '@hirebell/contracts/jobs';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { AppState } from 'react-native';
+import type { z } from 'zod';
+
+import { enqueueJobEdit } from '@/lib/api/job-writes';
+import { sessionStore } from '@/lib/session/session';
+
+const AUTOSAVE_INTERVAL_MS = 800;
+
+const publishedFormSchema = jobInputSchema.extend(publishedTextSchema.shape);
+
+export type JobFormControl = Control<JobInput>;
+
+/**
+ * The editor's form. Changes go to the write queue as the user types, and a field with no unsaved change
+ * follows `job`. `queuedInput` is what the queue already holds for the job.
+ */
+export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined) {
+  const savedInput = { ...formatJobInput(job), ...queuedInput };
+  const savedContent = applyJobInput(job, queuedInput ?? {});
+  const schema: z.ZodType<unknown, JobInput> =
+    job.status === 'draft' ? createJobFormSchema(job.currency) : publishedFormSchema;
+  const form = useForm<JobInput>({
+    resolver: zodResolver(schema, undefined, { raw: true }),
+    defaultValues: savedInput,
+  });
+
+  const lastValuesRef = useRef(savedInput);
+  const unsavedEditRef = useRef<JobEdit>(undefined);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  async function flushChanges(): Promise<void> {
+    const edit = unsavedEditRef.current;
+    clearTimeout(timerRef.current);
+    unsavedEditRef.current = undefined;
+    if (edit) await enqueueJobEdit(edit);
+  }
+
+  const recordChanges = useEffectEvent(() => {
+    // Parsing copies the values, which the form changes in place.
+    const values = jobInputSchema.parse(form.getValues());
+    const names = JOB_INPUT_NAMES.filter((name) => !isSameValue(values[name], lastValuesRef.current[name]));
+    if (names.length === 0) return;
+    lastValuesRef.current = values;
+
+    const edit = { jobId: job.id, base: savedContent, input: pickFields(values, names) };
+    const unsavedEdit = unsavedEditRef.current;
+    unsavedEditRef.current = unsavedEdit ? mergeJobEdits(unsavedEdit, edit) : edit;
+    if (!unsavedEdit) timerRef.current = setTimeout(flushChanges, AUTOSAVE_INTERVAL_MS);
+  });
+
+  const handleInterruption = useEffectEvent(() => void flushChanges());
+
+  useEffect(() => {
+    const unsubscribeFromForm = form.subscribe({ formState: { values: true }, callback: () => recordChanges() });
+    // A 401 ends the session and unloads the queue before this screen unmounts.
+    const unsubscribeFromSession = sessionStore.subscribe(() => handleInterruption());
+    const appStateSubscription = AppState.addEventListener('change', () => handleInterruption());
+    return () => {
+      unsubscribeFromForm();
+      unsubscribeFromSession();
+      appStateSubscription.remove();
+      handleInterruption();
+    };
+  }, [form]);
+
+  const showSavedInput = useEffectEvent(() => {
+    const names = JOB_INPUT_NAMES.filter((name) => unsavedEditRef.current?.input[name] === undefined);
+    for (const name of names) {
+      // The server trims text and reformats pay, which must not move the cursor.
+      if (isEquivalentInput(name, lastValuesRef.current, savedInput, job.currency)) continue;
+      lastValuesRef.current = { ...lastValuesRef.current, [name]: savedInput[name] };
+      form.setValue(name, savedInput[name]);
+    }
+
+    // Input that a draft cannot store shows its error at once; any other error waits for a submit.
+    const invalidNames = listInputNames(parseJobInput(pickFields(savedInput, names), job.currency).invalidInput);
+    const checkedNames = names.filter((name) => invalidNames.includes(name) || form.getFieldState(name).invalid);
+    if (checkedNames.length > 0) void form.trigger(checkedNames);
+  });
+  const savedInputKey = JSON.stringify(savedInput);
+  useEffect(() => showSavedInput(), [savedInputKey]);
+
+  /** Changes fields as if the user had typed them, and saves at once. */
+  function applyChanges(changes: Partial<JobInput>): void {
+    const values = { ...form.getValues(), ...changes };
+    for (const name of listInputNames(changes)) form.setValue(name, values[name]);
+    void flushChanges();
+  }
+
+  return { form, savedInput, savedContent, flushChanges, applyChanges };
+}
