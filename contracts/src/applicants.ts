@@ -53,6 +53,7 @@ export const applicantSummarySchema = z.object({
   ratingCount: z.number(),
   /** The caller's own stars. No response holds another user's. */
   myRating: z.number().nullable(),
+  hasCoverLetter: z.boolean(),
   unread: z.boolean(),
   appliedAt: timestampSchema,
 });

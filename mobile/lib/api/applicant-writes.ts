@@ -1,3 +1,144 @@
-import type { WriteDefinition } from '@/lib/offline/write-definition';
+import {
+  applicantCountsSchema,
+  noteSchema,
+  STAGE_LABELS,
+  stageSchema,
+  type Applicant,
+  type ApplicantSummary,
+  type Note,
+} from '@hirebell/contracts/applicants';
+import { formatCount } from '@hirebell/contracts/text';
+import type { Query, QueryKey } from '@tanstack/react-query';
+import { z } from 'zod';
 
-export const applicantWrites: WriteDefinition[] = [];
+import { replaceOwnRating } from '@/lib/applicants/rating';
+import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
+
+import { createApplicantCountsQuery, type ApplicantPages } from './applicants';
+import { cacheKeys } from './cache-keys';
+import { requestJson, sendRequest } from './http-client';
+import { queryClient } from './query-client';
+
+/** Applies an accepted write to cached data, so that it stays on screen once it leaves the queue. */
+async function updateCachedQueries<Data>(queryKey: QueryKey, updateData: (data: Data) => Data): Promise<void> {
+  // A response that is already on its way predates the write.
+  await queryClient.cancelQueries({ queryKey, predicate: (query: Query) => query.state.data !== undefined });
+  queryClient.setQueriesData<Data>({ queryKey }, (data) => data && updateData(data));
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+async function updateCachedApplicants(
+  jobId: string,
+  applicantIds: string[],
+  getChanges: (applicant: ApplicantSummary) => Partial<ApplicantSummary>,
+): Promise<void> {
+  function applyChanges<Item extends ApplicantSummary>(applicant: Item): Item {
+    return applicantIds.includes(applicant.id) ? { ...applicant, ...getChanges(applicant) } : applicant;
+  }
+  await Promise.all([
+    updateCachedQueries<ApplicantPages>(cacheKeys.applicantLists(jobId), (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) })),
+    })),
+    ...applicantIds.map((applicantId) =>
+      updateCachedQueries<Applicant>(cacheKeys.applicant(applicantId), applyChanges),
+    ),
+  ]);
+}
+
+function replaceCachedNote(applicantId: string, noteId: string, replacements: Note[]): Promise<void> {
+  return updateCachedQueries<Applicant>(cacheKeys.applicant(applicantId), (applicant) => ({
+    ...applicant,
+    notes: [...applicant.notes.filter(({ id }) => id !== noteId), ...replacements],
+  }));
+}
+
+export const stageWrite = defineWrite({
+  type: 'applicant.stage',
+  payloadSchema: z.object({
+    jobId: z.string(),
+    applicantIds: z.array(z.string()),
+    stage: stageSchema,
+    /** The stages that the applicants leave, which keeps the stage counts right while the write is queued. */
+    previousStages: z.array(stageSchema).optional(),
+  }),
+  getOrderingKey: ({ jobId }) => `applicant-stages:${jobId}`,
+  async send({ jobId, applicantIds, stage }) {
+    const url = `/jobs/${jobId}/applicants`;
+    const counts = await requestJson(applicantCountsSchema, { method: 'PATCH', url, data: { applicantIds, stage } });
+    await updateCachedApplicants(jobId, applicantIds, () => ({ stage }));
+    await updateCachedQueries(createApplicantCountsQuery(jobId).queryKey, () => counts);
+  },
+  describeFailure: ({ applicantIds, stage }) => ({
+    title: `Move ${formatCount(applicantIds.length, 'applicant')} to ${STAGE_LABELS[stage]}`,
+  }),
+});
+
+export const ratingWrite = defineWrite({
+  type: 'applicant.rating',
+  payloadSchema: z.object({
+    jobId: z.string(),
+    applicantId: z.string(),
+    applicantName: z.string(),
+    stars: z.number().nullable(),
+  }),
+  getOrderingKey: ({ applicantId }) => `applicant-rating:${applicantId}`,
+  mergePayloads: (_previous, next) => next,
+  async send({ jobId, applicantId, stars }) {
+    const url = `/applicants/${applicantId}/rating`;
+    await sendRequest(stars === null ? { method: 'DELETE', url } : { method: 'PUT', url, data: { stars } });
+    await updateCachedApplicants(jobId, [applicantId], (applicant) => replaceOwnRating(applicant, stars));
+  },
+  describeFailure: ({ applicantName }) => ({ title: `Your rating of ${applicantName}` }),
+});
+
+export const applicantReadWrite = defineWrite({
+  type: 'applicant.read',
+  payloadSchema: z.object({ jobId: z.string(), applicantId: z.string(), applicantName: z.string() }),
+  getOrderingKey: ({ applicantId }) => `applicant-read:${applicantId}`,
+  mergePayloads: (_previous, next) => next,
+  async send({ jobId, applicantId }) {
+    await sendRequest({ method: 'PUT', url: `/applicants/${applicantId}/read` });
+    await updateCachedApplicants(jobId, [applicantId], () => ({ unread: false }));
+    for (const queryKey of [createApplicantCountsQuery(jobId).queryKey, cacheKeys.unreadCounts, cacheKeys.jobs])
+      void queryClient.invalidateQueries({ queryKey });
+  },
+  describeFailure: ({ applicantName }) => ({ title: `Mark ${applicantName} as read` }),
+});
+
+const notePayloadSchema = z.object({ applicantId: z.string(), applicantName: z.string(), noteId: z.string() });
+
+function getNoteOrderingKey({ applicantId }: { applicantId: string }): string {
+  return `applicant-notes:${applicantId}`;
+}
+
+export const noteWrite = defineWrite({
+  type: 'applicant.note',
+  payloadSchema: notePayloadSchema.extend({ body: z.string() }),
+  getOrderingKey: getNoteOrderingKey,
+  async send({ applicantId, noteId, body }) {
+    const url = `/applicants/${applicantId}/notes`;
+    const note = await requestJson(noteSchema, { method: 'POST', url, data: { id: noteId, body } });
+    await replaceCachedNote(applicantId, noteId, [note]);
+  },
+  describeFailure: ({ applicantName, body }) => ({ title: `Note on ${applicantName}`, text: body }),
+});
+
+export const noteDeletionWrite = defineWrite({
+  type: 'applicant.note_deletion',
+  payloadSchema: notePayloadSchema,
+  getOrderingKey: getNoteOrderingKey,
+  async send({ applicantId, noteId }) {
+    await sendRequest({ method: 'DELETE', url: `/applicants/${applicantId}/notes/${noteId}` });
+    await replaceCachedNote(applicantId, noteId, []);
+  },
+  describeFailure: ({ applicantName }) => ({ title: `Delete a note on ${applicantName}` }),
+});
+
+export const applicantWrites: WriteDefinition[] = [
+  stageWrite,
+  ratingWrite,
+  applicantReadWrite,
+  noteWrite,
+  noteDeletionWrite,
+];

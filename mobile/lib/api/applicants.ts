@@ -1,12 +1,68 @@
-import { applicantSchema } from '@hirebell/contracts/applicants';
-import { queryOptions } from '@tanstack/react-query';
+import {
+  applicantCountsSchema,
+  applicantPageSchema,
+  applicantSchema,
+  getExportFileName,
+  type ApplicantCriteria,
+  type ApplicantSummary,
+} from '@hirebell/contracts/applicants';
+import { applicationReceiptSchema, type WalkInRequest } from '@hirebell/contracts/applications';
+import type { Page } from '@hirebell/contracts/common';
+import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
+
+import { downloadFile } from '@/lib/platform/download';
 
 import { cacheKeys } from './cache-keys';
 import { requestJson } from './http-client';
+import { cursorPaging, POLL_INTERVAL_MS, queryClient } from './query-client';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export type ApplicantPages = InfiniteData<Page<ApplicantSummary>>;
+
+export function createApplicantListQuery(jobId: string, criteria: ApplicantCriteria) {
+  return infiniteQueryOptions({
+    queryKey: [...cacheKeys.applicantLists(jobId), criteria],
+    queryFn: ({ pageParam }) =>
+      requestJson(applicantPageSchema, {
+        url: `/jobs/${jobId}/applicants`,
+        params: { ...criteria, cursor: pageParam },
+      }),
+    ...cursorPaging,
+    meta: { isPersisted: !criteria.search },
+  });
+}
+
+export function createApplicantCountsQuery(jobId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.applicants, 'counts', jobId],
+    queryFn: () => requestJson(applicantCountsSchema, { url: `/jobs/${jobId}/applicants/counts` }),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}
 
 export function createApplicantQuery(applicantId: string) {
   return queryOptions({
     queryKey: cacheKeys.applicant(applicantId),
     queryFn: () => requestJson(applicantSchema, { url: `/applicants/${applicantId}` }),
+  });
+}
+
+export async function addWalkIn(jobId: string, data: WalkInRequest) {
+  const receipt = await requestJson(applicationReceiptSchema, {
+    method: 'POST',
+    url: `/jobs/${jobId}/applicants`,
+    data,
+    ...(data.resume && { timeout: UPLOAD_TIMEOUT_MS }),
+  });
+  for (const queryKey of [cacheKeys.applicants, cacheKeys.jobs]) void queryClient.invalidateQueries({ queryKey });
+  return receipt;
+}
+
+export function exportApplicants(jobId: string, jobTitle: string): Promise<void> {
+  return downloadFile({
+    url: `/jobs/${jobId}/applicants.csv`,
+    fileName: getExportFileName(jobTitle),
+    mimeType: 'text/csv',
   });
 }

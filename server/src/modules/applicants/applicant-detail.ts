@@ -33,6 +33,7 @@ const selectApplicant = prepareQuery(
         'appliedAt',
         'phone',
         'formattedPhone',
+        'hasCoverLetter',
         'coverLetter',
         'answers',
         'resume',

@@ -116,7 +116,7 @@ export async function listApplicants(
   }
 
   const { rows } = await sql<ListRow>`
-    SELECT id, name, email, sourceBoardId, stage, ratingSum, ratingCount, ratingScore, appliedAt,
+    SELECT id, name, email, sourceBoardId, stage, ratingSum, ratingCount, ratingScore, hasCoverLetter, appliedAt,
       IF(ratingCount = 0, NULL, (SELECT stars FROM ratings WHERE applicantId = id AND userId = ${userId})) AS myRating,
       mark.userId IS NOT NULL AS unread
     FROM ${source}

@@ -9,7 +9,7 @@ export type ApplicantRow = TableRow<'applicants'>;
 
 export interface ApplicantSummaryRow extends Pick<
   ApplicantRow,
-  'id' | 'name' | 'email' | 'sourceBoardId' | 'stage' | 'ratingSum' | 'ratingCount' | 'appliedAt'
+  'id' | 'name' | 'email' | 'sourceBoardId' | 'stage' | 'ratingSum' | 'ratingCount' | 'hasCoverLetter' | 'appliedAt'
 > {
   myRating: number | null;
   unread: 0 | 1;
@@ -30,6 +30,7 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     averageRating: calculateAverageRating(row),
     ratingCount: row.ratingCount,
     myRating: row.myRating,
+    hasCoverLetter: row.hasCoverLetter === 1,
     unread: row.unread === 1,
     appliedAt: row.appliedAt.toISOString(),
   };

@@ -24,7 +24,7 @@ export function serializeSubmission(record: SubmissionRecord) {
   };
 }
 
-export function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionRecord {
+function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionRecord {
   return {
     name: row.name,
     phone: row.phone,
