@@ -1,4 +1,5 @@
 import type { Server } from '@hirebell/server/app';
+import { pingDatabase } from '@hirebell/server/database/connection';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { startBackend, type BackendOptions } from './backend';
@@ -35,6 +36,8 @@ export async function startEnvironment(
     async restartBackend(overrides) {
       await environment.server.stop();
       environment.server = await startBackend(standIns, { ...options, ...overrides });
+      // The round trip also lets HTTP clients in this process notice their closed keep-alive sockets.
+      await pingDatabase(environment.server.context.database);
     },
     async stop() {
       await environment.server.stop();

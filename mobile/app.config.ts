@@ -36,8 +36,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Hirebell uses the photo you choose as your company logo.',
-        cameraPermission: false,
+        photosPermission: 'Hirebell uses the photo you choose as your company logo or an applicant’s résumé.',
+        cameraPermission: 'Hirebell uses the camera to photograph an applicant’s paper résumé.',
         microphonePermission: false,
       },
     ],
