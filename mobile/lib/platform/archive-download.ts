@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -7,6 +7,9 @@ export async function downloadArchive({ url, fileName }: { url: string; fileName
   // The response is an attachment, so the browser stays on the page.
   if (Platform.OS === 'web') return window.location.assign(url);
 
-  const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true });
+  // deleteDownloadedFiles() removes this directory at sign-out.
+  const directory = new Directory(Paths.cache, 'downloads');
+  directory.create({ idempotent: true });
+  const file = await File.downloadFileAsync(url, new File(directory, fileName), { idempotent: true });
   await Sharing.shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive', dialogTitle: fileName });
 }

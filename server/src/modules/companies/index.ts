@@ -1,6 +1,7 @@
 import type { HttpApp, ServerModule } from '../../server-module';
 import { deleteFilesTask } from './company-files';
 import { registerCompanyRoutes } from './company-routes';
+import { registerExportRoutes } from './export/export-routes';
 import { sendInviteTask } from './invites';
 import { registerLogoRoutes } from './logo-routes';
 import { registerTeamRoutes } from './team-routes';
@@ -10,6 +11,7 @@ export const companiesModule: ServerModule = {
   async registerRoutes(app, context) {
     registerCompanyRoutes(app, context);
     registerTeamRoutes(app, context);
+    registerExportRoutes(app, context);
     await app.register(async (scope: HttpApp) => registerLogoRoutes(scope, context));
   },
 };

@@ -1,0 +1,67 @@
+import { companyFieldsSchema, LOGO_ERROR_TEXTS, type CompanyFields } from '@hirebell/contracts/companies';
+import { Redirect } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { CompanyFormFields } from '@/components/company/company-fields';
+import { LogoField } from '@/components/company/logo-field';
+import { NavigationHeader } from '@/components/navigation/headers';
+import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
+import { AppButton } from '@/components/ui/app-button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { showToast } from '@/components/ui/toast';
+import { useMembership } from '@/context/session-provider';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { deleteLogo, updateCompany, uploadLogo } from '@/lib/api/company';
+import { navigateBack } from '@/lib/navigation';
+import type { PickedLogo } from '@/lib/platform/logo-picker';
+import { refreshSessionUser } from '@/lib/session/session';
+
+/** `logo` is undefined when it is unchanged, and null when it is removed. */
+async function saveDetails(fields: CompanyFields, logo: PickedLogo | null | undefined): Promise<void> {
+  if (logo !== undefined) await (logo ? uploadLogo(logo.content) : deleteLogo());
+  await updateCompany(fields);
+  await refreshSessionUser();
+}
+
+export default function CompanyDetailsRoute() {
+  const { company, isOwner } = useMembership();
+  const { name, city, region, postcode, country, timeZone, currency } = company;
+  const [logo, setLogo] = useState<PickedLogo | null>();
+  const [isSaved, setIsSaved] = useState(false);
+  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+    schema: companyFieldsSchema,
+    defaultValues: { name, city, region: region ?? '', postcode, country, timeZone, currency },
+    errorTexts: LOGO_ERROR_TEXTS,
+    onSubmit: (fields) => saveDetails(fields, logo).then(() => setIsSaved(true)),
+  });
+  const { isDirty } = useFormState({ control });
+
+  // In an effect, so that the guard is off before the screen is removed.
+  useEffect(() => {
+    if (!isSaved) return;
+    showToast('Company details saved.');
+    navigateBack('/settings');
+  }, [isSaved]);
+  if (!isOwner) return <Redirect href="/settings" />;
+
+  const footer = (
+    <>
+      {errorText && <Notice tone="error" text={errorText} />}
+      <AppButton label="Save" offlineLabel="Connect to save" loading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen header={<NavigationHeader title="Company details" fallbackHref="/settings" />} footer={footer}>
+      <LogoField imageUrl={logo === undefined ? company.logoUrl : logo?.uri} onChange={setLogo} />
+      <CompanyFormFields form={form} />
+      <Notice
+        tone="neutral"
+        text="A new name or logo also updates your live ads. Each job keeps its own location and pay."
+      />
+      <DiscardChangesSheet hasChanges={!isSaved && (isDirty || logo !== undefined)} />
+    </Screen>
+  );
+}

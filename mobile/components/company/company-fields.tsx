@@ -1,0 +1,74 @@
+import type { CompanyFields, LocaleFields } from '@hirebell/contracts/companies';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Column, Row } from '@/components/ui/layout';
+
+import { CompanyLocaleFields } from './locale-fields';
+
+const REGION_LABELS: Record<string, string> = { US: 'State', AU: 'State', CA: 'Province' };
+
+export function CompanyFormFields({ form }: { form: UseFormReturn<CompanyFields> }) {
+  const { control } = form;
+  const [country, timeZone, currency] = useWatch({ control, name: ['country', 'timeZone', 'currency'] });
+
+  function setLocale(locale: LocaleFields): void {
+    for (const name of ['country', 'timeZone', 'currency'] as const)
+      form.setValue(name, locale[name], { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Company name"
+        textContentType="organizationName"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('city')}
+      />
+      <FormTextField
+        control={control}
+        name="city"
+        label="City"
+        textContentType="addressCity"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('region')}
+      />
+      <Row wrap gap="lg" align="flex-start">
+        <Column style={styles.halfField}>
+          <FormTextField
+            optional
+            control={control}
+            name="region"
+            label={REGION_LABELS[country] ?? 'Region'}
+            textContentType="addressState"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('postcode')}
+          />
+        </Column>
+        <Column style={styles.halfField}>
+          <FormTextField
+            control={control}
+            name="postcode"
+            label="ZIP or postcode"
+            autoComplete="postal-code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        </Column>
+      </Row>
+      <CompanyLocaleFields value={{ country, timeZone, currency }} onChange={setLocale} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  halfField: { flexGrow: 1, flexBasis: 130 },
+});

@@ -1,0 +1,160 @@
+import { readFile } from 'node:fs/promises';
+
+import { MAX_LOGO_BYTES } from '@hirebell/contracts/companies';
+import { unzipSync } from 'fflate';
+
+import { createTestCompany, createTestDraft, createTestEmail, createTestUser } from '../support/factories';
+import { createTestImage } from '../support/logo-factories';
+import {
+  disconnectBackend,
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  openApp,
+  reconnectBackend,
+  test,
+} from './support/fixtures';
+
+async function chooseLogo(page, sourceLabel, buffer) {
+  await page.getByRole('button', { name: /^(Add a|Change) logo/ }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, sourceLabel).click();
+  await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+}
+
+async function fillCompanyFields(page) {
+  await getField(page, 'Company name').fill('Larkspur Coffee');
+  await getField(page, 'City').fill('Allston');
+  await getField(page, 'ZIP or postcode').fill('02134');
+}
+
+test('Acceptance check 1: a new user signs up, creates a company and sees the empty Jobs screen', async ({
+  page,
+  environment,
+}) => {
+  const credentials = { email: createTestEmail(), password: 'a long passphrase' };
+  await page.goto('/');
+  await getButton(page, 'Create account').click();
+  await getField(page, 'Your name').fill('Maya Okafor');
+  await getField(page, 'Email').fill(credentials.email);
+  await getField(page, 'Password').fill(credentials.password);
+  await getButton(page, 'Create account').click();
+
+  await getButton(page, 'Create company').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter your company’s name.',
+    'Enter your city or town.',
+    'Enter your postcode or ZIP code.',
+  ]);
+  await fillCompanyFields(page);
+  await chooseLogo(page, 'Choose a photo', await createTestImage().png().toBuffer());
+  await expect(getVisibleText(page, 'Change logo')).toBeVisible();
+  await getButton(page, 'Create company').click();
+
+  await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
+  await expect(getButton(page, 'Post a job')).toBeVisible();
+  expect((await environment.api.post('/auth/login', credentials)).user).toMatchObject({
+    role: 'owner',
+    company: { name: 'Larkspur Coffee', postcode: '02134', region: null, logoUrl: expect.stringMatching(/\.png$/) },
+  });
+});
+
+test.describe('on a device in London', () => {
+  test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });
+
+  test('the locale is prefilled and can be changed, and the form survives going offline', async ({
+    page,
+    environment,
+  }) => {
+    const user = await createTestUser(environment);
+    await openApp(page, user);
+    await fillCompanyFields(page);
+    await page.getByRole('button', { name: /United Kingdom · .* · GBP/ }).click();
+    await getButton(page, 'Country: United Kingdom').click();
+    await page.getByRole('dialog').getByLabel('Search', { exact: true }).fill('canad');
+    await page.getByRole('radio', { name: 'Canada' }).click();
+    await page.getByRole('button', { name: /^Time zone:/ }).click();
+    await page.getByRole('radio', { name: /Toronto/ }).click();
+
+    await disconnectBackend(page);
+    await getButton(page, 'Create company').click();
+    await expect(getButton(page, 'Connect to continue')).toBeDisabled();
+    await reconnectBackend(page);
+    await getButton(page, 'Create company').click();
+    await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
+    expect(await user.api.get('/company')).toMatchObject({
+      country: 'CA',
+      timeZone: 'America/Toronto',
+      currency: 'CAD',
+    });
+  });
+});
+
+test('a user without a company can sign out', async ({ page, environment }) => {
+  await openApp(page, await createTestUser(environment));
+  await getButton(page, 'Account').click();
+  await page.getByRole('button', { name: /^Sign out/ }).click();
+  await expect(getButton(page, 'Create account')).toBeVisible();
+});
+
+test('company details keep their edits through refused logos and Back, and then save', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment, { card: null });
+  await openApp(page, owner, '/settings');
+  await getButton(page, 'Company details').click();
+  await getField(page, 'Company name').fill('Juniper Coffee');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  await chooseLogo(page, 'Choose a file', Buffer.alloc(MAX_LOGO_BYTES + 1));
+  await expect(page.getByRole('alert')).toContainText('over 10 MB');
+  await chooseLogo(page, 'Choose a file', Buffer.from('not an image'));
+  await expect(getVisibleText(page, 'Change logo')).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('can’t read that image');
+
+  await chooseLogo(page, 'Choose a file', await createTestImage().png().toBuffer());
+  await page.waitForFunction(() => [...document.images].some((image) => image.naturalWidth === 64));
+  await getButton(page, 'Save').click();
+  await expect(page).toHaveURL('/settings');
+  expect(await owner.api.get('/company')).toMatchObject({ name: 'Juniper Coffee', logoUrl: expect.any(String) });
+
+  await getButton(page, 'Company details').click();
+  await getField(page, 'City').fill('Boulder');
+  await getButton(page, 'Back').click();
+  await page.getByRole('button', { name: /^Discard/ }).click();
+  await expect(page).toHaveURL('/settings');
+  expect((await owner.api.get('/company')).city).toBe('Denver');
+});
+
+test('an owner exports the data, closes the company and then deletes the account', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  await createTestDraft(owner);
+  await openApp(page, owner, '/settings');
+  await getButton(page, 'Delete account').click();
+  await expect(getVisibleText(page, 'You own Larkspur Coffee')).toBeVisible();
+  await page.getByRole('button', { name: /^Close company/ }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Export company data/ }).click();
+  const archive = unzipSync(await readFile(await (await download).path()));
+  expect(Object.keys(archive)).toContainEqual(expect.stringMatching(/^jobs\/Morning Barista .*\/job\.json$/));
+
+  await getField(page, 'Your password').fill('incorrect');
+  await getButton(page, 'Close company for good').click();
+  await expect(page.getByRole('alert')).toHaveText('That password isn’t right.');
+  await getField(page, 'Your password').fill(owner.password);
+  await getButton(page, 'Close company for good').click();
+
+  await getButton(page, 'Account').click();
+  await getButton(page, 'Delete account').click();
+  await getField(page, 'Your password').fill(owner.password);
+  await getButton(page, 'Delete my account').click();
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  const { email, password } = owner;
+  expect((await environment.api.sendRequest('POST', '/auth/login', { email, password })).status).toBe(401);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.user.id);
+});
