@@ -28,7 +28,7 @@ function getErrorPageText(statusCode: number) {
 
 /** Removes the capitals and the trailing slash that a link gets when it is typed by hand. */
 function normalizePageUrl(url: string): string {
-  return url.replace(/^\/(careers|j)\b[^?]*/i, (path) => path.toLowerCase().replace(/\/$/, ''));
+  return url.replace(/^\/(careers|j)\b[\w/-]*(?=\?|$)/i, (path) => path.toLowerCase().replace(/\/$/, ''));
 }
 
 export function sendErrorPage(settings: ServerSettings, reply: FastifyReply, statusCode: number): FastifyReply {

@@ -16,8 +16,12 @@ function defineAsset(fileName: string, source: string | Buffer, sendAsset: (repl
   return { routePath, url: `${routePath}?v=${hash('sha256', source).slice(0, 10)}`, sendAsset };
 }
 
+const styleRules = readFileSync(resolveAssetPath('careers/pages.css'), 'utf8').replace(/ ?([{}:;,])\s+/g, '$1');
+
 function declareColors(colors: ColorTokens): string {
-  const declarations = Object.entries(colors).map(([name, value]) => `--${name}:${value}`);
+  const declarations = Object.entries(colors)
+    .filter(([name]) => styleRules.includes(`var(--${name})`))
+    .map(([name, value]) => `--${name}:${value}`);
   return `:root{${declarations.join(';')}}`;
 }
 
@@ -31,7 +35,7 @@ const stylesheetBody = new CompressibleBody(
     `@font-face{font-family:Geist;font-weight:100 900;font-display:swap;src:url(${font.url})}`,
     declareColors(lightColors),
     `@media screen and (prefers-color-scheme:dark){${declareColors(darkColors)}}`,
-    readFileSync(resolveAssetPath('careers/pages.css'), 'utf8'),
+    styleRules,
   ].join('\n'),
 );
 const stylesheet = defineAsset('pages.css', stylesheetBody.content, (reply) => stylesheetBody.sendContent(reply));

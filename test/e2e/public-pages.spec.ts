@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import AxeBuilder from '@axe-core/playwright';
+import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
+import { DESCRIPTION_LENGTH } from '@hirebell/contracts/jobs';
+import { resolvePackagePath } from '@hirebell/server/assets';
+
+import { createTestCompany, publishTestJob } from '../support/factories';
+import { createTestImage, uploadTestLogo } from '../support/logo-factories';
+import { startAdditionalBackend } from '../support/test-environment';
+import { getLaunchOptions } from './support/chromium';
+import { expect, getButton, getField, test } from './support/fixtures';
+import { TEST_API_HOST } from './support/web-app';
+
+const SCREENING_QUESTIONS = [
+  { id: randomUUID(), type: 'yes_no', prompt: 'Can you work weekends?', required: true },
+  { id: randomUUID(), type: 'single_choice', prompt: 'Which shift suits you?', options: ['Opening', 'Closing'] },
+  { id: randomUUID(), type: 'short_text', prompt: 'When can you start?' },
+];
+
+async function getOnlyApplicant(owner, job) {
+  const { items } = await owner.api.get(`/jobs/${job.id}/applicants`);
+  expect(items).toHaveLength(1);
+  return owner.api.get(`/applicants/${items[0].id}`);
+}
+
+test('a candidate applies from the short link in 3 taps', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner);
+  await page.goto(job.shortUrl);
+
+  await page.getByRole('link', { name: 'Apply now' }).click();
+  await page.keyboard.type('Sam Rivera');
+  await getField(page, 'Email').click();
+  await page.keyboard.type('sam@example.com');
+  await getButton(page, 'Send application').click();
+
+  await expect(page.getByRole('heading', { name: 'Application sent' })).toBeVisible();
+  expect(await getOnlyApplicant(owner, job)).toMatchObject({
+    name: 'Sam Rivera',
+    sourceBoardId: 'link',
+    resumeFileUrl: null,
+  });
+});
+
+test('a résumé over the limit is refused when it is chosen', async ({ page, environment }) => {
+  await page.goto((await publishTestJob(await createTestCompany(environment))).publicUrl);
+  const resumeInput = page.getByLabel('Résumé');
+  await resumeInput.setInputFiles({
+    name: 'scan.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(MAX_RESUME_BYTES + 1),
+  });
+  await expect(resumeInput).toHaveAccessibleDescription(/over 10 MB/);
+  await expect(resumeInput).toHaveValue('');
+});
+
+test.describe('without JavaScript at 320 px', () => {
+  test.use({ javaScriptEnabled: false, viewport: { width: 320, height: 568 } });
+
+  test('a blank email shows its error at the field and keeps the text and the file', async ({ page, environment }) => {
+    const owner = await createTestCompany(environment);
+    const job = await publishTestJob(owner, { title: 'Chocolatier', screeningQuestions: SCREENING_QUESTIONS });
+    const resume = { name: 'Sam "final" CV?.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4 résumé') };
+    await page.goto(environment.backendUrl);
+    await page.getByLabel('Keyword').fill('chocolatier');
+    await getButton(page, 'Search').click();
+    await page.getByRole('link', { name: 'Chocolatier' }).click();
+
+    await getField(page, 'Name').fill("D’Andre O'Neil");
+    await page.getByRole('radio', { name: 'Yes' }).check();
+    await page.getByLabel('Résumé').setInputFiles(resume);
+    await page.getByLabel('Cover letter').fill('Hello,\nI can start Monday.');
+    await getButton(page, 'Send application').click();
+
+    await expect(page.getByText('Enter an email address.')).toBeInViewport();
+    await expect(getField(page, 'Email')).toHaveAccessibleDescription('Enter an email address.');
+    await expect(page.getByRole('checkbox', { name: resume.name })).toBeChecked();
+    await getField(page, 'Email').fill('dandre@example.com');
+    await getButton(page, 'Send application').click();
+    await expect(page.getByRole('heading', { name: 'Application sent' })).toBeVisible();
+
+    const applicant = await getOnlyApplicant(owner, job);
+    expect(applicant).toMatchObject({
+      name: "D’Andre O'Neil",
+      coverLetter: 'Hello,\nI can start Monday.',
+      answers: [{ answer: 'Yes' }, { answer: null }, { answer: null }],
+      resume: { fileName: resume.name },
+    });
+    expect(await (await fetch(applicant.resumeFileUrl)).text()).toBe(resume.buffer.toString());
+  });
+});
+
+test('on plain HTTP, the longest job page loads its assets within 40 KB and 4 requests', async ({
+  playwright,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment, { name: 'Łukasz & Nguyễn' });
+  await uploadTestLogo(owner, await createTestImage().png().toBuffer());
+  // English prose, because repeated or random text does not compress as a real description does.
+  const prose = (await readFile(resolvePackagePath('pdfjs-dist/LICENSE'), 'utf8')).replace(/ +/g, ' ');
+  const job = await publishTestJob(owner, {
+    description: prose.padEnd(DESCRIPTION_LENGTH.maxLength, prose.toUpperCase()),
+    screeningQuestions: SCREENING_QUESTIONS,
+  });
+  // Unlike a loopback name, this one is an insecure origin, as a LAN address is: Chromium offers it no Brotli.
+  const host = 'hirebell.test';
+  const instance = await startAdditionalBackend(environment, { settings: { publicUrl: `http://${host}` } });
+  const launchOptions = getLaunchOptions(new URL(instance.url).port);
+  const args = launchOptions.args.map((argument) => argument.replace(TEST_API_HOST, host));
+  const browser = await playwright.chromium.launch({ ...launchOptions, args });
+
+  try {
+    const page = await browser.newPage();
+    const requests = [];
+    page.on('request', (request) => request.url().includes('/logos/') || requests.push(request));
+    await page.goto(`http://${host}${new URL(job.publicUrl).pathname}`);
+    await expect(page.locator('img.logo')).not.toHaveJSProperty('naturalWidth', 0);
+    await expect.poll(() => page.evaluate(() => [...document.fonts].map((font) => font.status))).toEqual(['loaded']);
+
+    const sizes = await Promise.all(requests.map((request) => request.sizes()));
+    expect(requests.length).toBeLessThanOrEqual(4);
+    expect(sizes.reduce((sum, size) => sum + size.responseBodySize, 0)).toBeLessThanOrEqual(40 * 1024);
+  } finally {
+    await browser.close();
+    await instance.stop();
+  }
+});
+
+test('no page has an axe violation or overflows, in light and dark at phone and desktop widths', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment, { name: 'M'.repeat(80) });
+  const job = await publishTestJob(owner, {
+    title: 'W'.repeat(100),
+    remote: true,
+    payMin: 1800,
+    screeningQuestions: SCREENING_QUESTIONS,
+  });
+  const closedJob = await publishTestJob(owner);
+  await owner.api.post(`/jobs/${closedJob.id}/close`);
+
+  async function checkPage() {
+    for (const [colorScheme, width] of [
+      ['light', 320],
+      ['dark', 1280],
+    ]) {
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize({ width, height: 800 });
+      const { violations } = await new AxeBuilder({ page }).options({ preload: false }).analyze();
+      expect(violations, page.url()).toEqual([]);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBeLessThanOrEqual(width);
+    }
+  }
+
+  const otherUrls = ['/careers', '/careers?q=zzz', '/careers/unknown'].map((path) => environment.backendUrl + path);
+  for (const url of [
+    ...otherUrls,
+    owner.company.publicUrl,
+    closedJob.publicUrl,
+    `${job.publicUrl}/applied`,
+    job.publicUrl,
+  ]) {
+    await page.goto(url);
+    await checkPage();
+  }
+  await getButton(page, 'Send application').click();
+  await expect(page.getByRole('alert')).toBeFocused();
+  await checkPage();
+});
