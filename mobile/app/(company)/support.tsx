@@ -12,7 +12,7 @@ import { navigateBack } from '@/lib/navigation';
 export default function SupportRoute() {
   const attachedJobId = idSchema.safeParse(useLocalSearchParams().jobId).data;
   const [requestId, setRequestId] = useState<string>();
-  const header = <NavigationHeader title="Get help with my listing" fallbackHref="/settings" />;
+  const header = <NavigationHeader title="Listing help" fallbackHref="/settings" />;
 
   if (!requestId) return <SupportForm header={header} attachedJobId={attachedJobId} onQueued={setRequestId} />;
   return (
