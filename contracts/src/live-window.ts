@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { JobStatus } from './jobs';
+import type { BoardDistribution } from './boards';
+import type { Job, JobStatus } from './jobs';
 
 export const LIVE_WINDOW_DAYS = 30;
 export const ENDING_SOON_DAYS = 5;
@@ -23,4 +24,21 @@ export function getEffectiveStatus(job: { status: JobStatus; expiresAt: Date | n
 
 export function isEndedStatus(status: JobStatus): boolean {
   return status === 'closed' || status === 'expired';
+}
+
+/** How every board of an ended job is reported, whether or not the expiry job has updated its row. */
+export const REMOVED_DISTRIBUTION_STATE = {
+  status: 'removed',
+  error: null,
+  failureType: null,
+} as const satisfies Partial<BoardDistribution>;
+
+/** Advances a cached live job to `now`. It never adds a day, because a client's `now` can lag behind the server's. */
+export function applyElapsedTime(job: Job, now: Date): Job {
+  if (job.daysLeft === null || job.expiresAt === null) return job;
+  const daysLeft = getDaysLeft(new Date(job.expiresAt), now);
+  if (daysLeft >= job.daysLeft) return job;
+  if (daysLeft > 0) return { ...job, daysLeft };
+  const distributions = job.distributions.map((distribution) => ({ ...distribution, ...REMOVED_DISTRIBUTION_STATE }));
+  return { ...job, status: 'expired', daysLeft: null, distributions };
 }

@@ -20,6 +20,7 @@ export const jobResultsSchema = z.object({
   applicantCount: z.number(),
   hiredCount: z.number(),
   currency: z.string(),
+  baseAmount: z.number(),
   /** The amount paid, less refunds. */
   totalCost: z.number(),
   costPerApplicant: z.number().nullable(),

@@ -23,6 +23,11 @@ export function createTimelineQuery(jobId: string) {
   });
 }
 
+/** Refetches a job with its timeline and results. */
+export function refreshJob(jobId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
+}
+
 async function requestJobAction(jobId: string, action: 'close' | 'repost'): Promise<Job> {
   try {
     const job = await requestJson(jobSchema, { method: 'POST', url: `/jobs/${jobId}/${action}` });
@@ -30,7 +35,7 @@ async function requestJobAction(jobId: string, action: 'close' | 'repost'): Prom
     return job;
   } finally {
     // A refusal means that the cached status is outdated, and a success extends the timeline.
-    void queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
+    void refreshJob(jobId);
   }
 }
 

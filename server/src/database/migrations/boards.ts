@@ -21,7 +21,7 @@ export const boardMigrations = {
   '0410_create_job_events': `CREATE TABLE IF NOT EXISTS job_events (
     id BIGINT UNSIGNED NOT NULL AUTO_INCREMENT PRIMARY KEY,
     jobId ${ID} NOT NULL,
-    type ENUM('posted', 'edited', 'reminded', 'refunded', 'closed', 'expired', 'reposted') NOT NULL,
+    type ENUM('posted', 'edited', 'reminded', 'refunded') NOT NULL,
     detail VARCHAR(200) NULL,
     createdAt DATETIME(3) NOT NULL,
     FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE

@@ -23,7 +23,7 @@ export interface BoardTables {
   job_events: {
     id: Generated<number>;
     jobId: string;
-    type: 'posted' | 'edited' | 'reminded' | 'refunded' | 'closed' | 'expired' | 'reposted';
+    type: 'posted' | 'edited' | 'reminded' | 'refunded';
     detail: string | null;
     createdAt: Date;
   };

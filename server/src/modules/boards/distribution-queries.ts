@@ -1,4 +1,5 @@
 import type { BoardDistribution } from '@hirebell/contracts/boards';
+import { REMOVED_DISTRIBUTION_STATE } from '@hirebell/contracts/live-window';
 
 import type { Context } from '../../context';
 import { prepareQuery } from '../../database/prepared-query';
@@ -24,6 +25,6 @@ export async function listDistributions(
     jobId,
     premium: row.premium === 1,
     hasBeenLive: row.hasBeenLive === 1,
-    ...(hasEnded && { status: 'removed', error: null, failureType: null }),
+    ...(hasEnded && REMOVED_DISTRIBUTION_STATE),
   }));
 }

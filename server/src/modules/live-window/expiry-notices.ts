@@ -41,7 +41,8 @@ async function sendDueNotice(transaction: Context, jobId: string): Promise<void>
 
 export const sendExpiryNoticeTask = defineTask({
   type: 'live_window.send_notice',
-  queue: 'mail',
+  // On the mail queue, a mass expiry would delay every other email.
+  queue: 'maintenance',
   payloadSchema: z.object({ jobId: z.string() }),
   maxAttempts: 20,
   getUniqueKey: ({ jobId }) => jobId,

@@ -19,14 +19,10 @@ const selectJobDates = prepareQuery((database, { companyId, jobId }: { companyId
 
 const selectApplicantCounts = prepareQuery((database, { jobId }: { jobId: string }) =>
   database
-    .selectFrom('applicants')
-    .select((eb) => [
-      'sourceBoardId',
-      eb.fn.countAll<number>().as('applicantCount'),
-      eb.fn.sum<number>(eb('stage', '=', 'hired')).as('hiredCount'),
-    ])
+    .selectFrom('applicant_counts')
+    .select(['facet', 'facetValue', 'applicantCount'])
     .where('jobId', '=', jobId)
-    .groupBy('sourceBoardId'),
+    .where('applicantCount', '>', 0),
 );
 
 const selectPageViews = prepareQuery((database, { jobId }: { jobId: string }) =>
@@ -37,7 +33,7 @@ const selectPostingLines = prepareQuery((database, { jobId }: { jobId: string })
   database
     .selectFrom('postings')
     .leftJoin('posting_lines', 'posting_lines.postingId', 'postings.id')
-    .select(['total', 'currency', 'boardId', 'boardName', 'amount', 'posting_lines.refundedAt'])
+    .select(['baseAmount', 'total', 'currency', 'boardId', 'boardName', 'amount', 'posting_lines.refundedAt'])
     .where('jobId', '=', jobId)
     .where('postings.status', '=', 'succeeded')
     .orderBy('boardName'),
@@ -58,14 +54,16 @@ function compareSources(left: SourceResult, right: SourceResult): number {
 export async function calculateJobResults(context: Context, job: JobDates, timeZone: string): Promise<JobResults> {
   const { database, boardCatalog, settings } = context;
   const parameters = { jobId: job.id };
-  const [applicantRows, viewRows, postingRows, dailyApplicants] = await Promise.all([
+  const [countRows, viewRows, postingRows, dailyApplicants] = await Promise.all([
     selectApplicantCounts(database, parameters),
     selectPageViews(database, parameters),
     selectPostingLines(database, parameters),
     countDailyApplicants(context, job, timeZone),
   ]);
 
-  const applicantCounts = new Map(applicantRows.map((row) => [row.sourceBoardId, row.applicantCount]));
+  const sourceRows = countRows.filter(({ facet }) => facet === 'source');
+  const hiredRow = countRows.find(({ facet, facetValue }) => facet === 'stage' && facetValue === 'hired');
+  const applicantCounts = new Map(sourceRows.map((row) => [row.facetValue, row.applicantCount]));
   const viewCounts = new Map(viewRows.map((row) => [row.sourceId, row.viewCount]));
   const sources = Array.from(new Set([...applicantCounts.keys(), ...viewCounts.keys()]), (sourceId) => ({
     sourceId,
@@ -88,8 +86,9 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
   return {
     pageViewCount: sumValues([...viewCounts.values()]),
     applicantCount,
-    hiredCount: sumValues(applicantRows.map((row) => row.hiredCount)),
+    hiredCount: hiredRow?.applicantCount ?? 0,
     currency: posting?.currency ?? settings.billingCurrency,
+    baseAmount: posting?.baseAmount ?? 0,
     totalCost,
     costPerApplicant: calculateCostPerApplicant(totalCost, applicantCount),
     dailyApplicants,

@@ -10,14 +10,14 @@ const selectJobWithEvents = prepareQuery((database, { companyId, jobId }: { comp
     .selectFrom('jobs')
     .leftJoin('jobs as nextRound', 'nextRound.repostOfJobId', 'jobs.id')
     .leftJoin('job_events', 'job_events.jobId', 'jobs.id')
-    .select(['jobs.status', 'jobs.postedAt', 'jobs.expiresAt', 'jobs.closedAt', 'nextRound.postedAt as repostedAt'])
+    .select(['jobs.status', 'jobs.expiresAt', 'jobs.closedAt', 'nextRound.postedAt as repostedAt'])
     .select(['type', 'detail', 'job_events.createdAt'])
     .where('jobs.id', '=', jobId)
     .where('jobs.companyId', '=', companyId)
     .orderBy('job_events.id'),
 );
 
-/** Returns the job's events, oldest first. Status changes are derived from its dates, so they cannot disagree. */
+/** Returns the job's events, oldest first. The end and the repost are derived from dates, so they are exact. */
 export async function listTimelineEvents(context: Context, companyId: string, jobId: string): Promise<TimelineEvent[]> {
   const rows = await selectJobWithEvents(context.database, { companyId, jobId });
   const [job] = rows;
@@ -28,7 +28,6 @@ export async function listTimelineEvents(context: Context, companyId: string, jo
     if (type && createdAt) events.push({ type, detail, createdAt: createdAt.toISOString() });
   }
 
-  appendEvent('posted', job.postedAt);
   for (const { type, createdAt, detail } of rows) appendEvent(type, createdAt, detail);
   appendEvent('closed', job.closedAt);
   if (getEffectiveStatus(job, context.clock.now()) === 'expired') appendEvent('expired', job.expiresAt);

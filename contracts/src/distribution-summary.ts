@@ -1,0 +1,53 @@
+import type { BoardDistribution, DistributionStatus } from './boards';
+import { formatCount, formatInteger } from './text';
+
+/** Problems first. */
+export const DISTRIBUTION_STATUS_ORDER: readonly DistributionStatus[] = ['failed', 'pending', 'removed', 'live'];
+
+export function countDistributions(distributions: BoardDistribution[]): Record<DistributionStatus, number> {
+  const counts = { failed: 0, pending: 0, removed: 0, live: 0 };
+  for (const { status } of distributions) counts[status] += 1;
+  return counts;
+}
+
+/** Orders by status, then premium boards first, then by name. */
+export function sortDistributions(distributions: BoardDistribution[]): BoardDistribution[] {
+  const { compare: compareNames } = new Intl.Collator('en-US');
+  return [...distributions].sort(
+    (left, right) =>
+      DISTRIBUTION_STATUS_ORDER.indexOf(left.status) - DISTRIBUTION_STATUS_ORDER.indexOf(right.status) ||
+      Number(right.premium) - Number(left.premium) ||
+      compareNames(left.boardName, right.boardName),
+  );
+}
+
+/** Formats as "Live on 118 of 121 boards". */
+export function formatDistributionSummary(distributions: BoardDistribution[]): string {
+  const { live, removed } = countDistributions(distributions);
+  const boardCount = formatCount(distributions.length, 'board');
+  return removed > 0 && removed === distributions.length
+    ? `Removed from ${boardCount}`
+    : `Live on ${formatInteger(live)} of ${boardCount}`;
+}
+
+/** Returns what a board's status means for the owner, or null when the status says it all. */
+export function explainDistribution(
+  { status, delivery, failureType, hasBeenLive }: BoardDistribution,
+  isJobLive: boolean,
+): string | null {
+  switch (status) {
+    case 'failed': {
+      const nextStep = failureType === 'rejected' ? 'Edit the ad or retry.' : 'We’ll keep trying.';
+      return hasBeenLive ? `It may still show your earlier text. ${nextStep}` : nextStep;
+    }
+    case 'pending': {
+      const subject = hasBeenLive ? 'your changes' : 'your ad';
+      return delivery === 'feed' ? `Picks up ${subject} within a few hours` : `Sending ${subject}`;
+    }
+    case 'live':
+      // A feed fetch proves pickup, not publication.
+      return delivery === 'feed' ? 'Picked up by the board' : null;
+    case 'removed':
+      return isJobLive ? 'It never went live, so its fee is refunded' : null;
+  }
+}

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+
+import { explainDistribution, formatDistributionSummary, sortDistributions } from './distribution-summary';
+import { applyElapsedTime } from './live-window';
+import { formatPremiumBoardResult } from './results';
+
+const LIVE_JOB = {
+  status: 'live',
+  daysLeft: 30,
+  expiresAt: '2027-08-14T02:30:00Z',
+  distributions: [{ status: 'live' }],
+};
+
+test.each([
+  ['2027-07-15T02:29:00Z', { status: 'live', daysLeft: 30 }],
+  ['2027-07-16T02:30:00Z', { status: 'live', daysLeft: 29 }],
+  ['2027-08-14T02:29:59Z', { status: 'live', daysLeft: 1 }],
+  ['2027-08-14T02:30:00Z', { status: 'expired', daysLeft: null, distributions: [{ status: 'removed' }] }],
+])('applyElapsedTime advances a cached job to %s', (now, expectedJob) => {
+  expect(applyElapsedTime(LIVE_JOB, new Date(now))).toMatchObject(expectedJob);
+});
+
+test('sortDistributions puts problems first, then premium boards, then names', () => {
+  const distributions = [
+    { boardName: 'Zed', status: 'live', premium: false },
+    { boardName: 'Émploi', status: 'live', premium: false },
+    { boardName: 'Premium', status: 'live', premium: true },
+    { boardName: 'Pending', status: 'pending', premium: false },
+    { boardName: 'Failed', status: 'failed', premium: false },
+  ];
+  expect(sortDistributions(distributions).map(({ boardName }) => boardName)).toEqual([
+    'Failed',
+    'Pending',
+    'Premium',
+    'Émploi',
+    'Zed',
+  ]);
+  expect(formatDistributionSummary(distributions)).toBe('Live on 3 of 5 boards');
+  expect(formatDistributionSummary([{ status: 'removed' }])).toBe('Removed from 1 board');
+});
+
+test('explainDistribution mentions the earlier text only for a board that has shown the ad', () => {
+  const failure = { status: 'failed', failureType: 'unreachable' };
+  expect(explainDistribution({ ...failure, hasBeenLive: true }, true)).toContain('earlier text');
+  expect(explainDistribution({ ...failure, hasBeenLive: false }, true)).toBe('We’ll keep trying.');
+});
+
+test.each([
+  [{ applicantCount: 3, costPerApplicant: 500 }, '3 applicants, $5.00 each'],
+  [{ applicantCount: 1, costPerApplicant: 1500 }, '1 applicant for $15.00'],
+  [{ applicantCount: 0, costPerApplicant: null }, 'No applicants'],
+  [{ refunded: true }, 'Never went live, refunded'],
+])('formatPremiumBoardResult formats %j', (board, expectedText) => {
+  expect(formatPremiumBoardResult(board, 'USD')).toBe(expectedText);
+});

@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { DistributionList } from '@/components/live-window/distribution-list';
+import { RetryBoardsButton } from '@/components/live-window/retry-boards-button';
+import { useLiveJob } from '@/components/live-window/use-live-job';
+import { NavigationHeader } from '@/components/navigation/headers';
+import { EmptyState } from '@/components/ui/empty-state';
+import { BroadcastIcon } from '@/components/ui/icons';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+
+export default function DistributionRoute() {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const { job, query } = useLiveJob(jobId);
+  const [searchText, setSearchText] = useState('');
+
+  const header = (
+    <NavigationHeader title="Job boards" subtitle={job?.title} fallbackHref={`/jobs/${jobId}`}>
+      {Boolean(job?.distributions.length) && (
+        <SearchField label="Search boards" value={searchText} onChangeText={setSearchText} />
+      )}
+    </NavigationHeader>
+  );
+
+  if (!job?.distributions.length) {
+    return (
+      <Screen header={header}>
+        {job ? (
+          <EmptyState
+            illustration={<SpotIllustration icon={BroadcastIcon} />}
+            title="Not on any boards yet"
+            text="Each board’s status shows here once the job is published."
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </Screen>
+    );
+  }
+
+  const failedBoardIds = job.distributions.filter(({ status }) => status === 'failed').map(({ boardId }) => boardId);
+  const footer = failedBoardIds.length > 1 && (
+    <RetryBoardsButton label={`Retry ${failedBoardIds.length} failed boards`} jobId={jobId} boardIds={failedBoardIds} />
+  );
+  return (
+    <Screen scrollable={false} header={header} footer={footer}>
+      <DistributionList job={job} searchText={searchText} />
+    </Screen>
+  );
+}

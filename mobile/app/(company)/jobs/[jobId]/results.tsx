@@ -1,0 +1,86 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { CostBreakdown } from '@/components/live-window/cost-breakdown';
+import { DailyApplicantsChart } from '@/components/live-window/daily-applicants-chart';
+import { ResultFigures } from '@/components/live-window/result-figures';
+import { SourceBreakdown } from '@/components/live-window/source-breakdown';
+import { NavigationHeader } from '@/components/navigation/headers';
+import { ShareJobSheet } from '@/components/share/share-job-sheet';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ChartBarIcon } from '@/components/ui/icons';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SurfaceCard } from '@/components/ui/surface-card';
+import { useJob } from '@/hooks/use-job';
+import { useRefresh } from '@/hooks/use-refresh';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { createResultsQuery } from '@/lib/api/live-window';
+import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
+
+export default function ResultsRoute() {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const { job, query: jobQuery } = useJob(jobId);
+  const resultsQuery = useScreenQuery({ ...createResultsQuery(jobId), refetchInterval: POLL_INTERVAL_MS });
+  const refresh = useRefresh(resultsQuery.refetch);
+  const [isSharing, setIsSharing] = useState(false);
+
+  const results = resultsQuery.data;
+  const header = <NavigationHeader title="Results" subtitle={job?.title} fallbackHref={`/jobs/${jobId}`} />;
+  const illustration = <SpotIllustration icon={ChartBarIcon} />;
+
+  if (!job?.postedAt || !results) {
+    return (
+      <Screen header={header}>
+        {job && !job.postedAt ? (
+          <EmptyState
+            illustration={illustration}
+            title="No results yet"
+            text="Results start once the job is published."
+          />
+        ) : (
+          <QueryFallback query={job ? resultsQuery : jobQuery} />
+        )}
+      </Screen>
+    );
+  }
+
+  const emptyStateProps =
+    job.status === 'live'
+      ? {
+          title: 'No applicants yet',
+          text: 'Boards can take up to a day. A link or a flyer in your window can help right now.',
+          action: { label: 'Share this job', onPress: () => setIsSharing(true) },
+        }
+      : { title: 'Nobody applied', text: 'Try a clearer title or showing the pay when you repost.' };
+
+  return (
+    <Screen gap="xl" header={header} refresh={refresh}>
+      <SurfaceCard>
+        <ResultFigures results={results} />
+      </SurfaceCard>
+      {results.applicantCount > 0 ? (
+        <Section title="Applicants per day">
+          <SurfaceCard>
+            <DailyApplicantsChart days={results.dailyApplicants} />
+          </SurfaceCard>
+        </Section>
+      ) : (
+        <EmptyState illustration={illustration} {...emptyStateProps} />
+      )}
+      {results.sources.length > 0 && (
+        <Section title="Where they came from">
+          <SurfaceCard>
+            <SourceBreakdown sources={results.sources} />
+          </SurfaceCard>
+        </Section>
+      )}
+      <Section title="What it cost">
+        <CostBreakdown results={results} />
+      </Section>
+      <ShareJobSheet job={job} visible={isSharing} onClose={() => setIsSharing(false)} />
+    </Screen>
+  );
+}

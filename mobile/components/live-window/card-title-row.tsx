@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { AppIcon } from '@/components/ui/app-icon';
+import { AppText } from '@/components/ui/app-text';
+import { IconTile } from '@/components/ui/icon-tile';
+import { CaretRightIcon, type IconComponent } from '@/components/ui/icons';
+import { flexStyles, Row } from '@/components/ui/layout';
+import type { Tone } from '@/lib/theme/colors';
+
+interface CardTitleRowProps {
+  icon: IconComponent;
+  tone?: Tone;
+  title: string;
+  children?: ReactNode;
+}
+
+/** The first row of a card that opens another screen. */
+export function CardTitleRow({ icon, tone, title, children }: CardTitleRowProps) {
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} tone={tone} />
+      <AppText variant="cardTitle" style={flexStyles.fill}>
+        {title}
+      </AppText>
+      {children}
+      <AppIcon icon={CaretRightIcon} size={16} />
+    </Row>
+  );
+}

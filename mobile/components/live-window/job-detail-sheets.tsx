@@ -1,0 +1,67 @@
+import type { Job } from '@hirebell/contracts/jobs';
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { ShareJobSheet } from '@/components/share/share-job-sheet';
+import { ActionSheet } from '@/components/ui/action-sheet';
+import {
+  ArrowSquareOutIcon,
+  LifebuoyIcon,
+  PencilSimpleIcon,
+  ShareNetworkIcon,
+  XCircleIcon,
+} from '@/components/ui/icons';
+import { showToast } from '@/components/ui/toast';
+import { useMembership } from '@/context/session-provider';
+
+import { CloseJobSheet } from './close-job-sheet';
+
+export type JobSheetName = 'actions' | 'share' | 'close';
+
+interface JobDetailSheetsProps {
+  job: Job;
+  visibleSheet: JobSheetName | null;
+  onChange(visibleSheet: JobSheetName | null): void;
+}
+
+function openPublicPage(publicUrl: string): void {
+  openBrowserAsync(publicUrl).catch(() => showToast('We couldn’t open a browser on this device.'));
+}
+
+export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheetsProps) {
+  const { isOwner } = useMembership();
+  const isLive = job.status === 'live';
+  const closeSheet = () => onChange(null);
+
+  return (
+    <>
+      <ActionSheet
+        title="Job actions"
+        visible={visibleSheet === 'actions'}
+        onClose={closeSheet}
+        actions={[
+          {
+            label: 'Edit title and description',
+            icon: PencilSimpleIcon,
+            onPress: () => router.push(`/jobs/${job.id}/edit`),
+          },
+          isLive && { label: 'Share or print a flyer', icon: ShareNetworkIcon, onPress: () => onChange('share') },
+          isLive && {
+            label: 'View public page',
+            icon: ArrowSquareOutIcon,
+            onPress: () => openPublicPage(job.publicUrl),
+          },
+          {
+            label: 'Get help with my listing',
+            icon: LifebuoyIcon,
+            onPress: () => router.push(`/support?jobId=${job.id}`),
+          },
+          isLive &&
+            isOwner && { label: 'Close early', icon: XCircleIcon, tone: 'error', onPress: () => onChange('close') },
+        ]}
+      />
+      <ShareJobSheet job={job} visible={visibleSheet === 'share'} onClose={closeSheet} />
+      <CloseJobSheet jobId={job.id} visible={visibleSheet === 'close'} onClose={closeSheet} />
+    </>
+  );
+}

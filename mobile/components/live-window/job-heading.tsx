@@ -1,0 +1,33 @@
+import { EMPLOYMENT_TYPE_LABELS, formatJobLocation, type Job } from '@hirebell/contracts/jobs';
+import { formatPayRange } from '@hirebell/contracts/money';
+import { StyleSheet } from 'react-native';
+
+import { JobStatusPill } from '@/components/jobs/job-status-pill';
+import { AppText } from '@/components/ui/app-text';
+import { BriefcaseIcon, MapPinIcon, MoneyIcon } from '@/components/ui/icons';
+import { IconLabel } from '@/components/ui/icon-label';
+import { Column, Row } from '@/components/ui/layout';
+import { spacing } from '@/lib/theme/metrics';
+
+export function JobHeading({ job }: { job: Job }) {
+  const pay = formatPayRange(job);
+  return (
+    <Column gap="sm">
+      <Row>
+        <JobStatusPill status={job.status} />
+      </Row>
+      <AppText role="heading" aria-level={2} variant="title">
+        {job.title}
+      </AppText>
+      <Row wrap gap="md" style={styles.metadata}>
+        <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
+        <IconLabel icon={BriefcaseIcon} label={EMPLOYMENT_TYPE_LABELS[job.employmentType]} />
+        {pay && <IconLabel icon={MoneyIcon} label={pay} />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  metadata: { rowGap: spacing.xs },
+});

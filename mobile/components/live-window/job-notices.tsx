@@ -1,0 +1,32 @@
+import type { Job } from '@hirebell/contracts/jobs';
+
+import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
+import { ClockIcon, CreditCardIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/notice';
+import { useJobSyncState } from '@/hooks/use-job-sync-state';
+import { useIsOnline } from '@/lib/offline/connectivity';
+
+export function JobNotices({ job }: { job: Job }) {
+  const syncState = useJobSyncState(job.id);
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {job.status === 'pending_payment' && (
+        <Notice
+          tone="warning"
+          icon={CreditCardIcon}
+          title="Waiting for the bank"
+          text="There’s no need to pay again. The job goes live by itself once the payment is confirmed, and its 30 days start then."
+        />
+      )}
+      {syncState === 'pending' && !isOnline && (
+        <Notice
+          tone="info"
+          icon={ClockIcon}
+          text="Your changes are saved on this device and go out when you’re back online."
+        />
+      )}
+      {syncState === 'failed' && <UnsavedEditNotice job={job} />}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatDateTime } from '@hirebell/contracts/dates';
+import type { Job } from '@hirebell/contracts/jobs';
+import { ENDING_SOON_DAYS, LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
+import { formatCount } from '@hirebell/contracts/text';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { IconTile } from '@/components/ui/icon-tile';
+import { FlagCheckeredIcon, HourglassIcon, PencilSimpleIcon, ShareNetworkIcon } from '@/components/ui/icons';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { ProgressTrack } from '@/components/ui/progress-track';
+import { SurfaceCard } from '@/components/ui/surface-card';
+import { useMembership } from '@/context/session-provider';
+import { spacing } from '@/lib/theme/metrics';
+
+const TILE_SIZE = 44;
+
+/** The time left on a live job, or when an ended job ended. */
+export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) {
+  const { company } = useMembership();
+  if (!job.expiresAt) return null;
+  const endTime = formatDateTime(job.closedAt ?? job.expiresAt, company.timeZone);
+
+  if (job.daysLeft === null) {
+    return (
+      <SurfaceCard>
+        <Row gap="md">
+          <IconTile icon={FlagCheckeredIcon} tone="neutral" size={TILE_SIZE} />
+          <Column fill>
+            <AppText variant="cardTitle">{`Ended ${endTime}`}</AppText>
+            <AppText color="onSurfaceVariant">Your applicants and notes stay here.</AppText>
+          </Column>
+        </Row>
+      </SurfaceCard>
+    );
+  }
+
+  const isEndingSoon = job.daysLeft <= ENDING_SOON_DAYS;
+  const buttonProps = { compact: true, variant: 'secondary', style: flexStyles.fill } as const;
+  return (
+    <SurfaceCard style={styles.card}>
+      <Row gap="md">
+        <IconTile icon={HourglassIcon} tone={isEndingSoon ? 'warning' : 'primary'} size={TILE_SIZE} />
+        <Column fill>
+          <AppText variant="section" color={isEndingSoon ? 'warning' : 'onSurface'}>
+            {`${formatCount(job.daysLeft, 'day')} left`}
+          </AppText>
+          <AppText color="onSurfaceVariant">{`Ends ${endTime}`}</AppText>
+        </Column>
+      </Row>
+      <ProgressTrack height={6} fraction={job.daysLeft / LIVE_WINDOW_DAYS} color={isEndingSoon ? 'star' : 'primary'} />
+      <Row style={styles.buttons}>
+        <AppButton
+          {...buttonProps}
+          icon={PencilSimpleIcon}
+          label="Edit"
+          onPress={() => router.push(`/jobs/${job.id}/edit`)}
+        />
+        <AppButton {...buttonProps} icon={ShareNetworkIcon} label="Share" onPress={onShare} />
+      </Row>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  buttons: { marginTop: spacing.xs },
+});

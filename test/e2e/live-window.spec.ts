@@ -1,0 +1,163 @@
+import AxeBuilder from '@axe-core/playwright';
+import { formatDateTime } from '@hirebell/contracts/dates';
+
+import { REJECTION_REASON } from '../../dev/boards/fake-boards';
+import { createTestApplicant } from '../support/applicant-factories';
+import { findAd, listShownTitles, resetResponseModes, STANDARD_BOARD_IDS } from '../support/board-support';
+import { createTestCompany, createTestDraft, publishTestJob, VALID_CARD } from '../support/factories';
+import { createTestMember } from '../support/team-factories';
+import { waitForIdleTasks, waitForMail } from '../support/wait';
+import {
+  disconnectBackend,
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  openApp,
+  test,
+  waitForPersistedText,
+} from './support/fixtures';
+
+test.afterEach(({ environment }) => {
+  environment.clock.resumeTime();
+  resetResponseModes(environment);
+});
+
+async function createLiveJob(environment, fields) {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner, fields);
+  await waitForIdleTasks(environment);
+  return { owner, job };
+}
+
+function getBoardRow(page, boardName) {
+  return page.getByRole('group', { name: boardName, exact: true });
+}
+
+async function assertAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations).toEqual([]);
+}
+
+test('Acceptance check 6: an edited title updates, and each board goes from pending to live or failed', async ({
+  page,
+  environment,
+}) => {
+  const { owner, job } = await createLiveJob(environment);
+  environment.boards.setResponseMode('alderway-jobs', 'hanging');
+  environment.boards.setResponseMode('alderway-careers', 'rejecting');
+  await openApp(page, owner, `/jobs/${job.id}`);
+
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Job title').fill('Weekend Barista');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'Weekend Barista' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Live on \d+ of 122 boards/ }).click();
+  await page.getByRole('searchbox', { name: 'Search boards' }).fill(' ALDER ');
+  // Restarts the request's timeout, however long the steps above took.
+  await owner.api.patch('/boards/distribute', { jobId: job.id, boardIds: ['alderway-jobs'] });
+  await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Pending');
+  environment.boards.setResponseMode('alderway-jobs', 'ok');
+  await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Live');
+  expect(findAd(environment, 'alderway-jobs', job.id).title).toBe('Weekend Barista');
+  await expect(page.getByRole('group')).toHaveCount(5);
+
+  const rejectingRow = getBoardRow(page, 'Alderway Careers');
+  for (const text of ['Failed', REJECTION_REASON, 'may still show your earlier text'])
+    await expect(rejectingRow).toContainText(text);
+  await assertAccessible(page);
+  resetResponseModes(environment);
+  await getButton(page, 'Retry Alderway Careers').click();
+  await expect(page.getByRole('heading', { name: 'Live on 122 of 122 boards' })).toBeVisible();
+});
+
+test('Acceptance check 7: on day 30 the job is expired, its boards are removed and Repost is available', async ({
+  page,
+  environment,
+}) => {
+  const { owner, job } = await createLiveJob(environment);
+  await openApp(page, owner, `/jobs/${job.id}`);
+  const endTime = formatDateTime(job.expiresAt, 'America/Denver');
+  await expect(getVisibleText(page, '30 days left')).toBeVisible();
+  await expect(getVisibleText(page, `Ends ${endTime}`)).toBeVisible();
+  await expect(getButton(page, 'Repost')).toBeHidden();
+  await assertAccessible(page);
+
+  await environment.advanceClock(720);
+  await expect(getVisibleText(page, /^Expired$/)).toBeVisible();
+  await expect(getVisibleText(page, `Ended ${endTime}`)).toBeVisible();
+  await expect(getButton(page, 'Repost')).toBeEnabled();
+
+  await getButton(page, 'Removed from 122 boards').click();
+  await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Removed');
+  await waitForIdleTasks(environment);
+  expect(listShownTitles(environment, STANDARD_BOARD_IDS, job.id)).toEqual([null, null, null]);
+});
+
+test('hiring again from the expiry email takes three taps', async ({ page, environment }) => {
+  const { owner, job } = await createLiveJob(environment, { premiumBoardIds: ['apron-ladle'] });
+  for (const sourceBoardId of ['apron-ladle', 'apron-ladle', 'flyer'])
+    await createTestApplicant(environment, job, { sourceBoardId });
+  await environment.advanceClock(720);
+  const mail = await waitForMail(environment, owner.email, /has expired/);
+  await openApp(page, owner, /Repost this job: (\S+)/.exec(mail.text)[1]);
+
+  await getButton(page, 'Repost').click();
+  await expect(getVisibleText(page, 'Last time: 2 applicants, $7.50 each')).toBeVisible();
+  await getButton(page, 'Publish').click();
+  await page.getByRole('button', { name: /^Confirm.*\$64/ }).click();
+
+  await getButton(page, 'View job').click();
+  await expect(getVisibleText(page, /^30 days left$/)).toBeVisible();
+  await page.getByRole('button', { name: /^Previous round/ }).click();
+  await expect(page.getByRole('button', { name: /^Next round/ })).toContainText('Live');
+  await expect(page.getByRole('list', { name: 'Timeline' })).toContainText('Reposted');
+
+  await page.getByRole('button', { name: /^Results/ }).click();
+  await expect(page.getByRole('img', { name: /^Applicants per day/ })).toBeVisible();
+  await expect(getVisibleText(page, /^2 applicants, \$7.50 each$/)).toBeVisible();
+  await expect(getVisibleText(page, /^\$5\.00$/)).toBeVisible();
+  await assertAccessible(page);
+});
+
+test('the owner closes a job after a warning that there is no refund, and a member cannot', async ({
+  page,
+  environment,
+}) => {
+  const { owner, job } = await createLiveJob(environment);
+  await openApp(page, await createTestMember(environment, owner), `/jobs/${job.id}`);
+  await getButton(page, 'Actions').click();
+  await expect(getButton(page, 'Get help with my listing')).toBeVisible();
+  await expect(getButton(page, 'Close early')).toBeHidden();
+
+  await openApp(page, owner, `/jobs/${job.id}`);
+  await getButton(page, 'Actions').click();
+  await getButton(page, 'Close early').click();
+  await expect(getVisibleText(page, 'no refund')).toBeVisible();
+  await getButton(page, 'Close job').click();
+  await expect(page.getByRole('list', { name: 'Timeline' })).toContainText('Closed early');
+
+  await waitForPersistedText(page, '"status":"closed"');
+  await disconnectBackend(page);
+  await page.reload();
+  await expect(getButton(page, 'Removed from 122 boards')).toBeVisible();
+  await expect(getButton(page, 'Connect to repost')).toBeDisabled();
+});
+
+test('a draft opens its editor, and a pending payment turns live without a reload', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: { ...VALID_CARD, number: '4000000000000119' } });
+  const draft = await createTestDraft(owner, { premiumBoardIds: ['apron-ladle'] });
+  await openApp(page, owner, `/jobs/${draft.id}`);
+  await expect(getField(page, 'Job title')).toHaveValue(draft.title);
+  await waitForPersistedText(page, draft.id);
+
+  // A frozen clock holds back the reconciler.
+  environment.clock.freezeTime();
+  await owner.api.post(`/jobs/${draft.id}/checkout`, { postingId: crypto.randomUUID(), expectedTotal: 1500 });
+  await page.goto(`/jobs/${draft.id}`);
+  await expect(getVisibleText(page, 'Confirming payment')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Job details' })).toBeVisible();
+  await environment.advanceClock(1);
+  await expect(getVisibleText(page, '30 days left')).toBeVisible();
+});
