@@ -42,8 +42,8 @@ export function formatCardNumber(text: string): string {
 /** Inserts the slash while the user types: "3" becomes "03", and "329" or "0329" becomes "03/29". */
 export function formatExpiryInput(text: string): string {
   const input = text.normalize('NFKC').replace(/^\D+/, '');
-  const separated = /^(\d{1,2})\D+(\d*)/.exec(input);
-  if (separated) return `${separated[1]?.padStart(2, '0')}/${separated[2]}`;
+  const separated = /^(\d{1,2})\D+(.*)/.exec(input);
+  if (separated) return `${separated[1]?.padStart(2, '0')}/${separated[2]?.trimEnd()}`;
   // Browser autofill uses the HTML month format.
   const yearFirst = /^(\d{4})\D+(\d{1,2})\D*$/.exec(input);
   if (yearFirst) return `${yearFirst[2]?.padStart(2, '0')}/${yearFirst[1]}`;

@@ -60,7 +60,8 @@ export function createHttpPaymentGateway({
     });
     // A JSON syntax error quotes the body, which may echo card details, so no error includes either.
     const result = responseSchema.safeParse(await response.json().catch(() => undefined));
-    if (result.success && (response.ok || response.status === 402)) return result.data;
+    const isDecline = declineSchema.safeParse(result.data).success;
+    if (result.success && (response.ok || (isDecline && response.status === 402))) return result.data;
     throw new Error(`Payment gateway answered ${path} with HTTP ${response.status} and no definite result`);
   }
 
