@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { sendRequest } from '@/lib/api/http-client';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
-const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+export const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 interface DownloadRequest {
   /** A backend path, which is sent with the bearer token, or an absolute signed URL. */
