@@ -100,6 +100,8 @@ test('a support request has the linked job attached and shows its reference', as
   await expectAccessiblePage(page);
 
   await getField(page, 'How can we help?').fill('Is the title clear?');
+  await page.reload();
+  await expect(getField(page, 'How can we help?')).toHaveValue('Is the title clear?');
   await getButton(page, 'Send request').click();
   const [reference] = /HB-\d+/.exec(await page.getByRole('heading', { name: /HB-\d+/ }).textContent());
   const mail = await waitForMail(environment, environment.server.context.settings.supportEmail, new RegExp(reference));

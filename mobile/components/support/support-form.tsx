@@ -5,19 +5,19 @@ import {
   supportTopicSchema,
 } from '@hirebell/contracts/support';
 import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
-import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
+import { useComposerText } from '@/components/messages/use-composer-text';
 import { AppButton } from '@/components/ui/app-button';
 import { ChoiceRow } from '@/components/ui/choice-row';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
+import { TextField } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { supportRequestWrite } from '@/lib/api/account-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -36,6 +36,7 @@ interface SupportFormProps {
 
 export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProps) {
   const jobOptions = useJobOptions(attachedJobId);
+  const [body, setBody] = useComposerText('support');
 
   /** Until the user chooses, the job is the attached one, or else the first in the picker. */
   function resolveJobId(chosenJobId: string | null | undefined): string | null {
@@ -48,12 +49,17 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
     async onSubmit(values) {
       const id = randomUUID();
       await enqueueWrite(supportRequestWrite, { ...values, id, jobId: resolveJobId(values.jobId) });
+      setBody(null);
       onQueued(id);
     },
   });
   const { field: jobField } = useController({ control, name: 'jobId' });
   const { field: topicField } = useController({ control, name: 'topic' });
-  const { dirtyFields } = useFormState({ control });
+  const {
+    field: { ref: bodyRef, onChange: setFormBody },
+    fieldState: bodyState,
+  } = useController({ control, name: 'body' });
+  useEffect(() => void setFormBody(body), [body, setFormBody]);
   const jobId = resolveJobId(jobField.value);
 
   return (
@@ -82,9 +88,11 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
           ))}
         </ListGroup>
       </Column>
-      <FormTextField
-        control={control}
-        name="body"
+      <TextField
+        ref={bodyRef}
+        value={body}
+        onChangeText={setBody}
+        errorText={bodyState.error?.message}
         label="How can we help?"
         placeholder="Tell us who you hope to hire, and what’s happened so far."
         helperText="We answer by email."
@@ -92,7 +100,6 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
         maxLength={MAX_SUPPORT_BODY_LENGTH}
       />
       <SupportHistory />
-      <DiscardChangesSheet hasChanges={Boolean(dirtyFields.body)} />
     </Screen>
   );
 }
