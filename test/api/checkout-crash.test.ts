@@ -48,14 +48,15 @@ async function startBackendProcess() {
 }
 
 async function setCrashStep(step, clockAdvanceMs = 0) {
+  environment.clock.advanceTime(clockAdvanceMs);
   backendProcess.send({ step, clockAdvanceMs });
   await once(backendProcess, 'message');
 }
 
 /** Starts a new process once the killed one's task leases have ended. It reads the clock's stored offset. */
-async function restartAfterCrash(downtimeMs = TASK_LEASE_MS) {
+async function restartAfterCrash() {
   expect(await backendExit).toEqual([null, 'SIGKILL']);
-  environment.clock.advanceTime(downtimeMs);
+  environment.clock.advanceTime(TASK_LEASE_MS);
   await startBackendProcess();
 }
 
@@ -149,15 +150,14 @@ test('SIGKILL while a free post is published rolls back the trial and the distri
 
 test('SIGKILL after refundCharge ends in one refund after a restart', async () => {
   const owner = await createTestCompany(environment);
-  await publishTestJob(owner, { premiumBoardIds: [PREMIUM_BOARD.id, REJECTING_BOARD.id] });
-  const [{ jobId }] = await listReceipts(owner);
+  const job = await publishTestJob(owner, { premiumBoardIds: [PREMIUM_BOARD.id, REJECTING_BOARD.id] });
   await waitUntil(async () =>
-    (await owner.api.get(`/jobs/${jobId}`)).distributions.every(({ status }) => status !== 'pending'),
+    (await owner.api.get(`/jobs/${job.id}`)).distributions.every(({ status }) => status !== 'pending'),
   );
   const refundSpy = vi.spyOn(environment.paymentGateway, 'refundCharge');
 
   await setCrashStep('after refundCharge', 72 * millisecondsInHour);
-  await restartAfterCrash(73 * millisecondsInHour);
+  await restartAfterCrash();
 
   await waitForMail(environment, owner.email, /refund/);
   expect(refundSpy).toHaveBeenCalledTimes(2);

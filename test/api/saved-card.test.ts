@@ -13,6 +13,7 @@ import {
   startBillingEnvironment,
 } from '../support/billing-environment';
 import { createTestCompany, VALID_CARD } from '../support/factories';
+import { listTablesContaining } from '../support/table-scan';
 import { createTestMember } from '../support/team-factories';
 
 const MASTERCARD = createCard('5555555555554444');
@@ -119,16 +120,14 @@ test('no card number reaches a response, the database, the logs or the state of 
     );
   }
 
-  const { database } = environment.server.context;
-  const tables = await database.introspection.getTables();
-  const rows = await Promise.all(tables.map(({ name }) => database.selectFrom(name).selectAll().execute()));
   const stateFileNames = (await readdir(environment.stateDirectory)).filter((name) => name.endsWith('.json'));
   const stateFiles = await Promise.all(
     stateFileNames.map((name) => readFile(join(environment.stateDirectory, name), 'utf8')),
   );
-  const storedText = JSON.stringify([responseBodies, rows, logLines, stateFiles]);
+  const storedText = JSON.stringify([responseBodies, logLines, stateFiles]);
 
-  expect(JSON.stringify(rows)).toContain('"last4":"0119"');
+  expect(await listTablesContaining(environment, '"0119"')).toEqual(['payment_methods', 'postings']);
+  expect(await listTablesContaining(environment, ...cardNumbers)).toEqual([]);
   expect(logLines.join()).toContain('/billing/card');
   expect(cardNumbers.filter((number) => storedText.includes(number))).toEqual([]);
 });

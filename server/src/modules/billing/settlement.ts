@@ -1,6 +1,7 @@
 import { calculateTrialEndsAt, type FailureReason } from '@hirebell/contracts/billing';
 import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
+import { formatMoney } from '@hirebell/contracts/money';
 
 import type { ChargeResult } from '../../adapters/payment-gateway';
 import type { Context } from '../../context';
@@ -10,6 +11,7 @@ import { lockCompanyRow, lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { indexJob } from '../../search/job-index';
 import { createDistributions } from '../boards/distributions';
+import { recordJobEvent } from '../jobs/job-events';
 import type { JobRow } from '../jobs/job-rows';
 import { listPostingLines, type PostingRow } from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
@@ -58,6 +60,8 @@ async function publishJob(
   await indexJob(transaction, job.id);
   await createDistributions(transaction, job.id, paidBoardIds);
   if (paidBoardIds.length > 0) await enqueuePremiumBoardAudit(transaction, posting.id);
+  const detail = posting.total > 0 ? `Paid ${formatMoney(posting.total, posting.currency)}` : 'No charge';
+  await recordJobEvent(transaction, job.id, 'posted', detail);
 
   await database
     .insertInto('receipts')
