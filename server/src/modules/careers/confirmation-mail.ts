@@ -1,7 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../../context';
-import { consumeRateLimit } from '../../http/rate-limit';
+import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
 import { getJobPageUrl } from '../../urls';
 import { enqueueNoticeMail } from '../notifications/mail';
 import type { PublicJob } from './public-jobs';
@@ -11,6 +12,22 @@ export const CONFIRMATION_LIMITS = {
   recipient: { name: 'careers.confirmations_per_recipient', maxCount: 20, windowMs: millisecondsInDay },
   company: { name: 'careers.confirmations_per_company', maxCount: 1000, windowMs: millisecondsInDay },
 };
+
+// An exceeded limit is rechecked once a minute, so that a burst of applications does not queue on its counter's row.
+const recheckTimesMs = new LRUCache<string, number>({ max: 1000 });
+
+async function consumeMailLimits(context: Context, counters: [limit: RateLimit, subject: string][]): Promise<boolean> {
+  const nowMs = context.clock.now().getTime();
+  const keyedCounters = counters.map(([limit, subject]) => ({ limit, subject, key: `${limit.name}:${subject}` }));
+  if (keyedCounters.some(({ key }) => nowMs < (recheckTimesMs.get(key) ?? 0))) return false;
+
+  for (const { limit, subject, key } of keyedCounters) {
+    if (await consumeRateLimit(context, limit, subject)) continue;
+    recheckTimesMs.set(key, nowMs + millisecondsInMinute);
+    return false;
+  }
+  return true;
+}
 
 /**
  * Anyone can type any address into the form, so the mail repeats none of the typed text, and past a limit the
@@ -22,10 +39,11 @@ export async function enqueueConfirmationMail(
   email: string,
   ipAddress: string,
 ): Promise<void> {
-  const isWithinLimits =
-    (await consumeRateLimit(context, CONFIRMATION_LIMITS.address, ipAddress)) &&
-    (await consumeRateLimit(context, CONFIRMATION_LIMITS.recipient, email)) &&
-    (await consumeRateLimit(context, CONFIRMATION_LIMITS.company, job.companyId));
+  const isWithinLimits = await consumeMailLimits(context, [
+    [CONFIRMATION_LIMITS.address, ipAddress],
+    [CONFIRMATION_LIMITS.recipient, email],
+    [CONFIRMATION_LIMITS.company, job.companyId],
+  ]);
   if (!isWithinLimits) return;
 
   await enqueueNoticeMail(context, {

@@ -56,7 +56,8 @@ function createIndexScan(terms: ReturnType<typeof parseSearchTerms>, companyId: 
         AND ${alias}.expiresAt = firstTerm.expiresAt AND ${alias}.jobId = firstTerm.jobId`;
     });
     return {
-      tables: sql`job_search_terms firstTerm ${sql.join(termJoins, sql` `)} STRAIGHT_JOIN jobs ON jobs.id = firstTerm.jobId`,
+      tables: sql`job_search_terms firstTerm ${sql.join(termJoins, sql` `)}
+        STRAIGHT_JOIN jobs FORCE INDEX (PRIMARY) ON jobs.id = firstTerm.jobId`,
       range: sql`firstTerm.field = ${firstTerm.field} AND firstTerm.term = ${firstTerm.term} AND firstTerm.expiresAt > ${now}`,
       timeColumn: sql.ref('firstTerm.expiresAt'),
       idColumn: sql.ref('firstTerm.jobId'),
@@ -96,10 +97,11 @@ async function listLiveJobs(
     );
   }
 
+  // Without FORCE INDEX, a small table is joined through a buffer, which loses the order and sorts every match.
   const { rows } = await sql<JobCardRow & { sortTime: Date }>`
     SELECT jobs.id, title, location, remote, employmentType, payMin, payMax, payPeriod, jobs.currency, postedAt,
       name AS companyName, slug AS companySlug, companyId, logoId, timeZone, ${timeColumn} AS sortTime
-    FROM ${tables} STRAIGHT_JOIN companies ON companies.id = jobs.companyId
+    FROM ${tables} STRAIGHT_JOIN companies FORCE INDEX (PRIMARY) ON companies.id = jobs.companyId
     WHERE ${sql.join(conditions, sql` AND `)}
     ORDER BY ${timeColumn} DESC, ${idColumn} DESC
     LIMIT ${PAGE_SIZE + 1}`.execute(database);
