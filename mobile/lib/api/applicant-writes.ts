@@ -108,14 +108,14 @@ export const applicantReadWrite = defineWrite({
 
 const notePayloadSchema = z.object({ applicantId: z.string(), applicantName: z.string(), noteId: z.string() });
 
-function getNoteOrderingKey({ applicantId }: { applicantId: string }): string {
+function getNoteOrderingKey(applicantId: string): string {
   return `applicant-notes:${applicantId}`;
 }
 
 export const noteWrite = defineWrite({
   type: 'applicant.note',
   payloadSchema: notePayloadSchema.extend({ body: z.string() }),
-  getOrderingKey: getNoteOrderingKey,
+  getOrderingKey: ({ applicantId }) => getNoteOrderingKey(applicantId),
   async send({ applicantId, noteId, body }) {
     const url = `/applicants/${applicantId}/notes`;
     const note = await requestJson(noteSchema, { method: 'POST', url, data: { id: noteId, body } });
@@ -127,7 +127,7 @@ export const noteWrite = defineWrite({
 export const noteDeletionWrite = defineWrite({
   type: 'applicant.note_deletion',
   payloadSchema: notePayloadSchema,
-  getOrderingKey: getNoteOrderingKey,
+  getOrderingKey: ({ applicantId }) => getNoteOrderingKey(applicantId),
   async send({ applicantId, noteId }) {
     await sendRequest({ method: 'DELETE', url: `/applicants/${applicantId}/notes/${noteId}` });
     await replaceCachedNote(applicantId, noteId, []);

@@ -1,0 +1,141 @@
+import { MAX_SEARCH_LENGTH, type ApplicantCriteria } from '@hirebell/contracts/applicants';
+import { formatElapsedTime } from '@hirebell/contracts/dates';
+import { formatCount, truncateText } from '@hirebell/contracts/text';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ApplicantRow } from '@/components/applicants/applicant-row';
+import { ApplicantFilterChips } from '@/components/applicants/filter-chips';
+import { NoApplicantsState, NoMatchesState } from '@/components/applicants/list-empty-states';
+import { ApplicantListMenu } from '@/components/applicants/list-menu';
+import { SelectionActions } from '@/components/applicants/selection-actions';
+import { StageTabs } from '@/components/applicants/stage-tabs';
+import { useApplicantList } from '@/components/applicants/use-applicant-list';
+import { useApplicantSelection } from '@/components/applicants/use-applicant-selection';
+import { NavigationHeader } from '@/components/navigation/headers';
+import { AppButton } from '@/components/ui/app-button';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { SkeletonCards } from '@/components/ui/skeleton';
+import { useMembership } from '@/context/session-provider';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useJob } from '@/hooks/use-job';
+import { useRefresh } from '@/hooks/use-refresh';
+import { useServerTime } from '@/hooks/use-server-time';
+import { CLEARED_FILTERS, formatCriteriaParams, parseCriteriaParams } from '@/lib/applicants/criteria';
+import { spacing } from '@/lib/theme/metrics';
+
+function changeCriteria(changes: Partial<ApplicantCriteria>): void {
+  router.setParams(formatCriteriaParams(changes));
+}
+
+export default function ApplicantListRoute() {
+  const params = useLocalSearchParams<{ jobId: string }>();
+  const { jobId } = params;
+  const { timeZone } = useMembership().company;
+  const now = useServerTime();
+  const { job } = useJob(jobId);
+
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(truncateText(searchText.trim(), MAX_SEARCH_LENGTH)) || undefined;
+  const criteria = { ...parseCriteriaParams(params), search };
+  const list = useApplicantList(jobId, criteria);
+  const selection = useApplicantSelection(list);
+  const refresh = useRefresh(list.refetchList);
+  const hasApplicants = list.counts?.total !== 0 || list.applicants.length > 0;
+  const selectedCount = selection.applicants.length;
+  const isAllSelected = selectedCount > 0 && selectedCount === list.applicants.length;
+
+  function clearFilters(): void {
+    setSearchText('');
+    changeCriteria(CLEARED_FILTERS);
+  }
+
+  function openApplicant(applicantId: string): void {
+    router.push({
+      pathname: '/applicants/[applicantId]',
+      params: { ...formatCriteriaParams(criteria), applicantId, jobId },
+    });
+  }
+
+  function renderEmptyState() {
+    if (list.isAwaitingResults) return <SkeletonCards />;
+    return hasApplicants ? <NoMatchesState onClear={clearFilters} /> : <NoApplicantsState job={job} />;
+  }
+
+  const headerActions = selection.isActive ? (
+    <AppButton
+      compact
+      variant="text"
+      label={isAllSelected ? 'None' : 'All'}
+      aria-label={isAllSelected ? 'Select none' : 'Select all'}
+      onPress={isAllSelected ? selection.selectNone : selection.selectAll}
+    />
+  ) : (
+    <>
+      <RefreshButton {...refresh} />
+      <ApplicantListMenu {...{ jobId, hasApplicants }} jobTitle={job?.title ?? 'Job'} onSelect={selection.selectNone} />
+    </>
+  );
+
+  const header = (
+    <NavigationHeader
+      title={selection.isActive ? `${selectedCount} selected` : 'Applicants'}
+      subtitle={job?.title}
+      fallbackHref={`/jobs/${jobId}`}
+      onBack={selection.isActive ? selection.endSelection : undefined}
+      actions={headerActions}
+    >
+      {hasApplicants && (
+        <>
+          <SearchField label="Name, email or phone" value={searchText} onChangeText={setSearchText} />
+          <StageTabs counts={list.counts} value={criteria.stage} onChange={(stage) => changeCriteria({ stage })} />
+        </>
+      )}
+    </NavigationHeader>
+  );
+
+  const listHeader = hasApplicants ? (
+    <Column gap="md" style={styles.listHeader}>
+      <ApplicantFilterChips criteria={criteria} counts={list.counts} onChange={changeCriteria} />
+      {list.partialCacheSize > 0 && (
+        <Notice
+          tone="info"
+          text={`Until you’re back online, this list covers only the ${formatCount(list.partialCacheSize, 'applicant')} saved on this device.`}
+        />
+      )}
+    </Column>
+  ) : null;
+
+  return (
+    <Screen header={header} scrollable={false}>
+      <PagedList
+        {...refresh}
+        query={list.query}
+        data={list.applicants}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={listHeader}
+        emptyState={renderEmptyState()}
+        renderItem={({ item }) => (
+          <ApplicantRow
+            applicant={item}
+            appliedText={formatElapsedTime(item.appliedAt, now, timeZone)}
+            isSelected={selection.isSelected(item.id)}
+            onOpen={openApplicant}
+            onToggle={selection.toggleApplicant}
+          />
+        )}
+      />
+      <SelectionActions jobId={jobId} selection={selection} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,114 @@
+import { formatAverageRating, STAGE_LABELS, type ApplicantSummary } from '@hirebell/contracts/applicants';
+import { View } from 'react-native';
+
+import { AppIcon } from '@/components/ui/app-icon';
+import { AppText } from '@/components/ui/app-text';
+import { SelectionMark } from '@/components/ui/choice-row';
+import { StarIcon } from '@/components/ui/icons';
+import { InitialsAvatar } from '@/components/ui/initials-avatar';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Touchable } from '@/components/ui/touchable';
+import { createStylesHook } from '@/lib/theme/colors';
+import { radii, spacing } from '@/lib/theme/metrics';
+
+import { StagePill } from './stage-pill';
+
+const AVATAR_SIZE = 44;
+
+interface ApplicantRowProps {
+  applicant: ApplicantSummary;
+  appliedText: string;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onOpen(applicantId: string): void;
+  onToggle(applicantId: string): void;
+}
+
+export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onToggle }: ApplicantRowProps) {
+  const styles = useStyles();
+  const { id, name, unread, stage, sourceName, averageRating } = applicant;
+  const isSelecting = isSelected !== undefined;
+  const ratingText = averageRating !== null && formatAverageRating(averageRating);
+  const labelParts = [
+    name,
+    unread && 'unread',
+    STAGE_LABELS[stage],
+    appliedText,
+    sourceName,
+    ratingText && `rated ${ratingText}`,
+  ];
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'link'}
+      aria-checked={isSelected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => (isSelecting ? onToggle(id) : onOpen(id))}
+      onLongPress={() => onToggle(id)}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      <View style={styles.leading}>
+        {isSelecting ? (
+          <SelectionMark role="checkbox" checked={isSelected} />
+        ) : (
+          <InitialsAvatar name={name} size={AVATAR_SIZE} />
+        )}
+        {unread && !isSelecting && <View style={styles.unreadDot} />}
+      </View>
+      <Column fill gap="xs">
+        <Row>
+          <AppText variant="cardTitle" weight={unread ? 'bold' : 'medium'} numberOfLines={2} style={flexStyles.fill}>
+            {name}
+          </AppText>
+          <StagePill stage={stage} />
+        </Row>
+        <Row gap="xs">
+          <AppText
+            variant="metadata"
+            weight="regular"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={flexStyles.fill}
+          >
+            {`${appliedText} · ${sourceName}`}
+          </AppText>
+          {ratingText && (
+            <>
+              <AppIcon icon={StarIcon} size={14} color="star" weight="fill" />
+              <AppText variant="metadata" weight="semibold">
+                {ratingText}
+              </AppText>
+            </>
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg - 1,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  selectedRow: { borderColor: colors.primary },
+  leading: { width: AVATAR_SIZE, alignItems: 'center' },
+  unreadDot: {
+    position: 'absolute',
+    top: -2,
+    left: -2,
+    width: 16,
+    height: 16,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,113 @@
+import type { Applicant } from '@hirebell/contracts/applicants';
+import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { DocumentPreview } from '@/components/documents/document-preview';
+import { AppIcon } from '@/components/ui/app-icon';
+import { AppText } from '@/components/ui/app-text';
+import {
+  BriefcaseIcon,
+  CopyIcon,
+  EnvelopeSimpleIcon,
+  FileIcon,
+  PhoneIcon,
+  WarningIcon,
+  type IconComponent,
+} from '@/components/ui/icons';
+import { Column } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { showToast } from '@/components/ui/toast';
+import { useMembership } from '@/context/session-provider';
+import { spacing } from '@/lib/theme/metrics';
+
+import { AnswerList } from './answer-list';
+import { EarlierSubmissions } from './earlier-submissions';
+import { StagePill } from './stage-pill';
+
+function CopyableRow({ icon, text }: { icon: IconComponent; text: string }) {
+  async function copyText(): Promise<void> {
+    showToast((await setStringAsync(text)) ? 'Copied.' : 'This device didn’t allow copying.');
+  }
+  return (
+    <ListRow
+      icon={icon}
+      label={text}
+      aria-label={`Copy ${text}`}
+      trailing={<AppIcon icon={CopyIcon} size={18} />}
+      onPress={() => void copyText()}
+    />
+  );
+}
+
+/** Everything that the candidate sent. */
+export function ApplicationTab({ applicant }: { applicant: Applicant }) {
+  const { timeZone } = useMembership().company;
+  const { email, formattedPhone, answers, coverLetter, resume, resumeTooLarge, earlierSubmissions, otherApplications } =
+    applicant;
+
+  return (
+    <Column gap="xl">
+      {earlierSubmissions.length > 0 && (
+        <Notice
+          tone="info"
+          text={`This email address applied again on ${formatDateTime(applicant.submittedAt, timeZone)}. What it sent earlier is at the end.`}
+        />
+      )}
+      <ListGroup caption="Contact">
+        <CopyableRow icon={EnvelopeSimpleIcon} text={email} />
+        {formattedPhone && <CopyableRow icon={PhoneIcon} text={formattedPhone} />}
+      </ListGroup>
+      {answers.length > 0 && (
+        <ListGroup caption="Answers">
+          <Column gap="md" style={styles.cardContent}>
+            <AnswerList answers={answers} />
+          </Column>
+        </ListGroup>
+      )}
+      <ListGroup caption="Résumé">
+        {resumeTooLarge && (
+          <ListRow
+            icon={WarningIcon}
+            tone="warning"
+            label="Résumé too large"
+            description={`The ${resume ? 'newest ' : ''}file was over 10 MB. Send a message to ask for a smaller one.`}
+          />
+        )}
+        {resume && <DocumentPreview document={resume} />}
+        {!resume && !resumeTooLarge && <ListRow icon={FileIcon} tone="neutral" label="No résumé" />}
+      </ListGroup>
+      {coverLetter && (
+        <ListGroup caption="Cover letter">
+          <AppText selectable style={[styles.cardContent, styles.coverLetter]}>
+            {coverLetter}
+          </AppText>
+        </ListGroup>
+      )}
+      {otherApplications.length > 0 && (
+        <ListGroup caption="Other applications">
+          {otherApplications.map(({ applicantId, jobTitle, appliedAt, stage }) => (
+            <ListRow
+              key={applicantId}
+              icon={BriefcaseIcon}
+              tone="info"
+              label={jobTitle}
+              description={`Applied ${formatDate(appliedAt, timeZone)}`}
+              trailing={<StagePill stage={stage} />}
+              onPress={() => router.push(`/applicants/${applicantId}`)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {earlierSubmissions.length > 0 && <EarlierSubmissions submissions={earlierSubmissions} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardContent: { padding: spacing.lg },
+  coverLetter: { lineHeight: 22 },
+});

@@ -1,0 +1,48 @@
+import type { Job } from '@hirebell/contracts/jobs';
+import { isEndedStatus } from '@hirebell/contracts/live-window';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { ShareJobSheet } from '@/components/share/share-job-sheet';
+import { EmptyState } from '@/components/ui/empty-state';
+import { MagnifyingGlassIcon, ShareNetworkIcon, UsersIcon } from '@/components/ui/icons';
+
+export function NoApplicantsState({ job }: { job: Job | undefined }) {
+  const [isSharing, setIsSharing] = useState(false);
+  const illustration = <SpotIllustration icon={UsersIcon} />;
+
+  if (job && isEndedStatus(job.status)) {
+    return (
+      <EmptyState
+        illustration={illustration}
+        title="No one applied this round"
+        text="Showing the pay and the hours often helps. You can improve the ad and post it again."
+        action={{ label: 'View job', variant: 'secondary', onPress: () => router.dismissTo(`/jobs/${job.id}`) }}
+      />
+    );
+  }
+  const shareAction = { label: 'Share job', icon: ShareNetworkIcon, onPress: () => setIsSharing(true) };
+  return (
+    <>
+      <EmptyState
+        illustration={illustration}
+        title="No applicants yet – boards can take up to a day"
+        text="Meanwhile, send the link to your regulars or put a flyer in the window."
+        action={job?.status === 'live' ? shareAction : undefined}
+      />
+      {job && <ShareJobSheet job={job} visible={isSharing} onClose={() => setIsSharing(false)} />}
+    </>
+  );
+}
+
+export function NoMatchesState({ onClear }: { onClear(): void }) {
+  return (
+    <EmptyState
+      illustration={<SpotIllustration icon={MagnifyingGlassIcon} />}
+      title="No matches"
+      text="Try another search or fewer filters."
+      action={{ label: 'Clear filters', variant: 'secondary', onPress: onClear }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { AppIconButton } from '@/components/ui/app-icon-button';
+import { CheckSquareIcon, DotsThreeIcon, ExportIcon, UserPlusIcon } from '@/components/ui/icons';
+import { showToast } from '@/components/ui/toast';
+import { exportApplicants } from '@/lib/api/applicants';
+import { getErrorText } from '@/lib/api/error-text';
+
+interface ApplicantListMenuProps {
+  jobId: string;
+  jobTitle: string;
+  hasApplicants: boolean;
+  onSelect(): void;
+}
+
+export function ApplicantListMenu({ jobId, jobTitle, hasApplicants, onSelect }: ApplicantListMenuProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const exportMutation = useMutation({
+    mutationFn: () => exportApplicants(jobId, jobTitle),
+    onError: (error) => showToast(getErrorText(error)),
+  });
+
+  return (
+    <>
+      <AppIconButton
+        icon={DotsThreeIcon}
+        label="More actions"
+        color="onSurface"
+        loading={exportMutation.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        title="Applicants"
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          hasApplicants && {
+            icon: CheckSquareIcon,
+            label: 'Select applicants',
+            description: 'Change the stage of several, or message them',
+            onPress: onSelect,
+          },
+          {
+            icon: UserPlusIcon,
+            label: 'Add a walk-in',
+            description: 'Someone who applied in person or by phone',
+            onPress: () => router.push(`/jobs/${jobId}/add-applicant`),
+          },
+          hasApplicants && {
+            icon: ExportIcon,
+            label: 'Export all as CSV',
+            description: 'A spreadsheet with answers, ratings and notes',
+            onPress: () => exportMutation.mutate(),
+          },
+        ]}
+      />
+    </>
+  );
+}

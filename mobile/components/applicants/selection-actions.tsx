@@ -1,0 +1,48 @@
+import { STAGE_LABELS } from '@hirebell/contracts/applicants';
+import { formatCount } from '@hirebell/contracts/text';
+import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BulkMessageSheet } from '@/components/messages/bulk-message-sheet';
+import { AppButton } from '@/components/ui/app-button';
+import { flexStyles, Row } from '@/components/ui/layout';
+import { showToast } from '@/components/ui/toast';
+import { createStylesHook } from '@/lib/theme/colors';
+import { spacing } from '@/lib/theme/metrics';
+
+import { StageSheet } from './stage-sheet';
+import type { ApplicantSelection } from './use-applicant-selection';
+
+/** The bottom bar of selection mode. It stays mounted afterwards, because the sheet for a hire opens then. */
+export function SelectionActions({ jobId, selection }: { jobId: string; selection: ApplicantSelection }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [openSheet, setOpenSheet] = useState<'stage' | 'message'>();
+  const { applicants, endSelection } = selection;
+  const sheetProps = { jobId, applicants, onClose: () => setOpenSheet(undefined) };
+  const buttonProps = { disabled: applicants.length === 0, style: flexStyles.fill };
+
+  return (
+    <>
+      {selection.isActive && (
+        <Row style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
+          <AppButton {...buttonProps} variant="secondary" label="Message" onPress={() => setOpenSheet('message')} />
+          <AppButton {...buttonProps} label="Change stage" onPress={() => setOpenSheet('stage')} />
+        </Row>
+      )}
+      <StageSheet
+        {...sheetProps}
+        visible={openSheet === 'stage'}
+        onChanged={(stage) => {
+          showToast(`Moved ${formatCount(applicants.length, 'applicant')} to ${STAGE_LABELS[stage]}.`);
+          endSelection();
+        }}
+      />
+      <BulkMessageSheet {...sheetProps} visible={openSheet === 'message'} onSent={endSelection} />
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,74 @@
+import { STAGE_LABELS, stageSchema, type ApplicantCounts, type Stage } from '@hirebell/contracts/applicants';
+import { formatInteger } from '@hirebell/contracts/text';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { StatusPill } from '@/components/ui/status-pill';
+import { Touchable } from '@/components/ui/touchable';
+import { createStylesHook } from '@/lib/theme/colors';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
+
+interface StageTabsProps {
+  counts: ApplicantCounts | undefined;
+  /** Undefined selects "All". */
+  value: Stage | undefined;
+  onChange(stage: Stage | undefined): void;
+}
+
+/** The last row of a header: it extends over the header's side and bottom padding. */
+export function StageTabs({ counts, value, onChange }: StageTabsProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
+      <View role="tablist" aria-label="Stage" style={styles.tabs}>
+        {[undefined, ...stageSchema.options].map((stage) => {
+          const isSelected = stage === value;
+          const count = stage ? counts?.stages[stage] : counts?.total;
+          return (
+            <Touchable
+              key={stage ?? 'all'}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(stage)}
+              style={styles.tab}
+            >
+              <AppText variant="label" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
+                {stage ? STAGE_LABELS[stage] : 'All'}
+              </AppText>
+              {count !== undefined && (
+                <StatusPill tone={isSelected ? 'primary' : 'neutral'} label={formatInteger(count)} />
+              )}
+              {isSelected && <View style={styles.indicator} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollView: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm, marginBottom: -spacing.md },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  tab: {
+    minHeight: MIN_TOUCH_SIZE + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+  },
+  indicator: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: 0,
+    height: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,39 @@
+import type { ApplicantCriteria } from '@hirebell/contracts/applicants';
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
+import { createApplicantCountsQuery, createApplicantListQuery } from '@/lib/api/applicants';
+import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
+import { matchesFilters } from '@/lib/applicants/criteria';
+import { useQueuedApplicantChanges } from '@/lib/applicants/queued-changes';
+import { useIsOnline } from '@/lib/offline/connectivity';
+
+import { useLoadedApplicants } from './use-loaded-applicants';
+
+/** Returns a job's applicants and counts with queued changes applied. Offline, it filters the cached applicants. */
+export function useApplicantList(jobId: string, criteria: ApplicantCriteria) {
+  const isOnline = useIsOnline();
+  const { applyToApplicant, applyToCounts } = useQueuedApplicantChanges();
+  const countsQuery = useScreenQuery(createApplicantCountsQuery(jobId));
+  const query = useScreenInfiniteQuery({
+    ...createApplicantListQuery(jobId, criteria),
+    placeholderData: keepPreviousData,
+    // A refetch requests every loaded page, so this keeps the request rate constant.
+    refetchInterval: ({ state }) => POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
+  });
+  const loadedApplicants = useLoadedApplicants(jobId, criteria, query.data);
+  const counts = countsQuery.data && applyToCounts(jobId, countsQuery.data);
+
+  return {
+    query,
+    counts,
+    applicants: loadedApplicants.map(applyToApplicant).filter((applicant) => matchesFilters(applicant, criteria)),
+    /** True while an empty list does not yet show whether the job or only the result is empty. */
+    isAwaitingResults: isOnline && (query.isPlaceholderData || countsQuery.isLoading),
+    /** Offline, how many applicants were searched, when that is not all of them. */
+    partialCacheSize: !isOnline && counts && loadedApplicants.length < counts.total ? loadedApplicants.length : 0,
+    refetchList: () => Promise.all([query.refetch(), countsQuery.refetch()]),
+  };
+}
+
+export type ApplicantList = ReturnType<typeof useApplicantList>;

@@ -1,0 +1,56 @@
+import {
+  applicantCriteriaSchema,
+  type ApplicantCriteria,
+  type ApplicantSort,
+  type ApplicantSummary,
+} from '@hirebell/contracts/applicants';
+import { normalizeSearchText } from '@hirebell/contracts/text';
+
+export const DEFAULT_CRITERIA: ApplicantCriteria = { sort: 'newest' };
+
+export const CLEARED_FILTERS = {
+  stage: undefined,
+  minRating: undefined,
+  sourceBoardId: undefined,
+  hasCoverLetter: undefined,
+  unread: undefined,
+  search: undefined,
+} satisfies Record<Exclude<keyof ApplicantCriteria, 'sort'>, undefined>;
+
+/** The criteria are route parameters, so that they survive a reload and reach the detail screen. */
+export function parseCriteriaParams(params: unknown): ApplicantCriteria {
+  return applicantCriteriaSchema.safeParse(params).data ?? DEFAULT_CRITERIA;
+}
+
+export function formatCriteriaParams(criteria: Partial<ApplicantCriteria>): Record<string, string | undefined> {
+  return Object.fromEntries(Object.entries(criteria).map(([name, value]) => [name, value?.toString()]));
+}
+
+/** Checks every filter except the search. */
+export function matchesFilters(applicant: ApplicantSummary, criteria: ApplicantCriteria): boolean {
+  return (
+    (applicant.averageRating ?? 0) >= (criteria.minRating ?? 0) &&
+    (['stage', 'sourceBoardId', 'hasCoverLetter', 'unread'] as const).every(
+      (name) => criteria[name] === undefined || criteria[name] === applicant[name],
+    )
+  );
+}
+
+function compareByDate(first: ApplicantSummary, second: ApplicantSummary): number {
+  return Date.parse(first.appliedAt) - Date.parse(second.appliedAt);
+}
+
+const COMPARATORS: Record<ApplicantSort, typeof compareByDate> = {
+  newest: (first, second) => compareByDate(second, first),
+  oldest: compareByDate,
+  rating: (first, second) => (second.averageRating ?? 0) - (first.averageRating ?? 0) || compareByDate(second, first),
+  name: (first, second) => first.name.localeCompare(second.name),
+};
+
+/** Searches and sorts cached applicants while the server is unreachable. */
+export function searchAndSortLocally(applicants: ApplicantSummary[], criteria: ApplicantCriteria): ApplicantSummary[] {
+  const words = normalizeSearchText(criteria.search ?? '').split(' ');
+  return applicants
+    .filter(({ name, email }) => words.every((word) => normalizeSearchText(`${name} ${email}`).includes(word)))
+    .sort(COMPARATORS[criteria.sort]);
+}
