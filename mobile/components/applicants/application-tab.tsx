@@ -35,7 +35,8 @@ function CopyableRow({ icon, text }: { icon: IconComponent; text: string }) {
   return (
     <ListRow
       icon={icon}
-      label={text}
+      // Lets a long address wrap at the at sign.
+      label={text.replace('@', '\u200b@')}
       aria-label={`Copy ${text}`}
       trailing={<AppIcon icon={CopyIcon} size={18} />}
       onPress={() => void copyText()}
@@ -54,7 +55,7 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
       {earlierSubmissions.length > 0 && (
         <Notice
           tone="info"
-          text={`This email address applied again on ${formatDateTime(applicant.submittedAt, timeZone)}. What it sent earlier is at the end.`}
+          text={`This application was updated on ${formatDateTime(applicant.submittedAt, timeZone)}. Earlier submissions are kept below.`}
         />
       )}
       <ListGroup caption="Contact">

@@ -11,6 +11,11 @@ function usePendingPayloads<Payload>(definition: WriteDefinition<Payload>): Payl
   return useQueuedWrites(definition).flatMap(({ payload, failure }) => (failure ? [] : [payload]));
 }
 
+/** Counts the applicants that the user has opened but that the server still counts as unread. */
+export function useQueuedReadCount(jobId?: string): number {
+  return usePendingPayloads(applicantReadWrite).filter((mark) => !jobId || mark.jobId === jobId).length;
+}
+
 /** Returns functions that apply this device's queued stages, ratings and read marks to the server's data. */
 export function useQueuedApplicantChanges() {
   const stageChanges = usePendingPayloads(stageWrite);

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { ResumeField } from '@/components/applicants/resume-field';
-import { UnsavedChangesGuard } from '@/components/company/unsaved-changes-guard';
+import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -86,7 +86,7 @@ export default function AddApplicantRoute() {
         onSubmitEditing={submitForm}
       />
       <ResumeField value={resume} onChange={setResume} />
-      <UnsavedChangesGuard hasChanges={(isDirty || resume !== null) && !savedApplicantId} />
+      <DiscardChangesSheet hasChanges={(isDirty || resume !== null) && !savedApplicantId} />
     </Screen>
   );
 }
