@@ -1,4 +1,4 @@
-import { createHttpBoardClient, MAX_CONCURRENT_REQUESTS_PER_BOARD } from '@hirebell/server/adapters/board-client';
+import { MAX_CONCURRENT_REQUESTS_PER_BOARD } from '@hirebell/server/adapters/board-client';
 import { deliverDistributionTask } from '@hirebell/server/modules/boards/delivery-task';
 import { QUEUE_CONCURRENCY } from '@hirebell/server/tasks/queues';
 import { enqueueTasks } from '@hirebell/server/tasks/task';
@@ -24,8 +24,6 @@ import { waitForIdleTasks, waitUntil } from '../support/wait';
 const [boardId, otherBoardId] = STANDARD_BOARD_IDS;
 const [premiumBoardId, unpaidBoardId] = PREMIUM_BOARD_IDS;
 const SMALL_CATALOG_IDS = [...STANDARD_BOARD_IDS, ...PREMIUM_BOARD_IDS];
-/** Longer than any test, so that only the concurrency limit can free the queue. */
-const LONG_TIMEOUT_MS = 600_000;
 
 let environment;
 let owner;
@@ -65,8 +63,7 @@ describe('with the whole catalog', () => {
   });
 
   test('a job goes live on every standard board and its paid premium board while one board hangs', async () => {
-    const boardClient = createHttpBoardClient(environment.clock, LONG_TIMEOUT_MS);
-    await restrictCatalog(environment, [...environment.boards.catalog.keys()], { boardClient });
+    await disableBoardTimeout(environment);
     const job = await runWithHangingBoards(environment, [boardId], () =>
       publishTestJob(owner, { premiumBoardIds: [premiumBoardId] }),
     );
@@ -205,8 +202,7 @@ describe('with a small catalog', () => {
   );
 
   test('a hanging board with a backlog larger than the queue does not block the other boards', async () => {
-    const boardClient = createHttpBoardClient(environment.clock, LONG_TIMEOUT_MS);
-    await restrictCatalog(environment, SMALL_CATALOG_IDS, { boardClient });
+    await disableBoardTimeout(environment, SMALL_CATALOG_IDS);
     const initialCount = environment.boards.getRequestCount(boardId);
     const backlog = Array.from({ length: QUEUE_CONCURRENCY.boards * 2 }, () => ({
       jobId: crypto.randomUUID(),

@@ -3,7 +3,13 @@ import { formatDateTime } from '@hirebell/contracts/dates';
 
 import { REJECTION_REASON } from '../../dev/boards/fake-boards';
 import { createTestApplicant } from '../support/applicant-factories';
-import { findAd, listShownTitles, resetResponseModes, STANDARD_BOARD_IDS } from '../support/board-support';
+import {
+  disableBoardTimeout,
+  findAd,
+  listShownTitles,
+  resetResponseModes,
+  STANDARD_BOARD_IDS,
+} from '../support/board-support';
 import { createTestCompany, createTestDraft, publishTestJob, VALID_CARD } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
 import { waitForIdleTasks, waitForMail } from '../support/wait';
@@ -43,6 +49,7 @@ test('Acceptance check 6: an edited title updates, and each board goes from pend
   page,
   environment,
 }) => {
+  await disableBoardTimeout(environment);
   const { owner, job } = await createLiveJob(environment);
   environment.boards.setResponseMode('alderway-jobs', 'hanging');
   environment.boards.setResponseMode('alderway-careers', 'rejecting');
@@ -55,8 +62,6 @@ test('Acceptance check 6: an edited title updates, and each board goes from pend
 
   await page.getByRole('button', { name: /^Live on \d+ of 122 boards/ }).click();
   await page.getByRole('searchbox', { name: 'Search boards' }).fill(' ALDER ');
-  // Restarts the request's timeout, however long the steps above took.
-  await owner.api.patch('/boards/distribute', { jobId: job.id, boardIds: ['alderway-jobs'] });
   await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Pending');
   environment.boards.setResponseMode('alderway-jobs', 'ok');
   await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Live');
@@ -113,6 +118,7 @@ test('hiring again from the expiry email takes three taps', async ({ page, envir
   await page.getByRole('button', { name: /^Previous round/ }).click();
   await expect(page.getByRole('button', { name: /^Next round/ })).toContainText('Live');
   await expect(page.getByRole('list', { name: 'Timeline' })).toContainText('Reposted');
+  await expect(getButton(page, 'Current round')).toBeVisible();
 
   await page.getByRole('button', { name: /^Results/ }).click();
   await expect(page.getByRole('img', { name: /^Applicants per day/ })).toBeVisible();
@@ -147,15 +153,14 @@ test('the owner closes a job after a warning that there is no refund, and a memb
 
 test('a draft opens its editor, and a pending payment turns live without a reload', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { card: { ...VALID_CARD, number: '4000000000000119' } });
-  const draft = await createTestDraft(owner, { premiumBoardIds: ['apron-ladle'] });
+  const draft = await createTestDraft(owner);
   await openApp(page, owner, `/jobs/${draft.id}`);
   await expect(getField(page, 'Job title')).toHaveValue(draft.title);
-  await waitForPersistedText(page, draft.id);
 
   // A frozen clock holds back the reconciler.
   environment.clock.freezeTime();
-  await owner.api.post(`/jobs/${draft.id}/checkout`, { postingId: crypto.randomUUID(), expectedTotal: 1500 });
-  await page.goto(`/jobs/${draft.id}`);
+  const job = await publishTestJob(owner, { premiumBoardIds: ['apron-ladle'] });
+  await page.goto(`/jobs/${job.id}`);
   await expect(getVisibleText(page, 'Confirming payment')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Job details' })).toBeVisible();
   await environment.advanceClock(1);

@@ -1,3 +1,5 @@
+import { createHttpBoardClient } from '@hirebell/server/adapters/board-client';
+
 import { waitForIdleTasks, waitUntil } from './wait';
 
 export const STANDARD_BOARD_IDS = ['alderway-jobs', 'brambleton-jobs', 'cobblegate-jobs'];
@@ -11,7 +13,12 @@ export async function restrictCatalog(environment, boardIds, dependencies = {}) 
   await waitForIdleTasks(environment);
 }
 
-export function setResponseModes({ boards }, boardIds, mode) {
+/** Restarts the backend with a request timeout longer than any test, so that a hanging board stays pending. */
+export function disableBoardTimeout(environment, boardIds = [...environment.boards.catalog.keys()]) {
+  return restrictCatalog(environment, boardIds, { boardClient: createHttpBoardClient(environment.clock, 600_000) });
+}
+
+function setResponseModes({ boards }, boardIds, mode) {
   for (const boardId of boardIds) boards.setResponseMode(boardId, mode);
 }
 

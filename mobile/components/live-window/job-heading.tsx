@@ -1,6 +1,5 @@
 import { EMPLOYMENT_TYPE_LABELS, formatJobLocation, type Job } from '@hirebell/contracts/jobs';
 import { formatPayRange } from '@hirebell/contracts/money';
-import { StyleSheet } from 'react-native';
 
 import { JobStatusPill } from '@/components/jobs/job-status-pill';
 import { AppText } from '@/components/ui/app-text';
@@ -19,7 +18,7 @@ export function JobHeading({ job }: { job: Job }) {
       <AppText role="heading" aria-level={2} variant="title">
         {job.title}
       </AppText>
-      <Row wrap gap="md" style={styles.metadata}>
+      <Row wrap gap="md" style={{ rowGap: spacing.xs }}>
         <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
         <IconLabel icon={BriefcaseIcon} label={EMPLOYMENT_TYPE_LABELS[job.employmentType]} />
         {pay && <IconLabel icon={MoneyIcon} label={pay} />}
@@ -27,7 +26,3 @@ export function JobHeading({ job }: { job: Job }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  metadata: { rowGap: spacing.xs },
-});

@@ -1,4 +1,4 @@
-import { formatDateTime } from '@hirebell/contracts/dates';
+import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
 import type { Job } from '@hirebell/contracts/jobs';
 import { ENDING_SOON_DAYS, LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatCount } from '@hirebell/contracts/text';
@@ -20,7 +20,7 @@ const TILE_SIZE = 44;
 /** The time left on a live job, or when an ended job ended. */
 export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) {
   const { company } = useMembership();
-  if (!job.expiresAt) return null;
+  if (!job.postedAt || !job.expiresAt) return null;
   const endTime = formatDateTime(job.closedAt ?? job.expiresAt, company.timeZone);
 
   if (job.daysLeft === null) {
@@ -30,7 +30,7 @@ export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) 
           <IconTile icon={FlagCheckeredIcon} tone="neutral" size={TILE_SIZE} />
           <Column fill>
             <AppText variant="cardTitle">{`Ended ${endTime}`}</AppText>
-            <AppText color="onSurfaceVariant">Your applicants and notes stay here.</AppText>
+            <AppText color="onSurfaceVariant">{`Posted ${formatDate(job.postedAt, company.timeZone)}`}</AppText>
           </Column>
         </Row>
       </SurfaceCard>
