@@ -4,14 +4,17 @@ import { parseArgs } from 'node:util';
 
 import { ConfigurationError, exitWithStartupError } from '@hirebell/server/startup-errors';
 
+import { startAutoApplicants } from './applicants/auto-applicants';
 import { startDevConsole } from './console/console-app';
 import { getDatabaseName } from './database-admin';
 import { startEnvironment } from './environment';
 import { spawnExpo, warmWebBundle } from './expo';
 import { allocatePorts, LOOPBACK_HOST } from './ports';
+import { seedCafe } from './seed/seed-cafe';
+import { TEST_LOGINS } from './seed/test-logins';
 import { projectDirectory, readDevSettings } from './settings';
 
-const { databaseUrl, basePort } = readDevSettings();
+const { databaseUrl, basePort, hasAutoApplicants } = readDevSettings();
 const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' }, 'server-only': { type: 'boolean' } } });
 
 function getLanAddress(): string {
@@ -34,6 +37,16 @@ async function main(): Promise<void> {
     host: flags.lan ? '0.0.0.0' : LOOPBACK_HOST,
     settings: { publicUrl, appUrl },
   });
+  const existingUser = await environment.server.context.database
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (!existingUser) {
+    console.log('Seeding the empty database with a sample café.');
+    await seedCafe(environment, TEST_LOGINS);
+  }
+  const stopAutoApplicants = hasAutoApplicants ? startAutoApplicants(environment) : undefined;
   const devConsole = await startDevConsole(environment);
   console.log(`Backend      ${publicUrl}`);
   console.log(`Job listing  ${publicUrl}/careers`);
@@ -48,7 +61,9 @@ async function main(): Promise<void> {
   let shutdown: Promise<void> | undefined;
   function stopProcess(exitCode: number): void {
     expo?.kill();
-    shutdown ??= Promise.all([devConsole.close(), environment.stop()]).then(() => process.exit(exitCode));
+    shutdown ??= Promise.all([stopAutoApplicants?.(), devConsole.close(), environment.stop()]).then(() =>
+      process.exit(exitCode),
+    );
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopProcess(0));
   if (!expo) return;

@@ -1,26 +1,20 @@
 import type { HttpApp } from '@hirebell/server/server-module';
-import fastify from 'fastify';
+import fastify, { type FastifyError } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
 import type { Environment } from '../environment';
 import { LOOPBACK_HOST } from '../ports';
+import { registerConsolePage } from './console-page';
+import { registerConsoleRoutes } from './console-routes';
 
 export async function startDevConsole(environment: Environment): Promise<HttpApp> {
   const app: HttpApp = fastify({ bodyLimit: 64 * 1024 * 1024, forceCloseConnections: true });
   app.setValidatorCompiler(validatorCompiler);
-
-  app.post('/clock/advance', { schema: { body: z.object({ durationHours: z.number().min(0) }) } }, async (request) => {
-    await environment.advanceClock(request.body.durationHours);
-    return { now: environment.clock.now() };
-  });
-
-  app.get('/mail', () => ({
-    items: environment.smtpSink.mails.map(({ id, to, subject, text }) => ({ id, to, subject, text })),
-    nextCursor: null,
-  }));
-  app.get('/pushes', () => ({ items: environment.pushService.sentPushes, nextCursor: null }));
-
+  app.setErrorHandler((error: FastifyError, _request, reply) =>
+    reply.code(error.statusCode ?? 500).send({ error: { code: error.code, message: error.message } }),
+  );
+  registerConsoleRoutes(app, environment);
+  registerConsolePage(app, environment);
   await app.listen({ host: LOOPBACK_HOST, port: environment.ports.console });
   return app;
 }
