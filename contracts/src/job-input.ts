@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { checkPayRange, jobFieldsSchema, publishableShape, screeningQuestionSchema } from './jobs';
+import { jobFieldsSchema, payRangeCheck, publishableShape, screeningQuestionSchema } from './jobs';
 import { formatMoneyInput, parseMoney } from './money-input';
 
 /** The fields that the editor saves. The server derives the city, region and country from `location`. */
@@ -68,7 +68,7 @@ export function createJobFormSchema(currency: string) {
       ...createPayInputShape(currency),
       screeningQuestions: questionsInputSchema.pipe(publishableShape.screeningQuestions),
     })
-    .superRefine(checkPayRange);
+    .check(payRangeCheck);
 }
 
 export function formatJobInput(content: JobContent): JobInput {

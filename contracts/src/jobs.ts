@@ -91,15 +91,17 @@ export const publishableShape = {
   }),
 };
 
-export function checkPayRange(
-  { payMin, payMax }: Pick<JobFields, 'payMin' | 'payMax'>,
-  context: z.RefinementCtx,
-): void {
-  if (payMin !== null && payMax !== null && payMin > payMax)
-    context.addIssue({ code: 'custom', path: ['payMax'], message: 'The maximum can’t be lower than the minimum.' });
-}
+export const payRangeCheck = z.refine<Pick<JobFields, 'payMin' | 'payMax'>>(
+  ({ payMin, payMax }) => payMin === null || payMax === null || payMin <= payMax,
+  {
+    path: ['payMax'],
+    error: 'The maximum can’t be lower than the minimum.',
+    // By default, an error in an unrelated field can skip this check.
+    when: ({ issues }) => issues.every(({ path }) => path?.[0] && path[0] !== 'payMin' && path[0] !== 'payMax'),
+  },
+);
 
-export const publishableJobSchema = jobFieldsSchema.extend(publishableShape).superRefine(checkPayRange);
+export const publishableJobSchema = jobFieldsSchema.extend(publishableShape).check(payRangeCheck);
 
 export function createDefaultJobFields(company: Pick<Company, 'city' | 'region' | 'country' | 'currency'>): JobFields {
   return {

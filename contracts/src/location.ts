@@ -1,4 +1,6 @@
-import { findRegions, type Region } from './regions';
+import { countries } from 'countries-list';
+
+import { findRegions, hasRegionList, type Region } from './regions';
 import { normalizeSearchText, normalizeSingleLineText, truncateText } from './text';
 
 export interface Locality {
@@ -10,14 +12,14 @@ export interface Locality {
 const MAX_CITY_LENGTH = 80;
 const MAX_REGION_WORDS = 3;
 
-const COUNTRY_CODES = new Map(
-  Object.entries({
-    US: ['us', 'usa', 'united states', 'united states of america'],
-    CA: ['canada'],
-    AU: ['australia'],
-    GB: ['uk', 'united kingdom', 'england', 'scotland', 'wales', 'northern ireland'],
-  }).flatMap(([code, names]) => names.map((name) => [name, code] as const)),
-);
+const COUNTRY_CODES = new Map([
+  ...Object.entries(countries).map(([code, { name }]) => [normalizeSearchText(name), code] as const),
+  ...['us', 'usa', 'united states of america'].map((name) => [name, 'US'] as const),
+  ...['uk', 'england', 'scotland', 'wales', 'northern ireland'].map((name) => [name, 'GB'] as const),
+]);
+
+/** Where "TX" can only mean Texas. Elsewhere an abbreviation is read as local: "Milano, MI" is not in Michigan. */
+const FOREIGN_REGION_COUNTRIES = ['US', 'CA', 'AU', 'GB', 'IE', 'NZ'];
 
 /** Cities that people name without their state. */
 const CITY_ALIASES = new Map(
@@ -26,20 +28,23 @@ const CITY_ALIASES = new Map(
 
 const PART_SEPARATOR = /[,;()/|]| [-–—] /;
 const POSTCODE = /(?:^| )(?:\d{4,6}(?:-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2})$/i;
-const STREET_ADDRESS = /\d| (?:st|street|ave|avenue|rd|road|blvd|boulevard|mall)\.?$/i;
+const STREET_SUFFIX = '(?:st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|ln|lane|mall)\\.?';
+const STREET_BEFORE_CITY = new RegExp(`^\\d+ .+? ${STREET_SUFFIX} (?=.{3})`, 'i');
+const STREET_ADDRESS = new RegExp(`\\d| ${STREET_SUFFIX}$`, 'i');
 const UNSPECIFIC_LOCATION =
   /^(?:(?:fully )?remote|hybrid|on-?site|anywhere|work from home|downtown|(?:various|multiple) locations)$/i;
 
+/** A state wins over a country of the same name, such as Georgia. */
 function findCountryCode(text: string): string | undefined {
-  return COUNTRY_CODES.get(normalizeSearchText(text).replaceAll('.', ''));
+  return findRegions(text).length > 0 ? undefined : COUNTRY_CODES.get(normalizeSearchText(text).replaceAll('.', ''));
 }
 
 /** Splits "Austin TX" or "Texas" into the words before the region and the region. */
-function splitRegion(text: string, country: string, isCountryStated: boolean): [string, Region] | undefined {
+function splitRegion(text: string, country: string, allowsForeignRegion: boolean): [string, Region] | undefined {
   const words = text.split(' ');
   for (let wordCount = Math.min(words.length, MAX_REGION_WORDS); wordCount > 0; wordCount -= 1) {
     const regions = findRegions(words.slice(-wordCount).join(' '));
-    const region = regions.find((match) => match.country === country) ?? (isCountryStated ? undefined : regions[0]);
+    const region = regions.find((match) => match.country === country) ?? (allowsForeignRegion ? regions[0] : undefined);
     const prefix = words.slice(0, -wordCount).join(' ');
     // "Port Washington" is a city, not "Port" in Washington.
     if (region && !/^(?:port|fort|mount|new|north|south|east|west|downtown)$/i.test(prefix)) return [prefix, region];
@@ -70,11 +75,14 @@ export function parseLocation(location: string, company: Locality): Locality {
   const lastPart = parts.pop() ?? '';
   const companyCityKey = normalizeSearchText(company.city);
   const isOnlyCompanyCity = parts.length === 0 && normalizeSearchText(lastPart) === companyCityKey;
+  const allowsForeignRegion = !statedCountry && FOREIGN_REGION_COUNTRIES.includes(company.country);
   const [prefix = lastPart, region] = isOnlyCompanyCity
     ? []
-    : (splitRegion(lastPart, statedCountry ?? company.country, Boolean(statedCountry)) ?? []);
+    : (splitRegion(lastPart, statedCountry ?? company.country, allowsForeignRegion) ?? []);
   const country = region?.country ?? statedCountry ?? company.country;
-  const candidates = [...parts, prefix].filter((part) => part !== '' && !STREET_ADDRESS.test(part));
+  const candidates = [...parts, prefix]
+    .map((part) => part.replace(STREET_BEFORE_CITY, ''))
+    .filter((part) => part !== '' && !STREET_ADDRESS.test(part));
 
   const companyRegionCode = findRegion(company)?.code;
   const isCompanyArea =
@@ -87,8 +95,8 @@ export function parseLocation(location: string, company: Locality): Locality {
     return { city: company.city, region: region?.code ?? company.region, country };
   if (region) return { city: formatCity(candidates.at(-1) ?? ''), region: region.code, country };
 
-  // Without a known region, "Leeds, West Yorkshire" is read as a city and its region.
-  const [city = '', regionName] = candidates.slice(-2).map(formatCity);
+  // In a country without a region list, "Leeds, West Yorkshire" is read as a city and its region.
+  const [city = '', regionName] = candidates.slice(hasRegionList(country) ? -1 : -2).map(formatCity);
   return { city, region: regionName ?? (isCompanyArea ? company.region : null), country };
 }
 

@@ -33,3 +33,7 @@ export function findRegions(text: string): Region[] {
   const key = normalizeSearchText(text).replaceAll('.', '');
   return REGIONS.filter(({ code, name }) => code.toLowerCase() === key || name.toLowerCase() === key);
 }
+
+export function hasRegionList(country: string): boolean {
+  return country in REGION_LISTS;
+}

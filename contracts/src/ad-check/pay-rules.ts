@@ -37,8 +37,10 @@ function describePayLaw(locality: Locality, now: Date): string | undefined {
 export function lintPay(ad: JobContent, locality: Locality, now: Date): AdFinding[] {
   const amount = ad.payMin ?? ad.payMax;
   if (amount === null) {
-    const reason = describePayLaw(locality, now) ?? 'Many candidates filter by pay and never see an ad without it.';
-    return [{ ruleId: 'missing_pay', field: 'payMin', summary: 'Add the pay', reason }];
+    const lawText = describePayLaw(locality, now);
+    const summary = lawText ? 'Add the pay: the law may require it' : 'Add the pay';
+    const reason = lawText ?? 'Many candidates filter by pay and never see an ad without it.';
+    return [{ ruleId: 'missing_pay', field: 'payMin', summary, reason }];
   }
 
   const isLarge = convertToMajorUnits(amount, ad.currency) >= PERIOD_THRESHOLD.majorUnits;

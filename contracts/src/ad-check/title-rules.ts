@@ -1,4 +1,5 @@
-import type { Locality } from '../location';
+import { TITLE_LENGTH } from '../jobs';
+import { findRegion, type Locality } from '../location';
 import { countCodePoints } from '../text';
 import type { AdFinding } from './finding';
 
@@ -31,14 +32,16 @@ function removeMatches(title: string, pattern: RegExp): string {
     .replace(/^[-–—|,:! ]+|[-–—|,: ]+$/g, '');
 }
 
-function removeLocality(title: string, { city, region }: Locality): string {
-  if (city === '') return title;
+function removeLocality(title: string, locality: Locality): string {
+  if (locality.city === '') return title;
   const escapePattern = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  const regionPattern = region ? `(?:,? ${escapePattern(region)})?` : '';
-  // A preposition or punctuation must precede the city: "Mobile Mechanic" in Mobile, AL names a role.
+  const region = findRegion(locality);
+  const regionNames = region ? [region.name, region.code] : [locality.region ?? ''];
+  const localityPattern = `${escapePattern(locality.city)}(?:,? (?:${regionNames.map(escapePattern).join('|')}))?`;
+  // The city must end the title or follow a preposition or punctuation: "Mobile Mechanic" in Mobile, AL names a role.
   return removeMatches(
     title,
-    new RegExp(`(?:\\b(?:in|near) |(?<=[-–—|,:(] ?))${escapePattern(city)}${regionPattern}(?![a-z])`, 'gi'),
+    new RegExp(`(?:\\b(?:in|near) |(?<=[-–—|,:(] ?))${localityPattern}(?![a-z])| ${localityPattern}$`, 'gi'),
   );
 }
 
@@ -117,7 +120,9 @@ const TITLE_RULES: (Pick<AdFinding, 'ruleId' | 'summary' | 'reason'> & {
 ];
 
 export function lintTitle(title: string, locality: Locality): AdFinding[] {
-  const findings = TITLE_RULES.flatMap(({ rewriteTitle, ...rule }): AdFinding[] => {
+  // A fix's label quotes the title, so text pasted into the wrong field only gets the advice to shorten it.
+  const rules = countCodePoints(title) > TITLE_LENGTH.maxLength ? [] : TITLE_RULES;
+  const findings = rules.flatMap(({ rewriteTitle, ...rule }): AdFinding[] => {
     const fixedTitle = rewriteTitle(title, locality);
     if (fixedTitle === title) return [];
     const fix = fixedTitle === '' ? undefined : { label: `Use “${fixedTitle}”`, changes: { title: fixedTitle } };

@@ -35,11 +35,15 @@ const SEX_REASON = 'It can read as a preference for one sex, which discriminatio
 const NOT_ABOUT_CLIENTS =
   '(?<!\\b(?:with|care for|caring for|(?:serv|teach|support|help|tutor|coach|mentor)(?:e|es|s|ing)?) )';
 
+/** "Young" is flagged before these nouns or in a list of traits, which leaves "young children" and names alone. */
+const WORKER_NOUN =
+  '(?:person|people|adult|m[ae]n|wom[ae]n|lady|ladies|guy|girl|candidate|applicant|individual|professional|worker|employee|graduate|student|talent|staff|team|crew|barista|server|cook|driver|assistant)';
+
 const WORDING_RULES: WordingRule[] = [
   {
     ruleId: 'age_adjective',
     pattern: new RegExp(
-      `\\b${NOT_ABOUT_CLIENTS}(?:young|youthful)\\b(?!['’]| (?:child|kid|famil|learner|student|patient|reader|animal|dog|plant|tree|company|business))(?:,| and| &)? ?`,
+      `\\b${NOT_ABOUT_CLIENTS}(?:young|youthful)(?:, | and | & | (?=(?:[a-z-]+ )?${WORKER_NOUN}s?\\b))(?!(?:our|the|who|sons)\\b)`,
       'gi',
     ),
     reason: AGE_REASON,
@@ -56,7 +60,8 @@ const WORDING_RULES: WordingRule[] = [
   },
   {
     ruleId: 'age_limit',
-    pattern: /\b(?:must be (?:under|younger than)|no older than) [2-6]\d\b(?! ?(?:mi|km|lb|pound))/gi,
+    pattern:
+      /\b(?:must be (?:under|younger than)|no older than) [2-6]\d\b(?! ?(?:mi|km|lb|pound))|\b(?:be|are|are you|someone) young(?=[.!?]|$)/gim,
     reason: AGE_REASON,
   },
   {

@@ -49,7 +49,7 @@ export function AdTextFields({ control }: { control: JobFormControl }) {
         label="Description"
         placeholder="What the work is, who you’re looking for and why it’s a good place to work"
         helperText="Start a line with - for a bullet."
-        height={264}
+        height={232}
         maxLength={DESCRIPTION_LENGTH.maxLength}
       />
     </>

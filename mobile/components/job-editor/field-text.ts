@@ -16,7 +16,7 @@ export const FIELD_LABELS: Record<JobInputName, string> = {
 };
 
 const QUESTION_TYPE_LABELS: Record<ScreeningQuestion['type'], string> = {
-  yes_no: 'Yes or no',
+  yes_no: 'Yes/no',
   single_choice: 'Single choice',
   short_text: 'Short text',
 };

@@ -50,7 +50,10 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     const edit = unsavedEditRef.current;
     clearTimeout(timerRef.current);
     unsavedEditRef.current = undefined;
-    if (edit) await enqueueJobEdit(edit);
+    const session = sessionStore.getState();
+    // After a removal from the company, the loaded queue is no longer that company's.
+    const hasLeftCompany = session && session.user.company?.id !== job.companyId;
+    if (edit && !hasLeftCompany) await enqueueJobEdit(edit);
   }
 
   const recordChanges = useEffectEvent(() => {

@@ -19,6 +19,7 @@ const TYPE_OPTIONS = employmentTypeSchema.options.map((value) => ({ value, label
 export function WorkplaceFields({ control }: { control: JobFormControl }) {
   const { company } = useMembership();
   const locality = parseLocation(useWatch({ control, name: 'location' }), company);
+  const countrySuffix = locality.country === company.country ? '' : `, ${locality.country}`;
   const { value: isRemote, onChange: setRemote } = useController({ control, name: 'remote' }).field;
   const { value: employmentType, onChange: setEmploymentType } = useController({
     control,
@@ -38,7 +39,7 @@ export function WorkplaceFields({ control }: { control: JobFormControl }) {
         enterKeyHint="done"
         helperText={
           locality.city
-            ? `Boards will list it in ${formatCompanyLocation(locality)}.`
+            ? `Boards will list it in ${formatCompanyLocation(locality)}${countrySuffix}.`
             : 'Add a city, so that people nearby find it.'
         }
       />
