@@ -75,7 +75,6 @@ test('a repost keeps only the premium boards that are still available, at their 
   await waitForIdleTasks(environment);
   const repricedBoard = { ...environment.boards.catalog.get('shiftlark'), price: 3000 };
   await environment.restartBackend({ dependencies: { boardCatalog: new Map([['shiftlark', repricedBoard]]) } });
-  await waitForIdleTasks(environment);
 
   const draft = await repostJob(job);
   expect(draft.premiumBoardIds).toEqual(['shiftlark']);

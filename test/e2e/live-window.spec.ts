@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { formatDateTime } from '@hirebell/contracts/dates';
 
 import { REJECTION_REASON } from '../../dev/boards/fake-boards';
+import { TEST_CARD_NUMBERS } from '../fake-payment-gateway';
 import { createTestApplicant } from '../support/applicant-factories';
 import {
   disableBoardTimeout,
@@ -152,7 +153,7 @@ test('the owner closes a job after a warning that there is no refund, and a memb
 });
 
 test('a draft opens its editor, and a pending payment turns live without a reload', async ({ page, environment }) => {
-  const owner = await createTestCompany(environment, { card: { ...VALID_CARD, number: '4000000000000119' } });
+  const owner = await createTestCompany(environment, { card: { ...VALID_CARD, number: TEST_CARD_NUMBERS.timeout } });
   const draft = await createTestDraft(owner);
   await openApp(page, owner, `/jobs/${draft.id}`);
   await expect(getField(page, 'Job title')).toHaveValue(draft.title);

@@ -1,6 +1,6 @@
 import { createHttpBoardClient } from '@hirebell/server/adapters/board-client';
 
-import { waitForIdleTasks, waitUntil } from './wait';
+import { waitUntil } from './wait';
 
 export const STANDARD_BOARD_IDS = ['alderway-jobs', 'brambleton-jobs', 'cobblegate-jobs'];
 export const PREMIUM_BOARD_IDS = ['apron-ladle', 'shiftlark'];
@@ -10,7 +10,6 @@ export const FEED_BOARD_ID = 'trawlpost';
 export async function restrictCatalog(environment, boardIds, dependencies = {}) {
   const boardCatalog = new Map(boardIds.map((boardId) => [boardId, environment.boards.catalog.get(boardId)]));
   await environment.restartBackend({ dependencies: { boardCatalog, ...dependencies } });
-  await waitForIdleTasks(environment);
 }
 
 /** Restarts the backend with a request timeout longer than any test, so that a hanging board stays pending. */
