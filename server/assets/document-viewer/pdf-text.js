@@ -11,7 +11,8 @@ function groupLines(items) {
   const lines = [];
   let line = { text: '', fontSize: 0, right: 0 };
   for (const { str, transform, width, height, hasEOL } of items) {
-    line.text += str;
+    // Icon fonts and Word's bullets use private-use code points, which no other font has.
+    line.text += str.replace(/\p{Co}/gu, '•');
     line.fontSize = Math.max(line.fontSize, height);
     if (str.trim()) line.right = (transform[4] ?? 0) + width;
     if (!hasEOL) continue;
@@ -35,7 +36,8 @@ export function reflowText(itemsByPage) {
   let isAfterWrap = false;
   for (const { text, fontSize, right } of lines) {
     if (isAfterWrap && /^\p{Ll}/u.test(text)) {
-      fragment.lastElementChild?.append(` ${text}`);
+      const paragraph = fragment.lastElementChild;
+      paragraph?.append(/[-\u00ad]$/.test(paragraph.textContent ?? '') ? '' : ' ', text);
     } else {
       const tagName = fontSize > medianFontSize * HEADING_SIZE_RATIO ? 'h2' : 'p';
       fragment.append(Object.assign(document.createElement(tagName), { textContent: text }));

@@ -84,7 +84,8 @@ body {
   background: var(--surface);
   color: var(--onSurface);
   font:
-    calc(16px * (1 + (var(--zoom) - 1) / 2)) / 1.45 system-ui,
+    calc(16px * (1 + (var(--zoom) - 1) / 2)) / 1.45 'Geist Variable',
+    system-ui,
     sans-serif;
   overflow-wrap: break-word;
 }
@@ -121,7 +122,9 @@ body {
 }
 
 .sheet img {
+  display: block;
   max-width: 100%;
+  margin: 0.25em 0;
   background: white;
 }
 
@@ -132,6 +135,7 @@ body {
 }
 
 .sheet :is(td, th) {
+  min-width: 3em;
   padding: 0 0.5em;
   border: 1px solid var(--outlineVariant);
   text-align: start;

@@ -21,6 +21,11 @@ const ASSET_DIRECTORIES = [
     pathPattern: /^mammoth\.browser\.min\.js$/,
   },
   { name: 'fflate', root: dirname(resolvePackagePath('fflate/package.json')), pathPattern: /^umd\/index\.js$/ },
+  {
+    name: 'geist',
+    root: dirname(resolvePackagePath('@fontsource-variable/geist/index.css')),
+    pathPattern: /^(index\.css|files\/[\w-]+\.woff2)$/,
+  },
   { name: 'dompurify', root: dirname(resolvePackagePath('dompurify')), pathPattern: /^purify\.es\.mjs$/ },
 ];
 
