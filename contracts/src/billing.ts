@@ -117,6 +117,7 @@ export type CheckoutQuote = z.output<typeof checkoutQuoteSchema>;
 export const checkoutRequestSchema = z.object({
   postingId: idSchema,
   expectedTotal: z.int().min(0),
+  expectedCurrency: z.string().length(3).optional(),
   expectedVersion: z.int().min(0).optional(),
 });
 export type CheckoutRequest = z.output<typeof checkoutRequestSchema>;

@@ -140,6 +140,13 @@ describe('confirmCheckout', () => {
     await expectNotCharged(environment, owner, job);
   });
 
+  test('returns 409 when the same total is quoted in another currency', async () => {
+    const { owner, job } = await createPayableDraft(environment);
+
+    expectError(await sendCheckout(owner, job, { expectedCurrency: 'JPY' }), 409, 'price_changed');
+    await expectNotCharged(environment, owner, job);
+  });
+
   test('returns 409 when the draft was edited after the quote', async () => {
     const { owner, job } = await createPayableDraft(environment);
     await owner.api.put(`/jobs/${job.id}`, { title: 'Evening Barista' });

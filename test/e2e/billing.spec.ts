@@ -23,6 +23,10 @@ test('the card form formats and validates as the owner types', async ({ page, en
   await getField(page, 'Expiration date').pressSequentially('321');
   await expect(getField(page, 'Expiration date')).toHaveValue('03/21');
   await expect(page.getByRole('alert')).toHaveText('This card has expired.');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(numberField).toHaveValue('4242 4242 4242 4242');
 });
 
 test('a refused replacement keeps the old card, and no card number is stored on the device', async ({

@@ -100,11 +100,14 @@ test('Acceptance check 5: a decline shows its reason and leaves a draft with no 
   page,
   environment,
 }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
   const { owner, job } = await openPremiumCheckout(page, environment, TEST_CARD_NUMBERS.declined);
+  await getVisibleText(page, /we refund that board/).scrollIntoViewIfNeeded();
 
   await getButton(page, 'Confirm and pay $15.00').click();
 
   await expect(page.getByRole('alert')).toContainText('declined because it doesn’t have enough funds');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   expect(await owner.api.get(`/jobs/${job.id}`)).toMatchObject({ status: 'draft', distributions: [] });
 
   await getButton(page, 'Use another card').click();
@@ -184,6 +187,7 @@ test('a lost response to Confirm still ends on Published with one charge', async
 test('offline, Confirm needs a connection and no earlier quote is shown', async ({ page, environment }) => {
   const { owner, job } = await openPremiumCheckout(page, environment);
   await disconnectBackend(page);
+  await expect(getButton(page, 'Confirm needs a connection')).toBeDisabled();
   await page.getByRole('button', { name: /^Visa ending in 4242/ }).click();
   await expect(getButton(page, 'Connect to save this card')).toBeDisabled();
 
@@ -222,4 +226,35 @@ test('Back from Published or from the job leads to Jobs, not to the posting step
     await expect(getHeading(page, 'Jobs')).toBeVisible();
     await expect(page.getByRole('button', { name: new RegExp(`${role}.*30 of 30 days left`) })).toBeVisible();
   }
+});
+
+test('leaving the card form without a card returns to Checkout, which offers it again', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment, { card: null });
+  await openApp(page, owner, `/jobs/${(await createTestDraft(owner)).id}/checkout`);
+  await getField(page, 'Card number').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getSummaryRow(page, 'Standard post')).toContainText('Free – trial');
+  await getButton(page, 'Add a card').click();
+  await getField(page, 'Card number').waitFor();
+  await page.reload();
+  await submitCardForm(page, TEST_CARD_NUMBERS.approved);
+  await expect(getButton(page, 'Confirm and publish for free')).toBeEnabled();
+});
+
+test('Published counts up to every board, and shares the job and its flyer', async ({ page, environment }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openPremiumCheckout(page, environment);
+  await getButton(page, 'Confirm and pay $15.00').click();
+  await expect(getVisibleText(page, '123 of 123 boards live')).toBeVisible();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Print flyer').click()]);
+  await getButton(page, 'Share').click();
+
+  expect(download.suggestedFilename()).toMatch(/\.pdf$/);
+  await expect(page.getByRole('dialog', { name: 'Share this job' })).toBeVisible();
 });

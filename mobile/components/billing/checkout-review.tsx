@@ -4,6 +4,7 @@ import { formatMoney } from '@hirebell/contracts/money';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { StepHeader } from '@/components/navigation/headers';
@@ -88,6 +89,13 @@ export function CheckoutReview({ jobId, isSynced }: { jobId: string; isSynced: b
     openCardForm(jobId);
   }, [isCardMissing, jobId]);
 
+  // Confirm is pinned, so it can be pressed while the notices at the top are scrolled out of view.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasError = Boolean(errorText ?? quote?.failureReason);
+  useEffect(() => {
+    if (hasError) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasError]);
+
   const footer = isCardMissing ? (
     <AppButton label="Add a card" onPress={() => openCardForm(jobId)} />
   ) : (
@@ -110,11 +118,16 @@ export function CheckoutReview({ jobId, isSynced }: { jobId: string; isSynced: b
   );
 
   return (
-    <Screen gap="md" header={<StepHeader step={4} fallbackHref={`/jobs/${jobId}/boards`} />} footer={footer}>
+    <Screen
+      gap="md"
+      scrollRef={scrollRef}
+      header={<StepHeader step={4} fallbackHref={`/jobs/${jobId}/boards`} />}
+      footer={footer}
+    >
       <PageHeading title="Checkout" />
-      {errorText && <Notice tone="error" text={errorText} />}
       {quote ? (
         <>
+          {errorText && <Notice tone="error" text={errorText} />}
           <QuoteNotices jobId={jobId} quote={quote} />
           <OrderSummary quote={quote} timeZone={timeZone} />
           <PaymentMethodRow jobId={jobId} quote={quote} />

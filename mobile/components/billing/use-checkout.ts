@@ -41,6 +41,7 @@ export function useCheckout(jobId: string, { enabled }: { enabled: boolean }) {
       confirmCheckout(jobId, {
         postingId: attempt.postingId,
         expectedTotal: attempt.quote.total,
+        expectedCurrency: attempt.quote.currency,
         expectedVersion: attempt.quote.jobVersion,
       }),
     async onSettled(_posting, checkoutError) {

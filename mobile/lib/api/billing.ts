@@ -48,7 +48,12 @@ export function createReceiptQuery(receiptId: string) {
 export function createQuoteQuery(jobId: string, postingId: string | undefined) {
   return queryOptions({
     queryKey: ['quote', jobId, postingId],
-    queryFn: () => requestJson(checkoutQuoteSchema, { url: `/jobs/${jobId}/quote` }),
+    async queryFn() {
+      const quote = await requestJson(checkoutQuoteSchema, { url: `/jobs/${jobId}/quote` });
+      // The card form, which may open next, then knows at once whether it adds or replaces a card.
+      queryClient.setQueryData(billingSummaryQuery.queryKey, billingSummarySchema.parse(quote));
+      return quote;
+    },
     staleTime: Infinity,
     gcTime: 0,
     meta: { isPersisted: false },

@@ -2,10 +2,12 @@ import { declineDetailsSchema, FAILURE_REASON_TEXTS } from '@hirebell/contracts/
 import { createCardFormSchema, formatCardLabel, type CardDetails } from '@hirebell/contracts/cards';
 import { idSchema } from '@hirebell/contracts/common';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { CardFields, EMPTY_CARD_FORM } from '@/components/billing/card-fields';
 import { NavigationHeader } from '@/components/navigation/headers';
+import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
 import { AppButton } from '@/components/ui/app-button';
 import { ShieldCheckIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
@@ -26,6 +28,7 @@ export default function CardRoute() {
   const { isOwner } = useMembership();
   const currentCard = useScreenQuery({ ...billingSummaryQuery, enabled: isOwner }).data?.card;
   const [declineText, setDeclineText] = useState(FAILURE_REASON_TEXTS.other);
+  const [isSaved, setIsSaved] = useState(false);
 
   async function submitCard(card: CardDetails): Promise<void> {
     await saveCard(card).catch((error: unknown) => {
@@ -35,7 +38,7 @@ export default function CardRoute() {
     });
     // Checkout shows the new card itself, and a toast would cover the top of the order.
     if (!checkoutJobId) showToast('Card saved');
-    navigateBack(returnHref);
+    setIsSaved(true);
   }
 
   const { form, submitForm, isSubmitting, errorText } = useSchemaForm({
@@ -48,6 +51,12 @@ export default function CardRoute() {
       rate_limited: 'That’s too many cards in a short time. Please try again in an hour.',
     },
   });
+  const { isDirty } = useFormState({ control: form.control });
+
+  // Leaves only after the render that releases DiscardChangesSheet.
+  useEffect(() => {
+    if (isSaved) navigateBack(returnHref);
+  }, [isSaved, returnHref]);
 
   if (!isOwner) return <Redirect href="/billing" />;
   return (
@@ -83,6 +92,7 @@ export default function CardRoute() {
         icon={ShieldCheckIcon}
         text="Saving a card is free. You only pay when you confirm a total, and Hirebell never stores your full card number."
       />
+      <DiscardChangesSheet hasChanges={isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -68,7 +68,7 @@ async function beginCheckout(
   transaction: Context,
   { companyId, userId }: MemberActor,
   jobId: string,
-  { postingId, expectedTotal, expectedVersion }: CheckoutRequest,
+  { postingId, expectedTotal, expectedCurrency, expectedVersion }: CheckoutRequest,
 ): Promise<{ posting: PostingRow; shouldCharge: boolean }> {
   const company = await lockCompanyRow(transaction, companyId);
   assertCurrentOwner(company, userId);
@@ -89,6 +89,8 @@ async function beginCheckout(
     const message = `expectedTotal ${expectedTotal} does not match quote total ${quote.total} for jobId ${jobId}`;
     throw new HttpError(409, 'price_changed', message);
   }
+  if (expectedCurrency && quote.currency !== expectedCurrency)
+    throw new HttpError(409, 'price_changed', `expectedCurrency ${expectedCurrency} does not match ${quote.currency}`);
   await enforceRateLimit(transaction, CHECKOUT_LIMIT, jobId);
 
   await insertPosting(transaction, postingId, job, quote, card);
