@@ -16,6 +16,7 @@ import {
 import { Touchable } from '@/components/ui/touchable';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { unreadCountsQuery } from '@/lib/api/unread-counts';
+import { useQueuedReadCount } from '@/lib/applicants/queued-changes';
 import { createStylesHook } from '@/lib/theme/colors';
 import { POST_BUTTON_SIZE, radii, spacing } from '@/lib/theme/metrics';
 
@@ -24,6 +25,7 @@ const MAX_LABEL_SCALE = 1.2;
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { data: unreadCounts } = useScreenQuery(unreadCountsQuery);
+  const unreadApplicantCount = (unreadCounts?.unreadApplicantCount ?? 0) - useQueuedReadCount();
 
   function renderTab(routeName: string, label: string, icon: IconComponent, unreadCount = 0) {
     const isSelected = state.routes[state.index]?.name === routeName;
@@ -53,7 +55,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
         aria-label="Main"
         style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
       >
-        {renderTab('index', 'Jobs', BriefcaseIcon, unreadCounts?.unreadApplicantCount)}
+        {renderTab('index', 'Jobs', BriefcaseIcon, unreadApplicantCount)}
         {renderTab('inbox', 'Inbox', ChatCircleIcon, unreadCounts?.unreadConversationCount)}
         <View aria-hidden style={styles.tab}>
           <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_LABEL_SCALE}>

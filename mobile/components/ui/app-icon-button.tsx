@@ -28,11 +28,12 @@ export function AppIconButton({ icon, label, onPress, color, background, loading
       containerColor={background && colors[background]}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0, borderRadius: radii.button },
+  disabled: { opacity: 0.4 },
 });

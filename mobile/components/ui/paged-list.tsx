@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing, TAB_CONTENT_INSET } from '@/lib/theme/metrics';
@@ -10,6 +10,7 @@ import { LoadingIndicator } from './loading-indicator';
 import { QueryFallback } from './query-fallback';
 
 interface PagedListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   query: UseInfiniteQueryResult;
   emptyState: ReactElement;
 }

@@ -5,7 +5,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Context } from '../context';
 import { prepareQuery } from '../database/prepared-query';
 import type { DatabaseSchema } from '../database/schema';
-import { runTransaction } from '../database/transaction';
+import { retryOnDeadlock, runTransaction } from '../database/transaction';
 import { TASK_LEASE_MS, type QueueName } from './queues';
 
 export interface ClaimedTask {
@@ -61,9 +61,11 @@ async function requeueTask({ database, clock }: Context, { id, leaseId }: Claime
 }
 
 export async function completeTask(context: Context, task: ClaimedTask): Promise<void> {
-  const { numAffectedRows } = await sql`
-    DELETE FROM tasks WHERE id = ${task.id} AND leaseId = ${task.leaseId} AND generation = ${task.generation}`.execute(
-    context.database,
+  // enqueueTasks() locks the unique index and then the row; this statement locks them in the opposite order.
+  const { numAffectedRows } = await retryOnDeadlock(() =>
+    sql`DELETE FROM tasks WHERE id = ${task.id} AND leaseId = ${task.leaseId} AND generation = ${task.generation}`.execute(
+      context.database,
+    ),
   );
   if (!numAffectedRows) await requeueTask(context, task);
 }
