@@ -141,9 +141,9 @@ export const createNoteSchema = z.object({
 });
 export type CreateNoteRequest = z.output<typeof createNoteSchema>;
 
-/** Rounds down to one decimal, so that an applicant shown as "4.0" always passes the filter for 4 stars. */
+/** Never rounds up to a whole number, so that an applicant shown as "4.0" passes the filter for 4 stars. */
 export function formatAverageRating(averageRating: number): string {
-  return (Math.floor(averageRating * 10 + 1e-9) / 10).toFixed(1);
+  return Math.min(averageRating, Math.floor(averageRating) + 0.9).toFixed(1);
 }
 
 export function getExportFileName(jobTitle: string): string {

@@ -1,8 +1,9 @@
-import { MAX_SEARCH_LENGTH, type ApplicantCriteria } from '@hirebell/contracts/applicants';
+import { MAX_SEARCH_LENGTH, type ApplicantCriteria, type ApplicantSummary } from '@hirebell/contracts/applicants';
 import { formatElapsedTime } from '@hirebell/contracts/dates';
 import { formatCount, truncateText } from '@hirebell/contracts/text';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ApplicantRow } from '@/components/applicants/applicant-row';
@@ -50,6 +51,10 @@ export default function ApplicantListRoute() {
   const hasApplicants = list.counts?.total !== 0 || list.applicants.length > 0;
   const selectedCount = selection.applicants.length;
   const isAllSelected = selectedCount > 0 && selectedCount === list.applicants.length;
+
+  // The other criteria are changed from the top of the list.
+  const listRef = useRef<FlashListRef<ApplicantSummary>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteria.stage, search]);
 
   function clearFilters(): void {
     setSearchText('');
@@ -116,6 +121,7 @@ export default function ApplicantListRoute() {
     <Screen header={header} scrollable={false}>
       <PagedList
         {...refresh}
+        ref={listRef}
         query={list.query}
         data={list.applicants}
         keyExtractor={({ id }) => id}

@@ -1,0 +1,37 @@
+import { createTestApplicant } from '../../support/applicant-factories';
+import { createTestCompany, createTestDraft } from '../../support/factories';
+import { expect, getButton } from './fixtures';
+
+/** Creates a company and an unpublished job whose applicants arrive a minute apart, in the given order. */
+export async function createJobWithApplicants(environment, applicantFields) {
+  const owner = await createTestCompany(environment, { card: null });
+  const job = await createTestDraft(owner);
+  const applicants = [];
+  for (const fields of applicantFields) {
+    applicants.push(await createTestApplicant(environment, job, fields));
+    environment.clock.advanceTime(60_000);
+  }
+  return { owner, job, applicants, listPath: `/jobs/${job.id}/applicants` };
+}
+
+export function getApplicantRow(page, name) {
+  return page.getByRole('link', { name: `${name},` });
+}
+
+/** Compares by position on screen, because the list recycles its elements out of order. */
+export function expectListedNames(page, expectedNames) {
+  const readNames = () =>
+    page
+      .getByRole('link')
+      .evaluateAll((rows) =>
+        rows
+          .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+          .map((row) => row.ariaLabel.split(',')[0]),
+      );
+  return expect.poll(readNames).toEqual(expectedNames);
+}
+
+export async function chooseOption(page, buttonName, optionName) {
+  await getButton(page, buttonName).click();
+  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+}
