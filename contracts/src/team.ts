@@ -53,3 +53,11 @@ export type Membership = z.output<typeof membershipSchema>;
 export const membershipPageSchema = createPageSchema(membershipSchema);
 
 export const formerCompanySchema = z.object({ name: z.string().nullable() });
+
+export const invitePreviewSchema = z.object({
+  companyName: z.string(),
+  location: z.string(),
+  logoUrl: z.string().nullable(),
+  ownerName: z.string(),
+});
+export type InvitePreview = z.output<typeof invitePreviewSchema>;

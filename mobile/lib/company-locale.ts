@@ -57,7 +57,7 @@ export function listTimeZoneOptions({ country, timeZone }: LocaleFields) {
     .map((zone) => ({
       value: zone === currentZone ? timeZone : zone.name,
       label: zone.alternativeName,
-      description: `${zone.mainCities.join(', ')} · ${zone.countryName}`,
+      description: `${zone.countryCode === country ? '' : `${zone.countryName}: `}${zone.mainCities.join(', ')}`,
     }));
   return currentZone ? options : [{ value: timeZone, label: timeZone }, ...options];
 }

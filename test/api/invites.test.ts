@@ -44,6 +44,21 @@ test('a code is refused for another email and stays valid for the invited one', 
   expect(await getAcceptResult(invitee, invite.code)).toBe(200);
 });
 
+test('a preview names the company to the invited email only, and shares the attempt limit', async () => {
+  const { owner, invitee, invite } = await createInvitedUser();
+  const requestPreview = ({ api }, code) => api.sendRequest('POST', '/invites/preview', { code });
+  expect((await requestPreview(await createTestUser(environment), invite.code)).status).toBe(400);
+  expect((await requestPreview(invitee, invite.code)).body).toEqual({
+    companyName: 'Larkspur Coffee',
+    location: 'Denver, CO',
+    logoUrl: null,
+    ownerName: owner.name,
+  });
+
+  await Promise.all(Array.from({ length: 9 }, () => requestPreview(invitee, 'AAAA-AAAA')));
+  expect(await getAcceptResult(invitee, invite.code)).toBe('rate_limited');
+});
+
 test('a code is single-use, and a removed member needs a new invite', async () => {
   const { owner, invitee, invite } = await createInvitedUser();
   const results = await Promise.all([1, 2, 3].map(() => getAcceptResult(invitee, invite.code)));

@@ -39,6 +39,7 @@ test('Acceptance check 12: an invite shows as pending, and after acceptance the 
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill('a long passphrase');
   await getButton(page, 'Create account').click();
+  await expect(getVisibleText(page, 'Invited by Maya Okafor')).toBeVisible();
   await getButton(page, 'Join team').click();
   await expect(getVisibleText(page, 'Morning Barista')).toBeVisible();
   await expectDraftInJobs(page);
@@ -59,7 +60,6 @@ test('an existing user follows the link from the wrong account, signs in and cha
   );
   const { link } = await createTestInvite(environment, owner, member.email);
   await openApp(page, await createTestUser(environment), link);
-  await getButton(page, 'Join team').click();
   await expect(page.getByRole('alert')).toContainText('doesn’t match an invite');
   await getButton(page, 'Use a different account').click();
   await getButton(page, 'Sign out').click();
@@ -70,6 +70,15 @@ test('an existing user follows the link from the wrong account, signs in and cha
   await getButton(page, 'Sign in').click();
   await expect(getVisibleText(page, 'You’re on the team at Pine Deli')).toBeVisible();
   await getButton(page, 'Leave and join').click();
+  await expectDraftInJobs(page);
+});
+
+test('a member who opens the used link again is led to Jobs', async ({ page, environment }) => {
+  const [owner, user] = await Promise.all([createOwnerWithDraft(environment), createTestUser(environment)]);
+  const { code, link } = await createTestInvite(environment, owner, user.email);
+  await user.api.post('/invites/accept', { code });
+  await openApp(page, user, link);
+  await getButton(page, 'Go to Jobs').click();
   await expectDraftInJobs(page);
 });
 

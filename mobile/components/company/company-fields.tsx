@@ -24,6 +24,7 @@ export function CompanyFormFields({ form }: { form: UseFormReturn<CompanyFields>
         control={control}
         name="name"
         label="Company name"
+        placeholder="The name on your sign"
         textContentType="organizationName"
         autoCapitalize="words"
         enterKeyHint="next"

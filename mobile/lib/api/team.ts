@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE } from '@hirebell/contracts/common';
 import { companySchema } from '@hirebell/contracts/companies';
 import {
   formerCompanySchema,
+  invitePreviewSchema,
   inviteSchema,
   membershipPageSchema,
   type AcceptInviteRequest,
@@ -46,6 +47,19 @@ export const formerCompanyQuery = queryOptions({
   queryFn: () => requestJson(formerCompanySchema, { url: '/me/former-company' }),
   meta: { isPersisted: false },
 });
+
+/** Never refetched in the background, because each request uses one of the limited code attempts. */
+export function createInvitePreviewQuery(code: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.members, 'invite-preview', code],
+    queryFn: () => requestJson(invitePreviewSchema, { method: 'POST', url: '/invites/preview', data: { code } }),
+    enabled: code !== '',
+    gcTime: 0,
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+    meta: { isPersisted: false },
+  });
+}
 
 // Not awaited: offline, the refetch is paused until the connection returns.
 function refreshTeam(): void {

@@ -1,4 +1,5 @@
-import type { AcceptInviteRequest } from '@hirebell/contracts/team';
+import { formatCompanyLocation } from '@hirebell/contracts/companies';
+import type { AcceptInviteRequest, InvitePreview } from '@hirebell/contracts/team';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Context } from '../../context';
@@ -7,6 +8,7 @@ import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import { hashCode } from '../../secrets';
+import { getCompany } from './company-queries';
 import { createMembershipConflictError, createOwnerConflictError, endMembership, lockActorUser } from './memberships';
 
 // Keyed by email and not by user, so that deleting and recreating the account does not reset the count.
@@ -44,25 +46,46 @@ async function getValidInvite({ database, settings, clock }: Context, email: str
   return invite;
 }
 
+function getUserIdentity({ database }: Context, userId: string) {
+  return database
+    .selectFrom('users')
+    .select(['name', 'email'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+}
+
+/** Uses one attempt, whether or not `code` is valid. */
+async function getInvitingCompanyId(context: Context, userId: string, code: string): Promise<string> {
+  const { email } = await getUserIdentity(context, userId);
+  await enforceRateLimit(context, ATTEMPT_LIMIT, email);
+  return (await getValidInvite(context, email, code)).companyId;
+}
+
+/** Describes the inviting company without using up the code. */
+export async function previewInvite(context: Context, userId: string, code: string): Promise<InvitePreview> {
+  const company = await getCompany(context, await getInvitingCompanyId(context, userId, code));
+  const owner = await getUserIdentity(context, company.ownerId);
+  return {
+    companyName: company.name,
+    location: formatCompanyLocation(company),
+    logoUrl: company.logoUrl,
+    ownerName: owner.name,
+  };
+}
+
 /** Makes `userId` a member of the inviting company and returns that company's id. */
 export async function acceptInvite(
   context: Context,
   userId: string,
   { code, leaveCurrentCompany }: AcceptInviteRequest,
 ): Promise<string> {
-  const { email } = await context.database
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
-  await enforceRateLimit(context, ATTEMPT_LIMIT, email);
-  const { companyId } = await getValidInvite(context, email, code);
+  const companyId = await getInvitingCompanyId(context, userId, code);
 
   await runTransaction(context, async (transaction) => {
     await lockCompanyRow(transaction, companyId);
-    // A resend, a revocation or another acceptance may have committed before the lock.
+    const { email, membership } = await lockActorUser(transaction, userId);
+    // A resend, a revocation or another acceptance may have committed before the locks.
     const invite = await getValidInvite(transaction, email, code);
-    const { membership } = await lockActorUser(transaction, userId);
     if (membership && !leaveCurrentCompany) throw createMembershipConflictError(userId, membership.companyId);
     if (membership?.role === 'owner') throw createOwnerConflictError(userId);
 

@@ -5,6 +5,7 @@ import {
   createInviteSchema,
   formerCompanySchema,
   transferOwnershipSchema,
+  invitePreviewSchema,
   inviteSchema,
   membershipPageSchema,
 } from '@hirebell/contracts/team';
@@ -14,7 +15,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { getActor, getMember } from '../../http/access';
 import type { HttpApp } from '../../server-module';
-import { acceptInvite } from './accept-invite';
+import { acceptInvite, previewInvite } from './accept-invite';
 import { getCompany } from './company-queries';
 import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';
 import { findFormerCompanyName, listMemberships } from './membership-queries';
@@ -83,6 +84,16 @@ export function registerTeamRoutes(app: HttpApp, context: Context): void {
       await revokeInvite(context, getMember(request), request.params.id);
       return reply.code(204).send();
     },
+  );
+
+  // A POST, so that the code appears in no access log.
+  app.post(
+    '/invites/preview',
+    {
+      config: { access: 'user' },
+      schema: { body: acceptInviteSchema.pick({ code: true }), response: { 200: invitePreviewSchema } },
+    },
+    (request) => previewInvite(context, getActor(request).userId, request.body.code),
   );
 
   app.post(

@@ -22,13 +22,17 @@ export function createZipStream(entries: AsyncIterable<ZipEntry>, mtime: Date): 
   const destroyOutput = (error: Error) => output.destroy(error);
   zipFile.on('error', destroyOutput);
 
+  // yazl keeps each entry's callback until the end, so one shared callback lets finished streams be collected.
+  let source: Readable;
+  const provideSource = (callback: (error: null, stream: Readable) => void) => callback(null, source);
+
   async function addEntries(): Promise<void> {
     for await (const { path, content, isStored } of entries) {
-      const source = addAbortSignal(
+      source = addAbortSignal(
         abortController.signal,
         content instanceof Readable ? content : Readable.from(content, { objectMode: false }),
       );
-      zipFile.addReadStream(source, path, { mtime, compress: !isStored });
+      zipFile.addReadStreamLazy(path, { mtime, compress: !isStored }, provideSource);
       await finished(source);
     }
     zipFile.end();
