@@ -14,9 +14,11 @@ export type DocumentLinks = z.output<typeof documentLinksSchema>;
 
 export type DocumentFormat = 'pdf' | 'docx' | 'doc' | 'image';
 
+export const DOCX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
+
 const FORMATS_BY_MIME_TYPE: Record<string, DocumentFormat> = {
   'application/pdf': 'pdf',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document': 'docx',
+  [DOCX_MIME_TYPE]: 'docx',
   'application/vnd.openxmlformats-officedocument.wordprocessingml.template': 'docx',
   'application/msword': 'doc',
   'image/jpeg': 'image',

@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deleteDocument, describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
 import { extractWordText } from '@hirebell/server/modules/documents/word-text';
 import { parse as parseContentDisposition } from 'content-disposition';
+import { unzipSync, zipSync } from 'fflate';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createDocx, createLegacyDoc, createPdf, createPhoto } from '../support/document-fixtures';
@@ -13,6 +14,7 @@ const { context } = environment.server;
 afterAll(() => environment.stop());
 
 const [pdf, docx, photo] = await Promise.all([createPdf(), createDocx(), createPhoto()]);
+const imageFirstDocx = Buffer.from(zipSync({ 'word/media/photo.jpg': randomBytes(2_000_000), ...unzipSync(docx) }));
 
 async function storeFile(fileName, content) {
   const document = await storeDocument(context, randomUUID(), { fileName, content });
@@ -29,6 +31,9 @@ describe('storage', () => {
     ['a PDF named .docx', 'cv.docx', pdf, true],
     ['a PDF after a blank line', 'cv', Buffer.concat([Buffer.from('\r\n'), pdf]), true],
     ['a DOCX named .pdf', 'cv.pdf', docx, true],
+    ['a DOCX that starts with a large image', 'cv.docx', imageFirstDocx, true],
+    ['an archive that contains a DOCX', 'cv.zip', Buffer.from(zipSync({ 'cv.docx': docx }, { level: 0 })), false],
+    ['an incomplete ZIP end record', 'cv.zip', Buffer.from('PK\x05\x06'), false],
     ['a Word 97 file', 'cv.doc', createLegacyDoc('Sam'), true],
     ['a photo', 'IMG_0412', photo, true],
     ['RTF named .doc', 'cv.doc', Buffer.from('{\\rtf1 Sam}'), false],
