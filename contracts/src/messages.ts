@@ -108,14 +108,16 @@ export const conversationSummarySchema = z.object({
   jobTitle: z.string(),
   unreadCount: z.number(),
   /** `body` holds only the start of the message. */
-  lastMessage: messageSchema.pick({
-    position: true,
-    direction: true,
-    body: true,
-    status: true,
-    isAutoReply: true,
-    createdAt: true,
-  }),
+  lastMessage: messageSchema
+    .pick({
+      position: true,
+      direction: true,
+      body: true,
+      status: true,
+      isAutoReply: true,
+      createdAt: true,
+    })
+    .extend({ hasAttachments: z.boolean().optional() }),
 });
 export type ConversationSummary = z.output<typeof conversationSummarySchema>;
 

@@ -6,6 +6,8 @@ const ATTRIBUTION = `On Mon, Jan 4, 2027 at 9:12 AM ${SENDER} wrote:`;
 const QUOTE = '> Can you come in?\n>\n> Maya';
 
 const HISTORIES = [
+  `On January 4, 2027, Maya wrote:\n${QUOTE}`,
+  `---- On Mon, 04 Jan 2027 09:12:03 -0700 ${SENDER} wrote ----\n\nCan you come in?`,
   `${ATTRIBUTION}\n\n${QUOTE}`,
   `${ATTRIBUTION.replace('<', '<\n')}\n\n${QUOTE}`,
   `${ATTRIBUTION.replace(' wrote', '\nwrote')}\n${QUOTE}`,

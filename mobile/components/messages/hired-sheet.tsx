@@ -14,9 +14,11 @@ import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Sheet } from '@/components/ui/sheet';
 import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
+import { stageWrite } from '@/lib/api/applicant-writes';
 import { getErrorText } from '@/lib/api/error-text';
 import { createWaitingApplicantsQuery } from '@/lib/api/messages';
 import { useIsOnline } from '@/lib/offline/connectivity';
+import { enqueueWrite, listQueuedWrites } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
 
 import { BulkMessageSheet } from './bulk-message-sheet';
@@ -47,17 +49,26 @@ function CloseJobRow({ jobId }: { jobId: string }) {
   );
 }
 
+function listQueuedDecisions(): string[] {
+  return listQueuedWrites(stageWrite).flatMap(({ payload: { stage, applicantIds } }) =>
+    stage === 'offer' || stage === 'hired' ? applicantIds : [],
+  );
+}
+
 function DeclineOthersRow({ jobId, applicant }: HireProps) {
   const isOnline = useIsOnline();
   const { data, error, refetch } = useQuery(createWaitingApplicantsQuery(jobId, applicant.id));
   // The sheet keeps the list that it opened with, so that a refetch cannot add someone after the review.
   const [sheet, setSheet] = useState({ visible: false, applicants: [] as Recipient[] });
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
-  const applicants = data?.items.filter(({ id }) => !declinedIds.includes(id)) ?? [];
+  // The server may not have had these stage changes when it answered.
+  const [decidedIds] = useState(listQueuedDecisions);
+  const applicants = data?.items.filter(({ id }) => !declinedIds.includes(id) && !decidedIds.includes(id)) ?? [];
   const waitingCount = data ? data.totalCount - data.items.length + applicants.length : undefined;
 
   async function rejectRecipients(recipients: Recipient[]): Promise<void> {
     const applicantIds = recipients.map(({ id }) => id);
+    await enqueueWrite(stageWrite, { jobId, applicantIds, stage: 'rejected' });
     setDeclinedIds([...declinedIds, ...applicantIds]);
   }
 

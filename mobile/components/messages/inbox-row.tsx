@@ -15,8 +15,8 @@ import { radii, spacing } from '@/lib/theme/metrics';
 import { STATUS_APPEARANCE } from './status-appearance';
 import type { InboxEntry } from './use-inbox';
 
-function formatPreview({ body, status, isAutoReply }: InboxEntry['lastMessage']): string {
-  const text = normalizeSingleLineText(body) || 'Replied without text';
+function formatPreview({ body, status, isAutoReply, hasAttachments }: InboxEntry['lastMessage']): string {
+  const text = normalizeSingleLineText(body) || (hasAttachments ? 'Sent an attachment' : 'Sent an empty email');
   if (status === 'failed') return `Failed: ${text}`;
   return isAutoReply ? `Automatic reply: ${text}` : text;
 }

@@ -37,7 +37,7 @@ export function MessageFailure({ message: { id, isUnsent, failureReason } }: { m
       <ConfirmSheet
         visible={isConfirmingDeletion}
         title="Delete this message?"
-        text="It wasn’t sent, and you won’t be able to get its text back."
+        text="You won’t be able to get its text back."
         confirmButton={{ label: 'Delete message', variant: 'destructive', onPress: () => void discardWrite(id) }}
         cancelLabel="Keep it"
         onClose={() => setIsConfirmingDeletion(false)}

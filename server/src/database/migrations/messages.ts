@@ -42,14 +42,15 @@ export const messageMigrations = {
     FOREIGN KEY (senderUserId) REFERENCES users (id) ON DELETE SET NULL
   ) ${TABLE_OPTIONS}`,
 
-  // lastMessageAt copies the conversation's, so that a user's unread conversations are read in index order.
+  // jobId and lastMessageAt copy the conversation's, so that byActivity alone sorts and filters these rows.
   '0850_create_unread_conversations': `CREATE TABLE IF NOT EXISTS unread_conversations (
     userId ${ID} NOT NULL,
     applicantId ${ID} NOT NULL,
     unreadCount INT NOT NULL,
+    jobId ${ID} NOT NULL,
     lastMessageAt DATETIME(3) NOT NULL,
     PRIMARY KEY (userId, applicantId),
-    KEY byActivity (userId, lastMessageAt, applicantId),
+    KEY byActivity (userId, lastMessageAt, applicantId, jobId, unreadCount),
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE,
     FOREIGN KEY (applicantId) REFERENCES conversations (applicantId) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,

@@ -38,5 +38,11 @@ export interface MessageTables {
     nextAttemptAt: Date | null;
     createdAt: Date;
   };
-  unread_conversations: { userId: string; applicantId: string; unreadCount: number; lastMessageAt: Date };
+  unread_conversations: {
+    userId: string;
+    applicantId: string;
+    unreadCount: number;
+    jobId: string;
+    lastMessageAt: Date;
+  };
 }

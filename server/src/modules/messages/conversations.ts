@@ -59,14 +59,14 @@ export async function incrementUnreadCounts(
   userIds: string[],
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const { lastMessageAt } = await database
+  const conversation = await database
     .selectFrom('conversations')
-    .select('lastMessageAt')
+    .select(['jobId', 'lastMessageAt'])
     .where('applicantId', '=', applicantId)
     .executeTakeFirstOrThrow();
   await database
     .insertInto('unread_conversations')
-    .values(userIds.map((userId) => ({ userId, applicantId, unreadCount: 1, lastMessageAt })))
+    .values(userIds.map((userId) => ({ ...conversation, userId, applicantId, unreadCount: 1 })))
     .onDuplicateKeyUpdate({ unreadCount: sql`unreadCount + 1` })
     .execute();
 }
@@ -92,7 +92,6 @@ export function saveReadMark(
       .where('applicantId', '=', applicantId)
       .where('position', '>', position)
       .where('direction', '=', 'in')
-      .where('isAutoReply', '=', 0)
       .executeTakeFirstOrThrow();
 
     const isUnreadRow = sql<boolean>`userId = ${userId} AND applicantId = ${applicantId}`;

@@ -82,6 +82,11 @@ function updateToDelivered({ database }: Context) {
 
 async function recordReply(transaction: Context, destination: MailDestination, mail: InboundMail, body: string) {
   const { applicantId, applicantName, companyId, jobId } = destination;
+  const memberIds = await listActiveMemberIds(transaction, companyId);
+  await incrementUnreadCounts(transaction, applicantId, memberIds);
+  // An auto-reply may say that the mailbox is no longer read, so it proves no delivery.
+  if (mail.classification.type === 'auto_reply') return;
+
   const originalMessage = await findOriginalMessage(transaction, destination, mail);
   if (originalMessage) {
     await updateToDelivered(transaction).where('id', '=', originalMessage.id).execute();
@@ -92,8 +97,6 @@ async function recordReply(transaction: Context, destination: MailDestination, m
       .execute();
   }
 
-  const memberIds = await listActiveMemberIds(transaction, companyId);
-  await incrementUnreadCounts(transaction, applicantId, memberIds);
   await enqueuePushes(transaction, companyId, memberIds, {
     type: 'new_message',
     jobId,
@@ -105,7 +108,6 @@ async function recordReply(transaction: Context, destination: MailDestination, m
 
 async function storeInboundMessage(context: Context, destination: MailDestination, mail: InboundMail): Promise<void> {
   const { applicantId, applicantEmail, companyId } = destination;
-  const isAutoReply = mail.classification.type === 'auto_reply';
   // With neither text nor a file of their own, the candidate has probably written inside the quote.
   const ownText = removeQuotedHistory(mail.text) || (mail.attachments.length > 0 ? '' : mail.text);
   const body = truncateText(ownText, MAX_BODY_LENGTH);
@@ -123,12 +125,12 @@ async function storeInboundMessage(context: Context, destination: MailDestinatio
           fullEmailText: body === mail.text ? null : mail.text,
           attachments: documents.length > 0 ? serializeJsonColumn(documents) : null,
           status: 'delivered',
-          isAutoReply,
+          isAutoReply: mail.classification.type === 'auto_reply',
           mailMessageId: mail.messageId,
           deduplicationHash: hashToken(`${applicantId}:${mail.identity}`),
         },
       ]);
-      if (!isAutoReply) await recordReply(transaction, destination, mail, body);
+      await recordReply(transaction, destination, mail, body);
     });
   } catch (error) {
     // After any other error the commit may have succeeded, so the files stay.

@@ -11,6 +11,7 @@ import { createPage, decodeCursor } from '../../http/pagination';
 import type { MemberActor } from '../../http/sessions';
 
 const PREVIEW_LENGTH = 140;
+const MAX_MATCH_COUNT = 1000;
 
 const sortKeySchema = z.tuple([z.enum(['unread', 'read']), z.coerce.date(), idSchema]);
 const SECTION_START = { beforeTime: new Date('9999-01-01'), beforeId: '' };
@@ -20,13 +21,18 @@ interface SectionParameters {
   userId: string;
   /** Null lists every conversation. */
   pattern: string | null;
+  /** When true, only conversations of the jobs and applicants in `matchIds` can match `pattern`. */
+  hasAllMatches: boolean;
+  matchIds: string[];
   beforeTime: Date;
   beforeId: string;
   rowLimit: number;
 }
 
 type InboxRow = Omit<ConversationSummary, 'lastMessage'> &
-  Pick<TableRow<'messages'>, 'position' | 'direction' | 'body' | 'status' | 'isAutoReply' | 'createdAt'>;
+  Pick<TableRow<'messages'>, 'position' | 'direction' | 'body' | 'status' | 'isAutoReply' | 'createdAt'> & {
+    hasAttachments: 0 | 1;
+  };
 
 // STRAIGHT_JOIN keeps `sortTable` first, so that the scan follows its byActivity index and ends at the limit.
 function prepareSectionQuery(
@@ -37,13 +43,16 @@ function prepareSectionQuery(
   const sortTime = sql.ref(`${sortTable}.lastMessageAt`);
   const sortId = sql.ref(`${sortTable}.applicantId`);
   return prepareQuery(
-    (database, { companyId, userId, pattern, beforeTime, beforeId, rowLimit }: SectionParameters) => ({
+    (
+      database,
+      { companyId, userId, pattern, hasAllMatches, matchIds, beforeTime, beforeId, rowLimit }: SectionParameters,
+    ) => ({
       compile: () =>
         sql<InboxRow>`
           SELECT STRAIGHT_JOIN conversations.applicantId, applicants.name AS applicantName, conversations.jobId,
             jobs.title AS jobTitle, COALESCE(unread.unreadCount, 0) AS unreadCount, messages.position,
             messages.direction, LEFT(messages.body, ${PREVIEW_LENGTH}) AS body, messages.status, messages.isAutoReply,
-            messages.createdAt
+            messages.attachments IS NOT NULL AS hasAttachments, messages.createdAt
           FROM ${createSource(userId)}
           JOIN jobs ON jobs.id = conversations.jobId
           JOIN applicants ON applicants.jobId = conversations.jobId AND applicants.id = conversations.applicantId
@@ -51,6 +60,7 @@ function prepareSectionQuery(
             AND messages.position = conversations.lastPosition
           WHERE conversations.companyId = ${companyId} AND ${condition}
             AND (${sortTime} < ${beforeTime} OR (${sortTime} = ${beforeTime} AND ${sortId} < ${beforeId}))
+            AND (NOT ${hasAllMatches} OR ${sql.ref(`${sortTable}.jobId`)} IN (${matchIds}) OR ${sortId} IN (${matchIds}))
             AND (${pattern} IS NULL OR applicants.name LIKE ${pattern} OR jobs.title LIKE ${pattern})
           ORDER BY ${sortTime} DESC, ${sortId} DESC
           LIMIT ${rowLimit}`.compile(database),
@@ -73,8 +83,28 @@ const selectReadSection = prepareSectionQuery(
   sql`unread.userId IS NULL`,
 );
 
+const selectMatchIds = prepareQuery((database, { companyId, pattern }: { companyId: string; pattern: string }) => ({
+  compile: () =>
+    sql<{ id: string }>`
+      SELECT id FROM jobs WHERE companyId = ${companyId} AND title LIKE ${pattern}
+      UNION ALL
+      (SELECT applicants.id FROM jobs STRAIGHT_JOIN applicants FORCE INDEX (byName) ON applicants.jobId = jobs.id
+        WHERE jobs.companyId = ${companyId} AND applicants.name LIKE ${pattern} AND title NOT LIKE ${pattern}
+        LIMIT ${MAX_MATCH_COUNT})`.compile(database),
+}));
+
+/** A frequent term soon fills a page. A rare one would join every conversation, so its matches are listed first. */
+async function resolveSearch({ database }: Context, companyId: string, search: string | undefined) {
+  // A phone's keyboard types ’ where the stored name may have ', and the collation distinguishes them.
+  const pattern = search ? createContainsPattern(search).replace(/['’]/g, '_') : null;
+  const matches = pattern ? await selectMatchIds(database, { companyId, pattern }) : [];
+  const hasAllMatches = pattern !== null && matches.length < MAX_MATCH_COUNT;
+  // SQL has no empty IN list.
+  return { pattern, hasAllMatches, matchIds: ['', ...(hasAllMatches ? matches.map(({ id }) => id) : [])] };
+}
+
 function mapConversation(row: InboxRow): ConversationSummary {
-  const { position, direction, body, status, isAutoReply, createdAt, ...conversation } = row;
+  const { position, direction, body, status, isAutoReply, hasAttachments, createdAt, ...conversation } = row;
   return {
     ...conversation,
     lastMessage: {
@@ -83,6 +113,7 @@ function mapConversation(row: InboxRow): ConversationSummary {
       body,
       status,
       isAutoReply: isAutoReply === 1,
+      hasAttachments: hasAttachments === 1,
       createdAt: createdAt.toISOString(),
     },
   };
@@ -90,16 +121,16 @@ function mapConversation(row: InboxRow): ConversationSummary {
 
 /** Lists the user's unread conversations and then the rest, each newest first. */
 export async function listConversations(
-  { database }: Context,
+  context: Context,
   { companyId, userId }: MemberActor,
   { search, cursor, limit }: ConversationListQuery,
 ): Promise<Page<ConversationSummary>> {
   const [section, beforeTime = SECTION_START.beforeTime, beforeId = SECTION_START.beforeId] = cursor
     ? decodeCursor(cursor, sortKeySchema)
     : [];
-  // A phone's keyboard types ’ where the stored name may have ', and the collation distinguishes them.
-  const pattern = search ? createContainsPattern(search).replace(/['’]/g, '_') : null;
-  const parameters = { companyId, userId, pattern, beforeTime, beforeId, rowLimit: limit + 1 };
+  const { database } = context;
+  const searchParameters = await resolveSearch(context, companyId, search);
+  const parameters = { ...searchParameters, companyId, userId, beforeTime, beforeId, rowLimit: limit + 1 };
 
   const rows = await (section === 'read' ? selectReadSection : selectUnreadSection)(database, parameters);
   if (section !== 'read' && rows.length <= limit) {

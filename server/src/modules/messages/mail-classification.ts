@@ -14,8 +14,9 @@ const MAIL_SYSTEM_SENDER = /\bmailer[-_ ]?daemon\b|(?:^|<)postmaster@|\bmail del
 // Subjects are anchored, because they go on to repeat ours, which contains a job title.
 const REPORT_SUBJECT =
   /^(?:undeliver(?:able|ed)|returned mail|failure notice|(?:mail |message )?delivery (?:status|fail|delay|notification)|warning: |delayed mail)/i;
-const DELAY_SUBJECT = /^(?:warning: |delayed mail|(?:mail |message )?delivery (?:status notification \(.*)?delay)/i;
-const DELAY_TEXT = /warning (?:message )?only|has not yet been delivered|(?:do not|no) need to resend/i;
+const DELAY_SUBJECT = /^(?:warning: |delayed mail|(?:mail |message )?delivery (?:status notification.*)?delay)/i;
+const DELAY_TEXT =
+  /warning (?:message )?only|has not yet been delivered|only a temporary failure|(?:do not|no) need to resend/i;
 const RETURNED_COPY_START = /^(?:-{2,}.{0,80}(?:copy of|original|returned)|Received: |Return-Path: )/im;
 const AUTO_REPLY_SUBJECT =
   /^(?:auto(?:matic|mated)?[ -]?(?:reply|respons)|auto: |out of (?:the )?office|réponse automatique|respuesta automática|resposta automática|risposta automatica|automatische antwort)/i;
@@ -25,13 +26,14 @@ function getHeaderText({ headers }: ParsedMail, name: string): string {
   return typeof value === 'string' ? value : '';
 }
 
-/** RFC 3464. */
-function classifyDeliveryStatus(report: string): MailClassification {
+/** RFC 3464. Returns undefined when `report` has no standard Action field. */
+function classifyDeliveryStatus(report: string): MailClassification | undefined {
   if (/^Action:\s*fail/im.test(report)) {
     const fields = report.match(/^(?:Status|Diagnostic-Code):.*(?:\r?\n[ \t].*)*/gim) ?? [];
     return { type: 'bounce', diagnostic: fields.join('\n') };
   }
-  return { type: /^Action:\s*delivered/im.test(report) ? 'delivery_report' : 'progress_report' };
+  if (/^Action:\s*delivered/im.test(report)) return { type: 'delivery_report' };
+  return /^Action:\s*(?:delayed|relayed|expanded|deliverable)/im.test(report) ? { type: 'progress_report' } : undefined;
 }
 
 /** RFC 3834, and the headers and subjects of responders that do not follow it. */
@@ -48,14 +50,15 @@ function isAutoReply(mail: ParsedMail): boolean {
 /** Reports are recognized first, because many of them also carry the headers of an auto-reply. */
 export function classifyMail(mail: ParsedMail, text: string, hasNullSender: boolean): MailClassification {
   const statusPart = mail.attachments.find(({ contentType }) => DELIVERY_STATUS_TYPE.test(contentType));
-  if (statusPart) return classifyDeliveryStatus(statusPart.content.toString('utf8', 0, MAX_REPORT_LENGTH));
+  const report = statusPart && classifyDeliveryStatus(statusPart.content.toString('utf8', 0, MAX_REPORT_LENGTH));
+  if (report) return report;
   if (mail.attachments.some(({ contentType }) => READ_RECEIPT_TYPE.test(contentType)))
     return { type: 'delivery_report' };
 
   const subject = mail.subject ?? '';
   const isFromMailSystem = MAIL_SYSTEM_SENDER.test(mail.from?.text ?? '');
   const hasReplySubject = /^re:/i.test(subject) || AUTO_REPLY_SUBJECT.test(subject);
-  if ((isFromMailSystem && !hasReplySubject) || (hasNullSender && REPORT_SUBJECT.test(subject))) {
+  if (statusPart || (isFromMailSystem && !hasReplySubject) || (hasNullSender && REPORT_SUBJECT.test(subject))) {
     const [diagnostic = ''] = text.slice(0, MAX_REPORT_LENGTH).split(RETURNED_COPY_START);
     const isDelay = DELAY_SUBJECT.test(subject) || DELAY_TEXT.test(diagnostic);
     return isDelay ? { type: 'progress_report' } : { type: 'bounce', diagnostic };

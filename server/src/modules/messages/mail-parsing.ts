@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 
 import { emailSchema } from '@hirebell/contracts/common';
-import { normalizeMultilineText, truncateText } from '@hirebell/contracts/text';
+import { normalizeMultilineText } from '@hirebell/contracts/text';
 import { compile as compileHtmlConverter } from 'html-to-text';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { detectExtension } from 'nodemailer/lib/mime-funcs/mime-types';
@@ -11,6 +11,8 @@ import { classifyMail, type MailClassification } from './mail-classification';
 // Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
 const MAX_TEXT_LENGTH = 100_000;
 const MAX_HTML_LENGTH = 500_000;
+// The HTML parser's time is quadratic in the number of unclosed tags.
+const MAX_HTML_TAG_COUNT = 5000;
 const MAX_REFERENCE_COUNT = 50;
 const MESSAGE_ID_PATTERN = /^<[\x21-\x7e]{1,253}>$/;
 
@@ -64,13 +66,16 @@ export async function parseInboundMail(source: Readable, hasNullSender: boolean)
     content,
   }));
 
-  let text = normalizeMultilineText(mail.text ?? '');
-  if (!text && mail.html) {
-    text = normalizeMultilineText(convertHtmlToText(mail.html.slice(0, MAX_HTML_LENGTH)));
-    if (mail.html.length > MAX_HTML_LENGTH)
+  let wholeText = mail.text ?? '';
+  if (wholeText.trim() === '' && mail.html) {
+    const html = mail.html.slice(0, MAX_HTML_LENGTH).split('<', MAX_HTML_TAG_COUNT).join('<');
+    wholeText = convertHtmlToText(html);
+    if (html.length < mail.html.length)
       attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
   }
-  if (text.length > MAX_TEXT_LENGTH) attachments.push({ fileName: 'Full email.txt', content: Buffer.from(text) });
+  if (wholeText.length > MAX_TEXT_LENGTH)
+    attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });
+  const text = normalizeMultilineText(wholeText.slice(0, MAX_TEXT_LENGTH));
 
   return {
     classification: classifyMail(mail, text, hasNullSender),
@@ -81,7 +86,7 @@ export async function parseInboundMail(source: Readable, hasNullSender: boolean)
       .flat()
       .filter((messageId) => MESSAGE_ID_PATTERN.test(messageId))
       .slice(-MAX_REFERENCE_COUNT),
-    text: truncateText(text.slice(0, MAX_TEXT_LENGTH * 2 + 2), MAX_TEXT_LENGTH),
+    text,
     attachments,
   };
 }

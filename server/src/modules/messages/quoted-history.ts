@@ -9,25 +9,28 @@ const MAX_ATTRIBUTION_LINES = 4;
 const MAX_HEADER_BLOCK_LINES = 8;
 
 const QUOTED_LINE = /^>/;
-const ADDRESS = /[\w.+-]{1,64}@[\w-]+\.[\w.-]+/;
+const ADDRESS = /\w@[\w-]+\.\w/;
 const YEAR = /\b20\d\d/;
 const TIME_OF_DAY = /\d[:.]\d\d/;
 /** The start of an attribution, up to its year or numeric date. */
 const DATED_OPENING =
-  /^(?:(?:On|Le|El|Em|Il|Am|Op|Den|På|W dniu|Vào) |在|\p{L}{2,4}\.?, |(?=\d))(?:(?! On ).){0,36}?(?:\b20\d\d|\b\d\d?[/.-]\d\d?[/.-]\d\d)/u;
+  /^(?:-{1,8} ?)?(?:(?:On|Le|El|Em|Il|Am|Op|Den|På|W dniu|Vào) |在|\p{L}{2,4}\.?, |(?=\d))(?:(?! On ).){0,36}?(?:\b20\d\d|\b\d\d?[/.-]\d\d?[/.-]\d\d)/u;
 /** Some languages name the sender before the date. */
 const SENDER_OPENING = /^[^<>]{1,220}<[^<>@ ]+@[^<> ]+> (?:schrieb am |于|escreveu )/;
 /** A converted HTML reply can have the attribution at the end of its last line. */
 const TRAILING_ATTRIBUTION =
   /(?<=[^\s>]) {1,8}(?=On [A-Z][a-z]{2,8},? (?:(?! On )[^\n]){1,16}20\d\d(?:(?! On )[^\n]){1,300}> wrote: *$)/gm;
+/** Wrapping can move the bracket that closes the address to the next line. */
+const WRAPPED_ATTRIBUTION_END = /^>(?: wrote)?:$/;
 const ATTRIBUTION_VERB =
-  /(?:wrote|a écrit|escribió|ha scritto|geschreven|napisał(?:\(a\))?|писал(?:\(а\))?|пишет|đã viết|写道|작성|のメール)\s?[:：]$|\b(?:schrieb|schreef|skrev|escreveu)\b.*:$/;
+  /(?:wrote|a écrit|escribió|ha scritto|geschreven|napisał(?:\(a\))?|писал(?:\(а\))?|пишет|đã viết|写道|작성|のメール)\s?[:：]$|wrote ?-{2,}$|\b(?:schrieb|schreef|skrev|escreveu)\b.*:$/;
 const SEPARATOR_LINE =
   /^-{2,} ?(?:Original Message|Reply Message|Mensaje original|Mensagem original|Message d['’]origine|Messaggio originale|Ursprüngliche Nachricht|Oorspronkelijk bericht) ?-{2,}/i;
 const FORWARD_LINE = /^(?:-{2,} ?Forwarded message ?-{2,}|Begin forwarded message:)$/i;
 const FROM_HEADER = /^\*?(?:From|De|Von|Van|Da|Fra|Från|Od|От|发件人|差出人|보낸 사람)\s?[:：]/i;
 const SUBJECT_HEADER =
   /^\*?(?:Subject|Asunto|Assunto|Objet|Oggetto|Betreff|Onderwerp|Emne|Ämne|Temat|Тема|主题|件名|제목)\s?[:：]/i;
+const DATE_HEADER = /^Date: /;
 const RULE_OR_BLANK_LINE = /^(?:[_-]{8,})?$/;
 
 /** Returns the line count of the attribution ("On …, … wrote:") that starts at `startIndex`, or 0. */
@@ -35,27 +38,31 @@ function measureAttribution(lines: string[], startIndex: number): number {
   let text = '';
   for (let lineCount = 1; lineCount <= MAX_ATTRIBUTION_LINES; lineCount += 1) {
     const line = lines[startIndex + lineCount - 1];
-    // Wrapping can move the bracket that closes the address to the next line.
-    if (!line || (QUOTED_LINE.test(line) && line !== '> wrote:')) return 0;
+    if (!line || (QUOTED_LINE.test(line) && !WRAPPED_ATTRIBUTION_END.test(line))) return 0;
     const isOpening = DATED_OPENING.test(line) || SENDER_OPENING.test(line);
     if (isOpening !== (lineCount === 1)) return 0;
 
     text += ` ${line}`;
     const signCount = [ADDRESS, TIME_OF_DAY, ATTRIBUTION_VERB].filter((sign) => sign.test(text)).length;
-    if (signCount >= 2 && (ATTRIBUTION_VERB.test(text) || />\s?[:：]$/.test(text))) return lineCount;
+    const isAboveQuote = QUOTED_LINE.test(lines.slice(startIndex + lineCount, startIndex + lineCount + 2).join(''));
+    if (signCount >= (isAboveQuote ? 1 : 2) && (ATTRIBUTION_VERB.test(text) || />\s?[:：]$/.test(text)))
+      return lineCount;
   }
   return 0;
 }
 
-/** Matches the From, Sent, To and Subject lines above history that has no `>` prefix. */
+/** Matches the From, Date, To and Subject lines that some clients write instead of an attribution. */
 function isHeaderBlock(lines: string[], startIndex: number): boolean {
-  if (!FROM_HEADER.test(lines[startIndex] ?? '')) return false;
-  const blockLines = lines.slice(startIndex, startIndex + MAX_HEADER_BLOCK_LINES);
-  const subjectIndex = blockLines.findIndex((line) => SUBJECT_HEADER.test(line));
-  const headerLines = blockLines.slice(0, Math.max(subjectIndex, 0));
+  const firstHeader = [FROM_HEADER, SUBJECT_HEADER, DATE_HEADER].find((header) => header.test(lines[startIndex] ?? ''));
+  if (!firstHeader) return false;
+  const [block = ''] = lines
+    .slice(startIndex, startIndex + MAX_HEADER_BLOCK_LINES)
+    .join('\n')
+    .split('\n\n');
+  const countHeaders = (header: RegExp) => block.split('\n').filter((line) => header.test(line)).length;
   return (
-    headerLines.findLastIndex((line) => FROM_HEADER.test(line)) === 0 &&
-    headerLines.some((line) => ADDRESS.test(line) || (YEAR.test(line) && TIME_OF_DAY.test(line)))
+    [firstHeader, FROM_HEADER, SUBJECT_HEADER].every((header) => countHeaders(header) === 1) &&
+    (ADDRESS.test(block) || (YEAR.test(block) && TIME_OF_DAY.test(block)))
   );
 }
 
@@ -66,10 +73,10 @@ function skipLines(lines: string[], startIndex: number, pattern: RegExp): number
   return index;
 }
 
-/** Whether a run of `>` lines starts with an attribution, as Apple Mail writes it, or holds our own footer. */
+/** Whether a run of `>` lines holds its own attribution or header block, or the footer of our mail. */
 function isRecognizedQuote(quotedLines: string[]): boolean {
   const lines = quotedLines.map((line) => line.replace(/^[> ]+/, '')).filter(Boolean);
-  return lines.join(' ').includes(FOOTER_SUFFIX) || measureAttribution(lines, 0) > 0;
+  return lines.join(' ').includes(FOOTER_SUFFIX) || measureAttribution(lines, 0) > 0 || isHeaderBlock(lines, 0);
 }
 
 interface Section {
