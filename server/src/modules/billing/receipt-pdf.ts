@@ -23,17 +23,17 @@ function getContentWidth(document: PdfDocument): number {
 function drawHeader(document: PdfDocument, receipt: Receipt): number {
   const width = getContentWidth(document);
   drawBrandMark(document, PAGE_MARGIN, PAGE_MARGIN, 34);
-  drawText(document, 'Hirebell', { x: PAGE_MARGIN + 44, y: PAGE_MARGIN + 4, size: 20, weight: 'bold' });
+  drawText(document, 'Hirebell', { x: PAGE_MARGIN + 44, y: PAGE_MARGIN + 4, size: 20, weight: 'semibold' });
   const numberOptions = { x: PAGE_MARGIN, y: PAGE_MARGIN + 9, width, size: 12 };
-  drawText(document, `Receipt ${receipt.number}`, { ...numberOptions, weight: 'medium', align: 'right' });
+  drawText(document, `Receipt ${receipt.number}`, { ...numberOptions, align: 'right' });
 
   const panel = { y: PAGE_MARGIN + 62, height: 96 };
   document.roundedRect(PAGE_MARGIN, panel.y, width, panel.height, 14).fill(lightColors.primaryContainer);
   const textOptions = { x: PAGE_MARGIN + 22, color: lightColors.onPrimaryContainer };
   const dateText = `${receipt.total > 0 ? 'Paid' : 'Issued'} on ${formatDate(receipt.issuedAt, receipt.timeZone)}`;
-  drawText(document, dateText, { ...textOptions, y: panel.y + 20, size: 12, weight: 'medium' });
+  drawText(document, dateText, { ...textOptions, y: panel.y + 20, size: 12 });
   const amountText = formatMoney(receipt.total, receipt.currency);
-  drawText(document, amountText, { ...textOptions, y: panel.y + 38, size: 30, weight: 'bold' });
+  drawText(document, amountText, { ...textOptions, y: panel.y + 38, size: 30, weight: 'semibold' });
   return panel.y + panel.height;
 }
 
@@ -56,14 +56,14 @@ function drawTable(
         x: PAGE_MARGIN,
         width: labelWidth,
         size,
-        ...(isTotal ? { weight: 'bold' } : { color: mutedColor }),
+        ...(isTotal ? { weight: 'semibold' } : { color: mutedColor }),
       },
       {
         text: value,
         x: PAGE_MARGIN + labelWidth,
         width: width - labelWidth,
         size,
-        weight: isTotal ? 'bold' : 'medium',
+        weight: isTotal ? 'semibold' : 'regular',
         align: 'right',
       },
     ];
