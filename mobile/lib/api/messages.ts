@@ -32,7 +32,8 @@ export function createInboxQuery(search: string) {
       }),
     ...cursorPaging,
     placeholderData: keepPreviousData,
-    refetchInterval: search ? false : POLL_INTERVAL_MS,
+    // A refetch requests every loaded page, so the interval grows with their number.
+    refetchInterval: ({ state }) => !search && POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
     meta: { isPersisted: !search },
   });
 }

@@ -4,7 +4,7 @@ import { emailSchema } from '@hirebell/contracts/common';
 import { normalizeMultilineText } from '@hirebell/contracts/text';
 import { compile as compileHtmlConverter } from 'html-to-text';
 import { simpleParser, type ParsedMail } from 'mailparser';
-import { detectExtension } from 'nodemailer/lib/mime-funcs/mime-types';
+import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
 import { classifyMail, type MailClassification } from './mail-classification';
 

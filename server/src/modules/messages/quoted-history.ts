@@ -31,6 +31,8 @@ const FROM_HEADER = /^\*?(?:From|De|Von|Van|Da|Fra|Från|Od|От|发件人|差�
 const SUBJECT_HEADER =
   /^\*?(?:Subject|Asunto|Assunto|Objet|Oggetto|Betreff|Onderwerp|Emne|Ämne|Temat|Тема|主题|件名|제목)\s?[:：]/i;
 const DATE_HEADER = /^Date: /;
+/** A blank line, a quote or an attribution. */
+const HEADER_BLOCK_END = /\n(?:\n|>|On )/;
 const RULE_OR_BLANK_LINE = /^(?:[_-]{8,})?$/;
 
 /** Returns the line count of the attribution ("On …, … wrote:") that starts at `startIndex`, or 0. */
@@ -58,7 +60,7 @@ function isHeaderBlock(lines: string[], startIndex: number): boolean {
   const [block = ''] = lines
     .slice(startIndex, startIndex + MAX_HEADER_BLOCK_LINES)
     .join('\n')
-    .split('\n\n');
+    .split(HEADER_BLOCK_END);
   const countHeaders = (header: RegExp) => block.split('\n').filter((line) => header.test(line)).length;
   return (
     [firstHeader, FROM_HEADER, SUBJECT_HEADER].every((header) => countHeaders(header) === 1) &&
