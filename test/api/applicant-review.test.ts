@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_RESUME_BYTES, stageSchema } from '@hirebell/contracts/applicants';
+import MailComposer from 'nodemailer/lib/mail-composer';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { replyToMail } from '../../dev/mail-reply';
 import { createTestApplicant } from '../support/applicant-factories';
 import { createTestCompany, createTestDraft, createTestEmail, publishTestJob } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
@@ -112,17 +114,19 @@ describe('stages and read marks', () => {
     expect(environment.smtpSink.mails.filter(({ to }) => to === email)).toEqual([]);
   });
 
-  test('a bulk change with an applicant of another job, or over 200 ids, changes nothing', async () => {
+  test('a bulk change skips an applicant of another job, and refuses over 200 ids', async () => {
     const { id } = await createTestApplicant(environment, job);
     const outsider = await createTestApplicant(environment, await createTestDraft(owner));
     const changeStage = (applicantIds) =>
       owner.api.sendRequest('PATCH', `/jobs/${job.id}/applicants`, { applicantIds, stage: 'offer' });
 
-    expect((await changeStage([id, outsider.id])).status).toBe(404);
+    expect((await changeStage([outsider.id])).status).toBe(404);
     expect((await changeStage(Array(201).fill(id))).body.error.fields).toEqual({
       applicantIds: 'Select at most 200 applicants.',
     });
-    expect((await owner.api.get(`/applicants/${id}`)).stage).toBe('new');
+    await changeStage([id, outsider.id]);
+    expect((await owner.api.get(`/applicants/${id}`)).stage).toBe('offer');
+    expect((await owner.api.get(`/applicants/${outsider.id}`)).stage).toBe('new');
   });
 
   test('counters stay exact under concurrent applications, stage changes and repeated read marks', async () => {
@@ -182,6 +186,48 @@ describe('a walk-in', () => {
   });
 });
 
+test('the owner deletes an applicant with every file, and the counters follow', async () => {
+  const otherJob = await createTestDraft(owner);
+  const email = createTestEmail();
+  const submitResume = (text) =>
+    createTestApplicant(environment, otherJob, {
+      email,
+      sourceBoardId: 'flyer',
+      resume: { fileName: 'cv.txt', content: Buffer.from(text) },
+    });
+  await createTestApplicant(environment, otherJob);
+  await submitResume('First');
+  const path = `/applicants/${(await submitResume('Second')).id}`;
+  await owner.api.put(`${path}/read`);
+  await owner.api.post(`${path}/messages`, { id: randomUUID(), body: 'Do you have a certificate?' });
+  const reply = new MailComposer({
+    from: email,
+    text: 'Attached',
+    attachments: [{ filename: 'card.pdf', content: 'Card' }],
+  });
+  await replyToMail(environment, await waitForMail(environment, email), { raw: await reply.compile().build() });
+
+  const { resume, earlierSubmissions } = await owner.api.get(path);
+  const attachments = (await owner.api.get(`${path}/messages`)).items.flatMap((message) => message.attachments);
+  expect(await getStatus(member, 'DELETE', path)).toBe(403);
+  const statuses = await Promise.all([getStatus(owner, 'DELETE', path), getStatus(owner, 'DELETE', path)]);
+  expect(statuses.sort()).toEqual([204, 404]);
+
+  await waitForIdleTasks(environment);
+  const downloads = [resume, earlierSubmissions[0].resume, ...attachments].map(({ fileUrl }) =>
+    getStatus(owner, 'GET', fileUrl),
+  );
+  expect(await Promise.all(downloads)).toEqual([404, 404, 404]);
+  for (const { api } of [owner, member]) {
+    expect(await api.get(`/jobs/${otherJob.id}`)).toMatchObject({ applicantCount: 1, newApplicantCount: 1 });
+    expect(await api.get(`/jobs/${otherJob.id}/applicants/counts`)).toMatchObject({
+      total: 1,
+      sources: [{ id: 'hirebell' }],
+    });
+  }
+  expect((await submitResume('Third')).isNew).toBe(true);
+});
+
 test('another company gets 404 from every route, and no link through a shared email address', async () => {
   const { id, email } = await createTestApplicant(environment, job);
   const stranger = await createTestCompany(environment, { card: null });
@@ -194,6 +240,7 @@ test('another company gets 404 from every route, and no link through a shared em
     ['PATCH', `/jobs/${job.id}/applicants`, { applicantIds: [id], stage: 'hired' }],
     ['GET', `/applicants/${id}`],
     ['PATCH', `/applicants/${id}`, { stage: 'hired' }],
+    ['DELETE', `/applicants/${id}`],
     ['PUT', `/applicants/${id}/rating`, { stars: 1 }],
     ['DELETE', `/applicants/${id}/rating`],
     ['PUT', `/applicants/${id}/read`],

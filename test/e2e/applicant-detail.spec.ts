@@ -239,3 +239,19 @@ test('earlier submissions and another round can be opened, and a hire offers the
   await page.getByRole('button', { name: 'Morning Barista' }).click();
   await expect(getVisibleText(page, 'Letter from last spring')).toBeVisible();
 });
+
+test('a deleted applicant leaves the list, and their link says so', async ({ page, environment }) => {
+  const { owner, applicants, listPath } = await createJobWithApplicants(environment, [
+    { name: 'Ada' },
+    { name: 'Ben' },
+  ]);
+  await openApp(page, owner, listPath);
+  await getApplicantRow(page, 'Ada').click();
+  await getButton(page, 'Delete applicant').click();
+  await getButton(page, 'Delete for good').click();
+  await expectListedNames(page, ['Ben']);
+  await expect(page.getByRole('tab', { name: 'All 1' })).toBeVisible();
+
+  await page.goto(`/applicants/${applicants[0].id}`);
+  await expect(getVisibleText(page, 'Not available')).toBeVisible();
+});

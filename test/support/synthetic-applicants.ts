@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { adjustApplicantCounts } from '@hirebell/server/modules/applicants/applicant-counts';
+import { adjustApplicantCounts, adjustJobApplicantCount } from '@hirebell/server/modules/applicants/applicant-counts';
 import { insertUnreadMarks } from '@hirebell/server/modules/applicants/read-marks';
 import { createSearchText, insertSearchTerms } from '@hirebell/server/modules/applicants/search-terms';
 import { sql } from 'kysely';
@@ -96,7 +96,7 @@ async function insertBatch(database, { companyId, jobId, memberIds }, applicants
     ratingSum: Object.values(ratings).reduce((sum, stars) => sum + stars, 0),
     ratingCount: Object.keys(ratings).length,
   }));
-  await sql`UPDATE jobs SET applicantCount = applicantCount + ${rows.length} WHERE id = ${jobId}`.execute(database);
+  await adjustJobApplicantCount(database, jobId, rows.length);
   await insertRows(database, 'applicants', rows);
   await insertSearchTerms(database, rows);
   await adjustApplicantCounts(

@@ -25,6 +25,7 @@ import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
 
 import { AnswerList } from './answer-list';
+import { DeleteApplicantButton } from './delete-applicant-button';
 import { EarlierSubmissions } from './earlier-submissions';
 import { StagePill } from './stage-pill';
 
@@ -46,7 +47,8 @@ function CopyableRow({ icon, text }: { icon: IconComponent; text: string }) {
 
 /** Everything that the candidate sent. */
 export function ApplicationTab({ applicant }: { applicant: Applicant }) {
-  const { timeZone } = useMembership().company;
+  const { company, isOwner } = useMembership();
+  const { timeZone } = company;
   const { email, formattedPhone, answers, coverLetter, resume, resumeTooLarge, earlierSubmissions, otherApplications } =
     applicant;
 
@@ -104,6 +106,7 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
         </ListGroup>
       )}
       {earlierSubmissions.length > 0 && <EarlierSubmissions submissions={earlierSubmissions} />}
+      {isOwner && <DeleteApplicantButton applicant={applicant} />}
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { applicantReadWrite } from '@/lib/api/applicant-writes';
 import { createApplicantListQuery, createApplicantQuery } from '@/lib/api/applicants';
+import { hasErrorCode } from '@/lib/api/http-error';
 import { flattenPages, POLL_INTERVAL_MS, queryClient } from '@/lib/api/query-client';
 import { matchesFilters } from '@/lib/applicants/criteria';
 import { useQueuedApplicantChanges } from '@/lib/applicants/queued-changes';
@@ -48,10 +49,11 @@ function useSurroundingApplicants(applicantId: string, jobId: string, criteria: 
 export function useApplicantReview(applicantId: string, listJobId: string | undefined, criteria: ApplicantCriteria) {
   const { applyToApplicant } = useQueuedApplicantChanges();
   const query = useScreenQuery({ ...createApplicantQuery(applicantId), refetchInterval: POLL_INTERVAL_MS });
-  const detail = query.data;
+  const isDeleted = hasErrorCode(query.error, 'not_found');
+  const detail = isDeleted ? undefined : query.data;
   const jobId = detail?.jobId ?? listJobId ?? '';
   const { previous, current, next } = useSurroundingApplicants(applicantId, jobId, criteria);
-  const summary: ApplicantSummary | undefined = detail ?? current;
+  const summary: ApplicantSummary | undefined = isDeleted ? undefined : (detail ?? current);
 
   const unreadName = summary?.unread ? summary.name : undefined;
   useEffect(() => {

@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { replaceOwnRating } from '@/lib/applicants/rating';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
 
-import { createApplicantCountsQuery, type ApplicantPages } from './applicants';
+import { createApplicantCountsQuery, mapPageItems, type ApplicantPages } from './applicants';
 import { cacheKeys } from './cache-keys';
 import { requestJson, sendRequest } from './http-client';
 import { queryClient } from './query-client';
@@ -36,10 +36,9 @@ async function updateCachedApplicants(
     return applicantIds.includes(applicant.id) ? { ...applicant, ...getChanges(applicant) } : applicant;
   }
   await Promise.all([
-    updateCachedQueries<ApplicantPages>(cacheKeys.applicantLists(jobId), (data) => ({
-      ...data,
-      pages: data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) })),
-    })),
+    updateCachedQueries<ApplicantPages>(cacheKeys.applicantLists(jobId), (data) =>
+      mapPageItems(data, (items) => items.map(applyChanges)),
+    ),
     ...applicantIds.map((applicantId) =>
       updateCachedQueries<Applicant>(cacheKeys.applicant(applicantId), applyChanges),
     ),

@@ -13,7 +13,7 @@ import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack
 import { downloadFile } from '@/lib/platform/download';
 
 import { cacheKeys } from './cache-keys';
-import { requestJson } from './http-client';
+import { requestJson, sendRequest } from './http-client';
 import { cursorPaging, POLL_INTERVAL_MS, queryClient } from './query-client';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -57,6 +57,27 @@ export async function addWalkIn(jobId: string, data: WalkInRequest) {
   });
   for (const queryKey of [cacheKeys.applicants, cacheKeys.jobs]) void queryClient.invalidateQueries({ queryKey });
   return receipt;
+}
+
+export async function deleteApplicant(applicantId: string): Promise<void> {
+  await sendRequest({ method: 'DELETE', url: `/applicants/${applicantId}` });
+}
+
+export function mapPageItems(
+  data: ApplicantPages,
+  mapItems: (items: ApplicantSummary[]) => ApplicantSummary[],
+): ApplicantPages {
+  return { ...data, pages: data.pages.map((page) => ({ ...page, items: mapItems(page.items) })) };
+}
+
+export function removeApplicantFromCache(jobId: string, applicantId: string): void {
+  queryClient.setQueriesData<ApplicantPages>(
+    { queryKey: cacheKeys.applicantLists(jobId) },
+    (data) => data && mapPageItems(data, (items) => items.filter(({ id }) => id !== applicantId)),
+  );
+  for (const queryKey of [cacheKeys.applicant(applicantId), cacheKeys.messages(applicantId)])
+    queryClient.removeQueries({ queryKey });
+  void queryClient.invalidateQueries();
 }
 
 export function exportApplicants(jobId: string, jobTitle: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ScreeningAnswer, Stage } from '@hirebell/contracts/applicants';
 import type { Generated, GeneratedAlways } from 'kysely';
 
+import type { StoredDocument } from '../../modules/documents/documents';
 import type { BooleanColumn, JsonText } from '../columns';
 
 export interface SubmissionColumns {
@@ -9,8 +10,7 @@ export interface SubmissionColumns {
   formattedPhone: string | null;
   coverLetter: string | null;
   answers: JsonText<ScreeningAnswer[]>;
-  /** A StoredDocument. */
-  resume: JsonText<{ id: string; companyId: string; fileName: string; mimeType: string; byteCount: number }> | null;
+  resume: JsonText<StoredDocument> | null;
   resumeTooLarge: BooleanColumn;
   submittedAt: Date;
 }

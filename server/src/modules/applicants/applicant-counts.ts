@@ -11,6 +11,13 @@ import type { MemberActor } from '../../http/sessions';
 
 export type CountChange = [facet: TableRow<'applicant_counts'>['facet'], facetValue: string, delta: number];
 
+/** Also locks the job's row, which serializes the applications and counter updates of one job. */
+export async function adjustJobApplicantCount(database: Database, jobId: string, delta: number): Promise<void> {
+  const { numAffectedRows } =
+    await sql`UPDATE jobs SET applicantCount = applicantCount + ${delta} WHERE id = ${jobId}`.execute(database);
+  if (!numAffectedRows) throw createNotFoundError('Job', jobId);
+}
+
 /** The caller holds the job's row lock. */
 export async function adjustApplicantCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
   await sql`

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import type { TableRow } from '../../database/schema';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
 import { getApplicantJobId } from './applicant-rows';
@@ -22,22 +23,25 @@ export async function insertUnreadMarks(
     ON DUPLICATE KEY UPDATE unreadCount = unreadCount + VALUES(unreadCount)`.execute(database);
 }
 
+/** `database` must be a transaction. Does nothing when the mark is already gone. */
+export async function deleteUnreadMark(database: Database, mark: TableRow<'unread_applicants'>): Promise<void> {
+  const { numDeletedRows } = await database
+    .deleteFrom('unread_applicants')
+    .where(({ and }) => and(mark))
+    .executeTakeFirst();
+  if (numDeletedRows === 0n) return;
+  await database
+    .updateTable('unread_applicant_counts')
+    .set((eb) => ({ unreadCount: eb('unreadCount', '-', 1) }))
+    .where(({ and }) => and({ userId: mark.userId, jobId: mark.jobId }))
+    .execute();
+}
+
 export async function markApplicantRead(
   context: Context,
   { companyId, userId }: MemberActor,
   applicantId: string,
 ): Promise<void> {
   const jobId = await getApplicantJobId(context, companyId, applicantId);
-  await runTransaction(context, async ({ database }) => {
-    const { numDeletedRows } = await database
-      .deleteFrom('unread_applicants')
-      .where(({ and }) => and({ userId, jobId, applicantId }))
-      .executeTakeFirst();
-    if (numDeletedRows === 0n) return;
-    await database
-      .updateTable('unread_applicant_counts')
-      .set((eb) => ({ unreadCount: eb('unreadCount', '-', 1) }))
-      .where(({ and }) => and({ userId, jobId }))
-      .execute();
-  });
+  await runTransaction(context, ({ database }) => deleteUnreadMark(database, { userId, jobId, applicantId }));
 }

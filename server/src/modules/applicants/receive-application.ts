@@ -10,10 +10,10 @@ import { parseJsonColumn } from '../../database/columns';
 import type { TableRow } from '../../database/schema';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
-import { createNotFoundError, HttpError } from '../../http/http-error';
+import { HttpError } from '../../http/http-error';
 import { deleteDocument, storeDocument } from '../documents/documents';
 import { enqueuePushes } from '../notifications/push';
-import { adjustApplicantCounts } from './applicant-counts';
+import { adjustApplicantCounts, adjustJobApplicantCount } from './applicant-counts';
 import { insertUnreadMarks } from './read-marks';
 import { createSearchText, insertSearchTerms } from './search-terms';
 import { mergeSubmission, serializeSubmission, type SubmissionRecord } from './submissions';
@@ -58,13 +58,6 @@ async function createSubmissionRecord(
   };
 }
 
-/** Also locks the job's row, which serializes the applications and counter updates of one job. */
-async function adjustJobApplicantCount({ database }: Context, jobId: string, delta: number): Promise<void> {
-  const { numAffectedRows } =
-    await sql`UPDATE jobs SET applicantCount = applicantCount + ${delta} WHERE id = ${jobId}`.execute(database);
-  if (!numAffectedRows) throw createNotFoundError('Job', jobId);
-}
-
 /** The shared lock makes a concurrent removal wait, so that it also deletes the unread marks inserted next. */
 async function lockActiveMemberIds({ database }: Context, companyId: string): Promise<string[]> {
   const { rows } = await sql<{ userId: string }>`
@@ -92,12 +85,12 @@ async function insertApplicant(
     searchText: createSearchText({ ...record, email }),
   };
 
-  await adjustJobApplicantCount(transaction, jobId, 1);
+  await adjustJobApplicantCount(database, jobId, 1);
   try {
     await database.insertInto('applicants').values(applicant).execute();
   } catch (error) {
     if (!isDuplicateKeyError(error)) throw error;
-    await adjustJobApplicantCount(transaction, jobId, -1);
+    await adjustJobApplicantCount(database, jobId, -1);
     return undefined;
   }
 

@@ -12,6 +12,7 @@ import { getMember } from '../../http/access';
 import type { HttpApp } from '../../server-module';
 import { getApplicant } from './applicant-detail';
 import { getApplicantJobId } from './applicant-rows';
+import { deleteApplicant } from './delete-applicant';
 import { createNote, deleteNote } from './notes';
 import { rateApplicant } from './ratings';
 import { markApplicantRead } from './read-marks';
@@ -33,6 +34,15 @@ export function registerReviewRoutes(app: HttpApp, context: Context): void {
     await changeStage(context, member.companyId, jobId, { applicantIds: [id], stage: request.body.stage });
     return getApplicant(context, member, id);
   });
+
+  app.delete(
+    '/applicants/:id',
+    { config: { access: 'owner' }, schema: { params: idParamsSchema } },
+    async (request, reply) => {
+      await deleteApplicant(context, getMember(request).companyId, request.params.id);
+      return reply.code(204).send();
+    },
+  );
 
   app.put('/applicants/:id/rating', { config, schema: { ...schema, body: rateApplicantSchema } }, async (request) => {
     await rateApplicant(context, getMember(request), request.params.id, request.body.stars);

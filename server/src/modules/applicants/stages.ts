@@ -6,7 +6,7 @@ import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { adjustApplicantCounts, type CountChange } from './applicant-counts';
 
-/** Changes every applicant or none: an id that is not an applicant of the job throws a 404 error. */
+/** Skips an id that is not an applicant of the job, such as one deleted while the change was queued offline. */
 export function changeStage(
   context: Context,
   companyId: string,
@@ -22,8 +22,7 @@ export function changeStage(
       .where('jobId', '=', jobId)
       .where('id', 'in', applicantIds)
       .execute();
-    const missingId = applicantIds.find((applicantId) => !rows.some((row) => row.id === applicantId));
-    if (missingId) throw createNotFoundError('Applicant', missingId);
+    if (rows.length === 0) throw createNotFoundError('Applicant', applicantIds.join(', '));
 
     await database
       .updateTable('applicants')

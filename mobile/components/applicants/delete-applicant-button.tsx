@@ -1,0 +1,53 @@
+import type { Applicant } from '@hirebell/contracts/applicants';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { AppButton } from '@/components/ui/app-button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { TrashIcon } from '@/components/ui/icons';
+import { showToast } from '@/components/ui/toast';
+import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
+import { deleteApplicant, removeApplicantFromCache } from '@/lib/api/applicants';
+import { getErrorText } from '@/lib/api/error-text';
+import { navigateBack } from '@/lib/navigation';
+
+export function DeleteApplicantButton({ applicant: { id, jobId, name } }: { applicant: Applicant }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { closeThenRun, onDismiss } = useSheetDismissal(() => setIsConfirming(false));
+  const deletion = useMutation({
+    mutationFn: () => deleteApplicant(id),
+    onSuccess: () =>
+      closeThenRun(() => {
+        navigateBack(`/jobs/${jobId}/applicants`);
+        removeApplicantFromCache(jobId, id);
+        showToast('Applicant deleted.');
+      }),
+  });
+
+  return (
+    <>
+      <AppButton
+        compact
+        variant="destructive"
+        icon={TrashIcon}
+        label="Delete applicant"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        title="Delete this applicant?"
+        text={`This erases the application from ${name}, with its files, notes, ratings and messages. It can’t be undone. To turn someone down, move them to Rejected instead.`}
+        visible={isConfirming}
+        onClose={() => !deletion.isPending && setIsConfirming(false)}
+        onDismiss={onDismiss}
+        errorText={deletion.error ? getErrorText(deletion.error) : undefined}
+        confirmButton={{
+          label: 'Delete for good',
+          offlineLabel: 'Connect to delete',
+          variant: 'destructive',
+          loading: deletion.isPending,
+          onPress: () => deletion.mutate(),
+        }}
+      />
+    </>
+  );
+}
