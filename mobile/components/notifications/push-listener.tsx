@@ -1,7 +1,7 @@
 import type { PushData } from '@hirebell/contracts/notifications';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { savePushToken } from '@/lib/api/account';
@@ -61,10 +61,14 @@ function invalidatePushedData({ jobId, applicantId }: PushData): void {
 /** Registers the device and handles its pushes. Mount it once, for a member, where `isPushSupported`. */
 export function PushListener() {
   const pathname = usePathname();
-  const isScreenOpen = useEffectEvent((data: PushData) => getPushHref(data) === pathname);
+  const pathnameRef = useRef(pathname);
+  useEffect(() => {
+    pathnameRef.current = pathname;
+  }, [pathname]);
   usePushRegistration();
 
   useEffect(() => {
+    const isScreenOpen = (data: PushData) => getPushHref(data) === pathnameRef.current;
     const unsubscribe = subscribeToPushes({
       onReceive(data) {
         invalidatePushedData(data);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -16,15 +16,14 @@ interface EmbeddedPageProps {
 
 function IframePage({ url, title, message, onMessage }: EmbeddedPageProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const handleMessage = useEffectEvent(({ source, data }: MessageEvent<unknown>) => {
-    if (source === frameRef.current?.contentWindow && typeof data === 'string') onMessage(data);
-  });
 
   useEffect(() => {
-    const subscription = new AbortController();
-    window.addEventListener('message', (event) => handleMessage(event), { signal: subscription.signal });
-    return () => subscription.abort();
-  }, []);
+    function handleMessage({ source, data }: MessageEvent<unknown>): void {
+      if (source === frameRef.current?.contentWindow && typeof data === 'string') onMessage(data);
+    }
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
+  }, [onMessage]);
   useEffect(() => {
     if (message) frameRef.current?.contentWindow?.postMessage(message, new URL(url).origin);
   }, [message, url]);

@@ -1,5 +1,6 @@
 // Reads a Word 97–2003 file from standard input and writes its text to standard output. A worker thread
 // parses it while the main thread watches resident memory, because a heap limit does not cover buffers.
+import { Buffer } from 'node:buffer';
 import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
 import { isMainThread, Worker, workerData } from 'node:worker_threads';
