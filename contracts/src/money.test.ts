@@ -51,7 +51,7 @@ test.each([
   [{ payMin: 2550, payMax: 2550 }, '$25.50 an hour'],
   [{ payMin: 2550 }, 'From $25.50 an hour'],
   [{ payMax: 4_500_000, payPeriod: 'year' }, 'Up to $45,000 a year'],
-  [{ payMin: 1700, payMax: 2050 }, '$17 – $20.50 an hour'],
+  [{ payMin: 1700, payMax: 2050 }, '$17.00 – $20.50 an hour'],
   [{ payMin: 1200, payMax: 1200, currency: 'JPY' }, '¥1,200 an hour'],
   [{}, null],
 ])('formatPayRange formats %j as %j', (range, expected) => {

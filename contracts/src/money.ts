@@ -55,8 +55,10 @@ const PAY_PERIOD_SUFFIXES: Record<PayPeriod, string> = {
 
 /** Returns the pay as candidates read it, or null when the job states none. */
 export function formatPayRange({ payMin, payMax, payPeriod, currency }: PayRange): string | null {
-  const minimum = payMin === null ? null : formatCompactMoney(payMin, currency);
-  const maximum = payMax === null ? null : formatCompactMoney(payMax, currency);
+  const isWhole = [payMin, payMax].every((amount) => Number.isInteger(convertToMajorUnits(amount ?? 0, currency)));
+  const formatAmount = isWhole ? formatCompactMoney : formatMoney;
+  const minimum = payMin === null ? null : formatAmount(payMin, currency);
+  const maximum = payMax === null ? null : formatAmount(payMax, currency);
   const suffix = PAY_PERIOD_SUFFIXES[payPeriod];
   if (minimum === null) return maximum === null ? null : `Up to ${maximum} ${suffix}`;
   if (maximum === null) return `From ${minimum} ${suffix}`;

@@ -95,7 +95,7 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
   const preview = page.getByRole('dialog', { name: 'Preview' });
   await expect(preview.getByRole('listitem').last()).toContainText('Open at 6');
   await expect(preview).toContainText('<b>Join us</b> 😂');
-  await expect(preview).toContainText('$17.15 – $20 an hour');
+  await expect(preview).toContainText('$17.15 – $20.00 an hour');
   await getButton(page, 'Dismiss').click();
   await getButton(page, 'Next').click();
 

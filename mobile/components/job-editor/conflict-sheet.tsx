@@ -14,6 +14,8 @@ import { radii, spacing } from '@/lib/theme/metrics';
 
 import { FIELD_LABELS, formatFieldValue } from './field-text';
 
+const MAX_EXPANDED_LENGTH = 300;
+
 interface VersionChoiceProps {
   label: string;
   text: string;
@@ -22,15 +24,20 @@ interface VersionChoiceProps {
   onPress(): void;
 }
 
-/** Emphasizes the lines that the other version lacks. */
+/** Emphasizes the lines that the other version lacks. A long text starts with only those, so that both versions fit. */
 function VersionChoice({ text, otherText, ...choiceProps }: VersionChoiceProps) {
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
   const otherLines = new Set(otherText.split('\n'));
+  const lines = (text || '(empty)').split('\n');
+  const ownLines = lines.filter((line) => !otherLines.has(line));
+  const isCollapsed = !isExpanded && text.length > MAX_EXPANDED_LENGTH && ownLines.length < lines.length;
+
   return (
     <Column style={[styles.version, choiceProps.checked && styles.checkedVersion]}>
       <ChoiceRow {...choiceProps} role="radio" style={styles.choice} />
       <AppText selectable color="onSurfaceVariant" style={styles.text}>
-        {(text || '(empty)').split('\n').map((line, index) => {
+        {(isCollapsed ? ownLines : lines).map((line, index) => {
           const lineText = index === 0 ? line : `\n${line}`;
           return otherLines.has(line) ? (
             lineText
@@ -40,7 +47,11 @@ function VersionChoice({ text, otherText, ...choiceProps }: VersionChoiceProps) 
             </AppText>
           );
         })}
+        {isCollapsed && ownLines.length === 0 && 'Every line is also in the other version.'}
       </AppText>
+      {isCollapsed && (
+        <AppButton compact variant="text" label="Show the whole text" onPress={() => setIsExpanded(true)} />
+      )}
     </Column>
   );
 }

@@ -22,7 +22,9 @@ import type { z } from 'zod';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 import { sessionStore } from '@/lib/session/session';
 
-const AUTOSAVE_INTERVAL_MS = 800;
+// A save renders the whole editor, so it waits for a pause in typing, but never longer than the maximum.
+const AUTOSAVE_DELAY_MS = 600;
+const MAX_AUTOSAVE_DELAY_MS = 4000;
 
 const publishedFormSchema = jobInputSchema.extend(publishedTextSchema.shape);
 
@@ -44,6 +46,7 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
 
   const lastValuesRef = useRef(savedInput);
   const unsavedEditRef = useRef<JobEdit>(undefined);
+  const saveDeadlineRef = useRef(0);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   async function flushChanges(): Promise<void> {
@@ -66,7 +69,9 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     const edit = { jobId: job.id, base: savedContent, input: pickFields(values, names) };
     const unsavedEdit = unsavedEditRef.current;
     unsavedEditRef.current = unsavedEdit ? mergeJobEdits(unsavedEdit, edit) : edit;
-    if (!unsavedEdit) timerRef.current = setTimeout(flushChanges, AUTOSAVE_INTERVAL_MS);
+    if (!unsavedEdit) saveDeadlineRef.current = Date.now() + MAX_AUTOSAVE_DELAY_MS;
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(flushChanges, Math.min(AUTOSAVE_DELAY_MS, saveDeadlineRef.current - Date.now()));
   });
 
   const handleInterruption = useEffectEvent(() => void flushChanges());

@@ -18,6 +18,7 @@ import {
 import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { useQueuedReadCount } from '@/lib/applicants/queued-changes';
 import { spacing } from '@/lib/theme/metrics';
 
 import { DaysLeftBar } from './days-left-bar';
@@ -28,6 +29,7 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
   // A cached card can be days old, so its status and days left follow the clock.
   const expiresAt = job.expiresAt === null ? null : new Date(job.expiresAt);
   const status = getEffectiveStatus({ status: job.status, expiresAt }, now);
+  const newApplicantCount = job.newApplicantCount - useQueuedReadCount(job.id);
   const isDraft = status === 'draft';
   const isLive = status === 'live';
 
@@ -37,9 +39,7 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
         <JobStatusPill status={status} />
         {job.syncState === 'pending' && <StatusPill tone="info" icon={ClockIcon} label="Waiting to sync" />}
         {job.syncState === 'failed' && <StatusPill tone="warning" icon={WarningIcon} label="Unsaved changes" />}
-        {job.newApplicantCount > 0 && (
-          <StatusPill tone="primary" label={formatCount(job.newApplicantCount, 'new applicant')} />
-        )}
+        {newApplicantCount > 0 && <StatusPill tone="primary" label={formatCount(newApplicantCount, 'new applicant')} />}
       </Row>
       <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
       <Row wrap gap="md" style={styles.metadata}>
