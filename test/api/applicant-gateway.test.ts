@@ -279,10 +279,11 @@ describe('a résumé', async () => {
   });
 
   test('may be wrapped base64 or a data URL', async () => {
-    const base64 = pdfContent.toString('base64');
+    const content = Buffer.alloc(MAX_RESUME_BYTES, pdfContent);
+    const base64 = content.toString('base64');
     for (const text of [base64.replace(/.{76}/g, '$&\r\n'), `data:application/pdf;base64,${base64}`]) {
       const { resumeFileUrl } = await submitApplicant({ resume: { fileName: 'cv.pdf', base64: text } });
-      expect(await downloadContent(resumeFileUrl)).toEqual(pdfContent);
+      expect(content.equals(await downloadContent(resumeFileUrl))).toBe(true);
     }
   });
 

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { applicationReceiptSchema, gatewayApplicationSchema } from '@hirebell/contracts/applications';
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
@@ -47,10 +49,12 @@ function parseSignedBody(context: Context, request: FastifyRequest, rawBody: Buf
   const expectedSignature = calculateBoardSignature(secret, String(request.headers[TIMESTAMP_HEADER]), rawBody);
   if (!isEqualSecret(String(request.headers[SIGNATURE_HEADER]).toLowerCase(), expectedSignature))
     throw createSignatureError(`${SIGNATURE_HEADER} does not match the timestamp and the body`);
+  if (!isUtf8(rawBody)) throw new HttpError(400, 'bad_request', 'The request body is not valid UTF-8');
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(rawBody));
+    // trimStart() also removes a byte order mark.
+    return JSON.parse(rawBody.toString().trimStart());
   } catch {
-    throw new HttpError(400, 'bad_request', 'The request body is not valid JSON in UTF-8');
+    throw new HttpError(400, 'bad_request', 'The request body is not valid JSON');
   }
 }
 
