@@ -7,6 +7,7 @@ import {
   disconnectBackend,
   expect,
   getButton,
+  getField,
   getVisibleText,
   openApp,
   reconnectBackend,

@@ -1,4 +1,3 @@
-import { formatCardLabel } from '@hirebell/contracts/cards';
 import { formatDateTime } from '@hirebell/contracts/dates';
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 import { formatMoney } from '@hirebell/contracts/money';
