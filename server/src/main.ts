@@ -82,6 +82,10 @@ async function main(): Promise<void> {
   let shutdown: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (shutdown ??= stopProcess(signal)));
   await server.start({ host: config.HOST, port: config.PORT });
+  // Written at every LOG_LEVEL, so that a supervisor can wait for it.
+  logger
+    .child({}, { level: 'info' })
+    .info({ port: config.PORT, inboundSmtpPort: config.INBOUND_SMTP_PORT }, 'Server started');
 }
 
 await main().catch((error: unknown) => exitWithStartupError(error));
