@@ -7,21 +7,20 @@ function createLogin(name) {
   return { name, email: createTestEmail(), password: randomUUID() };
 }
 
-/** Creates the accounts and records that the entries of listScreens() refer to. */
+/** Creates the accounts and records that the entries of SCREENS refer to. */
 export async function createScreenData(environment) {
   const { owner, jobIds, applicantIds } = await seedCafe(environment, {
     owner: createLogin('Maya Okafor'),
     member: createLogin('Jonas Weber'),
   });
   const newUser = await createTestUser(environment);
-  const applicants = await Promise.all(applicantIds.map((id) => owner.get(`/applicants/${id}`)));
   return {
     sessions: {
       owner: { token: owner.token, user: await owner.get('/me') },
       newUser: { token: newUser.token, user: newUser.user },
     },
     jobIds,
-    applicant: applicants[0],
+    applicant: await owner.get(`/applicants/${applicantIds[0]}`),
     receiptId: (await owner.get('/billing/receipts')).items[0].id,
   };
 }

@@ -78,7 +78,7 @@ export async function startSession(session: Session): Promise<void> {
 }
 
 /** Returns to Welcome and keeps the stored queue for the same user's next sign-in. */
-async function endSession(): Promise<void> {
+export async function endSession(): Promise<void> {
   setCredentials(null);
   sessionStore.setState(null);
   await Promise.all([closeUserData(), secureStorage.removeItem(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
