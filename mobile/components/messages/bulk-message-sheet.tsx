@@ -114,7 +114,7 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
           <TextField
             multiline
             label="Message"
-            height={220}
+            height={248}
             maxLength={MAX_MESSAGE_LENGTH}
             helperText={`${FIRST_NAME_PLACEHOLDER} becomes each person’s name.`}
             errorText={step === 'correcting' ? error?.issues[0]?.message : undefined}

@@ -74,8 +74,7 @@ function DeclineOthersRow({ jobId, applicant }: HireProps) {
 
   function renderRow() {
     const rowProps = { icon: ChatTextIcon, label: 'Tell the others' };
-    if (waitingCount === 0)
-      return <ListRow icon={CheckCircleIcon} tone="success" label="No one else is waiting to hear back" />;
+    if (waitingCount === 0) return <ListRow icon={CheckCircleIcon} tone="success" label="No one left to tell" />;
     if (!isOnline) return <ListRow {...rowProps} description="Connect to see who is waiting" />;
     if (error) return <ListRow {...rowProps} description={getErrorText(error)} onPress={() => void refetch()} />;
     if (!waitingCount || applicants.length === 0) return <ListRow {...rowProps} trailing={<LoadingIndicator />} />;

@@ -12,6 +12,7 @@ import {
 import { infiniteQueryOptions, keepPreviousData, queryOptions, type InfiniteData } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
+import { updateCachedQueries } from './cache-updates';
 import { requestJson } from './http-client';
 import { cursorPaging, flattenPages, POLL_INTERVAL_MS, queryClient } from './query-client';
 
@@ -77,18 +78,14 @@ export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId: st
   });
 }
 
-/** Applies a write's result to the cached pages of a list, then refetches them. */
-async function updateCachedPages<ListPage>(
+function updateCachedPages<ListPage>(
   queryKey: readonly string[],
   updatePage: (page: ListPage, pageIndex: number) => ListPage,
 ): Promise<void> {
-  // A response that is already in flight would predate the write.
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueriesData<InfiniteData<ListPage>>(
-    { queryKey },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
-  void queryClient.invalidateQueries({ queryKey });
+  return updateCachedQueries<InfiniteData<ListPage>>(queryKey, (data) => ({
+    ...data,
+    pages: data.pages.map(updatePage),
+  }));
 }
 
 function updateCachedConversation(applicantId: string, changes: Partial<ConversationSummary>): Promise<void> {
