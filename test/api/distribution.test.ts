@@ -2,7 +2,7 @@ import { MAX_CONCURRENT_REQUESTS_PER_BOARD } from '@hirebell/server/adapters/boa
 import { deliverDistributionTask } from '@hirebell/server/modules/boards/delivery-task';
 import { QUEUE_CONCURRENCY } from '@hirebell/server/tasks/queues';
 import { enqueueTasks } from '@hirebell/server/tasks/task';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { REJECTION_REASON } from '../../dev/boards/fake-boards';
 import {
@@ -86,6 +86,26 @@ describe('with the whole catalog', () => {
 
 describe('with a small catalog', () => {
   beforeEach(() => restrictCatalog(environment, SMALL_CATALOG_IDS));
+
+  test('a board receives the whole ad, with a link that credits it', async () => {
+    const sendBoardMessage = vi.fn(async () => ({ outcome: 'accepted', externalRef: null }));
+    await restrictCatalog(environment, [boardId], { boardClient: { sendBoardMessage } });
+    const question = { id: crypto.randomUUID(), type: 'yes_no', prompt: 'Weekends?', options: [], required: true };
+    const fields = { title: 'Barista & Cashier', remote: true, payMin: 1715, screeningQuestions: [question] };
+    const job = await publishDeliveredJob(fields);
+
+    expect(sendBoardMessage.mock.lastCall[1]).toMatchObject({
+      action: 'publish',
+      jobId: job.id,
+      revision: 1,
+      ad: {
+        ...fields,
+        company: { name: 'Larkspur Coffee' },
+        url: `${job.publicUrl}?source=${boardId}`,
+        expiresAt: job.expiresAt,
+      },
+    });
+  });
 
   test('an unreachable board fails with its error, and is retried with a growing delay', async () => {
     environment.clock.freezeTime();

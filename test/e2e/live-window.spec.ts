@@ -96,6 +96,11 @@ test('Acceptance check 7: on day 30 the job is expired, its boards are removed a
   await expect(getButton(page, 'Repost')).toBeEnabled();
 
   await getButton(page, 'Removed from 122 boards').click();
+  await getBoardRow(page, 'Alderway Jobs').hover();
+  await page.mouse.wheel(0, 4000);
+  await expect(getBoardRow(page, 'Alderway Jobs')).not.toBeInViewport();
+  await page.getByRole('searchbox', { name: 'Search boards' }).fill('jobs');
+  await expect(getBoardRow(page, 'Alderway Jobs')).toBeInViewport();
   await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Removed');
   await waitForIdleTasks(environment);
   expect(listShownTitles(environment, STANDARD_BOARD_IDS, job.id)).toEqual([null, null, null]);

@@ -1,7 +1,9 @@
+import type { BoardDistribution } from '@hirebell/contracts/boards';
 import { formatDistributionSummary, sortDistributions } from '@hirebell/contracts/distribution-summary';
 import type { Job } from '@hirebell/contracts/jobs';
 import { normalizeSearchText } from '@hirebell/contracts/text';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +18,11 @@ import { DistributionRow } from './distribution-row';
 
 export function DistributionList({ job, searchText }: { job: Job; searchText: string }) {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<BoardDistribution>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [searchText]);
+
   const isJobLive = job.status === 'live';
   const searchTerms = normalizeSearchText(searchText).split(' ');
   const matches = sortDistributions(job.distributions).filter(({ boardName }) => {
@@ -25,6 +32,7 @@ export function DistributionList({ job, searchText }: { job: Job; searchText: st
 
   return (
     <FlashList
+      ref={listRef}
       data={matches}
       keyExtractor={({ boardId }) => boardId}
       renderItem={({ item, index }) => (

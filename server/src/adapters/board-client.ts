@@ -18,7 +18,7 @@ const DEFERRAL_INTERVAL_MS = 40;
 const REJECTION_STATUS_CODES = [400, 422];
 
 /** The public content of a job, as one board receives it. */
-export interface BoardAd extends Omit<JobFields, 'premiumBoardIds' | 'screeningQuestions'> {
+export interface BoardAd extends Omit<JobFields, 'premiumBoardIds'> {
   descriptionHtml: string;
   postcode: string | null;
   company: { name: string; url: string; logoUrl: string | null };

@@ -1,5 +1,6 @@
 import type { BoardAd } from '../../adapters/board-client';
 import type { ServerSettings } from '../../context';
+import { parseJsonColumn } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { renderDescriptionHtml } from '../../description-html';
 import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
@@ -12,7 +13,7 @@ export function selectBoardAds(database: Database, boardId: string, now: Date) {
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select(['jobId', 'revision', 'distributions.status', 'shortCode', 'title', 'description', 'postedAt', 'expiresAt'])
     .select(['location', 'jobs.city', 'jobs.region', 'jobs.country', 'remote', 'employmentType'])
-    .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency'])
+    .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency', 'screeningQuestions'])
     .select(['companyId', 'companies.name as companyName', 'slug', 'logoId'])
     .select((eb) =>
       // The company's postcode is wrong for a job in another city.
@@ -48,6 +49,7 @@ export function mapBoardAd(settings: ServerSettings, boardId: string, row: Board
     payMax: row.payMax,
     payPeriod: row.payPeriod,
     currency: row.currency,
+    screeningQuestions: parseJsonColumn(row.screeningQuestions),
     company: {
       name: row.companyName,
       url: getCompanyPageUrl(settings, row.slug),
