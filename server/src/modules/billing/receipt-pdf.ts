@@ -10,11 +10,13 @@ import {
 
 import type { Context } from '../../context';
 import { drawBrandMark, renderPdf, type PdfDocument } from '../../pdf/document';
-import { drawText, measureText, type PdfTextOptions } from '../../pdf/text';
+import { drawText, type PdfTextOptions } from '../../pdf/text';
 
 const PAGE_MARGIN = 56;
 const FOOTER_HEIGHT = 24;
 const ROW_PADDING = 9;
+/** Three lines, which hold the longest board name. Measuring each row would shape its text twice. */
+const MAX_ITEM_ROW_HEIGHT = 62;
 
 function getContentWidth(document: PdfDocument): number {
   return document.page.width - 2 * PAGE_MARGIN;
@@ -37,7 +39,7 @@ function drawHeader(document: PdfDocument, receipt: Receipt): number {
   return panel.y + panel.height;
 }
 
-/** Continues on a new page when a row does not fit. Returns the y coordinate below the table. */
+/** Continues on a new page when a row might not fit. Returns the y coordinate below the table. */
 function drawTable(
   document: PdfDocument,
   top: number,
@@ -67,14 +69,12 @@ function drawTable(
         align: 'right',
       },
     ];
-    const rowHeight = Math.max(...cells.map((cell) => measureText(document, cell.text, cell).height)) + 2 * ROW_PADDING;
-    if (y + rowHeight > document.page.height - PAGE_MARGIN - FOOTER_HEIGHT) {
+    if (y + MAX_ITEM_ROW_HEIGHT > document.page.height - PAGE_MARGIN - FOOTER_HEIGHT) {
       document.addPage();
       y = PAGE_MARGIN;
     }
     document.rect(PAGE_MARGIN, y, width, 0.75).fill(lightColors.outlineVariant);
-    for (const cell of cells) drawText(document, cell.text, { ...cell, y: y + ROW_PADDING });
-    y += rowHeight;
+    y = Math.max(...cells.map((cell) => drawText(document, cell.text, { ...cell, y: y + ROW_PADDING }))) + ROW_PADDING;
   }
   return y;
 }
