@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { createLogger } from '@hirebell/server/logger';
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { TEST_CARD_NUMBERS } from '../fake-payment-gateway';
 import {
@@ -130,4 +130,17 @@ test('no card number reaches a response, the database, the logs or the state of 
   expect(await listTablesContaining(environment, ...cardNumbers)).toEqual([]);
   expect(logLines.join()).toContain('/billing/card');
   expect(cardNumbers.filter((number) => storedText.includes(number))).toEqual([]);
+});
+
+test('one IP address can try 200 cards a day across companies', async () => {
+  await advanceClockAndWait(environment, 25);
+  onTestFinished(() => advanceClockAndWait(environment, 25));
+  const card = createCard(TEST_CARD_NUMBERS.incorrectCvc);
+  for (let index = 0; index < 10; index += 1) {
+    const owner = await createTestCompany(environment, { card: null });
+    const responses = await Promise.all(Array.from({ length: 20 }, () => sendCard(owner, card)));
+    expect(responses.map(({ status }) => status)).toEqual(Array(20).fill(402));
+  }
+
+  expect((await sendCard(await createTestCompany(environment, { card: null }), VALID_CARD)).status).toBe(429);
 });

@@ -62,7 +62,7 @@ export const billingModule: ServerModule = {
       { config, schema: { body: cardDetailsSchema, response: { 200: billingSummarySchema } } },
       async (request) => {
         const owner = getMember(request);
-        await savePaymentMethod(context, owner, request.body);
+        await savePaymentMethod(context, owner, request.body, request.ip);
         return getBillingSummary(context, owner.companyId);
       },
     );

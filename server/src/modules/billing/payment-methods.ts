@@ -1,5 +1,5 @@
 import { getCardExpiryError, getCardExpiryStatus, type CardDetails, type SavedCard } from '@hirebell/contracts/cards';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../context';
 import { prepareQuery } from '../../database/prepared-query';
@@ -11,8 +11,9 @@ import { enforceRateLimit } from '../../http/rate-limit';
 import type { MemberActor } from '../../http/sessions';
 import { assertCurrentOwner, createDeclineError } from './billing-errors';
 
-/** Keeps an account from being used to test stolen card numbers. */
+// Both limits keep the route from being used to test stolen card numbers; one client can create many companies.
 const SAVE_CARD_LIMIT = { name: 'save-card', maxCount: 20, windowMs: millisecondsInHour };
+const SAVE_CARD_ADDRESS_LIMIT = { name: 'save-card-address', maxCount: 200, windowMs: millisecondsInDay };
 
 type PaymentMethodRow = TableRow<'payment_methods'>;
 
@@ -34,10 +35,12 @@ export async function savePaymentMethod(
   context: Context,
   { companyId, userId }: MemberActor,
   card: CardDetails,
+  clientAddress: string,
 ): Promise<void> {
   const expiryError = getCardExpiryError(card, context.clock.now());
   if (expiryError) throw createValidationError({ expiryYear: expiryError });
   await enforceRateLimit(context, SAVE_CARD_LIMIT, companyId);
+  await enforceRateLimit(context, SAVE_CARD_ADDRESS_LIMIT, clientAddress);
 
   const result = await context.paymentGateway.saveCard(companyId, card).catch((error: unknown) => {
     context.logger.warn({ err: error, companyId }, 'saveCard failed');
