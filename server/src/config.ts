@@ -10,25 +10,45 @@ const originSchema = secureUrlSchema
 
 const portSchema = z.coerce.number('must be a port number').int().min(1).max(65_535);
 
-export const databaseUrlSchema = z.url({
-  protocol: /^mysql$/,
-  error: (issue) =>
-    issue.input === undefined ? undefined : 'must have the form mysql://user:password@host:3306/database',
-});
+function createUrlSchema(protocol: RegExp, expectedForm: string) {
+  return z.url({
+    protocol,
+    hostname: /./,
+    abort: true,
+    error: (issue) => (issue.input === undefined ? undefined : `must have the form ${expectedForm}`),
+  });
+}
+
+export const databaseUrlSchema = createUrlSchema(
+  /^mysql$/,
+  'mysql://user:password@host:3306/database, with the password percent-encoded',
+)
+  .refine((url) => new URL(url).pathname.length > 1, 'must end with the name of the database')
+  .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must encode a percent sign as %25');
+
+const listenHostSchema = z
+  .union([z.ipv4(), z.ipv6(), z.literal('localhost')], 'must be an IP address')
+  .default('0.0.0.0');
 
 /** .env.example documents each setting. */
 export const configSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
-    DATABASE_CONNECTION_LIMIT: z.coerce.number().int().min(4).default(20),
-    HOST: z.string().default('0.0.0.0'),
+    DATABASE_CONNECTION_LIMIT: z.coerce.number('must be an integer of at least 4').int().min(4).default(20),
+    HOST: listenHostSchema,
     PORT: portSchema.default(3000),
     PUBLIC_URL: originSchema,
     APP_URL: originSchema,
     TRUSTED_PROXIES: z
       .string()
-      .transform((list) => list.split(',').map((entry) => entry.trim()))
+      .transform((list) =>
+        list
+          .split(',')
+          .map((entry) => entry.trim())
+          .filter(Boolean),
+      )
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')))
+      .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must not trust every address')
       .default([]),
     SIGNING_SECRET: z.string().min(32, 'must have at least 32 characters'),
     FILE_DIRECTORY: z.string(),
@@ -45,16 +65,20 @@ export const configSchema = z
       .default(4900),
     PAYMENT_GATEWAY_URL: secureUrlSchema,
     PAYMENT_GATEWAY_API_KEY: z.string(),
-    PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }),
+    PUSH_RELAY_URL: createUrlSchema(/^https?$/, 'http://host:8088'),
     IOS_BUNDLE_ID: z.string().default('com.hirebell.app'),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465'),
     MAIL_DOMAIN: z.hostname().toLowerCase(),
     SUPPORT_EMAIL: z.string().pipe(emailSchema),
-    INBOUND_SMTP_HOST: z.string().default('0.0.0.0'),
+    INBOUND_SMTP_HOST: listenHostSchema,
     INBOUND_SMTP_PORT: portSchema.default(2525),
     INBOUND_SMTP_KEY_FILE: z.string().optional(),
     INBOUND_SMTP_CERT_FILE: z.string().optional(),
-    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug'))
+      .default('info'),
   })
   // Candidates' documents render on PUBLIC_URL, and the web app keeps its bearer token in APP_URL's storage.
   .refine((config) => config.APP_URL !== config.PUBLIC_URL, { path: ['APP_URL'], error: 'must differ from PUBLIC_URL' })

@@ -1,4 +1,5 @@
 import { accessSync, constants, mkdirSync, readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
 
 import { loadBoardCatalog } from './adapters/board-catalog';
 import { createHttpBoardClient } from './adapters/board-client';
@@ -18,22 +19,32 @@ import { ConfigurationError, exitWithStartupError } from './startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-function loadConfiguredFiles(config: Config) {
-  const { FILE_DIRECTORY, INBOUND_SMTP_KEY_FILE: keyFile, INBOUND_SMTP_CERT_FILE: certFile } = config;
+/** Reports a failure of `load` as an error of the named setting. */
+function loadSetting<Value>(settingName: string, load: () => Value): Value {
   try {
-    mkdirSync(FILE_DIRECTORY, { recursive: true });
-    accessSync(FILE_DIRECTORY, constants.W_OK);
-    return {
-      boardCatalog: loadBoardCatalog(config.BOARD_CATALOG_FILE),
-      tls: keyFile && certFile ? { key: readFileSync(keyFile), cert: readFileSync(certFile) } : undefined,
-    };
+    return load();
   } catch (error) {
-    throw new ConfigurationError(getErrorMessage(error));
+    throw new ConfigurationError(`Cannot use ${settingName}: ${getErrorMessage(error)}`);
   }
 }
 
+function prepareFileDirectory(directory: string): void {
+  mkdirSync(directory, { recursive: true, mode: 0o700 });
+  accessSync(directory, constants.W_OK);
+}
+
+function loadInboundTls({ INBOUND_SMTP_KEY_FILE: keyFile, INBOUND_SMTP_CERT_FILE: certFile }: Config) {
+  if (!keyFile || !certFile) return undefined;
+  const tls = { key: readFileSync(keyFile), cert: readFileSync(certFile) };
+  // Throws unless the files are a matching PEM pair.
+  createSecureContext(tls);
+  return tls;
+}
+
 function createDependencies(config: Config): ServerDependencies {
-  const { boardCatalog, tls } = loadConfiguredFiles(config);
+  loadSetting('FILE_DIRECTORY', () => prepareFileDirectory(config.FILE_DIRECTORY));
+  const boardCatalog = loadSetting('BOARD_CATALOG_FILE', () => loadBoardCatalog(config.BOARD_CATALOG_FILE));
+  const tls = loadSetting('INBOUND_SMTP_KEY_FILE and INBOUND_SMTP_CERT_FILE', () => loadInboundTls(config));
   const database = createDatabase(config.DATABASE_URL, config.DATABASE_CONNECTION_LIMIT);
   return {
     settings: {
@@ -69,10 +80,15 @@ async function main(): Promise<void> {
   await migrateDatabase(database);
   const server = await buildServer(dependencies);
 
+  function exitWithFatalError(error: unknown): never {
+    logger.fatal({ err: error }, 'Process is exiting');
+    process.exit(1);
+  }
+
   async function stopProcess(signal: string): Promise<void> {
     logger.info({ signal }, 'Shutdown started');
     // A task that is interrupted at the timeout reruns when its lease ends.
-    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
+    setTimeout(() => exitWithFatalError(new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`)), SHUTDOWN_TIMEOUT_MS);
     await server.stop();
     mailTransport.close();
     await database.destroy();
@@ -81,6 +97,8 @@ async function main(): Promise<void> {
 
   let shutdown: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (shutdown ??= stopProcess(signal)));
+  // Node.js would print every property of the error, and a driver error holds its SQL text with the bound values.
+  process.on('uncaughtException', exitWithFatalError);
   await server.start({ host: config.HOST, port: config.PORT });
   // Written at every LOG_LEVEL, so that a supervisor can wait for it.
   logger

@@ -32,6 +32,16 @@ export function buildServerBundle() {
   return serverBuild;
 }
 
+/** Runs Node.js in the project's directory with only `variables`, and returns its exit code and all of its output. */
+export function runNodeProcess(nodeArguments, variables) {
+  return new Promise((resolve) => {
+    const options = { cwd: projectDirectory, env: variables, timeout: 80_000 };
+    execFile(process.execPath, nodeArguments, options, (error, stdout, stderr) =>
+      resolve({ exitCode: error ? error.code : 0, output: stdout + stderr }),
+    );
+  });
+}
+
 async function createEmptyDatabase(databaseUrl) {
   const connection = await createConnection(replaceDatabaseName(databaseUrl, ''));
   await connection.query('CREATE DATABASE ??', [getDatabaseName(databaseUrl)]).finally(() => connection.end());
@@ -114,6 +124,8 @@ export async function startProductionEnvironment(variableOverrides = {}) {
     return instance;
   }
 
+  const killInstances = () => Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
+
   return {
     ...standIns,
     api: new ApiClient(backendUrl),
@@ -123,12 +135,13 @@ export async function startProductionEnvironment(variableOverrides = {}) {
     variables,
     spawnInstance,
     startInstance,
+    killInstances,
     async startAdditionalInstance(instanceVariables = {}) {
       const [PORT, INBOUND_SMTP_PORT] = await probePorts([0, 0]);
       return startInstance({ PORT, INBOUND_SMTP_PORT, ...instanceVariables });
     },
     async stop() {
-      await Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
+      await killInstances();
       await Promise.all([standIns.stop(), paymentServer.stop(), pushRelay.stop(), database.destroy()]);
       await Promise.all([dropDatabase(databaseUrl), rm(stateDirectory, { recursive: true, force: true })]);
     },

@@ -1,4 +1,4 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 
 import type { Database } from './connection';
 import { accountMigrations } from './migrations/accounts';
@@ -25,9 +25,15 @@ const statementsByName: Record<string, string> = {
   ...messageMigrations,
 };
 
-/** Applies pending migrations. Kysely holds a MySQL named lock meanwhile, so instances may start together. */
-export async function migrateDatabase(database: Database): Promise<void> {
+async function loadMigrations(database: Database): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
+  // Kysely refuses an applied migration that it is not given, which would stop the previous release from restarting
+  // during a rolling deployment or after a rollback.
+  const { rows: appliedRows } = await sql<{
+    name: string;
+  }>`SELECT name FROM ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(database);
+  for (const { name } of appliedRows) migrations[name] = { up: async () => undefined };
+
   for (const [name, statement] of Object.entries(statementsByName)) {
     migrations[name] = {
       async up(connection) {
@@ -35,9 +41,12 @@ export async function migrateDatabase(database: Database): Promise<void> {
       },
     };
   }
-  const { error } = await new Migrator({
-    db: database,
-    provider: { getMigrations: async () => migrations },
-  }).migrateToLatest();
+  return migrations;
+}
+
+/** Applies pending migrations. Kysely holds a MySQL named lock meanwhile, so instances may start together. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: () => loadMigrations(database) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
   if (error) throw error;
 }

@@ -2,6 +2,10 @@ import type { ErrorResponse } from '@hirebell/contracts/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { createValidationError, HttpError } from './http-error';
+import { SECURITY_HEADERS } from './security-headers';
+
+/** Each item of an oversized array can be invalid, which would make the error many times larger than the request. */
+const MAX_REPORTED_ISSUES = 50;
 
 export function convertToHttpError(error: FastifyError | HttpError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
@@ -9,7 +13,8 @@ export function convertToHttpError(error: FastifyError | HttpError, request: Fas
     return new HttpError(404, 'not_found', 'A path parameter is not a valid id');
   if (error.validation) {
     const fields: Record<string, string> = {};
-    for (const { instancePath, message } of error.validation)
+    // Zod reports the length of an array after its items.
+    for (const { instancePath, message } of error.validation.slice(-MAX_REPORTED_ISSUES))
       fields[instancePath.slice(1).replaceAll('/', '.')] ??= message ?? 'Invalid value';
     return createValidationError(fields);
   }
@@ -35,7 +40,8 @@ export function handleRequestError(
   const body: ErrorResponse = { error: { code, message, fields: options.fields, details: options.details } };
   void reply
     .code(statusCode)
-    .headers(options.headers ?? {})
+    // The error of a malformed URL precedes the hook that sets the security headers.
+    .headers({ ...SECURITY_HEADERS, ...options.headers })
     .type('application/json')
     .send(JSON.stringify(body));
 }

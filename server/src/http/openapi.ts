@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorResponseSchema } from '@hirebell/contracts/common';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import packageJson from '../../package.json' with { type: 'json' };
 import type { HttpApp } from '../server-module';
@@ -13,6 +14,8 @@ const ACCESS_DESCRIPTIONS: Record<AccessLevel, string> = {
   member: 'An active member of the company.',
   owner: 'The owner of the company.',
 };
+
+const NON_JSON_RESPONSE = { '2xx': z.undefined().describe('An empty body, a page or a file.') };
 
 /** Serves /openapi.json, generated from the schemas and access levels of the routes registered afterwards. */
 export async function registerOpenApi(app: HttpApp): Promise<void> {
@@ -29,7 +32,7 @@ export async function registerOpenApi(app: HttpApp): Promise<void> {
         tags: [input.url.split('/')[1] || 'careers'],
         description: ACCESS_DESCRIPTIONS[access],
         security: access === 'public' || access === 'signed' ? [] : [{ bearerToken: [] }],
-        response: { ...(input.schema?.response ?? {}), '4xx': errorResponseSchema },
+        response: { ...(input.schema?.response ?? NON_JSON_RESPONSE), '4xx': errorResponseSchema },
       };
       return jsonSchemaTransform({ ...input, schema });
     },

@@ -1,3 +1,6 @@
+import { isIPv6 } from 'node:net';
+
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
@@ -10,8 +13,15 @@ export interface RateLimit {
   windowMs: number;
 }
 
+/** One IPv6 subscriber holds a whole /64 network, and a dual-stack listener reports an IPv4 client as ::ffff:a.b.c.d. */
+function normalizeSubject(subject: string): string {
+  if (!isIPv6(subject)) return subject;
+  const address = ipaddr.process(subject.replace(/%.*/, ''));
+  return (address.kind() === 'ipv4' ? address : ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`)).toString();
+}
+
 function getKeyHash(limit: RateLimit, subject: string): Buffer {
-  return hashToken(`${limit.name}:${subject}`);
+  return hashToken(`${limit.name}:${normalizeSubject(subject)}`);
 }
 
 /**

@@ -3,11 +3,13 @@ import { z } from 'zod';
 import { pingDatabase } from '../../database/connection';
 import { HttpError } from '../../http/http-error';
 import type { ServerModule } from '../../server-module';
+import { registerConnectionDraining } from './connection-draining';
 import { deleteExpiredRowsJob } from './expired-rows';
 
 export const operationsModule: ServerModule = {
   scheduledJobs: [deleteExpiredRowsJob],
   registerRoutes(app, context) {
+    registerConnectionDraining(app);
     app.get(
       '/health',
       { config: { access: 'public' }, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } },

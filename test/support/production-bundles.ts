@@ -1,0 +1,44 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { TEST_LOGINS } from '../../dev/seed/test-logins';
+import { TEST_CARD_NUMBERS } from '../fake-payment-gateway';
+
+/** Strings of each stand-in. Literals and property names survive minification and Hermes compilation. */
+export const DEVELOPMENT_MARKERS = [
+  ...new Set(Object.values(TEST_LOGINS).flatMap(({ email, password }) => [email, password])),
+  ...Object.values(TEST_CARD_NUMBERS),
+  // Dev settings and console routes.
+  'development-signing-secret',
+  'hirebell.test',
+  'DEV_AUTO_APPLICANTS',
+  '/clock/advance',
+  '/mail/:id/reply',
+  '/pushes',
+  // The payment gateway, push, the boards, the SMTP sink and the clock.
+  'FakePayment',
+  'payment-processor.json',
+  'FakePush',
+  'sentPushes',
+  'fake board secret',
+  'Apron & Ladle',
+  'setResponseMode',
+  'refusedAddresses',
+  'advanceTime',
+];
+
+const formattedCardNumbers = Object.values(TEST_CARD_NUMBERS).map((number) => number.match(/\d{4}/g).join(' '));
+
+/** Returns the `texts` that any file below `directory` contains. Hermes stores a non-ASCII string as UTF-16. */
+export function findTextsInDirectory(directory, texts) {
+  const contents = readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => readFileSync(join(entry.parentPath, entry.name)));
+  return texts.filter((text) =>
+    contents.some((content) => content.includes(text) || content.includes(Buffer.from(text, 'utf16le'))),
+  );
+}
+
+export function findDevelopmentMarkers(directory) {
+  return findTextsInDirectory(directory, [...DEVELOPMENT_MARKERS, ...formattedCardNumbers]);
+}
