@@ -1,0 +1,34 @@
+import { expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+
+import { endSession, startSession } from '@/lib/session/session';
+
+import { findButton, findText, renderApp, screenData } from './support/render-app';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
+
+test('Call and Email hand off to the system, and a device without a dialer shows the number', async () => {
+  const { id, phone, email, formattedPhone } = screenData.applicant;
+  await renderApp(`/applicants/${id}`);
+  fireEvent.press(await findButton('Call'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(`tel:${phone}`);
+  fireEvent.press(await findButton('Email'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringContaining(`mailto:${email}?subject=`));
+
+  Linking.openURL.mockRejectedValueOnce(new Error('No handler for the tel: scheme'));
+  fireEvent.press(await findButton('Call'));
+  expect(await findText(/Can’t call from here/)).toHaveTextContent(formattedPhone, { exact: false });
+});
+
+test('the bearer token is stored only in the secure store, until the session ends', async () => {
+  const session = screenData.sessions.owner;
+  await startSession(session);
+  expect(await SecureStore.getItemAsync('hirebell.token')).toBe(session.token);
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(session.token);
+
+  await endSession();
+  expect(await SecureStore.getItemAsync('hirebell.token')).toBeNull();
+});
