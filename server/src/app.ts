@@ -40,10 +40,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     app,
     context,
     async start(address) {
-      await app.listen(address);
       for (const module of serverModules) {
         if (module.startService) serviceStoppers.push(await module.startService(context));
       }
+      await app.listen(address);
       for (const worker of workers.values()) worker.start();
       scheduler.start();
     },

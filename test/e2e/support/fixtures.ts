@@ -38,18 +38,21 @@ export const test = baseTest.extend({
   },
 });
 
-/** Opens `path` with the stored session of an account from test/support/factories. */
-export async function openApp(page, account, path = '/') {
-  const user = await account.api.get('/me');
-  await page.goto('/metadata.json');
-  await page.evaluate(
-    ([token, storedUser]) => {
+/** Opens `path` with `session` stored on the device, or signed out without one. */
+export async function openSession(page, session, path) {
+  if (session) {
+    await page.goto('/metadata.json');
+    await page.evaluate(({ token, user }) => {
       localStorage.setItem('hirebell.token', token);
-      localStorage.setItem('hirebell:current-user', storedUser);
-    },
-    [account.token, JSON.stringify(user)],
-  );
+      localStorage.setItem('hirebell:current-user', JSON.stringify(user));
+    }, session);
+  }
   await page.goto(path);
+}
+
+/** Opens `path` signed in as an account from test/support/factories. */
+export async function openApp(page, { token, api }, path = '/') {
+  await openSession(page, { token, user: await api.get('/me') }, path);
 }
 
 const API_URL_PATTERN = `http://${TEST_API_HOST}/**`;

@@ -5,7 +5,7 @@ import {
   signInSchema,
   signUpSchema,
 } from '@hirebell/contracts/accounts';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../context';
@@ -16,6 +16,12 @@ import { signIn, signOut, signUp } from './authentication';
 import { confirmPasswordReset, requestPasswordReset } from './password-reset';
 
 const ADDRESS_LIMIT: RateLimit = { name: 'auth_per_address', maxCount: 300, windowMs: 15 * millisecondsInMinute };
+// Sign-up does not verify the email, so reset mail could otherwise be sent to strangers in bulk.
+const RESET_ADDRESS_LIMIT: RateLimit = {
+  name: 'reset_requests_per_address',
+  maxCount: 50,
+  windowMs: millisecondsInDay,
+};
 
 export function registerAuthRoutes(app: HttpApp, context: Context): void {
   const publicRoute = {
@@ -38,6 +44,7 @@ export function registerAuthRoutes(app: HttpApp, context: Context): void {
   });
 
   app.post('/auth/reset', { ...publicRoute, schema: { body: requestResetSchema } }, async (request, reply) => {
+    await enforceRateLimit(context, RESET_ADDRESS_LIMIT, request.ip);
     await requestPasswordReset(context, request.body.email);
     return reply.code(204).send();
   });
