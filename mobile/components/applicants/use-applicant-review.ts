@@ -28,16 +28,17 @@ function useSurroundingApplicants(applicantId: string, jobId: string, criteria: 
   );
   const index = applicants.findIndex(({ id }) => id === applicantId);
 
-  const { fetchNextPage } = query;
+  const { fetchNextPage, dataUpdatedAt } = query;
   const isNextPageNeeded =
     index >= 0 &&
     applicants.length - index <= NEXT_PAGE_DISTANCE &&
     query.hasNextPage &&
     query.fetchStatus === 'idle' &&
     !query.isError;
+  // An accepted write cancels the request and changes dataUpdatedAt, possibly before any render sees it in flight.
   useEffect(() => {
     if (isNextPageNeeded) void fetchNextPage();
-  }, [isNextPageNeeded, fetchNextPage]);
+  }, [isNextPageNeeded, fetchNextPage, dataUpdatedAt]);
 
   return index < 0 ? {} : { previous: applicants[index - 1], current: applicants[index], next: applicants[index + 1] };
 }

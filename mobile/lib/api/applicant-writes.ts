@@ -8,7 +8,6 @@ import {
   type Note,
 } from '@hirebell/contracts/applicants';
 import { formatCount } from '@hirebell/contracts/text';
-import type { Query, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { replaceOwnRating } from '@/lib/applicants/rating';
@@ -16,16 +15,9 @@ import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definitio
 
 import { createApplicantCountsQuery, mapPageItems, type ApplicantPages } from './applicants';
 import { cacheKeys } from './cache-keys';
+import { updateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { queryClient } from './query-client';
-
-/** Applies an accepted write to cached data, so that it stays on screen once it leaves the queue. */
-async function updateCachedQueries<Data>(queryKey: QueryKey, updateData: (data: Data) => Data): Promise<void> {
-  // A response that is already on its way predates the write.
-  await queryClient.cancelQueries({ queryKey, predicate: (query: Query) => query.state.data !== undefined });
-  queryClient.setQueriesData<Data>({ queryKey }, (data) => data && updateData(data));
-  void queryClient.invalidateQueries({ queryKey });
-}
 
 async function updateCachedApplicants(
   jobId: string,
