@@ -45,9 +45,9 @@ export const messagesModule: ServerModule = {
       '/applicants/:id/messages',
       { config, schema: { params, body: createMessageSchema, response: { 200: messageSchema } } },
       async (request) => {
-        const member = getMember(request);
-        await createOutboundMessage(context, member, request.params.id, request.body);
-        return getMessage(context, member.companyId, request.body.id);
+        const sender = { ...getMember(request), ipAddress: request.ip };
+        await createOutboundMessage(context, sender, request.params.id, request.body);
+        return getMessage(context, sender.companyId, request.body.id);
       },
     );
 
@@ -64,7 +64,7 @@ export const messagesModule: ServerModule = {
       '/messages/bulk',
       { config, schema: { body: bulkMessageSchema, response: { 204: z.undefined() } } },
       async (request, reply) => {
-        await createBulkMessages(context, getMember(request), request.body);
+        await createBulkMessages(context, { ...getMember(request), ipAddress: request.ip }, request.body);
         return reply.code(204).send();
       },
     );

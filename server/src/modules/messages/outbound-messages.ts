@@ -6,12 +6,11 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { getMessage } from './message-queries';
 import { generateRelayToken } from './relay-addresses';
-import { enforceRetryLimits, enforceSendingLimits } from './sending-limits';
+import { enforceRetryLimits, enforceSendingLimits, type MessageSender } from './sending-limits';
 
 type MessageRecipients = BulkMessageRequest['recipients'];
 
@@ -44,11 +43,12 @@ async function resolveRecipients({ database }: Context, companyId: string, recip
 /** Stores one queued message per recipient, or none. A messageId that its conversation already has is skipped. */
 function queueMessages(
   context: Context,
-  { companyId, userId }: MemberActor,
+  sender: MessageSender,
   requestedRecipients: MessageRecipients,
   getBody: (applicantName: string) => string,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
+    const { companyId, userId } = sender;
     const { database, clock, settings } = transaction;
     const recipients = await resolveRecipients(transaction, companyId, requestedRecipients);
     const applicantIds = recipients.map(({ applicantId }) => applicantId);
@@ -82,7 +82,7 @@ function queueMessages(
       .map((recipient) => ({ ...recipient, isFirstMessage: lastPositions.get(recipient.applicantId) === 0 }));
     if (newRecipients.length === 0) return;
 
-    await enforceSendingLimits(transaction, companyId, newRecipients);
+    await enforceSendingLimits(transaction, sender, newRecipients);
     await appendMessages(
       transaction,
       lastPositions,
@@ -105,21 +105,21 @@ function queueMessages(
 
 export function createOutboundMessage(
   context: Context,
-  member: MemberActor,
+  sender: MessageSender,
   applicantId: string,
   { id, body }: { id: string; body: string },
 ): Promise<void> {
-  return queueMessages(context, member, [{ messageId: id, applicantId }], () => body);
+  return queueMessages(context, sender, [{ messageId: id, applicantId }], () => body);
 }
 
 export function createBulkMessages(
   context: Context,
-  member: MemberActor,
+  sender: MessageSender,
   { recipients, body }: BulkMessageRequest,
 ): Promise<void> {
   return queueMessages(
     context,
-    member,
+    sender,
     recipients,
     (name) => parseInput(personalizedMessageSchema, { body: personalizeBody(body, name) }).body,
   );

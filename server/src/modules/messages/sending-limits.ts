@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
+import type { MemberActor } from '../../http/sessions';
 
 const COMPANY_LIMIT: RateLimit = { name: 'messages_per_company', maxCount: 3000, windowMs: millisecondsInDay };
 // A company can enter any address as a walk-in or on its own public form. It cannot forge a board's applicant.
@@ -14,8 +15,14 @@ const DIRECT_LIMIT: RateLimit = {
   maxCount: 500,
   windowMs: millisecondsInDay,
 };
+// One client can create any number of companies.
+const IP_ADDRESS_LIMIT: RateLimit = { ...DIRECT_LIMIT, name: 'first_messages_per_address' };
 const RETRY_LIMIT: RateLimit = { name: 'retries_per_message', maxCount: 10, windowMs: millisecondsInDay };
 const MAX_DAILY_MESSAGES_PER_CONVERSATION = 150;
+
+export interface MessageSender extends MemberActor {
+  ipAddress: string;
+}
 
 async function enforceConversationLimit({ database, clock }: Context, applicantIds: string[]): Promise<void> {
   const fullConversation = await database
@@ -37,7 +44,7 @@ async function enforceConversationLimit({ database, clock }: Context, applicantI
 /** Call it in the transaction that appends the messages, so that a refused request uses none of any limit. */
 export async function enforceSendingLimits(
   transaction: Context,
-  companyId: string,
+  { companyId, ipAddress }: MessageSender,
   recipients: { applicantId: string; sourceBoardId: string; isFirstMessage: boolean }[],
 ): Promise<void> {
   await enforceConversationLimit(
@@ -45,13 +52,15 @@ export async function enforceSendingLimits(
     recipients.map(({ applicantId }) => applicantId),
   );
   const sourceIds = recipients.flatMap(({ isFirstMessage, sourceBoardId }) => (isFirstMessage ? [sourceBoardId] : []));
+  const directCount = sourceIds.filter(isBuiltInSourceId).length;
   const costs = [
-    [COMPANY_LIMIT, recipients.length],
-    [DIRECT_LIMIT, sourceIds.filter(isBuiltInSourceId).length],
-    [WALK_IN_LIMIT, sourceIds.filter((sourceId) => sourceId === 'walk-in').length],
+    [COMPANY_LIMIT, companyId, recipients.length],
+    [DIRECT_LIMIT, companyId, directCount],
+    [WALK_IN_LIMIT, companyId, sourceIds.filter((sourceId) => sourceId === 'walk-in').length],
+    [IP_ADDRESS_LIMIT, ipAddress, directCount],
   ] as const;
-  for (const [limit, cost] of costs) {
-    if (cost > 0) await enforceRateLimit(transaction, limit, companyId, cost);
+  for (const [limit, subject, cost] of costs) {
+    if (cost > 0) await enforceRateLimit(transaction, limit, subject, cost);
   }
 }
 
