@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { Readable } from 'node:stream';
 
 import { millisecondsInDay } from 'date-fns/constants';
@@ -110,7 +109,7 @@ export async function startSmtpListener(context: Context): Promise<() => Promise
     onRcptTo: (recipient, _session, callback) => sendResponse(receiver.acceptRecipient(recipient), callback),
     onData: (stream, { envelope }, callback) => sendResponse(receiver.acceptData(stream, envelope), callback),
   });
+  await new Promise<void>((resolve, reject) => server.once('error', reject).listen(port, host, resolve));
   server.on('error', (error) => logger.info({ err: error }, 'Inbound SMTP connection failed'));
-  await once(server.listen(port, host), 'listening');
   return () => new Promise((resolve) => server.close(() => resolve()));
 }
