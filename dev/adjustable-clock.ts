@@ -10,7 +10,8 @@ export class AdjustableClock implements Clock {
 
   constructor(stateDirectory: string) {
     this.stateFile = new StateFile(stateDirectory, 'clock.json');
-    this.offsetMs = this.stateFile.readState({ offsetMs: 0 }).offsetMs;
+    // An interrupted seed leaves a negative offset.
+    this.offsetMs = Math.max(0, this.stateFile.readState({ offsetMs: 0 }).offsetMs);
   }
 
   now(): Date {

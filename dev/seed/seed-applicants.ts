@@ -10,6 +10,8 @@ import type { Environment } from '../environment';
 import { replyToMail } from '../mail-reply';
 import { waitForIdleTasks, waitForMail } from '../wait';
 
+const VIEWS_PER_APPLICANT = 17;
+
 interface Review {
   stage: Stage;
   ownerStars: number;
@@ -51,6 +53,21 @@ export async function sendApplicants(
     applicantIds.push(idParamsSchema.parse((await sendBoardApplicant(environment, { jobId })).body).id);
   }
   return applicantIds;
+}
+
+/** Gives each source page views in proportion to its applicants. */
+export async function insertPageViews({ server }: Environment, jobIds: string[]): Promise<void> {
+  const { database } = server.context;
+  const viewsBySource = database
+    .selectFrom('applicants')
+    .select((eb) => ['jobId', 'sourceBoardId', eb(eb.fn.countAll(), '*', VIEWS_PER_APPLICANT).as('viewCount')])
+    .where('jobId', 'in', jobIds)
+    .groupBy(['jobId', 'sourceBoardId']);
+  await database
+    .insertInto('page_views')
+    .columns(['jobId', 'sourceId', 'viewCount'])
+    .expression(viewsBySource)
+    .execute();
 }
 
 export async function reviewApplicants(

@@ -12,7 +12,7 @@ import { TEST_CARD_NUMBERS } from '../../test/fake-payment-gateway';
 import { ApiClient } from '../api-client';
 import type { Environment } from '../environment';
 import { extractCode, waitForIdleTasks, waitForMail } from '../wait';
-import { reviewApplicants, sendApplicants } from './seed-applicants';
+import { insertPageViews, reviewApplicants, sendApplicants } from './seed-applicants';
 import type { CafeLogins } from './test-logins';
 
 const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: '80202', timeZone: 'America/Denver' };
@@ -80,14 +80,15 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
 
   const expired = await publishJob(owner, 'Baker', { payMin: 2200, payMax: 2600 });
   await advanceToDay(2);
-  await sendApplicants(environment, expired, 4);
+  for (const id of await sendApplicants(environment, expired, 4)) await owner.put(`/applicants/${id}/read`);
 
   await advanceToDay(14);
   const endingSoon = await publishJob(owner, 'Line Cook', { payMin: 2100, payMax: 2450 });
   const closed = await publishJob(owner, 'Dishwasher', { payMin: 1950, payMax: 1950, employmentType: 'part_time' });
   await advanceToDay(17);
   await sendApplicants(environment, endingSoon, 3);
-  const [hiredApplicantId] = await sendApplicants(environment, closed, 2);
+  const [hiredApplicantId] = await sendApplicants(environment, closed, 1);
+  await owner.put(`/applicants/${hiredApplicantId}/read`);
   await owner.patch(`/applicants/${hiredApplicantId}`, { stage: 'hired' });
   await owner.post(`/jobs/${closed}/close`);
 
@@ -99,6 +100,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
     applicantIds.push(...(await sendApplicants(environment, live, applicantCount)));
   }
   await reviewApplicants(environment, { owner, member }, applicantIds);
+  await insertPageViews(environment, [live, endingSoon, closed, expired]);
 
   await advanceToDay(HISTORY_DAYS);
   const draft = (await createDraft(owner, 'Cashier', { employmentType: 'part_time' })).id;

@@ -33,6 +33,8 @@ export function DistributionList({ job, searchText }: { job: Job; searchText: st
   return (
     <FlashList
       ref={listRef}
+      // Lets a keyboard user scroll while no row has a Retry button.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       data={matches}
       keyExtractor={({ boardId }) => boardId}
       renderItem={({ item, index }) => (
