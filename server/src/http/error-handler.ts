@@ -25,6 +25,8 @@ export function convertToHttpError(error: FastifyError | HttpError, request: Fas
       `Request body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`,
     );
   }
+  if (error.code === 'ER_NO_REFERENCED_ROW_2')
+    return new HttpError(404, 'not_found', 'A referenced row was deleted during the request');
   if (error.statusCode && error.statusCode < 500) return new HttpError(error.statusCode, 'bad_request', error.message);
 
   request.log.error({ err: error }, 'Request failed');
