@@ -1,7 +1,7 @@
 import type { MessageDirection, MessageStatus } from '@hirebell/contracts/messages';
 import type { Generated } from 'kysely';
 
-import type { StoredDocument } from '../../modules/documents/documents';
+import type { StoredDocument } from '../stored-document';
 import type { BooleanColumn, JsonText } from '../columns';
 
 export interface MessageTables {

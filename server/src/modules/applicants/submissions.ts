@@ -7,7 +7,8 @@ import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { parseJsonColumn, serializeJsonColumn } from '../../database/columns';
 import type { SubmissionColumns } from '../../database/tables/applicants';
-import { describeDocument, openDocument, type StoredDocument } from '../documents/documents';
+import type { StoredDocument } from '../../database/stored-document';
+import { describeDocument, openDocument } from '../documents/documents';
 import { createSearchText, deleteSearchTerms, insertSearchTerms } from './search-terms';
 
 /** The fields of an applicant that a repeated application can replace. */

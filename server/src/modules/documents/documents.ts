@@ -3,10 +3,10 @@ import type { Readable } from 'node:stream';
 
 import { getDocumentFormat, type DocumentLinks } from '@hirebell/contracts/documents';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
-import { z } from 'zod';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
 import type { Context } from '../../context';
+import { storedDocumentSchema, type StoredDocument } from '../../database/stored-document';
 import { getErrorCode } from '../../errors';
 import { createNotFoundError } from '../../http/http-error';
 import { createSignedUrl } from '../../http/signed-url';
@@ -15,15 +15,6 @@ import { detectMimeType } from './mime-type';
 const MAX_FILE_NAME_LENGTH = 200;
 // These can display "fdp.exe" as "exe.pdf".
 const BIDIRECTIONAL_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
-
-export const storedDocumentSchema = z.object({
-  id: z.string(),
-  companyId: z.string(),
-  fileName: z.string(),
-  mimeType: z.string(),
-  byteCount: z.number(),
-});
-export type StoredDocument = z.output<typeof storedDocumentSchema>;
 
 type DocumentKey = Pick<StoredDocument, 'companyId' | 'id'>;
 

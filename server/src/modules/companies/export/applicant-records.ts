@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import { parseJsonColumn } from '../../../database/columns';
 import type { SubmissionColumns } from '../../../database/tables/applicants';
 import { calculateAverageRating, type ApplicantRow } from '../../applicants/applicant-rows';
-import type { StoredDocument } from '../../documents/documents';
+import type { StoredDocument } from '../../../database/stored-document';
 import { createDocumentName, createEntryName } from './entry-names';
 
 const BATCH_SIZE = 200;
