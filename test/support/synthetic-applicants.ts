@@ -1,6 +1,10 @@
 import { hash } from 'node:crypto';
 
-import { adjustApplicantCounts, adjustJobApplicantCount } from '@hirebell/server/modules/applicants/applicant-counts';
+import {
+  adjustApplicantCounts,
+  adjustJobApplicantCount,
+  listCountChanges,
+} from '@hirebell/server/modules/applicants/applicant-counts';
 import { insertUnreadMarks } from '@hirebell/server/modules/applicants/read-marks';
 import { createSearchText, insertSearchTerms } from '@hirebell/server/modules/applicants/search-terms';
 import { sql } from 'kysely';
@@ -102,10 +106,7 @@ async function insertBatch(database, { companyId, jobId, memberIds }, applicants
   await adjustApplicantCounts(
     database,
     jobId,
-    rows.flatMap((row) => [
-      ['stage', row.stage, 1],
-      ['source', row.sourceBoardId, 1],
-    ]),
+    rows.flatMap((row) => listCountChanges(row, 1)),
   );
 
   for (const memberId of memberIds) {

@@ -2,6 +2,8 @@ import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
+import { getErrorCode } from '../errors';
+
 /** Immutable files under generated keys. A key is a relative path, and never contains a user's file name. */
 export interface FileStore {
   /** Resolves once the content is on durable storage. */
@@ -28,8 +30,12 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
   return {
     async writeFile(key, content) {
       const filePath = resolveKey(key);
-      await mkdir(dirname(filePath), { recursive: true });
-      await writeFile(filePath, content, { flush: true });
+      const writeContent = () => writeFile(filePath, content, { flush: true });
+      await writeContent().catch(async (error: unknown) => {
+        if (getErrorCode(error) !== 'ENOENT') throw error;
+        await mkdir(dirname(filePath), { recursive: true });
+        await writeContent();
+      });
     },
     readFile: (key) => readFile(resolveKey(key)),
     openReadStream: async (key) => (await open(resolveKey(key))).createReadStream(),

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import { MAX_JSON_BYTES, SERVER_TIME_HEADER } from '@hirebell/contracts/common';
 import fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Context } from '../context';
 import type { HttpApp, ServerModule } from '../server-module';
@@ -11,7 +11,11 @@ import { registerAccessControl } from './access';
 import { handleRequestError } from './error-handler';
 import { HttpError } from './http-error';
 import { registerOpenApi } from './openapi';
+import { compileResponseSerializer } from './response-serializer';
 import { SECURITY_HEADERS } from './security-headers';
+
+/** Long enough for a 10 MB résumé on a slow connection. Without it, a stalled upload would hold its buffer forever. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 export async function createHttpApp(context: Context, modules: ServerModule[]): Promise<HttpApp> {
   const { settings, clock } = context;
@@ -21,11 +25,13 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleRequestError,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(handleRequestError);
   app.setNotFoundHandler((request) => {
     throw new HttpError(404, 'not_found', `No ${request.method} route matches this path`);
@@ -42,6 +48,10 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
       .headers(SECURITY_HEADERS)
       .header('x-request-id', request.id)
       .header(SERVER_TIME_HEADER, clock.now().getTime());
+    // Many HTTP clients send a default Content-Type on a request without a body, which Fastify would refuse.
+    const { headers } = request.raw;
+    if (headers['content-type'] && !headers['transfer-encoding'] && !Number(headers['content-length']))
+      delete headers['content-type'];
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {

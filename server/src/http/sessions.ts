@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import type { Role } from '@hirebell/contracts/companies';
 import { millisecondsInDay } from 'date-fns/constants';
+import { sql } from 'kysely';
 
 import type { Context } from '../context';
+import { batchQuery } from '../database/batched-query';
 import { prepareQuery } from '../database/prepared-query';
 import { hashToken } from '../secrets';
 
@@ -35,20 +37,22 @@ export async function createSession({ database, clock }: Context, userId: string
   return token;
 }
 
-const selectSession = prepareQuery((database, { tokenHash }: { tokenHash: Buffer }) =>
-  database
-    .selectFrom('sessions')
-    .leftJoin('memberships', (join) =>
-      join.onRef('memberships.userId', '=', 'sessions.userId').on('activeFlag', '=', 1),
-    )
-    .select(['sessions.userId', 'sessions.expiresAt', 'companyId', 'role'])
-    .where('tokenHash', '=', tokenHash),
+const selectSessions = batchQuery(
+  prepareQuery((database, { keys }: { keys: Buffer[] }) =>
+    database
+      .selectFrom('sessions')
+      .leftJoin('memberships', (join) =>
+        join.onRef('memberships.userId', '=', 'sessions.userId').on('activeFlag', '=', 1),
+      )
+      .select(['tokenHash', 'sessions.userId', 'sessions.expiresAt', 'companyId', 'role'])
+      .where(sql<boolean>`tokenHash IN (${keys})`),
+  ),
 );
 
 /** Reads the membership on every request, so that a removal or a role change applies at once on every instance. */
 export async function findActor({ database, clock }: Context, token: string): Promise<Actor | undefined> {
   const tokenHash = hashToken(token);
-  const [session] = await selectSession(database, { tokenHash });
+  const session = (await selectSessions(database, tokenHash)).find((row) => row.tokenHash.equals(tokenHash));
   const nowMs = clock.now().getTime();
   if (!session || session.expiresAt.getTime() <= nowMs) return undefined;
 

@@ -2,7 +2,7 @@
 export const QUEUE_CONCURRENCY = {
   boards: 256,
   mail: 8,
-  push: 16,
+  push: 64,
   payments: 8,
   maintenance: 2,
 };

@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { sql, type Updateable } from 'kysely';
 
 import type { Context } from '../context';
+import { batchQuery } from '../database/batched-query';
 import { prepareQuery } from '../database/prepared-query';
 import type { DatabaseSchema } from '../database/schema';
 import { retryOnDeadlock, runTransaction } from '../database/transaction';
 import { TASK_LEASE_MS, type QueueName } from './queues';
 
+const DELETION_BATCH_DELAY_MS = 10;
+
 export interface ClaimedTask {
   id: number;
   type: string;
   payload: string;
+  uniqueKey: string | null;
   generation: number;
   leaseId: string;
   /** Includes the attempt that this claim starts. */
@@ -30,7 +35,7 @@ export async function claimTasks(context: Context, queue: QueueName, limit: numb
   return runTransaction(context, async ({ database }) => {
     const rows = await database
       .selectFrom('tasks')
-      .select(['id', 'type', 'payload', 'generation', 'attemptCount'])
+      .select(['id', 'type', 'payload', 'uniqueKey', 'generation', 'attemptCount'])
       .where('queue', '=', queue)
       .where('runAt', '<=', now)
       .orderBy('runAt')
@@ -60,7 +65,17 @@ async function requeueTask({ database, clock }: Context, { id, leaseId }: Claime
     .execute();
 }
 
+const deleteTasks = batchQuery(
+  async (database, { keys }: { keys: number[] }) => {
+    await sql`DELETE tasks FROM tasks FORCE INDEX (PRIMARY) WHERE id IN (${sql.val(keys)})`.execute(database);
+  },
+  () => delay(DELETION_BATCH_DELAY_MS),
+);
+
 export async function completeTask(context: Context, task: ClaimedTask): Promise<void> {
+  // Only a task with a unique key can be enqueued again while it runs.
+  if (task.uniqueKey === null) return deleteTasks(context.database, task.id);
+
   // enqueueTasks() locks the unique index and then the row; this statement locks them in the opposite order.
   const { numAffectedRows } = await retryOnDeadlock(() =>
     sql`DELETE FROM tasks WHERE id = ${task.id} AND leaseId = ${task.leaseId} AND generation = ${task.generation}`.execute(

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { truncateText } from '@hirebell/contracts/text';
 import { millisecondsInHour } from 'date-fns/constants';
 
@@ -8,6 +10,8 @@ import type { TaskDefinition } from './task';
 import { claimTasks, completeTask, releaseTask, type ClaimedTask } from './task-store';
 
 const POLL_INTERVAL_MS = 500;
+/** A claim costs five round trips for any number of tasks, so a burst of poll requests shares one. */
+const MIN_POLL_INTERVAL_MS = 20;
 
 function getDefaultRetryDelayMs(attemptCount: number): number {
   return Math.min(5000 * 2 ** (attemptCount - 1), millisecondsInHour);
@@ -44,6 +48,7 @@ export class QueueWorker {
     this.isPollRequested = this.activePoll !== undefined;
     this.activePoll ??= this.fillSlots()
       .catch((error: unknown) => this.context.logger.error({ err: error, queue: this.queue }, 'Task claim failed'))
+      .then(() => delay(MIN_POLL_INTERVAL_MS))
       .finally(() => {
         this.activePoll = undefined;
         if (this.isPollRequested) this.requestPoll();

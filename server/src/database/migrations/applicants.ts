@@ -57,10 +57,10 @@ export const applicantMigrations = {
     FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 
-  // The number of a job's applicants in each stage and from each source.
+  // The number of a job's applicants in each stage, from each source and in each time interval.
   '0730_create_applicant_counts': `CREATE TABLE IF NOT EXISTS applicant_counts (
     jobId ${ID} NOT NULL,
-    facet ENUM('stage', 'source') NOT NULL,
+    facet ENUM('stage', 'source', 'interval') NOT NULL,
     facetValue ${BOARD_ID} NOT NULL,
     applicantCount INT NOT NULL,
     PRIMARY KEY (jobId, facet, facetValue),

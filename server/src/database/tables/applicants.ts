@@ -35,7 +35,12 @@ export interface ApplicantTables {
   };
   unread_applicants: { userId: string; jobId: string; applicantId: string };
   unread_applicant_counts: { userId: string; jobId: string; unreadCount: number };
-  applicant_counts: { jobId: string; facet: 'stage' | 'source'; facetValue: string; applicantCount: number };
+  applicant_counts: {
+    jobId: string;
+    facet: 'stage' | 'source' | 'interval';
+    facetValue: string;
+    applicantCount: number;
+  };
   applicant_search_terms: { jobId: string; term: string; applicantId: string };
   earlier_submissions: SubmissionColumns & { id: Generated<number>; applicantId: string };
   ratings: { applicantId: string; userId: string; stars: number; updatedAt: Date };

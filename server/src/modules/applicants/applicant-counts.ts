@@ -1,4 +1,5 @@
 import { stageSchema, type ApplicantCounts } from '@hirebell/contracts/applicants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
@@ -10,6 +11,21 @@ import { createNotFoundError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
 
 export type CountChange = [facet: TableRow<'applicant_counts'>['facet'], facetValue: string, delta: number];
+
+/** Every time zone's midnight falls on a multiple of this, so counts per interval add up to counts per local day. */
+const COUNT_INTERVAL_MS = 15 * millisecondsInMinute;
+
+/** Returns the changes for adding or deleting an applicant. An interval is identified by its start in epoch milliseconds. */
+export function listCountChanges(
+  { stage, sourceBoardId, appliedAt }: Pick<TableRow<'applicants'>, 'stage' | 'sourceBoardId' | 'appliedAt'>,
+  delta: 1 | -1,
+): CountChange[] {
+  return [
+    ['stage', stage, delta],
+    ['source', sourceBoardId, delta],
+    ['interval', String(appliedAt.getTime() - (appliedAt.getTime() % COUNT_INTERVAL_MS)), delta],
+  ];
+}
 
 /** Also locks the job's row, which serializes the applications and counter updates of one job. */
 export async function adjustJobApplicantCount(database: Database, jobId: string, delta: number): Promise<void> {
@@ -33,7 +49,9 @@ const selectCounts = prepareQuery(
       .leftJoin('unread_applicant_counts as unread', (join) =>
         join.onRef('unread.jobId', '=', 'jobs.id').on('userId', '=', userId),
       )
-      .leftJoin('applicant_counts as counts', 'counts.jobId', 'jobs.id')
+      .leftJoin('applicant_counts as counts', (join) =>
+        join.on('counts.jobId', '=', jobId).on('facet', 'in', ['stage', 'source']),
+      )
       .select(['unreadCount', 'facet', 'facetValue', 'counts.applicantCount'])
       .where('jobs.id', '=', jobId)
       .where('companyId', '=', companyId),

@@ -2,6 +2,7 @@ import type { ApplicantSummary } from '@hirebell/contracts/applicants';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../context';
+import { formatTimestamp } from '../../database/columns';
 import type { TableRow } from '../../database/schema';
 import { createNotFoundError } from '../../http/http-error';
 
@@ -32,7 +33,7 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     myRating: row.myRating,
     hasCoverLetter: row.hasCoverLetter === 1,
     unread: row.unread === 1,
-    appliedAt: row.appliedAt.toISOString(),
+    appliedAt: formatTimestamp(row.appliedAt),
   };
 }
 

@@ -6,7 +6,7 @@ import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { defineTask, enqueueTasks } from '../../tasks/task';
 import { deleteDocument } from '../documents/documents';
-import { adjustApplicantCounts, adjustJobApplicantCount } from './applicant-counts';
+import { adjustApplicantCounts, adjustJobApplicantCount, listCountChanges } from './applicant-counts';
 import { getApplicantJobId, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';
 import { deleteSearchTerms } from './search-terms';
@@ -59,10 +59,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
       .where('applicantId', '=', applicantId)
       .execute();
     for (const mark of marks) await deleteUnreadMark(database, mark);
-    await adjustApplicantCounts(database, jobId, [
-      ['stage', applicant.stage, -1],
-      ['source', applicant.sourceBoardId, -1],
-    ]);
+    await adjustApplicantCounts(database, jobId, listCountChanges(applicant, -1));
     await deleteSearchTerms(database, applicant);
 
     const documentIds = await listDocumentIds(transaction, applicant);

@@ -13,7 +13,7 @@ import { isDuplicateKeyError } from '../../errors';
 import { HttpError } from '../../http/http-error';
 import { deleteDocument, storeDocument } from '../documents/documents';
 import { enqueuePushes } from '../notifications/push';
-import { adjustApplicantCounts, adjustJobApplicantCount } from './applicant-counts';
+import { adjustApplicantCounts, adjustJobApplicantCount, listCountChanges } from './applicant-counts';
 import { insertUnreadMarks } from './read-marks';
 import { createSearchText, insertSearchTerms } from './search-terms';
 import { mergeSubmission, serializeSubmission, type SubmissionRecord } from './submissions';
@@ -95,10 +95,7 @@ async function insertApplicant(
   }
 
   await insertSearchTerms(database, [applicant]);
-  await adjustApplicantCounts(database, jobId, [
-    ['stage', 'new', 1],
-    ['source', sourceBoardId, 1],
-  ]);
+  await adjustApplicantCounts(database, jobId, listCountChanges({ ...applicant, stage: 'new' }, 1));
   const recipientIds = (await lockActiveMemberIds(transaction, companyId)).filter((id) => id !== enteredByUserId);
   await insertUnreadMarks(database, jobId, recipientIds, [applicant.id]);
   await enqueuePushes(transaction, companyId, recipientIds, {

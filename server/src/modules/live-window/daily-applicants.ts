@@ -1,24 +1,18 @@
 import type { JobResults } from '@hirebell/contracts/results';
 import { millisecondsInDay } from 'date-fns/constants';
-import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { prepareQuery } from '../../database/prepared-query';
 import type { JobRow } from '../jobs/job-rows';
 
-/** Every time zone's midnight falls on a multiple of this, so MySQL needs no time zone tables. */
-const BUCKET_SECONDS = 900;
-
-const selectApplicantBuckets = prepareQuery((database, { jobId }: { jobId: string }) =>
+const selectIntervalCounts = prepareQuery((database, { jobId }: { jobId: string }) =>
   database
-    .selectFrom('applicants')
-    .select(({ fn }) => [
-      sql<number>`TIMESTAMPDIFF(SECOND, '1970-01-01', appliedAt) DIV ${BUCKET_SECONDS}`.as('bucketIndex'),
-      fn.countAll<number>().as('applicantCount'),
-    ])
+    .selectFrom('applicant_counts')
+    .select(['facetValue', 'applicantCount'])
     .where('jobId', '=', jobId)
-    .groupBy('bucketIndex')
-    .orderBy('bucketIndex'),
+    .where('facet', '=', 'interval')
+    .where('applicantCount', '>', 0)
+    .orderBy('facetValue'),
 );
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -31,6 +25,27 @@ function getLocalDate(timeMs: number, timeZone: string): string {
   dateFormats.set(timeZone, dateFormat);
   const [month, day, year] = dateFormat.format(timeMs).split('/');
   return `${year}-${month}-${day}`;
+}
+
+type IntervalCounts = Awaited<ReturnType<typeof selectIntervalCounts>>;
+
+/** Halves the sorted `intervals` until each part lies within one date, because formatting a date is slow. */
+function addIntervalCounts(countByDate: Map<string, number>, intervals: IntervalCounts, timeZone: string): void {
+  const [firstDate, lastDate] = [intervals[0], intervals.at(-1)].map(
+    (interval) => interval && getLocalDate(Number(interval.facetValue), timeZone),
+  );
+  if (!firstDate) return;
+  if (firstDate === lastDate) {
+    const previousCount = countByDate.get(firstDate) ?? 0;
+    countByDate.set(
+      firstDate,
+      intervals.reduce((sum, { applicantCount }) => sum + applicantCount, previousCount),
+    );
+    return;
+  }
+  const middleIndex = Math.floor(intervals.length / 2);
+  addIntervalCounts(countByDate, intervals.slice(0, middleIndex), timeZone);
+  addIntervalCounts(countByDate, intervals.slice(middleIndex), timeZone);
 }
 
 export type JobDates = Pick<JobRow, 'id' | 'postedAt' | 'expiresAt' | 'closedAt'>;
@@ -48,9 +63,6 @@ export async function countDailyApplicants(
   const countByDate = new Map<string, number>();
   for (let dayMs = firstDayMs; dayMs <= lastDayMs; dayMs += millisecondsInDay)
     countByDate.set(new Date(dayMs).toISOString().slice(0, 10), 0);
-  for (const { bucketIndex, applicantCount } of await selectApplicantBuckets(database, { jobId: id })) {
-    const date = getLocalDate(bucketIndex * BUCKET_SECONDS * 1000, timeZone);
-    countByDate.set(date, (countByDate.get(date) ?? 0) + applicantCount);
-  }
+  addIntervalCounts(countByDate, await selectIntervalCounts(database, { jobId: id }), timeZone);
   return Array.from(countByDate, ([date, applicantCount]) => ({ date, applicantCount }));
 }

@@ -22,6 +22,7 @@ const selectApplicantCounts = prepareQuery((database, { jobId }: { jobId: string
     .selectFrom('applicant_counts')
     .select(['facet', 'facetValue', 'applicantCount'])
     .where('jobId', '=', jobId)
+    .where('facet', 'in', ['stage', 'source'])
     .where('applicantCount', '>', 0),
 );
 
