@@ -13,12 +13,19 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** An ISO 8601 UTC time in a response. The format is metadata only, so serialization runs no regex. */
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 
+/** Mail clients copy an address as `Name <address>` or `mailto:address`, and a phone's contacts add invisible marks. */
+function normalizeEmail(text: string): string {
+  const input = text
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+  const address = /^[^<>]*<([^<>]+)>$/.exec(input)?.[1]?.trim() ?? input;
+  return address.replace(/^mailto:/, '').normalize('NFC');
+}
+
 export const emailSchema = z
   .string({ error: 'Enter an email address.' })
-  .trim()
-  .toLowerCase()
-  // Mail clients copy an address as `Name <address>` or `mailto:address`.
-  .overwrite((text) => (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/, '').normalize('NFC'))
+  .overwrite(normalizeEmail)
   .min(1, { error: 'Enter an email address.', abort: true })
   .max(254, { error: 'That email address is too long.', abort: true })
   .regex(

@@ -6,6 +6,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { getFeedUrl, parseFeedJobs } from '../../dev/boards/feed-crawler';
 import { FEED_BOARD_ID, getDistribution, restrictCatalog, waitForBoardStatus } from '../support/board-support';
 import { createTestCompany, createTestDraft, publishTestJob, VALID_JOB_FIELDS } from '../support/factories';
+import { fetchPage, parseJsonLd } from '../support/public-pages';
 import { startTestEnvironment } from '../support/test-environment';
 
 let environment;
@@ -69,6 +70,24 @@ test('the feed omits the pay and remote type that a job lacks, and the postcode 
   const { city, salary, remotetype, postalcode } = await fetchFeedJob(job.id);
   expect([city, salary, remotetype, postalcode]).toEqual(['Boulder', undefined, undefined, undefined]);
 });
+
+test.each([
+  [{ region: 'OR' }, 'Portland, ME', undefined],
+  [{ region: 'OR' }, 'Portland, United Kingdom', undefined],
+  [{ region: 'Oregon' }, 'portland or', '97201'],
+  [{ region: null }, 'Portland, OR', '97201'],
+])(
+  'a company in Portland with %j and a job in %j has postcode %s in the feed, the JSON-LD and the search',
+  async (companyFields, location, expectedPostcode) => {
+    const localOwner = await createTestCompany(environment, { city: 'Portland', postcode: '97201', ...companyFields });
+    const job = await publishTestJob(localOwner, { location });
+    expect({
+      feed: (await fetchFeedJob(job.id)).postalcode,
+      jsonLd: parseJsonLd((await fetchPage(job.publicUrl)).html).jobLocation.address.postalCode,
+      isSearchResult: (await environment.api.get('/careers?location=97201')).includes(job.id),
+    }).toEqual({ feed: expectedPostcode, jsonLd: expectedPostcode, isSearchResult: Boolean(expectedPostcode) });
+  },
+);
 
 test.each([
   ['an emoji', 'Join us 😂', '<p>Join us 😂</p>'],

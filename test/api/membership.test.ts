@@ -161,6 +161,14 @@ test('deleting an account erases its name and email from every table, and keeps 
   expect((await createTestUser(environment, { email: member.email })).user.company).toBeNull();
 });
 
+test('DELETE /company and DELETE /me accept a request without a body', async () => {
+  const { api } = await createTestCompany(environment, { card: null });
+  expect((await api.sendRequest('DELETE', '/me')).body.error.code).toBe('user_is_owner');
+  await api.delete('/company');
+  await api.delete('/me');
+  expect((await api.sendRequest('GET', '/me')).status).toBe(401);
+});
+
 const COMPETING_REQUESTS = {
   'a transfer to another member': async ({ owner }) => {
     const otherMember = await createTestMember(environment, owner);

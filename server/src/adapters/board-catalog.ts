@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 
 import { boardIdSchema } from '@hirebell/contracts/boards';
+import { secureUrlSchema } from '@hirebell/contracts/secure-url';
 import { BUILT_IN_SOURCE_NAMES, isBuiltInSourceId } from '@hirebell/contracts/sources';
 import { z } from 'zod';
-
-const LOOPBACK_URL_PATTERN = /^http:\/\/(?:localhost|127\.0\.0\.1|\[::1\])(?::\d+)?(?:\/|$)/;
 
 const commonBoardShape = {
   id: z
@@ -25,9 +24,7 @@ const catalogBoardSchema = z
     z.strictObject({
       ...commonBoardShape,
       delivery: z.literal('api'),
-      endpointUrl: z
-        .url({ abort: true })
-        .refine((url) => url.startsWith('https://') || LOOPBACK_URL_PATTERN.test(url), 'must use https'),
+      endpointUrl: secureUrlSchema,
     }),
     z.strictObject({
       ...commonBoardShape,

@@ -1,7 +1,10 @@
 // The rows that every module scopes by. A transaction locks them in this order: company, job, then its own rows.
 
+import { getEffectiveStatus } from '@hirebell/contracts/live-window';
+
 import type { Context } from '../context';
-import { createNotFoundError } from '../http/http-error';
+import { createNotFoundError, HttpError } from '../http/http-error';
+import type { MemberActor } from '../http/sessions';
 import type { TableRow } from './schema';
 
 function selectCompany({ database }: Context, companyId: string) {
@@ -22,6 +25,21 @@ export function lockCompanyRow(transaction: Context, companyId: string): Promise
     .executeTakeFirstOrThrow(() => createNotFoundError('Company', companyId));
 }
 
+export function assertCurrentOwner(company: TableRow<'companies'>, userId: string): void {
+  if (company.ownerId !== userId)
+    throw new HttpError(403, 'owner_required', `userId ${userId} no longer owns companyId ${company.id}`);
+}
+
+/** The route's access check precedes the lock, so a concurrent transfer may have changed the owner since. */
+export async function lockOwnedCompany(
+  transaction: Context,
+  { companyId, userId }: MemberActor,
+): Promise<TableRow<'companies'>> {
+  const company = await lockCompanyRow(transaction, companyId);
+  assertCurrentOwner(company, userId);
+  return company;
+}
+
 /** Throws a 404 error for a job of another company. */
 export function getJobRow(context: Context, companyId: string, jobId: string): Promise<TableRow<'jobs'>> {
   return selectJob(context, companyId, jobId).executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
@@ -31,4 +49,9 @@ export function lockJobRow(transaction: Context, companyId: string, jobId: strin
   return selectJob(transaction, companyId, jobId)
     .forUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
+}
+
+export function assertJobLive({ clock }: Context, job: TableRow<'jobs'>): void {
+  const status = getEffectiveStatus(job, clock.now());
+  if (status !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${job.id} has status ${status}`);
 }

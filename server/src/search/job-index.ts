@@ -1,13 +1,14 @@
 // The inverted index behind the public job search. A FULLTEXT index cannot return matches in date order.
 
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
-import { findRegions } from '@hirebell/contracts/regions';
+import { findRegion } from '@hirebell/contracts/location';
 
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
+import { COMPANY_ADDRESS_COLUMNS, getJobPostcode } from '../job-postcode';
 import { extractTerms, extractTermsWithPrefixes } from './terms';
 
-/** Replaces the job's terms, or deletes them unless it is live. Call it after publishing or editing the job. */
+/** Replaces the job's terms, or deletes them unless it is live. Call it after a change to the job or its company. */
 export function indexJob(context: Context, jobId: string): Promise<void> {
   return runTransaction(context, async ({ database }) => {
     const job = await database.selectFrom('jobs').selectAll().where('id', '=', jobId).forUpdate().executeTakeFirst();
@@ -16,15 +17,14 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
 
     const company = await database
       .selectFrom('companies')
-      .select(['name', 'city', 'postcode'])
+      .select(['name', ...COMPANY_ADDRESS_COLUMNS])
       .where('id', '=', job.companyId)
       .executeTakeFirstOrThrow();
-    const postcode = job.city === company.city ? `${company.postcode} ${company.postcode.replaceAll(' ', '')}` : '';
-    const regionNames = findRegions(job.region ?? '').flatMap(({ code, name, country }) =>
-      country === job.country ? [code, name] : [],
-    );
+    const postcode = getJobPostcode({ ...job, ...company });
+    const region = findRegion(job);
+    const addressParts = [job.city, job.region, region?.code, region?.name, postcode, postcode?.replaceAll(' ', '')];
     const locationTerms = extractTermsWithPrefixes(
-      [job.location, job.city, job.region, ...regionNames, postcode, job.remote ? 'remote' : ''].join(' '),
+      [job.location, ...addressParts, job.remote ? 'remote' : ''].join(' '),
     );
     const keywordTerms = [
       ...extractTermsWithPrefixes(`${job.title} ${company.name}`),
@@ -42,17 +42,6 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
       ])
       .execute();
   });
-}
-
-/** Call it after changing the company's name, city or postcode. */
-export async function indexCompanyJobs(context: Context, companyId: string): Promise<void> {
-  const liveJobs = await context.database
-    .selectFrom('jobs')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'live')
-    .execute();
-  for (const { id } of liveJobs) await indexJob(context, id);
 }
 
 /** Deletes the terms of ended jobs and indexes live jobs that have none, so an emptied table is rebuilt. */

@@ -4,21 +4,21 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../context';
 import type { TableRow } from '../../database/schema';
-import { lockCompanyRow, lockJobRow } from '../../database/tenant-rows';
+import { lockJobRow, lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { HttpError, parseInput } from '../../http/http-error';
-import { enforceRateLimit } from '../../http/rate-limit';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { MemberActor } from '../../http/sessions';
 import { parseJobFields, type JobRow } from '../jobs/job-rows';
-import { assertCurrentOwner, createDeclineError } from './billing-errors';
+import { createDeclineError } from './billing-errors';
 import { findPaymentMethod } from './payment-methods';
 import { findPostingRow, getPostingRow, mapPosting, type PostingRow } from './posting-rows';
 import { calculateJobQuote, calculatePricing } from './quotes';
 import { enqueueReconciliation } from './reconciliation';
 import { chargePosting, settlePosting } from './settlement';
 
-/** Per job. Card networks penalize repeated attempts on a declined card. */
-const CHECKOUT_LIMIT = { name: 'checkout', maxCount: 20, windowMs: millisecondsInHour };
+/** Card networks penalize repeated attempts on a declined card. */
+const CHECKOUT_LIMIT: RateLimit = { name: 'checkouts_per_job', maxCount: 20, windowMs: millisecondsInHour };
 
 async function insertPosting(
   { database, clock }: Context,
@@ -66,12 +66,12 @@ function assertPublishable(job: JobRow, expectedVersion: number | undefined): vo
 /** Records the intent to charge. Only the request that inserted the Posting gets `shouldCharge`. */
 async function beginCheckout(
   transaction: Context,
-  { companyId, userId }: MemberActor,
+  owner: MemberActor,
   jobId: string,
   { postingId, expectedTotal, expectedCurrency, expectedVersion }: CheckoutRequest,
 ): Promise<{ posting: PostingRow; shouldCharge: boolean }> {
-  const company = await lockCompanyRow(transaction, companyId);
-  assertCurrentOwner(company, userId);
+  const { companyId } = owner;
+  const company = await lockOwnedCompany(transaction, owner);
   const job = await lockJobRow(transaction, companyId, jobId);
 
   const replayedPosting = await findPostingRow(transaction, postingId);

@@ -4,16 +4,20 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Context } from '../../context';
 import { prepareQuery } from '../../database/prepared-query';
 import type { TableRow } from '../../database/schema';
-import { lockCompanyRow } from '../../database/tenant-rows';
+import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createValidationError, HttpError } from '../../http/http-error';
-import { enforceRateLimit } from '../../http/rate-limit';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { MemberActor } from '../../http/sessions';
-import { assertCurrentOwner, createDeclineError } from './billing-errors';
+import { createDeclineError } from './billing-errors';
 
 // Both limits keep the route from being used to test stolen card numbers; one client can create many companies.
-const SAVE_CARD_LIMIT = { name: 'save-card', maxCount: 20, windowMs: millisecondsInHour };
-const SAVE_CARD_ADDRESS_LIMIT = { name: 'save-card-address', maxCount: 200, windowMs: millisecondsInDay };
+const SAVE_CARD_LIMIT: RateLimit = { name: 'card_saves_per_company', maxCount: 20, windowMs: millisecondsInHour };
+const SAVE_CARD_ADDRESS_LIMIT: RateLimit = {
+  name: 'card_saves_per_address',
+  maxCount: 200,
+  windowMs: millisecondsInDay,
+};
 
 type PaymentMethodRow = TableRow<'payment_methods'>;
 
@@ -33,14 +37,15 @@ export function mapSavedCard(row: PaymentMethodRow, now: Date): SavedCard {
 /** Replaces the company's card once the processor has accepted the new one. */
 export async function savePaymentMethod(
   context: Context,
-  { companyId, userId }: MemberActor,
+  owner: MemberActor,
   card: CardDetails,
-  clientAddress: string,
+  ipAddress: string,
 ): Promise<void> {
+  const { companyId } = owner;
   const expiryError = getCardExpiryError(card, context.clock.now());
   if (expiryError) throw createValidationError({ expiryYear: expiryError });
   await enforceRateLimit(context, SAVE_CARD_LIMIT, companyId);
-  await enforceRateLimit(context, SAVE_CARD_ADDRESS_LIMIT, clientAddress);
+  await enforceRateLimit(context, SAVE_CARD_ADDRESS_LIMIT, ipAddress);
 
   const result = await context.paymentGateway.saveCard(companyId, card).catch((error: unknown) => {
     context.logger.warn({ err: error, companyId }, 'saveCard failed');
@@ -56,7 +61,7 @@ export async function savePaymentMethod(
     expiryYear: card.expiryYear,
   };
   await runTransaction(context, async (transaction) => {
-    assertCurrentOwner(await lockCompanyRow(transaction, companyId), userId);
+    await lockOwnedCompany(transaction, owner);
     await transaction.database
       .insertInto('payment_methods')
       .values({ companyId, ...columns })

@@ -3,6 +3,7 @@ import type { ServerSettings } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { renderDescriptionHtml } from '../../description-html';
+import { COMPANY_ADDRESS_COLUMNS, getJobPostcode } from '../../job-postcode';
 import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
 
 /** Selects the ads that a board should show at `now`. One statement reads each text together with its revision. */
@@ -15,15 +16,7 @@ export function selectBoardAds(database: Database, boardId: string, now: Date) {
     .select(['location', 'jobs.city', 'jobs.region', 'jobs.country', 'remote', 'employmentType'])
     .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency', 'screeningQuestions'])
     .select(['companyId', 'companies.name as companyName', 'slug', 'logoId'])
-    .select((eb) =>
-      // The company's postcode is wrong for a job in another city.
-      eb
-        .case()
-        .when(eb('jobs.city', '=', eb.ref('companies.city')).and('jobs.region', '<=>', eb.ref('companies.region')))
-        .then(eb.ref('companies.postcode'))
-        .end()
-        .as('postcode'),
-    )
+    .select(COMPANY_ADDRESS_COLUMNS)
     .$narrowType<{ postedAt: Date; expiresAt: Date }>()
     .where('boardId', '=', boardId)
     .where('distributions.status', '!=', 'removed')
@@ -41,7 +34,7 @@ export function mapBoardAd(settings: ServerSettings, boardId: string, row: Board
     location: row.location,
     city: row.city,
     region: row.region,
-    postcode: row.postcode,
+    postcode: getJobPostcode(row),
     country: row.country,
     remote: row.remote === 1,
     employmentType: row.employmentType,

@@ -17,7 +17,11 @@ import { listDistributions } from './distribution-queries';
 import { sendFeed } from './feed';
 import { distributeCurrentText, distributeToMissingBoards } from './redistribution';
 
-const DISTRIBUTE_RATE_LIMIT: RateLimit = { name: 'distribute', maxCount: 300, windowMs: 10 * millisecondsInMinute };
+const DISTRIBUTE_RATE_LIMIT: RateLimit = {
+  name: 'redistributions_per_company',
+  maxCount: 300,
+  windowMs: 10 * millisecondsInMinute,
+};
 
 const DISTRIBUTE_OPERATIONS = [
   ['POST', distributeToMissingBoards],

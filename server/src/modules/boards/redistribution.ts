@@ -1,8 +1,7 @@
 import type { DistributeRequest } from '@hirebell/contracts/boards';
-import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 
 import type { Context } from '../../context';
-import { lockJobRow } from '../../database/tenant-rows';
+import { assertJobLive, lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createValidationError, HttpError } from '../../http/http-error';
 import { listDistributions } from './distribution-queries';
@@ -14,8 +13,7 @@ async function lockDistributableJob(
   companyId: string,
   { jobId, boardIds = [] }: DistributeRequest,
 ) {
-  const jobStatus = getEffectiveStatus(await lockJobRow(transaction, companyId, jobId), transaction.clock.now());
-  if (jobStatus !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${jobId} has status ${jobStatus}`);
+  assertJobLive(transaction, await lockJobRow(transaction, companyId, jobId));
 
   const distributions = await listDistributions(transaction, jobId, false);
   const statusByBoardId = new Map(distributions.map(({ boardId, status }) => [boardId, status]));

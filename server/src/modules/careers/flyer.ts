@@ -1,7 +1,7 @@
 import { lightColors } from '@hirebell/contracts/design-tokens';
 import { encode } from 'uqr';
 
-import { getCompanyFileKey } from '../../adapters/file-store';
+import { getLogoKey } from '../../company-files';
 import type { Context } from '../../context';
 import { drawBrandMark, renderPdf, type PdfDocument } from '../../pdf/document';
 import { drawText, measureText, type PdfTextStyle } from '../../pdf/text';
@@ -37,7 +37,7 @@ function drawCenteredBlock(document: PdfDocument, paragraphs: CenteredText[], to
 }
 
 /** Returns `style` with the largest font size at which `text` is at most `maxHeight` high. */
-function shrinkToFit(document: PdfDocument, text: string, style: PdfTextStyle, maxHeight: number): PdfTextStyle {
+function fitFontSize(document: PdfDocument, text: string, style: PdfTextStyle, maxHeight: number): PdfTextStyle {
   let { size } = style;
   while (measureText(document, text, { ...style, size }).height > maxHeight) size *= 0.85;
   return { ...style, size };
@@ -46,7 +46,7 @@ function shrinkToFit(document: PdfDocument, text: string, style: PdfTextStyle, m
 function drawCompany(document: PdfDocument, name: string, logo: Buffer | undefined): void {
   const logoWidth = logo ? LOGO_SIZE + 14 : 0;
   const maxWidth = getContentWidth(document) - logoWidth;
-  const style = shrinkToFit(document, name, { size: 28, weight: 'semibold', width: maxWidth }, LOGO_SIZE);
+  const style = fitFontSize(document, name, { size: 28, weight: 'semibold', width: maxWidth }, LOGO_SIZE);
   const { width, height } = measureText(document, name, style);
   const y = MARGIN + (LOGO_SIZE - height) / 2;
   if (!logo) {
@@ -74,10 +74,10 @@ function drawBanner(document: PdfDocument): void {
 
 function drawJobSummary(document: PdfDocument, card: JobCard, bottom: number): void {
   const titleStyle = { size: 46, weight: 'bold', lineHeight: 1.15, width: getContentWidth(document) } as const;
-  const paragraphs: CenteredText[] = [{ text: card.title, ...shrinkToFit(document, card.title, titleStyle, 92) }];
+  const paragraphs: CenteredText[] = [{ text: card.title, ...fitFontSize(document, card.title, titleStyle, 92) }];
   if (card.pay) {
     const payStyle = { size: 26, weight: 'semibold', lineHeight: 1.5, width: titleStyle.width } as const;
-    paragraphs.push({ text: card.pay, color: lightColors.primary, ...shrinkToFit(document, card.pay, payStyle, 40) });
+    paragraphs.push({ text: card.pay, color: lightColors.primary, ...fitFontSize(document, card.pay, payStyle, 40) });
   }
   paragraphs.push({
     text: formatJobFacts(card),
@@ -114,9 +114,7 @@ function drawFooter(document: PdfDocument, top: number): void {
 
 /** Renders a one-page window sign. It shows no date, because its link also leads to later hiring rounds. */
 export async function renderFlyer({ settings, fileStore }: Context, job: PublicJob): Promise<Buffer> {
-  const logo = job.logoId
-    ? await fileStore.readFile(getCompanyFileKey(job.companyId, 'logos', `${job.logoId}.png`))
-    : undefined;
+  const logo = job.logoId ? await fileStore.readFile(getLogoKey(job.companyId, job.logoId)) : undefined;
 
   return renderPdf({ title: `We’re hiring: ${job.title}`, country: job.country }, (document) => {
     const qrTop = document.page.height - APPLY_SECTION_HEIGHT;

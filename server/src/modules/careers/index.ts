@@ -1,14 +1,13 @@
 import { idParamsSchema } from '@hirebell/contracts/common';
-import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { getFlyerFileName } from '@hirebell/contracts/sources';
 import type { FastifyError } from 'fastify';
 
 import type { Context } from '../../context';
-import { getJobRow } from '../../database/tenant-rows';
+import { assertJobLive, getJobRow } from '../../database/tenant-rows';
 import { getMember } from '../../http/access';
 import { sendDownload } from '../../http/download';
 import { convertToHttpError } from '../../http/error-handler';
-import { HttpError } from '../../http/http-error';
+import type { HttpError } from '../../http/http-error';
 import { reconcileJobIndex } from '../../search/job-index';
 import type { HttpApp, ServerModule } from '../../server-module';
 import { registerApplyRoutes } from './apply-routes';
@@ -16,7 +15,6 @@ import { sendErrorPage } from './error-page';
 import { renderFlyer } from './flyer';
 import { registerAssetRoutes } from './page-assets';
 import { registerPageRoutes } from './page-routes';
-import { deletePendingResumeTask } from './pending-resumes';
 import { getPublicJob } from './public-jobs';
 import { registerSitemapRoutes } from './sitemap';
 
@@ -26,8 +24,7 @@ function registerFlyerRoute(app: HttpApp, context: Context): void {
     { config: { access: 'member' }, schema: { params: idParamsSchema } },
     async (request, reply) => {
       const job = await getJobRow(context, getMember(request).companyId, request.params.id);
-      const status = getEffectiveStatus(job, context.clock.now());
-      if (status !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${job.id} has status ${status}`);
+      assertJobLive(context, job);
       const content = await renderFlyer(context, await getPublicJob(context, job.id));
       return sendDownload(reply, { fileName: getFlyerFileName(job.title), mimeType: 'application/pdf', content });
     },
@@ -45,7 +42,6 @@ async function registerHtmlRoutes(app: HttpApp, context: Context): Promise<void>
 }
 
 export const careersModule: ServerModule = {
-  tasks: [deletePendingResumeTask],
   scheduledJobs: [{ name: 'careers.reconcile_job_index', cronPattern: '20 * * * *', run: reconcileJobIndex }],
   async registerRoutes(app, context) {
     registerFlyerRoute(app, context);

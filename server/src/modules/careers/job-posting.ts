@@ -2,6 +2,7 @@ import type { EmploymentType } from '@hirebell/contracts/jobs';
 import { convertToMajorUnits, type PayRange } from '@hirebell/contracts/money';
 
 import type { ServerSettings } from '../../context';
+import { getJobPostcode } from '../../job-postcode';
 import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
 import type { PublicJob } from './public-jobs';
 
@@ -53,7 +54,7 @@ export function serializeJobPosting(settings: ServerSettings, job: PublicJob, de
         '@type': 'PostalAddress',
         addressLocality: job.city || undefined,
         addressRegion: job.region || undefined,
-        postalCode: job.city === job.companyCity ? job.companyPostcode : undefined,
+        postalCode: getJobPostcode(job) ?? undefined,
         addressCountry: job.country,
       },
     },

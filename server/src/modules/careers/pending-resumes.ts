@@ -4,12 +4,11 @@ import { randomUUID } from 'node:crypto';
 
 import { idSchema } from '@hirebell/contracts/common';
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
+import { enqueueFileDeletions } from '../../company-files';
 import type { Context } from '../../context';
 import { getErrorCode } from '../../errors';
-import { defineTask, enqueueTasks } from '../../tasks/task';
 import type { FormValues, ResumeFile } from './application-request';
 
 const RETENTION_MS = millisecondsInDay;
@@ -28,23 +27,16 @@ function getPendingResumeKey(companyId: string, id: string): string {
   return getCompanyFileKey(companyId, 'pending-resumes', id);
 }
 
-export const deletePendingResumeTask = defineTask({
-  type: 'careers.delete_pending_resume',
-  queue: 'maintenance',
-  payloadSchema: z.object({ companyId: idSchema, id: idSchema }),
-  maxAttempts: 10,
-  run: ({ fileStore }, { companyId, id }) => fileStore.deleteFiles(getPendingResumeKey(companyId, id)),
-});
-
 export async function storePendingResume(
   context: Context,
   companyId: string,
   { fileName, content }: ResumeFile,
 ): Promise<PendingResume> {
   const id = randomUUID();
+  const key = getPendingResumeKey(companyId, id);
   // The task is stored first, so that a crash leaves no file without one.
-  await enqueueTasks(context, deletePendingResumeTask, [{ companyId, id }], { delayMs: RETENTION_MS });
-  await context.fileStore.writeFile(getPendingResumeKey(companyId, id), content);
+  await enqueueFileDeletions(context, [key], { delayMs: RETENTION_MS });
+  await context.fileStore.writeFile(key, content);
   return { id, fileName };
 }
 

@@ -5,9 +5,11 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
 import { createNotFoundError } from '../../http/http-error';
+import { COMPANY_ADDRESS_COLUMNS } from '../../job-postcode';
 
 /** Covers every value on a live job's page that can change, so equal revisions mean equal pages. */
-const pageRevision = sql<string>`CONCAT_WS('\\n', jobs.version, name, slug, logoId, timeZone, companies.city, postcode)`;
+const pageRevision = sql<string>`CONCAT_WS('\\n', jobs.version, name, slug, logoId, timeZone,
+  companies.city, companies.region, companies.country, postcode)`;
 
 function selectPublishedJobs(database: Database) {
   return database
@@ -17,8 +19,7 @@ function selectPublishedJobs(database: Database) {
     .select([
       'companies.name as companyName',
       'companies.slug as companySlug',
-      'companies.city as companyCity',
-      'companies.postcode as companyPostcode',
+      ...COMPANY_ADDRESS_COLUMNS,
       'companies.logoId',
       'companies.timeZone',
       pageRevision.as('pageRevision'),
@@ -50,7 +51,7 @@ export async function getPublicJobByShortCode({ database }: Context, shortCode: 
   return job;
 }
 
-export function isJobLive({ clock }: Context, job: PublicJob): boolean {
+function isJobLive({ clock }: Context, job: PublicJob): boolean {
   return getEffectiveStatus(job, clock.now()) === 'live';
 }
 

@@ -1,18 +1,16 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
+import { enqueueFileDeletions } from '../../company-files';
 import type { Context } from '../../context';
 import type { TableRow } from '../../database/schema';
+import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
-import { enqueueTasks } from '../../tasks/task';
 import { removeDistributions } from '../boards/distributions';
 import { enqueueNoticeMail } from '../notifications/mail';
-import { deleteFilesTask } from './company-files';
 import { lockLiveJobs } from './company-queries';
-import { confirmPassword } from './confirm-password';
-import { lockOwnedCompany } from './memberships';
 
 /** Checkout inserts its Posting under the company's lock, so none can start after this check. */
 async function assertNoPendingPayment({ database }: Context, companyId: string): Promise<void> {
@@ -49,9 +47,7 @@ async function notifyMembers(transaction: Context, company: TableRow<'companies'
 }
 
 /** Deletes the company with everything that references it. Postings and receipts have no such reference, and remain. */
-export async function closeCompany(context: Context, owner: MemberActor, password: string): Promise<void> {
-  await confirmPassword(context, owner.userId, password);
-
+export async function closeCompany(context: Context, owner: MemberActor): Promise<void> {
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
     const company = await lockOwnedCompany(transaction, owner);
@@ -70,6 +66,6 @@ export async function closeCompany(context: Context, owner: MemberActor, passwor
 
     // The second run deletes any upload that was in progress during the first.
     for (const delayMs of [0, millisecondsInHour])
-      await enqueueTasks(transaction, deleteFilesTask, [{ key: getCompanyFileKey(company.id) }], { delayMs });
+      await enqueueFileDeletions(transaction, [getCompanyFileKey(company.id)], { delayMs });
   });
 }

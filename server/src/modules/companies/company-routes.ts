@@ -6,12 +6,15 @@ import { getActor, getMember } from '../../http/access';
 import type { HttpApp } from '../../server-module';
 import { closeCompany } from './close-company';
 import { getCompany } from './company-queries';
+import { confirmPassword } from './confirm-password';
 import { createCompany } from './create-company';
 import { deleteUserAccount } from './delete-account';
 import { updateCompany } from './update-company';
 
 export function registerCompanyRoutes(app: HttpApp, context: Context): void {
   const response = { 200: companySchema };
+  // The bearer token authorizes a deletion. The app also sends the password, because a phone can be left unlocked.
+  const deletionSchema = { body: passwordConfirmationSchema.partial().nullish() };
 
   app.post(
     '/company',
@@ -27,21 +30,17 @@ export function registerCompanyRoutes(app: HttpApp, context: Context): void {
     updateCompany(context, getMember(request), request.body),
   );
 
-  app.delete(
-    '/company',
-    { config: { access: 'owner' }, schema: { body: passwordConfirmationSchema } },
-    async (request, reply) => {
-      await closeCompany(context, getMember(request), request.body.password);
-      return reply.code(204).send();
-    },
-  );
+  app.delete('/company', { config: { access: 'owner' }, schema: deletionSchema }, async (request, reply) => {
+    const owner = getMember(request);
+    if (request.body?.password) await confirmPassword(context, owner.userId, request.body.password);
+    await closeCompany(context, owner);
+    return reply.code(204).send();
+  });
 
-  app.delete(
-    '/me',
-    { config: { access: 'user' }, schema: { body: passwordConfirmationSchema } },
-    async (request, reply) => {
-      await deleteUserAccount(context, getActor(request).userId, request.body.password);
-      return reply.code(204).send();
-    },
-  );
+  app.delete('/me', { config: { access: 'user' }, schema: deletionSchema }, async (request, reply) => {
+    const { userId } = getActor(request);
+    if (request.body?.password) await confirmPassword(context, userId, request.body.password);
+    await deleteUserAccount(context, userId);
+    return reply.code(204).send();
+  });
 }

@@ -1,15 +1,12 @@
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
-import { confirmPassword } from './confirm-password';
 import { createOwnerConflictError, lockActorUser } from './memberships';
 
 /**
  * Deletes the user's row. Foreign keys delete the sessions, memberships and unread rows with it, and detach
  * the notes and messages, which then show as a former member's.
  */
-export async function deleteUserAccount(context: Context, userId: string, password: string): Promise<void> {
-  await confirmPassword(context, userId, password);
-
+export async function deleteUserAccount(context: Context, userId: string): Promise<void> {
   await runTransaction(context, async (transaction) => {
     const { membership } = await lockActorUser(transaction, userId);
     if (membership?.role === 'owner') throw createOwnerConflictError(userId);

@@ -1,5 +1,5 @@
+import { deleteFilesTask } from '../../company-files';
 import type { HttpApp, ServerModule } from '../../server-module';
-import { deleteFilesTask } from './company-files';
 import { registerCompanyRoutes } from './company-routes';
 import { registerExportRoutes } from './export/export-routes';
 import { sendInviteTask } from './invites';

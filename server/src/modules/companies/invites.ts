@@ -5,6 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
@@ -14,7 +15,6 @@ import { defineTask, enqueueTasks } from '../../tasks/task';
 import { getAppUrl } from '../../urls';
 import { sendNoticeMail } from '../notifications/mail';
 import { mapInviteRow } from './membership-queries';
-import { lockOwnedCompany } from './memberships';
 
 // Accounts and companies are free to create, so the client address and the recipient are limited as well.
 const SENDER_LIMIT: RateLimit = { name: 'invites_per_user', maxCount: 100, windowMs: millisecondsInDay };

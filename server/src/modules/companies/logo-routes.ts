@@ -5,13 +5,13 @@ import { companySchema, MAX_LOGO_BYTES } from '@hirebell/contracts/companies';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { getLogoKey } from '../../company-files';
 import type { Context } from '../../context';
 import { getErrorCode } from '../../errors';
 import { getMember } from '../../http/access';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { HttpApp } from '../../server-module';
-import { getLogoKey } from './company-files';
 import { convertLogo } from './logo-image';
 import { updateCompany } from './update-company';
 

@@ -24,7 +24,7 @@ export function mapInviteRow(row: TableRow<'memberships'>): Invite {
 const selectMemberships = prepareQuery(
   (
     database,
-    { companyId, createdAt, id, rowCount }: { companyId: string; createdAt: Date; id: string; rowCount: number },
+    { companyId, createdAt, id, rowLimit }: { companyId: string; createdAt: Date; id: string; rowLimit: number },
   ) =>
     database
       .selectFrom('memberships')
@@ -40,7 +40,7 @@ const selectMemberships = prepareQuery(
       )
       .orderBy('memberships.createdAt')
       .orderBy('memberships.id')
-      .limit(rowCount),
+      .limit(rowLimit),
 );
 
 /** Lists the active members and the pending invites, oldest first. */
@@ -54,7 +54,7 @@ export async function listMemberships(
     companyId,
     createdAt: new Date(createdAt),
     id,
-    rowCount: limit + 1,
+    rowLimit: limit + 1,
   });
   return createPage(
     rows,

@@ -1,12 +1,10 @@
 // Every change of a membership locks the company's row and then the user's row, and reads the role after both.
 
 import type { Context } from '../../context';
-import type { TableRow } from '../../database/schema';
-import { lockCompanyRow } from '../../database/tenant-rows';
+import { lockCompanyRow, lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
-import { assertCurrentOwner } from '../billing/billing-errors';
 
 export function createMembershipConflictError(userId: string, companyId: string): HttpError {
   return new HttpError(409, 'already_in_company', `userId ${userId} is an active member of companyId ${companyId}`);
@@ -14,16 +12,6 @@ export function createMembershipConflictError(userId: string, companyId: string)
 
 export function createOwnerConflictError(userId: string): HttpError {
   return new HttpError(409, 'user_is_owner', `userId ${userId} must first transfer ownership or close the company`);
-}
-
-/** The route's access check precedes the lock, so a concurrent transfer may have changed the owner since. */
-export async function lockOwnedCompany(
-  transaction: Context,
-  { companyId, userId }: MemberActor,
-): Promise<TableRow<'companies'>> {
-  const company = await lockCompanyRow(transaction, companyId);
-  assertCurrentOwner(company, userId);
-  return company;
 }
 
 async function lockUser({ database }: Context, userId: string) {

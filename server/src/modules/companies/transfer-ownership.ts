@@ -1,12 +1,13 @@
 import type { TransferOwnershipRequest } from '@hirebell/contracts/team';
 
 import type { Context } from '../../context';
+import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
 import { getAppUrl } from '../../urls';
 import { enqueueNoticeMail } from '../notifications/mail';
 import { confirmPassword } from './confirm-password';
-import { lockMemberUser, lockOwnedCompany } from './memberships';
+import { lockMemberUser } from './memberships';
 
 export async function transferOwnership(
   context: Context,

@@ -1,17 +1,16 @@
 import type { Company, UpdateCompanyRequest } from '@hirebell/contracts/companies';
 
+import { enqueueFileDeletions, getLogoKey } from '../../company-files';
 import type { Context } from '../../context';
+import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
-import { indexCompanyJobs } from '../../search/job-index';
-import { enqueueTasks } from '../../tasks/task';
+import { indexJob } from '../../search/job-index';
 import { reviseDistributions } from '../boards/distributions';
-import { deleteFilesTask, getLogoKey } from './company-files';
 import { getCompany, lockLiveJobs } from './company-queries';
-import { lockOwnedCompany } from './memberships';
 
 /** The company's columns that are part of the ad on a board. */
-const AD_COLUMNS = ['name', 'city', 'region', 'postcode', 'logoId'] as const;
+const AD_COLUMNS = ['name', 'city', 'region', 'country', 'postcode', 'logoId'] as const;
 
 type CompanyChanges = UpdateCompanyRequest & { logoId?: string | null };
 
@@ -27,13 +26,14 @@ export function updateCompany(context: Context, owner: MemberActor, changes: Com
       .execute();
 
     if (previous.logoId && changes.logoId !== undefined)
-      await enqueueTasks(transaction, deleteFilesTask, [{ key: getLogoKey(previous.id, previous.logoId) }]);
+      await enqueueFileDeletions(transaction, [getLogoKey(previous.id, previous.logoId)]);
 
     if (AD_COLUMNS.some((column) => changes[column] !== undefined && changes[column] !== previous[column])) {
       for (const { id, expiresAt } of await lockLiveJobs(transaction, previous.id)) {
-        if (expiresAt && expiresAt > now) await reviseDistributions(transaction, id);
+        if (!expiresAt || expiresAt <= now) continue;
+        await reviseDistributions(transaction, id);
+        await indexJob(transaction, id);
       }
-      await indexCompanyJobs(transaction, previous.id);
     }
     return getCompany(transaction, previous.id);
   });

@@ -1,9 +1,6 @@
-import { getEffectiveStatus } from '@hirebell/contracts/live-window';
-
 import type { Context } from '../../context';
-import { lockJobRow } from '../../database/tenant-rows';
+import { assertJobLive, lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
-import { HttpError } from '../../http/http-error';
 import { removeDistributions } from '../boards/distributions';
 
 /** Ends a live job early, without a refund. Closing a closed job changes nothing. */
@@ -11,9 +8,8 @@ export function closeJob(context: Context, companyId: string, jobId: string): Pr
   return runTransaction(context, async (transaction) => {
     const job = await lockJobRow(transaction, companyId, jobId);
     const now = transaction.clock.now();
-    const status = getEffectiveStatus(job, now);
-    if (status === 'closed') return;
-    if (status !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${jobId} has status ${status}`);
+    if (job.status === 'closed') return;
+    assertJobLive(transaction, job);
 
     await transaction.database
       .updateTable('jobs')

@@ -5,6 +5,7 @@ import { companySchema } from '@hirebell/contracts/companies';
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { receiptSchema } from '@hirebell/contracts/receipts';
 
+import { getLogoKey } from '../../../company-files';
 import type { Context } from '../../../context';
 import type { TableRow } from '../../../database/schema';
 import { getCompanyRow } from '../../../database/tenant-rows';
@@ -14,7 +15,6 @@ import { renderReceiptPdf } from '../../billing/receipt-pdf';
 import { listReceipts } from '../../billing/receipt-queries';
 import { openDocument } from '../../documents/documents';
 import { parseJobFields } from '../../jobs/job-rows';
-import { getLogoKey } from '../company-files';
 import { getCompany } from '../company-queries';
 import { generateApplicantsJson, type JobExportScope } from './applicant-records';
 import { createEntryName } from './entry-names';

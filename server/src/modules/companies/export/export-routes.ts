@@ -4,13 +4,12 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Context } from '../../../context';
-import { getCompanyRow } from '../../../database/tenant-rows';
+import { assertCurrentOwner, getCompanyRow } from '../../../database/tenant-rows';
 import { getMember } from '../../../http/access';
 import { sendDownload } from '../../../http/download';
 import { enforceRateLimit, type RateLimit } from '../../../http/rate-limit';
 import { createSignedUrl } from '../../../http/signed-url';
 import type { HttpApp } from '../../../server-module';
-import { assertCurrentOwner } from '../../billing/billing-errors';
 import { generateExportEntries } from './export-entries';
 import { createZipStream } from './zip-stream';
 
