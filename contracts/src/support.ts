@@ -29,7 +29,7 @@ export type NewSupportRequest = z.output<typeof newSupportRequestSchema>;
 
 export const supportRequestSchema = z.object({
   id: z.string(),
-  /** The number that the user quotes to support, such as "HB-1042". */
+  /** The number that the user quotes to support, such as "HELP-1042". */
   reference: z.string(),
   companyId: z.string(),
   jobId: z.string().nullable(),

@@ -87,7 +87,11 @@ function CreateCompanyForm({ email }: { email: string }) {
           text="Create your own company, or join one with an invite."
         />
       )}
-      <PageHeading variant="headline" title="Create your company" subtitle="Tell candidates who’s hiring, and where." />
+      <PageHeading
+        variant="headline"
+        title="Create your company"
+        subtitle="Tell job seekers who’s hiring, and where."
+      />
       <LogoField imageUrl={logo?.uri} onChange={setLogo} />
       <CompanyFormFields form={form} />
     </Screen>

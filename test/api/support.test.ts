@@ -27,7 +27,11 @@ test('support gets the request with the ad, and the user gets the reference', as
   const owner = await createOwner();
   const job = await createTestDraft(owner, { title: 'Barista & Cashier', payMin: 1800 });
   const { body: request } = await sendSupportRequest(owner, { jobId: job.id, topic: 'wording', body: 'Is <b> ok? 😂' });
-  expect(request).toMatchObject({ jobId: job.id, jobTitle: job.title, reference: expect.stringMatching(/^HB-\d{4}$/) });
+  expect(request).toMatchObject({
+    jobId: job.id,
+    jobTitle: job.title,
+    reference: expect.stringMatching(/^HELP-\d{4}$/),
+  });
 
   const mail = await waitForMail(environment, supportEmail, new RegExp(request.reference));
   expect(mail.parsed.replyTo.text).toBe(owner.email);

@@ -103,7 +103,7 @@ test('a support request has the linked job attached and shows its reference', as
   await page.reload();
   await expect(getField(page, 'How can we help?')).toHaveValue('Is the title clear?');
   await getButton(page, 'Send request').click();
-  const [reference] = /HB-\d+/.exec(await page.getByRole('heading', { name: /HB-\d+/ }).textContent());
+  const [reference] = /HELP-\d+/.exec(await page.getByRole('heading', { name: /HELP-\d+/ }).textContent());
   const mail = await waitForMail(environment, environment.server.context.settings.supportEmail, new RegExp(reference));
   expect(mail.text).toContain('Attached ad: Weekend Baker');
 
@@ -132,7 +132,7 @@ test('a queued support request is still sent when its draft has been deleted', a
   await owner.api.delete(`/jobs/${job.id}`);
 
   await reconnectBackend(page);
-  await expect(page.getByRole('heading', { name: /HB-\d+/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /HELP-\d+/ })).toBeVisible();
   expect(await listSupportRequests(owner)).toMatchObject([{ body: 'Is the pay too low?', jobId: null }]);
 });
 
@@ -189,6 +189,6 @@ test('a 401 keeps the queue for the same user, and never sends it as another', a
   await submitSignIn(page, owner);
   await waitForMail(environment, owner.email, /We got your request/);
   await page.goto('/support');
-  await expect(getVisibleText(page, /^HB-\d+$/)).toHaveCount(1);
+  await expect(getVisibleText(page, /^HELP-\d+$/)).toHaveCount(1);
   await expect(getVisibleText(page, 'Confidential question')).toBeVisible();
 });

@@ -51,7 +51,7 @@ export default function SettingsRoute() {
           icon={ChatCircleIcon}
           tone="info"
           label="New message"
-          description="When a candidate replies"
+          description="When an applicant replies"
           checked={profile.notifyNewMessage}
           onChange={(notifyNewMessage) => saveChanges({ notifyNewMessage })}
         />

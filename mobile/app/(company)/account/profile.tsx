@@ -58,7 +58,7 @@ export default function ProfileRoute() {
         name="phone"
         label="Phone"
         optional
-        helperText="Lets support call you. Candidates never see it."
+        helperText="Lets support call you. Applicants never see it."
         inputMode="tel"
         autoComplete="tel"
         enterKeyHint="done"

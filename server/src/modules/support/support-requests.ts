@@ -17,7 +17,7 @@ const REQUEST_LIMIT: RateLimit = { name: 'support_requests_per_user', maxCount: 
 const sortKeySchema = z.tuple([z.int()]);
 
 function mapSupportRequest(row: TableRow<'support_requests'>): SupportRequest {
-  return { ...row, reference: `HB-${row.referenceNumber}`, createdAt: row.createdAt.toISOString() };
+  return { ...row, reference: `HELP-${row.referenceNumber}`, createdAt: row.createdAt.toISOString() };
 }
 
 /** Stores the request and queues its emails. Repeating an `id` returns the stored request and sends nothing. */
