@@ -1,4 +1,4 @@
-import { DESCRIPTION_LENGTH, TITLE_LENGTH } from '@hirebell/contracts/jobs';
+import { TITLE_LENGTH } from '@hirebell/contracts/jobs';
 import { suggestLongerTitles } from '@hirebell/contracts/templates/catalog';
 import { countCodePoints } from '@hirebell/contracts/text';
 import { useController } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { AppChip } from '@/components/ui/app-chip';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Column, Row } from '@/components/ui/layout';
 
+import { DescriptionField } from './description-field';
 import type { JobFormControl } from './use-job-form';
 
 function TitleSuggestions({ control }: { control: JobFormControl }) {
@@ -42,16 +43,7 @@ export function AdTextFields({ control }: { control: JobFormControl }) {
         />
         <TitleSuggestions control={control} />
       </Column>
-      <FormTextField
-        multiline
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What the work is, who you’re looking for and why it’s a good place to work"
-        helperText="Start a line with - for a bullet."
-        height={232}
-        maxLength={DESCRIPTION_LENGTH.maxLength}
-      />
+      <DescriptionField control={control} />
     </>
   );
 }

@@ -14,11 +14,12 @@ import {
 } from '@hirebell/contracts/job-input';
 import { publishedTextSchema, type Job } from '@hirebell/contracts/jobs';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { AppState } from 'react-native';
 import type { z } from 'zod';
 
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 import { sessionStore } from '@/lib/session/session';
 
@@ -59,7 +60,7 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     if (edit && !hasLeftCompany) await enqueueJobEdit(edit);
   }
 
-  const recordChanges = useEffectEvent(() => {
+  const recordChanges = useStableCallback(() => {
     // Parsing copies the values, which the form changes in place.
     const values = jobInputSchema.parse(form.getValues());
     const names = JOB_INPUT_NAMES.filter((name) => !isSameValue(values[name], lastValuesRef.current[name]));
@@ -74,22 +75,22 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     timerRef.current = setTimeout(flushChanges, Math.min(AUTOSAVE_DELAY_MS, saveDeadlineRef.current - Date.now()));
   });
 
-  const handleInterruption = useEffectEvent(() => void flushChanges());
+  const handleInterruption = useStableCallback(() => void flushChanges());
 
   useEffect(() => {
-    const unsubscribeFromForm = form.subscribe({ formState: { values: true }, callback: () => recordChanges() });
+    const unsubscribeFromForm = form.subscribe({ formState: { values: true }, callback: recordChanges });
     // A 401 ends the session and unloads the queue before this screen unmounts.
-    const unsubscribeFromSession = sessionStore.subscribe(() => handleInterruption());
-    const appStateSubscription = AppState.addEventListener('change', () => handleInterruption());
+    const unsubscribeFromSession = sessionStore.subscribe(handleInterruption);
+    const appStateSubscription = AppState.addEventListener('change', handleInterruption);
     return () => {
       unsubscribeFromForm();
       unsubscribeFromSession();
       appStateSubscription.remove();
       handleInterruption();
     };
-  }, [form]);
+  }, [form, recordChanges, handleInterruption]);
 
-  const showSavedInput = useEffectEvent(() => {
+  const showSavedInput = useStableCallback(() => {
     const names = JOB_INPUT_NAMES.filter((name) => unsavedEditRef.current?.input[name] === undefined);
     for (const name of names) {
       // The server trims text and reformats pay, which must not move the cursor.
@@ -104,7 +105,7 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     if (checkedNames.length > 0) void form.trigger(checkedNames);
   });
   const savedInputKey = JSON.stringify(savedInput);
-  useEffect(() => showSavedInput(), [savedInputKey]);
+  useEffect(() => showSavedInput(), [savedInputKey, showSavedInput]);
 
   /** Changes fields as if the user had typed them, and saves at once. */
   function applyChanges(changes: Partial<JobInput>): void {
