@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { PUSH_CHANNEL_ID, type PushPayload, type PushTokenRequest } from '@hirebell/contracts/notifications';
 import { truncateText } from '@hirebell/contracts/text';
+import { Agent, request } from 'undici';
 import { z } from 'zod';
 
 import type { Database } from '../database/connection';
@@ -50,17 +51,19 @@ function createNotification({ token, platform }: PushTokenRequest, payload: Push
 
 export function createPushRelayService({ url, iosBundleId, database }: PushRelayOptions): PushService {
   const pushUrl = `${url.replace(/\/$/, '')}/api/push`;
+  const dispatcher = new Agent();
 
   // One request per device, because the relay masks the token in a log entry by default.
   async function sendToDevice(device: PushTokenRequest, payload: PushPayload): Promise<void> {
-    const response = await fetch(pushUrl, {
+    const response = await request(pushUrl, {
+      dispatcher,
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({ notifications: [createNotification(device, payload, iosBundleId)] }),
       signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
     });
-    const responseText = await response.text();
-    if (!response.ok) throw new Error(`Push relay answered status ${response.status}`);
+    const responseText = await response.body.text();
+    if (response.statusCode >= 300) throw new Error(`Push relay answered status ${response.statusCode}`);
 
     const failure = relayResponseSchema
       .parse(JSON.parse(responseText))

@@ -2,16 +2,21 @@
 
 import type { PushTokenRequest } from '@hirebell/contracts/notifications';
 
+import { batchQuery } from './batched-query';
 import type { Database } from './connection';
 
-export function listPushTokens(database: Database, userId: string): Promise<PushTokenRequest[]> {
-  return database
+const selectPushTokens = batchQuery((database, { keys }: { keys: string[] }) =>
+  database
     .selectFrom('sessions')
-    .select(['pushToken as token', 'pushPlatform as platform'])
-    .where('userId', '=', userId)
+    .select(['userId', 'pushToken as token', 'pushPlatform as platform'])
+    .where('userId', 'in', keys)
     .where('pushToken', 'is not', null)
     .$narrowType<PushTokenRequest>()
-    .execute();
+    .execute(),
+);
+
+export async function listPushTokens(database: Database, userId: string): Promise<PushTokenRequest[]> {
+  return (await selectPushTokens(database, userId)).filter((row) => row.userId === userId);
 }
 
 export async function clearPushToken(database: Database, token: string): Promise<void> {

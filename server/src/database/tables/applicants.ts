@@ -1,8 +1,8 @@
 import type { ScreeningAnswer, Stage } from '@hirebell/contracts/applicants';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-import type { StoredDocument } from '../../modules/documents/documents';
 import type { BooleanColumn, JsonText } from '../columns';
+import type { StoredDocument } from '../stored-document';
 
 export interface SubmissionColumns {
   name: string;

@@ -2,7 +2,18 @@ import { pushPayloadSchema, type PushPayload } from '@hirebell/contracts/notific
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { batchQuery } from '../../database/batched-query';
 import { defineTask, enqueueTasks } from '../../tasks/task';
+
+const selectActiveMembers = batchQuery((database, { keys }: { keys: string[] }) =>
+  database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'companyId', 'notifyNewApplicant', 'notifyNewMessage'])
+    .where('userId', 'in', keys)
+    .where('activeFlag', '=', 1)
+    .execute(),
+);
 
 /** Checked at send time, so that a removal or a toggle also stops a push that is already queued. */
 async function isEligibleRecipient(
@@ -11,15 +22,8 @@ async function isEligibleRecipient(
   userId: string,
   { type }: PushPayload,
 ): Promise<boolean> {
-  const member = await database
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['notifyNewApplicant', 'notifyNewMessage'])
-    .where('userId', '=', userId)
-    .where('activeFlag', '=', 1)
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  if (!member) return false;
+  const member = (await selectActiveMembers(database, userId)).find((row) => row.userId === userId);
+  if (member?.companyId !== companyId) return false;
   if (type === 'new_applicant') return member.notifyNewApplicant === 1;
   return type !== 'new_message' || member.notifyNewMessage === 1;
 }
