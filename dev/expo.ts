@@ -5,6 +5,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { projectDirectory } from './settings';
 
+const RETRY_DELAY_MS = 300;
+
 /** Runs the Expo CLI in mobile/, without its online services. */
 export function spawnExpo(cliArguments: string[], variables: Record<string, string>): ChildProcess {
   const mobileDirectory = join(projectDirectory, 'mobile');
@@ -23,10 +25,19 @@ export function spawnExpo(cliArguments: string[], variables: Record<string, stri
   });
 }
 
-/** Waits for Expo's server and requests the web bundle, so that the first page load does not wait for Metro. */
-export async function warmWebBundle(appUrl: string): Promise<void> {
-  let page: Response | undefined;
-  while (!(page = await fetch(appUrl, { headers: { accept: 'text/html' } }).catch(() => undefined))) await delay(300);
+async function requestWebBundle(appUrl: string): Promise<void> {
+  const page = await fetch(appUrl, { headers: { accept: 'text/html' } });
   const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
   if (bundlePath) await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
+}
+
+/**
+ * Resolves once Metro has built the web bundle, so that the first page load does not wait for it.
+ * The request is repeated because it fails until Expo listens, and when a build outlasts fetch's 5-minute timeout.
+ */
+export async function warmWebBundle(appUrl: string): Promise<void> {
+  await requestWebBundle(appUrl).catch(async () => {
+    await delay(RETRY_DELAY_MS);
+    await warmWebBundle(appUrl);
+  });
 }

@@ -48,9 +48,6 @@ async function main(): Promise<void> {
   }
   const stopAutoApplicants = hasAutoApplicants ? startAutoApplicants(environment) : undefined;
   const devConsole = await startDevConsole(environment);
-  console.log(`Backend      ${publicUrl}`);
-  console.log(`Job listing  ${publicUrl}/careers`);
-  console.log(`Dev console  http://${LOOPBACK_HOST}:${ports.console}  (test logins, test cards, mail, clock)`);
 
   const expo = flags['server-only']
     ? undefined
@@ -66,13 +63,25 @@ async function main(): Promise<void> {
     );
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopProcess(0));
-  if (!expo) return;
 
-  expo.on('exit', (exitCode) => stopProcess(exitCode ?? 0));
-  console.log('Bundling the app. The first time takes about a minute.');
-  await warmWebBundle(appUrl);
-  console.log(`App          ${appUrl}`);
-  if (flags.lan) console.log(`Phone        exp://${hostName}:${ports.app}`);
+  if (expo) {
+    expo.on('exit', (exitCode) => stopProcess(exitCode ?? 0));
+    // After a crash of this process, Expo would otherwise keep its port.
+    process.on('exit', () => expo.kill());
+    console.log('Bundling the app. The first time takes about a minute.');
+    await warmWebBundle(appUrl);
+  }
+  if (shutdown) return;
+
+  // Printed last, so that Expo's output does not scroll the addresses away.
+  const addressLines = [
+    expo && `App          ${appUrl}`,
+    expo && flags.lan && `Phone        exp://${hostName}:${ports.app}`,
+    `Dev console  http://${LOOPBACK_HOST}:${ports.console}  (test logins, test cards, mail, clock)`,
+    `Job listing  ${publicUrl}/careers`,
+    `Backend      ${publicUrl}`,
+  ];
+  console.log(`\nHirebell is running. Press Ctrl-C to stop it.\n\n${addressLines.filter(Boolean).join('\n')}\n`);
 }
 
 await main().catch((error: unknown) => exitWithStartupError(error, databaseUrl));
