@@ -3,6 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 const ACCENT_COLOR = '#5b3df5';
 const APPLICATION_ID = 'com.hirebell.app';
 
+// Emails link to APP_URL. Both systems open such a link in the app only when it uses HTTPS and its host names the app.
+const appUrl = process.env.APP_URL ? new URL(process.env.APP_URL) : undefined;
+const linkHost = appUrl?.protocol === 'https:' ? appUrl.hostname : undefined;
+
 const config: ExpoConfig = {
   name: 'Hirebell',
   slug: 'hirebell',
@@ -12,9 +16,26 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : undefined,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost },
+          },
+        ]
+      : undefined,
+    // Expo's template requests it, and the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The offline cache holds applicants' personal data, which must not reach a cloud backup.
     allowBackup: false,

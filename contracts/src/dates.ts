@@ -1,4 +1,6 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 type DateInput = Date | string;
 
@@ -20,7 +22,9 @@ export function formatDate(value: DateInput, timeZone: string, style: keyof type
   const cacheKey = `${style} ${timeZone}`;
   let dateFormat = formatCache.get(cacheKey);
   if (!dateFormat) {
-    dateFormat = new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone });
+    // Hermes reads the phone's zone table, and an old one lacks names such as Europe/Kyiv. The phone's zone then applies.
+    const knownTimeZone = isValidTimeZone(timeZone) ? timeZone : undefined;
+    dateFormat = new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone: knownTimeZone });
     formatCache.set(cacheKey, dateFormat);
   }
   // Some ICU versions put U+202F before AM and PM.
@@ -34,12 +38,12 @@ export function formatDateTime(value: DateInput, timeZone: string): string {
 
 /** Formats a past time compactly: "Just now", "5m ago", "3h ago", "2d ago", then the date. */
 export function formatElapsedTime(value: DateInput, now: Date, timeZone: string): string {
-  const elapsedMs = now.getTime() - new Date(value).getTime();
-  if (elapsedMs < millisecondsInMinute) return 'Just now';
-  if (elapsedMs < millisecondsInHour) return `${Math.floor(elapsedMs / millisecondsInMinute)}m ago`;
-  if (elapsedMs < millisecondsInDay) return `${Math.floor(elapsedMs / millisecondsInHour)}h ago`;
-  if (elapsedMs < 7 * millisecondsInDay) return `${Math.floor(elapsedMs / millisecondsInDay)}d ago`;
-  return formatDate(value, timeZone, elapsedMs < 300 * millisecondsInDay ? 'day' : 'date');
+  const minuteCount = differenceInMinutes(now, value);
+  if (minuteCount < 1) return 'Just now';
+  if (minuteCount < minutesInHour) return `${minuteCount}m ago`;
+  if (minuteCount < minutesInDay) return `${differenceInHours(now, value)}h ago`;
+  const dayCount = Math.floor(minuteCount / minutesInDay);
+  return dayCount < daysInWeek ? `${dayCount}d ago` : formatDate(value, timeZone, dayCount < 300 ? 'day' : 'date');
 }
 
 export function isValidTimeZone(timeZone: string): boolean {

@@ -1,4 +1,6 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
 import type { BoardDistribution } from './boards';
 import type { Job, JobStatus } from './jobs';
@@ -8,12 +10,12 @@ export const ENDING_SOON_DAYS = 5;
 
 /** Adds exactly 720 hours, so a daylight-saving change does not alter the window's length. */
 export function calculateExpiresAt(postedAt: Date): Date {
-  return new Date(postedAt.getTime() + LIVE_WINDOW_DAYS * millisecondsInDay);
+  return addMilliseconds(postedAt, LIVE_WINDOW_DAYS * millisecondsInDay);
 }
 
 /** Returns the whole days from `now` until `endsAt`, rounded up and never negative. */
 export function getDaysLeft(endsAt: Date, now: Date): number {
-  return Math.max(0, Math.ceil((endsAt.getTime() - now.getTime()) / millisecondsInDay));
+  return Math.max(0, Math.ceil(differenceInMilliseconds(endsAt, now) / millisecondsInDay));
 }
 
 /** A live job is expired from `expiresAt` onward, whether or not the expiry job has updated its row. */

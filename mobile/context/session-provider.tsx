@@ -5,6 +5,7 @@ import { createContext, use, useEffect, type ReactNode } from 'react';
 import { cacheKeys } from '@/lib/api/cache-keys';
 import { writeDefinitions } from '@/lib/api/write-definitions';
 import { monitorConnectivity } from '@/lib/offline/connectivity';
+import { monitorOtherTabs } from '@/lib/session/browser-tabs';
 import { refreshSessionUser, restoreSession, sessionStore } from '@/lib/session/session';
 import { revokeScheduledToken } from '@/lib/session/token-revocation';
 import { useStore } from '@/lib/store';
@@ -23,6 +24,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     return onlineManager.subscribe((isOnline) => isOnline && void revokeScheduledToken());
   }, []);
   useEffect(() => monitorConnectivity(), []);
+  useEffect(() => monitorOtherTabs(writeDefinitions), []);
 
   useQuery({
     queryKey: [...cacheKeys.currentUser, session?.user.id, session?.user.company?.id],

@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { createCompanyExport } from '@/lib/api/company';
 import { getErrorText } from '@/lib/api/error-text';
 import { useIsOnline } from '@/lib/offline/connectivity';
-import { downloadArchive } from '@/lib/platform/archive-download';
+import { downloadArchive } from '@/lib/platform/download';
 
 export function CompanyExportRow() {
   const isOnline = useIsOnline();

@@ -9,6 +9,7 @@ import { ArrowLeftIcon } from '@/components/ui/icons';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { ProgressTrack } from '@/components/ui/progress-track';
 import { navigateBack } from '@/lib/navigation';
+import { useHardwareBack } from '@/lib/platform/use-hardware-back';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
 
@@ -44,14 +45,9 @@ function HeaderBlock({ titleRow, children }: { titleRow: ReactNode; children?: R
 }
 
 function BackButton({ fallbackHref, onBack }: BackProps) {
-  return (
-    <AppIconButton
-      icon={ArrowLeftIcon}
-      label="Back"
-      color="onSurface"
-      onPress={onBack ?? (() => navigateBack(fallbackHref))}
-    />
-  );
+  const handleBack = onBack ?? (() => navigateBack(fallbackHref));
+  useHardwareBack(handleBack);
+  return <AppIconButton icon={ArrowLeftIcon} label="Back" color="onSurface" onPress={handleBack} />;
 }
 
 /** The header of a tab: a left title. */

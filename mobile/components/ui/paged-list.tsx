@@ -2,8 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, TAB_CONTENT_INSET } from '@/lib/theme/metrics';
+import { getScrollBottomPadding, spacing } from '@/lib/theme/metrics';
 
 import { AppButton } from './app-button';
 import { LoadingIndicator } from './loading-indicator';
@@ -21,6 +22,7 @@ function CardSeparator() {
 
 /** A virtualized list over an infinite query, with its loading, error, empty and next-page states. */
 export function PagedList<Item>({ query, emptyState, ...listProps }: PagedListProps<Item>) {
+  const insets = useSafeAreaInsets();
   const footer = query.hasNextPage ? (
     <View style={styles.footer}>
       {query.isFetchingNextPage ? (
@@ -42,7 +44,7 @@ export function PagedList<Item>({ query, emptyState, ...listProps }: PagedListPr
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       // By default, a row inserted at the top stays out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ padding: spacing.lg, paddingBottom: getScrollBottomPadding(insets.bottom) }}
       ItemSeparatorComponent={CardSeparator}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={footer}
@@ -54,7 +56,6 @@ export function PagedList<Item>({ query, emptyState, ...listProps }: PagedListPr
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingBottom: TAB_CONTENT_INSET },
   separator: { height: spacing.md },
   footer: { paddingTop: spacing.lg },
 });

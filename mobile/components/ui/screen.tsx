@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBanner } from '@/components/navigation/sync-banner';
 import { createStylesHook } from '@/lib/theme/colors';
-import { spacing, TAB_CONTENT_INSET } from '@/lib/theme/metrics';
+import { getScrollBottomPadding, spacing } from '@/lib/theme/metrics';
 
 import { Column } from './layout';
 
@@ -42,11 +42,13 @@ export function Screen({ header, footer, scrollable = true, scrollRef, gap = 'lg
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           bottomOffset={footerHeight + spacing.xl}
           keyboardShouldPersistTaps="handled"
+          // The number pads of iOS have no key that hides them.
+          keyboardDismissMode="interactive"
           refreshControl={refresh && <RefreshControl {...refresh} />}
           contentContainerStyle={[
             styles.content,
             { gap: spacing[gap] },
-            !footer && { paddingBottom: Math.max(TAB_CONTENT_INSET, insets.bottom + spacing.lg) },
+            !footer && { paddingBottom: getScrollBottomPadding(insets.bottom) },
           ]}
         >
           {children}

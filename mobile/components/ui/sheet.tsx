@@ -1,49 +1,34 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
 
 import { AppIconButton } from './app-icon-button';
+import { AppModal, type AppModalProps } from './app-modal';
 import { AppText } from './app-text';
 import { XIcon } from './icons';
 import { Column, flexStyles, Row } from './layout';
 
-export interface SheetProps {
-  visible: boolean;
-  title: string;
-  onClose(): void;
-  /** Called on iOS and the web once the sheet has left the screen. */
-  onDismiss?(): void;
+export interface SheetProps extends Omit<AppModalProps, 'fullScreen'> {
   /** A card with a margin, for actions and confirmations. Otherwise the sheet is attached to the bottom edge. */
   floating?: boolean;
   /** Stays above the scrolling content, such as a search field. */
   header?: ReactNode;
   /** Stays below the scrolling content, such as buttons. */
   footer?: ReactNode;
-  children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, onDismiss, floating, header, footer, children }: SheetProps) {
+export function Sheet({ floating, header, footer, children, ...modalProps }: SheetProps) {
+  const { title, onClose } = modalProps;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const bottomInset = Math.max(insets.bottom, spacing.lg);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
+    <AppModal {...modalProps}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
         <View style={[styles.frame, floating && { paddingHorizontal: spacing.lg, paddingBottom: bottomInset }]}>
           <View style={[styles.sheet, floating ? styles.floatingSheet : { paddingBottom: bottomInset }]}>
@@ -71,7 +56,7 @@ export function Sheet({ visible, title, onClose, onDismiss, floating, header, fo
         </View>
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

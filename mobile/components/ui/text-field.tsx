@@ -67,6 +67,8 @@ export function TextField({
           textColor={readOnly ? colors.onSurfaceVariant : colors.onSurface}
           outlineColor={readOnly ? colors.outlineVariant : colors.outline}
           {...(secureTextEntry && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
+          // The default, a blur, would hide the keyboard before the next field shows it again.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           {...inputProps}
           style={{
             height: multiline ? height : CONTROL_HEIGHT,

@@ -1,24 +1,45 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStore, useStore } from '@/lib/store';
-import { radii, spacing } from '@/lib/theme/metrics';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
 
 import { AppText } from './app-text';
 
 const HEADER_CLEARANCE = 56;
 
-const toastStore = createStore({ id: 0, text: '', durationMs: 0, visible: false });
+/** In mount order. A modal covers the app's host, so it mounts its own. */
+const mountedHostIds = new Set<string>();
+
+/** The last of `hostIds` shows the toast, so it outlasts its modal and does not cover a later one. */
+const toastStore = createStore({ id: 0, text: '', durationMs: 0, visible: false, hostIds: [] as string[] });
 
 export function showToast(text: string, durationMs = 4000): void {
-  toastStore.setState({ id: toastStore.getState().id + 1, text, durationMs, visible: true });
+  const id = toastStore.getState().id + 1;
+  toastStore.setState({ id, text, durationMs, visible: true, hostIds: [...mountedHostIds] });
+  // Snackbar is a live region, which VoiceOver does not support.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+}
+
+function registerHost(hostId: string): () => void {
+  mountedHostIds.add(hostId);
+  return () => {
+    mountedHostIds.delete(hostId);
+    const toast = toastStore.getState();
+    toastStore.setState({ ...toast, hostIds: toast.hostIds.filter((id) => id !== hostId) });
+  };
 }
 
 /** Shows toasts below the header, where neither the keyboard nor a pinned button covers them. */
 export function ToastHost() {
+  const hostId = useId();
   const toast = useStore(toastStore);
   const insets = useSafeAreaInsets();
+  useEffect(() => registerHost(hostId), [hostId]);
+
+  if (toast.hostIds.at(-1) !== hostId) return null;
   return (
     <Snackbar
       key={toast.id}
@@ -37,6 +58,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto' },
+  wrapper: { bottom: 'auto', alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
   toast: { marginHorizontal: spacing.lg, borderRadius: radii.button },
 });

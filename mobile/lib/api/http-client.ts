@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { apiUrl } from '@/lib/config';
 import { setOnline } from '@/lib/offline/connectivity';
 
-import { convertAxiosError, type HttpRequestError } from './http-error';
+import { convertAxiosError, HttpRequestError } from './http-error';
 import { recordServerTime } from './server-time';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -28,6 +28,12 @@ export function setCredentials(credentials: Credentials | null): void {
   currentCredentials = credentials;
 }
 
+/** The caller of an earlier session's request would otherwise fill the next user's cache, or go on with their token. */
+function assertCurrentCredentials(credentials: Credentials | null): void {
+  if (credentials && credentials !== currentCredentials)
+    throw new HttpRequestError(401, 'unauthenticated', 'The session ended before the response arrived');
+}
+
 /** Sends a request to the backend. Rejects with HttpRequestError. */
 export async function sendRequest<Body = unknown>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
   const credentials = config.url?.startsWith('/') ? currentCredentials : null;
@@ -40,13 +46,14 @@ export async function sendRequest<Body = unknown>(config: AxiosRequestConfig): P
     });
     recordServerTime(Number(response.headers[SERVER_TIME_HEADER]));
     setOnline(true);
+    assertCurrentCredentials(credentials);
     return response;
   } catch (cause) {
     if (!isAxiosError(cause) || isCancel(cause)) throw cause;
     const error = convertAxiosError(cause);
     if (error.code === 'network_error') setOnline(false);
-    if ((error.status === 401 || error.status === 403) && credentials === currentCredentials)
-      credentials?.onAccessDenied(error);
+    assertCurrentCredentials(credentials);
+    if (error.status === 401 || error.status === 403) credentials?.onAccessDenied(error);
     throw error;
   }
 }

@@ -1,5 +1,7 @@
 import { errorResponseSchema } from '@hirebell/contracts/common';
-import { AxiosError } from 'axios';
+import { AxiosError, type AxiosResponse } from 'axios';
+
+import { parseJson } from '@/lib/json';
 
 /** A failed request. `status` is 0 when no response arrived; `code` is then `network_error` or `timeout`. */
 export class HttpRequestError extends Error {
@@ -19,9 +21,16 @@ export class HttpRequestError extends Error {
   }
 }
 
+/** The JSON error of a download arrives as bytes. */
+function parseErrorBody({ config, data }: AxiosResponse) {
+  return config.responseType === 'arraybuffer'
+    ? parseJson(errorResponseSchema, new TextDecoder().decode(data))
+    : errorResponseSchema.safeParse(data).data;
+}
+
 export function convertAxiosError({ response, code, message }: AxiosError): HttpRequestError {
   if (!response) return new HttpRequestError(0, code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error', message);
-  const error = errorResponseSchema.safeParse(response.data).data?.error;
+  const error = parseErrorBody(response)?.error;
   return new HttpRequestError(
     response.status,
     error?.code ?? 'unexpected_response',

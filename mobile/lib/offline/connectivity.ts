@@ -30,9 +30,11 @@ export function monitorConnectivity(): () => void {
   const networkSubscription = addNetworkStateListener(({ isConnected }) =>
     isConnected ? void probeBackend() : setOnline(false),
   );
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // The system drops the requests of a suspended app, which counts as a lost connection.
+    void probeBackend();
+  });
   return () => {
     clearInterval(probeTimer);
     networkSubscription.remove();

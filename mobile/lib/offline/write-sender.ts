@@ -4,7 +4,7 @@ import { getErrorText } from '@/lib/api/error-text';
 import { hasErrorCode, HttpRequestError } from '@/lib/api/http-error';
 
 import type { QueuedWrite, WriteDefinition } from './write-definition';
-import { deleteWrite, updateWrite, writeStore } from './write-store';
+import { deleteWrite, findWrite, updateWrite, writeStore } from './write-store';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -50,7 +50,7 @@ export function startWriteSender(definitions: WriteDefinition[]): () => void {
     try {
       if (!definition) throw new Error(`No definition is registered for write type ${write.type}`);
       await updateWrite(write.id, { mayBeApplied: true });
-      if (isStopped) return;
+      if (isStopped || !findWrite(write.id)) return;
       await definition.send(definition.payloadSchema.parse(write.payload), write.id);
       await deleteWrite(write.id);
     } catch (error) {

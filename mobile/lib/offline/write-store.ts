@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { parseJson } from '@/lib/json';
 import { createStore } from '@/lib/store';
 
 import { getUserStorageKey, listUserStorageKeys } from './user-storage';
@@ -17,11 +18,31 @@ function getEntryKey({ entryId }: QueuedWrite): string {
   return getUserStorageKey(queueUserId, `${KEY_PREFIX}${entryId}`);
 }
 
-export async function loadWrites(userId: string): Promise<void> {
+/** An entry that cannot be parsed is left out, so that it blocks neither start-up nor the other entries. */
+async function readStoredWrites(userId: string): Promise<QueuedWrite[]> {
   const entries = await AsyncStorage.multiGet(await listUserStorageKeys(userId, KEY_PREFIX));
-  const writes = entries.flatMap(([, value]) => (value ? [queuedWriteSchema.parse(JSON.parse(value))] : []));
+  return entries
+    .flatMap(([, json]) => parseJson(queuedWriteSchema, json) ?? [])
+    .sort((first, second) => first.sequence - second.sequence);
+}
+
+export async function loadWrites(userId: string): Promise<void> {
+  const writes = await readStoredWrites(userId);
   queueUserId = userId;
-  writeStore.setState(writes.sort((first, second) => first.sequence - second.sequence));
+  writeStore.setState(writes);
+}
+
+export function isLoadedEntryKey(storageKey: string | null): boolean {
+  return writeStore.getState().some((write) => getEntryKey(write) === storageKey);
+}
+
+/** Replaces the in-memory queue with the stored entries, which another browser tab may have changed. */
+export async function reloadWrites({ includeNewEntries }: { includeNewEntries: boolean }): Promise<void> {
+  const userId = queueUserId;
+  if (!userId) return;
+  const storedWrites = await readStoredWrites(userId);
+  if (userId !== queueUserId) return;
+  writeStore.setState(storedWrites.filter((write) => includeNewEntries || isLoadedEntryKey(getEntryKey(write))));
 }
 
 /** Empties the in-memory queue and leaves the stored entries. */

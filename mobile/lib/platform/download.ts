@@ -5,13 +5,23 @@ import { Platform } from 'react-native';
 import { sendRequest } from '@/lib/api/http-client';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
-export const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 interface DownloadRequest {
   /** A backend path, which is sent with the bearer token, or an absolute signed URL. */
   url: string;
   fileName: string;
   mimeType: string;
+}
+
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
+}
+
+function prepareDownloadTarget(fileName: string): File {
+  const directory = getDownloadDirectory();
+  directory.create({ idempotent: true });
+  // Android parses the path with java.net.URI, which rejects the brackets and carets that expo-file-system leaves unescaped.
+  return new File(directory, fileName.replace(/[/\\:*?"<>|%#[\]^]/g, '_'));
 }
 
 /** Saves a file in a browser. On a phone, writes it to the cache and opens the share sheet, which can also save and print. */
@@ -27,15 +37,24 @@ export async function downloadFile({ url, fileName, mimeType }: DownloadRequest)
     return;
   }
 
-  const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName.replace(/[/\\:*?"<>|%#]/g, '_'));
-  file.create({ overwrite: true, intermediates: true });
+  const file = prepareDownloadTarget(fileName);
+  file.create({ overwrite: true });
   file.write(new Uint8Array(data));
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+}
+
+/** Streams a zip archive from a signed URL to disk. Unlike downloadFile(), it never holds the content in memory. */
+export async function downloadArchive({ url, fileName }: Omit<DownloadRequest, 'mimeType'>): Promise<void> {
+  // The response is an attachment, so the browser stays on the page.
+  if (Platform.OS === 'web') return window.location.assign(url);
+
+  const file = await File.downloadFileAsync(url, prepareDownloadTarget(fileName), { idempotent: true });
+  await Sharing.shareAsync(file.uri, { mimeType: 'application/zip', dialogTitle: fileName });
 }
 
 /** Deletes the phone's copies, which can hold applicants' personal data. */
 export function deleteDownloadedFiles(): void {
   if (Platform.OS === 'web') return;
-  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+  const directory = getDownloadDirectory();
   if (directory.exists) directory.delete();
 }

@@ -12,4 +12,10 @@ interface SecureStorage {
 export const secureStorage: SecureStorage =
   Platform.OS === 'web'
     ? AsyncStorage
-    : { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync, removeItem: SecureStore.deleteItemAsync };
+    : {
+        getItem: SecureStore.getItemAsync,
+        // iOS can launch the app while the phone is locked, and a backup must not carry the token to another phone.
+        setItem: (key, value) =>
+          SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+        removeItem: SecureStore.deleteItemAsync,
+      };

@@ -1,116 +1,103 @@
-import { userSchema, type Session, type User } from '@hirebell/contracts/accounts';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Session, User } from '@hirebell/contracts/accounts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { fetchCurrentUser } from '@/lib/api/auth';
 import { setCredentials } from '@/lib/api/http-client';
 import type { HttpRequestError } from '@/lib/api/http-error';
-import { startCachePersistence } from '@/lib/offline/cache-persistence';
-import { clearUserStorage, getUserStorageKey } from '@/lib/offline/user-storage';
+import { clearUserStorage } from '@/lib/offline/user-storage';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
-import { startWriteSender } from '@/lib/offline/write-sender';
-import { loadWrites, unloadWrites } from '@/lib/offline/write-store';
-import { deleteDownloadedFiles } from '@/lib/platform/download';
-import { secureStorage } from '@/lib/platform/secure-storage';
+import { createSerialRunner } from '@/lib/serial-runner';
 import { createStore } from '@/lib/store';
 
+import { deleteStoredSession, readStoredSession, storeSession, storeUser } from './stored-session';
 import { scheduleTokenRevocation } from './token-revocation';
-
-const TOKEN_KEY = 'hirebell.token';
-const USER_KEY = 'hirebell:current-user';
+import { closeUserData, openUserData } from './user-data';
 
 /** Undefined until the stored session has been read; null when signed out. */
 export const sessionStore = createStore<Session | null | undefined>(undefined);
 
+// A transition awaits storage between its steps, so an overlapping one could restore a session that has ended.
+const runTransition = createSerialRunner();
+const runRefresh = createSerialRunner();
+
 let writeDefinitions: WriteDefinition[] = [];
-let stopOfflineServices: (() => Promise<void>) | undefined;
 
 function handleAccessDenied({ code }: HttpRequestError): void {
   if (code === 'unauthenticated') void endSession();
   if (code === 'membership_required' || code === 'owner_required') refreshSessionUser().catch(() => undefined);
 }
 
-/** Stops the queue and deletes the query cache and downloads. The stored queue remains. */
-async function closeUserData(): Promise<void> {
-  const stopServices = stopOfflineServices;
-  stopOfflineServices = undefined;
-  await stopServices?.();
-}
-
-/** Loads the user's cache and queue. Data stored for a company that the user has since left is deleted first. */
-async function openUserData(user: User): Promise<void> {
-  await closeUserData();
-  const companyKey = getUserStorageKey(user.id, 'company-id');
-  const storedCompanyId = await AsyncStorage.getItem(companyKey);
-  if (storedCompanyId && storedCompanyId !== user.company?.id) await clearUserStorage(user.id);
-  if (user.company) await AsyncStorage.setItem(companyKey, user.company.id);
-
-  const [stopCachePersistence] = await Promise.all([startCachePersistence(user.id), loadWrites(user.id)]);
-  const stopWriteSender = startWriteSender(writeDefinitions);
-  stopOfflineServices = () => {
-    stopWriteSender();
-    unloadWrites();
-    deleteDownloadedFiles();
-    return stopCachePersistence();
-  };
+function deactivateSession(): Promise<void> {
+  setCredentials(null);
+  sessionStore.setState(null);
+  return closeUserData();
 }
 
 async function activateSession(session: Session): Promise<void> {
+  if (sessionStore.getState()) await deactivateSession();
   setCredentials({ token: session.token, onAccessDenied: handleAccessDenied });
-  await openUserData(session.user);
+  await openUserData(session.user, writeDefinitions);
   sessionStore.setState(session);
 }
 
-export async function restoreSession(definitions: WriteDefinition[]): Promise<void> {
+/** Activates the stored session unless it is already active. Unreadable storage counts as signed out. */
+export function restoreSession(definitions: WriteDefinition[]): Promise<void> {
   writeDefinitions = definitions;
-  const [token, storedUser] = await Promise.all([secureStorage.getItem(TOKEN_KEY), AsyncStorage.getItem(USER_KEY)]);
-  const user = userSchema.safeParse(JSON.parse(storedUser ?? 'null')).data;
-  if (token && user) await activateSession({ token, user });
-  else sessionStore.setState(null);
+  return runTransition(async () => {
+    try {
+      const session = await readStoredSession();
+      if (!session) await deactivateSession();
+      else if (session.token !== sessionStore.getState()?.token) await activateSession(session);
+    } catch (error) {
+      console.warn('Restoring the stored session failed', error);
+      await deactivateSession();
+    }
+  });
 }
 
-export async function startSession(session: Session): Promise<void> {
-  await Promise.all([
-    secureStorage.setItem(TOKEN_KEY, session.token),
-    AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user)),
-  ]);
-  await activateSession(session);
+export function startSession(session: Session): Promise<void> {
+  return runTransition(async () => {
+    await storeSession(session);
+    await activateSession(session);
+  });
 }
 
 /** Returns to Welcome and keeps the stored queue for the same user's next sign-in. */
-export async function endSession(): Promise<void> {
-  setCredentials(null);
-  sessionStore.setState(null);
-  await Promise.all([closeUserData(), secureStorage.removeItem(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
+export function endSession(): Promise<void> {
+  return runTransition(async () => {
+    await Promise.all([deactivateSession(), deleteStoredSession()]);
+  });
 }
 
 /** Revokes the bearer token and deletes everything that the device stores for the user. */
-export async function signOut(): Promise<void> {
-  const session = sessionStore.getState();
-  if (!session) return;
-  await endSession();
-  await Promise.all([clearUserStorage(session.user.id), scheduleTokenRevocation(session.token)]);
+export function signOut(): Promise<void> {
+  return runTransition(async () => {
+    const session = sessionStore.getState();
+    if (!session) return;
+    // Concurrent, so that a step that fails skips no other.
+    await Promise.all([
+      deactivateSession(),
+      deleteStoredSession(),
+      clearUserStorage(session.user.id),
+      scheduleTokenRevocation(session.token),
+    ]);
+  });
 }
 
-export async function setSessionUser(nextUser: User): Promise<void> {
-  const session = sessionStore.getState();
-  if (session?.user.id !== nextUser.id) return;
-  const user = replaceEqualDeep(session.user, nextUser);
-  if (user === session.user) return;
+export function setSessionUser(nextUser: User): Promise<void> {
+  return runTransition(async () => {
+    const session = sessionStore.getState();
+    if (session?.user.id !== nextUser.id) return;
+    const user = replaceEqualDeep(session.user, nextUser);
+    if (user === session.user) return;
 
-  const hasCompanyChanged = user.company?.id !== session.user.company?.id;
-  if (hasCompanyChanged) await openUserData(user);
-  sessionStore.setState({ ...session, user });
-  await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+    if (user.company?.id !== session.user.company?.id) await openUserData(user, writeDefinitions);
+    sessionStore.setState({ ...session, user });
+    await storeUser(user);
+  });
 }
-
-let lastRefresh: Promise<void> = Promise.resolve();
 
 /** Fetches the profile, role and company. Calls run in sequence, so an older response never replaces a newer one. */
 export function refreshSessionUser(): Promise<void> {
-  lastRefresh = lastRefresh
-    .catch(() => undefined)
-    .then(fetchCurrentUser)
-    .then(setSessionUser);
-  return lastRefresh;
+  return runRefresh(async () => setSessionUser(await fetchCurrentUser()));
 }

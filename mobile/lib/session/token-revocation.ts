@@ -11,7 +11,7 @@ export async function scheduleTokenRevocation(token: string): Promise<void> {
 }
 
 export async function revokeScheduledToken(): Promise<void> {
-  const token = await secureStorage.getItem(SIGNED_OUT_TOKEN_KEY);
+  const token = await secureStorage.getItem(SIGNED_OUT_TOKEN_KEY).catch(() => null);
   if (!token) return;
   const isRevoked = await revokeToken(token).then(
     () => true,

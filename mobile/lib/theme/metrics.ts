@@ -7,5 +7,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const POST_BUTTON_SIZE = 64;
 
-/** Bottom padding that lets a tab's content scroll clear of the raised Post button. */
-export const TAB_CONTENT_INSET = POST_BUTTON_SIZE / 2 + spacing.lg;
+/** Returns the padding that lets content scroll clear of both the raised Post button and the system's bottom bar. */
+export function getScrollBottomPadding(bottomInset: number): number {
+  return Math.max(POST_BUTTON_SIZE / 2, bottomInset) + spacing.lg;
+}

@@ -20,7 +20,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () 
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
-    getItemAsync: async (key) => values.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
     setItemAsync: async (key, value) => void values.set(key, value),
     deleteItemAsync: async (key) => void values.delete(key),
   };

@@ -1,0 +1,87 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { z } from 'zod';
+
+import { fetchCurrentUser } from '@/lib/api/auth';
+import { queryClient } from '@/lib/api/query-client';
+import { setOnline } from '@/lib/offline/connectivity';
+import { getUserStorageKey } from '@/lib/offline/user-storage';
+import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
+import { writeStore } from '@/lib/offline/write-store';
+import { endSession, restoreSession, sessionStore, setSessionUser, startSession } from '@/lib/session/session';
+
+import { screenData, WAIT_OPTIONS } from './support/render-app';
+
+const { owner, newUser } = screenData.sessions;
+const textWrite = { type: 'test.text', payloadSchema: z.string(), getOrderingKey: () => 'text', send: jest.fn() };
+
+function listQueuedPayloads() {
+  return writeStore.getState().map(({ payload }) => payload);
+}
+
+afterEach(() => {
+  textWrite.send.mockReset();
+  setOnline(true);
+});
+
+test('restoreSession resolves signed out when the secure store cannot be read', async () => {
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+  await restoreSession([]);
+  expect(sessionStore.getState()).toBeNull();
+  expect(consoleWarn).toHaveBeenCalledTimes(1);
+});
+
+test('restoreSession keeps the query cache of the session that is already active', async () => {
+  await startSession(owner);
+  queryClient.setQueryData(['cached'], 'value');
+  await restoreSession([]);
+  expect(queryClient.getQueryData(['cached'])).toBe('value');
+});
+
+test('an unreadable queue entry prevents neither sign-in nor the loading of other entries', async () => {
+  setOnline(false);
+  await startSession(owner);
+  await enqueueWrite(textWrite, 'readable');
+  await endSession();
+  await AsyncStorage.setItem(getUserStorageKey(owner.user.id, 'write:truncated'), '{"id":');
+  await startSession(owner);
+  expect(listQueuedPayloads()).toEqual(['readable']);
+});
+
+test('a write whose response arrives in the next session neither fills its cache nor uses its token', async () => {
+  await restoreSession([textWrite]);
+  await startSession(owner);
+  textWrite.send.mockImplementation(async () => {
+    const [user] = await Promise.all([fetchCurrentUser(), endSession().then(() => startSession(newUser))]);
+    queryClient.setQueryData(['user-ids'], [user.id, (await fetchCurrentUser()).id]);
+  });
+  await enqueueWrite(textWrite, 'text');
+  await waitFor(() => expect(textWrite.send).toHaveBeenCalled(), WAIT_OPTIONS);
+  await Promise.allSettled([textWrite.send.mock.results[0].value]);
+  expect(queryClient.getQueryData(['user-ids'])).toBeUndefined();
+  expect(sessionStore.getState()).toEqual(newUser);
+
+  setOnline(false);
+  await endSession();
+  await startSession(owner);
+  expect(listQueuedPayloads()).toEqual(['text']);
+});
+
+test('a session that ends during a change of company stays ended', async () => {
+  await startSession(owner);
+  await Promise.all([setSessionUser({ ...owner.user, company: null, role: null }), endSession()]);
+  expect(sessionStore.getState()).toBeNull();
+  expect(await AsyncStorage.getItem('hirebell:current-user')).toBeNull();
+});
+
+test('a write that is discarded before its request starts is not sent', async () => {
+  await restoreSession([textWrite]);
+  await startSession(owner);
+  await Promise.all([enqueueWrite(textWrite, 'discarded'), discardWrite(writeStore.getState()[0].id)]);
+  await enqueueWrite(textWrite, 'kept');
+  await waitFor(() => expect(listQueuedPayloads()).toEqual([]), WAIT_OPTIONS);
+  expect(textWrite.send.mock.calls.map(([payload]) => payload)).toEqual(['kept']);
+});
