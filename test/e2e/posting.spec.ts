@@ -196,3 +196,12 @@ test('a live ad locks its other fields and changes only on Save, also after a re
   await page.waitForURL(`/jobs/${job.id}`);
   await waitForServerJob(owner, job.id, { title: 'Weekend Barista' });
 });
+
+test('asking for help from the ad check saves an unchanged template and attaches it', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment);
+  await openApp(page, owner, '/post');
+  for (const name of ['Barista', /^Ad check/, 'Get help with my listing']) await getButton(page, name).click();
+  await page.waitForURL(/support\?jobId=/);
+  const id = new URL(page.url()).searchParams.get('jobId');
+  await expect.poll(() => listServerDrafts(owner)).toMatchObject([{ id, title: 'Barista' }]);
+});

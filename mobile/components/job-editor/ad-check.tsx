@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { ArrowCounterClockwiseIcon, CheckCircleIcon, LightbulbIcon } from '@/components/ui/icons';
+import { ArrowCounterClockwiseIcon, CheckCircleIcon, LifebuoyIcon, LightbulbIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -18,6 +18,7 @@ import { flexStyles } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
 import { useScreenInfiniteQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
+import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { createJobListQuery } from '@/lib/api/jobs';
 import { flattenPages } from '@/lib/api/query-client';
 import { isEditableAfterPublishing } from '@/lib/jobs/edit-actions';
@@ -30,6 +31,7 @@ interface AdCheckProps {
   onOpen(): void;
   onApplyChanges(changes: Partial<JobInput>): void;
   onFocusField(name: JobInputName): void;
+  onRequestHelp(): void;
 }
 
 function useFindings(job: Job, { title, description, screeningQuestions }: JobInput): AdFinding[] {
@@ -42,11 +44,12 @@ function useFindings(job: Job, { title, description, screeningQuestions }: JobIn
   return findings.filter(({ field }) => job.status === 'draft' || isEditableAfterPublishing(field));
 }
 
-export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField }: AdCheckProps) {
+export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField, onRequestHelp }: AdCheckProps) {
   const findings = useFindings(job, input);
   const [isOpen, setIsOpen] = useState(false);
   const [undoStack, setUndoStack] = useState<Partial<JobInput>[]>([]);
   const [fieldToFocus, setFieldToFocus] = useState<JobInputName>();
+  const { closeThenRun, onDismiss } = useSheetDismissal(() => setIsOpen(false));
   const [firstFinding] = findings;
   const undoChanges = undoStack.at(-1);
 
@@ -89,7 +92,10 @@ export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField }: Ad
         title="Ad check"
         visible={isOpen}
         onClose={() => setIsOpen(false)}
-        onDismiss={() => fieldToFocus && requestAnimationFrame(() => onFocusField(fieldToFocus))}
+        onDismiss={() => {
+          onDismiss();
+          if (fieldToFocus) requestAnimationFrame(() => onFocusField(fieldToFocus));
+        }}
         footer={
           undoChanges && (
             <AppButton
@@ -115,6 +121,12 @@ export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField }: Ad
             />
           </Notice>
         ))}
+        <AppButton
+          variant="secondary"
+          icon={LifebuoyIcon}
+          label="Get help with my listing"
+          onPress={() => closeThenRun(onRequestHelp)}
+        />
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
           {`You can publish either way. This is general guidance as of ${AD_RULES_DATE}, not legal advice.`}
         </AppText>

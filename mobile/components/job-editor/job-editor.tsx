@@ -2,7 +2,7 @@ import type { JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -66,17 +66,17 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     });
   }
 
-  async function continueToBoards(): Promise<void> {
+  async function saveAndNavigate(href: Href): Promise<void> {
     // An empty edit creates an unchanged template's draft, and resends a failed write.
     if (!state.isStored || state.hasFailedWrite) await enqueueJobEdit({ jobId: job.id, base: job, input: {} });
-    router.navigate(`/jobs/${job.id}/boards`);
+    router.navigate(href);
   }
 
   async function submitForm(): Promise<void> {
     await flushChanges();
     setIsConflictDeferred(false);
     if (hasConflict || state.isDeleted) return scrollRef.current?.scrollTo({ y: 0 });
-    await form.handleSubmit(isDraft ? continueToBoards : submitChanges, (errors) => {
+    await form.handleSubmit(isDraft ? () => saveAndNavigate(`/jobs/${job.id}/boards`) : submitChanges, (errors) => {
       // The form focuses any other invalid field by itself.
       if (Object.keys(errors).join() === 'screeningQuestions') scrollRef.current?.scrollToEnd();
     })();
@@ -144,6 +144,7 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
           onOpen={flushChanges}
           onApplyChanges={applyChanges}
           onFocusField={form.setFocus}
+          onRequestHelp={() => void saveAndNavigate(`/support?jobId=${job.id}`)}
         />
         <AdTextFields control={form.control} />
       </Column>
