@@ -12,6 +12,7 @@ import { AppButton } from '@/components/ui/app-button';
 import { Notice } from '@/components/ui/notice';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useSessionUser } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -67,11 +68,11 @@ function CreateCompanyForm({ email }: { email: string }) {
   );
   const footer = (
     <>
-      {errorText && <Notice tone="error" text={errorText} />}
-      <AppButton
+      <SubmitButton
         label="Create company"
         offlineLabel="Connect to continue"
         loading={isSubmitting}
+        errorText={errorText}
         onPress={submitForm}
       />
       <AppButton compact variant="text" label="I have an invite code" onPress={() => router.push('/invite')} />

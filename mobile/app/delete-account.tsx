@@ -4,12 +4,12 @@ import { Redirect, router } from 'expo-router';
 
 import { PasswordConfirmationField } from '@/components/company/password-confirmation-field';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { AppButton } from '@/components/ui/app-button';
 import { ArrowsLeftRightIcon, NotePencilIcon, SignOutIcon, UserIcon, XCircleIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useSessionUser } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -59,16 +59,14 @@ function DeletionForm({ user }: { user: User }) {
   });
 
   const footer = (
-    <>
-      {errorText && <Notice tone="error" text={errorText} />}
-      <AppButton
-        variant="destructive"
-        label="Delete my account"
-        offlineLabel="Connect to delete"
-        loading={isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      variant="destructive"
+      label="Delete my account"
+      offlineLabel="Connect to delete"
+      loading={isSubmitting}
+      errorText={errorText}
+      onPress={submitForm}
+    />
   );
 
   return (

@@ -28,7 +28,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
       : [];
   }
 
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: (values: Output) => onSubmit(values),
     onError(submitError) {
       for (const [name, message] of listFieldErrors(submitError))
@@ -41,6 +41,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     control: form.control,
     submitForm: () => void form.handleSubmit((values) => !isPending && mutate(values))(),
     isSubmitting: isPending,
+    isSaved: isSuccess,
     errorText: error && listFieldErrors(error).length === 0 ? getErrorText(error, errorTexts) : undefined,
   };
 }

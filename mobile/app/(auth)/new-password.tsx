@@ -1,8 +1,9 @@
-import { confirmResetSchema, MIN_PASSWORD_LENGTH, RESET_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
+import { confirmResetSchema, RESET_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { AuthForm } from '@/components/auth/auth-form';
+import { EMAILED_CODE_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -34,23 +35,20 @@ export default function NewPasswordRoute() {
       footerLink={{ label: 'Send a new code', loading: resendCode.isPending, onPress: () => resendCode.mutate() }}
     >
       <FormTextField
+        {...EMAILED_CODE_PROPS}
         control={control}
         name="code"
         label="Code"
-        placeholder="XXXX-XXXX"
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
+
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
+        {...NEW_PASSWORD_PROPS}
         control={control}
         name="password"
         label="New password"
-        helperText={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        secureTextEntry
-        autoComplete="new-password"
+
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -2,8 +2,8 @@ import { requestResetSchema } from '@hirebell/contracts/accounts';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { AuthForm } from '@/components/auth/auth-form';
+import { ACCOUNT_EMAIL_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { requestPasswordReset } from '@/lib/api/auth';
 
@@ -27,11 +27,9 @@ export default function ResetPasswordRoute() {
       submitButton={{ label: 'Email me a code', loading: isSubmitting, onPress: submitForm }}
     >
       <FormTextField
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
         control={control}
         name="email"
-        label="Email"
-        placeholder="you@example.com"
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />

@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { AuthForm } from '@/components/auth/auth-form';
+import { ACCOUNT_EMAIL_PROPS } from '@/components/auth/field-props';
 import { AppButton } from '@/components/ui/app-button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { signIn } from '@/lib/api/auth';
 import { startSession } from '@/lib/session/session';
@@ -37,11 +37,9 @@ export default function SignInRoute() {
       }}
     >
       <FormTextField
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
         control={control}
         name="email"
-        label="Email"
-        placeholder="you@example.com"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -1,9 +1,9 @@
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '@hirebell/contracts/accounts';
+import { signUpSchema } from '@hirebell/contracts/accounts';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { AuthForm } from '@/components/auth/auth-form';
+import { ACCOUNT_EMAIL_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { signUp } from '@/lib/api/auth';
 import { startSession } from '@/lib/session/session';
@@ -37,21 +37,18 @@ export default function SignUpRoute() {
         onSubmitEditing={() => form.setFocus('email')}
       />
       <FormTextField
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
         control={control}
         name="email"
-        label="Email"
-        placeholder="you@example.com"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
+        {...NEW_PASSWORD_PROPS}
         control={control}
         name="password"
         label="Password"
-        helperText={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        secureTextEntry
-        autoComplete="new-password"
+
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

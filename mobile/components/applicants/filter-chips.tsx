@@ -7,12 +7,11 @@ import {
 } from '@hirebell/contracts/applicants';
 import { formatCount, formatInteger } from '@hirebell/contracts/text';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppChip } from '@/components/ui/app-chip';
 import { ArrowsDownUpIcon, CaretDownIcon } from '@/components/ui/icons';
 import { OptionSheet } from '@/components/ui/option-sheet';
-import { spacing } from '@/lib/theme/metrics';
+import { ScrollingRow } from '@/components/ui/scrolling-row';
 
 const SORT_LABELS: Record<ApplicantSort, string> = {
   newest: 'Newest',
@@ -45,13 +44,7 @@ export function ApplicantFilterChips({ criteria, counts, onChange }: ApplicantFi
 
   return (
     <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.chips}
-      >
+      <ScrollingRow>
         <AppChip icon={ArrowsDownUpIcon} label={SORT_LABELS[sort]} onPress={() => setOpenSheet('sort')} />
         <AppChip
           role="checkbox"
@@ -77,7 +70,7 @@ export function ApplicantFilterChips({ criteria, counts, onChange }: ApplicantFi
           selected={hasCoverLetter}
           onPress={() => onChange({ hasCoverLetter: !hasCoverLetter || undefined })}
         />
-      </ScrollView>
+      </ScrollingRow>
       <OptionSheet
         title="Sort by"
         visible={openSheet === 'sort'}
@@ -112,8 +105,3 @@ export function ApplicantFilterChips({ criteria, counts, onChange }: ApplicantFi
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

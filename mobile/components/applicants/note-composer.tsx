@@ -2,16 +2,16 @@ import { createNoteSchema, MAX_NOTE_LENGTH } from '@hirebell/contracts/applicant
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { useComposerText } from '@/components/messages/use-composer-text';
 import { AppButton } from '@/components/ui/app-button';
 import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
+import { useStoredText } from '@/hooks/use-stored-text';
 import { noteWrite } from '@/lib/api/applicant-writes';
 import { getErrorText } from '@/lib/api/error-text';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 
 export function NoteComposer({ applicantId, applicantName }: { applicantId: string; applicantName: string }) {
-  const [text, setText] = useComposerText(`note:${applicantId}`);
+  const [text, setText] = useStoredText(`note:${applicantId}`);
   const queueMutation = useMutation({
     mutationFn: (body: string) => enqueueWrite(noteWrite, { applicantId, applicantName, noteId: randomUUID(), body }),
     onSuccess: () => setText(null),

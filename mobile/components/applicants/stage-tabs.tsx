@@ -1,8 +1,9 @@
 import { STAGE_LABELS, stageSchema, type ApplicantCounts, type Stage } from '@hirebell/contracts/applicants';
 import { formatInteger } from '@hirebell/contracts/text';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { ScrollingRow } from '@/components/ui/scrolling-row';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Touchable } from '@/components/ui/touchable';
 import { createStylesHook } from '@/lib/theme/colors';
@@ -19,12 +20,7 @@ interface StageTabsProps {
 export function StageTabs({ counts, value, onChange }: StageTabsProps) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-    >
+    <ScrollingRow style={styles.scrollView} contentContainerStyle={styles.content}>
       <View role="tablist" aria-label="Stage" style={styles.tabs}>
         {[undefined, ...stageSchema.options].map((stage) => {
           const isSelected = stage === value;
@@ -48,13 +44,14 @@ export function StageTabs({ counts, value, onChange }: StageTabsProps) {
           );
         })}
       </View>
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  scrollView: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm, marginBottom: -spacing.md },
-  tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  scrollView: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  content: { paddingHorizontal: spacing.sm },
+  tabs: { flexDirection: 'row' },
   tab: {
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     flexDirection: 'row',

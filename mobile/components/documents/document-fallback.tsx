@@ -1,6 +1,7 @@
 import type { DocumentLinks } from '@hirebell/contracts/documents';
 import { Platform, StyleSheet } from 'react-native';
 
+import { openLink } from '@/components/navigation/open-link';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { DownloadSimpleIcon } from '@/components/ui/icons';
@@ -8,7 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { spacing } from '@/lib/theme/metrics';
 
 import { useDocumentDownload } from './use-document-download';
-import { openLink, type ViewerFailure } from './use-document-viewer';
+import type { ViewerFailure } from './use-document-viewer';
 
 const LOAD_FAILURE = { title: 'This file didn’t load', text: 'Try again, or download it.' };
 
@@ -45,7 +46,7 @@ export function DocumentFallback({ document, failure, onRetry }: DocumentFallbac
           {texts === LOAD_FAILURE && <AppButton compact variant="secondary" label="Try again" onPress={onRetry} />}
           <AppButton {...download.buttonProps} compact icon={DownloadSimpleIcon} offlineLabel="Connect to download" />
           {Platform.OS !== 'web' && (
-            <AppButton compact variant="text" label="Open in browser" onPress={() => void openLink(document.fileUrl)} />
+            <AppButton compact variant="text" label="Open in browser" onPress={() => openLink(document.fileUrl)} />
           )}
         </Row>
       )}

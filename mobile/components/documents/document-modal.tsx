@@ -1,11 +1,11 @@
 import type { DocumentLinks } from '@hirebell/contracts/documents';
 import { useState } from 'react';
-import { Modal, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppChip } from '@/components/ui/app-chip';
 import { AppIconButton } from '@/components/ui/app-icon-button';
+import { AppModal } from '@/components/ui/app-modal';
 import { AppText } from '@/components/ui/app-text';
 import { FileTextIcon, MagnifyingGlassMinusIcon, MagnifyingGlassPlusIcon, XIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
@@ -76,18 +76,10 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
 }
 
 export function DocumentModal({ document, visible, onClose }: DocumentModalProps) {
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      aria-label={document.fileName}
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      onRequestClose={onClose}
-    >
+    <AppModal fullScreen visible={visible} title={document.fileName} onClose={onClose}>
       <FullScreenViewer key={document.id} document={document} onClose={onClose} />
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,10 +1,9 @@
 import { viewerEventSchema, type DocumentLinks, type ViewerEvent } from '@hirebell/contracts/documents';
-import * as Linking from 'expo-linking';
-import * as WebBrowser from 'expo-web-browser';
 import { useEffect, useState } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { openLink } from '@/components/navigation/open-link';
 import { queryClient } from '@/lib/api/query-client';
+import { parseJson } from '@/lib/json';
 import { useIsOnline } from '@/lib/offline/connectivity';
 
 const LOAD_TIMEOUT_MS = 45_000;
@@ -15,11 +14,6 @@ type Rendering = Extract<ViewerEvent, { type: 'rendered' }> & { url: string };
 /** Signed URLs come from the query of the screen that shows the document. */
 export function refreshDocumentLinks(): Promise<void> {
   return queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
-}
-
-export function openLink(url: string): Promise<unknown> {
-  const opening = url.startsWith('http') ? WebBrowser.openBrowserAsync(url) : Linking.openURL(url);
-  return opening.catch(() => showToast('This device can’t open that link.'));
 }
 
 /** The state of one viewer page. Mount the caller with `key={document.id}`. */
@@ -51,11 +45,11 @@ export function useDocumentViewer({ viewerUrl }: DocumentLinks) {
   }
 
   function handleMessage(data: string): void {
-    const event = viewerEventSchema.safeParse(JSON.parse(data)).data;
+    const event = parseJson(viewerEventSchema, data);
     if (!event || !url) return;
     if (event.type === 'rendered') setRendering({ ...event, url });
     else if (event.type === 'resized') setContentHeight(event.contentHeight);
-    else if (event.type === 'link_pressed') void openLink(event.url);
+    else if (event.type === 'link_pressed') openLink(event.url);
     // A refetch replaces `url`, and the failure then no longer applies.
     else if (event.reason === 'link_expired') void refreshDocumentLinks().then(() => recordFailure(event.reason));
     else recordFailure(event.reason);

@@ -1,7 +1,7 @@
 import type { Job } from '@hirebell/contracts/jobs';
 import { router } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
 
+import { openLink } from '@/components/navigation/open-link';
 import { ShareJobSheet } from '@/components/share/share-job-sheet';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import {
@@ -11,7 +11,6 @@ import {
   ShareNetworkIcon,
   XCircleIcon,
 } from '@/components/ui/icons';
-import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 
 import { CloseJobSheet } from './close-job-sheet';
@@ -22,10 +21,6 @@ interface JobDetailSheetsProps {
   job: Job;
   visibleSheet: JobSheetName | null;
   onChange(visibleSheet: JobSheetName | null): void;
-}
-
-function openPublicPage(publicUrl: string): void {
-  openBrowserAsync(publicUrl).catch(() => showToast('We couldn’t open a browser on this device.'));
 }
 
 export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheetsProps) {
@@ -49,7 +44,7 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
           isLive && {
             label: 'View public page',
             icon: ArrowSquareOutIcon,
-            onPress: () => openPublicPage(job.publicUrl),
+            onPress: () => openLink(job.publicUrl),
           },
           {
             label: 'Get help with my listing',

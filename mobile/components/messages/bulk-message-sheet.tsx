@@ -17,6 +17,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
+import { useStoredText } from '@/hooks/use-stored-text';
 import { getErrorText } from '@/lib/api/error-text';
 import { bulkMessageWrite } from '@/lib/api/message-writes';
 import { composeDecline } from '@/lib/messages/reply-templates';
@@ -25,7 +26,6 @@ import { enqueueWrite } from '@/lib/offline/write-queue';
 
 import { BulkMessageReview } from './bulk-message-review';
 import { ReplyChips } from './reply-chips';
-import { useComposerText } from './use-composer-text';
 import { useTemplateNames } from './use-template-names';
 
 interface BulkMessageSheetProps {
@@ -44,7 +44,7 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
   const isOnline = useIsOnline();
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
-  const [text, setText] = useComposerText(
+  const [text, setText] = useStoredText(
     `${isDecline ? 'decline' : 'bulk'}:${jobId}`,
     isDecline ? composeDecline(names) : '',
   );

@@ -8,6 +8,7 @@ import { AppIconButton } from '@/components/ui/app-icon-button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
+import { useStoredText } from '@/hooks/use-stored-text';
 import { getErrorText } from '@/lib/api/error-text';
 import { messageWrite } from '@/lib/api/message-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -16,7 +17,6 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
 import { textStyles } from '@/lib/theme/typography';
 
 import { ReplyChips } from './reply-chips';
-import { useComposerText } from './use-composer-text';
 import { useTemplateNames } from './use-template-names';
 
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
@@ -36,7 +36,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const names = useTemplateNames(getGreetingName(applicantName), jobTitle);
-  const [text, setText] = useComposerText(applicantId);
+  const [text, setText] = useStoredText(applicantId);
   const queueMutation = useMutation({
     mutationFn: (body: string) => enqueueWrite(messageWrite, { applicantId, applicantName, jobTitle, body }),
     onSuccess() {

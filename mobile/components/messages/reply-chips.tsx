@@ -1,8 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { AppChip } from '@/components/ui/app-chip';
+import { ScrollingRow } from '@/components/ui/scrolling-row';
 import { listReplyTemplates, type TemplateNames } from '@/lib/messages/reply-templates';
-import { spacing } from '@/lib/theme/metrics';
 
 interface ReplyChipsProps {
   names: TemplateNames;
@@ -15,13 +13,7 @@ export function ReplyChips({ names, text, onSelect }: ReplyChipsProps) {
   const templates = listReplyTemplates(names);
   if (text.trim() !== '' && !templates.some(({ body }) => body === text)) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingRow>
       {templates.map(({ label, body }) => (
         <AppChip
           key={label}
@@ -30,11 +22,6 @@ export function ReplyChips({ names, text, onSelect }: ReplyChipsProps) {
           onPress={() => onSelect(body === text ? '' : body)}
         />
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

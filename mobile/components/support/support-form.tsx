@@ -8,7 +8,6 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useComposerText } from '@/components/messages/use-composer-text';
 import { AppButton } from '@/components/ui/app-button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
@@ -19,6 +18,7 @@ import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useStoredText } from '@/hooks/use-stored-text';
 import { supportRequestWrite } from '@/lib/api/account-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 
@@ -36,7 +36,7 @@ interface SupportFormProps {
 
 export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProps) {
   const jobOptions = useJobOptions(attachedJobId);
-  const [body, setBody] = useComposerText('support');
+  const [body, setBody] = useStoredText('support');
 
   /** Until the user chooses, the job is the attached one, or else the first in the picker. */
   function resolveJobId(chosenJobId: string | null | undefined): string | null {

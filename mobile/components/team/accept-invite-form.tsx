@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { AuthForm } from '@/components/auth/auth-form';
+import { EMAILED_CODE_PROPS } from '@/components/auth/field-props';
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { SignOutSheet } from '@/components/settings/sign-out-sheet';
 import type { AppButtonProps } from '@/components/ui/app-button';
@@ -90,13 +91,11 @@ export function AcceptInviteForm({ user, code }: { user: User; code: string }) {
       {preview.data && <InviteCard invite={preview.data} />}
       {isCodeShown && (
         <FormTextField
+          {...EMAILED_CODE_PROPS}
           control={control}
           name="code"
           label="Invite code"
-          placeholder="XXXX-XXXX"
-          autoComplete="one-time-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
+
           enterKeyHint="go"
           onSubmitEditing={submitForm}
         />

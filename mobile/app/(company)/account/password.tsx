@@ -1,5 +1,6 @@
-import { changePasswordSchema, MIN_PASSWORD_LENGTH } from '@hirebell/contracts/accounts';
+import { changePasswordSchema } from '@hirebell/contracts/accounts';
 
+import { NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -47,12 +48,11 @@ export default function ChangePasswordRoute() {
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormTextField
+        {...NEW_PASSWORD_PROPS}
         control={control}
         name="newPassword"
         label="New password"
-        helperText={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        secureTextEntry
-        autoComplete="new-password"
+
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -1,11 +1,10 @@
 import { profileSchema } from '@hirebell/contracts/accounts';
-import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { NavigationHeader } from '@/components/navigation/headers';
-import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
 import { useCurrentProfile } from '@/components/settings/use-current-profile';
 import { AppButton } from '@/components/ui/app-button';
+import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -20,22 +19,15 @@ import { enqueueWrite } from '@/lib/offline/write-queue';
 export default function ProfileRoute() {
   const profile = useCurrentProfile();
   const isOnline = useIsOnline();
-  const [isSaved, setIsSaved] = useState(false);
-  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+  const { form, control, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
     schema: profileSchema,
     defaultValues: { name: profile.name, phone: profile.phone ?? '' },
     async onSubmit(values) {
       await enqueueWrite(profileWrite, values);
       showToast(isOnline ? 'Profile saved' : 'Saved. It will sync when you’re back online.');
-      setIsSaved(true);
     },
   });
   const { isDirty } = useFormState({ control });
-
-  // Runs after the render that disables the discard prompt.
-  useEffect(() => {
-    if (isSaved) navigateBack('/settings');
-  }, [isSaved]);
 
   return (
     <Screen
@@ -65,7 +57,7 @@ export default function ProfileRoute() {
         onSubmitEditing={submitForm}
       />
       <TextField label="Email" value={profile.email} readOnly helperText="You sign in with this address." />
-      <DiscardChangesSheet hasChanges={isDirty && !isSaved} />
+      <DiscardChangesSheet hasChanges={isDirty} isSaved={isSaved} onSaved={() => navigateBack('/settings')} />
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { declineDetailsSchema, FAILURE_REASON_TEXTS } from '@hirebell/contracts/
 import { createCardFormSchema, formatCardLabel, type CardDetails } from '@hirebell/contracts/cards';
 import { idSchema } from '@hirebell/contracts/common';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { CardFields, EMPTY_CARD_FORM } from '@/components/billing/card-fields';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
 import { AppButton } from '@/components/ui/app-button';
+import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
 import { ShieldCheckIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { PageHeading } from '@/components/ui/page-heading';
@@ -28,7 +28,6 @@ export default function CardRoute() {
   const { isOwner } = useMembership();
   const currentCard = useScreenQuery({ ...billingSummaryQuery, enabled: isOwner }).data?.card;
   const [declineText, setDeclineText] = useState(FAILURE_REASON_TEXTS.other);
-  const [isSaved, setIsSaved] = useState(false);
 
   async function submitCard(card: CardDetails): Promise<void> {
     await saveCard(card).catch((error: unknown) => {
@@ -38,10 +37,9 @@ export default function CardRoute() {
     });
     // Checkout shows the new card itself, and a toast would cover the top of the order.
     if (!checkoutJobId) showToast('Card saved');
-    setIsSaved(true);
   }
 
-  const { form, submitForm, isSubmitting, errorText } = useSchemaForm({
+  const { form, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
     schema: createCardFormSchema(useServerTime()),
     defaultValues: EMPTY_CARD_FORM,
     onSubmit: submitCard,
@@ -52,11 +50,6 @@ export default function CardRoute() {
     },
   });
   const { isDirty } = useFormState({ control: form.control });
-
-  // Leaves only after the render that releases DiscardChangesSheet.
-  useEffect(() => {
-    if (isSaved) navigateBack(returnHref);
-  }, [isSaved, returnHref]);
 
   if (!isOwner) return <Redirect href="/billing" />;
   return (
@@ -92,7 +85,7 @@ export default function CardRoute() {
         icon={ShieldCheckIcon}
         text="Saving a card is free. You only pay when you confirm a total, and Hirebell never stores your full card number."
       />
-      <DiscardChangesSheet hasChanges={isDirty && !isSaved} />
+      <DiscardChangesSheet hasChanges={isDirty} isSaved={isSaved} onSaved={() => navigateBack(returnHref)} />
     </Screen>
   );
 }

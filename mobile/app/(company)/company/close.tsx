@@ -4,12 +4,12 @@ import { Redirect } from 'expo-router';
 import { CompanyExportRow } from '@/components/company/export-row';
 import { PasswordConfirmationField } from '@/components/company/password-confirmation-field';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { AppButton } from '@/components/ui/app-button';
 import { MegaphoneIcon, TrashIcon, UsersIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -33,16 +33,14 @@ export default function CloseCompanyRoute() {
   if (!isOwner) return <Redirect href="/settings" />;
 
   const footer = (
-    <>
-      {errorText && <Notice tone="error" text={errorText} />}
-      <AppButton
-        variant="destructive"
-        label="Close company for good"
-        offlineLabel="Connect to close"
-        loading={isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      variant="destructive"
+      label="Close company for good"
+      offlineLabel="Connect to close"
+      loading={isSubmitting}
+      errorText={errorText}
+      onPress={submitForm}
+    />
   );
 
   return (

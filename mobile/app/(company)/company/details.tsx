@@ -1,15 +1,15 @@
 import { companyFieldsSchema, LOGO_ERROR_TEXTS, type CompanyFields } from '@hirebell/contracts/companies';
 import { Redirect } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { CompanyFormFields } from '@/components/company/company-fields';
 import { LogoField } from '@/components/company/logo-field';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
-import { AppButton } from '@/components/ui/app-button';
+import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -23,34 +23,31 @@ async function saveDetails(fields: CompanyFields, logo: PickedLogo | null | unde
   if (logo !== undefined) await (logo ? uploadLogo(logo.content) : deleteLogo());
   await updateCompany(fields);
   await refreshSessionUser();
+  showToast('Company details saved.');
 }
 
 export default function CompanyDetailsRoute() {
   const { company, isOwner } = useMembership();
   const { name, city, region, postcode, country, timeZone, currency } = company;
   const [logo, setLogo] = useState<PickedLogo | null>();
-  const [isSaved, setIsSaved] = useState(false);
-  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
+  const { form, control, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
     schema: companyFieldsSchema,
     defaultValues: { name, city, region: region ?? '', postcode, country, timeZone, currency },
     errorTexts: LOGO_ERROR_TEXTS,
-    onSubmit: (fields) => saveDetails(fields, logo).then(() => setIsSaved(true)),
+    onSubmit: (fields) => saveDetails(fields, logo),
   });
   const { isDirty } = useFormState({ control });
 
-  // In an effect, so that the guard is off before the screen is removed.
-  useEffect(() => {
-    if (!isSaved) return;
-    showToast('Company details saved.');
-    navigateBack('/settings');
-  }, [isSaved]);
   if (!isOwner) return <Redirect href="/settings" />;
 
   const footer = (
-    <>
-      {errorText && <Notice tone="error" text={errorText} />}
-      <AppButton label="Save" offlineLabel="Connect to save" loading={isSubmitting} onPress={submitForm} />
-    </>
+    <SubmitButton
+      label="Save"
+      offlineLabel="Connect to save"
+      loading={isSubmitting}
+      errorText={errorText}
+      onPress={submitForm}
+    />
   );
 
   return (
@@ -61,7 +58,11 @@ export default function CompanyDetailsRoute() {
         tone="neutral"
         text="A new name or logo also updates your live ads. Each job keeps its own location and pay."
       />
-      <DiscardChangesSheet hasChanges={!isSaved && (isDirty || logo !== undefined)} />
+      <DiscardChangesSheet
+        hasChanges={isDirty || logo !== undefined}
+        isSaved={isSaved}
+        onSaved={() => navigateBack('/settings')}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { useController } from 'react-hook-form';
 import { PasswordConfirmationField } from '@/components/company/password-confirmation-field';
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { AppButton } from '@/components/ui/app-button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FieldFrame } from '@/components/ui/field-frame';
@@ -15,9 +14,9 @@ import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -44,15 +43,13 @@ function TransferForm({ members }: { members: Member[] }) {
   const { field, fieldState } = useController({ control, name: 'userId' });
 
   const footer = (
-    <>
-      {errorText && <Notice tone="error" text={errorText} />}
-      <AppButton
-        label="Transfer ownership"
-        offlineLabel="Connect to transfer"
-        loading={isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      label="Transfer ownership"
+      offlineLabel="Connect to transfer"
+      loading={isSubmitting}
+      errorText={errorText}
+      onPress={submitForm}
+    />
   );
 
   return (

@@ -1,16 +1,15 @@
 import { RESUME_TOO_LARGE_MESSAGE, walkInSchema, type ResumeUpload } from '@hirebell/contracts/applications';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { ResumeField } from '@/components/applicants/resume-field';
-import { DiscardChangesSheet } from '@/components/settings/discard-changes-sheet';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
+import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -37,16 +36,14 @@ export default function AddApplicantRoute() {
   });
   const { isDirty } = useFormState({ control });
 
-  // Runs after the render that turns the guard off.
-  useEffect(() => {
-    if (savedApplicantId) router.replace(`/applicants/${savedApplicantId}`);
-  }, [savedApplicantId]);
-
   const footer = (
-    <>
-      {errorText && <Notice tone="error" text={errorText} />}
-      <AppButton label="Add applicant" offlineLabel="Connect to add" loading={isSubmitting} onPress={submitForm} />
-    </>
+    <SubmitButton
+      label="Add applicant"
+      offlineLabel="Connect to add"
+      loading={isSubmitting}
+      errorText={errorText}
+      onPress={submitForm}
+    />
   );
 
   return (
@@ -86,7 +83,11 @@ export default function AddApplicantRoute() {
         onSubmitEditing={submitForm}
       />
       <ResumeField value={resume} onChange={setResume} />
-      <DiscardChangesSheet hasChanges={(isDirty || resume !== null) && !savedApplicantId} />
+      <DiscardChangesSheet
+        hasChanges={isDirty || resume !== null}
+        isSaved={savedApplicantId !== undefined}
+        onSaved={() => router.replace(`/applicants/${savedApplicantId}`)}
+      />
     </Screen>
   );
 }

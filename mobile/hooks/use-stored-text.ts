@@ -5,8 +5,8 @@ import { useMembership } from '@/context/session-provider';
 import { getUserStorageKey } from '@/lib/offline/user-storage';
 
 /** Text state that is stored on the device, so that leaving the screen or restarting the app keeps it. */
-export function useComposerText(composerId: string, defaultText = '') {
-  const storageKey = getUserStorageKey(useMembership().user.id, `composer:${composerId}`);
+export function useStoredText(fieldId: string, defaultText = '') {
+  const storageKey = getUserStorageKey(useMembership().user.id, `text:${fieldId}`);
   const [textsByKey, setTextsByKey] = useState<Record<string, string | null>>({});
 
   useEffect(() => {

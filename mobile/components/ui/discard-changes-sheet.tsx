@@ -1,15 +1,28 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 
+import { ConfirmSheet } from './confirm-sheet';
+
+interface DiscardChangesSheetProps {
+  hasChanges: boolean;
+  isSaved: boolean;
+  /** Called after the render in which `isSaved` turns the prompt off, so it can leave the screen. */
+  onSaved(): void;
+}
+
 /** While `hasChanges`, asks before Back, a swipe or the hardware button removes the screen. */
-export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
+export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardChangesSheetProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { closeThenRun, onDismiss } = useSheetDismissal(() => setBlockedAction(undefined));
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) handleSaved();
+  }, [isSaved]);
 
   return (
     <ConfirmSheet
