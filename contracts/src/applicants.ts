@@ -145,7 +145,3 @@ export type CreateNoteRequest = z.output<typeof createNoteSchema>;
 export function formatAverageRating(averageRating: number): string {
   return Math.min(averageRating, Math.floor(averageRating) + 0.9).toFixed(1);
 }
-
-export function getExportFileName(jobTitle: string): string {
-  return `${jobTitle.replace(/[/\\]/g, '-')} applicants.csv`;
-}

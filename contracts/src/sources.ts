@@ -1,5 +1,3 @@
-import { truncateText } from './text';
-
 /** Values of `sourceBoardId` and `?source=` that are not boards. A catalog must not reuse these ids. */
 export const BUILT_IN_SOURCE_NAMES = {
   hirebell: 'Hirebell',
@@ -13,9 +11,4 @@ export type BuiltInSourceId = keyof typeof BUILT_IN_SOURCE_NAMES;
 
 export function isBuiltInSourceId(sourceId: string): sourceId is BuiltInSourceId {
   return Object.hasOwn(BUILT_IN_SOURCE_NAMES, sourceId);
-}
-
-/** Truncates `jobTitle`, because a file name holds at most 255 bytes. */
-export function getFlyerFileName(jobTitle: string): string {
-  return `${truncateText(jobTitle, 60)} flyer.pdf`;
 }

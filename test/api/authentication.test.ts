@@ -81,6 +81,15 @@ describe('sign-up and sign-in', () => {
     expect((await new ApiClient(api.baseUrl, token).get('/me')).id).toBe(account.user.id);
   });
 
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'sign-out accepts an empty body that is declared as %s',
+    async (contentType) => {
+      const { token } = await createTestUser(environment);
+      const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
+      expect((await fetch(`${environment.backendUrl}/auth/logout`, { method: 'POST', headers })).status).toBe(204);
+    },
+  );
+
   test('passwords are stored as argon2id hashes', async () => {
     const { user } = await createTestUser(environment);
     const row = await environment.server.context.database

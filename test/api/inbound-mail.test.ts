@@ -89,6 +89,26 @@ test.each([
   expect((await listThread(owner, applicant))[1].body).toBe(`Tea & coffee\n${sentence}`);
 });
 
+test.each([
+  ['mixed', 'This email is confidential.', 'I can come at 3.\n\nThis email is confidential.'],
+  ['alternative', 'Open this email as HTML.', 'I can come at 3.\n\nOpen this email as HTML.'],
+  ['alternative', 'I can come at *3*.', 'I can come at *3*.'],
+])(
+  'a multipart/%s reply with HTML and the plain text %j keeps all of its words',
+  async (subtype, text, expectedBody) => {
+    const { owner, applicant, mail } = await createTestConversation(environment);
+    const lines = [
+      `Content-Type: multipart/${subtype}; boundary=part`,
+      '',
+      ...['--part', 'Content-Type: text/html', '', '<p>I can come at <b>3</b>.</p>'],
+      ...['--part', 'Content-Type: text/plain', '', text],
+      '--part--',
+    ];
+    await replyToMail(environment, mail, { raw: Buffer.from(lines.join('\r\n')) });
+    expect((await listThread(owner, applicant))[1].body).toBe(expectedBody);
+  },
+);
+
 test('an attachment without text downloads with identical bytes', async () => {
   const { owner, applicant, mail } = await createTestConversation(environment);
   const content = randomBytes(300_000);

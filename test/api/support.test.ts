@@ -61,6 +61,13 @@ test('the job and the request id of another company answer 404', async () => {
   expect((await sendSupportRequest(otherOwner, { id: request.id })).status).toBe(404);
 });
 
+test('a queued request whose draft was deleted meanwhile is stored without the job', async () => {
+  const owner = await createOwner();
+  const job = await createTestDraft(owner);
+  await owner.api.delete(`/jobs/${job.id}`);
+  expect(await sendSupportRequest(owner, { jobId: job.id })).toMatchObject({ status: 200, body: { jobId: null } });
+});
+
 test('a member pages through only their own requests, newest first', async () => {
   const owner = await createOwner();
   const member = await createTestMember(environment, owner);

@@ -1,5 +1,5 @@
+import { getFlyerFileName } from '@hirebell/contracts/file-names';
 import type { Job } from '@hirebell/contracts/jobs';
-import { getFlyerFileName } from '@hirebell/contracts/sources';
 import { useMutation } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui/toast';

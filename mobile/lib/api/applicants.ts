@@ -2,12 +2,12 @@ import {
   applicantCountsSchema,
   applicantPageSchema,
   applicantSchema,
-  getExportFileName,
   type ApplicantCriteria,
   type ApplicantSummary,
 } from '@hirebell/contracts/applicants';
 import { applicationReceiptSchema, type WalkInRequest } from '@hirebell/contracts/applications';
 import type { Page } from '@hirebell/contracts/common';
+import { getApplicantExportFileName } from '@hirebell/contracts/file-names';
 import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
 
 import { downloadFile } from '@/lib/platform/download';
@@ -83,7 +83,7 @@ export function removeApplicantFromCache(jobId: string, applicantId: string): vo
 export function exportApplicants(jobId: string, jobTitle: string): Promise<void> {
   return downloadFile({
     url: `/jobs/${jobId}/applicants.csv`,
-    fileName: getExportFileName(jobTitle),
+    fileName: getApplicantExportFileName(jobTitle),
     mimeType: 'text/csv',
   });
 }

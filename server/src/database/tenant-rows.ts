@@ -51,6 +51,16 @@ export function lockJobRow(transaction: Context, companyId: string, jobId: strin
     .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
 }
 
+export async function isDeletedDraft({ database }: Context, companyId: string, jobId: string): Promise<boolean> {
+  const tombstone = await database
+    .selectFrom('deleted_drafts')
+    .select('jobId')
+    .where('companyId', '=', companyId)
+    .where('jobId', '=', jobId)
+    .executeTakeFirst();
+  return tombstone !== undefined;
+}
+
 export function assertJobLive({ clock }: Context, job: TableRow<'jobs'>): void {
   const status = getEffectiveStatus(job, clock.now());
   if (status !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${job.id} has status ${status}`);

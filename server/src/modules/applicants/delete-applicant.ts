@@ -1,25 +1,15 @@
-import { z } from 'zod';
-
 import type { Context } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
+import type { StoredDocument } from '../../database/stored-document';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { deleteDocument } from '../documents/documents';
+import { enqueueDocumentDeletions } from '../documents/documents';
 import { adjustApplicantCounts, adjustJobApplicantCount, listCountChanges } from './applicant-counts';
 import { getApplicantJobId, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';
 import { deleteSearchTerms } from './search-terms';
 
-export const deleteDocumentTask = defineTask({
-  type: 'applicants.delete_document',
-  queue: 'maintenance',
-  payloadSchema: z.object({ companyId: z.string(), id: z.string() }),
-  maxAttempts: 20,
-  run: (context, document) => deleteDocument(context, document),
-});
-
-async function listDocumentIds({ database }: Context, applicant: ApplicantRow): Promise<string[]> {
+async function listDocuments({ database }: Context, applicant: ApplicantRow): Promise<StoredDocument[]> {
   const submissions = await database
     .selectFrom('earlier_submissions')
     .select('resume')
@@ -33,11 +23,10 @@ async function listDocumentIds({ database }: Context, applicant: ApplicantRow): 
     .where('conversations.applicantId', '=', applicant.id)
     .forUpdate()
     .execute();
-  const documents = [
+  return [
     ...[applicant, ...submissions].flatMap(({ resume }) => (resume ? [parseJsonColumn(resume)] : [])),
     ...messages.flatMap(({ attachments }) => (attachments ? parseJsonColumn(attachments) : [])),
   ];
-  return [...new Set(documents.map(({ id }) => id))];
 }
 
 /** Erases one application with its files, ratings, notes and messages. */
@@ -62,12 +51,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
     await adjustApplicantCounts(database, jobId, listCountChanges(applicant, -1));
     await deleteSearchTerms(database, applicant);
 
-    const documentIds = await listDocumentIds(transaction, applicant);
-    await enqueueTasks(
-      transaction,
-      deleteDocumentTask,
-      documentIds.map((id) => ({ companyId, id })),
-    );
+    await enqueueDocumentDeletions(transaction, await listDocuments(transaction, applicant));
     await database.deleteFrom('applicants').where('id', '=', applicantId).execute();
   });
 }

@@ -3,11 +3,11 @@ import {
   applicantListQuerySchema,
   applicantPageSchema,
   bulkChangeStageSchema,
-  getExportFileName,
   MAX_RESUME_BYTES,
 } from '@hirebell/contracts/applicants';
 import { applicationReceiptSchema, walkInSchema } from '@hirebell/contracts/applications';
 import { idParamsSchema, MAX_JSON_BYTES } from '@hirebell/contracts/common';
+import { getApplicantExportFileName } from '@hirebell/contracts/file-names';
 
 import type { Context } from '../../context';
 import { getCompanyRow, getJobRow } from '../../database/tenant-rows';
@@ -43,7 +43,7 @@ export function registerListRoutes(app: HttpApp, context: Context): void {
     const { companyId } = getMember(request);
     const job = await getJobRow(context, companyId, request.params.id);
     return sendDownload(reply, {
-      fileName: getExportFileName(job.title),
+      fileName: getApplicantExportFileName(job.title),
       mimeType: 'text/csv; charset=utf-8',
       content: createApplicantCsvStream(context, await getCompanyRow(context, companyId), job),
     });

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { normalizePhone } from '@hirebell/contracts/phone';
-import { sql } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../context';
@@ -13,6 +12,7 @@ import { isDuplicateKeyError } from '../../errors';
 import { HttpError } from '../../http/http-error';
 import { deleteDocument, storeDocument } from '../documents/documents';
 import { enqueuePushes } from '../notifications/push';
+import { lockActiveMemberIds } from '../notifications/recipients';
 import { adjustApplicantCounts, adjustJobApplicantCount, listCountChanges } from './applicant-counts';
 import { insertUnreadMarks } from './read-marks';
 import { createSearchText, insertSearchTerms } from './search-terms';
@@ -56,14 +56,6 @@ async function createSubmissionRecord(
     resumeTooLarge,
     submittedAt: context.clock.now(),
   };
-}
-
-/** The shared lock makes a concurrent removal wait, so that it also deletes the unread marks inserted next. */
-async function lockActiveMemberIds({ database }: Context, companyId: string): Promise<string[]> {
-  const { rows } = await sql<{ userId: string }>`
-    SELECT userId FROM memberships WHERE companyId = ${companyId} AND status = 'active'
-    LOCK IN SHARE MODE`.execute(database);
-  return rows.map((row) => row.userId);
 }
 
 /** Returns the new applicant's id, or undefined when `submission.email` has already applied to the job. */

@@ -1,4 +1,3 @@
-import { buffer as readStream } from 'node:stream/consumers';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Submission } from '@hirebell/contracts/applicants';
@@ -8,7 +7,7 @@ import type { Context } from '../../context';
 import { parseJsonColumn, serializeJsonColumn } from '../../database/columns';
 import type { SubmissionColumns } from '../../database/tables/applicants';
 import type { StoredDocument } from '../../database/stored-document';
-import { describeDocument, openDocument } from '../documents/documents';
+import { describeDocument, readDocument } from '../documents/documents';
 import { createSearchText, deleteSearchTerms, insertSearchTerms } from './search-terms';
 
 /** The fields of an applicant that a repeated application can replace. */
@@ -73,8 +72,7 @@ async function hasEqualContent(context: Context, first: SubmissionRecord, second
   if (!isDeepStrictEqual(omitIdentity(first), omitIdentity(second))) return false;
   if (!first.resume || !second.resume || first.resume.id === second.resume.id) return true;
 
-  const readContent = async (document: StoredDocument) => readStream(await openDocument(context, document));
-  return (await readContent(first.resume)).equals(await readContent(second.resume));
+  return (await readDocument(context, first.resume)).equals(await readDocument(context, second.resume));
 }
 
 /**

@@ -14,6 +14,7 @@ import type { Context } from '../../context';
 import { defineTask, enqueueTasks } from '../../tasks/task';
 import { getAppUrl } from '../../urls';
 import { MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from '../notifications/mail';
+import { findOwner } from '../notifications/recipients';
 import type { PostingRow } from './posting-rows';
 import { renderReceiptPdf } from './receipt-pdf';
 import { getReceipt } from './receipt-queries';
@@ -73,11 +74,6 @@ export async function enqueueReceiptMail(
   { id: postingId, companyId }: PostingRow,
   event: ReceiptEvent,
 ): Promise<void> {
-  const owner = await transaction.database
-    .selectFrom('companies')
-    .innerJoin('users', 'users.id', 'companies.ownerId')
-    .select('users.email')
-    .where('companies.id', '=', companyId)
-    .executeTakeFirst();
+  const owner = await findOwner(transaction, companyId);
   if (owner) await enqueueTasks(transaction, sendReceiptMailTask, [{ companyId, postingId, to: owner.email, event }]);
 }

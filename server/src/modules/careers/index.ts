@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@hirebell/contracts/common';
-import { getFlyerFileName } from '@hirebell/contracts/sources';
+import { getFlyerFileName } from '@hirebell/contracts/file-names';
 import type { FastifyError } from 'fastify';
 
 import type { Context } from '../../context';

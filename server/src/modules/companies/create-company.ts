@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { generateCode } from '../../secrets';
-import { createMembershipConflictError, deleteUnreadRows, lockActorUser } from './memberships';
+import { createMembershipConflictError, lockActorUser } from './memberships';
 
 function createSlug(name: string): string {
   const words = normalizeSearchText(name)
@@ -23,7 +23,6 @@ export function createCompany(context: Context, userId: string, fields: CreateCo
     const { database, clock } = transaction;
     const user = await lockActorUser(transaction, userId);
     if (user.membership) throw createMembershipConflictError(userId, user.membership.companyId);
-    await deleteUnreadRows(transaction, userId);
 
     const createdAt = clock.now();
     const company = {

@@ -45,15 +45,6 @@ export async function lockMemberUser(transaction: Context, companyId: string, us
   return user;
 }
 
-/**
- * Unread rows are keyed by user and not by company. They are deleted on joining as well as on leaving, because
- * a delivery that listed the members just before a removal can insert one just after it.
- */
-export async function deleteUnreadRows({ database }: Context, userId: string): Promise<void> {
-  for (const table of ['unread_applicants', 'unread_applicant_counts', 'unread_conversations'] as const)
-    await database.deleteFrom(table).where('userId', '=', userId).execute();
-}
-
 /** Requests and queued pushes both read the membership, so both end with this transaction. */
 export async function endMembership(transaction: Context, userId: string): Promise<void> {
   await transaction.database
@@ -62,7 +53,9 @@ export async function endMembership(transaction: Context, userId: string): Promi
     .where('userId', '=', userId)
     .where('activeFlag', '=', 1)
     .execute();
-  await deleteUnreadRows(transaction, userId);
+  // Unread rows are keyed by user and not by company, so they would otherwise count in the user's next company.
+  for (const table of ['unread_applicants', 'unread_applicant_counts', 'unread_conversations'] as const)
+    await transaction.database.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
 export function removeMember(context: Context, owner: MemberActor, userId: string): Promise<void> {

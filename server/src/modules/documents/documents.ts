@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 
 import { getDocumentFormat, type DocumentLinks } from '@hirebell/contracts/documents';
+import { splitFileName } from '@hirebell/contracts/file-names';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
+import { enqueueFileDeletions } from '../../company-files';
 import type { Context } from '../../context';
 import { storedDocumentSchema, type StoredDocument } from '../../database/stored-document';
 import { getErrorCode } from '../../errors';
@@ -29,9 +31,8 @@ function getMetadataKey(document: DocumentKey): string {
 
 function normalizeFileName(fileName: string): string {
   const baseName = normalizeSingleLineText(fileName.replace(BIDIRECTIONAL_CONTROLS, '').split(/[/\\]/).at(-1) ?? '');
-  const extension = /\.\w{1,10}$/.exec(baseName)?.[0] ?? '';
-  const stem = baseName.slice(0, baseName.length - extension.length) || 'document';
-  return truncateText(stem, MAX_FILE_NAME_LENGTH - extension.length) + extension;
+  const { stem, extension } = splitFileName(baseName);
+  return truncateText(stem || 'document', MAX_FILE_NAME_LENGTH - extension.length) + extension;
 }
 
 /** Resolves once the file is on durable storage. Call it before the transaction that stores the result. */
@@ -57,6 +58,11 @@ export async function storeDocument(
 export async function deleteDocument({ fileStore }: Context, document: DocumentKey): Promise<void> {
   await fileStore.deleteFiles(getMetadataKey(document));
   await fileStore.deleteFiles(getContentKey(document));
+}
+
+export function enqueueDocumentDeletions(transaction: Context, documents: DocumentKey[]): Promise<void> {
+  const keys = documents.flatMap((document) => [getMetadataKey(document), getContentKey(document)]);
+  return enqueueFileDeletions(transaction, [...new Set(keys)]);
 }
 
 export function openDocument({ fileStore }: Context, document: DocumentKey): Promise<Readable> {

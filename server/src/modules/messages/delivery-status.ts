@@ -2,7 +2,7 @@ import type { MessageStatus } from '@hirebell/contracts/messages';
 
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
-import { listActiveMemberIds } from '../notifications/recipients';
+import { lockActiveMemberIds } from '../notifications/recipients';
 import { incrementUnreadCounts, lockConversations } from './conversations';
 
 // RFC 3463 status codes, and the wording of servers that send none.
@@ -53,7 +53,7 @@ export function failMessage(
       .set({ status: 'failed', failureReason })
       .where('id', '=', messageId)
       .execute();
-    const memberIds = await listActiveMemberIds(transaction, companyId);
+    const memberIds = await lockActiveMemberIds(transaction, companyId);
     await incrementUnreadCounts(
       transaction,
       applicantId,

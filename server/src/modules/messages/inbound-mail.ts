@@ -5,11 +5,11 @@ import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text'
 import type { Context } from '../../context';
 import { serializeJsonColumn } from '../../database/columns';
 import { runTransaction } from '../../database/transaction';
-import { isDuplicateKeyError } from '../../errors';
+import { getErrorCode, isDuplicateKeyError } from '../../errors';
 import { hashToken } from '../../secrets';
 import { deleteDocument, storeDocument } from '../documents/documents';
 import { enqueuePushes } from '../notifications/push';
-import { listActiveMemberIds } from '../notifications/recipients';
+import { lockActiveMemberIds } from '../notifications/recipients';
 import { appendMessages, incrementUnreadCounts, lockConversations } from './conversations';
 import { describeRefusal, failMessage } from './delivery-status';
 import type { InboundMail } from './mail-parsing';
@@ -76,21 +76,21 @@ async function findOriginalMessage(
   return lastMessage?.status === 'sent' ? lastMessage : undefined;
 }
 
-function updateToDelivered({ database }: Context) {
+function createDeliveredUpdate({ database }: Context) {
   return database.updateTable('messages').set({ status: 'delivered', failureReason: null });
 }
 
 async function recordReply(transaction: Context, destination: MailDestination, mail: InboundMail, body: string) {
   const { applicantId, applicantName, companyId, jobId } = destination;
-  const memberIds = await listActiveMemberIds(transaction, companyId);
+  const memberIds = await lockActiveMemberIds(transaction, companyId);
   await incrementUnreadCounts(transaction, applicantId, memberIds);
   // An auto-reply may say that the mailbox is no longer read, so it proves no delivery.
   if (mail.classification.type === 'auto_reply') return;
 
   const originalMessage = await findOriginalMessage(transaction, destination, mail);
   if (originalMessage) {
-    await updateToDelivered(transaction).where('id', '=', originalMessage.id).execute();
-    await updateToDelivered(transaction)
+    await createDeliveredUpdate(transaction).where('id', '=', originalMessage.id).execute();
+    await createDeliveredUpdate(transaction)
       .where('applicantId', '=', applicantId)
       .where('status', '=', 'sent')
       .where('position', '<', originalMessage.position)
@@ -133,8 +133,9 @@ async function storeInboundMessage(context: Context, destination: MailDestinatio
       await recordReply(transaction, destination, mail, body);
     });
   } catch (error) {
+    const isApplicantDeleted = getErrorCode(error) === 'ER_NO_REFERENCED_ROW_2';
     // After any other error the commit may have succeeded, so the files stay.
-    if (!isDuplicateKeyError(error)) throw error;
+    if (!isDuplicateKeyError(error) && !isApplicantDeleted) throw error;
     await Promise.all(documents.map((document) => deleteDocument(context, document)));
   }
 }
@@ -156,6 +157,6 @@ export async function receiveMail(context: Context, destination: MailDestination
       failureReason: describeRefusal(classification.diagnostic),
     });
   } else {
-    await updateToDelivered(context).where('id', '=', originalMessage.id).execute();
+    await createDeliveredUpdate(context).where('id', '=', originalMessage.id).execute();
   }
 }

@@ -13,6 +13,10 @@ const MAX_TEXT_LENGTH = 100_000;
 const MAX_HTML_LENGTH = 500_000;
 // The HTML parser's time is quadratic in the number of unclosed tags.
 const MAX_HTML_TAG_COUNT = 5000;
+const COMPARED_WORD_COUNT = 20;
+const MIN_SHARED_WORD_FRACTION = 0.75;
+// The HTML converter writes a link's target in brackets, and a plain-text part may omit it.
+const LINK_TARGETS = /\[[^\s[\]]*\]/g;
 const MAX_REFERENCE_COUNT = 50;
 const MESSAGE_ID_PATTERN = /^<[\x21-\x7e]{1,253}>$/;
 
@@ -50,6 +54,15 @@ function getIdentity({ messageId, headerLines, from, text, html, attachments }: 
   return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map(({ checksum }) => checksum)]);
 }
 
+/** The parser does not report whether the two are alternatives: the plain text may be only a gateway's disclaimer. */
+function isPlainTextVersion(plainText: string, htmlText: string): boolean {
+  const plainWords = new Set(extractTerms(plainText.slice(0, MAX_TEXT_LENGTH)));
+  const visibleText = htmlText.slice(0, MAX_TEXT_LENGTH).replace(LINK_TARGETS, ' ');
+  const firstHtmlWords = extractTerms(visibleText).slice(0, COMPARED_WORD_COUNT);
+  const sharedWordCount = firstHtmlWords.filter((word) => plainWords.has(word)).length;
+  return plainText.trim() !== '' && sharedWordCount >= firstHtmlWords.length * MIN_SHARED_WORD_FRACTION;
+}
+
 /** Rejects when `source` is not a MIME message within the parser's limits. */
 export async function parseInboundMail(source: Readable, hasNullSender: boolean): Promise<InboundMail> {
   const mail = await simpleParser(source, {
@@ -67,11 +80,14 @@ export async function parseInboundMail(source: Readable, hasNullSender: boolean)
   }));
 
   let wholeText = mail.text ?? '';
-  if (wholeText.trim() === '' && mail.html) {
+  if (mail.html) {
     const html = mail.html.slice(0, MAX_HTML_LENGTH).split('<', MAX_HTML_TAG_COUNT).join('<');
-    wholeText = convertHtmlToText(html);
-    if (html.length < mail.html.length)
-      attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
+    const htmlText = convertHtmlToText(html);
+    if (!isPlainTextVersion(wholeText, htmlText)) {
+      wholeText = `${htmlText}\n\n${wholeText.trim()}`;
+      if (html.length < mail.html.length)
+        attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
+    }
   }
   if (wholeText.length > MAX_TEXT_LENGTH)
     attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });

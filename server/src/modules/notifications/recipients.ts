@@ -1,22 +1,26 @@
 import type { PushPayload } from '@hirebell/contracts/notifications';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
 import { enqueueNoticeMail, type NoticeMail } from './mail';
 import { enqueuePushes } from './push';
 
-const selectActiveMembers = prepareQuery((database, { companyId }: { companyId: string }) =>
-  database
-    .selectFrom('memberships')
-    .select('userId')
-    .$narrowType<{ userId: string }>()
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'active')
-    .orderBy('userId'),
-);
+/** The shared lock makes a concurrent removal wait, so that it also deletes the unread rows inserted next. */
+export async function lockActiveMemberIds({ database }: Context, companyId: string): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    SELECT userId FROM memberships WHERE companyId = ${companyId} AND status = 'active'
+    LOCK IN SHARE MODE`.execute(database);
+  return rows.map((row) => row.userId);
+}
 
-export async function listActiveMemberIds({ database }: Context, companyId: string): Promise<string[]> {
-  return (await selectActiveMembers(database, { companyId })).map((member) => member.userId);
+/** Returns undefined for a company that has been closed. */
+export function findOwner({ database }: Context, companyId: string) {
+  return database
+    .selectFrom('companies')
+    .innerJoin('users', 'users.id', 'companies.ownerId')
+    .select(['users.id', 'users.email'])
+    .where('companies.id', '=', companyId)
+    .executeTakeFirst();
 }
 
 /** Queues a push and an email for the company's current owner. */
@@ -25,12 +29,7 @@ export async function notifyOwner(
   companyId: string,
   { push, mail }: { push: PushPayload; mail?: Omit<NoticeMail, 'to' | 'code'> },
 ): Promise<void> {
-  const owner = await context.database
-    .selectFrom('companies')
-    .innerJoin('users', 'users.id', 'companies.ownerId')
-    .select(['users.id', 'users.email'])
-    .where('companies.id', '=', companyId)
-    .executeTakeFirst();
+  const owner = await findOwner(context, companyId);
   if (!owner) return;
   await enqueuePushes(context, companyId, [owner.id], push);
   if (mail) await enqueueNoticeMail(context, { ...mail, to: owner.email });

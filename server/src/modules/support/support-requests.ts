@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../context';
 import type { TableRow } from '../../database/schema';
-import { getJobRow, lockCompanyRow } from '../../database/tenant-rows';
+import { getJobRow, isDeletedDraft, lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -18,6 +18,11 @@ const sortKeySchema = z.tuple([z.int()]);
 
 function mapSupportRequest(row: TableRow<'support_requests'>): SupportRequest {
   return { ...row, reference: `HELP-${row.referenceNumber}`, createdAt: row.createdAt.toISOString() };
+}
+
+/** A request can wait in the app's queue until after a teammate has deleted its draft. */
+async function findAttachedJob(context: Context, companyId: string, jobId: string) {
+  return (await isDeletedDraft(context, companyId, jobId)) ? undefined : getJobRow(context, companyId, jobId);
 }
 
 /** Stores the request and queues its emails. Repeating an `id` returns the stored request and sends nothing. */
@@ -34,7 +39,7 @@ export function storeSupportRequest(
     if (storedRow) throw createNotFoundError('SupportRequest', id);
 
     await enforceRateLimit(transaction, REQUEST_LIMIT, userId);
-    const job = jobId ? await getJobRow(transaction, companyId, jobId) : undefined;
+    const job = jobId ? await findAttachedJob(transaction, companyId, jobId) : undefined;
     const row = {
       id,
       companyId,
