@@ -1,15 +1,18 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
+
+import { useIsOnline } from '@/lib/offline/connectivity';
 
 /** State for pull-to-refresh and the refresh button. Background refetches do not show the spinner. */
 export function useRefresh(refetch: () => Promise<unknown>) {
-  const [refreshing, setRefreshing] = useState(false);
+  const isOnline = useIsOnline();
+  const [isRefetching, setIsRefetching] = useState(false);
 
   function onRefresh(): void {
-    if (!onlineManager.isOnline()) return;
-    setRefreshing(true);
-    void refetch().finally(() => setRefreshing(false));
+    if (!isOnline) return;
+    setIsRefetching(true);
+    void refetch().finally(() => setIsRefetching(false));
   }
 
-  return { refreshing, onRefresh };
+  // A refetch that loses the connection stays paused until it returns.
+  return { refreshing: isRefetching && isOnline, onRefresh };
 }

@@ -7,6 +7,7 @@ import { findButton, findText, renderApp, screenData, WAIT_OPTIONS } from './sup
 
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
+import { AppThemeProvider } from '@/context/theme-provider';
 
 const backListeners = new Set();
 jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
@@ -53,7 +54,7 @@ test('an exclusive sheet is not presented until the other sheet has left', () =>
       </>
     );
   }
-  render(createSheets(true, false));
+  render(createSheets(true, false), { wrapper: AppThemeProvider });
   screen.rerender(createSheets(true, true));
   expect(screen.queryByText('Second')).toBeNull();
   screen.rerender(createSheets(false, true));

@@ -6,6 +6,7 @@ import { useCallback, useState } from 'react';
 
 import { confirmCheckout, createQuoteQuery } from '@/lib/api/billing';
 import { cacheKeys } from '@/lib/api/cache-keys';
+import { invalidateCachedQueries } from '@/lib/api/cache-updates';
 import { getErrorText } from '@/lib/api/error-text';
 import { hasErrorCode, HttpRequestError } from '@/lib/api/http-error';
 import { queryClient } from '@/lib/api/query-client';
@@ -45,8 +46,7 @@ export function useCheckout(jobId: string, { enabled }: { enabled: boolean }) {
         expectedVersion: attempt.quote.jobVersion,
       }),
     async onSettled(_posting, checkoutError) {
-      for (const queryKey of [cacheKeys.jobLists, cacheKeys.billing, cacheKeys.currentUser])
-        void queryClient.invalidateQueries({ queryKey });
+      invalidateCachedQueries(cacheKeys.jobLists, cacheKeys.billing, cacheKeys.currentUser);
       await queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
       // After an indeterminate failure, the next attempt repeats the same postingId.
       if (checkoutError && !isIndeterminate(checkoutError)) setPostingId(randomUUID());

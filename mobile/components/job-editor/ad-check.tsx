@@ -5,7 +5,6 @@ import { listInputNames, pickFields, type JobInput, type JobInputName } from '@h
 import type { Job } from '@hirebell/contracts/jobs';
 import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -16,11 +15,9 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { flexStyles } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
-import { useScreenInfiniteQuery } from '@/hooks/use-screen-query';
+import { useListedJobs } from '@/hooks/use-listed-jobs';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
-import { createJobListQuery } from '@/lib/api/jobs';
-import { flattenPages } from '@/lib/api/query-client';
 import { isEditableAfterPublishing } from '@/lib/jobs/edit-actions';
 
 import { FIELD_LABELS } from './field-text';
@@ -37,7 +34,7 @@ interface AdCheckProps {
 function useFindings(job: Job, { title, description, screeningQuestions }: JobInput): AdFinding[] {
   const { company } = useMembership();
   const now = useServerTime();
-  const activeJobs = flattenPages(useScreenInfiniteQuery(createJobListQuery('active')).data);
+  const activeJobs = useListedJobs('active');
   const liveJobs = job.status === 'draft' || job.status === 'live' ? activeJobs.filter(({ id }) => id !== job.id) : [];
   // A fix rewrites the text as typed, which may be longer than the saved text.
   const findings = lintJobAd({ ...job, title, description, screeningQuestions }, { company, now, liveJobs });
@@ -72,9 +69,8 @@ export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField, onRe
 
   function editField(name: JobInputName): void {
     setIsOpen(false);
-    // A sheet holds the focus until it is dismissed, an event that Android does not report.
-    if (Platform.OS === 'android') onFocusField(name);
-    else setFieldToFocus(name);
+    // A sheet holds the focus until it is dismissed.
+    setFieldToFocus(name);
   }
 
   return (

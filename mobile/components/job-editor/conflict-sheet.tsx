@@ -72,6 +72,7 @@ export function ConflictSheet({ names, input, serverJob, onResolve, ...sheetProp
   return (
     <Sheet
       {...sheetProps}
+      exclusive
       title="Choose what to keep"
       footer={<AppButton label="Keep selected" onPress={() => onResolve(discardedNames)} />}
     >

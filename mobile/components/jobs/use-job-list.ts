@@ -4,6 +4,7 @@ import { useQueries } from '@tanstack/react-query';
 
 import { useMembership } from '@/context/session-provider';
 import { useEditWrites } from '@/hooks/use-job-sync-state';
+import { useListedJobs } from '@/hooks/use-listed-jobs';
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { filterEditWrites } from '@/lib/api/job-writes';
 import { createJobListQuery, createJobQuery, jobCountsQuery } from '@/lib/api/jobs';
@@ -38,7 +39,7 @@ function useEditedJobs(): (Job & ListedJob)[] {
 export function useJobList(tab: JobTab) {
   const listQuery = useScreenInfiniteQuery({ ...createJobListQuery(tab), refetchInterval: POLL_INTERVAL_MS });
   const countsQuery = useScreenQuery({ ...jobCountsQuery, refetchInterval: POLL_INTERVAL_MS });
-  const serverDrafts = flattenPages(useScreenInfiniteQuery(createJobListQuery('drafts')).data);
+  const serverDrafts = useListedJobs('drafts');
   const editedJobs = useEditedJobs();
 
   const unlistedDrafts = editedJobs.filter(

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 
+import { useListedJobs } from '@/hooks/use-listed-jobs';
 import { RECENT_JOB_COUNT, usePastJobs } from '@/hooks/use-past-jobs';
-import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
+import { useScreenQuery } from '@/hooks/use-screen-query';
 import { pricingQuery } from '@/lib/api/billing';
 import { boardCatalogQuery } from '@/lib/api/boards';
 import { getCachedJob } from '@/lib/api/job-requests';
-import { createJobListQuery, createJobQuery } from '@/lib/api/jobs';
-import { flattenPages, queryClient } from '@/lib/api/query-client';
+import { createJobQuery } from '@/lib/api/jobs';
+import { queryClient } from '@/lib/api/query-client';
 
 const PREFETCHED_DRAFT_COUNT = 10;
 
@@ -14,7 +15,7 @@ const PREFETCHED_DRAFT_COUNT = 10;
 export function usePostingPrefetch(): void {
   useScreenQuery(boardCatalogQuery);
   useScreenQuery(pricingQuery);
-  const drafts = flattenPages(useScreenInfiniteQuery(createJobListQuery('drafts')).data);
+  const drafts = useListedJobs('drafts');
   const pastJobs = usePastJobs();
 
   useEffect(() => {

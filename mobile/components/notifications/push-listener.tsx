@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import { savePushToken } from '@/lib/api/account';
 import { cacheKeys } from '@/lib/api/cache-keys';
+import { invalidateCachedQueries } from '@/lib/api/cache-updates';
 import { queryClient } from '@/lib/api/query-client';
 import {
   dismissPushes,
@@ -54,8 +55,7 @@ function invalidatePushedData({ jobId, applicantId }: PushData): void {
   const queryKeys = applicantId
     ? [cacheKeys.applicantLists(jobId), cacheKeys.conversations, cacheKeys.messages(applicantId)]
     : [cacheKeys.billing, cacheKeys.currentUser];
-  for (const queryKey of [cacheKeys.unreadCounts, cacheKeys.jobs, ...queryKeys])
-    void queryClient.invalidateQueries({ queryKey });
+  invalidateCachedQueries(cacheKeys.unreadCounts, cacheKeys.jobs, ...queryKeys);
 }
 
 /** Registers the device and handles its pushes. Mount it once, for a member, where `isPushSupported`. */

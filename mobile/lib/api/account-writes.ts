@@ -5,6 +5,7 @@ import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definitio
 import { refreshSessionUser } from '@/lib/session/session';
 
 import { supportRequestsQuery } from './account';
+import { invalidateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { hasErrorCode } from './http-error';
 import { queryClient } from './query-client';
@@ -43,7 +44,7 @@ export const supportRequestWrite = defineWrite<NewSupportRequest>({
     const { queryKey } = supportRequestsQuery;
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, (requests = []) => [request, ...requests.filter(({ id }) => id !== request.id)]);
-    void queryClient.invalidateQueries({ queryKey });
+    invalidateCachedQueries(queryKey);
   },
   describeFailure: ({ body }) => ({ title: 'Your request for help', text: body }),
 });

@@ -13,11 +13,10 @@ import { z } from 'zod';
 import { replaceOwnRating } from '@/lib/applicants/rating';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
 
-import { createApplicantCountsQuery, mapPageItems, type ApplicantPages } from './applicants';
+import { createApplicantCountsQuery } from './applicants';
 import { cacheKeys } from './cache-keys';
-import { updateCachedQueries } from './cache-updates';
+import { invalidateCachedQueries, updateCachedItems, updateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
-import { queryClient } from './query-client';
 
 async function updateCachedApplicants(
   jobId: string,
@@ -28,9 +27,7 @@ async function updateCachedApplicants(
     return applicantIds.includes(applicant.id) ? { ...applicant, ...getChanges(applicant) } : applicant;
   }
   await Promise.all([
-    updateCachedQueries<ApplicantPages>(cacheKeys.applicantLists(jobId), (data) =>
-      mapPageItems(data, (items) => items.map(applyChanges)),
-    ),
+    updateCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId), (items) => items.map(applyChanges)),
     ...applicantIds.map((applicantId) =>
       updateCachedQueries<Applicant>(cacheKeys.applicant(applicantId), applyChanges),
     ),
@@ -91,8 +88,7 @@ export const applicantReadWrite = defineWrite({
   async send({ jobId, applicantId }) {
     await sendRequest({ method: 'PUT', url: `/applicants/${applicantId}/read` });
     await updateCachedApplicants(jobId, [applicantId], () => ({ unread: false }));
-    for (const queryKey of [createApplicantCountsQuery(jobId).queryKey, cacheKeys.unreadCounts, cacheKeys.jobs])
-      void queryClient.invalidateQueries({ queryKey });
+    invalidateCachedQueries(createApplicantCountsQuery(jobId).queryKey, cacheKeys.unreadCounts, cacheKeys.jobs);
   },
   describeFailure: ({ applicantName }) => ({ title: `Mark ${applicantName} as read` }),
 });

@@ -1,9 +1,7 @@
 import { companyExportSchema, companySchema, type Company, type CompanyFields } from '@hirebell/contracts/companies';
 import type { PasswordConfirmation } from '@hirebell/contracts/team';
 
-import { requestJson, sendRequest } from './http-client';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { FILE_TIMEOUT_MS, requestJson, sendRequest } from './http-client';
 
 export function createCompany(data: CompanyFields): Promise<Company> {
   return requestJson(companySchema, { method: 'POST', url: '/company', data });
@@ -19,7 +17,7 @@ export function uploadLogo(content: ArrayBuffer): Promise<Company> {
     url: '/company/logo',
     data: content,
     headers: { 'Content-Type': 'application/octet-stream' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: FILE_TIMEOUT_MS,
   });
 }
 

@@ -9,6 +9,8 @@ import { convertAxiosError, HttpRequestError } from './http-error';
 import { recordServerTime } from './server-time';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** For an upload or a download. */
+export const FILE_TIMEOUT_MS = 120_000;
 
 const httpClient = createAxios({
   baseURL: apiUrl,

@@ -6,7 +6,7 @@ import { jobContentSchema, listInputNames, parseJobInput } from '@hirebell/contr
 import { z } from 'zod';
 
 import { defineWrite, type QueuedWrite, type WriteDefinition } from '@/lib/offline/write-definition';
-import { discardWrite, enqueueWrite, replaceWritePayload } from '@/lib/offline/write-queue';
+import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
 import { findWrite, updateWrite, writeStore } from '@/lib/offline/write-store';
 
 import { sendRequest } from './http-client';
@@ -29,7 +29,7 @@ async function mergeFailedWrites(edit: JobEdit, writeId: string): Promise<JobEdi
   if (failedWrites.length === 0) return edit;
 
   const mergedEdit = [...failedWrites.map(({ payload }) => payload), edit].reduce(mergeJobEdits);
-  await replaceWritePayload(currentWrite, mergedEdit);
+  await updateWrite(writeId, { payload: mergedEdit });
   await Promise.all(failedWrites.map(({ id }) => discardWrite(id)));
   return mergedEdit;
 }

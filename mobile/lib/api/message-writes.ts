@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
 
 import { cacheKeys } from './cache-keys';
+import { invalidateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { hasErrorCode } from './http-error';
 import { addMessageToCache, clearCachedUnreadCount, MESSAGE_ERROR_TEXTS } from './messages';
-import { queryClient } from './query-client';
 
 // The names let the Inbox list a conversation that the server does not have yet.
 const addresseeSchema = z.object({ applicantId: z.string(), applicantName: z.string() });
@@ -42,9 +42,10 @@ export const bulkMessageWrite = defineWrite({
       url: '/messages/bulk',
       data: { body, recipients: recipients.map(({ messageId, applicantId }) => ({ messageId, applicantId })) },
     });
-    for (const { applicantId } of recipients)
-      void queryClient.invalidateQueries({ queryKey: cacheKeys.messages(applicantId) });
-    void queryClient.invalidateQueries({ queryKey: cacheKeys.conversations });
+    invalidateCachedQueries(
+      cacheKeys.conversations,
+      ...recipients.map(({ applicantId }) => cacheKeys.messages(applicantId)),
+    );
   },
 });
 

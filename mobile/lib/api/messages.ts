@@ -12,7 +12,7 @@ import {
 import { infiniteQueryOptions, keepPreviousData, queryOptions, type InfiniteData } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
-import { updateCachedQueries } from './cache-updates';
+import { invalidateCachedQueries, updateCachedItems, updateCachedPages } from './cache-updates';
 import { requestJson } from './http-client';
 import { cursorPaging, flattenPages, POLL_INTERVAL_MS, queryClient } from './query-client';
 
@@ -78,21 +78,10 @@ export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId: st
   });
 }
 
-function updateCachedPages<ListPage>(
-  queryKey: readonly string[],
-  updatePage: (page: ListPage, pageIndex: number) => ListPage,
-): Promise<void> {
-  return updateCachedQueries<InfiniteData<ListPage>>(queryKey, (data) => ({
-    ...data,
-    pages: data.pages.map(updatePage),
-  }));
-}
-
 function updateCachedConversation(applicantId: string, changes: Partial<ConversationSummary>): Promise<void> {
-  return updateCachedPages<Page<ConversationSummary>>(cacheKeys.conversations, (page) => ({
-    ...page,
-    items: page.items.map((item) => (item.applicantId === applicantId ? { ...item, ...changes } : item)),
-  }));
+  return updateCachedItems<ConversationSummary>(cacheKeys.conversations, (items) =>
+    items.map((item) => (item.applicantId === applicantId ? { ...item, ...changes } : item)),
+  );
 }
 
 export async function addMessageToCache(message: Message): Promise<void> {
@@ -107,15 +96,14 @@ export async function addMessageToCache(message: Message): Promise<void> {
 export async function clearCachedUnreadCount(applicantId: string): Promise<void> {
   await updateCachedPages<MessagePage>(cacheKeys.messages(applicantId), (page) => ({ ...page, unreadCount: 0 }));
   await updateCachedConversation(applicantId, { unreadCount: 0 });
-  void queryClient.invalidateQueries({ queryKey: cacheKeys.unreadCounts });
+  invalidateCachedQueries(cacheKeys.unreadCounts);
 }
 
 /** Asks the server to email a failed message again. */
 export async function retryDelivery(messageId: string): Promise<void> {
   const message = await requestJson(messageSchema, { method: 'POST', url: `/messages/${messageId}/retry` });
-  await updateCachedPages<MessagePage>(cacheKeys.messages(message.applicantId), (page) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === messageId ? message : item)),
-  }));
-  void queryClient.invalidateQueries({ queryKey: cacheKeys.conversations });
+  await updateCachedItems<Message>(cacheKeys.messages(message.applicantId), (items) =>
+    items.map((item) => (item.id === messageId ? message : item)),
+  );
+  invalidateCachedQueries(cacheKeys.conversations);
 }

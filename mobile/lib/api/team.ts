@@ -13,9 +13,9 @@ import {
 import { queryOptions } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
+import { invalidateCachedQueries } from './cache-updates';
 import type { ErrorTexts } from './error-text';
 import { requestJson, sendRequest } from './http-client';
-import { queryClient } from './query-client';
 
 export const INVITE_ERROR_TEXTS: ErrorTexts = {
   rate_limited: 'That’s too many invite emails for one day. Please try again tomorrow.',
@@ -61,9 +61,8 @@ export function createInvitePreviewQuery(code: string) {
   });
 }
 
-// Not awaited: offline, the refetch is paused until the connection returns.
 function refreshTeam(): void {
-  void queryClient.invalidateQueries({ queryKey: cacheKeys.members });
+  invalidateCachedQueries(cacheKeys.members);
 }
 
 export function createInvite(email: string): Promise<Invite> {

@@ -42,11 +42,6 @@ export function retryWrite(writeId: string): Promise<void> {
   return updateWrite(writeId, { failure: null, attemptCount: 0 });
 }
 
-/** Replaces the payload of a write that is not being sent, such as to give it a newer base version. */
-export function replaceWritePayload<Payload>(write: QueuedWrite<Payload>, payload: Payload): Promise<void> {
-  return updateWrite(write.id, { payload });
-}
-
 function filterWrites<Payload>(writes: QueuedWrite[], { type }: WriteDefinition<Payload>): QueuedWrite<Payload>[] {
   return writes.filter((write): write is QueuedWrite<Payload> => write.type === type);
 }

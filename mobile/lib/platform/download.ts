@@ -2,9 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { sendRequest } from '@/lib/api/http-client';
-
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+import { FILE_TIMEOUT_MS, sendRequest } from '@/lib/api/http-client';
 
 interface DownloadRequest {
   /** A backend path, which is sent with the bearer token, or an absolute signed URL. */
@@ -26,14 +24,14 @@ function prepareDownloadTarget(fileName: string): File {
 
 /** Saves a file in a browser. On a phone, writes it to the cache and opens the share sheet, which can also save and print. */
 export async function downloadFile({ url, fileName, mimeType }: DownloadRequest): Promise<void> {
-  const { data } = await sendRequest<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS });
+  const { data } = await sendRequest<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
 
   if (Platform.OS === 'web') {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
     link.download = fileName;
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_TIMEOUT_MS);
+    setTimeout(() => URL.revokeObjectURL(link.href), FILE_TIMEOUT_MS);
     return;
   }
 
