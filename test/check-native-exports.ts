@@ -6,9 +6,11 @@ import { join } from 'node:path';
 
 import { spawnExpo } from '../dev/expo';
 import { projectDirectory } from '../dev/settings';
+import { TEST_API_HOST } from './e2e/support/web-app';
 import { findDevelopmentMarkers, findTextsInDirectory } from './support/production-bundles';
 
-const API_URL = 'https://jobs.example.com';
+// Metro's cache key includes the address, so all test builds use the same one.
+const API_URL = `http://${TEST_API_HOST}`;
 const EXPECTED_TEXTS = [API_URL, 'No jobs yet'];
 
 for (const platform of ['ios', 'android']) {

@@ -76,42 +76,69 @@ test('a release starts on a database that a later release has migrated', async (
   expect(await environment.api.get('/health')).toEqual({ status: 'ok' });
 });
 
-test('SIGTERM refuses new connections, finishes a checkout in progress, and exits with code 0', async () => {
-  const instance = await environment.startInstance();
-  const { paymentGateway, boards, ports } = environment;
-  const owner = await createTestCompany(environment);
-  const premiumBoard = [...boards.catalog.values()].find(({ premium }) => premium);
-  const draft = await createTestDraft(owner, { premiumBoardIds: [premiumBoard.id] });
-  // A browser or a load balancer opens connections before it has a request for them.
-  const unusedConnection = connect(ports.backend, LOOPBACK_HOST).on('error', () => undefined);
-  onTestFinished(() => void unusedConnection.destroy());
+describe('SIGTERM refuses new connections, and exits with code 0', () => {
+  /** Sends SIGTERM while the charge of a checkout is in progress, and lets it finish once the port is closed. */
+  async function stopDuringCheckout({ isClientDisconnected }) {
+    const instance = await environment.startInstance();
+    const { paymentGateway, boards, ports } = environment;
+    const owner = await createTestCompany(environment);
+    const premiumBoard = [...boards.catalog.values()].find(({ premium }) => premium);
+    const draft = await createTestDraft(owner, { premiumBoardIds: [premiumBoard.id] });
+    const unusedConnection = connect(ports.backend, LOOPBACK_HOST).on('error', () => undefined);
+    onTestFinished(() => void unusedConnection.destroy());
 
-  const chargeEvents = new EventEmitter();
-  const charge = paymentGateway.charge.bind(paymentGateway);
-  vi.spyOn(paymentGateway, 'charge').mockImplementationOnce(async (...chargeArguments) => {
-    chargeEvents.emit('start');
-    await once(chargeEvents, 'resume');
-    return charge(...chargeArguments);
-  });
-  const checkout = owner.api.post(`/jobs/${draft.id}/checkout`, {
-    postingId: randomUUID(),
-    expectedTotal: premiumBoard.price,
-  });
-  await once(chargeEvents, 'start');
+    const chargeEvents = new EventEmitter();
+    vi.spyOn(paymentGateway, 'charge').mockImplementationOnce(async (...chargeArguments) => {
+      chargeEvents.emit('start');
+      await once(chargeEvents, 'resume');
+      return paymentGateway.charge(...chargeArguments);
+    });
+    const abortController = new AbortController();
+    const responseStatus = fetch(`${instance.url}/jobs/${draft.id}/checkout`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${owner.token}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ postingId: randomUUID(), expectedTotal: premiumBoard.price }),
+      signal: abortController.signal,
+    }).then(
+      ({ status }) => status,
+      ({ name }) => name,
+    );
+    await once(chargeEvents, 'start');
+    if (isClientDisconnected) abortController.abort();
 
-  const exit = instance.stop('SIGTERM');
-  await waitUntil(() =>
-    environment.api.get('/health').then(
-      () => false,
-      ({ cause }) => cause?.code === 'ECONNREFUSED',
-    ),
-  );
-  chargeEvents.emit('resume');
-  expect((await checkout).status).toBe('succeeded');
-  expect(await exit).toBe(0);
-  expect(
-    await environment.database.selectFrom('tasks').select('type').where('leaseId', 'is not', null).execute(),
-  ).toEqual([]);
+    const exitCode = instance.stop('SIGTERM');
+    await waitUntil(() =>
+      environment.api.get('/health').then(
+        () => false,
+        ({ cause }) => cause?.code === 'ECONNREFUSED',
+      ),
+    );
+    chargeEvents.emit('resume');
+    expect(await exitCode).toBe(0);
+    const job = await environment.database
+      .selectFrom('jobs')
+      .select('status')
+      .where('id', '=', draft.id)
+      .executeTakeFirst();
+    return { responseStatus: await responseStatus, jobStatus: job.status };
+  }
+
+  test('after answering a checkout in progress and finishing the tasks that it has claimed', async () => {
+    const startedAt = new Date();
+    expect(await stopDuringCheckout({ isClientDisconnected: false })).toEqual({
+      responseStatus: 200,
+      jobStatus: 'live',
+    });
+    const tasks = environment.database.selectFrom('tasks').select('type').where('createdAt', '>', startedAt);
+    expect(await tasks.where('leaseId', 'is not', null).execute()).toEqual([]);
+  });
+
+  test('after settling a checkout whose client has disconnected', async () => {
+    expect(await stopDuringCheckout({ isClientDisconnected: true })).toEqual({
+      responseStatus: 'AbortError',
+      jobStatus: 'live',
+    });
+  });
 });
 
 describe('a start-up failure is one line', () => {
