@@ -31,7 +31,7 @@ export function mapJobSummary(row: JobSummaryRow, now: Date): JobSummary {
     daysLeft: status === 'live' && row.expiresAt ? getDaysLeft(row.expiresAt, now) : null,
     expiresAt: formatTimestamp(row.expiresAt),
     closedAt: formatTimestamp(row.closedAt),
-    updatedAt: row.updatedAt.toISOString(),
+    updatedAt: formatTimestamp(row.updatedAt),
     applicantCount: row.applicantCount,
     newApplicantCount: row.unreadCount ?? 0,
   };
