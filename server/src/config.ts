@@ -19,12 +19,24 @@ function createUrlSchema(protocol: RegExp, expectedForm: string) {
   });
 }
 
+/**
+ * Without TLS, a password login to MySQL 8 needs the server's public key. mysql2 does not fetch it by default, because
+ * a network could substitute another; a loopback connection crosses none.
+ */
+function allowLoopbackKeyRetrieval(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (['localhost', '127.0.0.1', '[::1]'].includes(url.hostname) && !url.searchParams.has('allowPublicKeyRetrieval'))
+    url.searchParams.set('allowPublicKeyRetrieval', 'true');
+  return url.href;
+}
+
 export const databaseUrlSchema = createUrlSchema(
   /^mysql$/,
   'mysql://user:password@host:3306/database, with the password percent-encoded',
 )
   .refine((url) => new URL(url).pathname.length > 1, 'must end with the name of the database')
-  .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must encode a percent sign as %25');
+  .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must encode a percent sign as %25')
+  .transform(allowLoopbackKeyRetrieval);
 
 const listenHostSchema = z
   .union([z.ipv4(), z.ipv6(), z.literal('localhost')], 'must be an IP address')

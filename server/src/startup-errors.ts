@@ -27,10 +27,13 @@ function describeDatabaseError(error: Error, databaseUrl: string): string | unde
     case 'ETIMEDOUT':
     case 'PROTOCOL_CONNECTION_LOST':
       return `Cannot reach MySQL at ${host}: start it, or ${DATABASE_URL_HINT}`;
+    case 'ER_PLUGIN_IS_NOT_LOADED': // MySQL 8.4 answers some unknown users with it.
     case 'ER_ACCESS_DENIED_ERROR':
     case 'ER_ACCESS_DENIED_NO_PASSWORD_ERROR':
     case 'ER_DBACCESS_DENIED_ERROR':
       return `MySQL at ${host} refused the login of user "${username}" for database "${pathname.slice(1)}": ${DATABASE_URL_HINT}`;
+    case 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED':
+      return `MySQL at ${host} needs TLS for a password login: append ?ssl={"verifyIdentity":true} to DATABASE_URL`;
     case 'ER_BAD_DB_ERROR':
       return `Database "${pathname.slice(1)}" does not exist at ${host}: create it, or ${DATABASE_URL_HINT}`;
     default:
