@@ -6,6 +6,7 @@ import { compile as compileHtmlConverter } from 'html-to-text';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
+import { extractTerms } from '../../search/terms';
 import { classifyMail, type MailClassification } from './mail-classification';
 
 // Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
