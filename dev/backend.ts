@@ -21,7 +21,7 @@ export interface BackendOptions {
   dependencies?: Partial<ServerDependencies>;
 }
 
-export function createDevServerSettings({ ports, backendUrl }: Pick<StandIns, 'ports' | 'backendUrl'>): ServerSettings {
+function createDevServerSettings({ ports, backendUrl }: Pick<StandIns, 'ports' | 'backendUrl'>): ServerSettings {
   return {
     publicUrl: backendUrl,
     appUrl: `http://localhost:${ports.app}`,

@@ -10,7 +10,7 @@ export const RESET_CODE_LIFETIME_MINUTES = 30;
 
 export const personNameSchema = createTextSchema({ requiredMessage: 'Enter a name.', maxLength: 120 });
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string({ error: 'Choose a password.' })
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(256, 'Use at most 256 characters.');

@@ -41,7 +41,7 @@ export type ApplicantCriteria = z.output<typeof applicantCriteriaSchema>;
 export const applicantListQuerySchema = applicantCriteriaSchema.extend(pageQuerySchema.shape);
 export type ApplicantListQuery = z.output<typeof applicantListQuerySchema>;
 
-export const applicantSummarySchema = z.object({
+const applicantSummarySchema = z.object({
   id: z.string(),
   name: z.string(),
   email: z.string(),

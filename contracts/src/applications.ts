@@ -5,9 +5,9 @@ import { emailSchema, idSchema } from './common';
 import type { ScreeningQuestion } from './jobs';
 import { createTextSchema } from './text';
 
-export const MAX_PHONE_LENGTH = 40;
-export const MAX_COVER_LETTER_LENGTH = 10_000;
-export const MAX_ANSWER_LENGTH = 500;
+const MAX_PHONE_LENGTH = 40;
+const MAX_COVER_LETTER_LENGTH = 10_000;
+const MAX_ANSWER_LENGTH = 500;
 export const RESUME_TOO_LARGE_MESSAGE = 'That file is over 10 MB. Choose a smaller one.';
 
 const YES_NO_OPTIONS = ['Yes', 'No'];

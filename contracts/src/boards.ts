@@ -4,7 +4,7 @@ import { createPageSchema, idSchema } from './common';
 
 export const boardIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,39}$/, 'Choose a board from the list.');
 
-export const boardSchema = z.object({
+const boardSchema = z.object({
   id: z.string(),
   name: z.string(),
   premium: z.boolean(),
@@ -17,14 +17,14 @@ export type Board = z.output<typeof boardSchema>;
 
 export const boardPageSchema = createPageSchema(boardSchema);
 
-export const distributionStatusSchema = z.enum(['pending', 'live', 'failed', 'removed']);
+const distributionStatusSchema = z.enum(['pending', 'live', 'failed', 'removed']);
 export type DistributionStatus = z.output<typeof distributionStatusSchema>;
 
-export const boardDeliverySchema = z.enum(['api', 'feed']);
+const boardDeliverySchema = z.enum(['api', 'feed']);
 export type BoardDelivery = z.output<typeof boardDeliverySchema>;
 
 /** An unreachable board is retried with backoff. A rejected ad waits for an edit or a manual retry. */
-export const failureTypeSchema = z.enum(['unreachable', 'rejected']);
+const failureTypeSchema = z.enum(['unreachable', 'rejected']);
 export type FailureType = z.output<typeof failureTypeSchema>;
 
 export const boardDistributionSchema = z.object({

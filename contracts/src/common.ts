@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_PAGE_SIZE = 100;
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_JSON_BYTES = 256 * 1024;
 
 /** Response header with the server clock's time in epoch milliseconds. */

@@ -73,7 +73,6 @@ export const companySchema = z.object({
 export type Company = z.output<typeof companySchema>;
 
 export const companyExportSchema = z.object({ url: z.string(), fileName: z.string() });
-export type CompanyExport = z.output<typeof companyExportSchema>;
 
 /** Returns the default job location, such as "Denver, CO". */
 export function formatCompanyLocation({ city, region }: Pick<Company, 'city' | 'region'>): string {

@@ -7,11 +7,11 @@ import { createTextSchema } from './text';
 
 export const TITLE_LENGTH = { minLength: 5, maxLength: 100 };
 export const DESCRIPTION_LENGTH = { minLength: 100, maxLength: 10_000 };
-export const MAX_LOCATION_LENGTH = 200;
+const MAX_LOCATION_LENGTH = 200;
 export const MAX_SCREENING_QUESTIONS = 5;
 export const MAX_PROMPT_LENGTH = 200;
 
-export const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
+const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
 export type JobStatus = z.output<typeof jobStatusSchema>;
 
 export const employmentTypeSchema = z.enum(['full_time', 'part_time', 'contract', 'temporary']);

@@ -60,12 +60,30 @@ function formatCity(city: string): string {
   );
 }
 
+function splitLocation(location: string): string[] {
+  return normalizeSingleLineText(location)
+    .split(PART_SEPARATOR)
+    .map((part) => part.trim());
+}
+
+function isSpecificPart(part: string): boolean {
+  return part !== '' && !UNSPECIFIC_LOCATION.test(part);
+}
+
+/** Returns the postcode that ends a typed address. An earlier number, as in "Suite 1200", is not one. */
+export function findPostcode(location: string): string | undefined {
+  if (!/\d/.test(location)) return undefined;
+  const addressParts = splitLocation(location).filter((part) => isSpecificPart(part) && !findCountryCode(part));
+  return POSTCODE.exec(addressParts.at(-1) ?? '')?.[0]
+    .trim()
+    .toUpperCase();
+}
+
 /** Reads the city, region and country from a typed location. What it does not state comes from `company`. */
 export function parseLocation(location: string, company: Locality): Locality {
-  const parts = normalizeSingleLineText(location)
-    .split(PART_SEPARATOR)
-    .map((part) => part.trim().replace(POSTCODE, ''))
-    .filter((part) => part !== '' && !UNSPECIFIC_LOCATION.test(part));
+  const parts = splitLocation(location)
+    .map((part) => part.replace(POSTCODE, ''))
+    .filter(isSpecificPart);
 
   const statedCountry = findCountryCode(parts.at(-1) ?? '');
   if (statedCountry) parts.pop();

@@ -36,7 +36,7 @@ export function personalizeBody(template: string, fullName: string): string {
   return template.replace(FIRST_NAME_PLACEHOLDERS, () => getGreetingName(fullName));
 }
 
-export const bulkMessageBodySchema = messageBodySchema.superRefine((template, context) => {
+const bulkMessageBodySchema = messageBodySchema.superRefine((template, context) => {
   const unknownPlaceholder = /\{[\w ]{1,30}\}/.exec(template.replace(FIRST_NAME_PLACEHOLDERS, ''))?.[0];
   if (unknownPlaceholder)
     context.addIssue(
@@ -62,10 +62,10 @@ export type BulkMessageRequest = z.output<typeof bulkMessageSchema>;
 /** `position` is that of the newest message that the user has seen. */
 export const readMarkSchema = z.object({ position: z.int32().min(1) });
 
-export const messageDirectionSchema = z.enum(['out', 'in']);
+const messageDirectionSchema = z.enum(['out', 'in']);
 export type MessageDirection = z.output<typeof messageDirectionSchema>;
 
-export const messageStatusSchema = z.enum(['queued', 'sent', 'delivered', 'failed']);
+const messageStatusSchema = z.enum(['queued', 'sent', 'delivered', 'failed']);
 export type MessageStatus = z.output<typeof messageStatusSchema>;
 
 export const messageSchema = z.object({
@@ -101,7 +101,7 @@ export const conversationListQuerySchema = pageQuerySchema.extend({
 });
 export type ConversationListQuery = z.output<typeof conversationListQuerySchema>;
 
-export const conversationSummarySchema = z.object({
+const conversationSummarySchema = z.object({
   applicantId: z.string(),
   applicantName: z.string(),
   jobId: z.string(),
@@ -123,7 +123,7 @@ export type ConversationSummary = z.output<typeof conversationSummarySchema>;
 
 export const conversationPageSchema = createPageSchema(conversationSummarySchema);
 
-export const recipientSchema = z.object({ id: z.string(), name: z.string() });
+const recipientSchema = z.object({ id: z.string(), name: z.string() });
 export type Recipient = z.output<typeof recipientSchema>;
 
 /** The hire is named because its stage change may still be in the app's write queue. */

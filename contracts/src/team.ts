@@ -24,7 +24,7 @@ export const transferOwnershipSchema = z.object({
 });
 export type TransferOwnershipRequest = z.output<typeof transferOwnershipSchema>;
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   id: z.string(),
   status: z.literal('active'),
   userId: z.string(),
@@ -47,7 +47,7 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.output<typeof inviteSchema>;
 
-export const membershipSchema = z.discriminatedUnion('status', [memberSchema, inviteSchema]);
+const membershipSchema = z.discriminatedUnion('status', [memberSchema, inviteSchema]);
 export type Membership = z.output<typeof membershipSchema>;
 
 export const membershipPageSchema = createPageSchema(membershipSchema);

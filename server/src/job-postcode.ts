@@ -1,4 +1,4 @@
-import { findRegion, type Locality } from '@hirebell/contracts/location';
+import { findPostcode, findRegion, type Locality } from '@hirebell/contracts/location';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 
 /** The columns that getJobPostcode() reads, in a query that joins `jobs` with `companies`. */
@@ -10,6 +10,7 @@ export const COMPANY_ADDRESS_COLUMNS = [
 ] as const;
 
 interface JobAddressRow extends Locality {
+  location: string;
   companyCity: string;
   companyRegion: string | null;
   companyCountry: string;
@@ -25,11 +26,11 @@ function hasConflictingRegions({ region, companyRegion, country }: JobAddressRow
   return jobKey !== companyKey;
 }
 
-/** Returns the company's postcode for a job in the company's own city, and null for a job elsewhere. */
+/** Returns the postcode that `location` states, or else the company's for a job in the company's own city. */
 export function getJobPostcode(row: JobAddressRow): string | null {
   const isCompanyCity =
     row.country === row.companyCountry &&
     normalizeSearchText(row.city) === normalizeSearchText(row.companyCity) &&
     !hasConflictingRegions(row);
-  return isCompanyCity ? row.companyPostcode : null;
+  return findPostcode(row.location) ?? (isCompanyCity ? row.companyPostcode : null);
 }

@@ -76,6 +76,8 @@ test.each([
   [{ region: 'OR' }, 'Portland, United Kingdom', undefined],
   [{ region: 'Oregon' }, 'portland or', '97201'],
   [{ region: null }, 'Portland, OR', '97201'],
+  [{ region: 'OR' }, '12 Oak St, Suite 1200, Portland', '97201'],
+  [{ region: 'OR' }, 'Portland, OR 97266, USA', '97266'],
 ])(
   'a company in Portland with %j and a job in %j has postcode %s in the feed, the JSON-LD and the search',
   async (companyFields, location, expectedPostcode) => {
@@ -85,7 +87,7 @@ test.each([
       feed: (await fetchFeedJob(job.id)).postalcode,
       jsonLd: parseJsonLd((await fetchPage(job.publicUrl)).html).jobLocation.address.postalCode,
       isSearchResult: (await environment.api.get('/careers?location=97201')).includes(job.id),
-    }).toEqual({ feed: expectedPostcode, jsonLd: expectedPostcode, isSearchResult: Boolean(expectedPostcode) });
+    }).toEqual({ feed: expectedPostcode, jsonLd: expectedPostcode, isSearchResult: expectedPostcode === '97201' });
   },
 );
 

@@ -181,3 +181,11 @@ test('every write to a job of another company answers 404', async () => {
   expect(await getOutcome(otherOwner, 'DELETE', path)).toBe('404 not_found');
   expect((await owner.api.get(path)).title).toBe(VALID_JOB_FIELDS.title);
 });
+
+test('the id of a closed company’s job cannot be reused to read its Posting', async () => {
+  const formerOwner = await createTestCompany(environment);
+  const path = `/jobs/${(await publishTestJob(formerOwner)).id}`;
+  await formerOwner.api.delete('/company');
+  expect(await getOutcome(owner, 'PUT', path, VALID_JOB_FIELDS)).toBe('404 not_found');
+  expect(await getOutcome(owner, 'GET', `${path}/results`)).toBe('404 not_found');
+});

@@ -9,7 +9,7 @@ import { waitForIdleTasks } from './wait';
 export const PREMIUM_BOARD = { id: 'apron-ladle', name: 'Apron & Ladle', price: 1500 };
 /** Rejects every ad in a billing environment. */
 export const REJECTING_BOARD = { id: 'shiftlark', name: 'Shiftlark', price: 2500 };
-export const STANDARD_BOARD_IDS = ['alderway-careers', 'alderway-jobs'];
+const STANDARD_BOARD_IDS = ['alderway-careers', 'alderway-jobs'];
 
 /** Starts an environment with a frozen clock and a four-board catalog, which `boardCatalog` lets a test change. */
 export async function startBillingEnvironment(dependencies = {}) {

@@ -5,7 +5,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Context } from '../../context';
 import { lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
-import { createNotFoundError, HttpError } from '../../http/http-error';
+import { getUserContact } from '../../database/user-rows';
+import { HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import { hashCode } from '../../secrets';
 import { getCompany } from './company-queries';
@@ -46,17 +47,9 @@ async function getValidInvite({ database, settings, clock }: Context, email: str
   return invite;
 }
 
-function getUserIdentity({ database }: Context, userId: string) {
-  return database
-    .selectFrom('users')
-    .select(['name', 'email'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
-}
-
 /** Uses one attempt, whether or not `code` is valid. */
 async function getInvitingCompanyId(context: Context, userId: string, code: string): Promise<string> {
-  const { email } = await getUserIdentity(context, userId);
+  const { email } = await getUserContact(context, userId);
   await enforceRateLimit(context, ATTEMPT_LIMIT, email);
   return (await getValidInvite(context, email, code)).companyId;
 }
@@ -64,7 +57,7 @@ async function getInvitingCompanyId(context: Context, userId: string, code: stri
 /** Describes the inviting company without using up the code. */
 export async function previewInvite(context: Context, userId: string, code: string): Promise<InvitePreview> {
   const company = await getCompany(context, await getInvitingCompanyId(context, userId, code));
-  const owner = await getUserIdentity(context, company.ownerId);
+  const owner = await getUserContact(context, company.ownerId);
   return {
     companyName: company.name,
     location: formatCompanyLocation(company),

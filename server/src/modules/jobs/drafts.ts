@@ -4,7 +4,7 @@ import { createDefaultJobFields, type JobFields, type SaveDraftRequest } from '@
 import { parseLocation } from '@hirebell/contracts/location';
 
 import type { Context } from '../../context';
-import { lockCompanyRow } from '../../database/tenant-rows';
+import { isDeletedDraft, lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { generateCode } from '../../secrets';
@@ -50,14 +50,16 @@ async function lockDraftRows(transaction: Context, companyId: string, jobId: str
   return { company, job };
 }
 
-async function assertNotDeleted({ database }: Context, companyId: string, jobId: string): Promise<void> {
-  const tombstone = await database
-    .selectFrom('deleted_drafts')
-    .select('jobId')
-    .where('companyId', '=', companyId)
+async function assertUnusedJobId(context: Context, companyId: string, jobId: string): Promise<void> {
+  if (await isDeletedDraft(context, companyId, jobId))
+    throw new HttpError(410, 'job_deleted', `jobId ${jobId} was deleted`);
+  // A Posting outlives its job and company, and a new job with the same id would inherit it.
+  const posting = await context.database
+    .selectFrom('postings')
+    .select('id')
     .where('jobId', '=', jobId)
     .executeTakeFirst();
-  if (tombstone) throw new HttpError(410, 'job_deleted', `jobId ${jobId} was deleted`);
+  if (posting) throw createNotFoundError('Job', jobId);
 }
 
 /** Creates the draft or updates the given fields. Repeating a `mutationId` changes nothing. */
@@ -78,7 +80,7 @@ export function saveDraft(
     };
 
     if (!job) {
-      await assertNotDeleted(transaction, companyId, jobId);
+      await assertUnusedJobId(transaction, companyId, jobId);
       await insertDraft(transaction, { id: jobId, companyId }, fields);
       await recordMutation(transaction, jobId, mutationId);
       return;

@@ -1,8 +1,10 @@
 import { publishableJobSchema } from '@hirebell/contracts/jobs';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../context';
 import { getJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
+import { getUserContact } from '../../database/user-rows';
 import { parseInput } from '../../http/http-error';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { MemberActor } from '../../http/sessions';
@@ -11,7 +13,11 @@ import { notifyOwner } from '../notifications/recipients';
 import { assertDraftStatus } from './job-mutations';
 import { parseJobFields } from './job-rows';
 
-const NOTIFICATION_LIMIT: RateLimit = { name: 'publish-request', maxCount: 1, windowMs: 3_600_000 };
+const NOTIFICATION_LIMIT: RateLimit = {
+  name: 'publish_requests_per_job_and_user',
+  maxCount: 1,
+  windowMs: millisecondsInHour,
+};
 
 /** Asks the owner to publish a complete draft. A repeat within the limit's window succeeds and sends nothing. */
 export function requestPublication(context: Context, { companyId, userId }: MemberActor, jobId: string): Promise<void> {
@@ -21,11 +27,7 @@ export function requestPublication(context: Context, { companyId, userId }: Memb
     parseInput(publishableJobSchema, parseJobFields(job));
     if (!(await consumeRateLimit(transaction, NOTIFICATION_LIMIT, `${jobId} ${userId}`))) return;
 
-    const { name } = await transaction.database
-      .selectFrom('users')
-      .select('name')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
+    const { name } = await getUserContact(transaction, userId);
     const summary = `${name} asked you to publish “${job.title}”`;
     await notifyOwner(transaction, companyId, {
       push: { type: 'publish_request', jobId, title: 'A job ad is ready', body: `${summary}.` },

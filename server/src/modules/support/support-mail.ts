@@ -4,6 +4,7 @@ import { SUPPORT_TOPIC_LABELS, type SupportRequest } from '@hirebell/contracts/s
 
 import type { Context } from '../../context';
 import type { TableRow } from '../../database/schema';
+import { getUserContact } from '../../database/user-rows';
 import { getJobPageUrl } from '../../urls';
 import { enqueueNoticeMail } from '../notifications/mail';
 
@@ -23,12 +24,8 @@ export async function enqueueSupportMails(
   context: Context,
   { request, userId, company, job }: SupportMailSource,
 ): Promise<void> {
-  const { database, settings, clock } = context;
-  const user = await database
-    .selectFrom('users')
-    .select(['name', 'email', 'phone'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { settings, clock } = context;
+  const user = await getUserContact(context, userId);
   const topicLabel = request.topic && SUPPORT_TOPIC_LABELS[request.topic];
 
   await enqueueNoticeMail(context, {

@@ -1,0 +1,10 @@
+import type { Context } from '../context';
+import { createNotFoundError } from '../http/http-error';
+
+export function getUserContact({ database }: Context, userId: string) {
+  return database
+    .selectFrom('users')
+    .select(['name', 'email', 'phone'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+}
