@@ -133,6 +133,8 @@ export const bulkChangeStageSchema = changeStageSchema.extend({
 });
 export type BulkChangeStageRequest = z.output<typeof bulkChangeStageSchema>;
 
+export const markAllReadSchema = z.object({ appliedUntil: z.iso.datetime() });
+
 export const rateApplicantSchema = z.object({ stars: z.int().min(1).max(MAX_STARS) });
 
 export const createNoteSchema = z.object({

@@ -21,13 +21,14 @@ export function sortDistributions(distributions: BoardDistribution[]): BoardDist
   );
 }
 
-/** Formats as "Live on 118 of 121 boards". */
+/** Formats as "Live on 118 of 121 boards". A board that is receiving an edit still shows the ad, so it counts. */
 export function formatDistributionSummary(distributions: BoardDistribution[]): string {
   const { live, removed } = countDistributions(distributions);
+  const updatingCount = distributions.filter(({ status, hasBeenLive }) => status === 'pending' && hasBeenLive).length;
   const boardCount = formatCount(distributions.length, 'board');
   return removed > 0 && removed === distributions.length
     ? `Removed from ${boardCount}`
-    : `Live on ${formatInteger(live)} of ${boardCount}`;
+    : `Live on ${formatInteger(live + updatingCount)} of ${boardCount}`;
 }
 
 /** Returns what a board's status means for the owner, or null when the status says it all. */

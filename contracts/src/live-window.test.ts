@@ -36,6 +36,7 @@ test('sortDistributions puts problems first, then premium boards, then names', (
     'Zed',
   ]);
   expect(formatDistributionSummary(distributions)).toBe('Live on 3 of 5 boards');
+  expect(formatDistributionSummary([{ status: 'pending', hasBeenLive: true }])).toBe('Live on 1 of 1 board');
   expect(formatDistributionSummary([{ status: 'removed' }])).toBe('Removed from 1 board');
 });
 

@@ -154,6 +154,29 @@ describe('stages and read marks', () => {
   });
 });
 
+test('marking all as read leaves later applicants and other members unread', async () => {
+  const otherJob = await createTestDraft(owner);
+  const jobId = otherJob.id;
+  const readPath = `/jobs/${jobId}/applicants/read`;
+  const earlierApplicants = await Promise.all([1, 2, 3].map(() => createTestApplicant(environment, otherJob)));
+  const appliedUntil = environment.clock.now().toISOString();
+  environment.clock.advanceTime(60_000);
+  const laterApplicant = await createTestApplicant(environment, otherJob);
+
+  await Promise.all([
+    owner.api.put(readPath, { appliedUntil }),
+    owner.api.put(readPath, { appliedUntil }),
+    owner.api.put(`/applicants/${earlierApplicants[0].id}/read`),
+  ]);
+
+  expect((await owner.api.get(`/jobs/${jobId}/applicants?unread=true`)).items).toMatchObject([
+    { id: laterApplicant.id },
+  ]);
+  expect((await owner.api.get(`/jobs/${jobId}`)).newApplicantCount).toBe(1);
+  expect((await member.api.get(`/jobs/${jobId}`)).newApplicantCount).toBe(4);
+  expect(await getStatus(owner, 'PUT', readPath, { appliedUntil: 'yesterday' })).toBe(400);
+});
+
 describe('a walk-in', () => {
   const path = `/jobs/${job.id}/applicants`;
 

@@ -104,6 +104,7 @@ export const ROUTES_BY_AUDIENCE = {
     'GET /jobs/:id/applicants/counts': job,
     'GET /jobs/:id/waiting-applicants': { ...job, query: (tenant) => `?hiredApplicantId=${tenant.applicant.id}` },
     'POST /jobs/:id/applicants': { ...job, body: () => ({ name: 'Ada Brook', email: 'ada@example.com' }) },
+    'PUT /jobs/:id/applicants/read': { ...job, body: () => ({ appliedUntil: new Date().toISOString() }) },
     'PATCH /jobs/:id/applicants': {
       ...job,
       body: (tenant) => ({ stage: 'offer', applicantIds: [tenant.applicant.id] }),

@@ -119,10 +119,10 @@ test('the fix for a question about past pay removes only that question', () => {
 describe('pay', () => {
   test.each([
     ['Denver', '2027-03-01', /^Colorado requires pay in job ads\.$/],
-    ['Austin, TX', '2027-03-01', /^Many candidates/],
+    ['Austin, TX', '2027-03-01', /^Many job seekers/],
     ['brooklyn ny', '2027-03-01', /^New York .* 4 or more/],
-    ['Perth, WA, Australia', '2027-03-01', /^Many candidates/],
-    ['Dover, DE', '2027-09-25', /^Many candidates/],
+    ['Perth, WA, Australia', '2027-03-01', /^Many job seekers/],
+    ['Dover, DE', '2027-09-25', /^Many job seekers/],
     ['Dover, DE', '2027-09-26', /^Delaware .* 26 or more/],
   ])('missing pay in %s on %s', (location, date, expectedReason) => {
     expect(lintAd({ location, payMin: null }, { now: new Date(date) })).toMatchObject([

@@ -39,7 +39,7 @@ export function lintPay(ad: JobContent, locality: Locality, now: Date): AdFindin
   if (amount === null) {
     const lawText = describePayLaw(locality, now);
     const summary = lawText ? 'Add the pay: the law may require it' : 'Add the pay';
-    const reason = lawText ?? 'Many candidates filter by pay and never see an ad without it.';
+    const reason = lawText ?? 'Many job seekers filter by pay and never see an ad without it.';
     return [{ ruleId: 'missing_pay', field: 'payMin', summary, reason }];
   }
 
@@ -51,7 +51,7 @@ export function lintPay(ad: JobContent, locality: Locality, now: Date): AdFindin
       ruleId: 'implausible_period',
       field: 'payPeriod',
       summary: 'Check the pay period',
-      reason: `Candidates will read “${formatPayRange(ad)}”, and pay can’t be changed after you publish.`,
+      reason: `Job seekers will read “${formatPayRange(ad)}”, and pay can’t be changed after you publish.`,
       fix: { label: `Change to per ${payPeriod}`, changes: { payPeriod } },
     },
   ];

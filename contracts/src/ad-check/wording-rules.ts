@@ -94,13 +94,13 @@ const WORDING_RULES: WordingRule[] = [
     ruleId: 'pay_history',
     pattern:
       /\b(?:(?:salary|pay|wage) history|your (?:current|previous|last|past|most recent) (?:salary|pay|wages?|hourly rate)|(?:how much|what) (?:did you|do you currently) (?:earn|get paid)|how much (?:did you|do you currently) make)\b/gi,
-    reason: 'Many states and cities forbid asking candidates about their past pay.',
+    reason: 'Many states and cities forbid asking applicants about their past pay.',
   },
   {
     ruleId: 'candidate_fee',
     pattern:
       /\b(?:application|registration|training|start-?up|uniform|background check) (?:fees?|deposit)\b(?<!\b(?:no|never|not|without|we (?:pay|cover|reimburse)|collect|process)\b[^.\n]{0,60})(?! (?:is |are )?(?:paid|covered|waived|reimbursed))/gi,
-    reason: 'Boards remove ads that ask candidates to pay anything.',
+    reason: 'Boards remove ads that ask applicants to pay anything.',
   },
 ];
 

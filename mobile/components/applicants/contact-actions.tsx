@@ -19,7 +19,7 @@ export function ContactActions({ applicant, detail }: { applicant: ApplicantSumm
 
   async function callApplicant(number: string): Promise<void> {
     if (!(await openDialer(number)))
-      showToast(`Can’t call from here. The number is ${detail?.formattedPhone}`, CONTACT_TOAST_MS);
+      showToast(`Can’t call from here.\nThe number is ${detail?.formattedPhone}`, CONTACT_TOAST_MS);
   }
 
   async function emailApplicant(): Promise<void> {

@@ -4,19 +4,27 @@ import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppIconButton } from '@/components/ui/app-icon-button';
-import { CheckSquareIcon, DotsThreeIcon, ExportIcon, UserPlusIcon } from '@/components/ui/icons';
+import { ChecksIcon, CheckSquareIcon, DotsThreeIcon, ExportIcon, UserPlusIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/toast';
 import { exportApplicants } from '@/lib/api/applicants';
 import { getErrorText } from '@/lib/api/error-text';
+import { markAllApplicantsRead } from '@/lib/applicants/queued-changes';
 
 interface ApplicantListMenuProps {
   jobId: string;
   jobTitle: string;
   hasApplicants: boolean;
+  unreadCount?: number;
   onSelect(): void;
 }
 
-export function ApplicantListMenu({ jobId, jobTitle, hasApplicants, onSelect }: ApplicantListMenuProps) {
+export function ApplicantListMenu({
+  jobId,
+  jobTitle,
+  hasApplicants,
+  unreadCount = 0,
+  onSelect,
+}: ApplicantListMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const exportMutation = useMutation({
     mutationFn: () => exportApplicants(jobId, jobTitle),
@@ -42,6 +50,12 @@ export function ApplicantListMenu({ jobId, jobTitle, hasApplicants, onSelect }: 
             label: 'Select applicants',
             description: 'Change the stage of several, or message them',
             onPress: onSelect,
+          },
+          unreadCount > 0 && {
+            icon: ChecksIcon,
+            label: 'Mark all as read',
+            description: 'Just for you, not for your team',
+            onPress: () => void markAllApplicantsRead(jobId, unreadCount),
           },
           {
             icon: UserPlusIcon,

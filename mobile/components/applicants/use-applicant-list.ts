@@ -13,7 +13,7 @@ import { useLoadedApplicants } from './use-loaded-applicants';
 /** Returns a job's applicants and counts with queued changes applied. Offline, it filters the cached applicants. */
 export function useApplicantList(jobId: string, criteria: ApplicantCriteria) {
   const isOnline = useIsOnline();
-  const { applyToApplicant, applyToCounts } = useQueuedApplicantChanges();
+  const { applyToApplicant, applyToCounts } = useQueuedApplicantChanges(jobId);
   const countsQuery = useScreenQuery(createApplicantCountsQuery(jobId));
   const query = useScreenInfiniteQuery({
     ...createApplicantListQuery(jobId, criteria),
@@ -22,7 +22,7 @@ export function useApplicantList(jobId: string, criteria: ApplicantCriteria) {
     refetchInterval: ({ state }) => POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
   });
   const loadedApplicants = useLoadedApplicants(jobId, criteria, query.data);
-  const counts = countsQuery.data && applyToCounts(jobId, countsQuery.data);
+  const counts = countsQuery.data && applyToCounts(countsQuery.data);
 
   return {
     query,

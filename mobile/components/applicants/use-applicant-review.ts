@@ -48,11 +48,11 @@ function useSurroundingApplicants(applicantId: string, jobId: string, criteria: 
  * opens at once, and stages and ratings also work offline for an applicant who was never opened.
  */
 export function useApplicantReview(applicantId: string, listJobId: string | undefined, criteria: ApplicantCriteria) {
-  const { applyToApplicant } = useQueuedApplicantChanges();
   const query = useScreenQuery({ ...createApplicantQuery(applicantId), refetchInterval: POLL_INTERVAL_MS });
   const isDeleted = hasErrorCode(query.error, 'not_found');
   const detail = isDeleted ? undefined : query.data;
   const jobId = detail?.jobId ?? listJobId ?? '';
+  const { applyToApplicant } = useQueuedApplicantChanges(jobId);
   const { previous, current, next } = useSurroundingApplicants(applicantId, jobId, criteria);
   const summary: ApplicantSummary | undefined = isDeleted ? undefined : (detail ?? current);
 

@@ -1,7 +1,7 @@
 import { PREMIUM_DEADLINE_HOURS, TRIAL_DAYS, type CheckoutQuote } from '@hirebell/contracts/billing';
 import { formatDateTime } from '@hirebell/contracts/dates';
 import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
-import { formatMoney } from '@hirebell/contracts/money';
+import { formatCompactMoney, formatMoney } from '@hirebell/contracts/money';
 import { formatLineItemAmount } from '@hirebell/contracts/receipts';
 import { formatCount } from '@hirebell/contracts/text';
 import { Divider } from 'react-native-paper';
@@ -54,7 +54,7 @@ export function OrderSummary({ quote, timeZone }: QuoteProps) {
         <Notice
           tone="success"
           icon={GiftIcon}
-          text={`${trialText} This ad still runs its full ${LIVE_WINDOW_DAYS} days.`}
+          text={`${trialText} After that, a standard post is ${formatCompactMoney(quote.basePrice, quote.currency)}. This ad still runs its full ${LIVE_WINDOW_DAYS} days.`}
         />
       )}
     </SurfaceCard>
@@ -78,7 +78,7 @@ export function OrderTerms({ quote, timeZone }: QuoteProps) {
       <OrderTerm icon={CalendarBlankIcon} text={`Ends ${formatDateTime(quote.expiresAt, timeZone)}. Nothing renews.`} />
       <OrderTerm
         icon={LockSimpleIcon}
-        text="Location, job type, pay, questions and boards lock. You can always edit the title and description."
+        text="Once you confirm, the location, employment type, pay, questions and boards are locked. You can always edit the title and description."
       />
       {quote.premiumAmount > 0 && (
         <OrderTerm

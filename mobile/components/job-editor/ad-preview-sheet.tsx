@@ -53,7 +53,7 @@ function AdPreview({ ad }: { ad: JobContent }) {
       <Column gap="xs">
         <AppText variant="cardTitle">Apply for this job</AppText>
         <AppText color="onSurfaceVariant">
-          Candidates give their name and email, and can add a phone number, résumé and cover letter.
+          Applicants give their name and email, and can add a phone number, résumé and cover letter.
         </AppText>
       </Column>
       {ad.screeningQuestions.map((question) => (

@@ -65,7 +65,7 @@ export function EditNotice({ job, state, hasEarlierChanges, flushChanges, onComp
       <Notice
         tone="info"
         title="Your changes aren’t in the published ad"
-        text="We kept what you typed. Candidates see it once you save."
+        text="We kept what you typed. Job seekers see it once you save."
       >
         {discardButton}
       </Notice>

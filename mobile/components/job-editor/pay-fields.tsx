@@ -40,7 +40,7 @@ export function PayFields({ control, currency }: { control: JobFormControl; curr
       </Row>
       <SelectField
         label="Pay period"
-        helperText={payText ? `Candidates see “${payText}”.` : 'Pay is optional. Enter one amount or a range.'}
+        helperText={payText ? `Job seekers see “${payText}”.` : 'Pay is optional. Enter one amount or a range.'}
         options={PERIOD_OPTIONS}
         value={payPeriod}
         onChange={onChange}

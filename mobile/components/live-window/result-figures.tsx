@@ -16,7 +16,7 @@ export function ResultFigures({ results }: { results: JobResults | undefined }) 
   const figures = [
     { label: 'Page views', value: results && formatInteger(results.pageViewCount) },
     { label: 'Applicants', value: results && formatInteger(results.applicantCount) },
-    { label: 'Per applicant', value: results && formatCostPerApplicant(results) },
+    { label: 'Cost per applicant', value: results && formatCostPerApplicant(results) },
   ];
   return (
     <Row wrap align="flex-start">

@@ -7,6 +7,7 @@ import {
 import type { Job } from '@hirebell/contracts/jobs';
 import { formatCount, formatInteger } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -54,7 +55,7 @@ export function BoardsSummaryCard({ job: { id, status, distributions } }: { job:
         tone={status === 'live' ? 'success' : 'neutral'}
         title={formatDistributionSummary(distributions)}
       />
-      {presentStatuses.length > 1 && (
+      {(presentStatuses.length > 1 || counts.pending > 0) && (
         <Row wrap>
           {presentStatuses.map((boardStatus) => {
             const { label, tone } = DISTRIBUTION_APPEARANCE[boardStatus];
@@ -74,8 +75,17 @@ export function BoardsSummaryCard({ job: { id, status, distributions } }: { job:
   );
 }
 
-export function ResultsSummaryCard({ jobId }: { jobId: string }) {
-  const { data: results } = useScreenQuery({ ...createResultsQuery(jobId), refetchInterval: POLL_INTERVAL_MS });
+export function ResultsSummaryCard({ job: { id: jobId, applicantCount } }: { job: Job }) {
+  const { data: results, refetch } = useScreenQuery({
+    ...createResultsQuery(jobId),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  // The job and its results are polled separately, and this screen shows the applicant count of both.
+  const isOutdated = results !== undefined && results.applicantCount !== applicantCount;
+  useEffect(() => {
+    if (isOutdated) void refetch();
+  }, [isOutdated, refetch]);
+
   return (
     <SurfaceCard style={styles.card} onPress={() => router.push(`/jobs/${jobId}/results`)}>
       <CardTitleRow icon={ChartBarIcon} tone="info" title="Results" />

@@ -17,6 +17,7 @@ import { useJob } from '@/hooks/use-job';
 import { stageWrite } from '@/lib/api/applicant-writes';
 import { getErrorText } from '@/lib/api/error-text';
 import { createWaitingApplicantsQuery } from '@/lib/api/messages';
+import { markAllApplicantsRead, useQueuedReadCount } from '@/lib/applicants/queued-changes';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite, listQueuedWrites } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
@@ -57,6 +58,7 @@ function listQueuedDecisions(): string[] {
 
 function DeclineOthersRow({ jobId, applicant }: HireProps) {
   const isOnline = useIsOnline();
+  const unreadCount = (useJob(jobId).job?.newApplicantCount ?? 0) - useQueuedReadCount(jobId);
   const { data, error, refetch } = useQuery(createWaitingApplicantsQuery(jobId, applicant.id));
   // The sheet keeps the list that it opened with, so that a refetch cannot add someone after the review.
   const [sheet, setSheet] = useState({ visible: false, applicants: [] as Recipient[] });
@@ -69,6 +71,8 @@ function DeclineOthersRow({ jobId, applicant }: HireProps) {
   async function rejectRecipients(recipients: Recipient[]): Promise<void> {
     const applicantIds = recipients.map(({ id }) => id);
     await enqueueWrite(stageWrite, { jobId, applicantIds, stage: 'rejected' });
+    // The round is over, so unopened applicants would only leave a badge behind.
+    await markAllApplicantsRead(jobId, Math.max(unreadCount, 0));
     setDeclinedIds([...declinedIds, ...applicantIds]);
   }
 

@@ -80,6 +80,10 @@ export const ratingWrite = defineWrite({
   describeFailure: ({ applicantName }) => ({ title: `Your rating of ${applicantName}` }),
 });
 
+function invalidateUnreadCounts(jobId: string): void {
+  invalidateCachedQueries(createApplicantCountsQuery(jobId).queryKey, cacheKeys.unreadCounts, cacheKeys.jobs);
+}
+
 export const applicantReadWrite = defineWrite({
   type: 'applicant.read',
   payloadSchema: z.object({ jobId: z.string(), applicantId: z.string(), applicantName: z.string() }),
@@ -88,9 +92,29 @@ export const applicantReadWrite = defineWrite({
   async send({ jobId, applicantId }) {
     await sendRequest({ method: 'PUT', url: `/applicants/${applicantId}/read` });
     await updateCachedApplicants(jobId, [applicantId], () => ({ unread: false }));
-    invalidateCachedQueries(createApplicantCountsQuery(jobId).queryKey, cacheKeys.unreadCounts, cacheKeys.jobs);
+    invalidateUnreadCounts(jobId);
   },
   describeFailure: ({ applicantName }) => ({ title: `Mark ${applicantName} as read` }),
+});
+
+export const allApplicantsReadWrite = defineWrite({
+  type: 'applicant.read_all',
+  payloadSchema: z.object({
+    jobId: z.string(),
+    appliedUntil: z.string(),
+    /** Keeps the badges right while the write is queued. */
+    unreadCount: z.number(),
+  }),
+  getOrderingKey: ({ jobId }) => `applicants-read:${jobId}`,
+  mergePayloads: (_previous, next) => next,
+  async send({ jobId, appliedUntil }) {
+    await sendRequest({ method: 'PUT', url: `/jobs/${jobId}/applicants/read`, data: { appliedUntil } });
+    await updateCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId), (items) =>
+      items.map((item) => (item.appliedAt <= appliedUntil ? { ...item, unread: false } : item)),
+    );
+    invalidateUnreadCounts(jobId);
+  },
+  describeFailure: () => ({ title: 'Mark all applicants as read' }),
 });
 
 const notePayloadSchema = z.object({ applicantId: z.string(), applicantName: z.string(), noteId: z.string() });
@@ -126,6 +150,7 @@ export const applicantWrites: WriteDefinition[] = [
   stageWrite,
   ratingWrite,
   applicantReadWrite,
+  allApplicantsReadWrite,
   noteWrite,
   noteDeletionWrite,
 ];

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { TrialStrip } from '@/components/billing/trial-strip';
+import { ClosedUnreadRow } from '@/components/jobs/closed-unread-row';
 import { JobListEmptyState } from '@/components/jobs/job-list-empty-state';
 import { JobListItem } from '@/components/jobs/job-list-item';
 import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
@@ -47,6 +48,7 @@ export default function JobsRoute() {
   const notices = (
     <>
       <TrialStrip />
+      {tab === 'active' && <ClosedUnreadRow style={styles.notice} />}
       {failedJobs.map((job) => (
         <View key={job.id} style={styles.notice}>
           <UnsavedEditNotice job={job} />

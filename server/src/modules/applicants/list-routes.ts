@@ -3,6 +3,7 @@ import {
   applicantListQuerySchema,
   applicantPageSchema,
   bulkChangeStageSchema,
+  markAllReadSchema,
   MAX_RESUME_BYTES,
 } from '@hirebell/contracts/applicants';
 import { applicationReceiptSchema, walkInSchema } from '@hirebell/contracts/applications';
@@ -17,6 +18,7 @@ import type { HttpApp } from '../../server-module';
 import { getApplicantCounts } from './applicant-counts';
 import { listApplicants } from './applicant-list';
 import { createApplicantCsvStream } from './csv-export';
+import { markAllApplicantsRead } from './read-marks';
 import { changeStage } from './stages';
 import { addWalkIn } from './walk-ins';
 
@@ -57,6 +59,15 @@ export function registerListRoutes(app: HttpApp, context: Context): void {
       schema: { params, body: walkInSchema, response: { 200: applicationReceiptSchema } },
     },
     (request) => addWalkIn(context, getMember(request), request.params.id, request.body),
+  );
+
+  app.put(
+    '/jobs/:id/applicants/read',
+    { config, schema: { params, body: markAllReadSchema } },
+    async (request, reply) => {
+      await markAllApplicantsRead(context, getMember(request), request.params.id, new Date(request.body.appliedUntil));
+      return reply.code(204).send();
+    },
   );
 
   app.patch(

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { TableRow } from '../../database/schema';
+import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
 import { getApplicantJobId } from './applicant-rows';
@@ -23,18 +24,27 @@ export async function insertUnreadMarks(
     ON DUPLICATE KEY UPDATE unreadCount = unreadCount + VALUES(unreadCount)`.execute(database);
 }
 
+async function decrementUnreadCount(
+  database: Database,
+  userId: string,
+  jobId: string,
+  markCount: bigint,
+): Promise<void> {
+  if (markCount === 0n) return;
+  await database
+    .updateTable('unread_applicant_counts')
+    .set((eb) => ({ unreadCount: eb('unreadCount', '-', Number(markCount)) }))
+    .where(({ and }) => and({ userId, jobId }))
+    .execute();
+}
+
 /** `database` must be a transaction. Does nothing when the mark is already gone. */
 export async function deleteUnreadMark(database: Database, mark: TableRow<'unread_applicants'>): Promise<void> {
   const { numDeletedRows } = await database
     .deleteFrom('unread_applicants')
     .where(({ and }) => and(mark))
     .executeTakeFirst();
-  if (numDeletedRows === 0n) return;
-  await database
-    .updateTable('unread_applicant_counts')
-    .set((eb) => ({ unreadCount: eb('unreadCount', '-', 1) }))
-    .where(({ and }) => and({ userId: mark.userId, jobId: mark.jobId }))
-    .execute();
+  await decrementUnreadCount(database, mark.userId, mark.jobId, numDeletedRows);
 }
 
 export async function markApplicantRead(
@@ -44,4 +54,31 @@ export async function markApplicantRead(
 ): Promise<void> {
   const jobId = await getApplicantJobId(context, companyId, applicantId);
   await runTransaction(context, ({ database }) => deleteUnreadMark(database, { userId, jobId, applicantId }));
+}
+
+/** Applicants who arrived after `appliedUntil` stay unread, because the request may have been queued offline. */
+export function markAllApplicantsRead(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  jobId: string,
+  appliedUntil: Date,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    await lockJobRow(transaction, companyId, jobId);
+    // A subquery of the DELETE would lock the applicants' rows.
+    const laterApplicants = await database
+      .selectFrom('applicants')
+      .select('id')
+      .where('jobId', '=', jobId)
+      .where('appliedAt', '>', appliedUntil)
+      .execute();
+    const laterIds = laterApplicants.map(({ id }) => id);
+    const { numDeletedRows } = await database
+      .deleteFrom('unread_applicants')
+      .where(({ and }) => and({ userId, jobId }))
+      .$if(laterIds.length > 0, (query) => query.where('applicantId', 'not in', laterIds))
+      .executeTakeFirst();
+    await decrementUnreadCount(database, userId, jobId, numDeletedRows);
+  });
 }

@@ -84,7 +84,12 @@ export default function ApplicantListRoute() {
   ) : (
     <>
       <RefreshButton {...refresh} />
-      <ApplicantListMenu {...{ jobId, hasApplicants }} jobTitle={job?.title ?? 'Job'} onSelect={selection.selectNone} />
+      <ApplicantListMenu
+        {...{ jobId, hasApplicants }}
+        jobTitle={job?.title ?? 'Job'}
+        unreadCount={list.counts?.unread}
+        onSelect={selection.selectNone}
+      />
     </>
   );
 

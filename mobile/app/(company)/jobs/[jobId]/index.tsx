@@ -54,7 +54,7 @@ export default function JobDetailRoute() {
             <LiveWindowCard job={job} onShare={() => setVisibleSheet('share')} />
             <ApplicantsSummaryCard job={job} />
             <BoardsSummaryCard job={job} />
-            <ResultsSummaryCard jobId={jobId} />
+            <ResultsSummaryCard job={job} />
             <RoundLinks job={job} />
           </Column>
         )}
