@@ -21,6 +21,10 @@ const config: ExpoConfig = {
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : undefined,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The share sheet offers "Save Image" for a downloaded photo, and iOS ends an app that saves one without this text.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Hirebell saves a résumé photo to your library when you ask it to.',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -49,7 +53,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    // The app is in English only, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: ACCENT_COLOR }],

@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { SCREENS } from '../support/screen-catalog';
 import { createScreenData } from '../support/screen-data';
+import { listAxeViolations } from './support/accessibility';
 import { expect, getButton, getVisibleText, openSession, test } from './support/fixtures';
 
 let screenData;
@@ -25,13 +24,7 @@ function listOverflowingText(page) {
 async function expectAccessiblePage(page) {
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(async () => {
-      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-      await Promise.allSettled(
-        document.getAnimations().flatMap((animation) => (animation instanceof CSSTransition ? animation.finished : [])),
-      );
-    });
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const violations = await listAxeViolations(page, { allRules: true });
     const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(
       seriousViolations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { createTestApplicant } from '../support/applicant-factories';
 import { createPdf } from '../support/document-fixtures';
 import { createTestCompany, createTestDraft, publishTestJob } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
+import { expectNoAxeViolations } from './support/accessibility';
 import { chooseOption, createJobWithApplicants, expectListedNames, getApplicantRow } from './support/applicant-actions';
 import {
   disconnectBackend,
@@ -50,7 +49,7 @@ test('Acceptance check 10: a teammate sees the note and the average, but not the
   await expect(getVisibleText(page, /^5\.0$/)).toBeVisible();
   await expect(getVisibleText(page, '(1 rating)')).toBeVisible();
   await expect(page.getByRole('radio', { checked: false })).toHaveCount(5);
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
 
   await page.getByRole('radio', { name: '2 stars' }).click();
   await expect(getVisibleText(page, /^3\.5$/)).toBeVisible();

@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { sendBoardApplicant } from '../../dev/applicants/board-applicants';
 import { createPdf } from '../support/document-fixtures';
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { insertSyntheticApplicants } from '../support/synthetic-applicants';
 import { createTestMember } from '../support/team-factories';
 import { waitForMail, waitUntil } from '../support/wait';
+import { expectNoAxeViolations } from './support/accessibility';
 import { chooseOption, createJobWithApplicants, expectListedNames, getApplicantRow } from './support/applicant-actions';
 import { disconnectBackend, expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
 
@@ -62,7 +61,7 @@ test('Acceptance check 9: rating ≥ 4 sorted by newest shows only matches, in d
 
   await page.reload();
   await expectListedNames(page, ['Finn', 'Cleo', 'Ada']);
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
 });
 
 for (const connection of ['online', 'offline']) {

@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { createTestApplicant } from '../support/applicant-factories';
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { listReceivedLines, listThread } from '../support/message-factories';
 import { createTestMember } from '../support/team-factories';
+import { expectNoAxeViolations } from './support/accessibility';
 import {
   disconnectBackend,
   expect,
@@ -51,8 +50,7 @@ test('selected applicants each get a reviewed message, also when it is written o
   await getButton(page, 'Review').click();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Ben Ortiz' }).click();
   await expect(page.getByRole('dialog')).toContainText("Hi D'Andre,");
-  const axe = new AxeBuilder({ page }).include('[role=dialog]').withTags(['wcag2a']);
-  expect((await axe.analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page, { selector: '[role=dialog]' });
   await getButton(page, 'Send to 2 applicants').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 

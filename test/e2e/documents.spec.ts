@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
 import { ExternalHyperlink, ImageRun, Paragraph, TextRun } from 'docx';
 
 import { createTestApplicant } from '../support/applicant-factories';
 import { createDocx, createLegacyDoc, createPdf, createPhoto, editDocxParts } from '../support/document-fixtures';
 import { createTestCompany, createTestDraft } from '../support/factories';
+import { expectNoAxeViolations } from './support/accessibility';
 import { expect, getButton, getVisibleText, openApp, test, waitForPersistedText } from './support/fixtures';
 
 async function openResume(page, environment, fileName, content) {
@@ -45,11 +45,7 @@ test('a PDF opens in full screen, zooms, and reflows as text', async ({ page, en
 
   await textModeChip.click();
   await expect(viewer.getByRole('paragraph')).toHaveText(['Six years of latte art', 'References']);
-  const { violations } = await new AxeBuilder({ page })
-    .include('[role=dialog]')
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  expect(violations).toEqual([]);
+  await expectNoAxeViolations(page, { selector: '[role=dialog]' });
   await getButton(dialog, 'Close').click();
   await expect(dialog).toBeHidden();
 });

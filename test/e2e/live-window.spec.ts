@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { formatDateTime } from '@hirebell/contracts/dates';
 
 import { REJECTION_REASON } from '../../dev/boards/fake-boards';
@@ -14,6 +13,7 @@ import {
 import { createTestCompany, createTestDraft, publishTestJob, VALID_CARD } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
 import { waitForIdleTasks, waitForMail } from '../support/wait';
+import { expectNoAxeViolations } from './support/accessibility';
 import {
   disconnectBackend,
   expect,
@@ -39,11 +39,6 @@ async function createLiveJob(environment, fields) {
 
 function getBoardRow(page, boardName) {
   return page.getByRole('group', { name: boardName, exact: true });
-}
-
-async function assertAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
 }
 
 test('Acceptance check 6: an edited title updates, and each board goes from pending to live or failed', async ({
@@ -72,7 +67,7 @@ test('Acceptance check 6: an edited title updates, and each board goes from pend
   const rejectingRow = getBoardRow(page, 'Alderway Careers');
   for (const text of ['Failed', REJECTION_REASON, 'may still show your earlier text'])
     await expect(rejectingRow).toContainText(text);
-  await assertAccessible(page);
+  await expectNoAxeViolations(page);
   resetResponseModes(environment);
   await getButton(page, 'Retry Alderway Careers').click();
   await expect(page.getByRole('heading', { name: 'Live on 122 of 122 boards' })).toBeVisible();
@@ -88,7 +83,7 @@ test('Acceptance check 7: on day 30 the job is expired, its boards are removed a
   await expect(getVisibleText(page, '30 days left')).toBeVisible();
   await expect(getVisibleText(page, `Ends ${endTime}`)).toBeVisible();
   await expect(getButton(page, 'Repost')).toBeHidden();
-  await assertAccessible(page);
+  await expectNoAxeViolations(page);
 
   await environment.advanceClock(720);
   await expect(getVisibleText(page, /^Expired$/)).toBeVisible();
@@ -130,7 +125,7 @@ test('hiring again from the expiry email takes three taps', async ({ page, envir
   await expect(page.getByRole('img', { name: /^Applicants per day/ })).toBeVisible();
   await expect(getVisibleText(page, /^2 applicants, \$7.50 each$/)).toBeVisible();
   await expect(getVisibleText(page, /^\$5\.00$/)).toBeVisible();
-  await assertAccessible(page);
+  await expectNoAxeViolations(page);
 });
 
 test('the owner closes a job after a warning that there is no refund, and a member cannot', async ({

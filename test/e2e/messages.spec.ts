@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { createReplyHeaders, deliverInboundMail, replyToMail } from '../../dev/mail-reply';
 import { createTestApplicant } from '../support/applicant-factories';
 import {
@@ -11,6 +9,7 @@ import {
   sendTestMessage,
 } from '../support/message-factories';
 import { waitForMail } from '../support/wait';
+import { expectNoAxeViolations } from './support/accessibility';
 import {
   disconnectBackend,
   expect,
@@ -38,10 +37,6 @@ async function submitMessage(page, text) {
 
 function getMessageItem(page, text) {
   return page.getByRole('article').filter({ hasText: text });
-}
-
-async function expectNoAxeViolations(page) {
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
 }
 
 test('Acceptance check 11: an offline message is queued, is sent on reconnect, and gets its reply', async ({

@@ -1,14 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { createTestCompany, createTestDraft, publishTestJob, VALID_JOB_FIELDS } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
 import { waitForMail } from '../support/wait';
+import { expectNoAxeViolations } from './support/accessibility';
 import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
 import { listServerDrafts, openJobEditor, waitForQueuedText, waitForServerJob } from './support/job-editor';
-
-async function checkAccessibility(page) {
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
-}
 
 test('an owner with a saved card publishes an ad in 5 taps and no keystroke', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
@@ -41,7 +36,7 @@ test('step 1 filters and searches roles, and an untouched editor leaves no draft
   await getButton(page, 'Post a job').click();
   await page.getByRole('radio', { name: 'Trades' }).click();
   await expect(getButton(page, 'Barista')).toBeHidden();
-  await checkAccessibility(page);
+  await expectNoAxeViolations(page);
   await getButton(page, 'Plumber').click();
   await getButton(page, 'Preview').click();
   await getButton(page, 'Dismiss').click();
@@ -76,7 +71,7 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
     'Write the question, or remove it.',
     'Offer at least 2 different choices.',
   ]);
-  await checkAccessibility(page);
+  await expectNoAxeViolations(page);
 
   await getButton(page, 'Line Cook').click();
   await getField(page, 'Description').fill(
@@ -110,7 +105,7 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
   await expect(page.getByRole('status', { name: 'Running total' })).toContainText(
     `Total$${(premiumBoard.price / 100).toFixed(2)}`,
   );
-  await checkAccessibility(page);
+  await expectNoAxeViolations(page);
 
   await waitForServerJob(owner, page.url().split('/').at(-2), {
     title: 'Line Cook',
@@ -144,7 +139,7 @@ test('the ad check applies and undoes a fix, and never blocks', async ({ page, e
   await openJobEditor(page, owner, draft);
   await getButton(page, /^Ad check: 3 suggestions/).click();
   await expect(getVisibleText(page, 'Colorado requires pay in job ads.')).toBeVisible();
-  await checkAccessibility(page);
+  await expectNoAxeViolations(page);
   await getButton(page, 'Use “Head Barista”').click();
   await waitForServerJob(owner, draft.id, { title: 'Head Barista' });
   await getButton(page, 'Undo last fix').click();
@@ -163,7 +158,7 @@ test('a member copies a past job and asks the owner to publish it', async ({ pag
   await expect(getButton(page, /^Live/)).toContainText(
     /Morning Barista.*Denver, CO.*0 applicants.*Ends .*30 of 30 days left/,
   );
-  await checkAccessibility(page);
+  await expectNoAxeViolations(page);
   for (const name of ['Post', /^Morning Barista/, 'Next', 'Ask the owner to publish'])
     await getButton(page, name).click();
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { DESCRIPTION_LENGTH } from '@hirebell/contracts/jobs';
 import { resolvePackagePath } from '@hirebell/server/assets';
@@ -9,6 +8,7 @@ import { resolvePackagePath } from '@hirebell/server/assets';
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { createTestImage, uploadTestLogo } from '../support/logo-factories';
 import { startAdditionalBackend } from '../support/test-environment';
+import { expectNoAxeViolations } from './support/accessibility';
 import { getLaunchOptions } from './support/chromium';
 import { expect, getButton, getField, test } from './support/fixtures';
 import { TEST_API_HOST } from './support/web-app';
@@ -149,8 +149,7 @@ test('no page has an axe violation or overflows, in light and dark at phone and 
     ]) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize({ width, height: 800 });
-      const { violations } = await new AxeBuilder({ page }).options({ preload: false }).analyze();
-      expect(violations, page.url()).toEqual([]);
+      await expectNoAxeViolations(page, { allRules: true });
       expect(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBeLessThanOrEqual(width);
     }
   }

@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { createTestCompany, createTestDraft } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
 import { waitForMail } from '../support/wait';
+import { expectNoAxeViolations } from './support/accessibility';
+import { submitSignIn } from './support/account-actions';
 import {
   disconnectBackend,
   expect,
@@ -14,18 +14,6 @@ import {
   test,
   waitForPersistedText,
 } from './support/fixtures';
-
-async function expectAccessiblePage(page) {
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
-}
-
-async function submitSignIn(page, { email, password }) {
-  await getButton(page, 'Sign in').click();
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
-  await expect(page.getByRole('heading', { name: 'Jobs', exact: true })).toBeVisible();
-}
 
 /** Starts and ends on Settings. The backend must be disconnected. */
 async function queueSupportRequest(page, body) {
@@ -44,7 +32,7 @@ test('toggles and profile edits made offline survive a restart, then sync', asyn
   const owner = await createTestCompany(environment, { card: null });
   await openApp(page, owner, '/settings');
   await expect(getVisibleText(page, /^Hirebell \d+\.\d+\.\d+$/)).toBeVisible();
-  await expectAccessiblePage(page);
+  await expectNoAxeViolations(page);
   await disconnectBackend(page);
 
   const applicantSwitch = page.getByRole('switch', { name: 'New applicant' });
@@ -52,7 +40,7 @@ test('toggles and profile edits made offline survive a restart, then sync', asyn
   await getButton(page, 'Edit profile').click();
   await getField(page, 'Your name').fill('Maya O’Neil');
   await getField(page, 'Phone').fill('(303) 555-0142');
-  await expectAccessiblePage(page);
+  await expectNoAxeViolations(page);
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save profile').click();
@@ -78,7 +66,7 @@ test('a member changes the password, signs out and signs in with it', async ({ p
   await getField(page, 'New password').fill('a new password');
   await getButton(page, 'Save password').click();
   await expect(getVisibleText(page, 'That password isn’t right.')).toBeVisible();
-  await expectAccessiblePage(page);
+  await expectNoAxeViolations(page);
 
   await getField(page, 'Current password').fill(member.password);
   await getButton(page, 'Save password').click();
@@ -97,7 +85,7 @@ test('a support request has the linked job attached and shows its reference', as
   await expect(getButton(page, 'Job: Weekend Baker')).toBeVisible();
   await getButton(page, 'Send request').click();
   await expect(getVisibleText(page, 'Tell us what you’d like help with.')).toBeVisible();
-  await expectAccessiblePage(page);
+  await expectNoAxeViolations(page);
 
   await getField(page, 'How can we help?').fill('Is the title clear?');
   await page.reload();

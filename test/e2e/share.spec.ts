@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { renderFirstPdfPage } from '../support/pdf-page';
+import { expectNoAxeViolations } from './support/accessibility';
 import { expect, getButton, openApp, test } from './support/fixtures';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -43,5 +42,5 @@ test('the share sheet sends a shared link, copies the short link and downloads t
 
   await getButton(page, /^Share/).click();
   await expect(sheet).toBeVisible();
-  expect((await new AxeBuilder({ page }).include('[role="dialog"]').analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page, { selector: '[role=dialog]', allRules: true });
 });

@@ -3,12 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
+import * as Sharing from 'expo-sharing';
 
+import { downloadFile } from '@/lib/platform/download';
 import { endSession, startSession } from '@/lib/session/session';
 
 import { findButton, findText, renderApp, screenData } from './support/render-app';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 test('Call and Email hand off to the system, and a device without a dialer shows the number', async () => {
   const { id, phone, email, formattedPhone } = screenData.applicant;
@@ -31,4 +34,19 @@ test('the bearer token is stored only in the secure store, until the session end
 
   await endSession();
   expect(await SecureStore.getItemAsync('hirebell.token')).toBeNull();
+});
+
+function downloadFlyer(jobId) {
+  return downloadFile({ url: `/jobs/${jobId}/flyer.pdf`, fileName: 'Cook [nights].pdf', mimeType: 'application/pdf' });
+}
+
+test('downloadFile shares a file whose URI has no bracket, which Android would reject', async () => {
+  await startSession(screenData.sessions.owner);
+  await downloadFlyer(screenData.jobIds.live);
+  expect(Sharing.shareAsync.mock.lastCall[0]).toMatch(/downloads\/Cook%20_nights_\.pdf$/);
+});
+
+test('downloadFile rejects with the error code of the response', async () => {
+  await startSession(screenData.sessions.owner);
+  await expect(downloadFlyer(screenData.applicant.id)).rejects.toMatchObject({ code: 'not_found' });
 });

@@ -8,6 +8,7 @@ import { findButton, findText, renderApp, screenData, WAIT_OPTIONS } from './sup
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { AppThemeProvider } from '@/context/theme-provider';
+import { startSession } from '@/lib/session/session';
 
 const backListeners = new Set();
 jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
@@ -21,6 +22,16 @@ function pressHardwareBack() {
   act(() => void (isHandled = [...backListeners].reverse().some((listener) => listener())));
   return isHandled;
 }
+
+test('a link that reaches the running app while signed out opens after sign-in', async () => {
+  await renderApp('/', null);
+  await findButton('Create account');
+  act(() => router.navigate(`/jobs/${screenData.jobIds.live}`));
+  await findButton('Create account');
+
+  await act(() => startSession(screenData.sessions.owner));
+  expect(await findText('Job details')).toBeOnTheScreen();
+});
 
 test('an action opens its own sheet once the action sheet has left, and a new screen closes that sheet', async () => {
   await renderApp(`/jobs/${screenData.jobIds.live}`);

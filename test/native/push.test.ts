@@ -25,6 +25,11 @@ function setPermission(granted, canAskAgain) {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain });
 }
 
+async function waitForRegistration(device) {
+  await waitFor(() => expect(savePushToken).toHaveBeenLastCalledWith(device), WAIT_OPTIONS);
+  await savePushToken.mock.results.at(-1).value;
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   pushPermissionStore.setState(undefined);
@@ -80,17 +85,16 @@ test('the token is registered after permission, when it changes, and for the nex
   Notifications.requestPermissionsAsync.mockImplementationOnce(async () => setPermission(true, true));
   await renderApp('/settings');
   fireEvent.press(await findButton('Allow notifications'));
-  await waitFor(() => expect(savePushToken).toHaveBeenLastCalledWith(device), WAIT_OPTIONS);
+  await waitForRegistration(device);
 
   const token = randomUUID();
   const [handleToken] = Notifications.addPushTokenListener.mock.lastCall;
   handleToken({ data: token, type: Platform.OS });
-  await waitFor(() => expect(savePushToken).toHaveBeenLastCalledWith({ ...device, token }), WAIT_OPTIONS);
+  await waitForRegistration({ ...device, token });
 
   await endSession();
   await findButton('Create account');
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   await startSession(screenData.sessions.owner);
-  await waitFor(() => expect(savePushToken).toHaveBeenLastCalledWith(device), WAIT_OPTIONS);
-  await Promise.all(savePushToken.mock.results.map(({ value }) => value));
+  await waitForRegistration(device);
 });

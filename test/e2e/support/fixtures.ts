@@ -58,12 +58,12 @@ export async function openApp(page, { token, api }, path = '/') {
 const API_URL_PATTERN = `http://${TEST_API_HOST}/**`;
 
 /** Makes the backend unreachable while the app's own files still load, as on a phone without a connection. */
-export function disconnectBackend(page) {
-  return page.route(API_URL_PATTERN, (route) => route.abort('internetdisconnected'));
+export function disconnectBackend(pageOrContext) {
+  return pageOrContext.route(API_URL_PATTERN, (route) => route.abort('internetdisconnected'));
 }
 
-export function reconnectBackend(page) {
-  return page.unroute(API_URL_PATTERN);
+export function reconnectBackend(pageOrContext) {
+  return pageOrContext.unroute(API_URL_PATTERN);
 }
 
 export function getButton(scope, name) {
