@@ -7,7 +7,7 @@ import { Column } from './layout';
 import { ListRow, type ListRowProps } from './list-row';
 import { Sheet, type SheetProps } from './sheet';
 
-export type SheetAction = Pick<ListRowProps, 'label' | 'description' | 'icon' | 'tone'> & { onPress(): void };
+type SheetAction = Pick<ListRowProps, 'label' | 'description' | 'icon' | 'tone'> & { onPress(): void };
 
 interface ActionSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
   /** `false` entries are skipped, so that an action can be conditional. */

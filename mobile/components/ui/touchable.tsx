@@ -2,7 +2,7 @@ import type { ComponentProps, KeyboardEvent, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-export type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'onPress'> & {
+type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'onPress'> & {
   children: ReactNode;
   onPress(): void;
 };

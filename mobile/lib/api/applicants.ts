@@ -13,10 +13,9 @@ import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack
 import { downloadFile } from '@/lib/platform/download';
 
 import { cacheKeys } from './cache-keys';
-import { requestJson, sendRequest } from './http-client';
+import { invalidateCachedQueries, updateCachedItems } from './cache-updates';
+import { FILE_TIMEOUT_MS, requestJson, sendRequest } from './http-client';
 import { cursorPaging, POLL_INTERVAL_MS, queryClient } from './query-client';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type ApplicantPages = InfiniteData<Page<ApplicantSummary>>;
 
@@ -53,9 +52,9 @@ export async function addWalkIn(jobId: string, data: WalkInRequest) {
     method: 'POST',
     url: `/jobs/${jobId}/applicants`,
     data,
-    ...(data.resume && { timeout: UPLOAD_TIMEOUT_MS }),
+    ...(data.resume && { timeout: FILE_TIMEOUT_MS }),
   });
-  for (const queryKey of [cacheKeys.applicants, cacheKeys.jobs]) void queryClient.invalidateQueries({ queryKey });
+  invalidateCachedQueries(cacheKeys.applicants, cacheKeys.jobs);
   return receipt;
 }
 
@@ -63,17 +62,9 @@ export async function deleteApplicant(applicantId: string): Promise<void> {
   await sendRequest({ method: 'DELETE', url: `/applicants/${applicantId}` });
 }
 
-export function mapPageItems(
-  data: ApplicantPages,
-  mapItems: (items: ApplicantSummary[]) => ApplicantSummary[],
-): ApplicantPages {
-  return { ...data, pages: data.pages.map((page) => ({ ...page, items: mapItems(page.items) })) };
-}
-
 export function removeApplicantFromCache(jobId: string, applicantId: string): void {
-  queryClient.setQueriesData<ApplicantPages>(
-    { queryKey: cacheKeys.applicantLists(jobId) },
-    (data) => data && mapPageItems(data, (items) => items.filter(({ id }) => id !== applicantId)),
+  void updateCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId), (items) =>
+    items.filter(({ id }) => id !== applicantId),
   );
   for (const queryKey of [cacheKeys.applicant(applicantId), cacheKeys.messages(applicantId)])
     queryClient.removeQueries({ queryKey });

@@ -15,8 +15,12 @@ export const queryClient = new QueryClient({
       retry: (failureCount, error) =>
         error instanceof HttpRequestError && error.isTransient && error.code !== 'timeout' && failureCount < 2,
     },
-    // Offline writes use the write queue. Any other mutation must fail now instead of running later.
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: {
+      // Offline writes use the write queue. Any other mutation must fail now instead of running later.
+      networkMode: 'always',
+      // Short, because variables hold cards and passwords. Not 0: a pending mutation whose screen has closed repeats this timer.
+      gcTime: 200,
+    },
   },
 });
 

@@ -5,7 +5,7 @@ export interface TemplateNames {
   senderName: string;
 }
 
-export interface ReplyTemplate {
+interface ReplyTemplate {
   label: string;
   body: string;
 }

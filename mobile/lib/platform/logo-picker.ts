@@ -19,7 +19,7 @@ interface PickerAsset {
   file?: Blob;
 }
 
-export type LogoSource = 'photos' | 'files';
+type LogoSource = 'photos' | 'files';
 
 function openPicker(source: LogoSource): Promise<{ assets: PickerAsset[] | null }> {
   if (source === 'files') return getDocumentAsync({ type: LOGO_MIME_TYPES, base64: false });

@@ -19,7 +19,7 @@ const PERMISSION_REQUESTED_KEY = 'hirebell:push-permission-requested';
 /** A browser and Expo Go have no device token for this app. */
 export const isPushSupported = Platform.OS !== 'web' && !isRunningInExpoGo();
 
-export type PushPermission = 'unsupported' | 'undetermined' | 'granted' | 'denied';
+type PushPermission = 'unsupported' | 'undetermined' | 'granted' | 'denied';
 
 /** Undefined until the system's setting has been read. */
 export const pushPermissionStore = createStore<PushPermission | undefined>(isPushSupported ? undefined : 'unsupported');
