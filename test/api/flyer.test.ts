@@ -1,9 +1,8 @@
-import jsQR from 'jsqr';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createTestCompany, createTestDraft, publishDraft, publishTestJob } from '../support/factories';
 import { createTestImage, uploadTestLogo } from '../support/logo-factories';
-import { renderFirstPdfPage } from '../support/pdf-page';
+import { readFlyer } from '../support/pdf-page';
 import { startTestEnvironment } from '../support/test-environment';
 
 let environment;
@@ -18,9 +17,7 @@ async function fetchFlyer(member, job) {
     headers: { authorization: `Bearer ${member.token}` },
   });
   expect(response.headers.get('content-type')).toBe('application/pdf');
-  const { canvas, ...page } = await renderFirstPdfPage(await response.arrayBuffer());
-  const { data: pixels, width, height } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-  return { ...page, pixels, qrText: jsQR(pixels, width, height)?.data };
+  return readFlyer(await response.arrayBuffer());
 }
 
 test('the QR code leads to the job with the flyer as its source, and later to the repost', async () => {

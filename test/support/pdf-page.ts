@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+import jsQR from 'jsqr';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 /** Renders the first page of a PDF to a canvas and extracts its text. A missing glyph extracts as U+0000. */
@@ -12,4 +13,11 @@ export async function renderFirstPdfPage(content) {
   const pageCount = document.numPages;
   await document.destroy();
   return { pageCount, canvas, text: items.map((item) => item.str + (item.hasEOL ? ' ' : '')).join('') };
+}
+
+/** Returns the page count, text, pixels and decoded QR code of a flyer PDF. */
+export async function readFlyer(content) {
+  const { canvas, ...page } = await renderFirstPdfPage(content);
+  const { data: pixels, width, height } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return { ...page, pixels, qrText: jsQR(pixels, width, height)?.data };
 }
