@@ -56,7 +56,7 @@ test('Acceptance check 1: a new user signs up, creates a company and sees the em
   await expect(getButton(page, 'Post a job')).toBeVisible();
   expect((await environment.api.post('/auth/login', credentials)).user).toMatchObject({
     role: 'owner',
-    company: { name: 'Larkspur Coffee', postcode: '02134', region: null, logoUrl: expect.stringMatching(/\.png$/) },
+    company: { name: 'Larkspur Coffee', postcode: '02134', region: 'MA', logoUrl: expect.stringMatching(/\.png$/) },
   });
 });
 
@@ -108,6 +108,9 @@ test('company details keep their edits through refused logos and Back, and then 
   await getField(page, 'Company name').fill('Juniper Coffee');
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/company/details');
 
   await chooseLogo(page, 'Choose a file', Buffer.alloc(MAX_LOGO_BYTES + 1));
   await expect(page.getByRole('alert')).toContainText('over 10 MB');

@@ -128,6 +128,19 @@ test('hiring again from the expiry email takes three taps', async ({ page, envir
   await expectNoAxeViolations(page);
 });
 
+test('the pay of a repost can be changed before it is published', async ({ page, environment }) => {
+  const { owner, job } = await createLiveJob(environment, { payMin: 1800, payMax: null });
+  await owner.api.post(`/jobs/${job.id}/close`);
+  await openApp(page, owner, `/jobs/${job.id}`);
+
+  await getButton(page, 'Repost').click();
+  await getButton(page, /\$18\.00 an hour Edit$/).click();
+  await getField(page, 'Minimum pay').fill('19.50');
+  await getButton(page, 'Next').click();
+  await expect(getButton(page, /\$19\.50 an hour Edit$/)).toBeVisible();
+  expect((await owner.api.get(`/jobs/${job.id}`)).payMin).toBe(1800);
+});
+
 test('the owner closes a job after a warning that there is no refund, and a member cannot', async ({
   page,
   environment,

@@ -176,7 +176,7 @@ test('a live ad locks its other fields and changes only on Save, also after a re
   const job = await publishTestJob(owner);
   await openJobEditor(page, owner, job);
   await expect(page.getByRole('textbox')).toHaveCount(2);
-  await expect(getVisibleText(page, /These locked when the ad went live/)).toBeVisible();
+  await expect(getVisibleText(page, /These were locked when the ad went live/)).toBeVisible();
 
   await getField(page, 'Job title').fill('Weekend Barista');
   await getButton(page, 'Back').click();

@@ -16,7 +16,7 @@ export function ClosedUnreadRow({ style }: { style?: StyleProp<ViewStyle> }) {
       <ListGroup>
         <ListRow
           icon={UsersIcon}
-          label={`${formatCount(unreadCount, 'unread applicant')} in closed jobs`}
+          label={`${formatCount(unreadCount, 'new applicant')} in closed jobs`}
           onPress={() => router.setParams({ tab: 'closed' })}
         />
       </ListGroup>

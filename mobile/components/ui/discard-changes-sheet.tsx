@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
+import { restoreBrowserAddress, useUnloadPrompt } from '@/lib/platform/browser-navigation';
 
 import { ConfirmSheet } from './confirm-sheet';
 
@@ -12,12 +13,17 @@ interface DiscardChangesSheetProps {
   onSaved(): void;
 }
 
-/** While `hasChanges`, asks before Back, a swipe or the hardware button removes the screen. */
+/** While `hasChanges`, asks before Back, a swipe, the hardware button or a reload removes the screen. */
 export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardChangesSheetProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { closeThenRun, onDismiss } = useSheetDismissal(() => setBlockedAction(undefined));
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+  const isBlocking = hasChanges && !isSaved;
+  useUnloadPrompt(isBlocking);
+  usePreventRemove(isBlocking, ({ data: { action } }) => {
+    restoreBrowserAddress(action);
+    setBlockedAction(action);
+  });
 
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {

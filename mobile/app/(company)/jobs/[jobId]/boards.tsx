@@ -1,10 +1,14 @@
-import { publishableJobSchema, type Job } from '@hirebell/contracts/jobs';
+import { formatJobLocation, formatJobTitle, publishableJobSchema, type Job } from '@hirebell/contracts/jobs';
+import { formatPayRange } from '@hirebell/contracts/money';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { BoardPicker } from '@/components/job-editor/board-picker';
 import { RunningTotal } from '@/components/job-editor/running-total';
 import { StepHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
+import { NotePencilIcon } from '@/components/ui/icons';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { PageHeading } from '@/components/ui/page-heading';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -38,6 +42,21 @@ function PublishButton({ job }: { job: Job }) {
     />
   ) : (
     <AppButton label="Ask the owner to publish" onPress={requestPublication} />
+  );
+}
+
+/** A repost opens at this step, so Back does not lead to its details. */
+function RepostedAdRow({ job }: { job: Job }) {
+  return (
+    <ListGroup caption="Your ad">
+      <ListRow
+        icon={NotePencilIcon}
+        label={formatJobTitle(job)}
+        description={formatPayRange(job) ?? formatJobLocation(job)}
+        value="Edit"
+        onPress={() => router.dismissTo(`/jobs/${job.id}/edit`)}
+      />
+    </ListGroup>
   );
 }
 
@@ -82,6 +101,7 @@ export default function BoardsStepRoute() {
     <Screen header={header} footer={footer}>
       <PageHeading title="Where it goes" subtitle="One post, live for 30 days. Nothing renews by itself." />
       {needsReview && <Notice tone="warning" text="The job’s details need another look before it can be published." />}
+      {job.repostOfJobId !== null && <RepostedAdRow job={job} />}
       {boardsQuery.data ? <BoardPicker job={job} boards={boardsQuery.data} /> : <QueryFallback query={boardsQuery} />}
     </Screen>
   );
