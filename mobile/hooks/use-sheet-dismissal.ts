@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 export function useSheetDismissal(closeSheet: () => void) {
   const pendingActionRef = useRef<(() => void) | null>(null);
 
-  function closeThenRun(action: () => void): void {
+  function runAfterDismissal(action: () => void): void {
     closeSheet();
     if (Platform.OS === 'ios') pendingActionRef.current = action;
     else action();
@@ -16,5 +16,5 @@ export function useSheetDismissal(closeSheet: () => void) {
     pendingActionRef.current = null;
   }
 
-  return { closeThenRun, onDismiss };
+  return { runAfterDismissal, onDismiss };
 }

@@ -13,11 +13,11 @@ import { navigateBack } from '@/lib/navigation';
 
 export function DeleteApplicantButton({ applicant: { id, jobId, name } }: { applicant: Applicant }) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { closeThenRun, onDismiss } = useSheetDismissal(() => setIsConfirming(false));
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setIsConfirming(false));
   const deletion = useMutation({
     mutationFn: () => deleteApplicant(id),
     onSuccess: () =>
-      closeThenRun(() => {
+      runAfterDismissal(() => {
         navigateBack(`/jobs/${jobId}/applicants`);
         removeApplicantFromCache(jobId, id);
         showToast('Applicant deleted.');

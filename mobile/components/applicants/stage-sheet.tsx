@@ -19,7 +19,7 @@ interface StageSheetProps {
 
 /** Moves applicants to a stage, and offers the next steps after a hire. */
 export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: StageSheetProps) {
-  const { closeThenRun, onDismiss } = useSheetDismissal(onClose);
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
   const [hire, setHire] = useState<{ applicant: ApplicantSummary; isSheetOpen: boolean }>();
   const sharedStage = stageSchema.options.find((stage) => applicants.every((applicant) => applicant.stage === stage));
 
@@ -34,7 +34,7 @@ export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: S
       previousStages: movedApplicants.map((movedApplicant) => movedApplicant.stage),
     });
     onChanged?.(stage);
-    if (stage === 'hired') closeThenRun(() => setHire({ applicant, isSheetOpen: true }));
+    if (stage === 'hired') runAfterDismissal(() => setHire({ applicant, isSheetOpen: true }));
   }
 
   return (

@@ -46,7 +46,7 @@ export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField, onRe
   const [isOpen, setIsOpen] = useState(false);
   const [undoStack, setUndoStack] = useState<Partial<JobInput>[]>([]);
   const [fieldToFocus, setFieldToFocus] = useState<JobInputName>();
-  const { closeThenRun, onDismiss } = useSheetDismissal(() => setIsOpen(false));
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setIsOpen(false));
   const [firstFinding] = findings;
   const undoChanges = undoStack.at(-1);
 
@@ -121,7 +121,7 @@ export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField, onRe
           variant="secondary"
           icon={LifebuoyIcon}
           label="Get help with my listing"
-          onPress={() => closeThenRun(onRequestHelp)}
+          onPress={() => runAfterDismissal(onRequestHelp)}
         />
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
           {`You can publish either way. This is general guidance as of ${AD_RULES_DATE}, not legal advice.`}

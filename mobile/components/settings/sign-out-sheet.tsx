@@ -8,7 +8,7 @@ import { signOut } from '@/lib/session/session';
 
 export function SignOutSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
   const unsentCount = useUnsentWriteCount();
-  const { closeThenRun, onDismiss } = useSheetDismissal(onClose);
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
 
   return (
     <ConfirmSheet
@@ -19,7 +19,7 @@ export function SignOutSheet({ visible, onClose }: { visible: boolean; onClose()
       confirmButton={{
         label: unsentCount > 0 ? 'Discard and sign out' : 'Sign out',
         variant: 'destructive',
-        onPress: () => closeThenRun(() => void signOut()),
+        onPress: () => runAfterDismissal(() => void signOut()),
       }}
     >
       {unsentCount > 0 && (

@@ -30,7 +30,7 @@ export function ShareJobSheet({ job, visible, onClose }: ShareJobSheetProps) {
   const { company } = useMembership();
   const isOnline = useIsOnline();
   const flyerDownload = useFlyerDownload(job);
-  const { closeThenRun, onDismiss } = useSheetDismissal(onClose);
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
 
   const announcement = {
     title: `${job.title} at ${company.name}`,
@@ -46,7 +46,8 @@ export function ShareJobSheet({ job, visible, onClose }: ShareJobSheetProps) {
   }
 
   function shareAnnouncement(): void {
-    if (canShareLinks()) closeThenRun(() => shareLink(announcement).catch(() => showManualCopyToast(announcement.url)));
+    if (canShareLinks())
+      runAfterDismissal(() => shareLink(announcement).catch(() => showManualCopyToast(announcement.url)));
     else void copyText(`${announcement.message} ${announcement.url}`, 'Message copied. Paste it anywhere.');
   }
 

@@ -15,14 +15,19 @@ interface ActionSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClo
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
-  const { closeThenRun, onDismiss } = useSheetDismissal(sheetProps.onClose);
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(sheetProps.onClose);
   return (
     <Sheet {...sheetProps} floating onDismiss={onDismiss}>
       <Column style={styles.actions}>
         {actions.map(
           (action) =>
             action && (
-              <ListRow key={action.label} {...action} trailing={false} onPress={() => closeThenRun(action.onPress)} />
+              <ListRow
+                key={action.label}
+                {...action}
+                trailing={false}
+                onPress={() => runAfterDismissal(action.onPress)}
+              />
             ),
         )}
       </Column>

@@ -17,7 +17,7 @@ interface DiscardChangesSheetProps {
 export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardChangesSheetProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const { closeThenRun, onDismiss } = useSheetDismissal(() => setBlockedAction(undefined));
+  const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setBlockedAction(undefined));
   const isBlocking = hasChanges && !isSaved;
   useUnloadPrompt(isBlocking);
   usePreventRemove(isBlocking, ({ data: { action } }) => {
@@ -39,7 +39,7 @@ export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardCha
       confirmButton={{
         label: 'Discard',
         variant: 'destructive',
-        onPress: () => closeThenRun(() => blockedAction && navigation.dispatch(blockedAction)),
+        onPress: () => runAfterDismissal(() => blockedAction && navigation.dispatch(blockedAction)),
       }}
       onClose={() => setBlockedAction(undefined)}
       onDismiss={onDismiss}
