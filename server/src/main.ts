@@ -14,7 +14,7 @@ import type { ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { getErrorMessage } from './errors';
-import { createLogger } from './logger';
+import { createBufferedDestination, createLogger } from './logger';
 import { ConfigurationError, exitWithStartupError } from './startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -58,7 +58,7 @@ function createDependencies(config: Config): ServerDependencies {
       supportEmail: config.SUPPORT_EMAIL,
       inboundSmtp: { host: config.INBOUND_SMTP_HOST, port: config.INBOUND_SMTP_PORT, tls },
     },
-    logger: createLogger(config.LOG_LEVEL),
+    logger: createLogger(config.LOG_LEVEL, createBufferedDestination()),
     database,
     clock: systemClock,
     paymentGateway: createHttpPaymentGateway({

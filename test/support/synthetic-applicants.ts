@@ -90,11 +90,12 @@ async function insertRows(database, table, rows) {
   await sql`INSERT INTO ${target} VALUES ${sql.val(rows.map(Object.values))}`.execute(database);
 }
 
-async function insertBatch(database, { companyId, jobId, memberIds }, applicants) {
+async function insertBatch(database, { companyId, jobId, memberIds, resume = null }, applicants) {
   const rows = applicants.map(({ ratings, unreadBy: _unreadBy, note: _note, ...columns }) => ({
     ...columns,
     companyId,
     answers: '[]',
+    resume: resume && JSON.stringify(resume),
     submittedAt: columns.appliedAt,
     searchText: createSearchText(columns),
     ratingSum: Object.values(ratings).reduce((sum, stars) => sum + stars, 0),
@@ -131,14 +132,17 @@ async function insertBatch(database, { companyId, jobId, memberIds }, applicants
 
 /**
  * Inserts `count` applicants with stages, ratings, notes and unread marks, keeps every counter exact, and returns
- * them. A `seed` determines the people, so use it once per job. No résumé is stored and no push is queued.
+ * them. A `seed` determines the people, so use it once per job. All share the optional stored document `resume`.
+ * No push is queued.
  */
 export async function insertSyntheticApplicants(database, { seed = 1, latestTime = Date.now(), ...options }) {
   const applicants = Array.from({ length: options.count }, (_, index) =>
     createApplicant({ ...options, seed, latestTime }, index),
   );
+  // Inserting in primary-key order is faster once a job outgrows the buffer pool.
+  const sortedApplicants = applicants.toSorted((first, second) => (first.id < second.id ? -1 : 1));
   for (let start = 0; start < applicants.length; start += BATCH_SIZE) {
-    const batch = applicants.slice(start, start + BATCH_SIZE);
+    const batch = sortedApplicants.slice(start, start + BATCH_SIZE);
     await database.transaction().execute((transaction) => insertBatch(transaction, options, batch));
   }
   return applicants;

@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
+import type { TableRow } from '../../database/schema';
 import { getJobRow } from '../../database/tenant-rows';
 import { createNotFoundError } from '../../http/http-error';
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -132,17 +133,25 @@ export async function listWaitingApplicants(
   hiredApplicantId = '',
 ): Promise<WaitingApplicants> {
   await getJobRow(context, companyId, jobId);
-  const waitingApplicants = context.database
-    .selectFrom('applicants')
-    .where('jobId', '=', jobId)
-    .where('id', '!=', hiredApplicantId)
-    .where(
-      sql<boolean>`(stage IN ('new', 'reviewing', 'interview')
+  // Both indexes cover the condition. Without a hint, the optimizer counts by reading every row of the job.
+  const selectWaiting = (indexName: 'byName' | 'byStage') =>
+    context.database
+      .selectFrom(
+        sql<
+          TableRow<'applicants'>
+        >`(SELECT id, jobId, name, stage FROM applicants FORCE INDEX (${sql.raw(indexName)}))`.as('applicants'),
+      )
+      .where('jobId', '=', jobId)
+      .where('id', '!=', hiredApplicantId)
+      .where(
+        sql<boolean>`(stage IN ('new', 'reviewing', 'interview')
         OR (stage = 'rejected' AND NOT EXISTS (SELECT 1 FROM conversations WHERE applicantId = applicants.id)))`,
-    );
+      );
   const [items, { totalCount }] = await Promise.all([
-    waitingApplicants.select(['id', 'name']).orderBy('name').limit(MAX_BULK_APPLICANTS).execute(),
-    waitingApplicants.select(({ fn }) => fn.countAll<number>().as('totalCount')).executeTakeFirstOrThrow(),
+    selectWaiting('byName').select(['id', 'name']).orderBy('name').limit(MAX_BULK_APPLICANTS).execute(),
+    selectWaiting('byStage')
+      .select(({ fn }) => fn.countAll<number>().as('totalCount'))
+      .executeTakeFirstOrThrow(),
   ]);
   return { items, totalCount };
 }
