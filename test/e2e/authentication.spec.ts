@@ -39,6 +39,17 @@ test('a password is reset with the emailed code', async ({ page, environment }) 
   await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
 });
 
+test('a signed-in user resets a forgotten password without signing out', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  await openApp(page, owner, '/account/password');
+  await getButton(page, 'Forgot your current password?').click();
+  await getButton(page, 'Email me a code').click();
+  await getField(page, 'Code').fill(extractCode(await waitForMail(environment, owner.email)));
+  await getField(page, 'New password').fill('a new password');
+  await getButton(page, 'Save and sign in').click();
+  await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
+});
+
 test('a 401 clears the token and returns to Welcome', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { card: null });
   await openApp(page, owner);

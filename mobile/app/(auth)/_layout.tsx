@@ -1,12 +1,16 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect, Stack, usePathname } from 'expo-router';
 
 import { useSessionUser } from '@/context/session-provider';
 import { getReturnHref } from '@/lib/navigation';
+
+/** A signed-in user reaches these from Change password and from the password-changed email. */
+const RESET_PATHS = ['/reset-password', '/new-password'];
 
 function ReturnRedirect() {
   return <Redirect href={getReturnHref()} />;
 }
 
 export default function AuthLayout() {
-  return useSessionUser() ? <ReturnRedirect /> : <Stack screenOptions={{ headerShown: false }} />;
+  const isResetPath = RESET_PATHS.includes(usePathname());
+  return useSessionUser() && !isResetPath ? <ReturnRedirect /> : <Stack screenOptions={{ headerShown: false }} />;
 }

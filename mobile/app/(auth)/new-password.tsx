@@ -1,6 +1,6 @@
 import { confirmResetSchema, RESET_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { AuthForm } from '@/components/auth/auth-form';
 import { EMAILED_CODE_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
@@ -9,6 +9,7 @@ import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { confirmPasswordReset, requestPasswordReset } from '@/lib/api/auth';
 import { getErrorText } from '@/lib/api/error-text';
+import { getReturnHref } from '@/lib/navigation';
 import { startSession } from '@/lib/session/session';
 
 export default function NewPasswordRoute() {
@@ -16,7 +17,11 @@ export default function NewPasswordRoute() {
   const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: confirmResetSchema,
     defaultValues: { email, code: '', password: '' },
-    onSubmit: async (values) => startSession(await confirmPasswordReset(values)),
+    async onSubmit(values) {
+      await startSession(await confirmPasswordReset(values));
+      showToast('Password changed');
+      router.dismissTo(getReturnHref());
+    },
   });
   const resendCode = useMutation({
     mutationFn: () => requestPasswordReset(email),

@@ -4,14 +4,16 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { AuthForm } from '@/components/auth/auth-form';
 import { ACCOUNT_EMAIL_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { useSessionUser } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { requestPasswordReset } from '@/lib/api/auth';
 
 export default function ResetPasswordRoute() {
   const params = useLocalSearchParams<{ email?: string }>();
+  const user = useSessionUser();
   const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: requestResetSchema,
-    defaultValues: { email: params.email ?? '' },
+    defaultValues: { email: params.email ?? user?.email ?? '' },
     async onSubmit({ email }) {
       await requestPasswordReset(email);
       router.push({ pathname: '/new-password', params: { email } });

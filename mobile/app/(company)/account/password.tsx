@@ -1,4 +1,5 @@
 import { changePasswordSchema } from '@hirebell/contracts/accounts';
+import { router } from 'expo-router';
 
 import { NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
 import { NavigationHeader } from '@/components/navigation/headers';
@@ -41,7 +42,6 @@ export default function ChangePasswordRoute() {
         control={control}
         name="currentPassword"
         label="Current password"
-        helperText="Forgot it? Sign out, then choose “Forgot password?”"
         secureTextEntry
         autoComplete="current-password"
         enterKeyHint="next"
@@ -55,6 +55,12 @@ export default function ChangePasswordRoute() {
 
         enterKeyHint="go"
         onSubmitEditing={submitForm}
+      />
+      <AppButton
+        compact
+        variant="text"
+        label="Forgot your current password?"
+        onPress={() => router.push('/reset-password')}
       />
     </Screen>
   );
