@@ -2,6 +2,8 @@ import cardValidator from 'card-validator';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { normalizeUnicode } from './text';
+
 const CARD_EXPIRY_WARNING_MS = 60 * millisecondsInDay;
 const MAX_CARD_VALIDITY_YEARS = 30;
 const DEFAULT_GROUP_OFFSETS = [4, 8, 12, 16];
@@ -13,7 +15,7 @@ export interface CardExpiry {
 
 /** Removes the separators and invisible characters of typed or pasted digits, and converts full-width digits. */
 function removeSeparators(text: string): string {
-  return text.normalize('NFKC').replace(/[\s.\-\u200b-\u2015\u202a-\u202e]/g, '');
+  return normalizeUnicode(text, 'NFKC').replace(/[\s.\-\u200b-\u2015\u202a-\u202e]/g, '');
 }
 
 /** Describes a card number that may still be incomplete. */
@@ -31,7 +33,7 @@ export function inspectCardNumber(text: string) {
 
 /** Groups the digits as they are printed on the card. */
 export function formatCardNumber(text: string): string {
-  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  const digits = normalizeUnicode(text, 'NFKC').replace(/\D/g, '');
   const offsets = [0, ...inspectCardNumber(digits).groupOffsets];
   return offsets
     .map((offset, index) => digits.slice(offset, offsets[index + 1]))
@@ -41,7 +43,7 @@ export function formatCardNumber(text: string): string {
 
 /** Inserts the slash while the user types: "3" becomes "03", and "329" or "0329" becomes "03/29". */
 export function formatExpiryInput(text: string): string {
-  const input = text.normalize('NFKC').replace(/^\D+/, '');
+  const input = normalizeUnicode(text, 'NFKC').replace(/^\D+/, '');
   const separated = /^(\d{1,2})\D+(.*)/.exec(input);
   if (separated) return `${separated[1]?.padStart(2, '0')}/${separated[2]?.trimEnd()}`;
   // Browser autofill uses the HTML month format.

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { normalizeUnicode } from './text';
+
 export const MAX_PAGE_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 50;
 export const MAX_JSON_BYTES = 256 * 1024;
@@ -13,6 +15,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** An ISO 8601 UTC time in a response. The format is metadata only, so serialization runs no regex. */
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 
+/** Leaves room for a pasted display name. */
+const MAX_EMAIL_INPUT_LENGTH = 1000;
+
 /** Mail clients copy an address as `Name <address>` or `mailto:address`, and a phone's contacts add invisible marks. */
 function normalizeEmail(text: string): string {
   const input = text
@@ -20,11 +25,12 @@ function normalizeEmail(text: string): string {
     .trim()
     .toLowerCase();
   const address = /^[^<>]*<([^<>]+)>$/.exec(input)?.[1]?.trim() ?? input;
-  return address.replace(/^mailto:/, '').normalize('NFC');
+  return normalizeUnicode(address.replace(/^mailto:/, ''), 'NFC');
 }
 
 export const emailSchema = z
   .string({ error: 'Enter an email address.' })
+  .max(MAX_EMAIL_INPUT_LENGTH, { error: 'That email address is too long.', abort: true })
   .overwrite(normalizeEmail)
   .min(1, { error: 'Enter an email address.', abort: true })
   .max(254, { error: 'That email address is too long.', abort: true })

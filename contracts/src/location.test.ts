@@ -52,3 +52,8 @@ test.each([
 ])('parseLocation keeps %j in the country of the company', (text, company, expected) => {
   expect(parseLocation(text, company)).toEqual({ ...expected, country: company.country });
 });
+
+test.each(['Lebanon', '12 Main St, Lebanon'])('parseLocation reads %j as the company’s town, not a country', (text) => {
+  const company = { city: 'Lebanon', region: 'PA', country: 'US' };
+  expect(parseLocation(text, company)).toEqual(company);
+});

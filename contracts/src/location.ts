@@ -85,13 +85,15 @@ export function parseLocation(location: string, company: Locality): Locality {
     .map((part) => part.replace(POSTCODE, ''))
     .filter(isSpecificPart);
 
-  const statedCountry = findCountryCode(parts.at(-1) ?? '');
+  const companyCityKey = normalizeSearchText(company.city);
+  // A town can have a country's name, such as Lebanon or Peru.
+  const isCompanyCityName = normalizeSearchText(parts.at(-1) ?? '') === companyCityKey;
+  const statedCountry = isCompanyCityName ? undefined : findCountryCode(parts.at(-1) ?? '');
   if (statedCountry) parts.pop();
   const alias = CITY_ALIASES.get(normalizeSearchText(parts.join(',')));
   if (alias) return alias;
 
   const lastPart = parts.pop() ?? '';
-  const companyCityKey = normalizeSearchText(company.city);
   const isOnlyCompanyCity = parts.length === 0 && normalizeSearchText(lastPart) === companyCityKey;
   const allowsForeignRegion = !statedCountry && FOREIGN_REGION_COUNTRIES.includes(company.country);
   const [prefix = lastPart, region] = isOnlyCompanyCity

@@ -4,6 +4,8 @@ const LINE_SEPARATORS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Control characters, unpaired surrogates and noncharacters: XML 1.0 cannot represent them.
 // eslint-disable-next-line no-control-regex
 const INVALID_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff\ufeff\ufffe\uffff]/gu;
+// The two half-width sound marks are letters, but decompose to combining marks.
+const EXCESS_COMBINING_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 /** Returns the length in Unicode code points, the unit of MySQL's VARCHAR and of every text limit. */
@@ -28,10 +30,14 @@ export function normalizeSingleLineText(text: string): string {
   return normalizeMultilineText(text).replace(/\s+/g, ' ');
 }
 
+/** normalize() takes quadratic time on a run of combining marks, so a run is cut to Unicode's stream-safe limit of 30. */
+export function normalizeUnicode(text: string, form: 'NFC' | 'NFD' | 'NFKC'): string {
+  return text.replace(EXCESS_COMBINING_MARKS, '$1').normalize(form);
+}
+
 /** Lower-cases text and removes diacritics, so that the query "cafe" matches "Café". */
 export function normalizeSearchText(text: string): string {
-  return normalizeSingleLineText(text)
-    .normalize('NFD')
+  return normalizeUnicode(normalizeSingleLineText(text), 'NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replaceAll('’', "'")
     .toLowerCase();
