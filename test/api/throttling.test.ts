@@ -116,17 +116,18 @@ test.each([
 });
 
 test('creating more companies does not let one client email more addresses of its choice', async () => {
-  async function messageWalkIns(recipientCount) {
+  async function messageWalkInOfNewCompany(clientAddress) {
     const owner = await createTestCompany(environment, { card: null });
-    const job = await createTestDraft(owner);
-    const applicants = await Promise.all(
-      Array.from({ length: recipientCount }, () => createTestApplicant(environment, job, { sourceBoardId: 'walk-in' })),
-    );
-    const recipients = applicants.map(({ id }) => ({ messageId: randomUUID(), applicantId: id }));
-    return postThroughProxy('198.51.100.7', '/messages/bulk', { body: 'Hello', recipients }, owner);
+    const { id } = await createTestApplicant(environment, await createTestDraft(owner), { sourceBoardId: 'walk-in' });
+    const recipients = [{ messageId: randomUUID(), applicantId: id }];
+    return [
+      await postThroughProxy(clientAddress, '/messages/bulk', { body: 'Hello', recipients }, owner),
+      await postThroughProxy(clientAddress, `/applicants/${id}/messages`, { id: randomUUID(), body: 'Hello' }, owner),
+    ];
   }
-  // Delivering the accepted messages is not under test.
-  await environment.smtpSink.stop();
-  expect(await Promise.all([200, 200, 100].map(messageWalkIns))).toEqual([204, 204, 204]);
-  expect(await messageWalkIns(1)).toBe(429);
+  const limit = { name: 'first_messages_per_address', maxCount: 500, windowMs: 3_600_000 };
+  await consumeRateLimit(environment.server.context, limit, '198.51.100.7', limit.maxCount - 1);
+  expect(await messageWalkInOfNewCompany('198.51.100.7')).toEqual([204, 200]);
+  expect(await messageWalkInOfNewCompany('198.51.100.7')).toEqual([429, 429]);
+  expect(await messageWalkInOfNewCompany('198.51.100.8')).toEqual([204, 200]);
 });
