@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      /* An inset, rounded ring is not clipped by a card. With no specificity, a control's own radius still applies. */
+      :where(:focus-visible:not(input, textarea)) {
+        border-radius: 16px;
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

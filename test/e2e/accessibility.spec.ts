@@ -2,48 +2,81 @@ import { SCREENS } from '../support/screen-catalog';
 import { createScreenData } from '../support/screen-data';
 import { listAxeViolations } from './support/accessibility';
 import { expect, getButton, getVisibleText, openSession, test } from './support/fixtures';
+import { emulateFontScale, listTextLayoutDefects } from './support/text-layout';
+
+const DIALOG_SELECTOR = '[role="dialog"]';
 
 let screenData;
 test.beforeAll(async ({ environment }) => {
   screenData = await createScreenData(environment);
 });
 
-/** Returns the visible text that extends past the window outside a horizontal scroller. */
-function listOverflowingText(page) {
-  return page.evaluate(() => {
-    const isHorizontalScroller = (element) => getComputedStyle(element).overflowX === 'auto';
-    const hasScrollingAncestor = (element) =>
-      element && (isHorizontalScroller(element) || hasScrollingAncestor(element.parentElement));
-    return [...document.body.querySelectorAll('*')]
-      .filter((element) => element.childElementCount === 0 && element.textContent.trim() && element.checkVisibility())
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 && !hasScrollingAncestor(element))
-      .map((element) => element.textContent);
-  });
-}
+/** The main sheets: the path of a screen, and for each of its sheets the names of the buttons that open it. */
+const SHEETS_BY_SCREEN = {
+  'the job editor': {
+    getPath: ({ jobIds }) => `/jobs/${jobIds.draft}/edit`,
+    sheets: [['Preview'], [/^Ad check/], ['Delete draft']],
+  },
+  'Job Detail': {
+    getPath: ({ jobIds }) => `/jobs/${jobIds.live}`,
+    sheets: [['Actions'], ['Share'], ['Actions', 'Close early']],
+  },
+  'the applicant list': {
+    getPath: ({ jobIds }) => `/jobs/${jobIds.live}/applicants`,
+    sheets: [['More actions'], ['Source']],
+  },
+  'Applicant Detail': {
+    getPath: ({ applicant }) => `/applicants/${applicant.id}`,
+    sheets: [[/^Stage/], ['Delete applicant']],
+  },
+};
 
-async function expectAccessiblePage(page) {
+async function expectAccessiblePage(page, selector = 'html') {
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
-    const violations = await listAxeViolations(page, { allRules: true });
+    const violations = await listAxeViolations(page, { selector, allRules: true });
     const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(
       seriousViolations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
     ).toEqual([]);
   }
   await page.setViewportSize({ width: 320, height: 568 });
-  await expect.poll(() => listOverflowingText(page)).toEqual([]);
+  await expect.poll(() => listTextLayoutDefects(page.locator(selector))).toEqual([]);
+}
+
+async function expectLargeTextLayout(page, selector = 'html') {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await emulateFontScale(page.locator(selector), 2);
+  await expect.poll(() => listTextLayoutDefects(page.locator(selector))).toEqual([]);
 }
 
 for (const { routeFile, getPath, expectedText, sessionName } of SCREENS) {
-  test(`${routeFile} with ${expectedText} opens from a link, passes axe and can be left`, async ({ page }) => {
+  test(`${routeFile} with ${expectedText} opens from a link, passes axe, fits large text and can be left`, async ({
+    page,
+  }) => {
     await openSession(page, screenData.sessions[sessionName], getPath(screenData));
     await expect(getVisibleText(page, expectedText).first()).toBeVisible();
     await expectAccessiblePage(page);
+    await expectLargeTextLayout(page);
 
     const screenUrl = page.url();
     if (await getButton(page, 'Back').isHidden()) return;
     await getButton(page, 'Back').click();
     await expect(page).not.toHaveURL(screenUrl);
+  });
+}
+
+for (const [screenName, { getPath, sheets }] of Object.entries(SHEETS_BY_SCREEN)) {
+  test(`the sheets of ${screenName} pass axe, fit large text and close with Escape`, async ({ page }) => {
+    await openSession(page, screenData.sessions.owner, getPath(screenData));
+    for (const buttonNames of sheets) {
+      for (const buttonName of buttonNames) await getButton(page, buttonName).click();
+      await expect(page.locator(DIALOG_SELECTOR).filter({ hasNot: getButton(page, buttonNames.at(-1)) })).toBeVisible();
+      await expectAccessiblePage(page, DIALOG_SELECTOR);
+      await expectLargeTextLayout(page, DIALOG_SELECTOR);
+      await page.keyboard.press('Escape');
+      await expect(page.locator(DIALOG_SELECTOR)).toBeHidden();
+    }
   });
 }
 

@@ -56,8 +56,8 @@ export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onTog
         {unread && !isSelecting && <View style={styles.unreadDot} />}
       </View>
       <Column fill gap="xs">
-        <Row>
-          <AppText variant="cardTitle" weight={unread ? 'bold' : 'medium'} numberOfLines={2} style={flexStyles.fill}>
+        <Row wrap rowGap="xs" justify="space-between">
+          <AppText variant="cardTitle" weight={unread ? 'bold' : 'medium'} numberOfLines={2} style={flexStyles.shrink}>
             {name}
           </AppText>
           <StagePill stage={stage} />

@@ -24,7 +24,7 @@ export function ContactActions({ applicant, detail }: { applicant: ApplicantSumm
 
   async function emailApplicant(): Promise<void> {
     if (!(await openMailApp(applicant.email, `Your application to ${company.name}`)))
-      showToast(`There’s no mail app on this device. The address is ${applicant.email}`, CONTACT_TOAST_MS);
+      showToast(`There’s no mail app on this device.\nThe address is ${applicant.email}`, CONTACT_TOAST_MS);
   }
 
   return (

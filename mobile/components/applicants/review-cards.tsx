@@ -11,6 +11,7 @@ import { SurfaceCard } from '@/components/ui/surface-card';
 import { ratingWrite } from '@/lib/api/applicant-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { RatingInput } from './rating-input';
 import { StageSheet } from './stage-sheet';
@@ -28,7 +29,7 @@ export function ApplicantReviewCards({ jobId, applicant }: { jobId: string; appl
             Stage
           </AppText>
           <Row gap="xs">
-            <AppText variant="cardTitle" color="primary" maxFontSizeMultiplier={1.3}>
+            <AppText variant="cardTitle" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
               {STAGE_LABELS[stage]}
             </AppText>
             <AppIcon icon={CaretDownIcon} size={14} color="primary" weight="bold" />
@@ -73,7 +74,14 @@ export function ApplicantReviewCards({ jobId, applicant }: { jobId: string; appl
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   ratingCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',

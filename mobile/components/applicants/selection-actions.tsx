@@ -1,22 +1,18 @@
 import { STAGE_LABELS } from '@hirebell/contracts/applicants';
 import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BulkMessageSheet } from '@/components/messages/bulk-message-sheet';
 import { AppButton } from '@/components/ui/app-button';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { flexStyles, Row } from '@/components/ui/layout';
 import { showToast } from '@/components/ui/toast';
-import { createStylesHook } from '@/lib/theme/colors';
-import { spacing } from '@/lib/theme/metrics';
 
 import { StageSheet } from './stage-sheet';
 import type { ApplicantSelection } from './use-applicant-selection';
 
 /** The bottom bar of selection mode. It stays mounted afterwards, because the sheet for a hire opens then. */
 export function SelectionActions({ jobId, selection }: { jobId: string; selection: ApplicantSelection }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [openSheet, setOpenSheet] = useState<'stage' | 'message'>();
   const { applicants, endSelection } = selection;
   const sheetProps = { jobId, applicants, onClose: () => setOpenSheet(undefined) };
@@ -25,10 +21,12 @@ export function SelectionActions({ jobId, selection }: { jobId: string; selectio
   return (
     <>
       {selection.isActive && (
-        <Row style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
-          <AppButton {...buttonProps} variant="secondary" label="Message" onPress={() => setOpenSheet('message')} />
-          <AppButton {...buttonProps} label="Change stage" onPress={() => setOpenSheet('stage')} />
-        </Row>
+        <BottomBar>
+          <Row align="stretch">
+            <AppButton {...buttonProps} variant="secondary" label="Message" onPress={() => setOpenSheet('message')} />
+            <AppButton {...buttonProps} label="Change stage" onPress={() => setOpenSheet('stage')} />
+          </Row>
+        </BottomBar>
       )}
       <StageSheet
         {...sheetProps}
@@ -42,7 +40,3 @@ export function SelectionActions({ jobId, selection }: { jobId: string; selectio
     </>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
-}));

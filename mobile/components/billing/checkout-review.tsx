@@ -67,7 +67,7 @@ function PaymentMethodRow({ jobId, quote: { card, total } }: { jobId: string; qu
         icon={CreditCardIcon}
         label={card ? formatCardLabel(card) : 'No card yet'}
         description={card && total === 0 ? 'Not charged for this post' : expiryText}
-        value={card ? 'Change' : 'Add'}
+        actionLabel={card ? 'Change' : 'Add'}
         onPress={() => openCardForm(jobId)}
       />
     </ListGroup>

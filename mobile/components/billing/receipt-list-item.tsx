@@ -8,13 +8,14 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ReceiptIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 export function ReceiptListItem({ receipt }: { receipt: Receipt }) {
   const { total, refundedAmount, currency } = receipt;
   return (
     <SurfaceCard onPress={() => router.push(`/billing/receipts/${receipt.id}`)}>
       <Row gap="md">
-        <IconTile icon={ReceiptIcon} size={40} />
+        <IconTile icon={ReceiptIcon} />
         <Column fill>
           <AppText variant="label" numberOfLines={2}>
             {receipt.jobTitle}
@@ -26,7 +27,11 @@ export function ReceiptListItem({ receipt }: { receipt: Receipt }) {
             <AppText variant="metadata" color="success">{`${formatMoney(refundedAmount, currency)} refunded`}</AppText>
           )}
         </Column>
-        <AppText variant="cardTitle" color={total > 0 ? 'onSurface' : 'success'}>
+        <AppText
+          variant="cardTitle"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          color={total > 0 ? 'onSurface' : 'success'}
+        >
           {total > 0 ? formatMoney(total, currency) : 'Free'}
         </AppText>
       </Row>

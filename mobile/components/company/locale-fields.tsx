@@ -1,7 +1,6 @@
 import type { LocaleFields } from '@hirebell/contracts/companies';
 import { useState } from 'react';
 
-import { AppText } from '@/components/ui/app-text';
 import { GlobeIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -26,11 +25,7 @@ export function CompanyLocaleFields({ value, onChange }: { value: LocaleFields; 
           tone="info"
           label="Country, time and currency"
           description={formatLocale(value)}
-          trailing={
-            <AppText variant="label" color="primary">
-              Edit
-            </AppText>
-          }
+          actionLabel="Edit"
           onPress={() => setIsExpanded(true)}
         />
       </ListGroup>

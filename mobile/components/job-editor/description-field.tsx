@@ -8,7 +8,7 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { useLongTextValue } from '@/lib/platform/long-text-input';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
-import { textStyles } from '@/lib/theme/typography';
+import { MAX_FONT_SCALES, textStyles } from '@/lib/theme/typography';
 
 import type { JobFormControl } from './use-job-form';
 
@@ -42,7 +42,7 @@ export function DescriptionField({ control }: { control: JobFormControl }) {
         placeholder="What the work is, who you’re looking for and why it’s a good place to work"
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         value={inputValue}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

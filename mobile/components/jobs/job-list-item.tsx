@@ -3,7 +3,6 @@ import { formatJobLocation, formatJobTitle } from '@hirebell/contracts/jobs';
 import { getDaysLeft, getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
@@ -19,7 +18,6 @@ import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useQueuedReadCount } from '@/lib/applicants/queued-changes';
-import { spacing } from '@/lib/theme/metrics';
 
 import { DaysLeftBar } from './days-left-bar';
 import { JobStatusPill } from './job-status-pill';
@@ -42,30 +40,22 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
         {newApplicantCount > 0 && <StatusPill tone="primary" label={formatCount(newApplicantCount, 'new applicant')} />}
       </Row>
       <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
-      <Row wrap gap="md" style={styles.metadata}>
+      <Row wrap gap="md" rowGap="xs">
         <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
         {isDraft && !job.syncState && (
           <IconLabel icon={PencilSimpleIcon} label={formatElapsedTime(job.updatedAt, now, timeZone)} />
         )}
         {expiresAt && <IconLabel icon={UsersIcon} label={formatCount(job.applicantCount, 'applicant')} />}
-        {expiresAt && (
-          <IconLabel
-            icon={CalendarBlankIcon}
-            label={
-              isLive
-                ? `Ends ${formatDate(expiresAt, timeZone, 'day')}`
-                : `Ended ${formatDate(job.closedAt ?? expiresAt, timeZone)}`
-            }
-          />
+        {expiresAt && !isLive && (
+          <IconLabel icon={CalendarBlankIcon} label={`Ended ${formatDate(job.closedAt ?? expiresAt, timeZone)}`} />
         )}
       </Row>
       {isLive && expiresAt && (
-        <DaysLeftBar daysLeft={Math.min(job.daysLeft ?? Infinity, getDaysLeft(expiresAt, now))} />
+        <DaysLeftBar
+          daysLeft={Math.min(job.daysLeft ?? Infinity, getDaysLeft(expiresAt, now))}
+          endDate={formatDate(expiresAt, timeZone, 'day')}
+        />
       )}
     </SurfaceCard>
   );
 }
-
-const styles = StyleSheet.create({
-  metadata: { rowGap: spacing.xs },
-});

@@ -19,10 +19,12 @@ export function CardTitleRow({ icon, tone, title, children }: CardTitleRowProps)
   return (
     <Row gap="md">
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="cardTitle" style={flexStyles.fill}>
-        {title}
-      </AppText>
-      {children}
+      <Row fill wrap rowGap="xs" justify="space-between">
+        <AppText variant="cardTitle" style={flexStyles.shrink}>
+          {title}
+        </AppText>
+        {children}
+      </Row>
       <AppIcon icon={CaretRightIcon} size={16} />
     </Row>
   );

@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/app-text';
 import { BriefcaseIcon, MapPinIcon, MoneyIcon } from '@/components/ui/icons';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Column, Row } from '@/components/ui/layout';
-import { spacing } from '@/lib/theme/metrics';
 
 export function JobHeading({ job }: { job: Job }) {
   const pay = formatPayRange(job);
@@ -18,7 +17,7 @@ export function JobHeading({ job }: { job: Job }) {
       <AppText role="heading" aria-level={2} variant="title">
         {job.title}
       </AppText>
-      <Row wrap gap="md" style={{ rowGap: spacing.xs }}>
+      <Row wrap gap="md" rowGap="xs">
         <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
         <IconLabel icon={BriefcaseIcon} label={EMPLOYMENT_TYPE_LABELS[job.employmentType]} />
         {pay && <IconLabel icon={MoneyIcon} label={pay} />}

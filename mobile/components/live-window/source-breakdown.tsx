@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { ProgressTrack } from '@/components/ui/progress-track';
 
 const COLLAPSED_SOURCE_COUNT = 5;
@@ -18,17 +18,13 @@ export function SourceBreakdown({ sources }: Pick<JobResults, 'sources'>) {
     <Column gap="lg">
       {visibleSources.map(({ sourceId, name, applicantCount, pageViewCount }) => (
         <Column key={sourceId} gap="sm">
-          <Row gap="md" align="flex-start">
-            <AppText variant="label" style={flexStyles.fill}>
-              {name}
-              {pageViewCount > 0 && (
-                <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-                  {` · ${formatCount(pageViewCount, 'view')}`}
-                </AppText>
-              )}
+          <Column>
+            <AppText variant="label">{name}</AppText>
+            <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+              {formatCount(applicantCount, 'applicant')}
+              {pageViewCount > 0 && ` · ${formatCount(pageViewCount, 'view')}`}
             </AppText>
-            <AppText color="onSurfaceVariant">{formatCount(applicantCount, 'applicant')}</AppText>
-          </Row>
+          </Column>
           <ProgressTrack height={6} fraction={applicantCount / maxCount} />
         </Column>
       ))}

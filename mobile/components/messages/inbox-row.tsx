@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useMembership } from '@/context/session-provider';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { STATUS_APPEARANCE } from './status-appearance';
 import type { InboxEntry } from './use-inbox';
@@ -44,7 +45,7 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: Date }) {
           <AppText variant="cardTitle" weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} style={flexStyles.fill}>
             {applicantName}
           </AppText>
-          <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+          <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
             {elapsedTime}
           </AppText>
         </Row>

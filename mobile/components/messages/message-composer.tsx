@@ -2,19 +2,19 @@ import { getGreetingName, MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebel
 import { countCodePoints } from '@hirebell/contracts/text';
 import { useMutation } from '@tanstack/react-query';
 import { Platform, TextInput, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIconButton } from '@/components/ui/app-icon-button';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { useStoredText } from '@/hooks/use-stored-text';
 import { getErrorText } from '@/lib/api/error-text';
 import { messageWrite } from '@/lib/api/message-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
-import { textStyles } from '@/lib/theme/typography';
+import { MIN_TOUCH_SIZE, radii } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, textStyles } from '@/lib/theme/typography';
 
 import { ReplyChips } from './reply-chips';
 import { useTemplateNames } from './use-template-names';
@@ -33,7 +33,6 @@ interface MessageComposerProps {
 export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued }: MessageComposerProps) {
   const styles = useStyles();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const names = useTemplateNames(getGreetingName(applicantName), jobTitle);
   const [text, setText] = useStoredText(applicantId);
@@ -51,7 +50,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
   const errorText = queueMutation.error ? getErrorText(queueMutation.error) : count && error?.issues[0]?.message;
 
   return (
-    <Column gap="sm" style={[styles.composer, { paddingBottom: insets.bottom + spacing.md }]}>
+    <BottomBar>
       <ReplyChips names={names} text={text} onSelect={setText} />
       <FieldFrame hideLabel label="Message" count={count} errorText={errorText}>
         <Row align="flex-end">
@@ -60,7 +59,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
             aria-label="Message"
             placeholder="Write a message"
             placeholderTextColor={colors.placeholder}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
             value={text}
             onChangeText={setText}
             style={[styles.input, { maxHeight: windowHeight * MAX_WINDOW_FRACTION }]}
@@ -68,19 +67,18 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
           <AppIconButton
             icon={PaperPlaneTiltIcon}
             label="Send"
-            color={body ? 'onPrimary' : 'placeholder'}
-            background={body ? 'primary' : 'surfaceVariant'}
+            color="onPrimary"
+            background="primary"
             disabled={!body || queueMutation.isPending}
             onPress={() => body && queueMutation.mutate(body)}
           />
         </Row>
       </FieldFrame>
-    </Column>
+    </BottomBar>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  composer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
   input: {
     ...textStyles.body,
     flex: 1,

@@ -42,15 +42,17 @@ export function MessageItem({ message }: { message: ThreadMessage }) {
         ))}
         {message.hasFullText && <FullEmailButton messageId={id} />}
       </Column>
-      <Row style={styles.details}>
-        <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={flexStyles.shrink}>
+      <Row wrap rowGap="xs" justify={isOutbound ? 'flex-end' : 'flex-start'} style={styles.details}>
+        <AppText
+          variant="metadata"
+          weight="regular"
+          color="onSurfaceVariant"
+          align={isOutbound ? 'right' : undefined}
+          style={flexStyles.shrink}
+        >
           {details.filter(Boolean).join(' · ')}
         </AppText>
-        {isOutbound && (
-          <Row>
-            <IconLabel {...STATUS_APPEARANCE[status]} />
-          </Row>
-        )}
+        {isOutbound && <IconLabel {...STATUS_APPEARANCE[status]} />}
       </Row>
       {status === 'failed' && <MessageFailure message={message} />}
     </Column>

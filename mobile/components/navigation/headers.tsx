@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,8 +12,10 @@ import { navigateBack } from '@/lib/navigation';
 import { useHardwareBack } from '@/lib/platform/use-hardware-back';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 const POSTING_STEP_COUNT = 4;
+const TITLE_ROW_PADDING = 6;
 
 interface HeaderProps {
   actions?: ReactNode;
@@ -27,19 +29,26 @@ interface BackProps {
   onBack?(): void;
 }
 
-function HeaderBlock({ titleRow, children }: { titleRow: ReactNode; children?: ReactNode }) {
+interface HeaderBlockProps extends Pick<HeaderProps, 'children'> {
+  titleRow: ReactNode;
+  transparent?: boolean;
+}
+
+function HeaderBlock({ titleRow, transparent, children }: HeaderBlockProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.block, { paddingTop: insets.top }]}>
-      <Row gap="xs" style={styles.titleRow}>
-        {titleRow}
-      </Row>
-      {children && (
-        <Column gap="md" style={styles.content}>
-          {children}
-        </Column>
-      )}
+    <View style={[!transparent && styles.block, { paddingTop: insets.top }]}>
+      <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+        <Row gap="xs" style={styles.titleRow}>
+          {titleRow}
+        </Row>
+        {children && (
+          <Column gap="md" style={styles.content}>
+            {children}
+          </Column>
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -89,6 +98,8 @@ export function NavigationHeader({
   ...backProps
 }: HeaderProps & BackProps & { title?: string; subtitle?: string }) {
   const styles = useStyles();
+  // Equal sides center the title. Yoga has no content-based minimum width to stop a long title at the actions.
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   const titleRow = (
     <>
       <Row style={styles.side}>
@@ -96,28 +107,30 @@ export function NavigationHeader({
       </Row>
       <Column style={styles.centeredTitle}>
         {Boolean(title) && (
-          <AppText role="heading" variant="section" align="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="section" align="center" numberOfLines={1}>
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText
-            variant="metadata"
-            color="onSurfaceVariant"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant="metadata" color="onSurfaceVariant" align="center" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}
       </Column>
-      <Row justify="flex-end" style={[styles.side, Boolean(actions) && styles.actions]}>
+      <View style={[styles.side, { minWidth: actionsWidth }]} />
+      <View
+        style={styles.actions}
+        onLayout={(event) => setActionsWidth(Math.max(MIN_TOUCH_SIZE, event.nativeEvent.layout.width))}
+      >
         {actions}
-      </Row>
+      </View>
     </>
   );
-  return <HeaderBlock titleRow={titleRow}>{children}</HeaderBlock>;
+  return (
+    <HeaderBlock titleRow={titleRow} transparent={title === undefined}>
+      {children}
+    </HeaderBlock>
+  );
 }
 
 /** The header of a posting step. */
@@ -145,12 +158,11 @@ export function StepHeader({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  block: { backgroundColor: colors.surface },
-  titleRow: { minHeight: 60, paddingHorizontal: 6 },
-  tabTitle: { paddingLeft: spacing.lg - 6, paddingVertical: spacing.md },
+  block: { borderBottomWidth: 1, borderBottomColor: colors.barBorder, backgroundColor: colors.surface },
+  titleRow: { minHeight: 60, paddingHorizontal: TITLE_ROW_PADDING },
+  tabTitle: { paddingHorizontal: spacing.lg - TITLE_ROW_PADDING, paddingVertical: spacing.md },
   side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE },
-  // Room for two icon buttons or one short text button.
-  actions: { gap: 0, minWidth: MIN_TOUCH_SIZE * 2 },
-  centeredTitle: { flexShrink: 1 },
+  actions: { position: 'absolute', right: TITLE_ROW_PADDING, flexDirection: 'row' },
+  centeredTitle: { flexShrink: 1, paddingVertical: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -84,7 +84,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
     borderTopWidth: 1,
-    borderTopColor: colors.surfaceVariant,
+    borderTopColor: colors.barBorder,
     backgroundColor: colors.surface,
   },
   tab: {

@@ -36,6 +36,7 @@ export function MemberList({ members }: { members: Member[] }) {
             key={member.id}
             label={member.userId === user.id ? `${member.name} (you)` : member.name}
             description={member.email}
+            truncateDescription
             leading={<InitialsAvatar name={member.name} size={40} />}
             trailing={member.role === 'owner' ? <StatusPill tone="primary" label="Owner" /> : undefined}
             onPress={isOwner && member.userId !== user.id ? () => actionSheet.openSheet(member) : undefined}

@@ -79,6 +79,8 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

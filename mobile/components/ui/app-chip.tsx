@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -17,6 +18,7 @@ interface AppChipProps {
   disabled?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function AppChip({
@@ -25,6 +27,7 @@ export function AppChip({
   selected = false,
   icon,
   trailingIcon,
+  style,
   ...touchableProps
 }: AppChipProps) {
   const styles = useStyles();
@@ -34,10 +37,10 @@ export function AppChip({
       {...touchableProps}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <AppIcon icon={icon} size={16} color={color} />}
-      <AppText variant="label" color={color} style={flexStyles.shrink}>
+      <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.control} style={flexStyles.shrink}>
         {label}
       </AppText>
       {trailingIcon && <AppIcon icon={trailingIcon} size={14} color={color} />}
@@ -64,6 +67,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={[styles.option, options.length % 2 === 0 && styles.pairedOption]}
         />
       ))}
     </View>
@@ -72,6 +76,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,4 +89,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { flexGrow: 1, justifyContent: 'center' },
+  // Two to a line, so that no option is left alone on the last one.
+  pairedOption: { minWidth: '40%' },
 }));

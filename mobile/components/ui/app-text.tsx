@@ -1,8 +1,16 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
+import { use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/lib/theme/colors';
-import { FONT_FAMILIES, textStyles, type FontWeight, type TextVariant } from '@/lib/theme/typography';
+import {
+  FONT_FAMILIES,
+  MAX_VARIANT_SCALES,
+  MaxFontScaleContext,
+  textStyles,
+  type FontWeight,
+  type TextVariant,
+} from '@/lib/theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -13,9 +21,10 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color = 'onSurface', weight, align, style, ...textProps }: AppTextProps) {
   const colors = useColors();
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_VARIANT_SCALES[variant] ?? Infinity);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles[variant],

@@ -32,6 +32,13 @@ export function EmptyState({ illustration, title, text, action }: EmptyStateProp
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 360, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
+  },
   action: { minWidth: 180, marginTop: spacing.md },
 });

@@ -1,6 +1,8 @@
 import { formatInteger } from '@hirebell/contracts/text';
 import type { ReactNode } from 'react';
 
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
+
 import { AppText } from './app-text';
 import { Column, flexStyles, Row } from './layout';
 
@@ -41,6 +43,7 @@ export function FieldFrame({
         <Row align="flex-start">
           <AppText
             variant="metadata"
+            weight={errorText ? 'medium' : 'regular'}
             role={errorText ? 'alert' : undefined}
             color={errorText ? 'error' : 'onSurfaceVariant'}
             style={flexStyles.fill}
@@ -48,7 +51,12 @@ export function FieldFrame({
             {errorText ?? helperText}
           </AppText>
           {count && (
-            <AppText variant="metadata" color={count.length > count.maxLength ? 'error' : 'onSurfaceVariant'}>
+            <AppText
+              variant="metadata"
+              weight="regular"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+              color={count.length > count.maxLength ? 'error' : 'onSurfaceVariant'}
+            >
               {`${formatInteger(count.length)} / ${formatInteger(count.maxLength)}`}
             </AppText>
           )}

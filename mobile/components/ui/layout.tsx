@@ -19,8 +19,21 @@ export function Column({ gap, align, justify, fill, style, ...viewProps }: Layou
   );
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...layoutProps }: LayoutProps & { wrap?: boolean }) {
-  return <Column {...layoutProps} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+interface RowProps extends LayoutProps {
+  wrap?: boolean;
+  /** The gap between wrapped lines. Defaults to `gap`. */
+  rowGap?: keyof typeof spacing;
+}
+
+export function Row({ gap = 'sm', align = 'center', wrap, rowGap, style, ...layoutProps }: RowProps) {
+  return (
+    <Column
+      {...layoutProps}
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, rowGap && { rowGap: spacing[rowGap] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

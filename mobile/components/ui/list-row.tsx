@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewSty
 
 import type { Tone } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -14,12 +15,16 @@ import { Touchable } from './touchable';
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   label: string;
   description?: string;
+  /** Limits the description to one line, for text without spaces such as an email address. */
+  truncateDescription?: boolean;
   /** Shown at the right, before the chevron. */
   value?: string;
   icon?: IconComponent;
   tone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
+  /** Replaces the chevron with a verb in the accent color. */
+  actionLabel?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -30,15 +35,24 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
 export function ListRow({
   label,
   description,
+  truncateDescription,
   value,
   icon,
   tone,
   leading,
+  actionLabel,
   trailing,
   onPress,
   style,
   ...touchableProps
 }: ListRowProps) {
+  const indicator = actionLabel ? (
+    <AppText variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+      {actionLabel}
+    </AppText>
+  ) : (
+    <AppIcon icon={CaretRightIcon} size={16} />
+  );
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -47,17 +61,27 @@ export function ListRow({
           {label}
         </AppText>
         {Boolean(description) && (
-          <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+          <AppText
+            variant="metadata"
+            weight="regular"
+            color="onSurfaceVariant"
+            numberOfLines={truncateDescription ? 1 : undefined}
+          >
             {description}
           </AppText>
         )}
       </Column>
       {Boolean(value) && (
-        <AppText color="onSurfaceVariant" align="right" style={styles.value}>
+        <AppText
+          color="onSurfaceVariant"
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}
-      {trailing ?? (onPress && <AppIcon icon={CaretRightIcon} size={16} />)}
+      {trailing ?? (onPress && indicator)}
     </>
   );
   return onPress ? (

@@ -9,6 +9,8 @@ import { AppText } from './app-text';
 import { CheckCircleIcon, InfoIcon, WarningCircleIcon, WarningIcon, type IconComponent } from './icons';
 import { Column, Row } from './layout';
 
+const BORDER_ALPHA_HEX = '1f';
+
 const TONE_ICONS: Partial<Record<Tone, IconComponent>> = {
   success: CheckCircleIcon,
   warning: WarningIcon,
@@ -31,7 +33,10 @@ export function Notice({ tone, title, text, icon, children }: NoticeProps) {
     <Row
       align="flex-start"
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      style={[
+        styles.notice,
+        { backgroundColor: colors[background], borderColor: `${colors[foreground]}${BORDER_ALPHA_HEX}` },
+      ]}
     >
       <AppIcon icon={icon ?? TONE_ICONS[tone] ?? InfoIcon} color={foreground} weight="fill" />
       <Column fill gap="xs">
@@ -52,6 +57,6 @@ export function Notice({ tone, title, text, icon, children }: NoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: spacing.md, borderRadius: radii.button },
+  notice: { padding: spacing.md - 1, borderWidth: 1, borderRadius: radii.button },
   actions: { marginTop: spacing.xs },
 });

@@ -7,7 +7,13 @@ import { ArrowClockwiseIcon } from './icons';
 export function RefreshButton({ refreshing, onRefresh }: { refreshing: boolean; onRefresh(): void }) {
   return (
     Platform.OS === 'web' && (
-      <AppIconButton icon={ArrowClockwiseIcon} label="Refresh" loading={refreshing} onPress={onRefresh} />
+      <AppIconButton
+        icon={ArrowClockwiseIcon}
+        label="Refresh"
+        color="onSurface"
+        loading={refreshing}
+        onPress={onRefresh}
+      />
     )
   );
 }

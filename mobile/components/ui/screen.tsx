@@ -11,6 +11,7 @@ import { SyncBanner } from '@/components/navigation/sync-banner';
 import { createStylesHook } from '@/lib/theme/colors';
 import { getScrollBottomPadding, spacing } from '@/lib/theme/metrics';
 
+import { BottomBar } from './bottom-bar';
 import { Column } from './layout';
 
 interface ScreenProps {
@@ -58,12 +59,9 @@ export function Screen({ header, footer, scrollable = true, scrollRef, gap = 'lg
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
-            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-          >
+          <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}>
             {footer}
-          </View>
+          </BottomBar>
         </KeyboardStickyView>
       )}
     </View>
@@ -73,5 +71,4 @@ export function Screen({ header, footer, scrollable = true, scrollRef, gap = 'lg
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
 }));

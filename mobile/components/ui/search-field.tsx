@@ -1,8 +1,8 @@
 import { TextInput } from 'react-native';
 
 import { createStylesHook, useColors } from '@/lib/theme/colors';
-import { CONTROL_HEIGHT, radii, spacing } from '@/lib/theme/metrics';
-import { FONT_FAMILIES } from '@/lib/theme/typography';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
+import { FONT_FAMILIES, MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { AppIcon } from './app-icon';
 import { AppIconButton } from './app-icon-button';
@@ -31,7 +31,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={[styles.input, value !== '' && styles.clearableInput]}
       />
       <Column style={styles.icon}>
         <AppIcon icon={MagnifyingGlassIcon} />
@@ -48,7 +49,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
 const useStyles = createStylesHook((colors) => ({
   input: {
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 44,
+    paddingLeft: MIN_TOUCH_SIZE,
+    paddingRight: spacing.sm,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceVariant,
     color: colors.onSurface,
@@ -57,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: 17,
     letterSpacing: -0.41,
   },
+  clearableInput: { paddingRight: MIN_TOUCH_SIZE },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 }));

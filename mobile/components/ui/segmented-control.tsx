@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
@@ -37,7 +38,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="label"
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               >

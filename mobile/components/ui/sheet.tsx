@@ -5,12 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 import { AppIconButton } from './app-icon-button';
 import { AppModal, type AppModalProps } from './app-modal';
 import { AppText } from './app-text';
 import { XIcon } from './icons';
 import { Column, flexStyles, Row } from './layout';
+
+// Narrower than the gutter, so that a floating sheet covers the screen's pinned buttons completely.
+const FLOATING_MARGIN = spacing.sm;
 
 export interface SheetProps extends Omit<AppModalProps, 'fullScreen'> {
   /** A card with a margin, for actions and confirmations. Otherwise the sheet is attached to the bottom edge. */
@@ -25,16 +29,21 @@ export function Sheet({ floating, header, footer, children, ...modalProps }: She
   const { title, onClose } = modalProps;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = Math.max(insets.bottom, spacing.lg);
+  const bottomInset = Math.max(insets.bottom, floating ? FLOATING_MARGIN : spacing.lg);
 
   return (
     <AppModal {...modalProps}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
-        <View style={[styles.frame, floating && { paddingHorizontal: spacing.lg, paddingBottom: bottomInset }]}>
+        <View style={[styles.frame, floating && { paddingHorizontal: FLOATING_MARGIN, paddingBottom: bottomInset }]}>
           <View style={[styles.sheet, floating ? styles.floatingSheet : { paddingBottom: bottomInset }]}>
             {!floating && <View style={styles.handle} />}
             <Row style={styles.titleRow}>
-              <AppText role="heading" variant="title" style={flexStyles.fill}>
+              <AppText
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+                style={flexStyles.fill}
+              >
                 {title}
               </AppText>
               <AppIconButton icon={XIcon} label="Dismiss" onPress={onClose} />
@@ -45,11 +54,12 @@ export function Sheet({ floating, header, footer, children, ...modalProps }: She
               style={styles.scrollView}
               contentContainerStyle={styles.content}
             >
-              {children}
+              {/* A sheet that opens from a header or a bottom bar would inherit that bar's limit. */}
+              <MaxFontScaleContext value={MAX_FONT_SCALES.content}>{children}</MaxFontScaleContext>
             </ScrollView>
             {footer && (
               <Column gap="sm" style={styles.footer}>
-                {footer}
+                <MaxFontScaleContext value={MAX_FONT_SCALES.control}>{footer}</MaxFontScaleContext>
               </Column>
             )}
           </View>

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -15,7 +16,7 @@ export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; i
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <AppIcon icon={icon} size={14} color={foreground} />}
-      <AppText variant="pill" color={foreground} maxFontSizeMultiplier={1.5}>
+      <AppText variant="pill" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {label}
       </AppText>
     </Row>

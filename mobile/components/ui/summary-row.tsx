@@ -1,8 +1,10 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/lib/theme/metrics';
 
 import { AppText } from './app-text';
-import { Row } from './layout';
+import { flexStyles } from './layout';
 
 interface SummaryRowProps {
   label: string;
@@ -12,25 +14,31 @@ interface SummaryRowProps {
   emphasized?: boolean;
 }
 
+/** A value that does not fit beside its label moves below it. */
 export function SummaryRow({ label, value, valueColor, emphasized }: SummaryRowProps) {
   return (
-    <Row gap="lg" align={emphasized ? 'center' : 'flex-start'} style={styles.row}>
+    <View style={styles.row}>
       <AppText
         variant={emphasized ? 'cardTitle' : 'body'}
         color={emphasized ? 'onSurface' : 'onSurfaceVariant'}
-        style={styles.label}
+        style={flexStyles.shrink}
       >
         {label}
       </AppText>
-      <AppText variant={emphasized ? 'title' : 'label'} color={valueColor} align="right" style={styles.value}>
+      <AppText variant={emphasized ? 'title' : 'label'} color={valueColor} style={flexStyles.shrink}>
         {value}
       </AppText>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 2 },
-  label: { maxWidth: '60%' },
-  value: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    paddingVertical: 2,
+  },
 });

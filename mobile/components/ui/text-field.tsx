@@ -5,7 +5,7 @@ import { TextInput } from 'react-native-paper';
 
 import { useColors } from '@/lib/theme/colors';
 import { CONTROL_HEIGHT, spacing } from '@/lib/theme/metrics';
-import { textStyles } from '@/lib/theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALES, MaxFontScaleContext, textStyles } from '@/lib/theme/typography';
 
 import { AppIconButton } from './app-icon-button';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
@@ -76,10 +76,15 @@ export function TextField({
           }}
           contentStyle={[
             multiline ? styles.multilineText : styles.singleLineText,
+            !value && styles.placeholderText,
             Boolean(trailingElement) && styles.textBeforeAccessory,
           ]}
         />
-        {trailingElement && <View style={styles.accessory}>{trailingElement}</View>}
+        {trailingElement && (
+          <View style={styles.accessory}>
+            <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>{trailingElement}</MaxFontScaleContext>
+          </View>
+        )}
       </View>
     </FieldFrame>
   );
@@ -91,6 +96,7 @@ const { lineHeight, ...controlFont } = textStyles.control;
 const styles = StyleSheet.create({
   singleLineText: { ...controlFont, minWidth: 0 },
   multilineText: { ...textStyles.body, fontSize: 16, lineHeight, paddingTop: spacing.md, paddingBottom: spacing.md },
+  placeholderText: { fontFamily: FONT_FAMILIES.regular },
   textBeforeAccessory: { paddingRight: CONTROL_HEIGHT },
   accessory: {
     position: 'absolute',

@@ -2,6 +2,7 @@ import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
 import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
+import { createContext } from 'react';
 
 export const fontAssets = { Geist_400Regular, Geist_500Medium, Geist_600SemiBold, Geist_700Bold };
 
@@ -33,3 +34,18 @@ export const textStyles = {
 };
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Limits on the phone's font size setting. Controls and headers grow less, so that they leave room for the content. */
+export const MAX_FONT_SCALES = { content: 2, control: 1.5, compact: 1.3 } as const;
+
+/** As in the platforms' own type scales, a larger style grows by a smaller factor. */
+export const MAX_VARIANT_SCALES: Partial<Record<TextVariant, number>> = {
+  amount: 1.3,
+  headline: 1.5,
+  title: 1.55,
+  section: 1.6,
+  cardTitle: 1.8,
+  control: 1.8,
+};
+
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALES.content);

@@ -489,6 +489,12 @@ details:not([open]) {
   grid-column: span 2;
 }
 
+@media (max-width: 22.5rem) {
+  .search > :nth-child(-n + 2) {
+    grid-column: span 2;
+  }
+}
+
 @media (min-width: 56rem) {
   h1 {
     font-size: 2.125rem;

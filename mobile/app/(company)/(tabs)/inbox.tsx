@@ -11,17 +11,19 @@ import { PagedList } from '@/components/ui/paged-list';
 import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { useMembership } from '@/context/session-provider';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useServerTime } from '@/hooks/use-server-time';
 
 export default function InboxRoute() {
+  const { company } = useMembership();
   const now = useServerTime();
   const [searchText, setSearchText] = useState('');
   const { query, search, entries } = useInbox(searchText);
   const refresh = useRefresh(query.refetch);
 
   const header = (
-    <TabHeader title="Inbox" actions={<RefreshButton {...refresh} />}>
+    <TabHeader title="Inbox" subtitle={company.name} actions={<RefreshButton {...refresh} />}>
       <SearchField label="Search by name or job" value={searchText} onChangeText={setSearchText} />
     </TabHeader>
   );

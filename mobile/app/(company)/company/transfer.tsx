@@ -77,6 +77,7 @@ function TransferForm({ members }: { members: Member[] }) {
                 role="radio"
                 label={member.name}
                 description={member.email}
+                truncateDescription
                 leading={<InitialsAvatar name={member.name} size={40} />}
                 checked={member.userId === field.value}
                 onPress={() => field.onChange(member.userId)}
