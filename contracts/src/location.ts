@@ -23,7 +23,11 @@ const FOREIGN_REGION_COUNTRIES = ['US', 'CA', 'AU', 'GB', 'IE', 'NZ'];
 
 /** Cities that people name without their state. */
 const CITY_ALIASES = new Map(
-  ['new york', 'new york city', 'nyc'].map((name) => [name, { city: 'New York', region: 'NY', country: 'US' }]),
+  [
+    { city: 'New York', region: 'NY', names: ['new york', 'new york city', 'nyc'] },
+    { city: 'Los Angeles', region: 'CA', names: ['la', 'l.a.'] },
+    { city: 'San Francisco', region: 'CA', names: ['sf'] },
+  ].flatMap(({ names, ...locality }) => names.map((name) => [name, { ...locality, country: 'US' }])),
 );
 
 const PART_SEPARATOR = /[,;()/|]| [-–—] /;
