@@ -72,6 +72,13 @@ test('an exclusive sheet is not presented until the other sheet has left', () =>
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
+test('a sheet calls the onDismiss of the render that hides it', () => {
+  const onDismiss = jest.fn();
+  render(<Sheet visible title="Sheet" onClose={jest.fn()} />, { wrapper: AppThemeProvider });
+  screen.rerender(<Sheet visible={false} title="Sheet" onClose={jest.fn()} onDismiss={onDismiss} />);
+  expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
 if (Platform.OS === 'android') {
   test('the back button ends a selection, then leads from a linked screen up to Jobs, then leaves the app', async () => {
     await renderApp(`/jobs/${screenData.applicant.jobId}/applicants`);

@@ -1,8 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import { use, useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { createStore, useStore } from '@/lib/store';
 
 import { ToastHost } from './toast';
@@ -22,23 +23,28 @@ export interface AppModalProps {
 
 const presentedModalIdsStore = createStore<string[]>([]);
 
+interface ModalLifecycleProps {
+  id: string;
+  onBlur(): void;
+  /** Must keep its identity between renders. */
+  onDismiss(): void;
+}
+
 /** Modal mounts its children exactly while it is on screen, whereas its own `onDismiss` never fires on Android. */
-function ModalLifecycle({ id, onClose, onDismiss }: { id: string } & Pick<AppModalProps, 'onClose' | 'onDismiss'>) {
+function ModalLifecycle({ id, onBlur, onDismiss }: ModalLifecycleProps) {
   const navigation = use(NavigationContext);
-  const handleBlur = useEffectEvent(onClose);
-  const handleDismissal = useEffectEvent(() => onDismiss?.());
 
   // A notification or a link can open another screen, which the modal would cover.
-  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+  useEffect(() => navigation?.addListener('blur', onBlur), [navigation, onBlur]);
 
   useEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
     presentedModalIdsStore.setState([...presentedModalIdsStore.getState(), id]);
     return () => {
       presentedModalIdsStore.setState(presentedModalIdsStore.getState().filter((otherId) => otherId !== id));
-      handleDismissal();
+      onDismiss();
     };
-  }, [id]);
+  }, [id, onDismiss]);
 
   return null;
 }
@@ -47,6 +53,7 @@ export function AppModal({ visible, title, onClose, onDismiss, exclusive, fullSc
   const id = useId();
   const isMotionReduced = useReducedMotion();
   const [firstPresentedId = id] = useStore(presentedModalIdsStore);
+  const handleDismissal = useStableCallback(() => onDismiss?.());
   const animationType = fullScreen ? 'slide' : 'fade';
 
   return (
@@ -61,7 +68,7 @@ export function AppModal({ visible, title, onClose, onDismiss, exclusive, fullSc
     >
       {children}
       {visible && <ToastHost />}
-      <ModalLifecycle {...{ id, onClose, onDismiss }} />
+      <ModalLifecycle id={id} onBlur={onClose} onDismiss={handleDismissal} />
     </Modal>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { restoreBrowserAddress, useUnloadPrompt } from '@/lib/platform/browser-navigation';
 
 import { ConfirmSheet } from './confirm-sheet';
@@ -25,10 +26,10 @@ export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardCha
     setBlockedAction(action);
   });
 
-  const handleSaved = useEffectEvent(onSaved);
+  const handleSaved = useStableCallback(onSaved);
   useEffect(() => {
     if (isSaved) handleSaved();
-  }, [isSaved]);
+  }, [isSaved, handleSaved]);
 
   return (
     <ConfirmSheet

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+import { useStableCallback } from '@/hooks/use-stable-callback';
 
 /** While the screen is focused, Android's back button and back gesture call `onBack` instead of the navigator. */
 export function useHardwareBack(onBack: () => void): void {
   const isFocused = useIsFocused();
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useStableCallback(onBack);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isFocused) return;
@@ -14,5 +16,5 @@ export function useHardwareBack(onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isFocused, handleBack]);
 }
