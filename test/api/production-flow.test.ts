@@ -57,8 +57,8 @@ async function openResumeViewer(owner, applicantId) {
 function readLogEntries() {
   return environment.instance
     .readLog()
-    .trimEnd()
     .split('\n')
+    .slice(0, -1)
     .map((line) => JSON.parse(line));
 }
 
@@ -122,6 +122,7 @@ test('the production build takes a job from sign-up to a candidate’s reply, an
   const resetCode = extractCode(await waitForMail(environment, owner.email, /reset/));
   await environment.api.post('/auth/reset/confirm', { email: owner.email, code: resetCode, password: owner.password });
 
+  await waitUntil(() => readLogEntries().some(({ route }) => route === '/auth/reset/confirm'));
   const log = JSON.stringify(readLogEntries());
   const secrets = [
     ...[owner.password, owner.token, owner.email, pushToken, VALID_CARD.number, invite.code, resetCode],
