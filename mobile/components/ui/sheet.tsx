@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,6 +50,8 @@ export function Sheet({ floating, header, footer, children, ...modalProps }: She
             </Row>
             {header && <View style={styles.header}>{header}</View>}
             <ScrollView
+              // Lets a keyboard user scroll content that has no control.
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               style={styles.scrollView}
               contentContainerStyle={styles.content}
