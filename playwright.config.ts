@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
@@ -5,7 +7,7 @@ export default defineConfig({
   outputDir: '.test-output/playwright',
   reporter: 'list',
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

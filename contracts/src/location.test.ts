@@ -41,6 +41,8 @@ test.each([
   ['Perth, WA, Australia', 'Perth', 'WA', 'AU'],
   ['London SW1A 1AA, UK', 'London', null, 'GB'],
   ['Lyon, France', 'Lyon', null, 'FR'],
+  ['LA', 'Los Angeles', 'CA', 'US'],
+  ['Lafayette, LA', 'Lafayette', 'LA', 'US'],
 ])('parseLocation reads %j as %s, %s, %s for a company in Denver', (text, city, region, country) => {
   expect(parseLocation(text, DENVER)).toEqual({ city, region, country });
 });

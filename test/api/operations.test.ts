@@ -114,6 +114,20 @@ test('sessions, reset codes and rate limit counters are deleted once they have e
   expect(await countRows()).toEqual([0, 0, 0]);
 });
 
+test('a mail task is deleted 14 days after it has failed permanently, and other failed tasks remain', async () => {
+  const now = environment.clock.now();
+  const failedTask = { type: 'test.retention', payload: '{}', failedAt: now, createdAt: now };
+  await database
+    .insertInto('tasks')
+    .values(['mail', 'maintenance'].map((queue) => ({ ...failedTask, queue })))
+    .execute();
+  const listQueues = () => database.selectFrom('tasks').select('queue').where('type', '=', failedTask.type).execute();
+  await environment.advanceClock(13 * 24);
+  expect(await listQueues()).toHaveLength(2);
+  await environment.advanceClock(2 * 24);
+  expect(await listQueues()).toEqual([{ queue: 'maintenance' }]);
+});
+
 test('without its database an instance fails /health, and its errors hold no query', async () => {
   const logLines = [];
   const missingDatabase = createDatabase(replaceDatabaseName(environment.databaseUrl, 'hirebell_test_missing'), 2);

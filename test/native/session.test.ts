@@ -1,11 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import * as SecureStore from 'expo-secure-store';
 import { z } from 'zod';
 
-import { fetchCurrentUser } from '@/lib/api/auth';
+import { fetchCurrentUser, signUp } from '@/lib/api/auth';
+import { HttpRequestError } from '@/lib/api/http-error';
 import { queryClient } from '@/lib/api/query-client';
+import { apiUrl } from '@/lib/config';
 import { setOnline } from '@/lib/offline/connectivity';
 import { getUserStorageKey } from '@/lib/offline/user-storage';
 import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
@@ -84,4 +90,30 @@ test('a write that is discarded before its request starts is not sent', async ()
   await enqueueWrite(textWrite, 'kept');
   await waitFor(() => expect(listQueuedPayloads()).toEqual([]), WAIT_OPTIONS);
   expect(textWrite.send.mock.calls.map(([payload]) => payload)).toEqual(['kept']);
+});
+
+test('a timeout uses no attempt while the backend is unreachable, and one attempt while it is reachable', async () => {
+  await restoreSession([textWrite]);
+  await startSession(owner);
+  textWrite.send.mockRejectedValue(new HttpRequestError(0, 'timeout', 'timeout of 15000ms exceeded'));
+  jest.spyOn(axios, 'get').mockRejectedValueOnce(new Error('timeout of 10000ms exceeded'));
+  await enqueueWrite(textWrite, 'text');
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(false), WAIT_OPTIONS);
+  expect(writeStore.getState()).toMatchObject([{ attemptCount: 0 }]);
+
+  setOnline(true);
+  await waitFor(() => expect(writeStore.getState()[0].attemptCount).toBeGreaterThan(0), WAIT_OPTIONS);
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('startSession revokes the token of the session that it replaces', async () => {
+  const replacedSession = await signUp({
+    name: 'Ada Obi',
+    email: `${randomUUID()}@example.com`,
+    password: randomUUID(),
+  });
+  await startSession(replacedSession);
+  await startSession(owner);
+  const config = { headers: { Authorization: `Bearer ${replacedSession.token}` }, validateStatus: null };
+  await waitFor(async () => expect((await axios.get(`${apiUrl}/me`, config)).status).toBe(401), WAIT_OPTIONS);
 });

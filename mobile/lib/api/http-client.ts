@@ -3,7 +3,7 @@ import { create as createAxios, isAxiosError, isCancel, type AxiosRequestConfig,
 import type { z } from 'zod';
 
 import { apiUrl } from '@/lib/config';
-import { setOnline } from '@/lib/offline/connectivity';
+import { setOnline, verifyConnection } from '@/lib/offline/connectivity';
 
 import { convertAxiosError, HttpRequestError } from './http-error';
 import { recordServerTime } from './server-time';
@@ -54,6 +54,7 @@ export async function sendRequest<Body = unknown>(config: AxiosRequestConfig): P
     if (!isAxiosError(cause) || isCancel(cause)) throw cause;
     const error = convertAxiosError(cause);
     if (error.code === 'network_error') setOnline(false);
+    if (error.code === 'timeout') void verifyConnection();
     assertCurrentCredentials(credentials);
     if (error.status === 401 || error.status === 403) credentials?.onAccessDenied(error);
     throw error;

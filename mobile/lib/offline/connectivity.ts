@@ -9,19 +9,33 @@ import { apiUrl } from '@/lib/config';
 const PROBE_INTERVAL_MS = 2000;
 const PROBE_TIMEOUT_MS = 10_000;
 
-let isProbing = false;
+let activeProbe: Promise<boolean> | undefined;
 
 /** "Online" means that the backend is reachable, which the device's network state alone does not show. */
 export function setOnline(isOnline: boolean): void {
   onlineManager.setOnline(isOnline);
 }
 
+function isBackendReachable(): Promise<boolean> {
+  activeProbe ??= axios
+    .get(`${apiUrl}/health`, { timeout: PROBE_TIMEOUT_MS })
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => (activeProbe = undefined));
+  return activeProbe;
+}
+
 async function probeBackend(): Promise<void> {
-  if (isProbing || onlineManager.isOnline() || !focusManager.isFocused()) return;
-  isProbing = true;
-  const response = await axios.get(`${apiUrl}/health`, { timeout: PROBE_TIMEOUT_MS }).catch(() => undefined);
-  isProbing = false;
-  if (response) setOnline(true);
+  if (!onlineManager.isOnline() && focusManager.isFocused() && (await isBackendReachable())) setOnline(true);
+}
+
+/** Distinguishes one slow request from a network that drops every request, which counts as offline. */
+export async function verifyConnection(): Promise<boolean> {
+  const isReachable = await isBackendReachable();
+  if (!isReachable) setOnline(false);
+  return isReachable;
 }
 
 /** Tracks the network and the app's foreground state. Returns the function that stops tracking. */

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { getErrorText } from '@/lib/api/error-text';
 import { hasErrorCode, HttpRequestError } from '@/lib/api/http-error';
 
+import { verifyConnection } from './connectivity';
 import type { QueuedWrite, WriteDefinition } from './write-definition';
 import { deleteWrite, findWrite, updateWrite, writeStore } from './write-store';
 
@@ -32,8 +33,11 @@ export function startWriteSender(definitions: WriteDefinition[]): () => void {
     definition: WriteDefinition | undefined,
     error: unknown,
   ): Promise<void> {
+    const isOffline = hasErrorCode(error, 'timeout')
+      ? !(await verifyConnection())
+      : hasErrorCode(error, 'network_error');
     // Neither uses an attempt: the write waits for a connection, or for the same user's next sign-in.
-    if (hasErrorCode(error, 'network_error', 'unauthenticated')) return delayOrderingKey(write.orderingKey, 0);
+    if (isOffline || hasErrorCode(error, 'unauthenticated')) return delayOrderingKey(write.orderingKey, 0);
 
     const attemptCount = write.attemptCount + 1;
     const requestError = error instanceof HttpRequestError ? error : undefined;

@@ -57,8 +57,11 @@ export function restoreSession(definitions: WriteDefinition[]): Promise<void> {
 
 export function startSession(session: Session): Promise<void> {
   return runTransition(async () => {
+    // A password reset can sign in over another session, whose pushes must stop.
+    const replacedToken = sessionStore.getState()?.token;
     await storeSession(session);
     await activateSession(session);
+    if (replacedToken && replacedToken !== session.token) await scheduleTokenRevocation(replacedToken);
   });
 }
 
