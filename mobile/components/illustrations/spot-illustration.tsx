@@ -7,7 +7,7 @@ import { useColors } from '@/lib/theme/colors';
 
 /** In a shorter window, the full size would push an empty state's button out of view. */
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
-const REDUCED_SCALE = 0.55;
+const REDUCED_SCALE = 0.45;
 
 /** The drawing of an empty or error state: stacked cards under an accent disc that holds the state's icon. */
 export function SpotIllustration({ icon }: { icon: IconComponent }) {

@@ -91,5 +91,5 @@ const useStyles = createStylesHook((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: { flexGrow: 1, justifyContent: 'center' },
   // Two to a line, so that no option is left alone on the last one.
-  pairedOption: { minWidth: '40%' },
+  pairedOption: { flexBasis: '40%' },
 }));

@@ -18,11 +18,11 @@ export function EmptyState({ illustration, title, text, action }: EmptyStateProp
   return (
     <Column align="center" justify="center" gap="sm" style={styles.container}>
       {illustration}
-      <AppText role="heading" aria-level={2} variant="section" align="center">
+      <AppText role="heading" aria-level={2} variant="section" align="center" style={styles.text}>
         {title}
       </AppText>
       {text && (
-        <AppText color="onSurfaceVariant" align="center">
+        <AppText color="onSurfaceVariant" align="center" style={styles.text}>
           {text}
         </AppText>
       )}
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.lg,
   },
+  text: { alignSelf: 'stretch' },
   action: { minWidth: 180, marginTop: spacing.md },
 });
