@@ -78,9 +78,9 @@ function createUnreadFilter(jobId: string, userId: string, isUnread: boolean): L
     : { condition: sql`${mark} IS NULL`, matchCount: sql`jobs.applicantCount - COALESCE(${unreadCount}, 0)` };
 }
 
-function createWordFilter(jobId: string, word: string, isProbed: boolean): ListFilter {
+function createWordFilter(jobId: string, searchText: SqlFragment, word: string, isProbed: boolean): ListFilter {
   // A word has only letters and digits, so it contains no LIKE wildcard.
-  const condition = sql`searchText LIKE ${`% ${word}%`}`;
+  const condition = sql`${searchText} LIKE ${`% ${word}%`}`;
   if (!isProbed) return { condition };
   const terms = sql`applicant_search_terms WHERE jobId = ${jobId} AND term LIKE ${`${word}%`}`;
   return {
@@ -99,8 +99,13 @@ export function createListFilters(jobId: string, userId: string, criteria: Appli
   if (hasCoverLetter !== undefined) filters.push({ condition: sql`hasCoverLetter = ${hasCoverLetter}` });
   if (search) {
     const words = [...new Set(splitSearchWords(search))];
+    // searchText is in no index. Behind other filters, a subquery reads the row only for the entries that pass them.
+    const searchText =
+      filters.length > 1
+        ? sql`(SELECT searchText FROM applicants AS searched FORCE INDEX (PRIMARY) WHERE jobId = ${jobId} AND id = applicants.id)`
+        : sql`searchText`;
     if (words.length === 0) filters.push({ condition: sql`FALSE` });
-    filters.push(...words.map((word, index) => createWordFilter(jobId, word, index < MAX_PROBED_WORDS)));
+    filters.push(...words.map((word, index) => createWordFilter(jobId, searchText, word, index < MAX_PROBED_WORDS)));
   }
   if (unread !== undefined) filters.push(createUnreadFilter(jobId, userId, unread));
   return filters;
