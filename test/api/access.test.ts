@@ -85,7 +85,7 @@ function readOwnerView({ owner, liveJob, draftJob, applicant }) {
   ];
   // A signed URL changes every ten minutes.
   return Promise.all(
-    paths.map(async (path) => JSON.stringify(await owner.api.get(path)).replace(/\?expires=[^"]+/g, '')),
+    paths.map(async (path) => JSON.stringify(await owner.api.get(path)).replace(/\?userId=[^"]+/g, '')),
   );
 }
 

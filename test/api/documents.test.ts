@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { deleteDocument, describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
 import { extractWordText } from '@hirebell/server/modules/documents/word-text';
@@ -6,24 +6,28 @@ import { parse as parseContentDisposition } from 'content-disposition';
 import { unzipSync, zipSync } from 'fflate';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { createTestApplicant } from '../support/applicant-factories';
 import { createDocx, createLegacyDoc, createPdf, createPhoto } from '../support/document-fixtures';
+import { createTestCompany, createTestDraft } from '../support/factories';
+import { createTestMember } from '../support/team-factories';
 import { startTestEnvironment } from '../support/test-environment';
 
 const environment = await startTestEnvironment();
 const { context } = environment.server;
 afterAll(() => environment.stop());
 
+const owner = await createTestCompany(environment, { card: null });
 const [pdf, docx, photo] = await Promise.all([createPdf(), createDocx(), createPhoto()]);
 const imageFirstDocx = Buffer.from(zipSync({ 'word/media/photo.jpg': randomBytes(2_000_000), ...unzipSync(docx) }));
 
 async function storeFile(fileName, content) {
-  const document = await storeDocument(context, randomUUID(), { fileName, content });
-  return { ...document, ...describeDocument(context, document) };
+  const document = await storeDocument(context, owner.company.id, { fileName, content });
+  return { ...document, ...describeDocument(context, owner.user.id, document) };
 }
 
 async function getContentUrl({ viewerUrl }) {
   const html = await environment.api.get(viewerUrl);
-  return /data-content-url="([^"]+)"/.exec(html)[1].replace('&amp;', '&');
+  return /data-content-url="([^"]+)"/.exec(html)[1].replaceAll('&amp;', '&');
 }
 
 describe('storage', () => {
@@ -81,6 +85,27 @@ describe('access', () => {
       status: 403,
       body: expect.stringContaining('data-failure="link_expired"'),
     });
+  });
+
+  test('removal revokes the URLs of that member only, even after they create another company', async () => {
+    const member = await createTestMember(environment, owner);
+    const { id } = await createTestApplicant(environment, await createTestDraft(owner), {
+      resume: { fileName: 'cv.pdf', content: pdf },
+    });
+    const { resume } = await member.api.get(`/applicants/${id}`);
+    const urls = [resume.fileUrl, resume.viewerUrl, await getContentUrl(resume)];
+    const { resumeFileUrl: ownerUrl } = await owner.api.get(`/applicants/${id}`);
+    for (const url of urls) {
+      const { status, headers } = await environment.api.sendRequest('GET', url);
+      expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
+    }
+
+    await owner.api.delete(`/members/${member.user.id}`);
+    expect((await environment.api.sendRequest('GET', resume.fileUrl)).status).toBe(403);
+    await member.api.post('/company', { name: 'Brook Bakery', city: 'Denver', postcode: '80202' });
+    for (const url of [...urls, resume.fileUrl.replace(member.user.id, owner.user.id)])
+      expect((await environment.api.sendRequest('GET', url)).status).toBe(403);
+    expect((await environment.api.sendRequest('GET', ownerUrl)).status).toBe(200);
   });
 
   test('a deleted document answers 404 to a valid signature', async () => {

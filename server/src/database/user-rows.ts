@@ -8,3 +8,12 @@ export function getUserContact({ database }: Context, userId: string) {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
 }
+
+export function findActiveMembership({ database }: Context, userId: string) {
+  return database
+    .selectFrom('memberships')
+    .select(['companyId', 'role'])
+    .where('userId', '=', userId)
+    .where('activeFlag', '=', 1)
+    .executeTakeFirst();
+}

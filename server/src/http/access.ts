@@ -1,9 +1,10 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import type { Context } from '../context';
 import { HttpError } from './http-error';
 import { findActor, type Actor, type MemberActor } from './sessions';
-import { hasValidSignature } from './signed-url';
+import { verifySignedUrl } from './signed-url';
 
 /**
  * Who may call a route: anyone, the holder of a signed URL, any signed-in user, an active member of a
@@ -17,8 +18,12 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     actor: Actor | null;
+    /** The member that the URL was signed for. Empty unless the route has `access: 'signed'`. */
+    signedUserId: string;
   }
 }
+
+const signedParamsSchema = z.object({ companyId: z.string() });
 
 export function getActor(request: FastifyRequest): Actor {
   if (!request.actor) throw new HttpError(401, 'unauthenticated', 'The bearer token is missing, expired or revoked');
@@ -34,6 +39,7 @@ export function getMember(request: FastifyRequest): MemberActor {
 /** Enforces each route's `config.access` before its body is read. A route without one cannot be registered. */
 export function registerAccessControl(app: FastifyInstance, context: Context): void {
   app.decorateRequest('actor', null);
+  app.decorateRequest('signedUserId', '');
 
   app.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.access) throw new Error(`Route ${String(method)} ${url} does not declare config.access`);
@@ -45,8 +51,9 @@ export function registerAccessControl(app: FastifyInstance, context: Context): v
 
     void reply.header('cache-control', 'no-store');
     if (access === 'signed') {
-      if (hasValidSignature(context, request.url)) return;
-      throw new HttpError(403, 'link_expired', 'The URL signature is invalid or expired');
+      const { companyId } = signedParamsSchema.parse(request.params);
+      request.signedUserId = await verifySignedUrl(context, request.url, companyId);
+      return;
     }
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -54,14 +54,14 @@ const selectApplicant = prepareQuery(
       .where('applicants.companyId', '=', companyId),
 );
 
-async function listEarlierSubmissions(context: Context, applicantId: string): Promise<Submission[]> {
+async function listEarlierSubmissions(context: Context, userId: string, applicantId: string): Promise<Submission[]> {
   const rows = await context.database
     .selectFrom('earlier_submissions')
     .selectAll()
     .where('applicantId', '=', applicantId)
     .orderBy('id', 'desc')
     .execute();
-  return rows.map((row) => mapSubmission(context, row));
+  return rows.map((row) => mapSubmission(context, userId, row));
 }
 
 async function listOtherApplications(
@@ -89,7 +89,7 @@ export async function getApplicant(
   const [row] = await selectApplicant(context.database, { companyId, userId, applicantId });
   if (!row) throw createNotFoundError('Applicant', applicantId);
 
-  const submission = mapSubmission(context, row);
+  const submission = mapSubmission(context, userId, row);
   return Object.assign(mapApplicantSummary(context, { ...row, id: applicantId }), submission, {
     jobId: row.jobId,
     jobTitle: row.jobTitle,
@@ -97,7 +97,7 @@ export async function getApplicant(
     resumeViewerUrl: submission.resume?.viewerUrl ?? null,
     resumeMime: submission.resume?.mimeType ?? null,
     notes: row.hasNotes ? await listNotes(context, companyId, [applicantId]) : [],
-    earlierSubmissions: row.hasEarlierSubmissions ? await listEarlierSubmissions(context, applicantId) : [],
+    earlierSubmissions: row.hasEarlierSubmissions ? await listEarlierSubmissions(context, userId, applicantId) : [],
     otherApplications: row.hasOtherApplications ? await listOtherApplications(context, companyId, row) : [],
   });
 }

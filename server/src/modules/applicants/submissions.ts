@@ -37,11 +37,11 @@ function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionRecord {
   };
 }
 
-export function mapSubmission(context: Context, row: Selectable<SubmissionColumns>): Submission {
+export function mapSubmission(context: Context, userId: string, row: Selectable<SubmissionColumns>): Submission {
   const record = parseSubmission(row);
   return {
     ...record,
-    resume: record.resume && describeDocument(context, record.resume),
+    resume: record.resume && describeDocument(context, userId, record.resume),
     submittedAt: record.submittedAt.toISOString(),
   };
 }

@@ -3,6 +3,7 @@
 import type { Context } from '../../context';
 import { lockCompanyRow, lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
+import { findActiveMembership } from '../../database/user-rows';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
 
@@ -14,20 +15,14 @@ export function createOwnerConflictError(userId: string): HttpError {
   return new HttpError(409, 'user_is_owner', `userId ${userId} must first transfer ownership or close the company`);
 }
 
-async function lockUser({ database }: Context, userId: string) {
-  const user = await database
+async function lockUser(transaction: Context, userId: string) {
+  const user = await transaction.database
     .selectFrom('users')
     .select(['name', 'email'])
     .where('id', '=', userId)
     .forUpdate()
     .executeTakeFirst();
-  const membership = await database
-    .selectFrom('memberships')
-    .select(['companyId', 'role'])
-    .where('userId', '=', userId)
-    .where('activeFlag', '=', 1)
-    .executeTakeFirst();
-  return user && { ...user, membership };
+  return user && { ...user, membership: await findActiveMembership(transaction, userId) };
 }
 
 /** Locks the caller's row and returns it with the active membership, if any. */

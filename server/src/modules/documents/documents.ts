@@ -82,20 +82,22 @@ export async function getDocument({ fileStore }: Context, key: DocumentKey): Pro
 
 export function createDocumentUrl(
   context: Context,
+  userId: string,
   { companyId, id }: DocumentKey,
   resource: 'file' | 'viewer' | 'text',
 ): string {
-  return createSignedUrl(context, `/documents/${companyId}/${id}/${resource}`);
+  return createSignedUrl(context, userId, `/documents/${companyId}/${id}/${resource}`);
 }
 
-export function describeDocument(context: Context, document: StoredDocument): DocumentLinks {
+/** The links work only while `userId` is an active member of the document's company. */
+export function describeDocument(context: Context, userId: string, document: StoredDocument): DocumentLinks {
   const { id, fileName, mimeType, byteCount } = document;
   return {
     id,
     fileName,
     mimeType,
     byteCount,
-    fileUrl: createDocumentUrl(context, document, 'file'),
-    viewerUrl: getDocumentFormat(mimeType) ? createDocumentUrl(context, document, 'viewer') : null,
+    fileUrl: createDocumentUrl(context, userId, document, 'file'),
+    viewerUrl: getDocumentFormat(mimeType) ? createDocumentUrl(context, userId, document, 'viewer') : null,
   };
 }

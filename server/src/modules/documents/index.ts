@@ -45,7 +45,12 @@ export const documentsModule: ServerModule = {
         const document = await getDocument(context, request.params);
         const format = getDocumentFormat(document.mimeType);
         if (!format) throw createNotFoundError('Viewer of document', document.id);
-        const contentUrl = createDocumentUrl(context, document, format === 'doc' ? 'text' : 'file');
+        const contentUrl = createDocumentUrl(
+          context,
+          request.signedUserId,
+          document,
+          format === 'doc' ? 'text' : 'file',
+        );
         return sendViewerPage(reply, context.settings, { title: document.fileName, format, contentUrl });
       },
     );

@@ -47,7 +47,7 @@ export const messagesModule: ServerModule = {
       async (request) => {
         const sender = { ...getMember(request), ipAddress: request.ip };
         await createOutboundMessage(context, sender, request.params.id, request.body);
-        return getMessage(context, sender.companyId, request.body.id);
+        return getMessage(context, sender, request.body.id);
       },
     );
 
@@ -73,9 +73,9 @@ export const messagesModule: ServerModule = {
       '/messages/:id/retry',
       { config, schema: { params, response: { 200: messageSchema } } },
       async (request) => {
-        const { companyId } = getMember(request);
-        await retryMessage(context, companyId, request.params.id);
-        return getMessage(context, companyId, request.params.id);
+        const member = getMember(request);
+        await retryMessage(context, member, request.params.id);
+        return getMessage(context, member, request.params.id);
       },
     );
 

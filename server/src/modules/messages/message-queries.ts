@@ -47,13 +47,17 @@ function selectMessages(database: Database, companyId: string) {
     .where('conversations.companyId', '=', companyId);
 }
 
-function mapMessage(context: Context, row: InferResult<ReturnType<typeof selectMessages>>[number]): Message {
+function mapMessage(
+  context: Context,
+  userId: string,
+  row: InferResult<ReturnType<typeof selectMessages>>[number],
+): Message {
   const documents = row.attachments ? parseJsonColumn(row.attachments) : [];
   return {
     ...row,
     isAutoReply: row.isAutoReply === 1,
     hasFullText: row.hasFullText === 1,
-    attachments: documents.map((document) => describeDocument(context, document)),
+    attachments: documents.map((document) => describeDocument(context, userId, document)),
     createdAt: row.createdAt.toISOString(),
   };
 }
@@ -62,10 +66,14 @@ const selectMessage = prepareQuery((database, { companyId, messageId }: { compan
   selectMessages(database, companyId).where('messages.id', '=', messageId),
 );
 
-export async function getMessage(context: Context, companyId: string, messageId: string): Promise<Message> {
+export async function getMessage(
+  context: Context,
+  { companyId, userId }: MemberActor,
+  messageId: string,
+): Promise<Message> {
   const [row] = await selectMessage(context.database, { companyId, messageId });
   if (!row) throw createNotFoundError('Message', messageId);
-  return mapMessage(context, row);
+  return mapMessage(context, userId, row);
 }
 
 interface MessagePageParameters {
@@ -109,7 +117,7 @@ export async function listMessages(
     await selectMessagePage(context.database, parameters),
     limit,
     (row) => [row.position],
-    (row) => mapMessage(context, row),
+    (row) => mapMessage(context, userId, row),
   );
   return { ...page, unreadCount: applicant.unreadCount ?? 0 };
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
+import type { MemberActor } from '../../http/sessions';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { getMessage } from './message-queries';
@@ -126,9 +127,9 @@ export function createBulkMessages(
 }
 
 /** Queues a failed message again. In any other status it changes nothing, so a repeated request is harmless. */
-export function retryMessage(context: Context, companyId: string, messageId: string): Promise<void> {
+export function retryMessage(context: Context, member: MemberActor, messageId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const { applicantId } = await getMessage(transaction, companyId, messageId);
+    const { applicantId } = await getMessage(transaction, member, messageId);
     await lockConversations(transaction, [applicantId]);
     // A new bounceToken keeps a late report about an earlier attempt from failing this one.
     const { numUpdatedRows } = await transaction.database
@@ -144,7 +145,7 @@ export function retryMessage(context: Context, companyId: string, messageId: str
       .where('status', '=', 'failed')
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) return;
-    await enforceRetryLimits(transaction, companyId, messageId);
+    await enforceRetryLimits(transaction, member.companyId, messageId);
     await enqueueDeliveries(transaction, [applicantId]);
   });
 }

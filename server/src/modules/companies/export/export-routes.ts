@@ -30,7 +30,7 @@ export function registerExportRoutes(app: HttpApp, context: Context): void {
       const { companyId, userId } = getMember(request);
       await enforceRateLimit(context, URL_LIMIT, companyId);
       return {
-        url: createSignedUrl(context, `/exports/${companyId}/${userId}`),
+        url: createSignedUrl(context, userId, `/exports/${companyId}/${userId}`),
         fileName: getArchiveName(await getCompanyRow(context, companyId)),
       };
     },
