@@ -18,10 +18,10 @@ async function executeDatabaseStatement(databaseUrl: string, statement: string):
 }
 
 /** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+export async function prepareDatabase(databaseUrl: string, lastMigrationName?: string): Promise<void> {
   await executeDatabaseStatement(databaseUrl, 'CREATE DATABASE IF NOT EXISTS ?? CHARACTER SET utf8mb4');
   const database = createDatabase(databaseUrl, 2);
-  await migrateDatabase(database).finally(() => database.destroy());
+  await migrateDatabase(database, lastMigrationName).finally(() => database.destroy());
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {

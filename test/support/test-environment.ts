@@ -15,8 +15,7 @@ export function createTestDatabaseUrl() {
 }
 
 /** Starts an environment with a new database on ephemeral ports. `api` is a signed-out client. */
-export async function startTestEnvironment(backendOptions = {}) {
-  const databaseUrl = createTestDatabaseUrl();
+export async function startTestEnvironment({ databaseUrl = createTestDatabaseUrl(), ...backendOptions } = {}) {
   const stateDirectory = await mkdtemp(join(tmpdir(), 'hirebell-test-'));
   const environment = await startEnvironment(await allocatePorts(), stateDirectory, { databaseUrl, ...backendOptions });
   const stopEnvironment = environment.stop;

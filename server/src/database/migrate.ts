@@ -44,9 +44,12 @@ async function loadMigrations(database: Database): Promise<Record<string, Migrat
   return migrations;
 }
 
-/** Applies pending migrations. Kysely holds a MySQL named lock meanwhile, so instances may start together. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const provider = { getMigrations: () => loadMigrations(database) };
-  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+/**
+ * Applies the pending migrations, up to `lastMigrationName` if it is given.
+ * Kysely holds a MySQL named lock meanwhile, so instances may start together.
+ */
+export async function migrateDatabase(database: Database, lastMigrationName?: string): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations: () => loadMigrations(database) } });
+  const { error } = await (lastMigrationName ? migrator.migrateTo(lastMigrationName) : migrator.migrateToLatest());
   if (error) throw error;
 }
