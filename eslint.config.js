@@ -4,6 +4,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
+const REMOVED_EXPORT_MESSAGE = 'mobile/babel.config.js removes what it needs from the app bundles.';
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -28,6 +30,20 @@ export default defineConfig(
         'no-duplicates',
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
+  },
+  {
+    files: ['mobile/**', 'contracts/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['expo-symbols', 'expo-router/unstable-native-tabs'].map((name) => ({
+          name,
+          message: REMOVED_EXPORT_MESSAGE,
+        })),
+        { name: '@hirebell/contracts/dates', importNames: ['formatDateTime'], message: 'Use @/lib/time-text.' },
+      ],
+      'no-restricted-properties': ['error', { object: 'z', property: 'locales', message: REMOVED_EXPORT_MESSAGE }],
+    },
   },
   {
     ignores: ['mobile/**'],

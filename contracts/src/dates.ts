@@ -1,39 +1,50 @@
+import { TZDateMini } from '@date-fns/tz/date/mini';
 import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 
 type DateInput = Date | string;
 
-const DATE_STYLES = {
+const DATE_PATTERNS = {
   /** Aug 13 */
-  day: { month: 'short', day: 'numeric' },
+  day: 'MMM d',
   /** Aug 13, 2027 */
-  date: { month: 'short', day: 'numeric', year: 'numeric' },
+  date: 'MMM d, yyyy',
   /** Friday, Aug 13 */
-  weekday: { weekday: 'long', month: 'short', day: 'numeric' },
+  weekday: 'EEEE, MMM d',
   /** 8:30 PM */
-  time: { hour: 'numeric', minute: '2-digit' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
+  time: 'h:mm a',
+  /** Aug 13, 8:30 PM */
+  dateTime: 'MMM d, h:mm a',
+};
 
-// Constructing an Intl.DateTimeFormat costs far more than using one.
-const formatCache = new Map<string, Intl.DateTimeFormat>();
+const MAX_CACHED_TEXT_COUNT = 5000;
 
-export function formatDate(value: DateInput, timeZone: string, style: keyof typeof DATE_STYLES = 'date'): string {
-  const cacheKey = `${style} ${timeZone}`;
-  let dateFormat = formatCache.get(cacheKey);
-  if (!dateFormat) {
-    // Hermes reads the phone's zone table, and an old one lacks names such as Europe/Kyiv. The phone's zone then applies.
-    const knownTimeZone = isValidTimeZone(timeZone) ? timeZone : undefined;
-    dateFormat = new Intl.DateTimeFormat('en-US', { ...DATE_STYLES[style], timeZone: knownTimeZone });
-    formatCache.set(cacheKey, dateFormat);
-  }
-  // Some ICU versions put U+202F before AM and PM.
-  return dateFormat.format(new Date(value)).replace('\u202f', ' ');
+// Lists and public pages format the same dates on every render, and each conversion to a time zone calls Intl four times.
+const cachedTexts = new Map<string, string>();
+
+function convertToTimeZone(timeMs: number, timeZone: string): Date {
+  // This needs Intl's `longOffset` zone names. Hermes has them on iOS and Android, so IANA zones need no polyfill.
+  const zonedDate = new TZDateMini(timeMs, timeZone);
+  // Hermes reads the phone's zone table, and an old one lacks names such as Europe/Kyiv. The phone's zone then applies.
+  return Number.isNaN(zonedDate.getTime()) ? new Date(timeMs) : zonedDate;
 }
 
-/** Formats as "Aug 13, 8:30 PM". */
+export function formatDate(value: DateInput, timeZone: string, style: keyof typeof DATE_PATTERNS = 'date'): string {
+  const timeMs = new Date(value).getTime();
+  const cacheKey = `${timeMs} ${timeZone} ${style}`;
+  let text = cachedTexts.get(cacheKey);
+  if (text === undefined) {
+    text = format(convertToTimeZone(timeMs, timeZone), DATE_PATTERNS[style]);
+    if (cachedTexts.size >= MAX_CACHED_TEXT_COUNT) cachedTexts.clear();
+    cachedTexts.set(cacheKey, text);
+  }
+  return text;
+}
+
 export function formatDateTime(value: DateInput, timeZone: string): string {
-  return `${formatDate(value, timeZone, 'day')}, ${formatDate(value, timeZone, 'time')}`;
+  return formatDate(value, timeZone, 'dateTime');
 }
 
 /** Formats a past time compactly: "Just now", "5m ago", "3h ago", "2d ago", then the date. */

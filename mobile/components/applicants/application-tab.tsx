@@ -1,5 +1,5 @@
 import type { Applicant } from '@hirebell/contracts/applicants';
-import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
+import { formatDate } from '@hirebell/contracts/dates';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -23,6 +23,7 @@ import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
+import { formatDateTime } from '@/lib/time-text';
 
 import { AnswerList } from './answer-list';
 import { DeleteApplicantButton } from './delete-applicant-button';

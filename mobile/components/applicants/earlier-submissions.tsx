@@ -1,5 +1,4 @@
 import type { Submission } from '@hirebell/contracts/applicants';
-import { formatDateTime } from '@hirebell/contracts/dates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +10,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
+import { formatDateTime } from '@/lib/time-text';
 
 import { AnswerList, LabeledText } from './answer-list';
 

@@ -1,5 +1,4 @@
 import { PREMIUM_DEADLINE_HOURS, TRIAL_DAYS, type CheckoutQuote } from '@hirebell/contracts/billing';
-import { formatDateTime } from '@hirebell/contracts/dates';
 import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatCompactMoney, formatMoney } from '@hirebell/contracts/money';
 import { formatLineItemAmount } from '@hirebell/contracts/receipts';
@@ -19,6 +18,7 @@ import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { formatDateTime } from '@/lib/time-text';
 
 interface QuoteProps {
   quote: CheckoutQuote;

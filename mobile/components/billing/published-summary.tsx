@@ -1,4 +1,3 @@
-import { formatDateTime } from '@hirebell/contracts/dates';
 import type { Job } from '@hirebell/contracts/jobs';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -16,6 +15,7 @@ import { useMembership } from '@/context/session-provider';
 import { playSuccessHaptic } from '@/lib/platform/haptics';
 import { requestPushPermission } from '@/lib/platform/push';
 import { spacing } from '@/lib/theme/metrics';
+import { formatDateTime } from '@/lib/time-text';
 
 import { LiveBoardCounter } from './live-board-counter';
 import { PublishedIllustration } from './published-illustration';

@@ -1,8 +1,10 @@
 import { isTrialApplicable, TRIAL_DAYS, type Pricing } from '@hirebell/contracts/billing';
-import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
+import { formatDate } from '@hirebell/contracts/dates';
 import { getDaysLeft } from '@hirebell/contracts/live-window';
 import { formatCompactMoney } from '@hirebell/contracts/money';
 import { formatCount } from '@hirebell/contracts/text';
+
+import { formatDateTime } from '@/lib/time-text';
 
 interface TrialStatus {
   title: string;

@@ -1,4 +1,3 @@
-import { formatDateTime } from '@hirebell/contracts/dates';
 import type { Job } from '@hirebell/contracts/jobs';
 import type { TimelineEvent } from '@hirebell/contracts/timeline';
 import { useState } from 'react';
@@ -26,6 +25,7 @@ import { createTimelineQuery } from '@/lib/api/live-window';
 import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
+import { formatDateTime } from '@/lib/time-text';
 
 const COLLAPSED_ENTRY_COUNT = 7;
 const MARKER_SIZE = 26;

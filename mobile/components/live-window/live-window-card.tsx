@@ -1,4 +1,4 @@
-import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
+import { formatDate } from '@hirebell/contracts/dates';
 import type { Job } from '@hirebell/contracts/jobs';
 import { ENDING_SOON_DAYS, LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatCount } from '@hirebell/contracts/text';
@@ -14,6 +14,7 @@ import { ProgressTrack } from '@/components/ui/progress-track';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
+import { formatDateTime } from '@/lib/time-text';
 
 const TILE_SIZE = 44;
 

@@ -1,5 +1,4 @@
 import { FORMER_MEMBER_NAME } from '@hirebell/contracts/applicants';
-import { formatDate } from '@hirebell/contracts/dates';
 
 import { DocumentRow } from '@/components/documents/document-row';
 import { AppText } from '@/components/ui/app-text';
@@ -8,6 +7,7 @@ import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
+import { formatTime } from '@/lib/time-text';
 
 import { FullEmailButton } from './full-email-button';
 import { MessageFailure } from './message-failure';
@@ -26,7 +26,7 @@ export function MessageItem({ message }: { message: ThreadMessage }) {
   const { user, company } = useMembership();
   const { id, body, attachments, status } = message;
   const isOutbound = message.direction === 'out';
-  const details = [getSenderLabel(message, user.id), formatDate(message.createdAt, company.timeZone, 'time')];
+  const details = [getSenderLabel(message, user.id), formatTime(message.createdAt, company.timeZone)];
 
   return (
     <Column role="article" gap="xs" style={isOutbound ? styles.outboundItem : styles.inboundItem}>
