@@ -1,4 +1,5 @@
-// Exports the iOS and Android release bundles, and fails if either holds a fake, a dev route, a test card or a test login.
+// Exports the iOS and Android release bundles, and fails if either holds a fake, a dev route, a test card, a test login,
+// an unused font or a translation.
 
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
@@ -7,7 +8,13 @@ import { join } from 'node:path';
 import { spawnExpo } from '../dev/expo';
 import { projectDirectory } from '../dev/settings';
 import { TEST_API_HOST } from './e2e/support/web-app';
-import { findDevelopmentMarkers, findTextsInDirectory } from './support/production-bundles';
+import {
+  APP_FONT_NAMES,
+  findDevelopmentMarkers,
+  findLocaleMarkers,
+  findTextsInDirectory,
+  listFontNames,
+} from './support/production-bundles';
 
 // Metro's cache key includes the address, so all test builds use the same one.
 const API_URL = `http://${TEST_API_HOST}`;
@@ -22,5 +29,7 @@ for (const platform of ['ios', 'android']) {
   assert.equal(exitCode, 0, `expo export --platform ${platform} exited with code ${exitCode}`);
   assert.deepEqual(findTextsInDirectory(outputDirectory, EXPECTED_TEXTS), EXPECTED_TEXTS);
   assert.deepEqual(findDevelopmentMarkers(outputDirectory), []);
-  console.log(`The ${platform} bundle holds no development content.`);
+  assert.deepEqual(listFontNames(outputDirectory), APP_FONT_NAMES);
+  assert.deepEqual(findLocaleMarkers(outputDirectory), []);
+  console.log(`The ${platform} bundle holds no development content, unused font or translation.`);
 }

@@ -6,7 +6,12 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { projectDirectory } from '../../dev/settings';
 import packageLock from '../../package-lock.json';
-import { DEVELOPMENT_MARKERS, findDevelopmentMarkers, findTextsInDirectory } from '../support/production-bundles';
+import {
+  DEVELOPMENT_MARKERS,
+  findDevelopmentMarkers,
+  findTextsInDirectory,
+  LOCALE_MARKERS,
+} from '../support/production-bundles';
 import { buildServerBundle, runNodeProcess, serverBundleDirectory } from '../support/production-server';
 
 test('each development marker occurs in a stand-in, so that none is searched for in vain', () => {
@@ -15,6 +20,14 @@ test('each development marker occurs in a stand-in, so that none is searched for
   expect(
     DEVELOPMENT_MARKERS.filter((marker) => !foundMarkers.includes(marker) && !gatewaySource.includes(marker)),
   ).toEqual([]);
+});
+
+test.each([
+  ['zod', 'v4/locales'],
+  ['date-fns', 'locale/nl'],
+])('the locale marker of %s occurs in its %s directory', (packageName, path) => {
+  const markers = [LOCALE_MARKERS[packageName]];
+  expect(findTextsInDirectory(join(projectDirectory, 'node_modules', packageName, path), markers)).toEqual(markers);
 });
 
 describe('the server build', () => {
