@@ -104,6 +104,14 @@ describe('tokens and the relay adapter', () => {
     expect(androidNotification).not.toHaveProperty('topic');
   });
 
+  test('concurrent pushes to one device all arrive', async () => {
+    const account = await createTestUser(environment);
+    const device = await registerDevice(account, 'ios');
+    const bodies = Array.from({ length: 40 }, (_, index) => `Applicant ${index}`);
+    await Promise.all(bodies.map((body) => relayService.send(account.user.id, { ...payload, body })));
+    expect(listNotifications(device).map(({ message }) => message)).toEqual(bodies);
+  });
+
   test('a long message stays within the 4 KB payload limit', async () => {
     const account = await createTestUser(environment);
     const device = await registerDevice(account, 'ios');

@@ -1,4 +1,5 @@
 import { runTransaction } from '@hirebell/server/database/transaction';
+import { QUEUE_CONCURRENCY } from '@hirebell/server/tasks/queues';
 import { defineTask, enqueueTasks } from '@hirebell/server/tasks/task';
 import { claimTasks } from '@hirebell/server/tasks/task-store';
 import { QueueWorker } from '@hirebell/server/tasks/worker';
@@ -58,6 +59,30 @@ test('concurrent workers run each task once', async () => {
   await enqueueTasks(context, task, payloads);
   await waitForEmptyQueue();
   expect(task.run.mock.calls.map(([, payload]) => payload).sort((a, b) => a - b)).toEqual(payloads);
+});
+
+test('a prefetched task that finds no free slot is released without using an attempt', async () => {
+  const blockedRuns = [];
+  let isBlocking = true;
+  // The first tasks finish at once, so that the next claim prefetches.
+  const run = vi.fn(async () => {
+    if (isBlocking && run.mock.calls.length > QUEUE_CONCURRENCY.mail)
+      await new Promise((resolve) => blockedRuns.push(resolve));
+  });
+  const task = createTestTask({ run });
+  const countAttemptedTasks = async () => (await listTaskRows()).filter((row) => row.attemptCount > 0).length;
+  await enqueueTasks(context, task, Array(40).fill(1));
+  startWorker(task);
+  await waitUntil(async () => blockedRuns.length > 0 && (await listTaskRows()).length === 40 - QUEUE_CONCURRENCY.mail);
+  expect(await countAttemptedTasks()).toBeGreaterThan(QUEUE_CONCURRENCY.mail);
+  expect(blockedRuns).toHaveLength(QUEUE_CONCURRENCY.mail);
+
+  nowMs += 5000;
+  await waitUntil(async () => (await countAttemptedTasks()) === QUEUE_CONCURRENCY.mail);
+  isBlocking = false;
+  for (const finishRun of blockedRuns) finishRun();
+  await waitForEmptyQueue();
+  expect(run).toHaveBeenCalledTimes(40);
 });
 
 test('a rolled-back transaction stores no task', async () => {
