@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { consumeRateLimit } from '@hirebell/server/http/rate-limit';
-import { CONFIRMATION_LIMITS } from '@hirebell/server/modules/careers/confirmation-mail';
+import { CONFIRMATION_LIMITS } from '@hirebell/server/modules/applicants/confirmations';
 import { SUBMISSION_LIMIT } from '@hirebell/server/modules/careers/submit-application';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 

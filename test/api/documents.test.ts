@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { Readable } from 'node:stream';
 
-import { deleteDocument, describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
+import { deleteDocument } from '@hirebell/server/modules/documents/document-files';
+import { describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
 import { extractWordText } from '@hirebell/server/modules/documents/word-text';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { unzipSync, zipSync } from 'fflate';
@@ -147,10 +149,10 @@ describe('Word 97 conversion', () => {
     expect(await environment.api.get('/health')).toEqual({ status: 'ok' });
   });
 
-  test('at most four conversions run at once', async () => {
-    const content = createLegacyDoc('Sam');
-    const results = await Promise.allSettled(Array.from({ length: 5 }, () => extractWordText(content)));
+  test('at most four conversions are pending at once', async () => {
+    const openContent = async () => Readable.from(createLegacyDoc('Sam'));
+    const results = await Promise.allSettled(Array.from({ length: 5 }, () => extractWordText(openContent)));
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { statusCode: 503 } }]);
-    expect(await extractWordText(content)).toContain('Sam');
+    expect(await extractWordText(openContent)).toContain('Sam');
   });
 });

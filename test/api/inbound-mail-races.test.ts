@@ -21,9 +21,9 @@ afterAll(() => environment.stop());
 test('a reply that arrives while its applicant is deleted leaves no attachment on disk', async () => {
   const { owner, applicant, mail } = await createTestConversation(environment);
   const { writeFile } = context.fileStore;
-  vi.spyOn(context.fileStore, 'writeFile').mockImplementationOnce(async (key, content) => {
+  vi.spyOn(context.fileStore, 'writeFile').mockImplementationOnce(async (key, ...chunks) => {
     await owner.api.delete(`/applicants/${applicant.id}`);
-    await writeFile(key, content);
+    await writeFile(key, ...chunks);
   });
   const attachments = [{ filename: 'passport.pdf', content: 'Passport' }];
   await Promise.allSettled([deliverInboundMail(environment, { ...createReplyHeaders(mail), attachments })]);

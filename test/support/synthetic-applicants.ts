@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import {
   adjustApplicantCounts,
-  adjustJobApplicantCount,
+  adjustJobApplicantCounts,
   listCountChanges,
 } from '@hirebell/server/modules/applicants/applicant-counts';
 import { insertUnreadMarks } from '@hirebell/server/modules/applicants/read-marks';
@@ -101,7 +101,7 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
     ratingSum: Object.values(ratings).reduce((sum, stars) => sum + stars, 0),
     ratingCount: Object.keys(ratings).length,
   }));
-  await adjustJobApplicantCount(database, jobId, rows.length);
+  await adjustJobApplicantCounts(database, [jobId], rows.length);
   await insertRows(database, 'applicants', rows);
   await insertSearchTerms(database, rows);
   await adjustApplicantCounts(
@@ -111,8 +111,8 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
   );
 
   for (const memberId of memberIds) {
-    const unreadIds = applicants.filter(({ unreadBy }) => unreadBy.includes(memberId)).map(({ id }) => id);
-    await insertUnreadMarks(database, jobId, [memberId], unreadIds);
+    const unreadApplicants = applicants.filter(({ unreadBy }) => unreadBy.includes(memberId));
+    await insertUnreadMarks(database, [memberId], unreadApplicants);
   }
   const ratingRows = applicants.flatMap(({ id, ratings, appliedAt }) =>
     Object.entries(ratings).map(([userId, stars]) => ({ applicantId: id, userId, stars, updatedAt: appliedAt })),

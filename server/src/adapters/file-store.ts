@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -6,10 +6,11 @@ import { getErrorCode } from '../errors';
 
 /** Immutable files under generated keys. A key is a relative path, and never contains a user's file name. */
 export interface FileStore {
-  /** Resolves once the content is on durable storage. */
-  writeFile(key: string, content: Uint8Array): Promise<void>;
+  /** Writes the concatenation of `chunks`, and resolves once it is on durable storage. */
+  writeFile(key: string, ...chunks: Uint8Array[]): Promise<void>;
   readFile(key: string): Promise<Buffer>;
-  openReadStream(key: string): Promise<Readable>;
+  /** `range.end` is inclusive. */
+  openReadStream(key: string, range?: { start?: number; end?: number }): Promise<Readable>;
   /** Deletes the file at `key`, or every file below it. A missing key is not an error. */
   deleteFiles(key: string): Promise<void>;
 }
@@ -21,6 +22,22 @@ export function getCompanyFileKey(companyId: string, ...segments: string[]): str
   return ['companies', companyId, ...segments].join('/');
 }
 
+function createFile(filePath: string): Promise<FileHandle> {
+  return open(filePath, 'w+').catch(async (error: unknown) => {
+    if (getErrorCode(error) !== 'ENOENT') throw error;
+    await mkdir(dirname(filePath), { recursive: true });
+    return open(filePath, 'w+');
+  });
+}
+
+/** Writes `chunks` at the file's current position. */
+export async function writeChunks(file: FileHandle, chunks: Uint8Array[]): Promise<void> {
+  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  // When the disk fills up after the first byte, writev() reports a short count and no error.
+  const { bytesWritten } = await file.writev(chunks);
+  if (bytesWritten !== byteCount) throw new Error(`writev() wrote ${bytesWritten} of ${byteCount} bytes`);
+}
+
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
   function resolveKey(key: string): string {
     if (!KEY_PATTERN.test(key)) throw new Error(`File key "${key}" does not match ${KEY_PATTERN}`);
@@ -28,17 +45,17 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
   }
 
   return {
-    async writeFile(key, content) {
-      const filePath = resolveKey(key);
-      const writeContent = () => writeFile(filePath, content, { flush: true });
-      await writeContent().catch(async (error: unknown) => {
-        if (getErrorCode(error) !== 'ENOENT') throw error;
-        await mkdir(dirname(filePath), { recursive: true });
-        await writeContent();
-      });
+    async writeFile(key, ...chunks) {
+      const file = await createFile(resolveKey(key));
+      try {
+        await writeChunks(file, chunks);
+        await file.sync();
+      } finally {
+        await file.close();
+      }
     },
     readFile: (key) => readFile(resolveKey(key)),
-    openReadStream: async (key) => (await open(resolveKey(key))).createReadStream(),
+    openReadStream: async (key, range) => (await open(resolveKey(key))).createReadStream(range),
     deleteFiles: (key) => rm(resolveKey(key), { recursive: true, force: true }),
   };
 }

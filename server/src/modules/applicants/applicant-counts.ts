@@ -27,19 +27,34 @@ export function listCountChanges(
   ];
 }
 
-/** Also locks the job's row, which serializes the applications and counter updates of one job. */
-export async function adjustJobApplicantCount(database: Database, jobId: string, delta: number): Promise<void> {
-  const { numAffectedRows } =
-    await sql`UPDATE jobs SET applicantCount = applicantCount + ${delta} WHERE id = ${jobId}`.execute(database);
-  if (!numAffectedRows) throw createNotFoundError('Job', jobId);
+/**
+ * Adds `delta` for each occurrence of a job in `jobIds`. Also locks the jobs' rows, which serializes the applications
+ * and counter updates of one job.
+ */
+export async function adjustJobApplicantCounts(database: Database, jobIds: string[], delta: number): Promise<void> {
+  const distinctIds = [...new Set(jobIds)];
+  const deltas = distinctIds.map((jobId) => delta * jobIds.filter((id) => id === jobId).length);
+  const { numAffectedRows } = await sql`
+    UPDATE jobs FORCE INDEX (PRIMARY)
+    SET applicantCount = applicantCount + ELT(FIELD(id, ${sql.val(distinctIds)}), ${sql.val(deltas)})
+    WHERE id IN (${sql.val(distinctIds)})`.execute(database);
+  if (Number(numAffectedRows) !== distinctIds.length) throw createNotFoundError('Job', distinctIds.join(', '));
 }
 
-/** The caller holds the job's row lock. */
-export async function adjustApplicantCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
+/** The caller holds the jobs' row locks. */
+export async function adjustFacetCounts(
+  database: Database,
+  jobChanges: { jobId: string; changes: CountChange[] }[],
+): Promise<void> {
+  const rows = jobChanges.flatMap(({ jobId, changes }) => changes.map((change) => [jobId, ...change]));
   await sql`
-    INSERT INTO applicant_counts (jobId, facet, facetValue, applicantCount)
-    VALUES ${sql.val(changes.map((change) => [jobId, ...change]))}
+    INSERT INTO applicant_counts (jobId, facet, facetValue, applicantCount) VALUES ${sql.val(rows)}
     ON DUPLICATE KEY UPDATE applicantCount = applicantCount + VALUES(applicantCount)`.execute(database);
+}
+
+/** adjustFacetCounts() for one job. */
+export function adjustApplicantCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
+  return adjustFacetCounts(database, [{ jobId, changes }]);
 }
 
 const selectCounts = prepareQuery(

@@ -3,8 +3,8 @@ import { parseJsonColumn } from '../../database/columns';
 import type { StoredDocument } from '../../database/stored-document';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
-import { enqueueDocumentDeletions } from '../documents/documents';
-import { adjustApplicantCounts, adjustJobApplicantCount, listCountChanges } from './applicant-counts';
+import { enqueueDocumentDeletions } from '../documents/document-files';
+import { adjustApplicantCounts, adjustJobApplicantCounts, listCountChanges } from './applicant-counts';
 import { getApplicantJobId, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';
 import { deleteSearchTerms } from './search-terms';
@@ -34,7 +34,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
   const jobId = await getApplicantJobId(context, companyId, applicantId);
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await adjustJobApplicantCount(database, jobId, -1);
+    await adjustJobApplicantCounts(database, [jobId], -1);
     const applicant = await database
       .selectFrom('applicants')
       .selectAll()

@@ -11,16 +11,15 @@ import { getApplicantJobId } from './applicant-rows';
 /** Marks applicants that were just inserted as unread for each of `userIds`. */
 export async function insertUnreadMarks(
   database: Database,
-  jobId: string,
   userIds: string[],
-  applicantIds: string[],
+  applicants: { jobId: string; id: string }[],
 ): Promise<void> {
-  const marks = userIds.flatMap((userId) => applicantIds.map((applicantId) => [userId, jobId, applicantId]));
+  const marks = userIds.flatMap((userId) => applicants.map(({ jobId, id }) => [userId, jobId, id]));
   if (marks.length === 0) return;
   await sql`INSERT INTO unread_applicants (userId, jobId, applicantId) VALUES ${sql.val(marks)}`.execute(database);
   await sql`
     INSERT INTO unread_applicant_counts (userId, jobId, unreadCount)
-    VALUES ${sql.val(userIds.map((userId) => [userId, jobId, applicantIds.length]))}
+    VALUES ${sql.val(marks.map(([userId, jobId]) => [userId, jobId, 1]))}
     ON DUPLICATE KEY UPDATE unreadCount = unreadCount + VALUES(unreadCount)`.execute(database);
 }
 

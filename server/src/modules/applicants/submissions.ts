@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { parseJsonColumn, serializeJsonColumn } from '../../database/columns';
 import type { SubmissionColumns } from '../../database/tables/applicants';
 import type { StoredDocument } from '../../database/stored-document';
-import { describeDocument, readDocument } from '../documents/documents';
+import { describeDocument, hashDocument } from '../documents/documents';
 import { createSearchText, deleteSearchTerms, insertSearchTerms } from './search-terms';
 
 /** The fields of an applicant that a repeated application can replace. */
@@ -72,7 +72,7 @@ async function hasEqualContent(context: Context, first: SubmissionRecord, second
   if (!isDeepStrictEqual(omitIdentity(first), omitIdentity(second))) return false;
   if (!first.resume || !second.resume || first.resume.id === second.resume.id) return true;
 
-  return (await readDocument(context, first.resume)).equals(await readDocument(context, second.resume));
+  return (await hashDocument(context, first.resume)) === (await hashDocument(context, second.resume));
 }
 
 /**

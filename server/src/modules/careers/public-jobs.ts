@@ -2,6 +2,7 @@ import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { sql, type NotNull } from 'kysely';
 
 import type { Context } from '../../context';
+import { batchQuery } from '../../database/batched-query';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
 import { createNotFoundError } from '../../http/http-error';
@@ -28,19 +29,23 @@ function selectPublishedJobs(database: Database) {
     .$narrowType<{ postedAt: NotNull; expiresAt: NotNull }>();
 }
 
-function prepareJobLookup(column: 'jobs.id' | 'jobs.shortCode' | 'jobs.repostOfJobId') {
+function prepareJobLookup(column: 'jobs.shortCode' | 'jobs.repostOfJobId') {
   return prepareQuery((database, { key }: { key: string }) => selectPublishedJobs(database).where(column, '=', key));
 }
 
-const selectJobById = prepareJobLookup('jobs.id');
+const selectJobsById = batchQuery(
+  prepareQuery((database, { keys }: { keys: string[] }) =>
+    selectPublishedJobs(database).where(sql<boolean>`jobs.id IN (${keys})`),
+  ),
+);
 const selectJobByShortCode = prepareJobLookup('jobs.shortCode');
 const selectNextRound = prepareJobLookup('jobs.repostOfJobId');
 
 /** A job that is or was live, with the public fields of its company. */
-export type PublicJob = Awaited<ReturnType<typeof selectJobById>>[number];
+export type PublicJob = Awaited<ReturnType<typeof selectJobsById>>[number];
 
 export async function getPublicJob({ database }: Context, jobId: string): Promise<PublicJob> {
-  const [job] = await selectJobById(database, { key: jobId });
+  const job = (await selectJobsById(database, jobId)).find(({ id }) => id === jobId);
   if (!job) throw createNotFoundError('Published job', jobId);
   return job;
 }

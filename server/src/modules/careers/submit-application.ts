@@ -5,10 +5,10 @@ import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
-import { enforceRateLimit } from '../../http/rate-limit';
+import { createBatchedRateLimiter } from '../../http/rate-limit';
 import { receiveApplication } from '../applicants/receive-application';
 import type { ApplicationRequest, ResumeFile } from './application-request';
-import { enqueueConfirmationMail } from './confirmation-mail';
+import { createConfirmationMail } from './confirmation-mail';
 import type { FormRejection } from './job-pages';
 import { getPendingResume, readPendingResume, storePendingResume } from './pending-resumes';
 import type { PublicJob } from './public-jobs';
@@ -18,6 +18,8 @@ export const SUBMISSION_LIMIT = {
   maxCount: 300,
   windowMs: millisecondsInHour,
 };
+
+const enforceSubmissionLimit = createBatchedRateLimiter(SUBMISSION_LIMIT);
 
 // Zod compiles an object schema on first use, which costs far more than parsing with it.
 const schemaCache = new LRUCache<PublicJob['screeningQuestions'], ReturnType<typeof createApplicationSchema>>({
@@ -53,7 +55,7 @@ export async function submitApplication(
   submission: Submission,
 ): Promise<FormRejection | undefined> {
   const { values, viewedJobId, sourceId, ipAddress } = submission;
-  await enforceRateLimit(context, SUBMISSION_LIMIT, ipAddress);
+  await enforceSubmissionLimit(context, ipAddress);
   // The honeypot. A script that fills it gets the same answer as a candidate.
   if (values.homepage) return undefined;
 
@@ -74,7 +76,7 @@ export async function submitApplication(
     };
   }
 
-  const { isNew } = await receiveApplication(context, job, { ...data, sourceBoardId: sourceId, resume });
-  if (isNew) await enqueueConfirmationMail(context, job, data.email, ipAddress);
+  const confirmation = { mail: createConfirmationMail(context, job, data.email), ipAddress };
+  await receiveApplication(context, job, { ...data, sourceBoardId: sourceId, resume, confirmation });
   return undefined;
 }

@@ -7,7 +7,8 @@ import { sendDownload } from '../../http/download';
 import { convertToHttpError } from '../../http/error-handler';
 import { createNotFoundError } from '../../http/http-error';
 import type { HttpApp, ServerModule } from '../../server-module';
-import { createDocumentUrl, getDocument, openDocument, readDocument } from './documents';
+import { getDocument, openDocument } from './document-files';
+import { createDocumentUrl } from './documents';
 import { registerViewerAssets } from './viewer-assets';
 import { sendViewerPage } from './viewer-page';
 import { extractWordText } from './word-text';
@@ -26,8 +27,9 @@ export const documentsModule: ServerModule = {
     });
 
     app.get('/documents/:companyId/:id/text', documentRoute, async (request, reply) => {
-      const content = await readDocument(context, await getDocument(context, request.params));
-      return reply.type('text/plain; charset=utf-8').send(await extractWordText(content));
+      const document = await getDocument(context, request.params);
+      const text = await extractWordText(() => openDocument(context, document));
+      return reply.type('text/plain; charset=utf-8').send(text);
     });
 
     app.get(

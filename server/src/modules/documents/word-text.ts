@@ -1,25 +1,21 @@
 import { execFile } from 'node:child_process';
+import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
 import { resolveAssetPath } from '../../assets';
 import { HttpError } from '../../http/http-error';
+import { createMutex } from '../../mutex';
 
-const MAX_PROCESS_COUNT = 4;
+const MAX_PENDING_COUNT = 4;
 const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;
 const EXTRACTION_TIMEOUT_MS = 10_000;
 
 const executeFile = promisify(execFile);
-let processCount = 0;
+// One process at a time bounds the memory.
+const runExclusively = createMutex();
+let pendingCount = 0;
 
-/**
- * Returns the text of a Word 97–2003 file. Its parser loops and allocates without bound on a cyclic sector
- * chain, so it runs in a child process: exhausting a worker thread's heap can abort the whole server.
- */
-export async function extractWordText(content: Buffer): Promise<string> {
-  if (processCount >= MAX_PROCESS_COUNT)
-    throw new HttpError(503, 'converter_busy', `${MAX_PROCESS_COUNT} Word conversions are already running`);
-
-  processCount += 1;
+async function runExtraction(content: Readable): Promise<string> {
   try {
     const execution = executeFile(process.execPath, [resolveAssetPath('processes/extract-word-text.js')], {
       env: {},
@@ -28,7 +24,7 @@ export async function extractWordText(content: Buffer): Promise<string> {
       maxBuffer: MAX_OUTPUT_BYTES,
     });
     // EPIPE means that the process ended early, which `execution` reports.
-    execution.child.stdin?.on('error', () => undefined).end(content);
+    if (execution.child.stdin) pipeline(content, execution.child.stdin, () => undefined);
     return (await execution).stdout;
   } catch {
     throw new HttpError(
@@ -37,6 +33,22 @@ export async function extractWordText(content: Buffer): Promise<string> {
       `The Word file is damaged, or exceeds ${EXTRACTION_TIMEOUT_MS} ms, ${MAX_OUTPUT_BYTES} bytes of text or the memory limit`,
     );
   } finally {
-    processCount -= 1;
+    content.destroy();
+  }
+}
+
+/**
+ * Returns the text of a Word 97–2003 file. Its parser loops and allocates without bound on a cyclic sector
+ * chain, so it runs in a child process: exhausting a worker thread's heap can abort the whole server.
+ */
+export async function extractWordText(openContent: () => Promise<Readable>): Promise<string> {
+  if (pendingCount >= MAX_PENDING_COUNT)
+    throw new HttpError(503, 'converter_busy', `${MAX_PENDING_COUNT} Word conversions are already pending`);
+
+  pendingCount += 1;
+  try {
+    return await runExclusively(async () => runExtraction(await openContent()));
+  } finally {
+    pendingCount -= 1;
   }
 }

@@ -60,8 +60,7 @@ export const sendNoticeMailTask = defineTask({
 });
 
 /** The mail is stored until it is sent, so it must not contain a secret: generate a code inside a task instead. */
-export function enqueueNoticeMail(context: Context, mail: Omit<NoticeMail, 'code'>): Promise<void> {
-  return enqueueTasks(context, sendNoticeMailTask, [
-    { messageId: `<${randomUUID()}@${context.settings.mailDomain}>`, mail },
-  ]);
+export function enqueueNoticeMail(context: Context, ...mails: Omit<NoticeMail, 'code'>[]): Promise<void> {
+  const payloads = mails.map((mail) => ({ messageId: `<${randomUUID()}@${context.settings.mailDomain}>`, mail }));
+  return enqueueTasks(context, sendNoticeMailTask, payloads);
 }

@@ -41,16 +41,16 @@ export const sendPushTask = defineTask({
   },
 });
 
-/** Queues a push for each of `userIds`. Those who have the matching toggle off do not receive it. */
+/** Queues each payload for each of `userIds`. Those who have the matching toggle off do not receive it. */
 export function enqueuePushes(
   context: Context,
   companyId: string,
   userIds: string[],
-  payload: PushPayload,
+  ...payloads: PushPayload[]
 ): Promise<void> {
   return enqueueTasks(
     context,
     sendPushTask,
-    userIds.map((userId) => ({ companyId, userId, payload })),
+    payloads.flatMap((payload) => userIds.map((userId) => ({ companyId, userId, payload }))),
   );
 }

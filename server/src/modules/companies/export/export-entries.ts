@@ -13,7 +13,7 @@ import { getErrorCode } from '../../../errors';
 import { createApplicantCsvStream } from '../../applicants/csv-export';
 import { renderReceiptPdf } from '../../billing/receipt-pdf';
 import { listReceipts } from '../../billing/receipt-queries';
-import { openDocument } from '../../documents/documents';
+import { openDocument } from '../../documents/document-files';
 import { parseJobFields } from '../../jobs/job-rows';
 import { getCompany } from '../company-queries';
 import { generateApplicantsJson, type JobExportScope } from './applicant-records';
