@@ -11,7 +11,7 @@ import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { AppFrame } from '@/components/navigation/app-frame';
 import { EmptyState } from '@/components/ui/empty-state';
 import { WarningIcon } from '@/components/ui/icons';
-import { ToastHost } from '@/components/ui/toast';
+import { FloatingToastHost } from '@/components/ui/toast';
 import { SessionProvider } from '@/context/session-provider';
 import { AppThemeProvider } from '@/context/theme-provider';
 import { queryClient } from '@/lib/api/query-client';
@@ -50,7 +50,7 @@ export default function AppLayout() {
             <StatusBar style="auto" />
             <AppFrame>
               <SessionProvider>{(areFontsLoaded || fontError) && <RootStack />}</SessionProvider>
-              <ToastHost />
+              <FloatingToastHost />
             </AppFrame>
           </AppThemeProvider>
         </QueryClientProvider>

@@ -9,6 +9,7 @@ import { AppModal } from '@/components/ui/app-modal';
 import { AppText } from '@/components/ui/app-text';
 import { FileTextIcon, MagnifyingGlassMinusIcon, MagnifyingGlassPlusIcon, XIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
+import { ToastHost } from '@/components/ui/toast';
 import { createStylesHook } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -39,6 +40,7 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
         <AppIconButton icon={XIcon} label="Close" color="onSurface" onPress={onClose} />
       </DocumentHeader>
       <DocumentContent document={document} viewer={viewer} settings={settings} />
+      <ToastHost />
       {!viewer.failure && (
         <Row wrap justify={hasTextMode ? 'space-between' : 'center'} style={styles.toolbar}>
           {hasTextMode && (

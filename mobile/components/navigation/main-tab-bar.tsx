@@ -13,6 +13,7 @@ import {
   UsersIcon,
   type IconComponent,
 } from '@/components/ui/icons';
+import { useToastClearance } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { unreadCountsQuery } from '@/lib/api/unread-counts';
@@ -24,6 +25,7 @@ const MAX_LABEL_SCALE = 1.2;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const updateToastClearance = useToastClearance();
   const { data: unreadCounts } = useScreenQuery(unreadCountsQuery);
   const unreadApplicantCount = (unreadCounts?.unreadApplicantCount ?? 0) - useQueuedReadCount();
 
@@ -49,7 +51,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   // The container includes the raised half of the Post button: Android ignores touches outside a parent's bounds.
   return (
-    <View role="navigation" style={styles.container}>
+    <View role="navigation" onLayout={updateToastClearance} style={styles.container}>
       <View
         role="tablist"
         aria-label="Main"

@@ -4,7 +4,7 @@ import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
-import { AppIcon } from './app-icon';
+import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import type { IconComponent } from './icons';
 import { flexStyles } from './layout';
@@ -39,11 +39,11 @@ export function AppChip({
       aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, selected && styles.selected, style]}
     >
-      {icon && <AppIcon icon={icon} size={16} color={color} />}
+      {icon && <InlineIcon icon={icon} size={16} color={color} />}
       <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.control} style={flexStyles.shrink}>
         {label}
       </AppText>
-      {trailingIcon && <AppIcon icon={trailingIcon} size={14} color={color} />}
+      {trailingIcon && <InlineIcon icon={trailingIcon} size={14} color={color} />}
     </Touchable>
   );
 }

@@ -1,7 +1,9 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
-import { View } from 'react-native';
+import { use } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '@/lib/theme/colors';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 import type { IconComponent } from './icons';
 
@@ -20,4 +22,10 @@ export function AppIcon({ icon: Icon, size = 20, color = 'onSurfaceVariant', wei
       <Icon size={size} color={colors[color]} weight={weight} />
     </View>
   );
+}
+
+/** An icon beside text, which grows with the phone's font size setting. */
+export function InlineIcon({ size = 20, ...iconProps }: AppIconProps) {
+  const scale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext), MAX_FONT_SCALES.control);
+  return <AppIcon {...iconProps} size={size * scale} />;
 }

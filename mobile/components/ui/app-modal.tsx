@@ -6,8 +6,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { createStore, useStore } from '@/lib/store';
 
-import { ToastHost } from './toast';
-
 export interface AppModalProps {
   visible: boolean;
   /** The accessible name. */
@@ -67,7 +65,6 @@ export function AppModal({ visible, title, onClose, onDismiss, exclusive, fullSc
       onRequestClose={onClose}
     >
       {children}
-      {visible && <ToastHost />}
       <ModalLifecycle id={id} onBlur={onClose} onDismiss={handleDismissal} />
     </Modal>
   );

@@ -1,6 +1,6 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
 
-import { AppIcon } from './app-icon';
+import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import type { IconComponent } from './icons';
 import { flexStyles, Row } from './layout';
@@ -17,7 +17,7 @@ export function IconLabel({
 }) {
   return (
     <Row gap="xs" style={flexStyles.shrink}>
-      <AppIcon icon={icon} size={16} color={color} />
+      <InlineIcon icon={icon} size={16} color={color} />
       <AppText variant="metadata" color={color} style={flexStyles.shrink}>
         {label}
       </AppText>

@@ -5,7 +5,7 @@ import type { Tone } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
-import { AppIcon } from './app-icon';
+import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import { IconTile } from './icon-tile';
 import { CaretRightIcon, type IconComponent } from './icons';
@@ -51,7 +51,7 @@ export function ListRow({
       {actionLabel}
     </AppText>
   ) : (
-    <AppIcon icon={CaretRightIcon} size={16} />
+    <InlineIcon icon={CaretRightIcon} size={16} />
   );
   const content = (
     <>

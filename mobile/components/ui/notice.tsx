@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
-import { AppIcon } from './app-icon';
+import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import { CheckCircleIcon, InfoIcon, WarningCircleIcon, WarningIcon, type IconComponent } from './icons';
 import { Column, Row } from './layout';
@@ -38,7 +38,7 @@ export function Notice({ tone, title, text, icon, children }: NoticeProps) {
         { backgroundColor: colors[background], borderColor: `${colors[foreground]}${BORDER_ALPHA_HEX}` },
       ]}
     >
-      <AppIcon icon={icon ?? TONE_ICONS[tone] ?? InfoIcon} color={foreground} weight="fill" />
+      <InlineIcon icon={icon ?? TONE_ICONS[tone] ?? InfoIcon} color={foreground} weight="fill" />
       <Column fill gap="xs">
         {title && (
           <AppText weight="semibold" color={foreground}>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { createStylesHook } from '@/lib/theme/colors';
 import { CONTROL_HEIGHT, radii, spacing } from '@/lib/theme/metrics';
 
-import { AppIcon } from './app-icon';
+import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { CaretDownIcon } from './icons';
@@ -32,7 +32,7 @@ export function SelectField<Value>({ options, value, onChange, ...frameProps }: 
         <AppText variant="control" color={selectedLabel ? 'onSurface' : 'placeholder'} style={flexStyles.fill}>
           {selectedLabel ?? 'Choose'}
         </AppText>
-        <AppIcon icon={CaretDownIcon} size={16} />
+        <InlineIcon icon={CaretDownIcon} size={16} />
       </Touchable>
       <OptionSheet
         title={frameProps.label}

@@ -4,7 +4,7 @@ import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
-import { AppIcon } from './app-icon';
+import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import type { IconComponent } from './icons';
 import { Row } from './layout';
@@ -15,7 +15,7 @@ export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; i
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: colors[background] }]}>
-      {icon && <AppIcon icon={icon} size={14} color={foreground} />}
+      {icon && <InlineIcon icon={icon} size={14} color={foreground} />}
       <AppText variant="pill" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {label}
       </AppText>

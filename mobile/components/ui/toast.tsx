@@ -1,14 +1,19 @@
-import { useEffect, useId } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useId, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStore, useStore } from '@/lib/store';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
+import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
+import { XIcon } from './icons';
 
-const HEADER_CLEARANCE = 56;
+const DEFAULT_DURATION_MS = 4000;
 
 /** In mount order. A modal covers the app's host, so it mounts its own. */
 const mountedHostIds = new Set<string>();
@@ -16,7 +21,7 @@ const mountedHostIds = new Set<string>();
 /** The last of `hostIds` shows the toast, so it outlasts its modal and does not cover a later one. */
 const toastStore = createStore({ id: 0, text: '', durationMs: 0, visible: false, hostIds: [] as string[] });
 
-export function showToast(text: string, durationMs = 4000): void {
+export function showToast(text: string, durationMs = DEFAULT_DURATION_MS): void {
   const id = toastStore.getState().id + 1;
   toastStore.setState({ id, text, durationMs, visible: true, hostIds: [...mountedHostIds] });
   // Snackbar is a live region, which VoiceOver does not support.
@@ -32,32 +37,68 @@ function registerHost(hostId: string): () => void {
   };
 }
 
-/** Shows toasts below the header, where neither the keyboard nor a pinned button covers them. */
+/** The bar at the bottom of the focused screen. */
+const bottomBarStore = createStore({ height: 0 });
+
+/** Returns the `onLayout` handler of a bar at the bottom of a screen, above which toasts then appear. */
+export function useToastClearance(): (event: LayoutChangeEvent) => void {
+  const [bar, setBar] = useState({ height: 0 });
+  useFocusEffect(
+    useCallback(() => {
+      bottomBarStore.setState(bar);
+      return () => {
+        if (bottomBarStore.getState() === bar) bottomBarStore.setState({ height: 0 });
+      };
+    }, [bar]),
+  );
+  return (event) => setBar({ height: event.nativeEvent.layout.height });
+}
+
+/** Takes up layout space while it shows a toast. */
 export function ToastHost() {
   const hostId = useId();
   const toast = useStore(toastStore);
-  const insets = useSafeAreaInsets();
   useEffect(() => registerHost(hostId), [hostId]);
 
   if (toast.hostIds.at(-1) !== hostId) return null;
+  const hideToast = () => toastStore.setState({ ...toast, visible: false });
   return (
     <Snackbar
       key={toast.id}
       elevation={0}
       visible={toast.visible}
       duration={toast.durationMs}
-      onDismiss={() => toastStore.setState({ ...toast, visible: false })}
-      wrapperStyle={[styles.wrapper, { top: insets.top + HEADER_CLEARANCE }]}
+      onDismiss={hideToast}
+      icon={() => <AppIcon icon={XIcon} color="surface" />}
+      iconAccessibilityLabel="Hide message"
+      onIconPress={toast.durationMs > DEFAULT_DURATION_MS ? hideToast : undefined}
+      wrapperStyle={styles.wrapper}
       style={styles.toast}
     >
-      <AppText variant="label" color="surface" selectable>
+      <AppText variant="label" color="surface" maxFontSizeMultiplier={MAX_FONT_SCALES.control} selectable>
         {toast.text}
       </AppText>
     </Snackbar>
   );
 }
 
+/** Shows toasts above the keyboard, the tab bar and pinned buttons. */
+export function FloatingToastHost() {
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, useStore(bottomBarStore).height);
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.floatingHost, { bottom }]}
+      pointerEvents="box-none"
+    >
+      <ToastHost />
+    </KeyboardStickyView>
+  );
+}
+
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
+  floatingHost: { position: 'absolute', left: 0, right: 0 },
+  wrapper: { position: 'relative', zIndex: 1, maxWidth: MAX_CONTENT_WIDTH, paddingBottom: 0 },
   toast: { marginHorizontal: spacing.lg, borderRadius: radii.button },
 });
