@@ -138,6 +138,27 @@ test('a transfer needs the password, swaps the roles, removes the card and keeps
   expect((await requestDeletion(owner)).status).toBe(204);
 });
 
+test('a user’s trial continues in a company that they create or receive later', async () => {
+  const { owner, member } = await createTeam({});
+  await publishTestJob(owner);
+  const { trialEndsAt } = await owner.api.get('/pricing');
+  const companyFields = { name: 'Brook Bakery', city: 'Denver', postcode: '80202' };
+  await owner.api.delete('/company');
+  await owner.api.post('/company', companyFields);
+  expect(await owner.api.get('/pricing')).toMatchObject({ trial: true, trialEndsAt });
+
+  await environment.advanceClock(10 * 24);
+  const draft = await createTestDraft(owner);
+  expect(await owner.api.get(`/jobs/${draft.id}/quote`)).toMatchObject({ trial: false, trialEndsAt, total: 4900 });
+
+  await member.api.post('/company', companyFields);
+  expect(await member.api.get('/pricing')).toMatchObject({ trial: true, trialEndsAt: null });
+  await owner.api.delete('/company');
+  await owner.api.post('/invites/accept', { code: (await createTestInvite(environment, member, owner.email)).code });
+  await requestTransfer(member, owner);
+  expect(await owner.api.get('/pricing')).toMatchObject({ trial: false, trialEndsAt });
+});
+
 test('password confirmations are throttled', async () => {
   const user = await createTestUser(environment);
   await Promise.all(Array.from({ length: 10 }, () => requestDeletion({ ...user, password: 'incorrect' })));

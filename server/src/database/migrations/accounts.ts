@@ -46,4 +46,17 @@ export const accountMigrations = {
     FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE,
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS} AUTO_INCREMENT=1001`,
+
+  '1300_add_user_trial': `ALTER TABLE users ADD COLUMN trialStartedAt DATETIME(3) NULL`,
+
+  '1310_backfill_user_trials': `UPDATE users JOIN companies ON companies.ownerId = users.id
+    SET users.trialStartedAt = companies.trialStartedAt`,
+
+  '1320_create_email_changes': `CREATE TABLE IF NOT EXISTS email_changes (
+    userId ${ID} NOT NULL PRIMARY KEY,
+    email ${EMAIL} NOT NULL,
+    codeHash BINARY(32) NULL,
+    expiresAt DATETIME(3) NOT NULL,
+    FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
 };

@@ -12,6 +12,8 @@ export interface AccountTables {
     passwordHash: string;
     notifyNewApplicant: BooleanColumn;
     notifyNewMessage: BooleanColumn;
+    /** The start of the one trial that this user has started as an owner. */
+    trialStartedAt: Date | null;
     createdAt: Date;
   };
   sessions: {
@@ -23,6 +25,8 @@ export interface AccountTables {
     expiresAt: Date;
   };
   password_resets: { userId: string; codeHash: Buffer; expiresAt: Date };
+  /** `codeHash` is null until the task has generated a code for `email`. */
+  email_changes: { userId: string; email: string; codeHash: Buffer | null; expiresAt: Date };
   support_requests: {
     referenceNumber: Generated<number>;
     id: string;

@@ -1,4 +1,4 @@
-import { calculateTrialEndsAt, type FailureReason } from '@hirebell/contracts/billing';
+import type { FailureReason } from '@hirebell/contracts/billing';
 import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 import { formatMoney } from '@hirebell/contracts/money';
@@ -16,6 +16,7 @@ import type { JobRow } from '../jobs/job-rows';
 import { listPostingLines, type PostingRow } from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
 import { enqueuePremiumBoardAudit } from './refunds';
+import { startTrial } from './trials';
 
 export type PostingOutcome =
   { status: 'succeeded'; paymentRef: string | null } | { status: 'declined'; reason: FailureReason };
@@ -37,13 +38,7 @@ async function publishJob(
 ): Promise<void> {
   const { database, clock } = transaction;
   const now = clock.now();
-  if (!company.trialStartedAt) {
-    await database
-      .updateTable('companies')
-      .set({ trialStartedAt: now, trialEndsAt: calculateTrialEndsAt(now) })
-      .where('id', '=', company.id)
-      .execute();
-  }
+  if (!company.trialStartedAt) await startTrial(transaction, company, now);
 
   const paidBoardIds = (await listPostingLines(transaction, [posting.id])).map((line) => line.boardId);
   await database

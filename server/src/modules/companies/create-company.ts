@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { generateCode } from '../../secrets';
+import { inheritOwnerTrial } from '../billing/trials';
 import { createMembershipConflictError, lockActorUser } from './memberships';
 
 function createSlug(name: string): string {
@@ -55,6 +56,7 @@ export function createCompany(context: Context, userId: string, fields: CreateCo
         createdAt,
       })
       .execute();
+    await inheritOwnerTrial(transaction, company);
     return company.id;
   });
 }

@@ -5,6 +5,7 @@ import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
 import { getAppUrl } from '../../urls';
+import { inheritOwnerTrial } from '../billing/trials';
 import { enqueueNoticeMail } from '../notifications/mail';
 import { confirmPassword } from './confirm-password';
 import { lockMemberUser } from './memberships';
@@ -30,6 +31,7 @@ export async function transferOwnership(
       .set({ ownerId: userId, updatedAt: clock.now() })
       .where('id', '=', company.id)
       .execute();
+    await inheritOwnerTrial(transaction, { id: company.id, ownerId: userId });
     await database.deleteFrom('payment_methods').where('companyId', '=', company.id).execute();
 
     await enqueueNoticeMail(transaction, {
