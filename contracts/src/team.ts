@@ -54,10 +54,13 @@ export const membershipPageSchema = createPageSchema(membershipSchema);
 
 export const formerCompanySchema = z.object({ name: z.string().nullable() });
 
-export const invitePreviewSchema = z.object({
+/** What a signed-out holder of an invite's link may see: no more than the company's public page shows. */
+export const inviteLinkPreviewSchema = z.object({
   companyName: z.string(),
   location: z.string(),
   logoUrl: z.string().nullable(),
-  ownerName: z.string(),
 });
+export type InviteLinkPreview = z.output<typeof inviteLinkPreviewSchema>;
+
+export const invitePreviewSchema = inviteLinkPreviewSchema.extend({ ownerName: z.string() });
 export type InvitePreview = z.output<typeof invitePreviewSchema>;

@@ -26,7 +26,7 @@ async function getAcceptResult({ api }, code, fields) {
 test('an invite is pending until its code is accepted, and the member then sees the jobs', async () => {
   const { owner, invitee, invite } = await createInvitedUser();
   const draft = await createTestDraft(owner);
-  expect(invite.link).toBe(`${environment.server.context.settings.appUrl}/invite?code=${invite.code}`);
+  expect(invite.link).toBe(`${environment.server.context.settings.appUrl}/invite/${invite.id}?code=${invite.code}`);
   expect((await owner.api.get('/members')).items).toMatchObject([
     { status: 'active', role: 'owner', userId: owner.user.id },
     { status: 'invited', invitedEmail: invitee.email },
@@ -57,6 +57,22 @@ test('a preview names the company to the invited email only, and shares the atte
 
   await Promise.all(Array.from({ length: 9 }, () => requestPreview(invitee, 'AAAA-AAAA')));
   expect(await getAcceptResult(invitee, invite.code)).toBe('rate_limited');
+});
+
+test('the link names the company to a signed-out visitor, only while the invite is pending', async () => {
+  const invitedUsers = await Promise.all([createInvitedUser(), createInvitedUser(), createInvitedUser()]);
+  const [accepted, revoked, expired] = invitedUsers;
+  const requestPreview = ({ invite }) => environment.api.sendRequest('GET', `/invites/${invite.id}/preview`);
+  for (const invitedUser of invitedUsers) {
+    const { body } = await requestPreview(invitedUser);
+    expect(body).toEqual({ companyName: 'Larkspur Coffee', location: 'Denver, CO', logoUrl: null });
+  }
+
+  await getAcceptResult(accepted.invitee, accepted.invite.code);
+  await revoked.owner.api.delete(`/invites/${revoked.invite.id}`);
+  for (const invitedUser of [accepted, revoked]) expect((await requestPreview(invitedUser)).status).toBe(404);
+  await environment.advanceClock(7 * 24);
+  expect((await requestPreview(expired)).status).toBe(404);
 });
 
 test('a code is single-use, and a removed member needs a new invite', async () => {

@@ -34,6 +34,7 @@ test('Acceptance check 12: an invite shows as pending, and after acceptance the 
   await page.goto('/metadata.json');
   await page.evaluate(() => localStorage.clear());
   await page.goto(link);
+  await expect(getVisibleText(page, 'Larkspur Coffee')).toBeVisible();
   await getButton(page, 'Create account').click();
   await getField(page, 'Your name').fill('Jonas Weber');
   await getField(page, 'Email').fill(email);

@@ -20,6 +20,7 @@ export async function createScreenData(environment) {
       newUser: { token: newUser.token, user: newUser.user },
     },
     jobIds,
+    inviteId: (await owner.post('/invites', { email: createTestEmail() })).id,
     applicant: await owner.get(`/applicants/${applicantIds[0]}`),
     receiptId: (await owner.get('/billing/receipts')).items[0].id,
   };

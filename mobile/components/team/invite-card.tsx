@@ -1,4 +1,4 @@
-import type { InvitePreview } from '@hirebell/contracts/team';
+import type { InviteLinkPreview, InvitePreview } from '@hirebell/contracts/team';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -8,7 +8,7 @@ import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { spacing } from '@/lib/theme/metrics';
 
-export function InviteCard({ invite }: { invite: InvitePreview }) {
+export function InviteCard({ invite }: { invite: InvitePreview | InviteLinkPreview }) {
   return (
     <SurfaceCard style={styles.card}>
       <InitialsAvatar shape="square" size={72} name={invite.companyName} imageUrl={invite.logoUrl} />
@@ -17,7 +17,9 @@ export function InviteCard({ invite }: { invite: InvitePreview }) {
       </AppText>
       <IconLabel icon={MapPinIcon} label={invite.location} />
       <AppText color="onSurfaceVariant" align="center" style={styles.text}>
-        {`Invited by ${invite.ownerName} to review, rate and message applicants.`}
+        {'ownerName' in invite
+          ? `Invited by ${invite.ownerName} to review, rate and message applicants.`
+          : 'Review, rate and message applicants together.'}
       </AppText>
     </SurfaceCard>
   );

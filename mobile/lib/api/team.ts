@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE } from '@hirebell/contracts/common';
 import { companySchema } from '@hirebell/contracts/companies';
 import {
   formerCompanySchema,
+  inviteLinkPreviewSchema,
   invitePreviewSchema,
   inviteSchema,
   membershipPageSchema,
@@ -57,6 +58,16 @@ export function createInvitePreviewQuery(code: string) {
     gcTime: 0,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
+    meta: { isPersisted: false },
+  });
+}
+
+/** `inviteId` is empty for a link that holds only a code. */
+export function createInviteLinkQuery(inviteId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.members, 'invite-link', inviteId],
+    queryFn: () => requestJson(inviteLinkPreviewSchema, { url: `/invites/${encodeURIComponent(inviteId)}/preview` }),
+    enabled: inviteId !== '',
     meta: { isPersisted: false },
   });
 }

@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { getUserContact } from '../../database/user-rows';
-import { HttpError } from '../../http/http-error';
+import { createNotFoundError, HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import { hashCode } from '../../secrets';
 import { getCompany } from './company-queries';
@@ -54,9 +54,8 @@ async function getInvitingCompanyId(context: Context, userId: string, code: stri
   return (await getValidInvite(context, email, code)).companyId;
 }
 
-/** Describes the inviting company without using up the code. */
-export async function previewInvite(context: Context, userId: string, code: string): Promise<InvitePreview> {
-  const company = await getCompany(context, await getInvitingCompanyId(context, userId, code));
+async function describeInvitingCompany(context: Context, companyId: string): Promise<InvitePreview> {
+  const company = await getCompany(context, companyId);
   const owner = await getUserContact(context, company.ownerId);
   return {
     companyName: company.name,
@@ -64,6 +63,23 @@ export async function previewInvite(context: Context, userId: string, code: stri
     logoUrl: company.logoUrl,
     ownerName: owner.name,
   };
+}
+
+/** Describes the inviting company without using up the code. */
+export async function previewInvite(context: Context, userId: string, code: string): Promise<InvitePreview> {
+  return describeInvitingCompany(context, await getInvitingCompanyId(context, userId, code));
+}
+
+/** Describes the company of a pending invite. It takes no code, so it cannot be used to test one. */
+export async function previewInviteLink(context: Context, inviteId: string): Promise<InvitePreview> {
+  const { companyId } = await context.database
+    .selectFrom('memberships')
+    .select('companyId')
+    .where('id', '=', inviteId)
+    .where('status', '=', 'invited')
+    .where('inviteExpiresAt', '>', context.clock.now())
+    .executeTakeFirstOrThrow(() => createNotFoundError('Invite', inviteId));
+  return describeInvitingCompany(context, companyId);
 }
 
 /** Makes `userId` a member of the inviting company and returns that company's id. */

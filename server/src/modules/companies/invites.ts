@@ -62,7 +62,10 @@ export const sendInviteTask = defineTask({
         `Use the link below, or enter this code in the Hirebell app. Sign in or create your account with ${invitedEmail}.`,
       ],
       code: formatCode(code),
-      action: { label: 'Accept invite', url: getAppUrl(context.settings, `/invite?code=${formatCode(code)}`) },
+      action: {
+        label: 'Accept invite',
+        url: getAppUrl(context.settings, `/invite/${inviteId}?code=${formatCode(code)}`),
+      },
       footnote: `The invite works once, for ${INVITE_LIFETIME_DAYS} days. If you didn’t expect it, ignore this email.`,
     });
   },

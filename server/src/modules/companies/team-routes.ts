@@ -5,6 +5,7 @@ import {
   createInviteSchema,
   formerCompanySchema,
   transferOwnershipSchema,
+  inviteLinkPreviewSchema,
   invitePreviewSchema,
   inviteSchema,
   membershipPageSchema,
@@ -15,7 +16,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { getActor, getMember } from '../../http/access';
 import type { HttpApp } from '../../server-module';
-import { acceptInvite, previewInvite } from './accept-invite';
+import { acceptInvite, previewInvite, previewInviteLink } from './accept-invite';
 import { getCompany } from './company-queries';
 import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';
 import { findFormerCompanyName, listMemberships } from './membership-queries';
@@ -84,6 +85,12 @@ export function registerTeamRoutes(app: HttpApp, context: Context): void {
       await revokeInvite(context, getMember(request), request.params.id);
       return reply.code(204).send();
     },
+  );
+
+  app.get(
+    '/invites/:id/preview',
+    { config: { access: 'public' }, schema: { params: idParamsSchema, response: { 200: inviteLinkPreviewSchema } } },
+    (request) => previewInviteLink(context, request.params.id),
   );
 
   // A POST, so that the code appears in no access log.
