@@ -6,7 +6,8 @@ import { createTextSchema } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const ONE_TIME_CODE_LENGTH = 8;
-export const RESET_CODE_LIFETIME_MINUTES = 30;
+/** Of the code of a password reset or an email change. */
+export const ACCOUNT_CODE_LIFETIME_MINUTES = 30;
 
 export const personNameSchema = createTextSchema({ requiredMessage: 'Enter a name.', maxLength: 120 });
 
@@ -20,7 +21,7 @@ export const currentPasswordSchema = z
   .min(1, 'Enter your password.')
   .max(256, 'Use at most 256 characters.');
 
-/** A reset or invite code in Crockford's Base32: case, spaces and dashes are ignored, O is 0, I and L are 1. */
+/** An emailed code in Crockford's Base32: case, spaces and dashes are ignored, O is 0, I and L are 1. */
 export const oneTimeCodeSchema = z
   .string({ error: 'Enter the code from the email.' })
   .toUpperCase()
@@ -72,6 +73,11 @@ export const changePasswordSchema = z
     error: 'Choose a password that’s different from your current one.',
   });
 export type ChangePasswordRequest = z.output<typeof changePasswordSchema>;
+
+export const changeEmailSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type ChangeEmailRequest = z.output<typeof changeEmailSchema>;
+
+export const confirmEmailChangeSchema = z.object({ code: oneTimeCodeSchema });
 
 export const userSchema = z.object({
   id: z.string(),

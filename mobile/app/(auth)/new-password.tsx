@@ -1,14 +1,13 @@
-import { confirmResetSchema, RESET_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
-import { useMutation } from '@tanstack/react-query';
+import { confirmResetSchema, ACCOUNT_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { AuthForm } from '@/components/auth/auth-form';
 import { EMAILED_CODE_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
+import { useResendCodeButton } from '@/components/auth/use-resend-code-button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { confirmPasswordReset, requestPasswordReset } from '@/lib/api/auth';
-import { getErrorText } from '@/lib/api/error-text';
 import { getReturnHref } from '@/lib/navigation';
 import { startSession } from '@/lib/session/session';
 
@@ -23,21 +22,17 @@ export default function NewPasswordRoute() {
       router.dismissTo(getReturnHref());
     },
   });
-  const resendCode = useMutation({
-    mutationFn: () => requestPasswordReset(email),
-    onSuccess: () => showToast('We sent a new code. The old one no longer works.'),
-    onError: (error) => showToast(getErrorText(error)),
-  });
+  const resendButton = useResendCodeButton(() => requestPasswordReset(email));
   if (!email) return <Redirect href="/reset-password" />;
 
   return (
     <AuthForm
       title="Check your email"
-      subtitle={`If ${email} has an account, a code is on its way. It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`}
+      subtitle={`If ${email} has an account, a code is on its way. It works for ${ACCOUNT_CODE_LIFETIME_MINUTES} minutes.`}
       errorText={errorText}
       fallbackHref="/reset-password"
       submitButton={{ label: 'Save and sign in', loading: isSubmitting, onPress: submitForm }}
-      footerLink={{ label: 'Send a new code', loading: resendCode.isPending, onPress: () => resendCode.mutate() }}
+      footerLink={resendButton}
     >
       <FormTextField
         {...EMAILED_CODE_PROPS}

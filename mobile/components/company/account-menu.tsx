@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppButton } from '@/components/ui/app-button';
-import { SignOutIcon, TrashIcon, UserIcon } from '@/components/ui/icons';
+import { EnvelopeSimpleIcon, SignOutIcon, TrashIcon, UserIcon } from '@/components/ui/icons';
 import { signOut } from '@/lib/session/session';
 
 /** The account actions of a user without a company, who has no Settings tab and no queued writes. */
@@ -17,6 +17,7 @@ export function AccountMenu({ email }: { email: string }) {
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
+          { label: 'Change email', icon: EnvelopeSimpleIcon, onPress: () => router.push('/change-email') },
           { label: 'Sign out', description: email, icon: SignOutIcon, onPress: () => void signOut() },
           { label: 'Delete account', icon: TrashIcon, tone: 'error', onPress: () => router.push('/delete-account') },
         ]}

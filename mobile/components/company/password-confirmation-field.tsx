@@ -3,11 +3,13 @@ import type { Control, Path } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/form-text-field';
 
-/** The return key does not submit, because the actions that ask for the password cannot be undone. */
 export function PasswordConfirmationField<Values extends PasswordConfirmation, Output>({
   control,
+  onSubmitEditing,
 }: {
   control: Control<Values, unknown, Output>;
+  /** Omit it for an action that cannot be undone, so that the return key does not submit. */
+  onSubmitEditing?(): void;
 }) {
   return (
     <FormTextField
@@ -17,7 +19,8 @@ export function PasswordConfirmationField<Values extends PasswordConfirmation, O
       helperText="To confirm that it’s you."
       secureTextEntry
       autoComplete="current-password"
-      enterKeyHint="done"
+      enterKeyHint={onSubmitEditing ? 'go' : 'done'}
+      onSubmitEditing={onSubmitEditing}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ChangePasswordRequest } from '@hirebell/contracts/accounts';
+import type { ChangeEmailRequest, ChangePasswordRequest } from '@hirebell/contracts/accounts';
 import type { PushTokenRequest } from '@hirebell/contracts/notifications';
 import { supportRequestPageSchema } from '@hirebell/contracts/support';
 import { queryOptions } from '@tanstack/react-query';
@@ -9,6 +9,14 @@ const RECENT_SUPPORT_REQUEST_COUNT = 10;
 
 export async function replacePassword(data: ChangePasswordRequest): Promise<void> {
   await sendRequest({ method: 'PUT', url: '/me/password', data });
+}
+
+export async function requestEmailChange(data: ChangeEmailRequest): Promise<void> {
+  await sendRequest({ method: 'POST', url: '/me/email', data });
+}
+
+export async function confirmEmailChange(code: string): Promise<void> {
+  await sendRequest({ method: 'POST', url: '/me/email/confirm', data: { code } });
 }
 
 export async function savePushToken(data: PushTokenRequest): Promise<void> {

@@ -12,6 +12,7 @@ import { useCurrentProfile } from '@/components/settings/use-current-profile';
 import { AppText } from '@/components/ui/app-text';
 import {
   ChatCircleIcon,
+  EnvelopeSimpleIcon,
   LifebuoyIcon,
   LockSimpleIcon,
   SignOutIcon,
@@ -70,6 +71,12 @@ export default function SettingsRoute() {
 
       <ListGroup caption="Account">
         <ListRow icon={UserIcon} tone="info" label="Edit profile" onPress={() => router.push('/account/profile')} />
+        <ListRow
+          icon={EnvelopeSimpleIcon}
+          tone="success"
+          label="Change email"
+          onPress={() => router.push('/change-email')}
+        />
         <ListRow icon={LockSimpleIcon} label="Change password" onPress={() => router.push('/account/password')} />
         <ListRow icon={SignOutIcon} tone="neutral" label="Sign out" onPress={() => setIsSignOutOpen(true)} />
         <ListRow icon={TrashIcon} tone="error" label="Delete account" onPress={() => router.push('/delete-account')} />

@@ -1,4 +1,5 @@
 import { profileSchema } from '@hirebell/contracts/accounts';
+import { router } from 'expo-router';
 import { useFormState } from 'react-hook-form';
 
 import { NavigationHeader } from '@/components/navigation/headers';
@@ -6,9 +7,10 @@ import { useCurrentProfile } from '@/components/settings/use-current-profile';
 import { AppButton } from '@/components/ui/app-button';
 import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { profileWrite } from '@/lib/api/account-writes';
@@ -56,7 +58,14 @@ export default function ProfileRoute() {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <TextField label="Email" value={profile.email} readOnly helperText="You sign in with this address." />
+      <ListGroup>
+        <ListRow
+          label="Email"
+          description={profile.email}
+          actionLabel="Change"
+          onPress={() => router.push('/change-email')}
+        />
+      </ListGroup>
       <DiscardChangesSheet hasChanges={isDirty} isSaved={isSaved} onSaved={() => navigateBack('/settings')} />
     </Screen>
   );

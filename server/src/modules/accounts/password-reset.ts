@@ -1,17 +1,17 @@
-import { RESET_CODE_LIFETIME_MINUTES, type ConfirmResetRequest, type Session } from '@hirebell/contracts/accounts';
-import { addMinutes } from 'date-fns/addMinutes';
+import type { ConfirmResetRequest, Session } from '@hirebell/contracts/accounts';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
-import { HttpError } from '../../http/http-error';
 import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
 import { hashPassword } from '../../passwords';
 import { formatCode, generateCode, hashCode } from '../../secrets';
 import { defineTask, enqueueTasks } from '../../tasks/task';
 import { sendNoticeMail } from '../notifications/mail';
+import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAccountCodes } from './account-codes';
 import { SIGN_IN_LIMIT, startSession } from './authentication';
+import { findUserId } from './user-queries';
 
 const RESET_REQUEST_LIMIT: RateLimit = { name: 'reset_requests_per_email', maxCount: 5, windowMs: millisecondsInHour };
 const RESET_ATTEMPT_LIMIT: RateLimit = {
@@ -27,25 +27,22 @@ export const sendResetCodeTask = defineTask({
   payloadSchema: z.object({ email: z.string() }),
   maxAttempts: 8,
   async run(context, { email }) {
-    const { database, settings, clock } = context;
-    const user = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-    if (!user) return;
+    const { database, settings } = context;
+    const userId = await findUserId(context, email);
+    if (!userId) return;
 
     const code = generateCode();
-    const reset = {
-      codeHash: hashCode(settings, code),
-      expiresAt: addMinutes(clock.now(), RESET_CODE_LIFETIME_MINUTES),
-    };
+    const reset = { codeHash: hashCode(settings, code), expiresAt: calculateCodeExpiry(context) };
     await database
       .insertInto('password_resets')
-      .values({ userId: user.id, ...reset })
+      .values({ userId, ...reset })
       .onDuplicateKeyUpdate(reset)
       .execute();
     await sendNoticeMail(context, {
       to: email,
       subject: 'Your Hirebell password reset code',
       heading: 'Reset your password',
-      paragraphs: [`Enter this code in the app. It works once, for the next ${RESET_CODE_LIFETIME_MINUTES} minutes.`],
+      paragraphs: [CODE_INSTRUCTION],
       code: formatCode(code),
       footnote: 'If you didn’t ask for this, ignore this email. Your password stays the same.',
     });
@@ -76,14 +73,9 @@ export async function confirmPasswordReset(
       .where('codeHash', '=', hashCode(settings, code))
       .where('expiresAt', '>', clock.now())
       .forUpdate()
-      .executeTakeFirst();
-    if (!reset) {
-      throw new HttpError(400, 'invalid_code', 'code is incorrect, expired or already used', {
-        fields: { code: 'That code isn’t right, or it has expired. Check it or ask for a new one.' },
-      });
-    }
+      .executeTakeFirstOrThrow(createInvalidCodeError);
 
-    await database.deleteFrom('password_resets').where('userId', '=', reset.userId).execute();
+    await revokeAccountCodes(transaction, reset.userId);
     await database.updateTable('users').set({ passwordHash }).where('id', '=', reset.userId).execute();
     await database.deleteFrom('sessions').where('userId', '=', reset.userId).execute();
     await resetRateLimit(transaction, SIGN_IN_LIMIT, email);

@@ -1,8 +1,15 @@
-import { changePasswordSchema, profileChangesSchema, userSchema } from '@hirebell/contracts/accounts';
+import {
+  changeEmailSchema,
+  changePasswordSchema,
+  confirmEmailChangeSchema,
+  profileChangesSchema,
+  userSchema,
+} from '@hirebell/contracts/accounts';
 
 import type { Context } from '../../context';
 import { getActor } from '../../http/access';
 import type { HttpApp } from '../../server-module';
+import { confirmEmailChange, requestEmailChange } from './email-change';
 import { replacePassword, updateUser } from './profile';
 import { getUser } from './user-queries';
 
@@ -19,5 +26,16 @@ export function registerProfileRoutes(app: HttpApp, context: Context): void {
   app.put('/me/password', { config, schema: { body: changePasswordSchema } }, async (request, reply) => {
     await replacePassword(context, getActor(request), request.body);
     return reply.code(204).send();
+  });
+
+  app.post('/me/email', { config, schema: { body: changeEmailSchema } }, async (request, reply) => {
+    await requestEmailChange(context, getActor(request).userId, request.body, request.ip);
+    return reply.code(204).send();
+  });
+
+  app.post('/me/email/confirm', { config, schema: { body: confirmEmailChangeSchema, response } }, async (request) => {
+    const actor = getActor(request);
+    await confirmEmailChange(context, actor, request.body.code);
+    return getUser(context, actor.userId);
   });
 }

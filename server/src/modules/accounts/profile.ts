@@ -7,6 +7,7 @@ import { hashPassword } from '../../passwords';
 import { getAppUrl } from '../../urls';
 import { confirmPassword } from '../companies/confirm-password';
 import { enqueueNoticeMail } from '../notifications/mail';
+import { revokeAccountCodes } from './account-codes';
 import { getUser } from './user-queries';
 
 export async function updateUser(context: Context, userId: string, changes: ProfileChanges): Promise<User> {
@@ -21,7 +22,7 @@ export async function updateUser(context: Context, userId: string, changes: Prof
   return getUser(context, userId);
 }
 
-/** Sets the password, and revokes the user's other sessions and any pending reset code. */
+/** Sets the password, and revokes the user's other sessions and pending codes. */
 export async function replacePassword(
   context: Context,
   { userId, tokenHash }: Actor,
@@ -34,7 +35,7 @@ export async function replacePassword(
   await runTransaction(context, async (transaction) => {
     const { database, settings } = transaction;
     await database.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    await database.deleteFrom('password_resets').where('userId', '=', userId).execute();
+    await revokeAccountCodes(transaction, userId);
     await database.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '!=', tokenHash).execute();
     await enqueueNoticeMail(transaction, {
       to: email,

@@ -4,6 +4,10 @@ import type { Context } from '../../context';
 import { createNotFoundError } from '../../http/http-error';
 import { getCompany } from '../companies/company-queries';
 
+export async function findUserId({ database }: Context, email: string): Promise<string | undefined> {
+  return (await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
+}
+
 export async function getUser(context: Context, userId: string): Promise<User> {
   const { companyId, ...user } = await context.database
     .selectFrom('users')

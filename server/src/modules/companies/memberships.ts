@@ -53,6 +53,27 @@ export async function endMembership(transaction: Context, userId: string): Promi
     await transaction.database.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
+/** A company has one row per address, so an invite to `email` or a former membership under it is deleted. */
+export async function updateMembershipEmail(
+  { database }: Context,
+  companyId: string,
+  userId: string,
+  email: string,
+): Promise<void> {
+  await database
+    .deleteFrom('memberships')
+    .where('invitedEmail', '=', email)
+    .where('companyId', '=', companyId)
+    .where('status', '!=', 'active')
+    .execute();
+  await database
+    .updateTable('memberships')
+    .set({ invitedEmail: email })
+    .where('userId', '=', userId)
+    .where('activeFlag', '=', 1)
+    .execute();
+}
+
 export function removeMember(context: Context, owner: MemberActor, userId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
     await lockOwnedCompany(transaction, owner);

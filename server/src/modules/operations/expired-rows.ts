@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { ScheduledJob } from '../../tasks/schedule';
 
-const EXPIRING_TABLES = ['rate_limits', 'password_resets', 'sessions'] as const;
+const EXPIRING_TABLES = ['rate_limits', 'password_resets', 'email_changes', 'sessions'] as const;
 const BATCH_SIZE = 5000;
 const FAILED_MAIL_RETENTION_DAYS = 14;
 

@@ -1,0 +1,35 @@
+import type { ChangeEmailRequest } from '@hirebell/contracts/accounts';
+import { Redirect } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { EmailCodeForm } from '@/components/account/email-code-form';
+import { NewEmailForm } from '@/components/account/new-email-form';
+import { showToast } from '@/components/ui/toast';
+import { useSessionUser } from '@/context/session-provider';
+import { navigateBack } from '@/lib/navigation';
+
+/** Leaves when the session has the new address, which also covers a confirmation whose response was lost. */
+export default function ChangeEmailRoute() {
+  const user = useSessionUser();
+  const [request, setRequest] = useState<ChangeEmailRequest>({ email: '', password: '' });
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const isChanged = user?.email === request.email;
+
+  useEffect(() => {
+    if (!isChanged) return;
+    showToast('Email changed');
+    navigateBack('/settings');
+  }, [isChanged]);
+
+  function handleCodeSent(sentRequest: ChangeEmailRequest): void {
+    setRequest(sentRequest);
+    setIsCodeSent(true);
+  }
+
+  if (!user) return <Redirect href="/welcome" />;
+  return isCodeSent ? (
+    <EmailCodeForm request={request} onBack={() => setIsCodeSent(false)} />
+  ) : (
+    <NewEmailForm currentEmail={user.email} defaultValues={request} onCodeSent={handleCodeSent} />
+  );
+}

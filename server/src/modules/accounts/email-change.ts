@@ -1,0 +1,132 @@
+import type { ChangeEmailRequest } from '@hirebell/contracts/accounts';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { lockCompanyRow } from '../../database/tenant-rows';
+import { runTransaction } from '../../database/transaction';
+import { isDuplicateKeyError } from '../../errors';
+import { createValidationError, HttpError } from '../../http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
+import type { Actor } from '../../http/sessions';
+import { formatCode, generateCode, hashCode } from '../../secrets';
+import { defineTask, enqueueTasks } from '../../tasks/task';
+import { confirmPassword } from '../companies/confirm-password';
+import { lockActorUser, updateMembershipEmail } from '../companies/memberships';
+import { enqueueNoticeMail, sendNoticeMail } from '../notifications/mail';
+import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAccountCodes } from './account-codes';
+import { findUserId } from './user-queries';
+
+// Accounts are free to create, so the client address and the recipient are limited as well as the user.
+const USER_LIMIT: RateLimit = { name: 'email_changes_per_user', maxCount: 5, windowMs: millisecondsInHour };
+const ADDRESS_LIMIT: RateLimit = { name: 'email_changes_per_address', maxCount: 30, windowMs: millisecondsInDay };
+const RECIPIENT_LIMIT: RateLimit = { name: 'email_changes_per_recipient', maxCount: 5, windowMs: millisecondsInHour };
+const ATTEMPT_LIMIT: RateLimit = {
+  name: 'email_change_attempts_per_user',
+  maxCount: 10,
+  windowMs: 15 * millisecondsInMinute,
+};
+
+function createEmailTakenError(): HttpError {
+  return new HttpError(409, 'email_taken', 'email belongs to another user', {
+    fields: { email: 'Another account already uses this email.' },
+  });
+}
+
+// The mail holds no text that the user wrote, so it cannot carry a message to a stranger.
+export const sendEmailChangeCodeTask = defineTask({
+  type: 'accounts.send_email_change_code',
+  queue: 'mail',
+  payloadSchema: z.object({ userId: z.string() }),
+  maxAttempts: 8,
+  getUniqueKey: ({ userId }) => userId,
+  async run(context, { userId }) {
+    const { database, settings } = context;
+    const change = await database
+      .selectFrom('email_changes')
+      .select('email')
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    if (!change) return;
+
+    const code = generateCode();
+    // The condition on email keeps this code from confirming an address that was requested after the read above.
+    await database
+      .updateTable('email_changes')
+      .set({ codeHash: hashCode(settings, code), expiresAt: calculateCodeExpiry(context) })
+      .where('userId', '=', userId)
+      .where('email', '=', change.email)
+      .execute();
+    await sendNoticeMail(context, {
+      to: change.email,
+      subject: 'Confirm your new email for Hirebell',
+      heading: 'Confirm your new email',
+      paragraphs: [CODE_INSTRUCTION],
+      code: formatCode(code),
+      footnote: 'If you didn’t ask for this, ignore this email. Without the code, nothing changes.',
+    });
+  },
+});
+
+/** Emails a code to the new address and invalidates any earlier one. The account keeps its address until the code is used. */
+export async function requestEmailChange(
+  context: Context,
+  userId: string,
+  { email, password }: ChangeEmailRequest,
+  ipAddress: string,
+): Promise<void> {
+  await confirmPassword(context, userId, password);
+  const existingUserId = await findUserId(context, email);
+  if (existingUserId === userId) throw createValidationError({ email: 'This is already your email.' });
+  // Counted before the next refusal, which reveals that an account exists.
+  await enforceRateLimit(context, USER_LIMIT, userId);
+  await enforceRateLimit(context, ADDRESS_LIMIT, ipAddress);
+  if (existingUserId) throw createEmailTakenError();
+  await enforceRateLimit(context, RECIPIENT_LIMIT, email);
+
+  await runTransaction(context, async (transaction) => {
+    const change = { email, codeHash: null, expiresAt: calculateCodeExpiry(transaction) };
+    await transaction.database
+      .insertInto('email_changes')
+      .values({ userId, ...change })
+      .onDuplicateKeyUpdate(change)
+      .execute();
+    await enqueueTasks(transaction, sendEmailChangeCodeTask, [{ userId }]);
+  });
+}
+
+/** Replaces the account's address with the one that received `code`, and notifies the previous address. */
+export async function confirmEmailChange(context: Context, { userId, companyId }: Actor, code: string): Promise<void> {
+  await enforceRateLimit(context, ATTEMPT_LIMIT, userId);
+
+  await runTransaction(context, async (transaction) => {
+    const { database, settings, clock } = transaction;
+    if (companyId) await lockCompanyRow(transaction, companyId);
+    const user = await lockActorUser(transaction, userId);
+    const { email } = await database
+      .selectFrom('email_changes')
+      .select('email')
+      .where('userId', '=', userId)
+      .where('codeHash', '=', hashCode(settings, code))
+      .where('expiresAt', '>', clock.now())
+      .executeTakeFirstOrThrow(createInvalidCodeError);
+
+    try {
+      await database.updateTable('users').set({ email }).where('id', '=', userId).execute();
+    } catch (error) {
+      throw isDuplicateKeyError(error) ? createEmailTakenError() : error;
+    }
+    if (user.membership) await updateMembershipEmail(transaction, user.membership.companyId, userId, email);
+    await revokeAccountCodes(transaction, userId);
+    // Without the new address: the previous one may be a typo that reaches a stranger.
+    await enqueueNoticeMail(transaction, {
+      to: user.email,
+      subject: 'Your Hirebell email was changed',
+      heading: 'Your email was changed',
+      paragraphs: [
+        'Your Hirebell account now uses a different email for signing in, receipts and reminders.',
+        'If this wasn’t you, reply to this email right away and we’ll help.',
+      ],
+    });
+  });
+}

@@ -1,0 +1,26 @@
+import { createTestCompany, createTestEmail } from '../support/factories';
+import { extractCode, waitForMail } from '../support/wait';
+import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
+
+test('the owner changes a mistyped email, even when the response is lost', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  const email = createTestEmail();
+  await page.route('**/me/email/confirm', async (route) => {
+    await owner.api.post('/me/email/confirm', route.request().postDataJSON());
+    await route.abort('connectionreset');
+  });
+  await openApp(page, owner, '/settings');
+  await getButton(page, 'Change email').click();
+  await getField(page, 'New email').fill(createTestEmail('mistyped'));
+  await getField(page, 'Your password').fill(owner.password);
+  await getButton(page, 'Send code').click();
+  await expect(getVisibleText(page, 'We sent a code to mistyped')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getField(page, 'New email').fill(email);
+  await getButton(page, 'Send code').click();
+  await getField(page, 'Code').fill(extractCode(await waitForMail(environment, email)));
+  await getButton(page, 'Confirm new email').click();
+  await expect(page).toHaveURL('/settings');
+  await expect(getVisibleText(page, email)).toBeVisible();
+});
