@@ -1,6 +1,6 @@
 import { createDatabase } from '@hirebell/server/database/connection';
 import { migrateDatabase } from '@hirebell/server/database/migrate';
-import { createConnection } from 'mysql2/promise';
+import { createConnection, type QueryError, type RowDataPacket } from 'mysql2/promise';
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -12,9 +12,21 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-async function executeDatabaseStatement(databaseUrl: string, statement: string): Promise<void> {
+/** `??` in `statement` stands for the database's name. */
+async function executeDatabaseStatement(databaseUrl: string, statement: string): Promise<RowDataPacket[]> {
   const connection = await createConnection(replaceDatabaseName(databaseUrl, ''));
-  await connection.query(statement, [getDatabaseName(databaseUrl)]).finally(() => connection.end());
+  const [rows] = await connection
+    .query<RowDataPacket[]>(statement, [getDatabaseName(databaseUrl)])
+    .finally(() => connection.end());
+  return rows;
+}
+
+/** Returns no rows when the database or the table is missing. */
+export function selectExistingRows(databaseUrl: string, statement: string): Promise<RowDataPacket[]> {
+  return executeDatabaseStatement(databaseUrl, statement).catch((error: QueryError) => {
+    if (error.code === 'ER_BAD_DB_ERROR' || error.code === 'ER_NO_SUCH_TABLE') return [];
+    throw error;
+  });
 }
 
 /** Creates the database if it is missing, and migrates it. */
@@ -24,6 +36,6 @@ export async function prepareDatabase(databaseUrl: string, lastMigrationName?: s
   await migrateDatabase(database, lastMigrationName).finally(() => database.destroy());
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return executeDatabaseStatement(databaseUrl, 'DROP DATABASE IF EXISTS ??');
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await executeDatabaseStatement(databaseUrl, 'DROP DATABASE IF EXISTS ??');
 }

@@ -7,11 +7,9 @@ import { ConfigurationError, exitWithStartupError } from '@hirebell/server/start
 import { startAutoApplicants } from './applicants/auto-applicants';
 import { startDevConsole } from './console/console-app';
 import { getDatabaseName } from './database-admin';
-import { startEnvironment } from './environment';
 import { spawnExpo, warmWebBundle } from './expo';
 import { allocatePorts, LOOPBACK_HOST } from './ports';
-import { seedCafe } from './seed/seed-cafe';
-import { TEST_LOGINS } from './seed/test-logins';
+import { startSeededEnvironment } from './seed/seeded-environment';
 import { projectDirectory, readDevSettings } from './settings';
 
 const { databaseUrl, basePort, hasAutoApplicants } = readDevSettings();
@@ -32,20 +30,11 @@ async function main(): Promise<void> {
   const appUrl = `http://${hostName}:${ports.app}`;
   const stateDirectory = join(projectDirectory, '.dev-state', getDatabaseName(databaseUrl));
 
-  const environment = await startEnvironment(ports, stateDirectory, {
+  const environment = await startSeededEnvironment(ports, stateDirectory, {
     databaseUrl,
     host: flags.lan ? '0.0.0.0' : LOOPBACK_HOST,
     settings: { publicUrl, appUrl },
   });
-  const existingUser = await environment.server.context.database
-    .selectFrom('users')
-    .select('id')
-    .limit(1)
-    .executeTakeFirst();
-  if (!existingUser) {
-    console.log('Seeding the empty database with a sample café.');
-    await seedCafe(environment, TEST_LOGINS);
-  }
   const stopAutoApplicants = hasAutoApplicants ? startAutoApplicants(environment) : undefined;
   const devConsole = await startDevConsole(environment);
 
