@@ -1,16 +1,24 @@
 import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 
 import { downloadFile } from '@/lib/platform/download';
+import { pickLogo } from '@/lib/platform/logo-picker';
+import { pickResume } from '@/lib/platform/resume-picker';
 import { endSession, startSession } from '@/lib/session/session';
+import { formatDateTime, formatTime } from '@/lib/time-text';
 
 import { findButton, findText, renderApp, screenData } from './support/render-app';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 test('Call and Email hand off to the system, and a device without a dialer shows the number', async () => {
@@ -49,4 +57,16 @@ test('downloadFile shares a file whose URI has no bracket, which Android would r
 test('downloadFile rejects with the error code of the response', async () => {
   await startSession(screenData.sessions.owner);
   await expect(downloadFlyer(screenData.applicant.id)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test.each([pickLogo, pickResume])('%p asks the photo library to convert HEIC', async (pickPhoto) => {
+  expect(await pickPhoto('photos')).toEqual({});
+  const [options] = ImagePicker.launchImageLibraryAsync.mock.lastCall;
+  expect(options.preferredAssetRepresentationMode).toBe('compatible');
+  expect(options.quality).toBeLessThan(1);
+});
+
+test('a time has a no-break space before AM or PM', () => {
+  expect(formatDateTime('2027-08-14T02:30:00Z', 'America/Denver')).toBe('Aug 13, 8:30\u00a0PM');
+  expect(formatTime('2027-08-14T02:30:00Z', 'UTC')).toBe('2:30\u00a0AM');
 });

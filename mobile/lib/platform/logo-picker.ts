@@ -1,7 +1,9 @@
 import { LOGO_ERROR_TEXTS, MAX_LOGO_BYTES, MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { PHOTO_OPTIONS } from './photo-options';
 
 const LOGO_MIME_TYPES = ['image/png', 'image/jpeg', 'image/webp', 'image/gif', 'image/avif', 'image/tiff'];
 
@@ -23,12 +25,7 @@ type LogoSource = 'photos' | 'files';
 
 function openPicker(source: LogoSource): Promise<{ assets: PickerAsset[] | null }> {
   if (source === 'files') return getDocumentAsync({ type: LOGO_MIME_TYPES, base64: false });
-  // The server cannot decode HEIC. iOS converts it in Compatible mode, and Android when quality is below 1.
-  return launchImageLibraryAsync({
-    mediaTypes: 'images',
-    quality: 0.9,
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
+  return launchImageLibraryAsync(PHOTO_OPTIONS);
 }
 
 /** Opens the system's picker. Resolves to an empty object when the user cancels. */

@@ -5,6 +5,8 @@ import { File } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { PHOTO_OPTIONS } from './photo-options';
+
 export type ResumeSource = 'files' | 'photos' | 'camera';
 
 /** A browser's file dialog already offers the camera and the photo library. */
@@ -38,7 +40,7 @@ async function pickPhoto(source: 'photos' | 'camera'): Promise<PickerResult> {
     return { errorText: 'Allow Hirebell to use the camera in your phone’s settings, or choose a photo instead.' };
 
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launchPicker({ mediaTypes: 'images', quality: 0.7, base64: true })).assets?.[0];
+  const asset = (await launchPicker({ ...PHOTO_OPTIONS, quality: 0.7, base64: true })).assets?.[0];
   if (!asset?.base64) return {};
   const { uri, base64 } = asset;
   deletePickerCopy(uri);
