@@ -1,5 +1,6 @@
 import { afterEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -10,6 +11,14 @@ import { endSession, sessionStore } from '@/lib/session/session';
 
 export const screenData = JSON.parse(process.env.SCREEN_DATA);
 export const WAIT_OPTIONS = { timeout: 30_000, interval: 100 };
+
+// The cache's throttled save can wait longer than the 500 ms that Jest gives a worker to exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
