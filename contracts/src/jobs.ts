@@ -14,6 +14,14 @@ export const MAX_PROMPT_LENGTH = 200;
 const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
 export type JobStatus = z.output<typeof jobStatusSchema>;
 
+export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
+  draft: 'Draft',
+  pending_payment: 'Confirming payment',
+  live: 'Live',
+  closed: 'Closed',
+  expired: 'Expired',
+};
+
 export const employmentTypeSchema = z.enum(['full_time', 'part_time', 'contract', 'temporary']);
 export type EmploymentType = z.output<typeof employmentTypeSchema>;
 
