@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { sql } from 'kysely';
 import { createConnection } from 'mysql2/promise';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
@@ -46,6 +47,18 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
   test('gives the recorded responses to the stored session', async () => {
     for (const [path, response] of Object.entries(snapshot.responses))
       expect(await owner.get(path), path).toMatchObject(createResponseMatcher(response));
+  });
+
+  test('has its derived columns and counters filled', async () => {
+    const { rows } = await sql`SELECT
+      (SELECT COUNT(*) FROM applicant_search_terms AS terms JOIN applicants ON id = applicantId
+        WHERE terms.appliedAt != applicants.appliedAt) AS undatedTermCount,
+      (SELECT COUNT(*) FROM conversations WHERE applicantName IS NULL OR jobTitle IS NULL) AS missingCopyCount,
+      (SELECT COUNT(*) FROM conversations)
+        - (SELECT SUM(applicantCount) FROM applicant_counts WHERE facet = 'messaged') AS uncountedConversationCount`.execute(
+      environment.server.context.database,
+    );
+    expect(rows).toEqual([{ undatedTermCount: 0, missingCopyCount: 0, uncountedConversationCount: 0 }]);
   });
 
   test('accepts the stored password', async () => {

@@ -18,7 +18,7 @@ export function parseJsonColumn<Value>(text: JsonText<Value>): Value {
 
 const TWO_DIGIT_TEXTS = Array.from({ length: 60 }, (_value, index) => String(index).padStart(2, '0'));
 
-/** Equals toISOString() for every DATETIME value, at about half the cost. A page of jobs has up to 300 of them. */
+/** Equals toISOString() for every DATETIME value, at about half the cost. */
 export function formatTimestamp(date: Date): string;
 export function formatTimestamp(date: Date | null): string | null;
 export function formatTimestamp(date: Date | null): string | null {

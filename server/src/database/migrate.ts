@@ -10,6 +10,7 @@ import { companyMigrations } from './migrations/companies';
 import { infrastructureMigrations } from './migrations/infrastructure';
 import { jobMigrations } from './migrations/jobs';
 import { messageMigrations } from './migrations/messages';
+import { readIndexMigrations } from './migrations/read-indexes';
 
 // One DDL statement per migration, applied in name order: MySQL cannot roll DDL back, so a migration
 // that stopped between two statements could not be rerun.
@@ -23,6 +24,7 @@ const statementsByName: Record<string, string> = {
   ...careersMigrations,
   ...applicantMigrations,
   ...messageMigrations,
+  ...readIndexMigrations,
 };
 
 async function loadMigrations(database: Database): Promise<Record<string, Migration>> {

@@ -34,14 +34,23 @@ export interface ApplicantTables {
     hasCoverLetter: GeneratedAlways<0 | 1>;
   };
   unread_applicants: { userId: string; jobId: string; applicantId: string };
-  unread_applicant_counts: { userId: string; jobId: string; unreadCount: number };
+  unread_applicant_counts: {
+    userId: string;
+    jobId: string;
+    unreadCount: number;
+    /** The part of unread_applicant_totals.rolledUpCount that came from this row. */
+    rolledUpCount: Generated<number>;
+    isDirty: GeneratedAlways<0 | 1>;
+  };
+  unread_applicant_totals: { userId: string; companyId: string; rolledUpCount: number };
   applicant_counts: {
     jobId: string;
-    facet: 'stage' | 'source' | 'interval';
+    /** 'messaged' counts the applicants of each stage who have a conversation. */
+    facet: 'stage' | 'source' | 'interval' | 'messaged';
     facetValue: string;
     applicantCount: number;
   };
-  applicant_search_terms: { jobId: string; term: string; applicantId: string };
+  applicant_search_terms: { jobId: string; term: string; appliedAt: Date; applicantId: string };
   earlier_submissions: SubmissionColumns & { id: Generated<number>; applicantId: string };
   ratings: { applicantId: string; userId: string; stars: number; updatedAt: Date };
   notes: {

@@ -14,6 +14,9 @@ export interface MessageTables {
     subject: string;
     lastPosition: number;
     lastMessageAt: Date;
+    /** Copies for the Inbox search, guarded by the job's row lock. Null in a row that release 1.0.0 inserted. */
+    applicantName: string | null;
+    jobTitle: string | null;
   };
   messages: {
     applicantId: string;
