@@ -1,6 +1,5 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
-import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
 import type { BoardDistribution } from './boards';
 import type { Job, JobStatus } from './jobs';
@@ -15,7 +14,7 @@ export function calculateExpiresAt(postedAt: Date): Date {
 
 /** Returns the whole days from `now` until `endsAt`, rounded up and never negative. */
 export function getDaysLeft(endsAt: Date, now: Date): number {
-  return Math.max(0, Math.ceil(differenceInMilliseconds(endsAt, now) / millisecondsInDay));
+  return Math.max(0, Math.ceil((endsAt.getTime() - now.getTime()) / millisecondsInDay));
 }
 
 /** A live job is expired from `expiresAt` onward, whether or not the expiry job has updated its row. */

@@ -9,6 +9,7 @@ import { runTransaction } from '../../database/transaction';
 import { HttpError, parseInput } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { MemberActor } from '../../http/sessions';
+import { refreshJobCounts } from '../jobs/job-counts';
 import { parseJobFields, type JobRow } from '../jobs/job-rows';
 import { createDeclineError } from './billing-errors';
 import { findPaymentMethod } from './payment-methods';
@@ -100,6 +101,7 @@ async function beginCheckout(
     return { posting, shouldCharge: false };
   }
   await transaction.database.updateTable('jobs').set({ status: 'pending_payment' }).where('id', '=', jobId).execute();
+  await refreshJobCounts(transaction, companyId);
   await enqueueReconciliation(transaction, postingId);
   return { posting, shouldCharge: true };
 }

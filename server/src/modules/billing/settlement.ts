@@ -11,6 +11,7 @@ import { lockCompanyRow, lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { indexJob } from '../../search/job-index';
 import { createDistributions } from '../boards/distributions';
+import { refreshJobCounts } from '../jobs/job-counts';
 import { recordJobEvent } from '../jobs/job-events';
 import type { JobRow } from '../jobs/job-rows';
 import { listPostingLines, type PostingRow } from './posting-rows';
@@ -96,6 +97,7 @@ export function settlePosting(context: Context, posting: PostingRow, outcome: Po
 
     if (outcome.status === 'succeeded') await publishJob(transaction, company, job, posting);
     else await database.updateTable('jobs').set({ status: 'draft' }).where('id', '=', job.id).execute();
+    await refreshJobCounts(transaction, company.id);
     return true;
   });
 }

@@ -49,7 +49,12 @@ export async function endMembership(transaction: Context, userId: string): Promi
     .where('activeFlag', '=', 1)
     .execute();
   // Unread rows are keyed by user and not by company, so they would otherwise count in the user's next company.
-  for (const table of ['unread_applicants', 'unread_applicant_counts', 'unread_conversations'] as const)
+  for (const table of [
+    'unread_applicants',
+    'unread_applicant_counts',
+    'unread_applicant_totals',
+    'unread_conversations',
+  ] as const)
     await transaction.database.deleteFrom(table).where('userId', '=', userId).execute();
 }
 

@@ -8,6 +8,7 @@ import { isDeletedDraft, lockCompanyRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { generateCode } from '../../secrets';
+import { refreshJobCounts } from './job-counts';
 import { assertDraftStatus, assertJobVersion, recordMutation } from './job-mutations';
 import { parseJobFields, serializeJobFields } from './job-rows';
 
@@ -17,13 +18,9 @@ interface DraftIdentity {
   repostOfJobId?: string;
 }
 
-export async function insertDraft(
-  { database, clock }: Context,
-  identity: DraftIdentity,
-  fields: JobFields,
-): Promise<void> {
-  const now = clock.now();
-  await database
+export async function insertDraft(transaction: Context, identity: DraftIdentity, fields: JobFields): Promise<void> {
+  const now = transaction.clock.now();
+  await transaction.database
     .insertInto('jobs')
     .values({
       ...identity,
@@ -35,6 +32,7 @@ export async function insertDraft(
       updatedAt: now,
     })
     .execute();
+  await refreshJobCounts(transaction, identity.companyId);
 }
 
 /** The company lock serializes writes to a jobId that has no row to lock yet. */
@@ -106,6 +104,7 @@ export function deleteDraft(context: Context, companyId: string, jobId: string):
     if (job) {
       assertDraftStatus(job);
       await database.deleteFrom('jobs').where('id', '=', jobId).execute();
+      await refreshJobCounts(transaction, companyId);
     }
     await database.insertInto('deleted_drafts').ignore().values({ companyId, jobId }).execute();
   });

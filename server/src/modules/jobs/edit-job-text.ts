@@ -32,6 +32,12 @@ export function editJobText(
       .set({ title, description, version: job.version + 1, updatedAt: now })
       .where('id', '=', jobId)
       .execute();
+    if (title !== job.title)
+      await transaction.database
+        .updateTable('conversations')
+        .set({ jobTitle: title })
+        .where('jobId', '=', jobId)
+        .execute();
     if (getEffectiveStatus(job, now) === 'live') {
       await reviseDistributions(transaction, jobId);
       await indexJob(transaction, jobId);

@@ -12,10 +12,13 @@ import { getMember } from '../../http/access';
 import type { ServerModule } from '../../server-module';
 import { deleteDraft, saveDraft } from './drafts';
 import { editJobText } from './edit-job-text';
-import { countJobsByTab, getJob, listJobs } from './job-queries';
+import { countJobsByTab, reconcileJobCounts } from './job-counts';
+import { getJob, listJobs } from './job-queries';
 import { requestPublication } from './publish-request';
 
 export const jobsModule: ServerModule = {
+  scheduledJobs: [{ name: 'jobs.reconcile_job_counts', cronPattern: '40 * * * *', run: reconcileJobCounts }],
+
   registerRoutes(app, context) {
     const config = { access: 'member' } as const;
     const jobRouteSchema = { params: idParamsSchema, response: { 200: jobSchema } };

@@ -1,28 +1,24 @@
 import { idSchema, type Page } from '@hirebell/contracts/common';
-import type { Job, JobCounts, JobListQuery, JobSummary, JobTab } from '@hirebell/contracts/jobs';
+import type { Job, JobListQuery, JobSummary, JobTab } from '@hirebell/contracts/jobs';
 import { isEndedStatus } from '@hirebell/contracts/live-window';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { formatTimestamp } from '../../database/columns';
+import { formatTimestamp, type JsonText } from '../../database/columns';
 import { prepareQuery } from '../../database/prepared-query';
 import { createNotFoundError } from '../../http/http-error';
 import { createPage, decodeCursor } from '../../http/pagination';
 import type { MemberActor } from '../../http/sessions';
 import { getJobPageUrl, getShortUrl } from '../../urls';
 import { listDistributions } from '../boards/distribution-queries';
-import { JOB_SUMMARY_COLUMNS, mapJobSummary, parseJobFields } from './job-rows';
+import { createOverdueJobSource } from './job-counts';
+import { JOB_SUMMARY_JSON, parseJobFields, parseJobSummary, type JobSummaryValues } from './job-rows';
 
 const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
 const FIRST_PAGE_SORT_KEY: z.output<typeof sortKeySchema> = [new Date('9999-01-01'), ''];
 
-function createTabExpression(now: Date) {
-  return sql<JobTab>`CASE
-    WHEN status = 'draft' THEN 'drafts'
-    WHEN status = 'pending_payment' OR (status = 'live' AND expiresAt > ${now}) THEN 'active'
-    ELSE 'closed' END`;
-}
+type SqlFragment = RawBuilder<unknown>;
 
 interface JobPageParameters {
   companyId: string;
@@ -34,20 +30,33 @@ interface JobPageParameters {
   rowLimit: number;
 }
 
-const selectJobPage = prepareQuery(
-  (database, { companyId, userId, tab, now, beforeTime, beforeId, rowLimit }: JobPageParameters) =>
-    database
-      .selectFrom('jobs')
-      .leftJoin('unread_applicant_counts', (join) => join.onRef('jobId', '=', 'id').on('userId', '=', userId))
-      .select([...JOB_SUMMARY_COLUMNS, 'listedAt', 'unreadCount'])
-      .where('companyId', '=', companyId)
-      .where(createTabExpression(now), '=', tab)
-      .where(({ eb, or, and }) =>
-        or([eb('listedAt', '<', beforeTime), and([eb('listedAt', '=', beforeTime), eb('id', '<', beforeId)])]),
-      )
-      .orderBy('listedAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(rowLimit),
+function prepareJobPageQuery(createSource: (parameters: JobPageParameters, pageClause: SqlFragment) => SqlFragment) {
+  return prepareQuery((database, parameters: JobPageParameters) => {
+    const { beforeTime, beforeId, rowLimit } = parameters;
+    const pageClause = sql`(listedAt < ${beforeTime} OR (listedAt = ${beforeTime} AND id < ${beforeId}))
+      ORDER BY listedAt DESC, id DESC LIMIT ${rowLimit}`;
+    const query = sql<{ summaryJson: JsonText<JobSummaryValues>; listedTimeMs: number }>`
+      SELECT ${JOB_SUMMARY_JSON} AS summaryJson, TIMESTAMPDIFF(MICROSECOND, TIMESTAMP '1970-01-01 00:00:00', listedAt) DIV 1000 AS listedTimeMs
+      FROM ${createSource(parameters, pageClause)}`;
+    return { compile: () => query.compile(database) };
+  });
+}
+
+function createUnreadJoin(userId: string) {
+  return sql`LEFT JOIN unread_applicant_counts FORCE INDEX (PRIMARY) ON userId = ${userId} AND jobId = id`;
+}
+
+const selectOpenJobPage = prepareJobPageQuery(
+  ({ companyId, userId, tab, now }, pageClause) => sql`jobs FORCE INDEX (byTab) ${createUnreadJoin(userId)}
+    WHERE companyId = ${companyId} AND storedTab = ${tab} AND (expiresAt IS NULL OR expiresAt > ${now}) AND ${pageClause}`,
+);
+
+const selectClosedJobPage = prepareJobPageQuery(
+  ({ companyId, userId, now }, pageClause) => sql`(
+      (SELECT id AS pageId FROM jobs FORCE INDEX (byTab)
+        WHERE companyId = ${companyId} AND storedTab = 'closed' AND ${pageClause})
+      UNION ALL (SELECT id FROM ${createOverdueJobSource(companyId, now)} AND ${pageClause})
+    ) AS page STRAIGHT_JOIN jobs FORCE INDEX (PRIMARY) ON id = pageId ${createUnreadJoin(userId)} WHERE ${pageClause}`,
 );
 
 export async function listJobs(
@@ -57,7 +66,7 @@ export async function listJobs(
 ): Promise<Page<JobSummary>> {
   const now = context.clock.now();
   const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
-  const rows = await selectJobPage(context.database, {
+  const rows = await (tab === 'closed' ? selectClosedJobPage : selectOpenJobPage)(context.database, {
     companyId,
     userId,
     tab,
@@ -69,21 +78,9 @@ export async function listJobs(
   return createPage(
     rows,
     limit,
-    (row) => [row.listedAt, row.id],
-    (row) => mapJobSummary(row, now),
+    (row) => [new Date(row.listedTimeMs), parseJobSummary(row.summaryJson, now).id],
+    (row) => parseJobSummary(row.summaryJson, now),
   );
-}
-
-export async function countJobsByTab({ database, clock }: Context, companyId: string): Promise<JobCounts> {
-  const rows = await database
-    .selectFrom('jobs')
-    .select(({ fn }) => [createTabExpression(clock.now()).as('tab'), fn.countAll<number>().as('jobCount')])
-    .where('companyId', '=', companyId)
-    .groupBy('tab')
-    .execute();
-  const counts: JobCounts = { active: 0, drafts: 0, closed: 0 };
-  for (const { tab, jobCount } of rows) counts[tab] = jobCount;
-  return counts;
 }
 
 const selectJob = prepareQuery(
@@ -94,7 +91,7 @@ const selectJob = prepareQuery(
       .leftJoin('jobs as nextRound', 'nextRound.repostOfJobId', 'jobs.id')
       .leftJoin('unread_applicant_counts', (join) => join.onRef('jobId', '=', 'jobs.id').on('userId', '=', userId))
       .selectAll('jobs')
-      .select(['companies.slug', 'nextRound.id as repostedAsJobId', 'unreadCount'])
+      .select(['companies.slug', 'nextRound.id as repostedAsJobId', JOB_SUMMARY_JSON.as('summaryJson')])
       .where('jobs.id', '=', jobId)
       .where('jobs.companyId', '=', companyId),
 );
@@ -103,7 +100,7 @@ export async function getJob(context: Context, { companyId, userId }: MemberActo
   const [row] = await selectJob(context.database, { companyId, userId, jobId });
   if (!row) throw createNotFoundError('Job', jobId);
 
-  const summary = mapJobSummary(row, context.clock.now());
+  const summary = parseJobSummary(row.summaryJson, context.clock.now());
   return {
     ...summary,
     ...parseJobFields(row),

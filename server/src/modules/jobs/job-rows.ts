@@ -1,39 +1,54 @@
-import type { JobFields, JobSummary } from '@hirebell/contracts/jobs';
+import type { JobFields, JobStatus, JobSummary } from '@hirebell/contracts/jobs';
 import { getDaysLeft, getEffectiveStatus } from '@hirebell/contracts/live-window';
+import { sql } from 'kysely';
 
-import { formatTimestamp, parseJsonColumn, serializeJsonColumn } from '../../database/columns';
+import { parseJsonColumn, serializeJsonColumn, type JsonText } from '../../database/columns';
 import type { TableRow } from '../../database/schema';
 
 export type JobRow = TableRow<'jobs'>;
 
-export const JOB_SUMMARY_COLUMNS = [
-  'id',
-  'title',
-  'location',
-  'remote',
-  'status',
-  'expiresAt',
-  'closedAt',
-  'updatedAt',
-  'applicantCount',
-] as const;
+export type JobSummaryValues = [
+  id: string,
+  title: string,
+  location: string,
+  remote: 0 | 1,
+  status: JobStatus,
+  expiresAt: string | null,
+  closedAt: string | null,
+  updatedAt: string,
+  applicantCount: number,
+  unreadCount: number | null,
+];
 
-type JobSummaryRow = Pick<JobRow, (typeof JOB_SUMMARY_COLUMNS)[number]> & { unreadCount: number | null };
+function createTimestampText(column: keyof JobRow) {
+  return sql`CONCAT(REPLACE(${sql.ref(`jobs.${column}`)}, ' ', 'T'), 'Z')`;
+}
 
-export function mapJobSummary(row: JobSummaryRow, now: Date): JobSummary {
-  const status = getEffectiveStatus(row, now);
+/**
+ * One column over `jobs` and `unread_applicant_counts`. On a page of jobs, decoding ten columns and converting their
+ * dates takes several times as long as JSON.parse().
+ */
+export const JOB_SUMMARY_JSON = sql<JsonText<JobSummaryValues>>`CAST(JSON_ARRAY(
+  jobs.id, jobs.title, jobs.location, jobs.remote, jobs.status, ${createTimestampText('expiresAt')},
+  ${createTimestampText('closedAt')}, ${createTimestampText('updatedAt')}, jobs.applicantCount, unreadCount) AS CHAR)`;
+
+export function parseJobSummary(summaryJson: JsonText<JobSummaryValues>, now: Date): JobSummary {
+  const [id, title, location, remote, storedStatus, expiresAt, closedAt, updatedAt, applicantCount, unreadCount] =
+    parseJsonColumn(summaryJson);
+  const expiryTime = expiresAt === null ? null : new Date(expiresAt);
+  const status = getEffectiveStatus({ status: storedStatus, expiresAt: expiryTime }, now);
   return {
-    id: row.id,
-    title: row.title,
-    location: row.location,
-    remote: row.remote === 1,
+    id,
+    title,
+    location,
+    remote: remote === 1,
     status,
-    daysLeft: status === 'live' && row.expiresAt ? getDaysLeft(row.expiresAt, now) : null,
-    expiresAt: formatTimestamp(row.expiresAt),
-    closedAt: formatTimestamp(row.closedAt),
-    updatedAt: formatTimestamp(row.updatedAt),
-    applicantCount: row.applicantCount,
-    newApplicantCount: row.unreadCount ?? 0,
+    daysLeft: status === 'live' && expiryTime ? getDaysLeft(expiryTime, now) : null,
+    expiresAt,
+    closedAt,
+    updatedAt,
+    applicantCount,
+    newApplicantCount: unreadCount ?? 0,
   };
 }
 

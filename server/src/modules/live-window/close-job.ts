@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { assertJobLive, lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { removeDistributions } from '../boards/distributions';
+import { refreshJobCounts } from '../jobs/job-counts';
 
 /** Ends a live job early, without a refund. Closing a closed job changes nothing. */
 export function closeJob(context: Context, companyId: string, jobId: string): Promise<void> {
@@ -17,5 +18,6 @@ export function closeJob(context: Context, companyId: string, jobId: string): Pr
       .where('id', '=', jobId)
       .execute();
     await removeDistributions(transaction, [jobId]);
+    await refreshJobCounts(transaction, companyId);
   });
 }

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { enqueueTasks } from '../../tasks/task';
 import { removeDistributions } from '../boards/distributions';
+import { refreshJobCounts } from '../jobs/job-counts';
 import { sendExpiryNoticeTask } from './expiry-notices';
 
 export const EXPIRY_BATCH_SIZE = 50;
@@ -22,7 +23,7 @@ async function expireNextBatch(transaction: Context): Promise<boolean> {
   // Locking by primary key, as an edit or a close does, avoids a deadlock with them over the status index.
   const lockedJobs = await database
     .selectFrom('jobs')
-    .select(['id', 'status'])
+    .select(['id', 'companyId', 'status'])
     .where(
       'id',
       'in',
@@ -41,6 +42,8 @@ async function expireNextBatch(transaction: Context): Promise<boolean> {
     sendExpiryNoticeTask,
     jobIds.map((jobId) => ({ jobId })),
   );
+  for (const companyId of new Set(lockedJobs.map((job) => job.companyId).sort()))
+    await refreshJobCounts(transaction, companyId);
   return true;
 }
 

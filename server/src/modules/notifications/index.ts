@@ -5,10 +5,13 @@ import type { ServerModule } from '../../server-module';
 import { sendNoticeMailTask } from './mail';
 import { sendPushTask } from './push';
 import { registerPushToken } from './push-registration';
-import { getUnreadCounts } from './unread-counts';
+import { getUnreadCounts, rollUpUnreadCounts } from './unread-counts';
 
 export const notificationsModule: ServerModule = {
   tasks: [sendNoticeMailTask, sendPushTask],
+  scheduledJobs: [
+    { name: 'notifications.roll_up_unread_counts', cronPattern: '*/10 * * * *', run: rollUpUnreadCounts },
+  ],
   registerRoutes(app, context) {
     app.put(
       '/me/push-token',
@@ -22,7 +25,7 @@ export const notificationsModule: ServerModule = {
     app.get(
       '/me/unread-counts',
       { config: { access: 'member' }, schema: { response: { 200: unreadCountsSchema } } },
-      (request) => getUnreadCounts(context, getMember(request).userId),
+      (request) => getUnreadCounts(context, getMember(request)),
     );
   },
 };
