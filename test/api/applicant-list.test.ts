@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { applicantSortSchema, stageSchema } from '@hirebell/contracts/applicants';
+import { findTermSources } from '@hirebell/server/modules/applicants/term-ranges';
 import { parse as parseCsv } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -169,6 +170,34 @@ describe('against an in-memory reference', async () => {
       expect([status, Object.keys(body.error.fields)]).toEqual([400, [query.split('=')[0]]]);
     },
   );
+});
+
+test('a search by date merges frequent, rare and undated terms with one prefix', async () => {
+  const { jobId, applicants } = await createPopulatedJob(2500);
+  const { database } = environment.server.context;
+  const expectedIds = applicants
+    .filter(({ name }) => name.startsWith('Ma'))
+    .sort((first, second) => first.appliedAt - second.appliedAt || (first.id < second.id ? -1 : 1))
+    .map(({ id }) => id);
+  const job = await owner.api.get(`/jobs/${jobId}`);
+  for (const name of ['Maria Mateo', 'Mabel Ito', 'Max Mason']) {
+    environment.clock.advanceTime(60_000);
+    expectedIds.push((await createTestApplicant(environment, job, { name })).id);
+  }
+  const listIds = async (sort) =>
+    (await fetchAllPages(owner, jobId, { sort, search: 'ma', limit: 20 })).map(({ id }) => id);
+
+  expect(await findTermSources(database, jobId, 'ma')).toHaveLength(3);
+  expect(await listIds('oldest')).toEqual(expectedIds);
+  expect(await listIds('newest')).toEqual(expectedIds.toReversed());
+
+  await database
+    .updateTable('applicant_search_terms')
+    .set({ appliedAt: new Date(0) })
+    .where('jobId', '=', jobId)
+    .where('applicantId', '=', expectedIds.at(-3))
+    .execute();
+  expect(await listIds('newest')).toEqual(expectedIds.toReversed());
 });
 
 describe('names', async () => {

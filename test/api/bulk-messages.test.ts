@@ -4,6 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { createTestApplicant } from '../support/applicant-factories';
 import { createTestRecipient, listReceivedLines, listThread, postTestMessage } from '../support/message-factories';
+import { insertSyntheticApplicants } from '../support/synthetic-applicants';
 import { startTestEnvironment } from '../support/test-environment';
 import { waitForIdleTasks, waitForMail } from '../support/wait';
 
@@ -62,6 +63,27 @@ test('the waiting applicants exclude the hire, offers, and rejected applicants w
     items: [{ name: 'interview' }, { name: 'new' }, { name: 'rejected' }],
     totalCount: 3,
   });
+});
+
+test('the total of a long waiting list follows messages, stage changes and deletions', async () => {
+  const { owner, job, applicant: hire } = await createTestRecipient(environment);
+  const options = { companyId: owner.company.id, jobId: job.id, memberIds: [], count: 260 };
+  const applicants = await insertSyntheticApplicants(environment.server.context.database, options);
+  const listStage = (...stages) => applicants.filter(({ stage }) => stages.includes(stage));
+  const initialCount = listStage('new', 'reviewing', 'interview', 'rejected').length;
+  const [[restored, deleted], [undecided]] = [listStage('rejected'), listStage('new')];
+
+  for (const [applyChange, expectedDifference] of [
+    [() => owner.api.post('/messages/bulk', createBulkRequest([restored, deleted, undecided])), -2],
+    [() => postTestMessage(owner, deleted, 'A second message'), -2],
+    [() => owner.api.patch(`/applicants/${undecided.id}`, { stage: 'rejected' }), -3],
+    [() => owner.api.patch(`/applicants/${restored.id}`, { stage: 'interview' }), -2],
+    [() => owner.api.delete(`/applicants/${deleted.id}`), -2],
+  ]) {
+    await applyChange();
+    const { items, totalCount } = await owner.api.get(`/jobs/${job.id}/waiting-applicants?hiredApplicantId=${hire.id}`);
+    expect([items.length, totalCount]).toEqual([200, initialCount + expectedDifference]);
+  }
 });
 
 test('a conversation accepts 150 messages a day', async () => {

@@ -59,6 +59,23 @@ test('search matches names and job titles as people type them, across pages with
   }
 });
 
+test('search follows a new name and a new title, and finds a conversation that has no copy of them', async () => {
+  const { owner, job, applicant } = await createTestConversation(environment);
+  await createTestApplicant(environment, job, { name: 'Samantha Cruz', email: applicant.email });
+  await owner.api.patch(`/jobs/${job.id}`, { title: 'Pastry Chef' });
+  const listResults = () =>
+    Promise.all(['cruz', 'pastry', 'rivera', 'barista'].map((search) => listInboxNames(owner, { search })));
+  const expectedResults = [['Samantha Cruz'], ['Samantha Cruz'], [], []];
+  expect(await listResults()).toEqual(expectedResults);
+
+  await environment.server.context.database
+    .updateTable('conversations')
+    .set({ applicantName: null, jobTitle: null })
+    .where('applicantId', '=', applicant.id)
+    .execute();
+  expect(await listResults()).toEqual(expectedResults);
+});
+
 test('a reply is unread for every member, and is pushed to those with the toggle on', async () => {
   const { owner, job, applicant, mail } = await createTestConversation(environment);
   const member = await createTestMember(environment, owner);

@@ -1,4 +1,5 @@
 import type { ApplicantSummary } from '@hirebell/contracts/applicants';
+import { sql } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../context';
@@ -15,6 +16,11 @@ export interface ApplicantSummaryRow extends Pick<
   myRating: number | null;
   unread: 0 | 1;
 }
+
+// A scalar subquery, because the optimizer can turn EXISTS into a scan of every conversation.
+export const HAS_CONVERSATION = sql<
+  0 | 1
+>`((SELECT 1 FROM conversations WHERE applicantId = applicants.id) IS NOT NULL)`;
 
 export function calculateAverageRating({ ratingSum, ratingCount }: Pick<ApplicantRow, 'ratingSum' | 'ratingCount'>) {
   return ratingCount > 0 ? ratingSum / ratingCount : null;

@@ -15,6 +15,23 @@ import { listNotes } from './notes';
 type ExportedCompany = Pick<TableRow<'companies'>, 'id' | 'timeZone'>;
 type ExportedJob = Pick<TableRow<'jobs'>, 'id' | 'screeningQuestions'>;
 
+const EXPORTED_COLUMNS = [
+  'id',
+  'name',
+  'email',
+  'formattedPhone',
+  'stage',
+  'ratingSum',
+  'ratingCount',
+  'sourceBoardId',
+  'appliedAt',
+  'resume',
+  'resumeTooLarge',
+  'answers',
+  'coverLetter',
+] as const;
+type ExportedRow = Pick<ApplicantRow, (typeof EXPORTED_COLUMNS)[number]>;
+
 const BATCH_SIZE = 500;
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -28,7 +45,7 @@ function createColumns(
   { boardCatalog }: Context,
   { timeZone }: ExportedCompany,
   job: ExportedJob,
-): [heading: string, getValue: (row: ApplicantRow, notes: Note[]) => unknown][] {
+): [heading: string, getValue: (row: ExportedRow, notes: Note[]) => unknown][] {
   // This locale writes "2027-08-13 20:30", which a spreadsheet reads as a time in any region.
   const timeFormat = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
   return [
@@ -41,7 +58,7 @@ function createColumns(
     ['Source', (row) => getSourceName(boardCatalog, row.sourceBoardId)],
     ['Applied', (row) => timeFormat.format(row.appliedAt)],
     ['Résumé', (row) => (row.resume ? parseJsonColumn(row.resume).fileName : row.resumeTooLarge ? 'Too large' : '')],
-    ...parseJsonColumn(job.screeningQuestions).map(({ id, prompt }): [string, (row: ApplicantRow) => unknown] => [
+    ...parseJsonColumn(job.screeningQuestions).map(({ id, prompt }): [string, (row: ExportedRow) => unknown] => [
       prompt,
       (row) => parseJsonColumn(row.answers).find(({ questionId }) => questionId === id)?.answer,
     ]),
@@ -50,24 +67,31 @@ function createColumns(
   ];
 }
 
+async function* generateBatches({ database }: Context, jobId: string): AsyncGenerator<ExportedRow[]> {
+  let lastRow: ExportedRow | undefined;
+  do {
+    const { rows }: { rows: ExportedRow[] } = await sql<ExportedRow>`
+      SELECT ${sql.raw(EXPORTED_COLUMNS.join(', '))} FROM applicants FORCE INDEX (byDate)
+      WHERE jobId = ${jobId} AND ${createKeysetCondition('oldest', lastRow && [lastRow.appliedAt, lastRow.id])}
+      ORDER BY appliedAt, id LIMIT ${BATCH_SIZE}`.execute(database);
+    if (rows.length > 0) yield rows;
+    lastRow = rows[BATCH_SIZE - 1];
+  } while (lastRow);
+}
+
 async function* generateCsv(context: Context, company: ExportedCompany, job: ExportedJob): AsyncGenerator<string> {
   const columns = createColumns(context, company, job);
   yield BYTE_ORDER_MARK + formatRecords([columns.map(([heading]) => heading)]);
 
-  for (let lastRow: ApplicantRow | undefined; ;) {
-    const isAfterLastRow = lastRow ? createKeysetCondition('oldest', [lastRow.appliedAt, lastRow.id]) : sql`TRUE`;
-    const { rows }: { rows: ApplicantRow[] } = await sql<ApplicantRow>`
-      SELECT * FROM applicants FORCE INDEX (byDate) WHERE jobId = ${job.id} AND ${isAfterLastRow}
-      ORDER BY appliedAt, id LIMIT ${BATCH_SIZE}`.execute(context.database);
-    if (rows.length === 0) return;
-
+  // The stream reads one batch ahead, so the database works while this process formats.
+  const batches: AsyncIterable<ExportedRow[]> = Readable.from(generateBatches(context, job.id), { highWaterMark: 1 });
+  for await (const rows of batches) {
     const notesByApplicantId = new Map(rows.map((row): [string, Note[]] => [row.id, []]));
     for (const note of await listNotes(context, company.id, [...notesByApplicantId.keys()]))
       notesByApplicantId.get(note.applicantId)?.push(note);
     yield formatRecords(
       rows.map((row) => columns.map(([, getValue]) => getValue(row, notesByApplicantId.get(row.id) ?? []))),
     );
-    lastRow = rows.at(-1);
   }
 }
 

@@ -5,7 +5,7 @@ import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { enqueueDocumentDeletions } from '../documents/document-files';
 import { adjustApplicantCounts, adjustJobApplicantCounts, listCountChanges } from './applicant-counts';
-import { getApplicantJobId, type ApplicantRow } from './applicant-rows';
+import { getApplicantJobId, HAS_CONVERSATION, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';
 import { deleteSearchTerms } from './search-terms';
 
@@ -38,6 +38,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
     const applicant = await database
       .selectFrom('applicants')
       .selectAll()
+      .select(HAS_CONVERSATION.as('hasConversation'))
       .where('id', '=', applicantId)
       .forUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('Applicant', applicantId));
@@ -49,6 +50,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
       .execute();
     for (const mark of marks) await deleteUnreadMark(database, mark);
     await adjustApplicantCounts(database, jobId, listCountChanges(applicant, -1));
+    if (applicant.hasConversation) await adjustApplicantCounts(database, jobId, [['messaged', applicant.stage, -1]]);
     await deleteSearchTerms(database, applicant);
 
     await enqueueDocumentDeletions(transaction, await listDocuments(transaction, applicant));

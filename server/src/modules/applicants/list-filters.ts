@@ -5,10 +5,15 @@ import { splitSearchWords } from './search-terms';
 
 type SqlFragment = RawBuilder<unknown>;
 
-/** A way to read the applicants of a job. */
-export interface AccessPath {
+export interface RowSource {
   /** A FROM clause that includes the table `applicants`. */
   source: SqlFragment;
+  /** Columns of `source` that equal the applicant's sort columns, and whose index yields the order. */
+  sortColumns?: Record<string, string>;
+}
+
+/** A way to read the applicants of a job. */
+export interface AccessPath extends RowSource {
   /** The sorts for which it yields rows in order, so that a scan stops at the end of the page. */
   sorts: ApplicantSort[];
   /** Whether it reads a table row for each applicant, rather than only an index entry. */
@@ -21,6 +26,10 @@ export interface ListFilter {
   matchCount?: SqlFragment;
   /** Reads only the applicants that satisfy `condition`. */
   accessPath?: AccessPath;
+  /** Whether `condition` reads the table row of every applicant that a scan visits. */
+  readsRows?: boolean;
+  /** The search word that `matchCount` counts. */
+  word?: string;
 }
 
 const RATING_SCORE_SCALE = 1_000_000;
@@ -31,9 +40,12 @@ export function createIndexPath(indexName: string, sorts: ApplicantSort[]): Acce
   return { source: sql.raw(`applicants FORCE INDEX (${indexName})`), sorts, readsRows: false };
 }
 
+export function createIdListSource(idQuery: SqlFragment): SqlFragment {
+  return sql`(${idQuery}) AS matches STRAIGHT_JOIN applicants FORCE INDEX (PRIMARY) ON id = applicantId`;
+}
+
 function createIdListPath(idQuery: SqlFragment): AccessPath {
-  const source = sql`(${idQuery}) AS matches STRAIGHT_JOIN applicants FORCE INDEX (PRIMARY) ON id = applicantId`;
-  return { source, sorts: [], readsRows: true };
+  return { source: createIdListSource(idQuery), sorts: [], readsRows: true };
 }
 
 /**
@@ -78,14 +90,21 @@ function createUnreadFilter(jobId: string, userId: string, isUnread: boolean): L
     : { condition: sql`${mark} IS NULL`, matchCount: sql`jobs.applicantCount - COALESCE(${unreadCount}, 0)` };
 }
 
-function createWordFilter(jobId: string, searchText: SqlFragment, word: string, isProbed: boolean): ListFilter {
+function createWordFilter(jobId: string, word: string, readsRows: boolean, isProbed: boolean): ListFilter {
+  // searchText is in no index. Behind other filters, a subquery reads the row only for the entries that pass them.
+  const searchText = readsRows
+    ? sql`searchText`
+    : sql`(SELECT searchText FROM applicants AS searched FORCE INDEX (PRIMARY) WHERE jobId = ${jobId} AND id = applicants.id)`;
   // A word has only letters and digits, so it contains no LIKE wildcard.
-  const condition = sql`${searchText} LIKE ${`% ${word}%`}`;
-  if (!isProbed) return { condition };
+  const pattern = `% ${word}%`;
+  const condition = sql`${searchText} LIKE ${pattern}`;
+  if (!isProbed) return { condition, readsRows };
   const terms = sql`applicant_search_terms WHERE jobId = ${jobId} AND term LIKE ${`${word}%`}`;
   return {
     condition,
-    matchCount: createCountEstimate(jobId, condition, terms),
+    readsRows,
+    word,
+    matchCount: createCountEstimate(jobId, sql`searchText LIKE ${pattern}`, terms),
     accessPath: createIdListPath(sql`SELECT DISTINCT applicantId FROM ${terms}`),
   };
 }
@@ -97,16 +116,12 @@ export function createListFilters(jobId: string, userId: string, criteria: Appli
   if (sourceBoardId) filters.push(createFacetFilter(jobId, 'source', sourceBoardId));
   if (minRating) filters.push(createRatingFilter(jobId, minRating));
   if (hasCoverLetter !== undefined) filters.push({ condition: sql`hasCoverLetter = ${hasCoverLetter}` });
+  const readsRows = filters.length < 2;
+  if (unread !== undefined) filters.push(createUnreadFilter(jobId, userId, unread));
   if (search) {
     const words = [...new Set(splitSearchWords(search))];
-    // searchText is in no index. Behind other filters, a subquery reads the row only for the entries that pass them.
-    const searchText =
-      filters.length > 1
-        ? sql`(SELECT searchText FROM applicants AS searched FORCE INDEX (PRIMARY) WHERE jobId = ${jobId} AND id = applicants.id)`
-        : sql`searchText`;
     if (words.length === 0) filters.push({ condition: sql`FALSE` });
-    filters.push(...words.map((word, index) => createWordFilter(jobId, searchText, word, index < MAX_PROBED_WORDS)));
+    filters.push(...words.map((word, index) => createWordFilter(jobId, word, readsRows, index < MAX_PROBED_WORDS)));
   }
-  if (unread !== undefined) filters.push(createUnreadFilter(jobId, userId, unread));
   return filters;
 }

@@ -25,6 +25,8 @@ const selectNotes = prepareQuery(
         'notes.createdAt',
       ])
       .where(sql<SqlBool>`applicantId IN (${sql.val(applicantIds)})`)
+      // Ordered by sequence alone, the optimizer reads the whole table in primary-key order.
+      .orderBy('applicantId')
       .orderBy('sequence'),
 );
 

@@ -8,6 +8,9 @@ const UNSPACED_CHARACTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hang
 // A word longer than applicant_search_terms.term is split, in a record and in a query alike.
 const WORDS = /[\p{L}\p{M}]{1,32}|\p{N}{1,32}/gu;
 
+/** The `appliedAt` of a term that release 1.0.0 inserted during a rolling deployment. */
+export const UNKNOWN_APPLIED_AT = new Date(0);
+
 export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text).normalize('NFC').replace(UNSPACED_CHARACTERS, ' $& ').match(WORDS) ?? [];
 }
@@ -28,6 +31,7 @@ export function createSearchText({ name, email, phone, formattedPhone }: Searcha
 interface IndexedApplicant {
   jobId: string;
   id: string;
+  appliedAt: Date;
   searchText: string;
 }
 
@@ -36,23 +40,24 @@ function parseSearchText(searchText: string): string[] {
 }
 
 export async function insertSearchTerms(database: Database, applicants: IndexedApplicant[]): Promise<void> {
-  const rows = applicants.flatMap(({ jobId, id, searchText }) =>
-    parseSearchText(searchText).map((term) => [jobId, term, id]),
+  const rows = applicants.flatMap(({ jobId, id, appliedAt, searchText }) =>
+    parseSearchText(searchText).map((term) => [jobId, term, appliedAt, id]),
   );
   // The collation can equate two terms of one applicant, such as "łukasz" and "lukasz".
-  await sql`INSERT IGNORE INTO applicant_search_terms (jobId, term, applicantId) VALUES ${sql.val(rows)}`.execute(
+  await sql`INSERT IGNORE INTO applicant_search_terms (jobId, term, appliedAt, applicantId) VALUES ${sql.val(rows)}`.execute(
     database,
   );
 }
 
 export async function deleteSearchTerms(
   database: Database,
-  { jobId, id, searchText }: IndexedApplicant,
+  { jobId, id, appliedAt, searchText }: IndexedApplicant,
 ): Promise<void> {
   await database
     .deleteFrom('applicant_search_terms')
     .where('jobId', '=', jobId)
     .where('term', 'in', parseSearchText(searchText))
+    .where('appliedAt', 'in', [appliedAt, UNKNOWN_APPLIED_AT])
     .where('applicantId', '=', id)
     .execute();
 }

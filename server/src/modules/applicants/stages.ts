@@ -5,6 +5,7 @@ import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { adjustApplicantCounts, type CountChange } from './applicant-counts';
+import { HAS_CONVERSATION } from './applicant-rows';
 
 /** Skips an id that is not an applicant of the job, such as one deleted while the change was queued offline. */
 export function changeStage(
@@ -18,7 +19,7 @@ export function changeStage(
     await lockJobRow(transaction, companyId, jobId);
     const rows = await database
       .selectFrom('applicants')
-      .select(['id', 'stage'])
+      .select(['stage', HAS_CONVERSATION.as('hasConversation')])
       .where('jobId', '=', jobId)
       .where('id', 'in', applicantIds)
       .execute();
@@ -30,9 +31,14 @@ export function changeStage(
       .where('jobId', '=', jobId)
       .where('id', 'in', applicantIds)
       .execute();
-    await adjustApplicantCounts(database, jobId, [
-      ['stage', stage, rows.length],
-      ...rows.map((row): CountChange => ['stage', row.stage, -1]),
-    ]);
+    const changes = rows.flatMap((row) =>
+      (row.hasConversation ? (['stage', 'messaged'] as const) : (['stage'] as const)).flatMap(
+        (facet): CountChange[] => [
+          [facet, row.stage, -1],
+          [facet, stage, 1],
+        ],
+      ),
+    );
+    await adjustApplicantCounts(database, jobId, changes);
   });
 }

@@ -105,6 +105,12 @@ export async function mergeSubmission(
     .insertInto('earlier_submissions')
     .values({ ...serializeSubmission(currentRecord), applicantId: row.id })
     .execute();
+  if (record.name !== row.name)
+    await database
+      .updateTable('conversations')
+      .set({ applicantName: record.name })
+      .where('applicantId', '=', row.id)
+      .execute();
   if (searchText !== row.searchText) {
     await deleteSearchTerms(database, row);
     await insertSearchTerms(database, [{ ...row, searchText }]);

@@ -11,7 +11,6 @@ import { createPage, decodeCursor } from '../../http/pagination';
 import type { MemberActor } from '../../http/sessions';
 
 const PREVIEW_LENGTH = 140;
-const MAX_MATCH_COUNT = 1000;
 
 const sortKeySchema = z.tuple([z.enum(['unread', 'read']), z.coerce.date(), idSchema]);
 const SECTION_START = { beforeTime: new Date('9999-01-01'), beforeId: '' };
@@ -21,9 +20,6 @@ interface SectionParameters {
   userId: string;
   /** Null lists every conversation. */
   pattern: string | null;
-  /** When true, only conversations of the jobs and applicants in `matchIds` can match `pattern`. */
-  hasAllMatches: boolean;
-  matchIds: string[];
   beforeTime: Date;
   beforeId: string;
   rowLimit: number;
@@ -35,6 +31,7 @@ type InboxRow = Omit<ConversationSummary, 'lastMessage'> &
   };
 
 // STRAIGHT_JOIN keeps `sortTable` first, so that the scan follows its byActivity index and ends at the limit.
+// A search tests the conversation's copies first, so that only matches and rows without copies are joined.
 function prepareSectionQuery(
   sortTable: 'unread' | 'conversations',
   createSource: (userId: string) => RawBuilder<unknown>,
@@ -43,10 +40,7 @@ function prepareSectionQuery(
   const sortTime = sql.ref(`${sortTable}.lastMessageAt`);
   const sortId = sql.ref(`${sortTable}.applicantId`);
   return prepareQuery(
-    (
-      database,
-      { companyId, userId, pattern, hasAllMatches, matchIds, beforeTime, beforeId, rowLimit }: SectionParameters,
-    ) => ({
+    (database, { companyId, userId, pattern, beforeTime, beforeId, rowLimit }: SectionParameters) => ({
       compile: () =>
         sql<InboxRow>`
           SELECT STRAIGHT_JOIN conversations.applicantId, applicants.name AS applicantName, conversations.jobId,
@@ -60,7 +54,8 @@ function prepareSectionQuery(
             AND messages.position = conversations.lastPosition
           WHERE conversations.companyId = ${companyId} AND ${condition}
             AND (${sortTime} < ${beforeTime} OR (${sortTime} = ${beforeTime} AND ${sortId} < ${beforeId}))
-            AND (NOT ${hasAllMatches} OR ${sql.ref(`${sortTable}.jobId`)} IN (${matchIds}) OR ${sortId} IN (${matchIds}))
+            AND (${pattern} IS NULL OR conversations.applicantName IS NULL
+              OR conversations.applicantName LIKE ${pattern} OR conversations.jobTitle LIKE ${pattern})
             AND (${pattern} IS NULL OR applicants.name LIKE ${pattern} OR jobs.title LIKE ${pattern})
           ORDER BY ${sortTime} DESC, ${sortId} DESC
           LIMIT ${rowLimit}`.compile(database),
@@ -82,26 +77,6 @@ const selectReadSection = prepareSectionQuery(
       ON unread.applicantId = conversations.applicantId AND unread.userId = ${userId}`,
   sql`unread.userId IS NULL`,
 );
-
-const selectMatchIds = prepareQuery((database, { companyId, pattern }: { companyId: string; pattern: string }) => ({
-  compile: () =>
-    sql<{ id: string }>`
-      SELECT id FROM jobs WHERE companyId = ${companyId} AND title LIKE ${pattern}
-      UNION ALL
-      (SELECT applicants.id FROM jobs STRAIGHT_JOIN applicants FORCE INDEX (byName) ON applicants.jobId = jobs.id
-        WHERE jobs.companyId = ${companyId} AND applicants.name LIKE ${pattern} AND title NOT LIKE ${pattern}
-        LIMIT ${MAX_MATCH_COUNT})`.compile(database),
-}));
-
-/** A frequent term soon fills a page. A rare one would join every conversation, so its matches are listed first. */
-async function resolveSearch({ database }: Context, companyId: string, search: string | undefined) {
-  // A phone's keyboard types ’ where the stored name may have ', and the collation distinguishes them.
-  const pattern = search ? createContainsPattern(search).replace(/['’]/g, '_') : null;
-  const matches = pattern ? await selectMatchIds(database, { companyId, pattern }) : [];
-  const hasAllMatches = pattern !== null && matches.length < MAX_MATCH_COUNT;
-  // SQL has no empty IN list.
-  return { pattern, hasAllMatches, matchIds: ['', ...(hasAllMatches ? matches.map(({ id }) => id) : [])] };
-}
 
 function mapConversation(row: InboxRow): ConversationSummary {
   const { position, direction, body, status, isAutoReply, hasAttachments, createdAt, ...conversation } = row;
@@ -129,8 +104,9 @@ export async function listConversations(
     ? decodeCursor(cursor, sortKeySchema)
     : [];
   const { database } = context;
-  const searchParameters = await resolveSearch(context, companyId, search);
-  const parameters = { ...searchParameters, companyId, userId, beforeTime, beforeId, rowLimit: limit + 1 };
+  // A phone's keyboard types ’ where the stored name may have ', and the collation distinguishes them.
+  const pattern = search ? createContainsPattern(search).replace(/['’]/g, '_') : null;
+  const parameters = { pattern, companyId, userId, beforeTime, beforeId, rowLimit: limit + 1 };
 
   const rows = await (section === 'read' ? selectReadSection : selectUnreadSection)(database, parameters);
   if (section !== 'read' && rows.length <= limit) {

@@ -18,9 +18,10 @@ import type { ServerModule } from '../../server-module';
 import { saveReadMark } from './conversations';
 import { deliverMessagesTask } from './delivery';
 import { listConversations } from './inbox';
-import { getFullEmailText, getMessage, listMessages, listWaitingApplicants } from './message-queries';
+import { getFullEmailText, getMessage, listMessages } from './message-queries';
 import { createBulkMessages, createOutboundMessage, retryMessage } from './outbound-messages';
 import { startSmtpListener } from './smtp-listener';
+import { listWaitingApplicants } from './waiting-applicants';
 
 export const messagesModule: ServerModule = {
   tasks: [deliverMessagesTask],

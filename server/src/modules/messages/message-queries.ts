@@ -1,6 +1,5 @@
-import { MAX_BULK_APPLICANTS } from '@hirebell/contracts/applicants';
 import type { PageQuery } from '@hirebell/contracts/common';
-import { type Message, type MessagePage, type WaitingApplicants } from '@hirebell/contracts/messages';
+import type { Message, MessagePage } from '@hirebell/contracts/messages';
 import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 
@@ -9,7 +8,6 @@ import { parseJsonColumn } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
 import type { TableRow } from '../../database/schema';
-import { getJobRow } from '../../database/tenant-rows';
 import { createNotFoundError } from '../../http/http-error';
 import { createPage, decodeCursor } from '../../http/pagination';
 import type { MemberActor } from '../../http/sessions';
@@ -131,35 +129,4 @@ export async function getFullEmailText({ database }: Context, companyId: string,
     .where('companyId', '=', companyId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Message', messageId));
   return fullEmailText ?? body;
-}
-
-/** Lists those who await a decision: applicants before the offer stage, and rejected ones who were never messaged. */
-export async function listWaitingApplicants(
-  context: Context,
-  companyId: string,
-  jobId: string,
-  hiredApplicantId = '',
-): Promise<WaitingApplicants> {
-  await getJobRow(context, companyId, jobId);
-  // Both indexes cover the condition. Without a hint, the optimizer counts by reading every row of the job.
-  const selectWaiting = (indexName: 'byName' | 'byStage') =>
-    context.database
-      .selectFrom(
-        sql<
-          TableRow<'applicants'>
-        >`(SELECT id, jobId, name, stage FROM applicants FORCE INDEX (${sql.raw(indexName)}))`.as('applicants'),
-      )
-      .where('jobId', '=', jobId)
-      .where('id', '!=', hiredApplicantId)
-      .where(
-        sql<boolean>`(stage IN ('new', 'reviewing', 'interview')
-        OR (stage = 'rejected' AND NOT EXISTS (SELECT 1 FROM conversations WHERE applicantId = applicants.id)))`,
-      );
-  const [items, { totalCount }] = await Promise.all([
-    selectWaiting('byName').select(['id', 'name']).orderBy('name').limit(MAX_BULK_APPLICANTS).execute(),
-    selectWaiting('byStage')
-      .select(({ fn }) => fn.countAll<number>().as('totalCount'))
-      .executeTakeFirstOrThrow(),
-  ]);
-  return { items, totalCount };
 }

@@ -1,12 +1,14 @@
 import { messageBodySchema, personalizeBody, type BulkMessageRequest } from '@hirebell/contracts/messages';
-import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
+import { adjustApplicantCounts } from '../applicants/applicant-counts';
+import { HAS_CONVERSATION } from '../applicants/applicant-rows';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { getMessage } from './message-queries';
@@ -24,6 +26,7 @@ async function resolveRecipients({ database }: Context, companyId: string, recip
     .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .innerJoin('companies', 'companies.id', 'applicants.companyId')
     .select(['applicants.id', 'applicants.name', 'jobId', 'sourceBoardId', 'title', 'companies.name as companyName'])
+    .select(['stage', HAS_CONVERSATION.as('hasConversation')])
     .where(
       'applicants.id',
       'in',
@@ -41,6 +44,50 @@ async function resolveRecipients({ database }: Context, companyId: string, recip
     .sort((first, second) => (first.applicantId < second.applicantId ? -1 : 1));
 }
 
+/** Returns the resolved recipients, each of whom then has a conversation. */
+async function createMissingConversations(
+  transaction: Context,
+  companyId: string,
+  requestedRecipients: MessageRecipients,
+) {
+  const { database, clock } = transaction;
+  const unlockedRecipients = await resolveRecipients(transaction, companyId, requestedRecipients);
+  const jobIds = new Set(
+    unlockedRecipients.flatMap(({ jobId, hasConversation }) => (hasConversation ? [] : [jobId])).sort(),
+  );
+  if (jobIds.size === 0) return unlockedRecipients;
+
+  // The job's lock keeps the name, the title and the stage unchanged until their copies are committed.
+  for (const jobId of jobIds) await lockJobRow(transaction, companyId, jobId);
+  const recipients = await resolveRecipients(transaction, companyId, requestedRecipients);
+  for (const jobId of jobIds) {
+    const newRecipients = recipients.filter((recipient) => recipient.jobId === jobId && !recipient.hasConversation);
+    if (newRecipients.length === 0) continue;
+    await database
+      .insertInto('conversations')
+      .values(
+        newRecipients.map(({ applicantId, name, title, companyName }) => ({
+          applicantId,
+          companyId,
+          jobId,
+          applicantName: name,
+          jobTitle: title,
+          replyToken: generateRelayToken(),
+          subject: `Your application: ${title} at ${companyName}`,
+          lastPosition: 0,
+          lastMessageAt: clock.now(),
+        })),
+      )
+      .execute();
+    await adjustApplicantCounts(
+      database,
+      jobId,
+      newRecipients.map(({ stage }) => ['messaged', stage, 1]),
+    );
+  }
+  return recipients;
+}
+
 /** Stores one queued message per recipient, or none. A messageId that its conversation already has is skipped. */
 function queueMessages(
   context: Context,
@@ -50,25 +97,10 @@ function queueMessages(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const { companyId, userId } = sender;
-    const { database, clock, settings } = transaction;
-    const recipients = await resolveRecipients(transaction, companyId, requestedRecipients);
+    const { database, settings } = transaction;
+    const recipients = await createMissingConversations(transaction, companyId, requestedRecipients);
     const applicantIds = recipients.map(({ applicantId }) => applicantId);
     const messageIds = recipients.map(({ messageId }) => messageId);
-    await database
-      .insertInto('conversations')
-      .values(
-        recipients.map(({ applicantId, jobId, title, companyName }) => ({
-          applicantId,
-          companyId,
-          jobId,
-          replyToken: generateRelayToken(),
-          subject: `Your application: ${title} at ${companyName}`,
-          lastPosition: 0,
-          lastMessageAt: clock.now(),
-        })),
-      )
-      .onDuplicateKeyUpdate({ lastPosition: sql`lastPosition` })
-      .execute();
     const lastPositions = await lockConversations(transaction, applicantIds);
 
     const storedRows = await database
