@@ -281,6 +281,15 @@ test('an email over 25 MB answers 552, and one just under it is stored afterward
   expect(await listThread(owner, applicant)).toMatchObject([{}, { attachments: [{ byteCount: content.length }] }]);
 });
 
+test('an email with over 4 MB of text is attached whole', async () => {
+  const { owner, applicant, mail } = await createTestConversation(environment);
+  const raw = `Subject: Long\r\n\r\n${'I can come on Tuesday.\r\n'.repeat(200_000)}`;
+  await deliverReply(mail, { raw });
+  const [, { body, attachments }] = await listThread(owner, applicant);
+  expect(body).toMatch(/^I can come on Tuesday/);
+  expect(attachments).toMatchObject([{ fileName: 'Full email.eml', byteCount: raw.length }]);
+});
+
 test('a storage failure answers 451, and the next delivery is stored', async () => {
   const { owner, applicant, mail } = await createTestConversation(environment);
   const reply = { messageId: '<retried@example.com>', attachments: [{ filename: 'a.pdf', content: 'A' }] };

@@ -1,10 +1,10 @@
 // Reads a Word 97–2003 file from standard input and writes its text to standard output. A worker thread
 // parses it while the main thread watches resident memory, because a heap limit does not cover buffers.
-import { Buffer } from 'node:buffer';
+import { readFileSync } from 'node:fs';
 import process from 'node:process';
-import { buffer } from 'node:stream/consumers';
-import { isMainThread, Worker, workerData } from 'node:worker_threads';
+import { isMainThread, Worker } from 'node:worker_threads';
 
+const STDIN_DESCRIPTOR = 0;
 const MAX_RESIDENT_BYTES = 256 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 10;
 
@@ -28,8 +28,8 @@ function enforceMemoryLimit() {
 }
 
 if (isMainThread) {
-  new Worker(new URL(import.meta.url), { workerData: await buffer(process.stdin) });
+  new Worker(new URL(import.meta.url));
   setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
 } else {
-  process.stdout.write(await extractText(Buffer.from(workerData)));
+  process.stdout.write(await extractText(readFileSync(STDIN_DESCRIPTOR)));
 }

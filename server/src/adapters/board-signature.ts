@@ -1,12 +1,17 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, type Hmac } from 'node:crypto';
 
 export const BOARD_ID_HEADER = 'x-hirebell-board';
 export const TIMESTAMP_HEADER = 'x-hirebell-timestamp';
 export const SIGNATURE_HEADER = 'x-hirebell-signature';
 
+/** Returns the HMAC of calculateBoardSignature(), for a body that arrives in chunks. */
+export function createBoardHmac(secret: string, timestamp: string): Hmac {
+  return createHmac('sha256', secret).update(`${timestamp}.`);
+}
+
 /** Returns the hex HMAC-SHA256 of `<timestamp>.<rawBody>`, where `timestamp` is in epoch seconds. */
 export function calculateBoardSignature(secret: string, timestamp: string, rawBody: string | Buffer): string {
-  return createHmac('sha256', secret).update(`${timestamp}.`).update(rawBody).digest('hex');
+  return createBoardHmac(secret, timestamp).update(rawBody).digest('hex');
 }
 
 /** Returns the headers that authenticate a request between Hirebell and a board, in either direction. */

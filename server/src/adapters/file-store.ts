@@ -1,4 +1,5 @@
-import { mkdir, open, readFile, rm, type FileHandle } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readFile, rm, unlink, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -13,6 +14,8 @@ export interface FileStore {
   openReadStream(key: string, range?: { start?: number; end?: number }): Promise<Readable>;
   /** Deletes the file at `key`, or every file below it. A missing key is not an error. */
   deleteFiles(key: string): Promise<void>;
+  /** Opens a file without a key, whose space is freed when it is closed or the process ends. */
+  openTemporaryFile(): Promise<FileHandle>;
 }
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
@@ -57,5 +60,11 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     readFile: (key) => readFile(resolveKey(key)),
     openReadStream: async (key, range) => (await open(resolveKey(key))).createReadStream(range),
     deleteFiles: (key) => rm(resolveKey(key), { recursive: true, force: true }),
+    async openTemporaryFile() {
+      const filePath = resolveKey(`temporary/${randomUUID()}`);
+      const file = await createFile(filePath);
+      await unlink(filePath);
+      return file;
+    },
   };
 }

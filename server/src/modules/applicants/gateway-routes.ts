@@ -1,23 +1,16 @@
-import { isUtf8 } from 'node:buffer';
-
 import { applicationReceiptSchema, gatewayApplicationSchema } from '@hirebell/contracts/applications';
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 
 import type { CatalogBoard } from '../../adapters/board-catalog';
-import {
-  BOARD_ID_HEADER,
-  calculateBoardSignature,
-  SIGNATURE_HEADER,
-  TIMESTAMP_HEADER,
-} from '../../adapters/board-signature';
+import { BOARD_ID_HEADER, createBoardHmac, SIGNATURE_HEADER, TIMESTAMP_HEADER } from '../../adapters/board-signature';
 import type { Context } from '../../context';
 import { prepareQuery } from '../../database/prepared-query';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { isEqualSecret } from '../../secrets';
 import type { HttpApp } from '../../server-module';
 import { receiveApplication, type ReceivingJob } from './receive-application';
-import { decodeResumeUpload } from './resume-upload';
+import { registerResumeParser } from './resume-upload';
 
 const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
 const MAX_CLOCK_SKEW_SECONDS = 300;
@@ -44,18 +37,14 @@ function verifyHeaders(context: Context, request: FastifyRequest): void {
   }
 }
 
-function parseSignedBody(context: Context, request: FastifyRequest, rawBody: Buffer): unknown {
-  const { secret } = getSendingBoard(context, request);
-  const expectedSignature = calculateBoardSignature(secret, String(request.headers[TIMESTAMP_HEADER]), rawBody);
-  if (!isEqualSecret(String(request.headers[SIGNATURE_HEADER]).toLowerCase(), expectedSignature))
-    throw createSignatureError(`${SIGNATURE_HEADER} does not match the timestamp and the body`);
-  if (!isUtf8(rawBody)) throw new HttpError(400, 'bad_request', 'The request body is not valid UTF-8');
-  try {
-    // trimStart() also removes a byte order mark.
-    return JSON.parse(rawBody.toString().trimStart());
-  } catch {
-    throw new HttpError(400, 'bad_request', 'The request body is not valid JSON');
+async function* verifySignature(context: Context, request: FastifyRequest, chunks: AsyncIterable<Buffer>) {
+  const hmac = createBoardHmac(getSendingBoard(context, request).secret, String(request.headers[TIMESTAMP_HEADER]));
+  for await (const chunk of chunks) {
+    hmac.update(chunk);
+    yield chunk;
   }
+  if (!isEqualSecret(String(request.headers[SIGNATURE_HEADER]).toLowerCase(), hmac.digest('hex')))
+    throw createSignatureError(`${SIGNATURE_HEADER} does not match the timestamp and the body`);
 }
 
 const selectDistributedJob = prepareQuery((database, { jobId, boardId }: { jobId: string; boardId: string }) =>
@@ -88,11 +77,8 @@ async function getAcceptingJob({ database, clock }: Context, jobId: string, boar
 /** `app` must be a scope of its own: its only body parser verifies the signature, so no unsigned body is handled. */
 export function registerGatewayRoutes(app: HttpApp, context: Context): void {
   app.addHook('onRequest', async (request) => verifyHeaders(context, request));
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser(
-    'application/json',
-    { parseAs: 'buffer' },
-    async (request: FastifyRequest, rawBody: Buffer) => parseSignedBody(context, request, rawBody),
+  const resolveResume = registerResumeParser(app, context, (request, chunks) =>
+    verifySignature(context, request, chunks),
   );
 
   app.post(
@@ -112,7 +98,7 @@ export function registerGatewayRoutes(app: HttpApp, context: Context): void {
       const { applicantId, isNew } = await receiveApplication(context, job, {
         ...fields,
         sourceBoardId,
-        resume: resume && decodeResumeUpload(resume),
+        resume: await resolveResume(request, resume),
       });
       return reply.code(isNew ? 201 : 200).send({ id: applicantId, isNew });
     },

@@ -4,10 +4,8 @@ import {
   applicantPageSchema,
   bulkChangeStageSchema,
   markAllReadSchema,
-  MAX_RESUME_BYTES,
 } from '@hirebell/contracts/applicants';
-import { applicationReceiptSchema, walkInSchema } from '@hirebell/contracts/applications';
-import { idParamsSchema, MAX_JSON_BYTES } from '@hirebell/contracts/common';
+import { idParamsSchema } from '@hirebell/contracts/common';
 import { getApplicantExportFileName } from '@hirebell/contracts/file-names';
 
 import type { Context } from '../../context';
@@ -20,9 +18,6 @@ import { listApplicants } from './applicant-list';
 import { createApplicantCsvStream } from './csv-export';
 import { markAllApplicantsRead } from './read-marks';
 import { changeStage } from './stages';
-import { addWalkIn } from './walk-ins';
-
-const MAX_WALK_IN_BYTES = Math.ceil(MAX_RESUME_BYTES / 3) * 4 + MAX_JSON_BYTES;
 
 /** Registers the routes of one job's applicants. */
 export function registerListRoutes(app: HttpApp, context: Context): void {
@@ -50,16 +45,6 @@ export function registerListRoutes(app: HttpApp, context: Context): void {
       content: createApplicantCsvStream(context, await getCompanyRow(context, companyId), job),
     });
   });
-
-  app.post(
-    '/jobs/:id/applicants',
-    {
-      config,
-      bodyLimit: MAX_WALK_IN_BYTES,
-      schema: { params, body: walkInSchema, response: { 200: applicationReceiptSchema } },
-    },
-    (request) => addWalkIn(context, getMember(request), request.params.id, request.body),
-  );
 
   app.put(
     '/jobs/:id/applicants/read',

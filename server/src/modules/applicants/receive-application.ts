@@ -6,7 +6,7 @@ import { parseJsonColumn } from '../../database/columns';
 import type { TableRow } from '../../database/schema';
 import { HttpError } from '../../http/http-error';
 import { deleteDocument } from '../documents/document-files';
-import { storeDocument } from '../documents/documents';
+import { storeDocument, type NamedFile } from '../documents/documents';
 import { commitApplication, type Application } from './application-batches';
 import type { SubmissionRecord } from './submissions';
 
@@ -20,7 +20,7 @@ export interface ApplicationSubmission extends Omit<Application, 'job' | 'record
   /** Keyed by question id. */
   answers?: Record<string, string> | null;
   /** A file over MAX_RESUME_BYTES is not stored, and the applicant is marked `resumeTooLarge`. */
-  resume?: { fileName: string; content: Buffer } | null;
+  resume?: NamedFile | null;
 }
 
 async function createSubmissionRecord(

@@ -1,14 +1,42 @@
+import type { IncomingMessage } from 'node:http';
+
+import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import type { ResumeUpload } from '@hirebell/contracts/applications';
+import type { FastifyRequest } from 'fastify';
 
+import type { Context } from '../../context';
 import { createValidationError } from '../../http/http-error';
+import type { HttpApp } from '../../server-module';
+import { JsonBodyReader } from '../../uploads/json-body-reader';
+import { readBodyChunks, registerUploadScopes } from '../../uploads/request-uploads';
+import type { NamedFile } from '../documents/documents';
 
-/** Accepts standard and URL-safe base64, with or without line breaks or a `data:` prefix. */
-export function decodeResumeUpload({ fileName, base64 }: ResumeUpload): { fileName: string; content: Buffer } {
-  const encodedContent = base64.replace(/^data:[^,]{0,200};base64,/, '');
-  const content = Buffer.from(encodedContent, 'base64');
-  // Buffer.from() skips an invalid character, which would store a corrupt file. The length check saves the scan.
-  const hasSkippedCharacters = content.length !== Buffer.byteLength(encodedContent, 'base64');
-  if (hasSkippedCharacters && !/^[\w+/\s-]*(=[=\s]*)?$/.test(encodedContent))
-    throw createValidationError({ 'resume.base64': 'Encode the file as base64.' });
-  return { fileName, content };
+type BodyVerifier = (request: FastifyRequest, chunks: AsyncIterable<Buffer>) => AsyncIterable<Buffer>;
+
+/**
+ * Replaces the body parsers of `app` with one for JSON that holds a résumé. `verifyBody` passes the chunks on, and
+ * may throw after the last one. Returns the function that gives the file of a request's `resume` member.
+ */
+export function registerResumeParser(
+  app: HttpApp,
+  context: Context,
+  verifyBody: BodyVerifier = (_request, chunks) => chunks,
+) {
+  const getUploadScope = registerUploadScopes(app, context);
+  const readers = new WeakMap<FastifyRequest, JsonBodyReader>();
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', async (request: FastifyRequest, payload: IncomingMessage) => {
+    const reader = new JsonBodyReader(getUploadScope(request), MAX_RESUME_BYTES);
+    readers.set(request, reader);
+    for await (const chunk of verifyBody(request, readBodyChunks(request, payload))) await reader.writeChunk(chunk);
+    return reader.parseBody();
+  });
+
+  return async (request: FastifyRequest, resume?: ResumeUpload | null): Promise<NamedFile | undefined> => {
+    if (!resume) return undefined;
+    const content = await readers.get(request)?.resolveFile(resume.base64);
+    if (!content) throw createValidationError({ 'resume.base64': 'Encode the file as base64.' });
+    return { fileName: resume.fileName, content };
+  };
 }

@@ -1,36 +1,45 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
-import {
-  RESUME_TOO_LARGE_MESSAGE,
-  type ApplicationReceipt,
-  type WalkInRequest,
-} from '@hirebell/contracts/applications';
+import { applicationReceiptSchema, RESUME_TOO_LARGE_MESSAGE, walkInSchema } from '@hirebell/contracts/applications';
+import { idParamsSchema, MAX_JSON_BYTES } from '@hirebell/contracts/common';
 import type { BuiltInSourceId } from '@hirebell/contracts/sources';
 
 import type { Context } from '../../context';
 import { getJobRow } from '../../database/tenant-rows';
+import { getMember } from '../../http/access';
 import { createValidationError, HttpError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
+import type { HttpApp } from '../../server-module';
 import { receiveApplication } from './receive-application';
-import { decodeResumeUpload } from './resume-upload';
+import { registerResumeParser } from './resume-upload';
 
-export async function addWalkIn(
-  context: Context,
-  { companyId, userId }: MemberActor,
-  jobId: string,
-  request: WalkInRequest,
-): Promise<ApplicationReceipt> {
-  const job = await getJobRow(context, companyId, jobId);
-  if (!job.postedAt) throw new HttpError(409, 'job_not_published', `Job ${jobId} has status ${job.status}`);
+const MAX_WALK_IN_BYTES = Math.ceil(MAX_RESUME_BYTES / 3) * 4 + MAX_JSON_BYTES;
 
-  const resume = request.resume && decodeResumeUpload(request.resume);
-  if (resume && resume.content.length > MAX_RESUME_BYTES)
-    throw createValidationError({ resume: RESUME_TOO_LARGE_MESSAGE });
+/** `app` must be a scope of its own, because the route replaces the body parsers. */
+export function registerWalkInRoute(app: HttpApp, context: Context): void {
+  const resolveResume = registerResumeParser(app, context);
 
-  const { applicantId, isNew } = await receiveApplication(context, job, {
-    ...request,
-    resume,
-    sourceBoardId: 'walk-in' satisfies BuiltInSourceId,
-    enteredByUserId: userId,
-  });
-  return { id: applicantId, isNew };
+  app.post(
+    '/jobs/:id/applicants',
+    {
+      config: { access: 'member' },
+      bodyLimit: MAX_WALK_IN_BYTES,
+      schema: { params: idParamsSchema, body: walkInSchema, response: { 200: applicationReceiptSchema } },
+    },
+    async (request) => {
+      const { companyId, userId } = getMember(request);
+      const job = await getJobRow(context, companyId, request.params.id);
+      if (!job.postedAt) throw new HttpError(409, 'job_not_published', `Job ${job.id} has status ${job.status}`);
+
+      const resume = await resolveResume(request, request.body.resume);
+      if (resume && resume.content.length > MAX_RESUME_BYTES)
+        throw createValidationError({ resume: RESUME_TOO_LARGE_MESSAGE });
+
+      const { applicantId, isNew } = await receiveApplication(context, job, {
+        ...request.body,
+        resume,
+        sourceBoardId: 'walk-in' satisfies BuiltInSourceId,
+        enteredByUserId: userId,
+      });
+      return { id: applicantId, isNew };
+    },
+  );
 }

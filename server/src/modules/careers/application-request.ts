@@ -3,9 +3,12 @@ import type { FastifyRequest } from 'fastify';
 
 import { getErrorMessage } from '../../errors';
 import { HttpError } from '../../http/http-error';
+import type { Upload, UploadScope } from '../../uploads/upload';
 
 /** Up to this size, the excess of a file is read and discarded, so that the rest of the form can be kept. */
 const MAX_REQUEST_BYTES = 100 * 1024 * 1024;
+/** Of all fields together, because they stay in memory until the request ends. */
+const MAX_TEXT_LENGTH = 256 * 1024;
 const MULTIPART_OPTIONS = {
   limits: { fileSize: MAX_RESUME_BYTES, files: 1, fields: 20, fieldSize: 128 * 1024 },
   throwFileSizeLimit: false,
@@ -16,7 +19,7 @@ export type FormValues = Partial<Record<string, string>>;
 
 export interface ResumeFile {
   fileName: string;
-  content: Buffer;
+  content: Upload;
 }
 
 export interface ApplicationRequest {
@@ -25,18 +28,25 @@ export interface ApplicationRequest {
   isUploadTooLarge: boolean;
 }
 
-export async function readApplicationRequest(request: FastifyRequest): Promise<ApplicationRequest> {
+export async function readApplicationRequest(
+  request: FastifyRequest,
+  uploads: UploadScope,
+): Promise<ApplicationRequest> {
   if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES)
     throw new HttpError(413, 'payload_too_large', `Request body exceeds the limit of ${MAX_REQUEST_BYTES} bytes`);
 
   const result: ApplicationRequest = { values: {}, isUploadTooLarge: false };
+  let textLength = 0;
   try {
     for await (const part of request.parts(MULTIPART_OPTIONS)) {
       if (part.type === 'field') {
-        if (typeof part.value === 'string') result.values[part.fieldname] = part.value;
+        if (typeof part.value !== 'string') continue;
+        textLength += part.value.length;
+        if (textLength > MAX_TEXT_LENGTH) throw new Error(`its fields exceed ${MAX_TEXT_LENGTH} characters`);
+        result.values[part.fieldname] = part.value;
         continue;
       }
-      const content = await part.toBuffer();
+      const content = await uploads.receiveUpload(part.file);
       result.isUploadTooLarge = part.file.truncated;
       // An untouched file input is sent without a file name. Browsers encode a quote in a name as %22.
       if (part.filename && !part.file.truncated)

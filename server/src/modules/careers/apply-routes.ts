@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { convertToHttpError } from '../../http/error-handler';
 import type { HttpError } from '../../http/http-error';
 import type { HttpApp } from '../../server-module';
+import { registerUploadScopes } from '../../uploads/request-uploads';
 import { readApplicationRequest, type ApplicationRequest } from './application-request';
 import { getJobPagePath } from './job-cards';
 import { renderAppliedPage, renderEndedPage, renderRejectedFormPage, type FormRejection } from './job-pages';
@@ -32,15 +33,17 @@ export async function registerApplyRoutes(app: HttpApp, context: Context): Promi
   const { settings } = context;
   const routeOptions = { config: { access: 'public' }, schema: jobPageRouteSchema } as const;
   await app.register(multipart);
+  const getUploadScope = registerUploadScopes(app, context);
 
   app.post(JOB_PAGE_ROUTE, routeOptions, async (request, reply) => {
-    const form = await readApplicationRequest(request);
+    const uploads = getUploadScope(request);
+    const form = await readApplicationRequest(request, uploads);
     const viewedJob = await getPublicJob(context, request.params.jobId);
     const job = await findLiveRound(context, viewedJob);
     if (!job) return sendPage(settings, reply.code(410), await renderEndedPage(context, viewedJob, form.values));
 
     const sourceId = resolveSourceId(context, request.query.source);
-    const submission = { ...form, viewedJobId: viewedJob.id, sourceId, ipAddress: request.ip };
+    const submission = { ...form, uploads, viewedJobId: viewedJob.id, sourceId, ipAddress: request.ip };
     const rejection = await submitApplication(context, job, submission).catch((error: FastifyError | HttpError) => {
       const { statusCode, options } = convertToHttpError(error, request);
       void reply.headers(options.headers ?? {});

@@ -9,6 +9,7 @@ import { getCompanyFileKey } from '../../adapters/file-store';
 import { enqueueFileDeletions } from '../../company-files';
 import type { Context } from '../../context';
 import { getErrorCode } from '../../errors';
+import type { UploadScope } from '../../uploads/upload';
 import type { FormValues, ResumeFile } from './application-request';
 
 const RETENTION_MS = millisecondsInDay;
@@ -36,7 +37,7 @@ export async function storePendingResume(
   const key = getPendingResumeKey(companyId, id);
   // The task is stored first, so that a crash leaves no file without one.
   await enqueueFileDeletions(context, [key], { delayMs: RETENTION_MS });
-  await context.fileStore.writeFile(key, content);
+  await content.useContent((buffer) => context.fileStore.writeFile(key, buffer));
   return { id, fileName };
 }
 
@@ -45,10 +46,12 @@ export async function readPendingResume(
   { fileStore }: Context,
   companyId: string,
   { id, fileName }: PendingResume,
+  uploads: UploadScope,
 ): Promise<ResumeFile | undefined> {
   if (!idSchema.safeParse(id).success) return undefined;
   try {
-    return { fileName, content: await fileStore.readFile(getPendingResumeKey(companyId, id)) };
+    const source = await fileStore.openReadStream(getPendingResumeKey(companyId, id));
+    return { fileName, content: await uploads.receiveUpload(source) };
   } catch (error) {
     if (getErrorCode(error) === 'ENOENT') return undefined;
     throw error;

@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
 import { createBatchedRateLimiter } from '../../http/rate-limit';
+import type { UploadScope } from '../../uploads/upload';
 import { receiveApplication } from '../applicants/receive-application';
 import type { ApplicationRequest, ResumeFile } from './application-request';
 import { createConfirmationMail } from './confirmation-mail';
@@ -32,16 +33,17 @@ interface Submission extends ApplicationRequest {
   viewedJobId: string;
   sourceId: string;
   ipAddress: string;
+  uploads: UploadScope;
 }
 
 async function resolveResume(
   context: Context,
   companyId: string,
-  { values, upload, isUploadTooLarge }: ApplicationRequest,
+  { values, upload, isUploadTooLarge, uploads }: Submission,
 ): Promise<{ resume?: ResumeFile; resumeError?: string }> {
   if (upload?.content.length) return { resume: upload };
   const pendingResume = getPendingResume(values);
-  const resume = pendingResume && (await readPendingResume(context, companyId, pendingResume));
+  const resume = pendingResume && (await readPendingResume(context, companyId, pendingResume, uploads));
   if (isUploadTooLarge) return { resume, resumeError: RESUME_TOO_LARGE_MESSAGE };
   if (upload) return { resume, resumeError: 'That file is empty. Choose it again, or choose another.' };
   if (pendingResume && !resume) return { resumeError: 'We keep an unsent file for one day. Choose it again.' };

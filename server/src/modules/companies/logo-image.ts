@@ -1,15 +1,24 @@
 import { MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
 import { lightColors } from '@hirebell/contracts/design-tokens';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { getErrorMessage } from '../../errors';
 import { HttpError } from '../../http/http-error';
+import { createMutex } from '../../mutex';
+import type { Upload } from '../../uploads/upload';
+import { reduceInterlacedPng } from './logo-reduction/interlaced-png';
+import { reduceProgressiveJpeg } from './logo-reduction/progressive-jpeg';
 
 const LOGO_SIZE = 512;
 const NEAR_WHITE_LEVEL = 235;
 // SVG is excluded because its rendering cost is not bounded by its byte or pixel count.
 const SUPPORTED_EXTENSIONS = ['png', 'apng', 'jpg', 'webp', 'gif', 'avif', 'tif'];
+const MAX_DECODED_BYTES = 40 * 1024 * 1024;
+
+// No input is read twice, so the cache would only keep decoded images in memory.
+sharp.cache(false);
+const convertExclusively = createMutex();
 
 function throwUnsupportedImage(cause: unknown): never {
   throw new HttpError(400, 'unsupported_image', `The logo cannot be decoded: ${getErrorMessage(cause)}`);
@@ -29,16 +38,24 @@ async function renderLogo(content: Buffer): Promise<Buffer> {
   return channels.some(({ min }) => min < NEAR_WHITE_LEVEL) ? onWhite : flattenSquare(lightColors.onSurface);
 }
 
-// An interlaced image is decoded whole, so one conversion at a time bounds the memory.
-let lastConversion: Promise<unknown> = Promise.resolve();
+/** libvips decodes a sequential JPEG or PNG a few rows at a time, but a progressive or interlaced one whole. */
+async function reduceImage(content: Buffer, metadata: Metadata): Promise<Buffer> {
+  const { format, isProgressive, width, height, channels, depth, chromaSubsampling } = metadata;
+  const samplesPerPixel = chromaSubsampling === '4:2:0' ? 1.5 : channels;
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  if (!isProgressive || width * height * samplesPerPixel * bytesPerSample <= MAX_DECODED_BYTES) return content;
+  if (format === 'jpeg') return reduceProgressiveJpeg(content);
+  return format === 'png' ? reduceInterlacedPng(content) : content;
+}
 
-/** Returns a square PNG without metadata. The limits are checked from the header, before any pixel is decoded. */
-export async function convertLogo(content: Buffer): Promise<Buffer> {
+/** The limits are checked from the header, before any pixel is decoded. */
+async function convertContent(content: Buffer): Promise<Buffer> {
   const fileType = await fileTypeFromBuffer(content).catch(throwUnsupportedImage);
   if (!SUPPORTED_EXTENSIONS.includes(fileType?.ext ?? ''))
     throwUnsupportedImage(`its format is not one of ${SUPPORTED_EXTENSIONS.join(', ')}`);
 
-  const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
+  const metadata = await sharp(content, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
+  const { width, height } = metadata;
   if (width * height > MAX_LOGO_PIXELS)
     throw new HttpError(
       413,
@@ -46,7 +63,10 @@ export async function convertLogo(content: Buffer): Promise<Buffer> {
       `The logo is ${width}x${height}, over the limit of ${MAX_LOGO_PIXELS} pixels`,
     );
 
-  const conversion = lastConversion.then(() => renderLogo(content));
-  lastConversion = conversion.catch(() => undefined);
-  return conversion.catch(throwUnsupportedImage);
+  return reduceImage(content, metadata).then(renderLogo).catch(throwUnsupportedImage);
+}
+
+/** Returns a square PNG without metadata. One conversion at a time bounds the memory. */
+export function convertLogo(upload: Upload): Promise<Buffer> {
+  return convertExclusively(() => upload.useContent(convertContent));
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
 
 import { idSchema } from '@hirebell/contracts/common';
 import { companySchema, MAX_LOGO_BYTES } from '@hirebell/contracts/companies';
 import { millisecondsInHour } from 'date-fns/constants';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { getLogoKey } from '../../company-files';
@@ -12,6 +14,8 @@ import { getMember } from '../../http/access';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { HttpApp } from '../../server-module';
+import { readBodyChunks, registerUploadScopes } from '../../uploads/request-uploads';
+import { Upload } from '../../uploads/upload';
 import { convertLogo } from './logo-image';
 import { updateCompany } from './update-company';
 
@@ -19,9 +23,12 @@ const UPLOAD_LIMIT: RateLimit = { name: 'logo_uploads_per_address', maxCount: 60
 
 /** Needs a scope of its own, because it replaces the body parsers. */
 export function registerLogoRoutes(app: HttpApp, context: Context): void {
+  const getUploadScope = registerUploadScopes(app, context);
   // The bytes decide the format, so the declared media type is ignored.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  app.addContentTypeParser('*', (request: FastifyRequest, payload: IncomingMessage) =>
+    getUploadScope(request).receiveUpload(readBodyChunks(request, payload)),
+  );
 
   const ownerRoute = { config: { access: 'owner' as const }, schema: { response: { 200: companySchema } } };
 
@@ -36,10 +43,8 @@ export function registerLogoRoutes(app: HttpApp, context: Context): void {
       const owner = getMember(request);
       const logoId = randomUUID();
       const key = getLogoKey(owner.companyId, logoId);
-      await context.fileStore.writeFile(
-        key,
-        await convertLogo(Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0)),
-      );
+      const upload = request.body instanceof Upload ? request.body : getUploadScope(request).createUpload();
+      await context.fileStore.writeFile(key, await convertLogo(upload));
       return updateCompany(context, owner, { logoId }).catch(async (error: unknown) => {
         // After any other error the transaction may have committed.
         if (error instanceof HttpError) await context.fileStore.deleteFiles(key);

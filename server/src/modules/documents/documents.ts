@@ -7,12 +7,18 @@ import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text'
 import type { Context } from '../../context';
 import type { StoredDocument } from '../../database/stored-document';
 import { createSignedUrl } from '../../http/signed-url';
+import type { FileContent } from '../../uploads/upload';
 import { openDocument, writeDocument, type DocumentKey } from './document-files';
 import { detectMimeType } from './mime-type';
 
 const MAX_FILE_NAME_LENGTH = 200;
 // These can display "fdp.exe" as "exe.pdf".
 const BIDIRECTIONAL_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+export interface NamedFile {
+  fileName: string;
+  content: FileContent;
+}
 
 function normalizeFileName(fileName: string): string {
   const baseName = normalizeSingleLineText(fileName.replace(BIDIRECTIONAL_CONTROLS, '').split(/[/\\]/).at(-1) ?? '');
@@ -24,8 +30,11 @@ function normalizeFileName(fileName: string): string {
 export async function storeDocument(
   context: Context,
   companyId: string,
-  { fileName, content }: { fileName: string; content: Buffer },
+  { fileName, content }: NamedFile,
 ): Promise<StoredDocument> {
+  if (!Buffer.isBuffer(content))
+    return content.useContent((buffer) => storeDocument(context, companyId, { fileName, content: buffer }));
+
   const document = {
     id: randomUUID(),
     companyId,

@@ -1,13 +1,13 @@
-import type { Readable } from 'node:stream';
-
 import { emailSchema } from '@hirebell/contracts/common';
 import { normalizeMultilineText } from '@hirebell/contracts/text';
 import { compile as compileHtmlConverter } from 'html-to-text';
-import { simpleParser, type ParsedMail } from 'mailparser';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
 import { extractTerms } from '../../search/terms';
+import type { Upload, UploadScope } from '../../uploads/upload';
+import type { NamedFile } from '../documents/documents';
 import { classifyMail, type MailClassification } from './mail-classification';
+import { readMimeMessage, type MimeMessage } from './mime-reader';
 
 // Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
 const MAX_TEXT_LENGTH = 100_000;
@@ -30,7 +30,7 @@ export interface InboundMail {
   /** The Message-IDs that the email answers or reports on. */
   references: string[];
   text: string;
-  attachments: { fileName: string; content: Buffer }[];
+  attachments: NamedFile[];
 }
 
 const convertHtmlToText = compileHtmlConverter({
@@ -50,9 +50,9 @@ const convertHtmlToText = compileHtmlConverter({
   ],
 });
 
-function getIdentity({ messageId, headerLines, from, text, html, attachments }: ParsedMail): string {
+function getIdentity({ messageId, headerLines, from, text, html, attachments }: MimeMessage): string {
   const dateLine = headerLines.find(({ key }) => key === 'date')?.line;
-  return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map(({ checksum }) => checksum)]);
+  return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map(({ part }) => part.checksum)]);
 }
 
 /** The parser does not report whether the two are alternatives: the plain text may be only a gateway's disclaimer. */
@@ -65,20 +65,17 @@ function isPlainTextVersion(plainText: string, htmlText: string): boolean {
 }
 
 /** Rejects when `source` is not a MIME message within the parser's limits. */
-export async function parseInboundMail(source: Readable, hasNullSender: boolean): Promise<InboundMail> {
-  const mail = await simpleParser(source, {
-    // mailparser's own conversion skips HTML that has an attachment beside it, and wraps lines.
-    skipHtmlToText: true,
-    skipTextToHtml: true,
-    keepCidLinks: true,
-    keepDeliveryStatus: true,
-    ignoreEmbedded: true,
-    maxChildNodes: 200,
-  });
-  const attachments = mail.attachments.map(({ filename, contentType, content }, index) => ({
-    fileName: filename ?? `Attachment ${index + 1}.${detectExtension(contentType)}`,
+export async function parseInboundMail(
+  source: Upload,
+  uploads: UploadScope,
+  hasNullSender: boolean,
+): Promise<InboundMail> {
+  const mail = await readMimeMessage(source, uploads);
+  const attachments: NamedFile[] = mail.attachments.map(({ part, content }, index) => ({
+    fileName: part.filename ?? `Attachment ${index + 1}.${detectExtension(part.contentType)}`,
     content,
   }));
+  if (mail.isTruncated) attachments.push({ fileName: 'Full email.eml', content: source });
 
   let wholeText = mail.text ?? '';
   if (mail.html) {
@@ -86,16 +83,16 @@ export async function parseInboundMail(source: Readable, hasNullSender: boolean)
     const htmlText = convertHtmlToText(html);
     if (!isPlainTextVersion(wholeText, htmlText)) {
       wholeText = `${htmlText}\n\n${wholeText.trim()}`;
-      if (html.length < mail.html.length)
+      if (html.length < mail.html.length && !mail.isTruncated)
         attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
     }
   }
-  if (wholeText.length > MAX_TEXT_LENGTH)
+  if (wholeText.length > MAX_TEXT_LENGTH && !mail.isTruncated)
     attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });
   const text = normalizeMultilineText(wholeText.slice(0, MAX_TEXT_LENGTH));
 
   return {
-    classification: classifyMail(mail, text, hasNullSender),
+    classification: await classifyMail(mail, text, hasNullSender),
     senderEmail: emailSchema.safeParse(mail.from?.value[0]?.address).data ?? null,
     messageId: mail.messageId && MESSAGE_ID_PATTERN.test(mail.messageId) ? mail.messageId : null,
     identity: getIdentity(mail),

@@ -1,17 +1,15 @@
-import { Readable } from 'node:stream';
-
 import { millisecondsInDay } from 'date-fns/constants';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 
 import type { Context } from '../../context';
 import { getErrorMessage } from '../../errors';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
+import { createMutex } from '../../mutex';
+import { UploadScope, type Upload } from '../../uploads/upload';
 import { findMailDestination, receiveMail, type MailDestination } from './inbound-mail';
 import { parseInboundMail } from './mail-parsing';
 
 const MAX_MAIL_BYTES = 25 * 1024 * 1024;
-/** Across all connections of one instance. */
-const MAX_BUFFERED_BYTES = 2 * MAX_MAIL_BYTES;
 const MAX_CLIENTS = 200;
 const MAX_RECIPIENTS = 10;
 const CLOSE_TIMEOUT_MS = 5000;
@@ -30,7 +28,7 @@ class SmtpRefusal extends Error {
 
 class MailReceiver {
   private readonly destinations = new WeakMap<SMTPServerAddress, MailDestination>();
-  private bufferedByteCount = 0;
+  private readonly storeExclusively = createMutex();
 
   constructor(private readonly context: Context) {}
 
@@ -41,38 +39,34 @@ class MailReceiver {
   }
 
   async acceptData(stream: SMTPServerDataStream, envelope: SMTPServerEnvelope): Promise<void> {
-    const chunks: Buffer[] = [];
-    const releaseChunks = () => {
-      for (const chunk of chunks.splice(0)) this.bufferedByteCount -= chunk.length;
-    };
-    let isDiscarded = false;
+    const uploads = new UploadScope(this.context.fileStore);
+    const source = uploads.createUpload();
     try {
       // SMTP allows no response before the end of the data, so a refused email is read and discarded.
       for await (const chunk of stream as AsyncIterable<Buffer>) {
-        chunks.push(chunk);
-        this.bufferedByteCount += chunk.length;
-        isDiscarded ||= stream.sizeExceeded || this.bufferedByteCount > MAX_BUFFERED_BYTES;
-        if (isDiscarded) releaseChunks();
+        if (!stream.sizeExceeded) await source.appendChunk(chunk);
       }
       if (stream.sizeExceeded) throw new SmtpRefusal(552, `Message exceeds the limit of ${MAX_MAIL_BYTES} bytes`);
-      if (isDiscarded) throw new SmtpRefusal(452, 'Too many large messages are in progress; try again later');
-      await this.storeMail(chunks, stream.byteLength, envelope);
+      source.assertWritten();
+      const storeSource = () => this.storeMail(source, uploads, envelope);
+      // Parsing one large email at a time bounds the memory.
+      await (source.isLarge ? this.storeExclusively(storeSource) : storeSource());
     } finally {
-      releaseChunks();
+      await uploads.dispose();
     }
   }
 
-  private async storeMail(chunks: Buffer[], byteCount: number, { mailFrom, rcptTo }: SMTPServerEnvelope) {
+  private async storeMail(source: Upload, uploads: UploadScope, { mailFrom, rcptTo }: SMTPServerEnvelope) {
     const destinations = rcptTo.flatMap((recipient) => this.destinations.get(recipient) ?? []);
     for (const { applicantId } of destinations) {
       const isWithinLimits =
         (await consumeRateLimit(this.context, MAIL_COUNT_LIMIT, applicantId)) &&
-        (await consumeRateLimit(this.context, MAIL_SIZE_LIMIT, applicantId, Math.ceil(byteCount / 1024)));
+        (await consumeRateLimit(this.context, MAIL_SIZE_LIMIT, applicantId, Math.ceil(source.length / 1024)));
       if (!isWithinLimits) throw new SmtpRefusal(450, 'The recipient has reached its daily limit; try again later');
     }
 
     const hasNullSender = !mailFrom || mailFrom.address === '';
-    const mail = await parseInboundMail(Readable.from(chunks), hasNullSender).catch((error: unknown) => {
+    const mail = await parseInboundMail(source, uploads, hasNullSender).catch((error: unknown) => {
       throw new SmtpRefusal(554, `Message could not be parsed: ${getErrorMessage(error)}`);
     });
     for (const destination of destinations) await receiveMail(this.context, destination, mail);
