@@ -20,7 +20,8 @@ const environment = await startTestEnvironment();
 afterAll(() => environment.stop());
 afterEach(() => void vi.restoreAllMocks());
 
-const FIRST_RESUME = { fileName: 'резюме.docx', content: randomBytes(3000) };
+// The first is large enough to be streamed, and the others are read whole.
+const FIRST_RESUME = { fileName: 'резюме.docx', content: randomBytes(600_000) };
 const SECOND_RESUME = { fileName: 'Sam "final" CV?.pdf', content: randomBytes(3000) };
 const ATTACHMENT = { filename: 'certificate.bin', content: randomBytes(3000) };
 
@@ -100,7 +101,7 @@ test('the export holds all of the company’s data, nobody’s stars and nothing
   ).toEqual(['"averageRating": 3.5', '"ratingCount": 2']);
   expect(record.resume.fileName).toBe(SECOND_RESUME.fileName);
   expect(readEntry(record.resume.path)).toEqual(SECOND_RESUME.content);
-  expect(readEntry(record.earlierSubmissions[0].resume.path)).toEqual(FIRST_RESUME.content);
+  expect(readEntry(record.earlierSubmissions[0].resume.path).equals(FIRST_RESUME.content)).toBe(true);
   expect(readEntry(record.messages[1].attachments[0].path)).toEqual(ATTACHMENT.content);
 });
 
@@ -119,9 +120,12 @@ test('a lost file is reported in the archive, and a read error aborts the downlo
   await rm(getCompanyDirectory(owner), { recursive: true });
   expect((await downloadArchive(owner)).paths).toContainEqual(expect.stringMatching(/резюме.*\.docx\.missing\.txt$/));
 
-  const failingStream = new Readable({ read: () => failingStream.destroy(new Error('EIO')) });
+  const failingStream = new Readable({ read: () => undefined });
+  failingStream.push(FIRST_RESUME.content);
   vi.spyOn(environment.server.context.fileStore, 'openReadStream').mockResolvedValue(failingStream);
-  await expect(requestArchive(owner).then((response) => response.arrayBuffer())).rejects.toThrow(TypeError);
+  const response = await requestArchive(owner);
+  failingStream.destroy(new Error('EIO'));
+  await expect(response.arrayBuffer()).rejects.toThrow(TypeError);
 });
 
 test('a canceled download closes the file that it was reading', async () => {

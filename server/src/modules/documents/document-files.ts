@@ -50,6 +50,14 @@ export function openDocument({ fileStore }: Context, document: DocumentKey): Pro
     .catch(handleMissingFile(() => fileStore.openReadStream(legacyContentKey)));
 }
 
+export function readDocument({ fileStore }: Context, document: DocumentKey): Promise<Buffer> {
+  const { key, legacyContentKey } = getFileKeys(document);
+  return fileStore.readFile(key).then(
+    (file) => file.subarray(HEADER_BYTES),
+    handleMissingFile(() => fileStore.readFile(legacyContentKey)),
+  );
+}
+
 /** Deletes a document that was just written and that no row references. */
 export function deleteDocument({ fileStore }: Context, document: DocumentKey): Promise<void> {
   return fileStore.deleteFiles(getFileKeys(document).key);

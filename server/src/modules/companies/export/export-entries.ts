@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 
 import { MAX_PAGE_SIZE } from '@hirebell/contracts/common';
 import { companySchema } from '@hirebell/contracts/companies';
@@ -13,7 +13,7 @@ import { getErrorCode } from '../../../errors';
 import { createApplicantCsvStream } from '../../applicants/csv-export';
 import { renderReceiptPdf } from '../../billing/receipt-pdf';
 import { listReceipts } from '../../billing/receipt-queries';
-import { openDocument } from '../../documents/document-files';
+import { openDocument, readDocument } from '../../documents/document-files';
 import { parseJobFields } from '../../jobs/job-rows';
 import { getCompany } from '../company-queries';
 import { generateApplicantsJson, type JobExportScope } from './applicant-records';
@@ -22,18 +22,47 @@ import type { ZipEntry } from './zip-stream';
 
 type CompanyRow = TableRow<'companies'>;
 
+/** A larger document is streamed. */
+const MAX_BUFFERED_BYTES = 512 * 1024;
+const READ_AHEAD_COUNT = 8;
+
 function createJsonEntry(path: string, value: unknown): ZipEntry {
   return { path, content: `${JSON.stringify(value, null, 2)}\n` };
 }
 
 /** A file that the store has lost becomes a note, so that it does not block the export of everything else. */
-async function createFileEntry({ logger }: Context, path: string, openFile: Promise<Readable>): Promise<ZipEntry> {
+async function createFileEntry(
+  { logger }: Context,
+  path: string,
+  content: Promise<Readable | Buffer>,
+): Promise<ZipEntry> {
   try {
-    return { path, content: await openFile, isStored: true };
+    return { path, content: await content, isStored: true };
   } catch (error) {
     if (getErrorCode(error) !== 'ENOENT') throw error;
     logger.error({ err: error }, 'A referenced file is missing from the file store');
     return { path: `${path}.missing.txt`, content: 'Hirebell couldn’t find this file. Please contact support.\n' };
+  }
+}
+
+/** Small documents are read ahead, because waiting for each one's open, read and close takes longer than copying it. */
+async function* generateDocumentEntries(
+  context: Context,
+  directory: string,
+  { documents }: JobExportScope,
+): AsyncGenerator<ZipEntry> {
+  const documentList = [...documents];
+  for (let start = 0; start < documentList.length; start += READ_AHEAD_COUNT) {
+    const batch = documentList.slice(start, start + READ_AHEAD_COUNT);
+    const bufferedEntries = await Promise.all(
+      batch.map(async ([path, document]) =>
+        document.byteCount > MAX_BUFFERED_BYTES
+          ? undefined
+          : createFileEntry(context, `${directory}/${path}`, readDocument(context, document)),
+      ),
+    );
+    for (const [index, [path, document]] of batch.entries())
+      yield bufferedEntries[index] ?? createFileEntry(context, `${directory}/${path}`, openDocument(context, document));
   }
 }
 
@@ -63,9 +92,11 @@ async function* generateJobEntries(
   if (applicantCount === 0) return;
 
   yield { path: `${directory}/applicants.csv`, content: createApplicantCsvStream(context, company, job) };
-  yield { path: `${directory}/applicants.json`, content: generateApplicantsJson(context, scope) };
-  for (const [path, document] of scope.documents)
-    yield createFileEntry(context, `${directory}/${path}`, openDocument(context, document));
+  yield {
+    path: `${directory}/applicants.json`,
+    content: Readable.from(generateApplicantsJson(context, scope), { objectMode: false }),
+  };
+  yield* generateDocumentEntries(context, directory, scope);
 }
 
 async function* generateReceiptEntries(context: Context, companyId: string): AsyncGenerator<ZipEntry> {
