@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createTestCompany, createTestDraft, publishTestJob } from '../support/factories';
 import { startTestEnvironment } from '../support/test-environment';
+import { waitForIdleTasks } from '../support/wait';
 
 const KITCHEN_DESCRIPTION =
   'Prepare hand-pulled noodles and broths with a friendly crew, keep the station spotless, and close up twice a week.';
@@ -72,6 +73,7 @@ test('the search follows an edit, a company rename and a close', async () => {
   expect(await searchTitles({ q: 'petal gardener' })).toEqual(['Gardener']);
 
   await owner.api.patch('/company', { name: 'Fern Shop' });
+  await waitForIdleTasks(environment);
   expect(await searchTitles({ q: 'petal' })).toEqual([]);
   expect(await searchTitles({ q: 'fern' })).toEqual(['Gardener']);
 

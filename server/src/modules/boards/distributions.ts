@@ -4,11 +4,13 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInHour } from 'date-fns/constants';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
 
 import type { CatalogBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../context';
+import { parseJsonColumn, type JsonText } from '../../database/columns';
 import type { DatabaseSchema, TableRow } from '../../database/schema';
-import { enqueueTasks } from '../../tasks/task';
+import { defineTask, enqueueTasks } from '../../tasks/task';
 import { deliverDistributionTask } from './delivery-task';
 
 /** Tasks are claimed in `runAt` order, so backdating puts a new ad ahead of a backlog of removals. */
@@ -95,9 +97,41 @@ export async function reviseDistributions(transaction: Context, jobId: string, b
   await enqueuePublications(transaction, await incrementRevisions(transaction, filter, 'pending'));
 }
 
-/** Marks every board of the jobs as removed. The removal calls go out even if the jobs are deleted afterwards. */
+/** Marks every board of the jobs as removed. */
 export async function removeDistributions(transaction: Context, jobIds: string[]): Promise<void> {
   if (jobIds.length > 0) await removeMatchingDistributions(transaction, (eb) => eb('jobId', 'in', jobIds));
+}
+
+/** Enqueues the removal calls of a job whose rows no longer exist. */
+export const removeDeletedJobTask = defineTask({
+  type: 'boards.remove_deleted_job',
+  queue: 'maintenance',
+  payloadSchema: z.object({ jobId: z.string(), revisionsByBoardId: z.record(z.string(), z.number()) }),
+  maxAttempts: Infinity,
+  run: (context, { jobId, revisionsByBoardId }) =>
+    enqueueTasks(
+      context,
+      deliverDistributionTask,
+      Object.entries(revisionsByBoardId).map(([boardId, removalRevision]) => ({ jobId, boardId, removalRevision })),
+    ),
+});
+
+/** For jobs that the transaction then deletes. It writes one row per job, and removeDistributions() two per board. */
+export async function enqueueDeletedJobRemovals(transaction: Context, jobIds: string[]): Promise<void> {
+  if (jobIds.length === 0) return;
+  const rows = await transaction.database
+    .selectFrom('distributions')
+    .select([
+      'jobId',
+      sql<JsonText<Record<string, number>>>`CAST(JSON_OBJECTAGG(boardId, revision + 1) AS CHAR)`.as('revisions'),
+    ])
+    .where('jobId', 'in', jobIds)
+    .where('delivery', '=', 'api')
+    .where('status', '!=', 'removed')
+    .groupBy('jobId')
+    .execute();
+  const payloads = rows.map(({ jobId, revisions }) => ({ jobId, revisionsByBoardId: parseJsonColumn(revisions) }));
+  await enqueueTasks(transaction, removeDeletedJobTask, payloads);
 }
 
 /** Removes a board that has never shown the ad. Returns false if it has, or if it is already removed. */

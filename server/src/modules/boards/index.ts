@@ -14,6 +14,7 @@ import { isEqualSecret } from '../../secrets';
 import type { ServerModule } from '../../server-module';
 import { deliverDistributionTask } from './delivery-task';
 import { listDistributions } from './distribution-queries';
+import { removeDeletedJobTask } from './distributions';
 import { sendFeed } from './feed';
 import { distributeCurrentText, distributeToMissingBoards } from './redistribution';
 
@@ -29,7 +30,7 @@ const DISTRIBUTE_OPERATIONS = [
 ] as const;
 
 export const boardsModule: ServerModule = {
-  tasks: [deliverDistributionTask],
+  tasks: [deliverDistributionTask, removeDeletedJobTask],
 
   registerRoutes(app, context) {
     const config = { access: 'member' } as const;

@@ -8,9 +8,9 @@ import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
-import { removeDistributions } from '../boards/distributions';
+import { enqueueDeletedJobRemovals } from '../boards/distributions';
 import { enqueueNoticeMail } from '../notifications/mail';
-import { lockLiveJobs } from './company-queries';
+import { selectLiveJobIds } from './company-queries';
 
 /** Checkout inserts its Posting under the company's lock, so none can start after this check. */
 async function assertNoPendingPayment({ database }: Context, companyId: string): Promise<void> {
@@ -53,8 +53,11 @@ export async function closeCompany(context: Context, owner: MemberActor): Promis
     const company = await lockOwnedCompany(transaction, owner);
     await assertNoPendingPayment(transaction, company.id);
 
-    const liveJobIds = (await lockLiveJobs(transaction, company.id)).map(({ id }) => id);
-    await removeDistributions(transaction, liveJobIds);
+    const liveJobs = await selectLiveJobIds(transaction, company.id).forUpdate().execute();
+    await enqueueDeletedJobRemovals(
+      transaction,
+      liveJobs.map(({ jobId }) => jobId),
+    );
     await notifyMembers(transaction, company);
     await database
       .deleteFrom('distributions')

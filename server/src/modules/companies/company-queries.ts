@@ -17,12 +17,10 @@ export async function getCompany(context: Context, companyId: string): Promise<C
 }
 
 /** Includes jobs that are past `expiresAt` but not yet marked as expired. */
-export function lockLiveJobs({ database }: Context, companyId: string) {
+export function selectLiveJobIds({ database }: Context, companyId: string) {
   return database
     .selectFrom('jobs')
-    .select(['id', 'expiresAt'])
+    .select('id as jobId')
     .where('companyId', '=', companyId)
-    .where('status', '=', 'live')
-    .forUpdate()
-    .execute();
+    .where('status', '=', 'live');
 }

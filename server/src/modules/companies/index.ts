@@ -5,9 +5,10 @@ import { registerExportRoutes } from './export/export-routes';
 import { sendInviteTask } from './invites';
 import { registerLogoRoutes } from './logo-routes';
 import { registerTeamRoutes } from './team-routes';
+import { refreshJobAdTask } from './update-company';
 
 export const companiesModule: ServerModule = {
-  tasks: [sendInviteTask, deleteFilesTask],
+  tasks: [sendInviteTask, deleteFilesTask, refreshJobAdTask],
   async registerRoutes(app, context) {
     registerCompanyRoutes(app, context);
     registerTeamRoutes(app, context);

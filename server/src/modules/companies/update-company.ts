@@ -1,4 +1,6 @@
 import type { Company, UpdateCompanyRequest } from '@hirebell/contracts/companies';
+import { getEffectiveStatus } from '@hirebell/contracts/live-window';
+import { z } from 'zod';
 
 import { enqueueFileDeletions, getLogoKey } from '../../company-files';
 import type { Context } from '../../context';
@@ -6,22 +8,43 @@ import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
 import { indexJob } from '../../search/job-index';
+import { defineTask, enqueueTasks } from '../../tasks/task';
 import { reviseDistributions } from '../boards/distributions';
-import { getCompany, lockLiveJobs } from './company-queries';
+import { getCompany, selectLiveJobIds } from './company-queries';
 
 /** The company's columns that are part of the ad on a board. */
 const AD_COLUMNS = ['name', 'city', 'region', 'country', 'postcode', 'logoId'] as const;
 
 type CompanyChanges = UpdateCompanyRequest & { logoId?: string | null };
 
+/** One task per job, because a company with 200 live jobs has about 25,000 distributions to revise. */
+export const refreshJobAdTask = defineTask({
+  type: 'companies.refresh_job_ad',
+  queue: 'maintenance',
+  payloadSchema: z.object({ jobId: z.string() }),
+  maxAttempts: 20,
+  getUniqueKey: ({ jobId }) => jobId,
+  run: (context, { jobId }) =>
+    runTransaction(context, async (transaction) => {
+      const job = await transaction.database
+        .selectFrom('jobs')
+        .select(['status', 'expiresAt'])
+        .where('id', '=', jobId)
+        .forUpdate()
+        .executeTakeFirst();
+      if (!job || getEffectiveStatus(job, transaction.clock.now()) !== 'live') return;
+      await reviseDistributions(transaction, jobId);
+      await indexJob(transaction, jobId);
+    }),
+});
+
 /** The slug never changes, so shared links and printed flyers survive a new name. */
 export function updateCompany(context: Context, owner: MemberActor, changes: CompanyChanges): Promise<Company> {
   return runTransaction(context, async (transaction) => {
     const previous = await lockOwnedCompany(transaction, owner);
-    const now = transaction.clock.now();
     await transaction.database
       .updateTable('companies')
-      .set({ ...changes, updatedAt: now })
+      .set({ ...changes, updatedAt: transaction.clock.now() })
       .where('id', '=', previous.id)
       .execute();
 
@@ -29,11 +52,8 @@ export function updateCompany(context: Context, owner: MemberActor, changes: Com
       await enqueueFileDeletions(transaction, [getLogoKey(previous.id, previous.logoId)]);
 
     if (AD_COLUMNS.some((column) => changes[column] !== undefined && changes[column] !== previous[column])) {
-      for (const { id, expiresAt } of await lockLiveJobs(transaction, previous.id)) {
-        if (!expiresAt || expiresAt <= now) continue;
-        await reviseDistributions(transaction, id);
-        await indexJob(transaction, id);
-      }
+      const liveJobs = await selectLiveJobIds(transaction, previous.id).execute();
+      await enqueueTasks(transaction, refreshJobAdTask, liveJobs);
     }
     return getCompany(transaction, previous.id);
   });
