@@ -99,6 +99,9 @@ async function main(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (shutdown ??= stopProcess(signal)));
   // Node.js would print every property of the error, and a driver error holds its SQL text with the bound values.
   process.on('uncaughtException', exitWithFatalError);
+  // Generating the OpenAPI document blocks the event loop for about 100 ms, so it is cached before the first request.
+  await server.app.ready();
+  server.app.swagger();
   await server.start({ host: config.HOST, port: config.PORT });
   // Written at every LOG_LEVEL, so that a supervisor can wait for it.
   logger

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { gunzipSync } from 'node:zlib';
 
 import { deleteDocument } from '@hirebell/server/modules/documents/document-files';
 import { describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
@@ -134,6 +135,17 @@ describe('access', () => {
     ['app/missing.js', 404],
   ])('viewer asset %s answers %i', async (path, expectedStatus) => {
     expect((await environment.api.sendRequest('GET', `/document-viewer/${path}`)).status).toBe(expectedStatus);
+  });
+
+  test('a viewer asset has the same content in each encoding, and is revalidated by its ETag', async () => {
+    const url = '/document-viewer/pdfjs/legacy/build/pdf.worker.min.mjs';
+    const sendRequest = (headers, method = 'GET') => environment.server.app.inject({ method, url, headers });
+    const plainResponse = await sendRequest({});
+    await sendRequest({ 'accept-encoding': 'gzip' }, 'HEAD');
+    const { headers, rawPayload } = await sendRequest({ 'accept-encoding': 'br, gzip' });
+    expect([plainResponse.headers['content-encoding'], headers['content-encoding']]).toEqual([undefined, 'gzip']);
+    expect(gunzipSync(rawPayload).equals(plainResponse.rawPayload)).toBe(true);
+    expect((await sendRequest({ 'accept-encoding': 'gzip', 'if-none-match': headers.etag })).statusCode).toBe(304);
   });
 });
 

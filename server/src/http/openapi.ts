@@ -37,5 +37,10 @@ export async function registerOpenApi(app: HttpApp): Promise<void> {
       return jsonSchemaTransform({ ...input, schema });
     },
   });
-  app.get('/openapi.json', { config: { access: 'public' } }, () => app.swagger());
+  let documentContent: Buffer | undefined;
+  app.get('/openapi.json', { config: { access: 'public' } }, (_request, reply) =>
+    reply
+      .type('application/json; charset=utf-8')
+      .send((documentContent ??= Buffer.from(JSON.stringify(app.swagger())))),
+  );
 }

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import { idSchema } from '@hirebell/contracts/common';
 import { getDocumentFormat } from '@hirebell/contracts/documents';
 import { z } from 'zod';
@@ -6,7 +5,7 @@ import { z } from 'zod';
 import { sendDownload } from '../../http/download';
 import { convertToHttpError } from '../../http/error-handler';
 import { createNotFoundError } from '../../http/http-error';
-import type { HttpApp, ServerModule } from '../../server-module';
+import type { ServerModule } from '../../server-module';
 import { getDocument, openDocument } from './document-files';
 import { createDocumentUrl } from './documents';
 import { registerViewerAssets } from './viewer-assets';
@@ -57,9 +56,6 @@ export const documentsModule: ServerModule = {
       },
     );
 
-    await app.register(async (assetScope: HttpApp) => {
-      await assetScope.register(compress, { encodings: ['gzip'] });
-      await registerViewerAssets(assetScope);
-    });
+    await app.register(registerViewerAssets);
   },
 };
