@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { JOBS_PER_SITEMAP } from '@hirebell/server/modules/careers/sitemap';
 import { SaxesParser } from 'saxes';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { insertJobCopies } from '../bench/job-copies';
 import {
   createTestCompany,
   createTestDraft,
@@ -147,6 +149,22 @@ describe('links', () => {
     expect(texts).toContain(owner.company.publicUrl);
     expect(texts).not.toContain(closedJob.publicUrl);
   });
+});
+
+test('a sitemap of several pages has an index, and lists each live job once', async () => {
+  const sitemapOwner = await createTestCompany(environment);
+  const job = await publishTestJob(sitemapOwner);
+  const variants = Array.from({ length: JOBS_PER_SITEMAP }, () => ({ status: 'live', ageDays: 0 }));
+  const copies = await insertJobCopies(environment.server.context.database, job.id, variants);
+  const listLocations = async (url) =>
+    [...(await environment.api.get(url)).matchAll(/<loc>(.+?)<\/loc>/g)].map(([, location]) => location);
+
+  const pageUrls = await listLocations('/sitemap.xml');
+  expect(pageUrls).toEqual([1, 2].map((page) => `${environment.backendUrl}/sitemap.xml?page=${page}`));
+  const urlPrefix = `${sitemapOwner.company.publicUrl}/`;
+  const jobUrls = (await Promise.all(pageUrls.map(listLocations))).flat().filter((url) => url.startsWith(urlPrefix));
+  expect(jobUrls.sort()).toEqual([job, ...copies].map(({ id }) => urlPrefix + id).sort());
+  await sitemapOwner.api.delete('/company', { password: sitemapOwner.password });
 });
 
 test('page views are counted per source, without crawlers, link previews and prefetches', async () => {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { renderTemplate } from '../../assets';
@@ -6,8 +7,8 @@ import type { HttpApp } from '../../server-module';
 import { getCompanyPageUrl, getJobPageUrl } from '../../urls';
 import { CompressibleBody } from './compressible-body';
 
-/** Bounds the cost of one request. robots.txt lists every sitemap page. */
-const JOBS_PER_SITEMAP = 5000;
+/** Bounds the cost of one request. An index may list 50,000 sitemaps, so the limit is five million live jobs. */
+export const JOBS_PER_SITEMAP = 100;
 
 function selectLiveJobs({ database, clock }: Context) {
   return database.selectFrom('jobs').where('status', '=', 'live').where('expiresAt', '>', clock.now());
@@ -15,13 +16,19 @@ function selectLiveJobs({ database, clock }: Context) {
 
 async function renderSitemap(context: Context, pageNumber: number): Promise<string> {
   const { settings } = context;
-  const jobs = await selectLiveJobs(context)
+  // The offset skips index entries only.
+  const pageIds = selectLiveJobs(context)
+    .select('id')
+    .orderBy('expiresAt')
+    .orderBy('id')
+    .limit(JOBS_PER_SITEMAP)
+    .offset((pageNumber - 1) * JOBS_PER_SITEMAP);
+  const jobs = await context.database
+    .selectFrom(pageIds.as('page'))
+    .innerJoin('jobs', 'jobs.id', 'page.id')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select(({ fn }) => ['jobs.id', 'slug', fn<Date>('GREATEST', ['postedAt', 'jobs.updatedAt']).as('modifiedAt')])
-    .orderBy('expiresAt')
-    .orderBy('jobs.id')
-    .limit(JOBS_PER_SITEMAP)
-    .offset((pageNumber - 1) * JOBS_PER_SITEMAP)
+    .modifyFront(sql`STRAIGHT_JOIN`)
     .execute();
   const companySlugs = new Set(jobs.map(({ slug }) => slug));
   return renderTemplate('careers/sitemap', {
@@ -33,24 +40,31 @@ async function renderSitemap(context: Context, pageNumber: number): Promise<stri
   });
 }
 
-async function renderRobotsFile(context: Context): Promise<string> {
+/** Returns an index of the sitemap's pages, or the only page. */
+async function renderSitemapRoot(context: Context): Promise<string> {
   const { jobCount } = await selectLiveJobs(context)
     .select(({ fn }) => fn.countAll<number>().as('jobCount'))
     .executeTakeFirstOrThrow();
-  const sitemapLines = Array.from(
-    { length: Math.max(1, Math.ceil(jobCount / JOBS_PER_SITEMAP)) },
-    (_value, index) => `Sitemap: ${context.settings.publicUrl}/sitemap.xml${index > 0 ? `?page=${index + 1}` : ''}`,
+  if (jobCount <= JOBS_PER_SITEMAP) return renderSitemap(context, 1);
+  const urls = Array.from(
+    { length: Math.ceil(jobCount / JOBS_PER_SITEMAP) },
+    (_value, index) => `${context.settings.publicUrl}/sitemap.xml?page=${index + 1}`,
   );
+  return renderTemplate('careers/sitemap-index', { urls });
+}
+
+function renderRobotsFile({ settings }: Context): string {
   const disallowLines = ['/careers?', '/documents/'].map((prefix) => `Disallow: ${prefix}`);
-  return ['User-agent: *', ...disallowLines, '', ...sitemapLines, ''].join('\n');
+  return ['User-agent: *', ...disallowLines, '', `Sitemap: ${settings.publicUrl}/sitemap.xml`, ''].join('\n');
 }
 
 export function registerSitemapRoutes(app: HttpApp, context: Context): void {
   const config = { access: 'public' } as const;
-  const querystring = z.object({ page: z.coerce.number().int().min(1).max(10_000).default(1) });
+  const querystring = z.object({ page: z.coerce.number().int().min(1).max(50_000).optional() });
 
-  app.get('/sitemap.xml', { config, schema: { querystring } }, async (request, reply) =>
-    new CompressibleBody('application/xml', await renderSitemap(context, request.query.page)).sendContent(reply),
-  );
+  app.get('/sitemap.xml', { config, schema: { querystring } }, async ({ query: { page } }, reply) => {
+    const xml = await (page ? renderSitemap(context, page) : renderSitemapRoot(context));
+    return new CompressibleBody('application/xml', xml).sendContent(reply);
+  });
   app.get('/robots.txt', { config }, () => renderRobotsFile(context));
 }
