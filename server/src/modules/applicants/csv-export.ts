@@ -31,8 +31,11 @@ const EXPORTED_COLUMNS = [
   'coverLetter',
 ] as const;
 type ExportedRow = Pick<ApplicantRow, (typeof EXPORTED_COLUMNS)[number]>;
+type SortKey = { id: string; appliedAtText: string };
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
+/** Rows are clustered by a random id, so in a job that outgrows the buffer pool most of them wait for a disk read. */
+const CONCURRENT_BATCH_COUNT = 4;
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -67,32 +70,36 @@ function createColumns(
   ];
 }
 
-async function* generateBatches({ database }: Context, jobId: string): AsyncGenerator<ExportedRow[]> {
-  let lastRow: ExportedRow | undefined;
+async function* generateIdBatches({ database }: Context, jobId: string): AsyncGenerator<string[]> {
+  let lastKey: SortKey | undefined;
   do {
-    const { rows }: { rows: ExportedRow[] } = await sql<ExportedRow>`
-      SELECT ${sql.raw(EXPORTED_COLUMNS.join(', '))} FROM applicants FORCE INDEX (byDate)
-      WHERE jobId = ${jobId} AND ${createKeysetCondition('oldest', lastRow && [lastRow.appliedAt, lastRow.id])}
+    const { rows }: { rows: SortKey[] } = await sql<SortKey>`
+      SELECT id, CAST(appliedAt AS CHAR) AS appliedAtText FROM applicants FORCE INDEX (byDate)
+      WHERE jobId = ${jobId} AND ${createKeysetCondition('oldest', lastKey && [lastKey.appliedAtText, lastKey.id])}
       ORDER BY appliedAt, id LIMIT ${BATCH_SIZE}`.execute(database);
-    if (rows.length > 0) yield rows;
-    lastRow = rows[BATCH_SIZE - 1];
-  } while (lastRow);
+    if (rows.length > 0) yield rows.map(({ id }) => id);
+    lastKey = rows[BATCH_SIZE - 1];
+  } while (lastKey);
 }
 
 async function* generateCsv(context: Context, company: ExportedCompany, job: ExportedJob): AsyncGenerator<string> {
   const columns = createColumns(context, company, job);
-  yield BYTE_ORDER_MARK + formatRecords([columns.map(([heading]) => heading)]);
 
-  // The stream reads one batch ahead, so the database works while this process formats.
-  const batches: AsyncIterable<ExportedRow[]> = Readable.from(generateBatches(context, job.id), { highWaterMark: 1 });
-  for await (const rows of batches) {
-    const notesByApplicantId = new Map(rows.map((row): [string, Note[]] => [row.id, []]));
-    for (const note of await listNotes(context, company.id, [...notesByApplicantId.keys()]))
-      notesByApplicantId.get(note.applicantId)?.push(note);
-    yield formatRecords(
-      rows.map((row) => columns.map(([, getValue]) => getValue(row, notesByApplicantId.get(row.id) ?? []))),
-    );
+  async function formatBatch(ids: string[]): Promise<string> {
+    const { rows } = await sql<ExportedRow>`
+      SELECT ${sql.raw(EXPORTED_COLUMNS.join(', '))} FROM applicants FORCE INDEX (PRIMARY)
+      WHERE jobId = ${job.id} AND id IN (${sql.val(ids)})`.execute(context.database);
+    const entriesById = new Map(rows.map((row) => [row.id, { row, notes: new Array<Note>() }]));
+    for (const note of await listNotes(context, company.id, ids)) entriesById.get(note.applicantId)?.notes.push(note);
+    // An applicant can be deleted during the export.
+    const entries = ids.flatMap((id) => entriesById.get(id) ?? []);
+    return formatRecords(entries.map(({ row, notes }) => columns.map(([, getValue]) => getValue(row, notes))));
   }
+
+  yield BYTE_ORDER_MARK + formatRecords([columns.map(([heading]) => heading)]);
+  yield* Readable.from(generateIdBatches(context, job.id), { highWaterMark: 1 }).map(formatBatch, {
+    concurrency: CONCURRENT_BATCH_COUNT,
+  });
 }
 
 /** Streams every applicant of a job, oldest first, in bounded memory. */

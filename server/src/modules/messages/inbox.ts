@@ -73,7 +73,7 @@ const selectUnreadSection = prepareSectionQuery(
 const selectReadSection = prepareSectionQuery(
   'conversations',
   (userId) => sql`conversations FORCE INDEX (byActivity)
-    LEFT JOIN unread_conversations AS unread
+    LEFT JOIN unread_conversations AS unread FORCE INDEX (PRIMARY)
       ON unread.applicantId = conversations.applicantId AND unread.userId = ${userId}`,
   sql`unread.userId IS NULL`,
 );
