@@ -1,10 +1,9 @@
 // Reads a Word 97–2003 file from standard input and writes its text to standard output. A worker thread
 // parses it while the main thread watches resident memory, because a heap limit does not cover buffers.
-import { readFileSync } from 'node:fs';
+import { Buffer } from 'node:buffer';
 import process from 'node:process';
-import { isMainThread, Worker } from 'node:worker_threads';
+import { isMainThread, Worker, workerData } from 'node:worker_threads';
 
-const STDIN_DESCRIPTOR = 0;
 const MAX_RESIDENT_BYTES = 256 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 10;
 
@@ -23,13 +22,22 @@ async function extractText(content) {
   ].join('\n');
 }
 
+/** Returns shared memory, which reaches the worker without a copy. */
+async function readStandardInput() {
+  const chunks = await process.stdin.toArray();
+  const content = Buffer.from(new SharedArrayBuffer(chunks.reduce((sum, chunk) => sum + chunk.length, 0)));
+  let offset = 0;
+  for (const chunk of chunks) offset += chunk.copy(content, offset);
+  return content.buffer;
+}
+
 function enforceMemoryLimit() {
   if (process.memoryUsage.rss() > MAX_RESIDENT_BYTES) process.kill(process.pid, 'SIGKILL');
 }
 
 if (isMainThread) {
-  new Worker(new URL(import.meta.url));
+  new Worker(new URL(import.meta.url), { workerData: await readStandardInput() });
   setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
 } else {
-  process.stdout.write(await extractText(readFileSync(STDIN_DESCRIPTOR)));
+  process.stdout.write(await extractText(Buffer.from(workerData)));
 }
