@@ -4,6 +4,7 @@ import { rm } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import { Readable } from 'node:stream';
 
+import { PURGE_BATCH_SIZE, purgeDeletedJobsTask } from '@hirebell/server/modules/companies/job-deletion';
 import { unzipSync } from 'fflate';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
@@ -11,6 +12,8 @@ import { createReplyHeaders, deliverInboundMail } from '../../dev/mail-reply';
 import { createTestApplicant } from '../support/applicant-factories';
 import { createTestCompany, createTestDraft, publishTestJob } from '../support/factories';
 import { createTestImage, uploadTestLogo } from '../support/logo-factories';
+import { createTestConversation } from '../support/message-factories';
+import { insertSyntheticApplicants } from '../support/synthetic-applicants';
 import { listTablesContaining } from '../support/table-scan';
 import { createTestMember } from '../support/team-factories';
 import { startTestEnvironment } from '../support/test-environment';
@@ -170,6 +173,30 @@ test('closing takes the ads down and deletes everything except the financial rec
     'postings',
     'receipts',
   ]);
+});
+
+test('a closed company’s data is unreachable before it is purged, and the purge spans batches', async () => {
+  const { owner, job, mail } = await createTestConversation(environment);
+  const { database } = environment.server.context;
+  await deliverInboundMail(environment, { ...createReplyHeaders(mail), text: 'Yes.' });
+  // Each applicant has more than five search terms.
+  await insertSyntheticApplicants(database, {
+    companyId: owner.company.id,
+    jobId: job.id,
+    memberIds: [owner.user.id],
+    count: PURGE_BATCH_SIZE / 5,
+  });
+  const purge = vi.spyOn(purgeDeletedJobsTask, 'run').mockResolvedValue({ deferMs: 1000 });
+  await owner.api.delete('/company', { password: owner.password });
+
+  await expect(deliverInboundMail(environment, { ...createReplyHeaders(mail), text: 'Hello?' })).rejects.toThrow(/550/);
+  await owner.api.post('/company', { name: 'Next Venture', city: 'Denver', postcode: '80202' });
+  expect(await owner.api.get('/me/unread-counts')).toEqual({ unreadApplicantCount: 0, unreadConversationCount: 0 });
+
+  purge.mockRestore();
+  await environment.advanceClock(1);
+  await waitForIdleTasks(environment);
+  expect(await listTablesContaining(environment, owner.company.id, job.id)).toEqual([]);
 });
 
 test('closing waits for a pending payment', async () => {

@@ -8,9 +8,8 @@ import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
-import { enqueueDeletedJobRemovals } from '../boards/distributions';
 import { enqueueNoticeMail } from '../notifications/mail';
-import { selectLiveJobIds } from './company-queries';
+import { deleteCompanyJobs } from './job-deletion';
 
 /** Checkout inserts its Posting under the company's lock, so none can start after this check. */
 async function assertNoPendingPayment({ database }: Context, companyId: string): Promise<void> {
@@ -53,18 +52,8 @@ export async function closeCompany(context: Context, owner: MemberActor): Promis
     const company = await lockOwnedCompany(transaction, owner);
     await assertNoPendingPayment(transaction, company.id);
 
-    const liveJobs = await selectLiveJobIds(transaction, company.id).forUpdate().execute();
-    await enqueueDeletedJobRemovals(
-      transaction,
-      liveJobs.map(({ jobId }) => jobId),
-    );
     await notifyMembers(transaction, company);
-    await database
-      .deleteFrom('distributions')
-      .using('distributions')
-      .innerJoin('jobs', 'jobs.id', 'distributions.jobId')
-      .where('jobs.companyId', '=', company.id)
-      .execute();
+    await deleteCompanyJobs(transaction, company.id);
     await database.deleteFrom('companies').where('id', '=', company.id).execute();
 
     // The second run deletes any upload that was in progress during the first.

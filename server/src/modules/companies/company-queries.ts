@@ -15,12 +15,3 @@ export async function getCompany(context: Context, companyId: string): Promise<C
     trialEndsAt: formatTimestamp(company.trialEndsAt),
   };
 }
-
-/** Includes jobs that are past `expiresAt` but not yet marked as expired. */
-export function selectLiveJobIds({ database }: Context, companyId: string) {
-  return database
-    .selectFrom('jobs')
-    .select('id as jobId')
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'live');
-}

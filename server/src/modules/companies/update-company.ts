@@ -10,7 +10,7 @@ import type { MemberActor } from '../../http/sessions';
 import { indexJob } from '../../search/job-index';
 import { defineTask, enqueueTasks } from '../../tasks/task';
 import { reviseDistributions } from '../boards/distributions';
-import { getCompany, selectLiveJobIds } from './company-queries';
+import { getCompany } from './company-queries';
 
 /** The company's columns that are part of the ad on a board. */
 const AD_COLUMNS = ['name', 'city', 'region', 'country', 'postcode', 'logoId'] as const;
@@ -52,7 +52,12 @@ export function updateCompany(context: Context, owner: MemberActor, changes: Com
       await enqueueFileDeletions(transaction, [getLogoKey(previous.id, previous.logoId)]);
 
     if (AD_COLUMNS.some((column) => changes[column] !== undefined && changes[column] !== previous[column])) {
-      const liveJobs = await selectLiveJobIds(transaction, previous.id).execute();
+      const liveJobs = await transaction.database
+        .selectFrom('jobs')
+        .select('id as jobId')
+        .where('companyId', '=', previous.id)
+        .where('status', '=', 'live')
+        .execute();
       await enqueueTasks(transaction, refreshJobAdTask, liveJobs);
     }
     return getCompany(transaction, previous.id);

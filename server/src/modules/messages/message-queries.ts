@@ -7,7 +7,6 @@ import type { Context } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
-import type { TableRow } from '../../database/schema';
 import { createNotFoundError } from '../../http/http-error';
 import { createPage, decodeCursor } from '../../http/pagination';
 import type { MemberActor } from '../../http/sessions';
