@@ -131,6 +131,21 @@ test('a logo at each limit is accepted, and one past it is refused with the limi
   });
 });
 
+test('a large interlaced PNG keeps its color and shape, and a GIF has a lower pixel limit', async () => {
+  const owner = await createOwner();
+  const png = await createTestImage({ width: 7000, height: 1600, background: 'blue' })
+    .png({ progressive: true, compressionLevel: 1 })
+    .toBuffer();
+  const logo = await fetchLogo((await uploadTestLogo(owner, png)).body.logoUrl);
+  expect([await readPixel(logo, 5, 256), await readPixel(logo, 256, 190)]).toEqual([
+    [0, 0, 255],
+    [255, 255, 255],
+  ]);
+
+  const gif = await createTestImage({ width: 2000, height: 1501 }).gif({ effort: 1, dither: 0 }).toBuffer();
+  expect((await uploadTestLogo(owner, gif)).body.error.message).toContain('limit of 3000000 pixels');
+});
+
 test('an unreadable logo is refused, and the previous one stays', async () => {
   const owner = await createOwner();
   const image = await createTestImage({ width: 900, height: 900 }).png().toBuffer();

@@ -1,7 +1,7 @@
-import { MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
+import { MAX_GIF_AND_AVIF_PIXELS, MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
 import { lightColors } from '@hirebell/contracts/design-tokens';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { getErrorMessage } from '../../errors';
 import { HttpError } from '../../http/http-error';
@@ -11,6 +11,7 @@ import { reduceInterlacedPng } from './logo-reduction/interlaced-png';
 import { reduceProgressiveJpeg } from './logo-reduction/progressive-jpeg';
 
 const LOGO_SIZE = 512;
+const SAMPLED_SIZE = 3 * LOGO_SIZE;
 const NEAR_WHITE_LEVEL = 235;
 // SVG is excluded because its rendering cost is not bounded by its byte or pixel count.
 const SUPPORTED_EXTENSIONS = ['png', 'apng', 'jpg', 'webp', 'gif', 'avif', 'tif'];
@@ -18,15 +19,28 @@ const MAX_DECODED_BYTES = 40 * 1024 * 1024;
 
 // No input is read twice, so the cache would only keep decoded images in memory.
 sharp.cache(false);
+// Each further thread holds rows of its own.
+sharp.concurrency(1);
 const convertExclusively = createMutex();
 
 function throwUnsupportedImage(cause: unknown): never {
   throw new HttpError(400, 'unsupported_image', `The logo cannot be decoded: ${getErrorMessage(cause)}`);
 }
 
+/**
+ * libvips shrinks a JPEG or WebP while it decodes. Any other large image is sampled first, because averaging it would
+ * hold hundreds of full-width rows.
+ */
+async function openImage(content: Buffer, { format, width, height }: Metadata): Promise<Sharp> {
+  const image = sharp(content, { autoOrient: true, failOn: 'error' });
+  if (format === 'jpeg' || format === 'webp' || Math.max(width, height) <= 2 * SAMPLED_SIZE) return image;
+  const sampledImage = image.resize(SAMPLED_SIZE, SAMPLED_SIZE, { fit: 'inside', kernel: 'nearest' });
+  return sharp(await sampledImage.png({ compressionLevel: 1 }).toBuffer());
+}
+
 /** The result is opaque, so that it is legible in both color schemes. A white logo gets a dark background. */
-async function renderLogo(content: Buffer): Promise<Buffer> {
-  const square = await sharp(content, { autoOrient: true, failOn: 'error' })
+async function renderLogo(image: Sharp): Promise<Buffer> {
+  const square = await image
     .resize(LOGO_SIZE, LOGO_SIZE, { fit: 'contain', background: 'transparent' })
     .png({ compressionLevel: 0 })
     .toBuffer();
@@ -56,14 +70,18 @@ async function convertContent(content: Buffer): Promise<Buffer> {
 
   const metadata = await sharp(content, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
   const { width, height } = metadata;
-  if (width * height > MAX_LOGO_PIXELS)
+  const maxPixelCount = ['gif', 'heif'].includes(metadata.format) ? MAX_GIF_AND_AVIF_PIXELS : MAX_LOGO_PIXELS;
+  if (width * height > maxPixelCount)
     throw new HttpError(
       413,
       'too_many_pixels',
-      `The logo is ${width}x${height}, over the limit of ${MAX_LOGO_PIXELS} pixels`,
+      `The logo is ${width}x${height}, over the limit of ${maxPixelCount} pixels`,
     );
 
-  return reduceImage(content, metadata).then(renderLogo).catch(throwUnsupportedImage);
+  return reduceImage(content, metadata)
+    .then((reducedContent) => openImage(reducedContent, metadata))
+    .then(renderLogo)
+    .catch(throwUnsupportedImage);
 }
 
 /** Returns a square PNG without metadata. One conversion at a time bounds the memory. */
