@@ -1,10 +1,11 @@
 // pdfkit draws a string in one font and has no fallback, so lines are broken and drawn here, run by run.
 
 import { lightColors } from '@hirebell/contracts/design-tokens';
-import type { Font } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 
 import type { PdfDocument } from './document';
-import { findFont, type PdfFontWeight } from './fonts';
+import type { PdfFontWeight } from './fonts';
+import { splitGraphemes, splitRuns, type TextRun } from './text-runs';
 
 export interface PdfTextStyle {
   /** In points, like every other length. */
@@ -27,47 +28,29 @@ export interface PdfTextOptions extends PdfTextStyle {
   align?: keyof typeof ALIGNMENT_FACTORS;
 }
 
-interface TextRun {
-  font: Font;
-  text: string;
-}
-
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 const DEFAULT_LINE_HEIGHT = 1.3;
 /** Half of Geist's cap height in em: the distance from the middle of a line to its baseline. */
 const BASELINE_OFFSET = 0.355;
-const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
-
-function splitGraphemes(text: string): string[] {
-  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
-}
-
-/** A grapheme that no font has is left out, because it would print as a box. */
-function splitRuns(text: string, { weight = 'regular' }: PdfTextStyle): TextRun[] {
-  const runs: TextRun[] = [];
-  for (const grapheme of splitGraphemes(text)) {
-    const font = findFont(grapheme, weight);
-    if (!font) continue;
-    // Words in one font share a run, so that a right-to-left phrase is reversed as a whole.
-    const separator = runs.at(-1)?.text === ' ' && runs.at(-2)?.font === font ? runs.pop()?.text : '';
-    const lastRun = runs.at(-1);
-    if (lastRun?.font === font) lastRun.text += `${separator}${grapheme}`;
-    else runs.push({ font, text: grapheme });
-  }
-  return runs;
-}
 
 // With `features`, pdfkit shapes a whole run instead of each word separately.
 function createRunOptions(): PDFKit.Mixins.TextOptions {
   return { features: [], lineBreak: false, baseline: 'alphabetic' };
 }
 
+/** Widths in em. Shaping dominates the cost of a PDF, and a run is measured several times before it is drawn. */
+const runWidthCache = new LRUCache<string, number>({ max: 2000 });
+
 function measureRun(document: PdfDocument, { font, text }: TextRun, size: number): number {
-  return document.font(font).fontSize(size).widthOfString(text, createRunOptions());
+  const cacheKey = `${font.postscriptName} ${text}`;
+  const widthEm =
+    runWidthCache.get(cacheKey) ?? document.font(font).fontSize(1).widthOfString(text, createRunOptions());
+  runWidthCache.set(cacheKey, widthEm);
+  return widthEm * size;
 }
 
 function measureLine(document: PdfDocument, line: string, style: PdfTextStyle): number {
-  return splitRuns(line, style).reduce((width, run) => width + measureRun(document, run, style.size), 0);
+  return splitRuns(line, style.weight).reduce((width, run) => width + measureRun(document, run, style.size), 0);
 }
 
 /** Lines keep their trailing space. A word wider than `style.width` is broken between graphemes. */
@@ -133,7 +116,7 @@ export function drawText(document: PdfDocument, text: string, options: PdfTextOp
   for (const line of breakLines(document, text, options)) {
     let x = options.x + (width - measureLine(document, line, options)) * ALIGNMENT_FACTORS[align];
     const baselineY = y + lineHeight / 2 + size * BASELINE_OFFSET;
-    for (const run of splitRuns(line, options)) {
+    for (const run of splitRuns(line, options.weight)) {
       document.font(run.font).fontSize(size).text(run.text, x, baselineY, createRunOptions());
       x += measureRun(document, run, size);
     }

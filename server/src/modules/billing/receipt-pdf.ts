@@ -10,13 +10,13 @@ import {
 
 import type { Context } from '../../context';
 import { drawBrandMark, renderPdf, type PdfDocument } from '../../pdf/document';
-import { drawText, type PdfTextOptions } from '../../pdf/text';
+import { drawText, measureText, type PdfTextOptions } from '../../pdf/text';
 
 const PAGE_MARGIN = 56;
 const FOOTER_HEIGHT = 24;
 const ROW_PADDING = 9;
-/** Three lines, which hold the longest board name. Measuring each row would shape its text twice. */
-const MAX_ITEM_ROW_HEIGHT = 62;
+
+type Cell = Omit<PdfTextOptions, 'y'> & { text: string };
 
 function getContentWidth(document: PdfDocument): number {
   return document.page.width - 2 * PAGE_MARGIN;
@@ -31,15 +31,27 @@ function drawHeader(document: PdfDocument, receipt: Receipt): number {
 
   const panel = { y: PAGE_MARGIN + 62, height: 96 };
   document.roundedRect(PAGE_MARGIN, panel.y, width, panel.height, 14).fill(lightColors.primaryContainer);
-  const textOptions = { x: PAGE_MARGIN + 22, color: lightColors.onPrimaryContainer };
-  const dateText = `${receipt.total > 0 ? 'Paid' : 'Issued'} on ${formatDate(receipt.issuedAt, receipt.timeZone)}`;
-  drawText(document, dateText, { ...textOptions, y: panel.y + 20, size: 12 });
-  const amountText = formatMoney(receipt.total, receipt.currency);
-  drawText(document, amountText, { ...textOptions, y: panel.y + 38, size: 30, weight: 'semibold' });
+  function drawAmount(verb: string, date: string, amount: number, align: 'left' | 'right'): void {
+    const options = { x: PAGE_MARGIN + 22, width: width - 44, align, color: lightColors.onPrimaryContainer };
+    drawText(document, `${verb} on ${formatDate(date, receipt.timeZone)}`, { ...options, y: panel.y + 20, size: 12 });
+    const amountText = formatMoney(amount, receipt.currency);
+    drawText(document, amountText, { ...options, y: panel.y + 38, size: 30, weight: 'semibold' });
+  }
+  drawAmount(receipt.total > 0 ? 'Paid' : 'Issued', receipt.issuedAt, receipt.total, 'left');
+  if (receipt.refundedAt) drawAmount('Refunded', receipt.refundedAt, receipt.refundedAmount, 'right');
   return panel.y + panel.height;
 }
 
-/** Continues on a new page when a row might not fit. Returns the y coordinate below the table. */
+function isRowFitting(document: PdfDocument, cells: Cell[], top: number): boolean {
+  const availableHeight = document.page.height - PAGE_MARGIN - FOOTER_HEIGHT - top;
+  return cells.every((cell) => measureText(document, cell.text, cell).height + ROW_PADDING <= availableHeight);
+}
+
+function drawCaption(document: PdfDocument, caption: string, top: number): number {
+  return drawText(document, caption, { x: PAGE_MARGIN, y: top, size: 13, weight: 'semibold' }) + ROW_PADDING;
+}
+
+/** Continues on a new page when a row does not fit. Returns the y coordinate below the table. */
 function drawTable(
   document: PdfDocument,
   top: number,
@@ -48,11 +60,11 @@ function drawTable(
   const width = getContentWidth(document);
   const labelWidth = width * labelFraction;
   const mutedColor = lightColors.onSurfaceVariant;
-  let y = drawText(document, caption, { x: PAGE_MARGIN, y: top + 26, size: 13, weight: 'semibold' }) + ROW_PADDING;
+  let y = drawCaption(document, caption, top + 26);
 
   for (const { label, value, isTotal } of rows) {
     const size = isTotal ? 13 : 11;
-    const cells: (Omit<PdfTextOptions, 'y'> & { text: string })[] = [
+    const cells: Cell[] = [
       {
         text: label,
         x: PAGE_MARGIN,
@@ -69,9 +81,9 @@ function drawTable(
         align: 'right',
       },
     ];
-    if (y + MAX_ITEM_ROW_HEIGHT > document.page.height - PAGE_MARGIN - FOOTER_HEIGHT) {
+    if (!isRowFitting(document, cells, y)) {
       document.addPage();
-      y = PAGE_MARGIN;
+      y = drawCaption(document, `${caption}, continued`, PAGE_MARGIN);
     }
     document.rect(PAGE_MARGIN, y, width, 0.75).fill(lightColors.outlineVariant);
     y = Math.max(...cells.map((cell) => drawText(document, cell.text, { ...cell, y: y + ROW_PADDING }))) + ROW_PADDING;
