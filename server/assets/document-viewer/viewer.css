@@ -79,7 +79,8 @@ body {
   background: var(--surface);
 }
 
-.sheet {
+.sheet,
+[role='status'] {
   padding: 16px;
   background: var(--surface);
   color: var(--onSurface);
@@ -88,6 +89,14 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+}
+
+[role='status'] {
+  width: min(20rem, 100% - 64px);
+  margin: 30vh auto 0;
+  border-radius: 16px;
+  text-align: center;
+  text-wrap: balance;
 }
 
 .sheet :is(h1, h2, h3, h4, h5, h6) {

@@ -16,6 +16,13 @@ const RENDERERS = {
   },
 };
 
+const FAILURE_TEXTS = {
+  link_expired: 'This link has expired. Open the file again in Hirebell.',
+  password_protected: 'This file has a password. Download it in Hirebell, and ask the sender for the password.',
+  unavailable: 'We couldn’t load this file. Open it again in Hirebell.',
+  unreadable: 'We couldn’t show this file. Download it in Hirebell to try another app.',
+};
+
 let currentZoom = 1;
 
 /** @param {ViewerEvent} event */
@@ -51,22 +58,35 @@ async function renderDocument() {
   }
 }
 
-addEventListener('message', ({ source, data }) => {
-  if (source === window.parent) applySettings(JSON.parse(data));
-});
+/** In the app's web view or iframe. The app shows the loading and failure states. */
+async function runEmbeddedViewer() {
+  addEventListener('message', ({ source, data }) => {
+    if (source === window.parent) applySettings(JSON.parse(data));
+  });
 
-// The app opens a link outside the viewer, so this page never navigates.
-addEventListener('click', (event) => {
-  const link = event.target instanceof Element && event.target.closest('a');
-  if (!link || !link.href) return;
-  event.preventDefault();
-  postEvent({ type: 'link_pressed', url: link.href });
-});
+  // The app opens a link outside the viewer, so this page never navigates.
+  addEventListener('click', (event) => {
+    const link = event.target instanceof Element && event.target.closest('a');
+    if (!link || !link.href) return;
+    event.preventDefault();
+    postEvent({ type: 'link_pressed', url: link.href });
+  });
 
-const result = await renderDocument();
-postEvent(result);
-if (result.type === 'rendered') {
+  const result = await renderDocument();
+  postEvent(result);
+  if (result.type !== 'rendered') return;
   new ResizeObserver(() => postEvent({ type: 'resized', contentHeight: document.body.offsetHeight })).observe(
     document.body,
   );
 }
+
+/** In a browser tab of its own. */
+async function runStandaloneViewer() {
+  const status = Object.assign(document.createElement('p'), { role: 'status', textContent: 'Opening the file…' });
+  document.body.append(status);
+  const result = await renderDocument();
+  if (result.type === 'failed') status.textContent = FAILURE_TEXTS[result.reason];
+  else status.remove();
+}
+
+await (window.ReactNativeWebView || window.parent !== window ? runEmbeddedViewer() : runStandaloneViewer());
