@@ -162,6 +162,9 @@ header {
 img.logo {
   background: white;
 }
+.identity .logo {
+  align-self: start;
+}
 .large .logo {
   font-size: 1.5rem;
 }
@@ -224,7 +227,8 @@ img.logo {
   text-decoration: none;
   cursor: pointer;
 }
-.secondary {
+.secondary,
+.button[aria-disabled] {
   background: var(--surfaceVariant);
   color: var(--primary);
 }
@@ -326,6 +330,7 @@ li::marker {
   margin: 0 auto;
   padding: 40px 0 16px;
   text-align: center;
+  text-wrap: balance;
 }
 .message .button {
   margin-top: 16px;
@@ -377,6 +382,7 @@ textarea,
   color: inherit;
   font: inherit;
   letter-spacing: inherit;
+  text-overflow: ellipsis;
   appearance: none;
 }
 textarea {
@@ -418,7 +424,13 @@ textarea {
   width: 20px;
   min-height: 20px;
   padding: 0;
+  border-radius: 3px;
   accent-color: var(--primary);
+}
+.choice [type='radio'] {
+  border-radius: 50%;
+}
+.choice :checked {
   appearance: auto;
 }
 .choice:has(:checked) {
@@ -476,7 +488,8 @@ summary {
 details:not([open]) {
   margin-bottom: -12px;
 }
-.honeypot {
+.honeypot,
+.notice[hidden] {
   display: none;
 }
 .search {

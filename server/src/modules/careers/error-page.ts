@@ -17,7 +17,9 @@ const BAD_REQUEST_TEXT = {
 };
 const SERVER_ERROR_TEXT = {
   heading: 'Something went wrong on our side',
-  text: 'Please wait a moment, then reload this page.',
+  text: 'Please wait a moment, then try again.',
+  // An empty URL resolves to the current page.
+  link: { url: '', label: 'Try again' },
 };
 
 function getErrorPageText(statusCode: number) {

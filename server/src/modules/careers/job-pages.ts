@@ -58,12 +58,12 @@ export function renderJobPage(settings: ServerSettings, job: PublicJob): Compres
       description: truncateText(summary, MAX_PREVIEW_LENGTH),
       imageUrl: card.company.logoUrl,
     },
-    jsonLd: serializeJobPosting(settings, job, descriptionHtml),
   };
   return renderPage(settings, 'job', head, {
     job: card,
     deadline: formatDateTime(job.expiresAt, job.timeZone),
     descriptionHtml,
+    jsonLd: serializeJobPosting(settings, job, descriptionHtml),
     form: describeForm(job),
   });
 }

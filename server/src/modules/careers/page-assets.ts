@@ -1,20 +1,21 @@
-import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { darkColors, lightColors, renderBrandMarkSvg, type ColorTokens } from '@hirebell/contracts/design-tokens';
-import type { FastifyReply } from 'fastify';
-import sharp from 'sharp';
+import { darkColors, lightColors, type ColorTokens } from '@hirebell/contracts/design-tokens';
 
-import { resolveAssetPath, resolvePackagePath } from '../../assets';
+import { resolveAssetPath } from '../../assets';
 import type { HttpApp } from '../../server-module';
+import {
+  brandMarkSvg,
+  defineWebAsset,
+  fontFaceRules,
+  fontStylesheet,
+  fontSubsets,
+  latinFont,
+  markImage,
+  previewImage,
+  WEB_ASSET_PATH,
+} from '../../web-assets';
 import { CompressibleBody } from './compressible-body';
-
-const PREVIEW_IMAGE_SIZE = 512;
-
-function defineAsset(fileName: string, source: string | Buffer, sendAsset: (reply: FastifyReply) => unknown) {
-  const routePath = `/careers-assets/${fileName}`;
-  return { routePath, url: `${routePath}?v=${hash('sha256', source).slice(0, 10)}`, sendAsset };
-}
 
 const styleRules = readFileSync(resolveAssetPath('careers/pages.css'), 'utf8').replace(/ ?([{}:;,])\s+/g, '$1');
 
@@ -25,48 +26,37 @@ function declareColors(colors: ColorTokens): string {
   return `:root{${declarations.join(';')}}`;
 }
 
-// Only the Latin subset: any other would exceed the page's 40 KB budget, so other letters use the system font.
-const fontContent = readFileSync(resolvePackagePath('@fontsource-variable/geist/files/geist-latin-wght-normal.woff2'));
-const font = defineAsset('geist.woff2', fontContent, (reply) => reply.type('font/woff2').send(fontContent));
-
 const stylesheetBody = new CompressibleBody(
   'text/css',
   [
-    `@font-face{font-family:Geist;font-weight:100 900;font-display:swap;src:url(${font.url})}`,
+    fontFaceRules,
     declareColors(lightColors),
     `@media screen and (prefers-color-scheme:dark){${declareColors(darkColors)}}`,
     styleRules,
   ].join('\n'),
 );
-const stylesheet = defineAsset('pages.css', stylesheetBody.content, (reply) => stylesheetBody.sendContent(reply));
-
-const brandMarkSvg = renderBrandMarkSvg();
-let previewImageContent: Buffer | undefined;
-const previewImage = defineAsset('preview.png', brandMarkSvg, async (reply) => {
-  previewImageContent ??= await sharp(Buffer.from(brandMarkSvg))
-    .resize(PREVIEW_IMAGE_SIZE)
-    .flatten({ background: lightColors.primary })
-    .png()
-    .toBuffer();
-  return reply.type('image/png').send(previewImageContent);
-});
+const stylesheet = defineWebAsset('pages.css', stylesheetBody.content, (reply) => stylesheetBody.sendContent(reply));
 
 export const pageAssets = {
-  fontUrl: font.url,
+  fontUrl: latinFont.url,
   stylesheetUrl: stylesheet.url,
   previewImageUrl: previewImage.url,
   brandMarkSvg,
   faviconUrl: `data:image/svg+xml,${brandMarkSvg.replaceAll('#', '%23')}`,
-  applyFormScript: readFileSync(resolveAssetPath('careers/apply-form.js'), 'utf8'),
+  applyFormScript: readFileSync(resolveAssetPath('careers/apply-form.js'), 'utf8').replace(/^\s*(\/\/.*\s*)*/gm, ''),
 };
 
 export function registerAssetRoutes(app: HttpApp): void {
-  for (const { routePath, url, sendAsset } of [font, stylesheet, previewImage]) {
-    app.get(routePath, { config: { access: 'public' }, schema: { hide: true } }, (request, reply) =>
-      // During a deployment, a page can request another release's version, which must not be cached.
-      sendAsset(
-        reply.header('cache-control', request.url === url ? 'public, max-age=31536000, immutable' : 'no-cache'),
-      ),
-    );
-  }
+  const assets = [stylesheet, fontStylesheet, previewImage, markImage, ...fontSubsets];
+  app.get<{ Params: { '*': string } }>(
+    `${WEB_ASSET_PATH}*`,
+    { config: { access: 'public' }, schema: { hide: true } },
+    (request, reply) => {
+      const asset = assets.find(({ fileName }) => fileName === request.params['*']);
+      if (!asset) return reply.callNotFound();
+      // An email, or a page during a deployment, can request another release's version, which must not be cached.
+      const cacheControl = request.url === asset.url ? 'public, max-age=31536000, immutable' : 'no-cache';
+      return asset.sendAsset(reply.header('cache-control', cacheControl));
+    },
+  );
 }

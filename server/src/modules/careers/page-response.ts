@@ -13,6 +13,7 @@ const POLICY_DIRECTIVES = [
   "style-src 'self'",
   "font-src 'self'",
   `script-src 'sha256-${hash('sha256', pageAssets.applyFormScript, 'base64')}'`,
+  "connect-src 'self'",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",
@@ -22,7 +23,6 @@ interface PageHead {
   title: string;
   /** Canonical and Open Graph values. A page without them is marked noindex. */
   preview?: { path: string; description: string; imageUrl?: string | null };
-  jsonLd?: string;
 }
 
 /** Renders server/assets/templates/careers/<templateName>.eta inside the layout. */
