@@ -47,6 +47,11 @@ export function formatDateTime(value: DateInput, timeZone: string): string {
   return formatDate(value, timeZone, 'dateTime');
 }
 
+/** Puts a no-break space before AM or PM, so that a line never wraps inside a time. */
+export function joinDayPeriod(text: string): string {
+  return text.replace(/(\d) (?=[AP]M\b)/g, '$1\u00a0');
+}
+
 /** Formats a past time compactly: "Just now", "5m ago", "3h ago", "2d ago", then the date. */
 export function formatElapsedTime(value: DateInput, now: Date, timeZone: string): string {
   const minuteCount = differenceInMinutes(now, value);

@@ -299,3 +299,9 @@ test('a storage failure answers 451, and the next delivery is stored', async () 
   await deliverReply(mail, reply);
   expect(await listThread(owner, applicant)).toHaveLength(2);
 });
+
+test('an HTML reply that quotes our HTML without an attribution shows only the answer', async () => {
+  const { owner, applicant, mail } = await createTestConversation(environment);
+  await deliverReply(mail, { html: `<body><p>Thursday works.</p><blockquote>${mail.parsed.html}</blockquote></body>` });
+  expect((await listThread(owner, applicant)).at(-1).body).toBe('Thursday works.');
+});

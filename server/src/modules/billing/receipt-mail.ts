@@ -53,11 +53,8 @@ export const sendReceiptMailTask = defineTask({
       {
         to,
         ...createMailText(receipt, event),
-        rows: [
-          { label: 'Receipt', value: receipt.number },
-          ...listReceiptDetailRows(receipt),
-          ...listReceiptAmountRows(receipt),
-        ],
+        rows: [{ label: 'Receipt', value: receipt.number }, ...listReceiptDetailRows(receipt)],
+        amountRows: listReceiptAmountRows(receipt),
         action: { label: 'View receipt', url: getAppUrl(context.settings, `/billing/receipts/${postingId}`) },
       },
       {

@@ -63,7 +63,7 @@ export const reconcilePostingTask = defineTask({
       return escalateToSupport(context, posting, {
         heading: `Unresolved charge of ${formatMoney(posting.total, posting.currency)}`,
         instructions:
-          'Look up the Posting id as an idempotency key at the processor, then follow "Unresolved payments" in docs/billing.md.',
+          'Search the processor for the Posting ID, which is the charge’s idempotency key. Then follow “Unresolved payments” in the billing documentation.',
       });
     }
     await runTransaction(context, async (transaction) => {

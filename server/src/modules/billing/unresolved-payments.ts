@@ -1,5 +1,6 @@
 // The retry policy that charges and refunds share.
 
+import { formatDateTime } from '@hirebell/contracts/dates';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
@@ -57,12 +58,15 @@ export async function escalateToSupport(
       to: transaction.settings.supportEmail,
       subject: `${heading}: Posting ${posting.id}`,
       heading,
-      paragraphs: ['The processor has not confirmed it, and its idempotency key is too old to replay.', instructions],
+      paragraphs: [
+        'The card processor still hasn’t confirmed it. Hirebell has stopped resending it, because the money could now move twice.',
+        instructions,
+      ],
       rows: [
-        { label: 'Posting id', value: posting.id },
-        { label: 'Customer id', value: posting.companyId },
+        { label: 'Posting ID', value: posting.id },
+        { label: 'Customer ID', value: posting.companyId },
         { label: 'Payment reference', value: posting.paymentRef ?? 'None' },
-        { label: 'Created', value: posting.createdAt.toISOString() },
+        { label: 'Checkout', value: `${formatDateTime(posting.createdAt, 'UTC')} UTC` },
       ],
     });
   });

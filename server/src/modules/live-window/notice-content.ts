@@ -55,7 +55,7 @@ export function createReminderNotice(
       paragraphs: [
         `Your ad expires ${endTime}, and then comes down from Hirebell and every board. Here’s what it has brought so far.`,
       ],
-      rows: listResultRows(results),
+      amountRows: listResultRows(results),
       action: { label: 'View job', url: getAppUrl(settings, `/jobs/${jobId}`) },
       footnote: 'Nothing renews by itself. You keep your applicants, and you can repost once the ad has ended.',
     },
@@ -81,7 +81,7 @@ export function createExpiredNotice(
         `It ended ${formatDateTime(expiresAt, timeZone)}. Your applicants, notes and messages stay in Hirebell.`,
         'Still hiring? Repost the same ad, and your old links and flyers will lead to it.',
       ],
-      rows: listResultRows(results),
+      amountRows: listResultRows(results),
       action: { label: 'Repost this job', url: getAppUrl(settings, `/jobs/${jobId}`) },
       footnote: 'Nothing renews by itself. You’ll see the price before you confirm a repost.',
     },

@@ -1,12 +1,11 @@
-import { lightColors } from '@hirebell/contracts/design-tokens';
 import { MAX_SEND_ATTEMPTS } from '@hirebell/contracts/messages';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
-import { renderTemplate } from '../../assets';
 import type { Context } from '../../context';
 import { prepareQuery } from '../../database/prepared-query';
 import { getErrorCode, getErrorMessage } from '../../errors';
+import { renderMailHtml } from '../../mail-html';
 import { defineTask, enqueueTasks } from '../../tasks/task';
 import { MAX_MAIL_ATTEMPTS } from '../notifications/mail';
 import { describeRefusal, failMessage } from './delivery-status';
@@ -86,7 +85,7 @@ function composeMail({ settings, clock }: Context, message: QueuedMessage, refer
     inReplyTo: references.at(-1),
     references,
     text: `${body}\n\n-- \n${footer}`,
-    html: renderTemplate('mail/message', { body, footer, colors: lightColors }),
+    html: renderMailHtml(settings, 'message', { subject, text: body, footer }),
   };
 }
 

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { lightColors } from '@hirebell/contracts/design-tokens';
+import { joinDayPeriod } from '@hirebell/contracts/dates';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
-import { renderTemplate } from '../../assets';
 import type { Context } from '../../context';
+import { renderMailHtml } from '../../mail-html';
 import { defineTask, enqueueTasks } from '../../tasks/task';
 
 /** About a day of retries with the default backoff. */
 export const MAX_MAIL_ATTEMPTS = 32;
+
+const rowsSchema = z.array(z.object({ label: z.string(), value: z.string(), isTotal: z.boolean().optional() }));
 
 const noticeMailSchema = z.object({
   to: z.string(),
@@ -17,8 +19,12 @@ const noticeMailSchema = z.object({
   subject: z.string(),
   heading: z.string(),
   paragraphs: z.array(z.string()),
+  /** Text that a user wrote, set apart from Hirebell's own. */
+  quotes: z.array(z.object({ title: z.string(), text: z.string() })).optional(),
   code: z.string().optional(),
-  rows: z.array(z.object({ label: z.string(), value: z.string() })).optional(),
+  rows: rowsSchema.optional(),
+  /** A second table, for long labels with short values. */
+  amountRows: rowsSchema.optional(),
   action: z.object({ label: z.string(), url: z.string() }).optional(),
   footnote: z.string().optional(),
 });
@@ -26,10 +32,24 @@ const noticeMailSchema = z.object({
 /** An email under Hirebell's own name. Every value is plain text. */
 export type NoticeMail = z.output<typeof noticeMailSchema>;
 
-function renderNoticeText({ heading, paragraphs, code, rows, action, footnote }: NoticeMail): string {
-  const rowText = rows?.map(({ label, value }) => `${label}: ${value}`).join('\n');
+function renderNoticeText({
+  heading,
+  paragraphs,
+  quotes = [],
+  code,
+  rows,
+  amountRows,
+  action,
+  footnote,
+}: NoticeMail): string {
+  const quoteTexts = quotes.map(({ title, text }) => `${title}\n${text}`);
+  const tableTexts = [rows, amountRows].map((table) =>
+    table?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+  );
   const actionText = action && `${action.label}: ${action.url}`;
-  return [heading, ...paragraphs, code, rowText, actionText, footnote].filter(Boolean).join('\n\n');
+  return [heading, ...paragraphs, ...quoteTexts, code, ...tableTexts, actionText, footnote]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 /** Sends over SMTP now. Call it from a task; other code uses enqueueNoticeMail(). */
@@ -44,7 +64,7 @@ export async function sendNoticeMail(
     replyTo: { name: '', address: mail.replyTo ?? settings.supportEmail },
     subject: mail.subject,
     text: renderNoticeText(mail),
-    html: renderTemplate('mail/notice', { ...mail, colors: lightColors }),
+    html: renderMailHtml(settings, 'notice', { ...mail, paragraphs: mail.paragraphs.map(joinDayPeriod) }),
     headers: { 'Auto-Submitted': 'auto-generated' },
     ...options,
   });

@@ -1,3 +1,4 @@
+import { JOB_STATUS_LABELS } from '@hirebell/contracts/jobs';
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { formatPayRange } from '@hirebell/contracts/money';
 import { SUPPORT_TOPIC_LABELS, type SupportRequest } from '@hirebell/contracts/support';
@@ -33,7 +34,11 @@ export async function enqueueSupportMails(
     replyTo: user.email,
     subject: `[${request.reference}] Listing help for ${company.name}`,
     heading: `${user.name} asked for help`,
-    paragraphs: job ? [request.body, `Attached ad: ${job.title}`, job.description] : [request.body],
+    paragraphs: ['Reply to this email to answer them.'],
+    quotes: [
+      { title: 'Their request', text: request.body },
+      ...(job ? [{ title: `Their ad: ${job.title}`, text: job.description }] : []),
+    ],
     rows: createRows({
       Reference: request.reference,
       Topic: topicLabel,
@@ -42,7 +47,7 @@ export async function enqueueSupportMails(
       Company: company.name,
       'Company ID': company.id,
       'Job ID': job?.id,
-      Status: job && getEffectiveStatus(job, clock.now()),
+      Status: job && JOB_STATUS_LABELS[getEffectiveStatus(job, clock.now())],
       Location: job?.location,
       Pay: job && formatPayRange(job),
     }),
