@@ -116,9 +116,9 @@ export function createListFilters(jobId: string, userId: string, criteria: Appli
   if (sourceBoardId) filters.push(createFacetFilter(jobId, 'source', sourceBoardId));
   if (minRating) filters.push(createRatingFilter(jobId, minRating));
   if (hasCoverLetter !== undefined) filters.push({ condition: sql`hasCoverLetter = ${hasCoverLetter}` });
-  const readsRows = filters.length < 2;
   if (unread !== undefined) filters.push(createUnreadFilter(jobId, userId, unread));
   if (search) {
+    const readsRows = filters.length < 2;
     const words = [...new Set(splitSearchWords(search))];
     if (words.length === 0) filters.push({ condition: sql`FALSE` });
     filters.push(...words.map((word, index) => createWordFilter(jobId, word, readsRows, index < MAX_PROBED_WORDS)));
