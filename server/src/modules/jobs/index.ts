@@ -9,11 +9,12 @@ import {
 } from '@hirebell/contracts/jobs';
 
 import { getMember } from '../../http/access';
+import { sendSerializedJson } from '../../http/response-serializer';
 import type { ServerModule } from '../../server-module';
 import { deleteDraft, saveDraft } from './drafts';
 import { editJobText } from './edit-job-text';
 import { countJobsByTab, reconcileJobCounts } from './job-counts';
-import { getJob, listJobs } from './job-queries';
+import { getJob, getJobPageJson } from './job-queries';
 import { requestPublication } from './publish-request';
 
 export const jobsModule: ServerModule = {
@@ -26,7 +27,10 @@ export const jobsModule: ServerModule = {
     app.get(
       '/jobs',
       { config, schema: { querystring: jobListQuerySchema, response: { 200: jobPageSchema } } },
-      (request) => listJobs(context, getMember(request), request.query),
+      async (request, reply) => {
+        sendSerializedJson(reply, await getJobPageJson(context, getMember(request), request.query));
+        return reply;
+      },
     );
 
     app.get('/jobs/counts', { config, schema: { response: { 200: jobCountsSchema } } }, (request) =>

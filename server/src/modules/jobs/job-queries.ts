@@ -1,5 +1,5 @@
-import { idSchema, type Page } from '@hirebell/contracts/common';
-import type { Job, JobListQuery, JobSummary, JobTab } from '@hirebell/contracts/jobs';
+import { idSchema } from '@hirebell/contracts/common';
+import type { Job, JobListQuery, JobTab } from '@hirebell/contracts/jobs';
 import { isEndedStatus } from '@hirebell/contracts/live-window';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
@@ -14,6 +14,7 @@ import { getJobPageUrl, getShortUrl } from '../../urls';
 import { listDistributions } from '../boards/distribution-queries';
 import { createOverdueJobSource } from './job-counts';
 import { JOB_SUMMARY_JSON, parseJobFields, parseJobSummary, type JobSummaryValues } from './job-rows';
+import { serializeJobSummary } from './job-summary-cache';
 
 const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
 const FIRST_PAGE_SORT_KEY: z.output<typeof sortKeySchema> = [new Date('9999-01-01'), ''];
@@ -59,11 +60,12 @@ const selectClosedJobPage = prepareJobPageQuery(
     ) AS page STRAIGHT_JOIN jobs FORCE INDEX (PRIMARY) ON id = pageId ${createUnreadJoin(userId)} WHERE ${pageClause}`,
 );
 
-export async function listJobs(
+/** Returns the JSON text of a Page<JobSummary>. */
+export async function getJobPageJson(
   context: Context,
   { companyId, userId }: MemberActor,
   { tab, cursor, limit }: JobListQuery,
-): Promise<Page<JobSummary>> {
+): Promise<string> {
   const now = context.clock.now();
   const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
   const rows = await (tab === 'closed' ? selectClosedJobPage : selectOpenJobPage)(context.database, {
@@ -75,12 +77,13 @@ export async function listJobs(
     beforeId,
     rowLimit: limit + 1,
   });
-  return createPage(
+  const { items, nextCursor } = createPage(
     rows,
     limit,
     (row) => [new Date(row.listedTimeMs), parseJobSummary(row.summaryJson, now).id],
-    (row) => parseJobSummary(row.summaryJson, now),
+    (row) => serializeJobSummary(row.summaryJson, now),
   );
+  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 const selectJob = prepareQuery(
