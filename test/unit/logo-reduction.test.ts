@@ -1,4 +1,5 @@
 import { reduceInterlacedPng } from '@hirebell/server/modules/companies/logo-reduction/interlaced-png';
+import { ScanWriter } from '@hirebell/server/modules/companies/logo-reduction/jpeg-bits';
 import { reduceProgressiveJpeg } from '@hirebell/server/modules/companies/logo-reduction/progressive-jpeg';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -33,10 +34,34 @@ test.each([
   expect((await decodePixels(reduced)).equals(await decodePixels(original))).toBe(true);
 });
 
-test('a progressive JPEG that ends in its first scan is refused', async () => {
+// sharp cannot write restart markers.
+test('a restart marker in a progressive JPEG resets the prediction', async () => {
+  const encodeSegment = (marker, ...data) => [0xff, marker, 0, data.length + 2, ...data];
+  function encodeBlock(coefficient) {
+    const writer = new ScanWriter(1);
+    writer.writeBlock(coefficient);
+    return [...writer.finishScan()];
+  }
+  const twoGrayBlocks = [
+    [0xff, 0xd8],
+    encodeSegment(0xdb, 0, ...Array(64).fill(8)),
+    encodeSegment(0xc2, 8, 0, 8, 0, 16, 1, 1, 0x11, 0),
+    encodeSegment(0xc4, ...ScanWriter.HUFFMAN_TABLES),
+    encodeSegment(0xdd, 0, 1),
+    encodeSegment(0xda, 1, 1, 0, 0, 0, 0),
+    [...encodeBlock(50), 0xff, 0xd0, ...encodeBlock(-30), 0xff, 0xd9],
+  ];
+  const pixels = await decodePixels(await reduceProgressiveJpeg(Buffer.from(twoGrayBlocks.flat())));
+  expect([pixels[0], pixels[8 * 4]]).toEqual([128 + 50, 128 - 30]);
+});
+
+test('a progressive JPEG that ends in its first scan, or has an oversized frame, is refused', async () => {
   const original = await createMosaic(16).jpeg({ progressive: true }).toBuffer();
   const scanOffset = original.indexOf(Buffer.of(0xff, 0xda));
   await expect(reduceProgressiveJpeg(original.subarray(0, scanOffset + 40))).rejects.toThrow();
+
+  original.writeUInt32BE(0xffffffff, original.indexOf(Buffer.of(0xff, 0xc2)) + 5);
+  await expect(reduceProgressiveJpeg(original)).rejects.toThrow('more than 4000000 blocks');
 });
 
 test.each([

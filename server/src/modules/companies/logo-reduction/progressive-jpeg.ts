@@ -15,6 +15,8 @@ const MARKERS = {
 const COPIED_MARKERS = [0xdb, 0xe0, 0xe1, 0xe2, 0xee];
 const BLOCK_SIZE = 8;
 const MAX_SEGMENT_COUNT = 1000;
+/** Above the four components of the largest logo. A crafted file can show this parser another frame than libjpeg. */
+const MAX_BLOCK_COUNT = 4_000_000;
 const UNITS_PER_TURN = 20_000;
 
 interface Component {
@@ -37,12 +39,14 @@ function parseFrame(header: Buffer) {
   const heightInUnits =
     header.readUInt16BE(1) / BLOCK_SIZE / Math.max(...samplings.map(({ unitHeight }) => unitHeight));
   const unitCount = Math.ceil(widthInUnits) * Math.ceil(heightInUnits);
+  const blockCount = unitCount * samplings.reduce((sum, { unitWidth, unitHeight }) => sum + unitWidth * unitHeight, 0);
+  if (!(blockCount <= MAX_BLOCK_COUNT)) throw new Error(`The JPEG frame has more than ${MAX_BLOCK_COUNT} blocks`);
   const components = samplings.map((sampling): Component => ({
     ...sampling,
     coefficients: new Int16Array(unitCount * sampling.unitWidth * sampling.unitHeight),
     prediction: 0,
   }));
-  return { header, widthInUnits, heightInUnits, components };
+  return { header, widthInUnits, heightInUnits, blockCount, components };
 }
 
 type Frame = ReturnType<typeof parseFrame>;
@@ -145,7 +149,7 @@ function encodeSegment(marker: number, data: Buffer): Buffer {
 
 async function encodeSequentialJpeg(frame: Frame, copiedSegments: Buffer[]): Promise<Buffer> {
   const { components } = frame;
-  const writer = new ScanWriter(components.reduce((sum, { coefficients }) => sum + coefficients.length, 0));
+  const writer = new ScanWriter(frame.blockCount);
   await visitBlocks(frame, components, (component, blockIndex) => {
     const coefficient = component.coefficients[blockIndex] ?? 0;
     writer.writeBlock(coefficient - component.prediction);
