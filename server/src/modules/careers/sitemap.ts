@@ -1,4 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import { renderTemplate } from '../../assets';
@@ -40,12 +42,12 @@ async function renderSitemap(context: Context, pageNumber: number): Promise<stri
   });
 }
 
-/** Returns an index of the sitemap's pages, or the only page. */
-async function renderSitemapRoot(context: Context): Promise<string> {
+/** Returns undefined when the sitemap has only one page. */
+async function renderSitemapIndex(context: Context): Promise<string | undefined> {
   const { jobCount } = await selectLiveJobs(context)
     .select(({ fn }) => fn.countAll<number>().as('jobCount'))
     .executeTakeFirstOrThrow();
-  if (jobCount <= JOBS_PER_SITEMAP) return renderSitemap(context, 1);
+  if (jobCount <= JOBS_PER_SITEMAP) return undefined;
   const urls = Array.from(
     { length: Math.ceil(jobCount / JOBS_PER_SITEMAP) },
     (_value, index) => `${context.settings.publicUrl}/sitemap.xml?page=${index + 1}`,
@@ -61,9 +63,16 @@ function renderRobotsFile({ settings }: Context): string {
 export function registerSitemapRoutes(app: HttpApp, context: Context): void {
   const config = { access: 'public' } as const;
   const querystring = z.object({ page: z.coerce.number().int().min(1).max(50_000).optional() });
+  // The index only says how many pages there are, and counting them reads an index entry of every live job.
+  const indexCache = new LRUCache<'index', string>({
+    max: 1,
+    ttl: millisecondsInMinute,
+    fetchMethod: () => renderSitemapIndex(context),
+  });
 
   app.get('/sitemap.xml', { config, schema: { querystring } }, async ({ query: { page } }, reply) => {
-    const xml = await (page ? renderSitemap(context, page) : renderSitemapRoot(context));
+    const indexXml = page ? undefined : await indexCache.fetch('index');
+    const xml = indexXml ?? (await renderSitemap(context, page ?? 1));
     return new CompressibleBody('application/xml', xml).sendContent(reply);
   });
   app.get('/robots.txt', { config }, () => renderRobotsFile(context));
