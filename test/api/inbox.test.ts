@@ -59,20 +59,16 @@ test('search matches names and job titles as people type them, across pages with
   }
 });
 
-test('search follows a new name and a new title, and finds a conversation that has no copy of them', async () => {
-  const { owner, job, applicant } = await createTestConversation(environment);
+test('search follows a new name and a new title, whether the conversation is unread or read', async () => {
+  const { owner, job, applicant, mail } = await createTestConversation(environment);
+  await replyToMail(environment, mail, { text: 'Yes.' });
   await createTestApplicant(environment, job, { name: 'Samantha Cruz', email: applicant.email });
   await owner.api.patch(`/jobs/${job.id}`, { title: 'Pastry Chef' });
   const listResults = () =>
     Promise.all(['cruz', 'pastry', 'rivera', 'barista'].map((search) => listInboxNames(owner, { search })));
   const expectedResults = [['Samantha Cruz'], ['Samantha Cruz'], [], []];
   expect(await listResults()).toEqual(expectedResults);
-
-  await environment.server.context.database
-    .updateTable('conversations')
-    .set({ applicantName: null, jobTitle: null })
-    .where('applicantId', '=', applicant.id)
-    .execute();
+  await owner.api.put(`/applicants/${applicant.id}/messages/read`, { position: 2 });
   expect(await listResults()).toEqual(expectedResults);
 });
 

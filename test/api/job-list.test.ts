@@ -69,14 +69,6 @@ test('the tabs and their counts change at expiresAt, and stay the same once the 
   environment.clock.resumeTime();
 });
 
-test('the scheduled job corrects counts that another release did not maintain', async () => {
-  const owner = await createTestCompany(environment, { card: null });
-  const [draft] = [await createTestDraft(owner), await createTestDraft(owner)];
-  await environment.server.context.database.deleteFrom('jobs').where('id', '=', draft.id).execute();
-  await environment.server.runScheduledJobs();
-  expect(await owner.api.get('/jobs/counts')).toEqual({ active: 0, drafts: 1, closed: 0 });
-});
-
 test('the unread total is exact before and after a rollup, and ends with the membership', async () => {
   const owner = await createTestCompany(environment, { card: null });
   const member = await createTestMember(environment, owner);

@@ -1,4 +1,4 @@
-// Indexes and counters that bound the rows a read visits. Release 1.0.0 still runs on this schema without filling them.
+// Indexes and counters that bound the rows a read visits.
 
 import { ID, TABLE_OPTIONS } from './ddl';
 
@@ -45,8 +45,8 @@ export const readIndexMigrations = {
     FROM conversations JOIN applicants ON applicants.id = applicantId GROUP BY applicants.jobId, stage`,
 
   '1140_add_conversation_search_columns': `ALTER TABLE conversations
-    ADD COLUMN applicantName VARCHAR(120) NULL,
-    ADD COLUMN jobTitle VARCHAR(100) NULL,
+    ADD COLUMN applicantName VARCHAR(120) NOT NULL,
+    ADD COLUMN jobTitle VARCHAR(100) NOT NULL,
     DROP KEY byActivity,
     ADD KEY byActivity (companyId, lastMessageAt, applicantId, jobId, lastPosition, applicantName, jobTitle),
     ADD KEY byJob (jobId)`,
@@ -54,6 +54,16 @@ export const readIndexMigrations = {
   '1141_fill_conversation_search_columns': `UPDATE conversations
     JOIN applicants ON applicants.id = applicantId JOIN jobs ON jobs.id = conversations.jobId
     SET applicantName = applicants.name, jobTitle = jobs.title`,
+
+  '1142_add_unread_conversation_search_columns': `ALTER TABLE unread_conversations
+    ADD COLUMN applicantName VARCHAR(120) NOT NULL,
+    ADD COLUMN jobTitle VARCHAR(100) NOT NULL,
+    DROP KEY byActivity,
+    ADD KEY byActivity (userId, lastMessageAt, applicantId, jobId, unreadCount, applicantName, jobTitle)`,
+
+  '1143_fill_unread_conversation_search_columns': `UPDATE unread_conversations AS unread
+    JOIN conversations USING (applicantId)
+    SET unread.applicantName = conversations.applicantName, unread.jobTitle = conversations.jobTitle`,
 
   '1150_add_search_term_date': `ALTER TABLE applicant_search_terms
     ADD COLUMN appliedAt DATETIME(3) NOT NULL DEFAULT '1970-01-01'`,
@@ -63,5 +73,5 @@ export const readIndexMigrations = {
     terms.appliedAt)`,
 
   '1152_order_search_terms_by_date': `ALTER TABLE applicant_search_terms
-    DROP PRIMARY KEY, ADD PRIMARY KEY (jobId, term, appliedAt, applicantId)`,
+    ALTER COLUMN appliedAt DROP DEFAULT, DROP PRIMARY KEY, ADD PRIMARY KEY (jobId, term, appliedAt, applicantId)`,
 };

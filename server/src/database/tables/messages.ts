@@ -14,9 +14,9 @@ export interface MessageTables {
     subject: string;
     lastPosition: number;
     lastMessageAt: Date;
-    /** Copies for the Inbox search, guarded by the job's row lock. Null in a row that release 1.0.0 inserted. */
-    applicantName: string | null;
-    jobTitle: string | null;
+    /** Copies for the Inbox search, guarded by the job's row lock. */
+    applicantName: string;
+    jobTitle: string;
   };
   messages: {
     applicantId: string;
@@ -47,5 +47,7 @@ export interface MessageTables {
     unreadCount: number;
     jobId: string;
     lastMessageAt: Date;
+    applicantName: string;
+    jobTitle: string;
   };
 }

@@ -8,9 +8,6 @@ const UNSPACED_CHARACTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hang
 // A word longer than applicant_search_terms.term is split, in a record and in a query alike.
 const WORDS = /[\p{L}\p{M}]{1,32}|\p{N}{1,32}/gu;
 
-/** The `appliedAt` of a term that release 1.0.0 inserted during a rolling deployment. */
-export const UNKNOWN_APPLIED_AT = new Date(0);
-
 export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text).normalize('NFC').replace(UNSPACED_CHARACTERS, ' $& ').match(WORDS) ?? [];
 }
@@ -57,7 +54,7 @@ export async function deleteSearchTerms(
     .deleteFrom('applicant_search_terms')
     .where('jobId', '=', jobId)
     .where('term', 'in', parseSearchText(searchText))
-    .where('appliedAt', 'in', [appliedAt, UNKNOWN_APPLIED_AT])
+    .where('appliedAt', '=', appliedAt)
     .where('applicantId', '=', id)
     .execute();
 }

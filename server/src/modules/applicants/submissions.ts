@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { parseJsonColumn, serializeJsonColumn } from '../../database/columns';
 import type { SubmissionColumns } from '../../database/tables/applicants';
 import type { StoredDocument } from '../../database/stored-document';
+import { updateSearchCopies } from '../../search/conversation-copies';
 import { describeDocument, hashDocument } from '../documents/documents';
 import { createSearchText, deleteSearchTerms, insertSearchTerms } from './search-terms';
 
@@ -105,12 +106,7 @@ export async function mergeSubmission(
     .insertInto('earlier_submissions')
     .values({ ...serializeSubmission(currentRecord), applicantId: row.id })
     .execute();
-  if (record.name !== row.name)
-    await database
-      .updateTable('conversations')
-      .set({ applicantName: record.name })
-      .where('applicantId', '=', row.id)
-      .execute();
+  if (record.name !== row.name) await updateSearchCopies(transaction, 'applicantName', row.id, record.name);
   if (searchText !== row.searchText) {
     await deleteSearchTerms(database, row);
     await insertSearchTerms(database, [{ ...row, searchText }]);

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { createIdListSource, type RowSource } from './list-filters';
-import { UNKNOWN_APPLIED_AT } from './search-terms';
 
 const ENTRIES_PER_PROBE = 50;
 const MAX_PROBE_COUNT = 6;
@@ -22,12 +21,10 @@ export async function findTermSources(
   const otherIds: string[] = [];
   let lastTerm = '';
   while (sources.length < MAX_PROBE_COUNT) {
-    const { rows } = await sql<{ term: string; applicantId: string; isUndated: 0 | 1 }>`
-      SELECT term, applicantId, appliedAt = ${UNKNOWN_APPLIED_AT} AS isUndated
-      FROM applicant_search_terms FORCE INDEX (PRIMARY)
+    const { rows } = await sql<{ term: string; applicantId: string }>`
+      SELECT term, applicantId FROM applicant_search_terms FORCE INDEX (PRIMARY)
       WHERE jobId = ${jobId} AND term LIKE ${`${word}%`} AND term > ${lastTerm}
-      ORDER BY term, appliedAt LIMIT ${ENTRIES_PER_PROBE}`.execute(database);
-    if (rows.some(({ isUndated }) => isUndated)) return undefined;
+      ORDER BY term LIMIT ${ENTRIES_PER_PROBE}`.execute(database);
 
     const frequentTerm = rows[ENTRIES_PER_PROBE - 1]?.term;
     otherIds.push(...rows.filter(({ term }) => term !== frequentTerm).map(({ applicantId }) => applicantId));

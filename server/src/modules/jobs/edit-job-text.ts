@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { parseInput } from '../../http/http-error';
+import { updateSearchCopies } from '../../search/conversation-copies';
 import { indexJob } from '../../search/job-index';
 import { reviseDistributions } from '../boards/distributions';
 import { recordJobEvent } from './job-events';
@@ -32,12 +33,7 @@ export function editJobText(
       .set({ title, description, version: job.version + 1, updatedAt: now })
       .where('id', '=', jobId)
       .execute();
-    if (title !== job.title)
-      await transaction.database
-        .updateTable('conversations')
-        .set({ jobTitle: title })
-        .where('jobId', '=', jobId)
-        .execute();
+    if (title !== job.title) await updateSearchCopies(transaction, 'jobTitle', jobId, title);
     if (getEffectiveStatus(job, now) === 'live') {
       await reviseDistributions(transaction, jobId);
       await indexJob(transaction, jobId);

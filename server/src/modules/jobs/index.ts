@@ -13,13 +13,11 @@ import { sendSerializedJson } from '../../http/response-serializer';
 import type { ServerModule } from '../../server-module';
 import { deleteDraft, saveDraft } from './drafts';
 import { editJobText } from './edit-job-text';
-import { countJobsByTab, reconcileJobCounts } from './job-counts';
+import { countJobsByTab } from './job-counts';
 import { getJob, getJobPageJson } from './job-queries';
 import { requestPublication } from './publish-request';
 
 export const jobsModule: ServerModule = {
-  scheduledJobs: [{ name: 'jobs.reconcile_job_counts', cronPattern: '40 * * * *', run: reconcileJobCounts }],
-
   registerRoutes(app, context) {
     const config = { access: 'member' } as const;
     const jobRouteSchema = { params: idParamsSchema, response: { 200: jobSchema } };

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/prepared-query';
-import { runTransaction } from '../../database/transaction';
 
 /** A FROM clause for the jobs that are past `expiresAt`, but that the expiry job has not yet moved to Closed. */
 export function createOverdueJobSource(companyId: string, now: Date) {
@@ -37,21 +36,6 @@ export async function refreshJobCounts({ database }: Context, companyId: string)
 
   const counts = await selectActualCounts(database).where('companyId', '=', companyId).executeTakeFirstOrThrow();
   await database.updateTable('job_counts').set(counts).where('companyId', '=', companyId).execute();
-}
-
-/** Corrects the counts after writes by a release that does not maintain them, as during a rolling deployment. */
-export async function reconcileJobCounts(context: Context): Promise<void> {
-  const actualCounts = selectActualCounts(context.database).select('companyId').groupBy('companyId');
-  const { rows } = await sql<{ companyId: string }>`
-    SELECT actual.companyId FROM ${actualCounts} AS actual
-    LEFT JOIN job_counts USING (companyId, draftCount, activeCount, closedCount)
-    WHERE job_counts.companyId IS NULL
-    UNION SELECT companyId FROM job_counts
-    WHERE draftCount > 0 AND NOT EXISTS (SELECT 1 FROM jobs WHERE jobs.companyId = job_counts.companyId)`.execute(
-    context.database,
-  );
-  for (const { companyId } of rows)
-    await runTransaction(context, (transaction) => refreshJobCounts(transaction, companyId));
 }
 
 const selectJobCounts = prepareQuery((database, { companyId, now }: { companyId: string; now: Date }) =>

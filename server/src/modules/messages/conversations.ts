@@ -61,7 +61,7 @@ export async function incrementUnreadCounts(
   if (userIds.length === 0) return;
   const conversation = await database
     .selectFrom('conversations')
-    .select(['jobId', 'lastMessageAt'])
+    .select(['jobId', 'lastMessageAt', 'applicantName', 'jobTitle'])
     .where('applicantId', '=', applicantId)
     .executeTakeFirstOrThrow();
   await database

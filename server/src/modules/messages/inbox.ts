@@ -31,7 +31,7 @@ type InboxRow = Omit<ConversationSummary, 'lastMessage'> &
   };
 
 // STRAIGHT_JOIN keeps `sortTable` first, so that the scan follows its byActivity index and ends at the limit.
-// A search tests the conversation's copies first, so that only matches and rows without copies are joined.
+// A search tests the copies of the name and title in that index, so that only matches are joined.
 function prepareSectionQuery(
   sortTable: 'unread' | 'conversations',
   createSource: (userId: string) => RawBuilder<unknown>,
@@ -39,24 +39,22 @@ function prepareSectionQuery(
 ) {
   const sortTime = sql.ref(`${sortTable}.lastMessageAt`);
   const sortId = sql.ref(`${sortTable}.applicantId`);
+  const nameCopy = sql.ref(`${sortTable}.applicantName`);
+  const titleCopy = sql.ref(`${sortTable}.jobTitle`);
   return prepareQuery(
     (database, { companyId, userId, pattern, beforeTime, beforeId, rowLimit }: SectionParameters) => ({
       compile: () =>
         sql<InboxRow>`
-          SELECT STRAIGHT_JOIN conversations.applicantId, applicants.name AS applicantName, conversations.jobId,
-            jobs.title AS jobTitle, COALESCE(unread.unreadCount, 0) AS unreadCount, messages.position,
+          SELECT STRAIGHT_JOIN conversations.applicantId, conversations.applicantName, conversations.jobId,
+            conversations.jobTitle, COALESCE(unread.unreadCount, 0) AS unreadCount, messages.position,
             messages.direction, LEFT(messages.body, ${PREVIEW_LENGTH}) AS body, messages.status, messages.isAutoReply,
             messages.attachments IS NOT NULL AS hasAttachments, messages.createdAt
           FROM ${createSource(userId)}
-          JOIN jobs ON jobs.id = conversations.jobId
-          JOIN applicants ON applicants.jobId = conversations.jobId AND applicants.id = conversations.applicantId
           JOIN messages ON messages.applicantId = conversations.applicantId
             AND messages.position = conversations.lastPosition
           WHERE conversations.companyId = ${companyId} AND ${condition}
             AND (${sortTime} < ${beforeTime} OR (${sortTime} = ${beforeTime} AND ${sortId} < ${beforeId}))
-            AND (${pattern} IS NULL OR conversations.applicantName IS NULL
-              OR conversations.applicantName LIKE ${pattern} OR conversations.jobTitle LIKE ${pattern})
-            AND (${pattern} IS NULL OR applicants.name LIKE ${pattern} OR jobs.title LIKE ${pattern})
+            AND (${pattern} IS NULL OR ${nameCopy} LIKE ${pattern} OR ${titleCopy} LIKE ${pattern})
           ORDER BY ${sortTime} DESC, ${sortId} DESC
           LIMIT ${rowLimit}`.compile(database),
     }),
