@@ -142,8 +142,8 @@ test('a large interlaced PNG keeps its color and shape, and a GIF has a lower pi
     [255, 255, 255],
   ]);
 
-  const gif = await createTestImage({ width: 2000, height: 1501 }).gif({ effort: 1, dither: 0 }).toBuffer();
-  expect((await uploadTestLogo(owner, gif)).body.error.message).toContain('limit of 3000000 pixels');
+  const gif = await createTestImage({ width: 2000, height: 2101 }).gif({ effort: 1, dither: 0 }).toBuffer();
+  expect((await uploadTestLogo(owner, gif)).body.error.message).toContain('limit of 4200000 pixels');
 });
 
 test('an unreadable logo is refused, and the previous one stays', async () => {
