@@ -1,8 +1,10 @@
 import { request as createRequest } from 'node:http';
 
+import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { createTestCompany, createTestEmail, publishTestJob } from '../support/factories';
+import { createTestImage, uploadTestLogo } from '../support/logo-factories';
 import { submitApplyForm } from '../support/public-pages';
 import { startTestEnvironment } from '../support/test-environment';
 import { waitUntil } from '../support/wait';
@@ -13,6 +15,11 @@ const environment = await startTestEnvironment({ dependencies: { boardCatalog: n
 const owner = await createTestCompany(environment);
 const job = await publishTestJob(owner);
 afterAll(() => environment.stop());
+
+function submitLargeResume() {
+  const resume = new File([LARGE_CONTENT], 'cv.txt');
+  return submitApplyForm(job.publicUrl, { name: 'Sam', email: createTestEmail(), resume });
+}
 
 test.each([
   [
@@ -34,13 +41,23 @@ test.each([
     request.on('error', () => undefined).write(prefix + LARGE_CONTENT);
     await waitUntil(() => countOpenFiles() === 1);
 
-    const fields = { name: 'Sam', email: createTestEmail(), resume: new File([LARGE_CONTENT], 'cv.txt') };
-    expect((await submitApplyForm(job.publicUrl, fields)).status).toBe(303);
+    expect((await submitLargeResume()).status).toBe(303);
     request.destroy();
     await waitUntil(() => countOpenFiles() === 0);
     expect(openTemporaryFile).toHaveBeenCalledTimes(2);
   },
 );
+
+test('a large résumé is stored while a large logo is being converted', async () => {
+  const logo = await createTestImage({ width: 512, height: 512 }).png({ compressionLevel: 0 }).toBuffer();
+  let formResponse;
+  vi.spyOn(sharp.prototype, 'metadata').mockImplementationOnce(async () => {
+    formResponse = await submitLargeResume();
+    return sharp(logo).metadata();
+  });
+  expect((await uploadTestLogo(owner, logo)).status).toBe(200);
+  expect(formResponse.status).toBe(303);
+});
 
 test('a form whose fields exceed 256 KB together answers 400', async () => {
   const text = 'x'.repeat(100_000);

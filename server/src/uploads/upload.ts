@@ -10,6 +10,8 @@ const MAX_TOTAL_BUFFERED_BYTES = 8 * 1024 * 1024;
 const CHUNK_OVERHEAD_BYTES = 512;
 const READ_CHUNK_BYTES = 64 * 1024;
 
+type ContentOperation<Result> = (content: Buffer) => Result | Promise<Result>;
+
 const loadExclusively = createMutex();
 let totalBufferedBytes = 0;
 
@@ -62,22 +64,28 @@ export class Upload {
   }
 
   /**
-   * Calls `operation` with the whole content. The process loads one temporary file at a time, and frees it without
-   * waiting for garbage collection, so `operation` must neither keep `content` nor call useContent().
+   * loadContent(), for one temporary file of the process at a time. Every other upload waits meanwhile, so
+   * `operation` must be short and must not call useContent().
    */
-  async useContent<Result>(operation: (content: Buffer) => Result | Promise<Result>): Promise<Result> {
+  useContent<Result>(operation: ContentOperation<Result>): Promise<Result> {
+    return this.file ? loadExclusively(() => this.loadContent(operation)) : this.loadContent(operation);
+  }
+
+  /**
+   * Calls `operation` with the whole content, and then frees it without waiting for garbage collection, so
+   * `operation` must not keep `content`. The caller limits the number of concurrent calls.
+   */
+  async loadContent<Result>(operation: ContentOperation<Result>): Promise<Result> {
     this.assertWritten();
     const { file, length } = this;
     if (!file) return operation(Buffer.concat(this.chunks));
 
-    return loadExclusively(async () => {
-      const memory = new ArrayBuffer(length, { maxByteLength: length });
-      try {
-        return await operation(await fillBuffer(file, Buffer.from(memory, 0, length), 0));
-      } finally {
-        memory.resize(0);
-      }
-    });
+    const memory = new ArrayBuffer(length, { maxByteLength: length });
+    try {
+      return await operation(await fillBuffer(file, Buffer.from(memory, 0, length), 0));
+    } finally {
+      memory.resize(0);
+    }
   }
 
   async dispose(): Promise<void> {

@@ -86,5 +86,5 @@ async function convertContent(content: Buffer): Promise<Buffer> {
 
 /** Returns a square PNG without metadata. One conversion at a time bounds the memory. */
 export function convertLogo(upload: Upload): Promise<Buffer> {
-  return convertExclusively(() => upload.useContent(convertContent));
+  return convertExclusively(() => upload.loadContent(convertContent));
 }
