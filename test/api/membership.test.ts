@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { runTransaction } from '@hirebell/server/database/transaction';
+import { lockActiveMemberIds } from '@hirebell/server/modules/notifications/recipients';
 import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 
@@ -8,7 +10,7 @@ import { createTestCompany, createTestDraft, createTestUser, publishTestJob } fr
 import { createTestInvite, createTestMember } from '../support/team-factories';
 import { listTablesContaining } from '../support/table-scan';
 import { startTestEnvironment } from '../support/test-environment';
-import { waitForIdleTasks, waitForMail } from '../support/wait';
+import { waitForIdleTasks, waitForMail, waitUntil } from '../support/wait';
 
 const RACE_ROUND_COUNT = 4;
 
@@ -92,6 +94,22 @@ test('removal ends access, queued pushes and unread rows at once, and keeps the 
   await waitForIdleTasks(environment);
   const pushes = environment.pushService.sentPushes.filter(({ payload }) => payload.applicantId === applicant.id);
   expect(pushes.map(({ userId }) => userId)).toEqual([owner.user.id]);
+});
+
+test('a removal that waits for an application does not hold the user row that the application locks next', async () => {
+  const { owner, member } = await createTeam();
+  const { removal } = await runTransaction(environment.server.context, async (transaction) => {
+    await lockActiveMemberIds(transaction, owner.company.id);
+    const pendingRemoval = owner.api.delete(`/members/${member.user.id}`);
+    const blockedQueries = sql`
+      SELECT 1 FROM information_schema.processlist
+      WHERE db = DATABASE() AND info REGEXP '^[[:space:]]*(SELECT userId FROM |update .)memberships'`;
+    await waitUntil(async () => (await blockedQueries.execute(transaction.database)).rows.length > 0);
+    const userLock = sql`SELECT 1 FROM users WHERE id = ${member.user.id} FOR UPDATE SKIP LOCKED`;
+    expect((await userLock.execute(transaction.database)).rows).toHaveLength(1);
+    return { removal: pendingRemoval };
+  });
+  await removal;
 });
 
 test('the owner cannot leave or be removed, and another company cannot remove a member', async () => {

@@ -1,4 +1,4 @@
-// Every change of a membership locks the company's row and then the user's row, and reads the role after both.
+// Every change of a membership locks the company, its memberships and then the user, and reads the role after them.
 
 import type { Context } from '../../context';
 import { lockCompanyRow, lockOwnedCompany } from '../../database/tenant-rows';
@@ -6,6 +6,7 @@ import { runTransaction } from '../../database/transaction';
 import { findActiveMembership } from '../../database/user-rows';
 import { createNotFoundError, HttpError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
+import { lockActiveMemberIds } from '../notifications/recipients';
 
 export function createMembershipConflictError(userId: string, companyId: string): HttpError {
   return new HttpError(409, 'already_in_company', `userId ${userId} is an active member of companyId ${companyId}`);
@@ -16,6 +17,10 @@ export function createOwnerConflictError(userId: string): HttpError {
 }
 
 async function lockUser(transaction: Context, userId: string) {
+  // A writer of unread rows locks the memberships, and then the users through a foreign key. The opposite order deadlocks.
+  const unlockedMembership = await findActiveMembership(transaction, userId);
+  if (unlockedMembership) await lockActiveMemberIds(transaction, unlockedMembership.companyId, 'exclusive');
+
   const user = await transaction.database
     .selectFrom('users')
     .select(['name', 'email'])

@@ -6,10 +6,14 @@ import { enqueueNoticeMail, type NoticeMail } from './mail';
 import { enqueuePushes } from './push';
 
 /** The shared lock makes a concurrent removal wait, so that it also deletes the unread rows inserted next. */
-export async function lockActiveMemberIds({ database }: Context, companyId: string): Promise<string[]> {
+export async function lockActiveMemberIds(
+  { database }: Context,
+  companyId: string,
+  mode: 'shared' | 'exclusive' = 'shared',
+): Promise<string[]> {
   const { rows } = await sql<{ userId: string }>`
     SELECT userId FROM memberships WHERE companyId = ${companyId} AND status = 'active'
-    LOCK IN SHARE MODE`.execute(database);
+    ${sql.raw(mode === 'shared' ? 'LOCK IN SHARE MODE' : 'FOR UPDATE')}`.execute(database);
   return rows.map((row) => row.userId);
 }
 
