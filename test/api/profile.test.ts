@@ -48,6 +48,19 @@ describe('PUT /me/password', () => {
     expect((await waitForMail(environment, email, /password was changed/)).text).not.toContain(newPassword);
   });
 
+  test('a user can change it 10 times an hour, which also limits the emails', async () => {
+    const { api, password } = await createTestUser(environment);
+    const statuses = [];
+    for (let index = 0; index < 11; index += 1) {
+      const passwords = {
+        currentPassword: password + '!'.repeat(index),
+        newPassword: password + '!'.repeat(index + 1),
+      };
+      statuses.push((await api.sendRequest('PUT', '/me/password', passwords)).status);
+    }
+    expect(statuses).toEqual([...Array(10).fill(204), 429]);
+  });
+
   test('an incorrect current password is a field error that changes nothing', async () => {
     const { api, email, password } = await createTestUser(environment);
     expect(await api.sendRequest('PUT', '/me/password', { currentPassword: 'incorrect', newPassword })).toMatchObject({

@@ -85,3 +85,10 @@ test('body holds 1 to 5,000 code points', async () => {
   expect((await sendSupportRequest(owner, { body: 'a'.repeat(5001) })).body.error.fields.body).toContain('5,000');
   expect((await sendSupportRequest(owner, { body: ' \n' })).status).toBe(400);
 });
+
+test('creating more accounts does not let one client send more than 100 requests a day', async () => {
+  await environment.advanceClock(24);
+  const owners = await Promise.all(Array.from({ length: 6 }, createOwner));
+  const responses = await Promise.all(Array.from({ length: 101 }, (_, index) => sendSupportRequest(owners[index % 6])));
+  expect(responses.map(({ status }) => status).filter((status) => status !== 200)).toEqual([429]);
+});

@@ -1,7 +1,9 @@
 import type { ChangePasswordRequest, ProfileChanges, User } from '@hirebell/contracts/accounts';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { Actor } from '../../http/sessions';
 import { hashPassword } from '../../passwords';
 import { getAppUrl } from '../../urls';
@@ -9,6 +11,13 @@ import { confirmPassword } from '../companies/confirm-password';
 import { enqueueNoticeMail } from '../notifications/mail';
 import { revokeAccountCodes } from './account-codes';
 import { getUser } from './user-queries';
+
+// Each change emails an address that sign-up has not verified.
+const PASSWORD_CHANGE_LIMIT: RateLimit = {
+  name: 'password_changes_per_user',
+  maxCount: 10,
+  windowMs: millisecondsInHour,
+};
 
 export async function updateUser(context: Context, userId: string, changes: ProfileChanges): Promise<User> {
   if (Object.keys(changes).length > 0) {
@@ -29,6 +38,7 @@ export async function replacePassword(
   { currentPassword, newPassword }: ChangePasswordRequest,
 ): Promise<void> {
   await confirmPassword(context, userId, currentPassword, 'currentPassword');
+  await enforceRateLimit(context, PASSWORD_CHANGE_LIMIT, userId);
   const passwordHash = await hashPassword(newPassword);
   const { email } = await getUser(context, userId);
 

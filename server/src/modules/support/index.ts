@@ -12,7 +12,7 @@ export const supportModule: ServerModule = {
     app.post(
       '/support-requests',
       { config, schema: { body: newSupportRequestSchema, response: { 200: supportRequestSchema } } },
-      (request) => storeSupportRequest(context, getMember(request), request.body),
+      (request) => storeSupportRequest(context, getMember(request), request.body, request.ip),
     );
 
     app.get(

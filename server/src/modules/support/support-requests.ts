@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@hirebell/contracts/common';
 import type { NewSupportRequest, SupportRequest } from '@hirebell/contracts/support';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
@@ -14,6 +14,8 @@ import type { MemberActor } from '../../http/sessions';
 import { enqueueSupportMails } from './support-mail';
 
 const REQUEST_LIMIT: RateLimit = { name: 'support_requests_per_user', maxCount: 20, windowMs: millisecondsInHour };
+// The confirmation takes a job's title to an unverified address, and accounts are free to create.
+const ADDRESS_LIMIT: RateLimit = { name: 'support_requests_per_address', maxCount: 100, windowMs: millisecondsInDay };
 const sortKeySchema = z.tuple([z.int()]);
 
 function mapSupportRequest(row: TableRow<'support_requests'>): SupportRequest {
@@ -30,6 +32,7 @@ export function storeSupportRequest(
   context: Context,
   { userId, companyId }: MemberActor,
   { id, jobId, topic = null, body }: NewSupportRequest,
+  ipAddress: string,
 ): Promise<SupportRequest> {
   return runTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
@@ -39,6 +42,7 @@ export function storeSupportRequest(
     if (storedRow) throw createNotFoundError('SupportRequest', id);
 
     await enforceRateLimit(transaction, REQUEST_LIMIT, userId);
+    await enforceRateLimit(transaction, ADDRESS_LIMIT, ipAddress);
     const job = jobId ? await findAttachedJob(transaction, companyId, jobId) : undefined;
     const row = {
       id,
