@@ -71,7 +71,11 @@ function DeletionForm({ user }: { user: User }) {
 
   return (
     <Screen header={header} footer={footer} gap="xl">
-      <Notice tone="warning" title="This can’t be undone" text={`The account of ${user.email} is deleted for good.`} />
+      <Notice
+        tone="warning"
+        title="This can’t be undone"
+        text={`Your account, ${user.email}, will be deleted for good.`}
+      />
       <ListGroup caption="What happens">
         <ListRow
           icon={UserIcon}
@@ -83,12 +87,12 @@ function DeletionForm({ user }: { user: User }) {
           icon={SignOutIcon}
           tone="neutral"
           label="You’re signed out everywhere"
-          description={user.company ? `You also leave ${user.company.name}.` : undefined}
+          description={user.company ? `You also leave the ${user.company.name} team.` : 'On every phone and browser.'}
         />
         <ListRow
           icon={NotePencilIcon}
           tone="neutral"
-          label="Your notes stay with the team"
+          label={user.company ? 'Your notes stay with the team' : 'Notes for a past team stay'}
           description="They show as written by “Former member”."
         />
       </ListGroup>

@@ -21,6 +21,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       /* An inset, rounded ring is not clipped by a card. With no specificity, a control's own radius still applies. */
       :where(:focus-visible:not(input, textarea)) {
         border-radius: 16px;

@@ -90,4 +90,12 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
     const { database } = environment.server.context;
     expect(await database.selectFrom('tasks').selectAll().where('lastError', 'is not', null).execute()).toEqual([]);
   });
+
+  test('counts the stored trial as its owner’s, and no member’s', async () => {
+    const { ownerId, trialStartedAt } = await owner.get('/company');
+    const users = environment.server.context.database.selectFrom('users').select(['id', 'trialStartedAt']);
+    expect(await users.where('trialStartedAt', 'is not', null).execute()).toEqual([
+      { id: ownerId, trialStartedAt: new Date(trialStartedAt) },
+    ]);
+  });
 });

@@ -13,6 +13,8 @@ test('the owner changes a mistyped email, even when the response is lost', async
   await getButton(page, 'Change email').click();
   await getField(page, 'New email').fill(createTestEmail('mistyped'));
   await getField(page, 'Your password').fill(owner.password);
+  // The padding keeps a long password clear of the button that reveals it.
+  await expect(getField(page, 'Your password')).toHaveCSS('padding-right', '48px');
   await getButton(page, 'Send code').click();
   await expect(getVisibleText(page, 'We sent a code to mistyped')).toBeVisible();
 

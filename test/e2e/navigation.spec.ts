@@ -52,10 +52,9 @@ const JOURNEYS = {
   'card form': ['owner', '/', openSettings, pressButtons('Billing'), pressButtons('Replace card')],
   receipt: ['owner', '/settings', pressButtons('Billing'), pressButtons('$64.00')],
   ...Object.fromEntries(
-    ['Edit profile', 'Change password', 'Company details', 'Transfer ownership', 'Close company'].map((name) => [
-      name,
-      ['owner', '/settings', pressButtons(name)],
-    ]),
+    ['Edit profile', 'Change email', 'Change password', 'Company details', 'Transfer ownership', 'Close company'].map(
+      (name) => [name, ['owner', '/settings', pressButtons(name)]],
+    ),
   ),
 };
 

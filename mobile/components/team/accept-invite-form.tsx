@@ -51,6 +51,14 @@ export function AcceptInviteForm({ user, code }: { user: User; code: string }) {
   });
   const { isSubmitted, isDirty, errors } = useFormState({ control });
   const isCodeShown = isDirty || Boolean(errors.code) || !(preview.isLoading || preview.data);
+  // After any other failure of the preview, the code can still be submitted.
+  const isLinkRefused = hasErrorCode(
+    preview.error,
+    'invalid_code',
+    'invite_expired',
+    'validation_failed',
+    'rate_limited',
+  );
 
   const sharedProps = {
     fallbackHref: '/',
@@ -84,9 +92,10 @@ export function AcceptInviteForm({ user, code }: { user: User; code: string }) {
       {...sharedProps}
       title="Join your team"
       subtitle={code ? `You’re signed in as ${user.email}.` : `Enter the code from the invite sent to ${user.email}.`}
-      errorText={preview.error && !isSubmitted ? getErrorText(preview.error) : errorText}
+      errorText={isLinkRefused && !isSubmitted ? getErrorText(preview.error) : errorText}
       submitButton={submitButton}
     >
+      <CurrentCompanyNotice user={user} />
       {preview.isLoading && <SkeletonCards cardCount={1} />}
       {preview.data && <InviteCard invite={preview.data} />}
       {isCodeShown && (
@@ -95,12 +104,10 @@ export function AcceptInviteForm({ user, code }: { user: User; code: string }) {
           control={control}
           name="code"
           label="Invite code"
-
           enterKeyHint="go"
           onSubmitEditing={submitForm}
         />
       )}
-      <CurrentCompanyNotice user={user} />
       {signOutSheet}
     </AuthForm>
   );

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
 import { MapPinIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
+import { Row } from '@/components/ui/layout';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -15,7 +16,9 @@ export function InviteCard({ invite }: { invite: InvitePreview | InviteLinkPrevi
       <AppText variant="section" align="center" style={styles.text}>
         {invite.companyName}
       </AppText>
-      <IconLabel icon={MapPinIcon} label={invite.location} />
+      <Row justify="center" style={styles.text}>
+        <IconLabel icon={MapPinIcon} label={invite.location} />
+      </Row>
       <AppText color="onSurfaceVariant" align="center" style={styles.text}>
         {'ownerName' in invite
           ? `Invited by ${invite.ownerName} to review, rate and message applicants.`

@@ -77,7 +77,8 @@ export function TextField({
           contentStyle={[
             multiline ? styles.multilineText : styles.singleLineText,
             !value && styles.placeholderText,
-            Boolean(trailingElement) && styles.textBeforeAccessory,
+            // Inline, because in a browser Paper's inline padding overrides a StyleSheet class.
+            Boolean(trailingElement) && { paddingRight: CONTROL_HEIGHT },
           ]}
         />
         {trailingElement && (
@@ -97,7 +98,6 @@ const styles = StyleSheet.create({
   singleLineText: { ...controlFont, minWidth: 0 },
   multilineText: { ...textStyles.body, fontSize: 16, lineHeight, paddingTop: spacing.md, paddingBottom: spacing.md },
   placeholderText: { fontFamily: FONT_FAMILIES.regular },
-  textBeforeAccessory: { paddingRight: CONTROL_HEIGHT },
   accessory: {
     position: 'absolute',
     top: 0,

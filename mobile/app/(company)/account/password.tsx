@@ -52,7 +52,6 @@ export default function ChangePasswordRoute() {
         control={control}
         name="newPassword"
         label="New password"
-
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -52,7 +52,7 @@ export default function ProfileRoute() {
         name="phone"
         label="Phone"
         optional
-        helperText="Lets support call you. Applicants never see it."
+        helperText="So support can call you. Applicants never see it."
         inputMode="tel"
         autoComplete="tel"
         enterKeyHint="done"

@@ -4,7 +4,7 @@ import { Redirect } from 'expo-router';
 import { CompanyExportRow } from '@/components/company/export-row';
 import { PasswordConfirmationField } from '@/components/company/password-confirmation-field';
 import { NavigationHeader } from '@/components/navigation/headers';
-import { MegaphoneIcon, TrashIcon, UsersIcon } from '@/components/ui/icons';
+import { GiftIcon, MegaphoneIcon, TrashIcon, UsersIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -69,6 +69,14 @@ export default function CloseCompanyRoute() {
           label="Your team loses access"
           description="Everyone keeps their own account."
         />
+        {company.trialStartedAt && (
+          <ListRow
+            icon={GiftIcon}
+            tone="neutral"
+            label="Your free trial doesn’t restart"
+            description="Even if you create another company."
+          />
+        )}
       </ListGroup>
       <ListGroup caption="Keep a copy first">
         <CompanyExportRow />
