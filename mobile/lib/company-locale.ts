@@ -45,8 +45,15 @@ export function formatLocale({ country, timeZone, currency }: LocaleFields): str
   );
 }
 
-export function listCountryOptions() {
-  return sortByLabel(countries.map(({ iso2, name }) => ({ value: iso2, label: name })));
+/** A picker renders only the start of a long list, which must include the selected option. */
+function sortSelectedFirst<Option extends { value: string }>(options: Option[], selectedValue: string): Option[] {
+  return options.sort(
+    (first, second) => Number(second.value === selectedValue) - Number(first.value === selectedValue),
+  );
+}
+
+export function listCountryOptions(country: string) {
+  return sortSelectedFirst(sortByLabel(countries.map(({ iso2, name }) => ({ value: iso2, label: name }))), country);
 }
 
 /** Lists the zones of `country` first. The list includes `timeZone`, also when it is an alias or has no country. */
@@ -68,7 +75,5 @@ export function listCurrencyOptions(currency: string) {
   const options = Object.entries(currencies)
     .filter(([code]) => codes.has(code))
     .map(([code, { name }]) => ({ value: code, label: `${name} (${code})` }));
-  return sortByLabel(options).sort(
-    (first, second) => Number(second.value === currency) - Number(first.value === currency),
-  );
+  return sortSelectedFirst(sortByLabel(options), currency);
 }

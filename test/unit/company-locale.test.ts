@@ -22,9 +22,13 @@ test.each([
 
 test('every country has defaults that the server accepts and that the pickers list', () => {
   const localeSchema = companyFieldsSchema.pick({ country: true, timeZone: true, currency: true });
-  for (const { value: country } of listCountryOptions()) {
+  for (const { value: country } of listCountryOptions('US')) {
     const locale = localeSchema.parse(getCountryLocale(country, 'UTC'));
     expect(listTimeZoneOptions(locale).filter(({ value }) => value === locale.timeZone)).toHaveLength(1);
     expect(listCurrencyOptions(locale.currency)[0].value).toBe(locale.currency);
   }
+});
+
+test('the selected country is listed first, and the others by name', () => {
+  expect(listCountryOptions('US').slice(0, 2)).toMatchObject([{ value: 'US' }, { value: 'AF' }]);
 });

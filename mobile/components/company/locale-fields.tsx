@@ -36,7 +36,7 @@ export function CompanyLocaleFields({ value, onChange }: { value: LocaleFields; 
     <>
       <SelectField
         label="Country"
-        options={listCountryOptions()}
+        options={listCountryOptions(value.country)}
         value={value.country}
         onChange={(country) => country !== value.country && onChange(getCountryLocale(country, value.timeZone))}
       />
