@@ -2,10 +2,7 @@ import type { InviteLinkPreview, InvitePreview } from '@hirebell/contracts/team'
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { IconLabel } from '@/components/ui/icon-label';
-import { MapPinIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
-import { Row } from '@/components/ui/layout';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -16,9 +13,9 @@ export function InviteCard({ invite }: { invite: InvitePreview | InviteLinkPrevi
       <AppText variant="section" align="center" style={styles.text}>
         {invite.companyName}
       </AppText>
-      <Row justify="center" style={styles.text}>
-        <IconLabel icon={MapPinIcon} label={invite.location} />
-      </Row>
+      <AppText variant="metadata" color="onSurfaceVariant" align="center" style={styles.text}>
+        {invite.location}
+      </AppText>
       <AppText color="onSurfaceVariant" align="center" style={styles.text}>
         {'ownerName' in invite
           ? `Invited by ${invite.ownerName} to review, rate and message applicants.`
