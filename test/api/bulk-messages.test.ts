@@ -2,8 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, test } from 'vitest';
 
+import { replyToMail } from '../../dev/mail-reply';
 import { createTestApplicant } from '../support/applicant-factories';
-import { createTestRecipient, listReceivedLines, listThread, postTestMessage } from '../support/message-factories';
+import {
+  createTestConversation,
+  createTestRecipient,
+  listReceivedLines,
+  listThread,
+  postTestMessage,
+} from '../support/message-factories';
 import { insertSyntheticApplicants } from '../support/synthetic-applicants';
 import { startTestEnvironment } from '../support/test-environment';
 import { waitForIdleTasks, waitForMail } from '../support/wait';
@@ -86,12 +93,16 @@ test('the total of a long waiting list follows messages, stage changes and delet
   }
 });
 
-test('a conversation accepts 150 messages a day', async () => {
-  const { owner, applicant } = await createTestRecipient(environment);
-  for (let index = 0; index < 150; index += 1) await postTestMessage(owner, applicant, 'Hello');
+test('a conversation accepts 150 outbound messages a day, and that limit neither counts nor refuses a reply', async () => {
+  const { owner, applicant, mail } = await createTestConversation(environment);
+  await replyToMail(environment, mail, { text: 'Before the limit' });
+  for (let index = 1; index < 150; index += 1) await postTestMessage(owner, applicant, 'Hello');
   await expect(postTestMessage(owner, applicant, 'Hello')).rejects.toThrow(/429.*150 messages per day/);
+
+  await replyToMail(environment, mail, { text: 'After the limit' });
+  expect((await listThread(owner, applicant)).at(-1)).toMatchObject({ body: 'After the limit', position: 152 });
   await environment.advanceClock(24);
-  expect((await postTestMessage(owner, applicant, 'Hello')).position).toBe(151);
+  expect((await postTestMessage(owner, applicant, 'Hello')).position).toBe(153);
 });
 
 test('a company may contact 200 new walk-ins and send 3,000 messages a day, and a refusal uses no quota', async () => {

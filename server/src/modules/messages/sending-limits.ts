@@ -24,14 +24,32 @@ export interface MessageSender extends MemberActor {
   ipAddress: string;
 }
 
+/** Only outbound messages count, so that a candidate's mail cannot block the company's. */
 async function enforceConversationLimit({ database, clock }: Context, applicantIds: string[]): Promise<void> {
-  const fullConversation = await database
+  const windowStart = new Date(clock.now().getTime() - millisecondsInDay);
+  // One row lookup by position rules out a conversation that has too few recent messages in both directions together.
+  const busyConversations = await database
     .selectFrom('conversations')
     .innerJoin('messages', 'messages.applicantId', 'conversations.applicantId')
     .select('conversations.applicantId')
     .where('conversations.applicantId', 'in', applicantIds)
     .where('messages.position', '=', sql<number>`lastPosition - ${MAX_DAILY_MESSAGES_PER_CONVERSATION - 1}`)
-    .where('createdAt', '>', new Date(clock.now().getTime() - millisecondsInDay))
+    .where('createdAt', '>', windowStart)
+    .execute();
+  if (busyConversations.length === 0) return;
+
+  const fullConversation = await database
+    .selectFrom('messages')
+    .select('applicantId')
+    .where(
+      'applicantId',
+      'in',
+      busyConversations.map(({ applicantId }) => applicantId),
+    )
+    .where('direction', '=', 'out')
+    .where('createdAt', '>', windowStart)
+    .groupBy('applicantId')
+    .having(({ fn }) => fn.countAll(), '>=', MAX_DAILY_MESSAGES_PER_CONVERSATION)
     .executeTakeFirst();
   if (!fullConversation) return;
   throw new HttpError(
