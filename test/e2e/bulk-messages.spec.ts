@@ -85,6 +85,25 @@ test('a hire offers to close the job and tell the others, and does neither unask
   expect(await listThread(owner, applicants[0])).toEqual([]);
 });
 
+test('the list menu tells the others after an earlier hire, and tells no one twice', async ({ page, environment }) => {
+  const { owner, job, applicants } = await createHiringRound(environment);
+  await owner.api.patch(`/applicants/${applicants[0].id}`, { stage: 'hired' });
+  await openApp(page, owner, `/jobs/${job.id}/applicants`);
+  await getButton(page, 'More actions').click();
+  await page.getByRole('button', { name: 'Tell the others' }).click();
+  await getButton(page, 'Review').click();
+  await disconnectBackend(page);
+  await getButton(page, 'Send to 2 applicants').click();
+
+  await getButton(page, 'More actions').click();
+  await page.getByRole('button', { name: 'Tell the others' }).click();
+  await reconnectBackend(page);
+  await expect(getVisibleText(page, 'No one left to tell')).toBeVisible();
+  await expect
+    .poll(() => applicants.map((applicant) => listReceivedLines(environment, applicant)))
+    .toEqual([[], ['Hi Ben,'], ["Hi D'Andre,"]]);
+});
+
 test('a member who hires is told that only the owner can close the job', async ({ page, environment }) => {
   const { owner, applicants } = await createHiringRound(environment);
   await markHired(page, await createTestMember(environment, owner), applicants[0]);

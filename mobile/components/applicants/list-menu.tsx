@@ -2,10 +2,19 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { DeclineOthersSheet } from '@/components/messages/decline-others';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppIconButton } from '@/components/ui/app-icon-button';
-import { ChecksIcon, CheckSquareIcon, DotsThreeIcon, ExportIcon, UserPlusIcon } from '@/components/ui/icons';
+import {
+  ChatTextIcon,
+  ChecksIcon,
+  CheckSquareIcon,
+  DotsThreeIcon,
+  ExportIcon,
+  UserPlusIcon,
+} from '@/components/ui/icons';
 import { showToast } from '@/components/ui/toast';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { exportApplicants } from '@/lib/api/applicants';
 import { getErrorText } from '@/lib/api/error-text';
 import { markAllApplicantsRead } from '@/lib/applicants/queued-changes';
@@ -26,6 +35,7 @@ export function ApplicantListMenu({
   onSelect,
 }: ApplicantListMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const { item: declineOpenCount = 0, ...declineSheet } = useSheetItem<number>();
   const exportMutation = useMutation({
     mutationFn: () => exportApplicants(jobId, jobTitle),
     onError: (error) => showToast(getErrorText(error)),
@@ -64,6 +74,12 @@ export function ApplicantListMenu({
             onPress: () => router.push(`/jobs/${jobId}/add-applicant`),
           },
           hasApplicants && {
+            icon: ChatTextIcon,
+            label: 'Tell the others',
+            description: 'Job filled? Let everyone still waiting know',
+            onPress: () => declineSheet.openSheet(declineOpenCount + 1),
+          },
+          hasApplicants && {
             icon: ExportIcon,
             label: 'Export all as CSV',
             description: 'A spreadsheet with answers, ratings and notes',
@@ -71,6 +87,7 @@ export function ApplicantListMenu({
           },
         ]}
       />
+      {declineOpenCount > 0 && <DeclineOthersSheet key={declineOpenCount} {...declineSheet.sheetProps} jobId={jobId} />}
     </>
   );
 }

@@ -7,7 +7,8 @@ import {
 import { formatCount } from '@hirebell/contracts/text';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -28,11 +29,17 @@ import { BulkMessageReview } from './bulk-message-review';
 import { ReplyChips } from './reply-chips';
 import { useTemplateNames } from './use-template-names';
 
+const MAX_FIELD_HEIGHT = 248;
+// On the smallest phones, this keeps the field's error above the button.
+const MAX_FIELD_WINDOW_FRACTION = 0.34;
+
 interface BulkMessageSheetProps {
   jobId: string;
   applicants: Recipient[];
   /** Starts from the decline text, and offers no other. */
   isDecline?: boolean;
+  /** Replaces the form while there is no one to write to. */
+  fallback?: ReactNode;
   visible: boolean;
   onClose(): void;
   /** Called once the message is queued, with those who will receive it. */
@@ -40,8 +47,17 @@ interface BulkMessageSheetProps {
 }
 
 /** Writes one message, shows it for review, and sends it to each applicant separately. */
-export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClose, onSent }: BulkMessageSheetProps) {
+export function BulkMessageSheet({
+  jobId,
+  applicants,
+  isDecline,
+  fallback,
+  visible,
+  onClose,
+  onSent,
+}: BulkMessageSheetProps) {
   const isOnline = useIsOnline();
+  const { height: windowHeight } = useWindowDimensions();
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
   const [text, setText] = useStoredText(
@@ -50,8 +66,16 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
   );
   const [step, setStep] = useState<'writing' | 'correcting' | 'reviewing'>('writing');
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
-  const recipients = applicants.filter(({ id }) => !excludedIds.includes(id));
+  // A refetch of `applicants` may remove someone during the review, but never adds anyone.
+  const [reviewedIds, setReviewedIds] = useState<string[]>([]);
+  const reviewedApplicants = applicants.filter(({ id }) => reviewedIds.includes(id));
+  const recipients = reviewedApplicants.filter(({ id }) => !excludedIds.includes(id));
   const { data: body = '', error } = bulkMessageSchema.shape.body.safeParse(text);
+
+  function startReview(): void {
+    setReviewedIds(applicants.map(({ id }) => id));
+    setStep(error ? 'correcting' : 'reviewing');
+  }
 
   function closeSheet(): void {
     onClose();
@@ -78,7 +102,7 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
     },
   });
 
-  if (step === 'reviewing') {
+  if (step === 'reviewing' && !fallback) {
     const footer = (
       <>
         <AppButton
@@ -93,19 +117,25 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
     return (
       <Sheet visible={visible} title="Review and send" footer={footer} onClose={closeSheet}>
         {sendMutation.error && <Notice tone="error" text={getErrorText(sendMutation.error)} />}
-        <BulkMessageReview body={body} applicants={applicants} excludedIds={excludedIds} onChange={setExcludedIds} />
+        <BulkMessageReview
+          body={body}
+          applicants={reviewedApplicants}
+          excludedIds={excludedIds}
+          onChange={setExcludedIds}
+        />
       </Sheet>
     );
   }
 
+  const isFormShown = job && !fallback;
   return (
     <Sheet
       visible={visible}
       title={isDecline ? 'Tell the others' : `Message ${formatCount(applicants.length, 'applicant')}`}
-      footer={job && <AppButton label="Review" onPress={() => setStep(error ? 'correcting' : 'reviewing')} />}
+      footer={isFormShown && <AppButton label="Review" onPress={startReview} />}
       onClose={closeSheet}
     >
-      {job ? (
+      {isFormShown ? (
         <>
           <AppText color="onSurfaceVariant">
             {`Each person gets their own email and can’t see the others.${isDecline ? ' They’ll move to Rejected.' : ''}`}
@@ -114,7 +144,7 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
           <TextField
             multiline
             label="Message"
-            height={248}
+            height={Math.min(MAX_FIELD_HEIGHT, windowHeight * MAX_FIELD_WINDOW_FRACTION)}
             maxLength={MAX_MESSAGE_LENGTH}
             helperText={`${FIRST_NAME_PLACEHOLDER} becomes each person’s name.`}
             errorText={step === 'correcting' ? error?.issues[0]?.message : undefined}
@@ -123,7 +153,7 @@ export function BulkMessageSheet({ jobId, applicants, isDecline, visible, onClos
           />
         </>
       ) : (
-        <QueryFallback query={jobQuery} />
+        (fallback ?? <QueryFallback query={jobQuery} />)
       )}
     </Sheet>
   );

@@ -1,32 +1,25 @@
 import type { Recipient } from '@hirebell/contracts/messages';
-import { formatCount, formatInteger } from '@hirebell/contracts/text';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CloseJobSheet } from '@/components/live-window/close-job-sheet';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { ChatTextIcon, CheckCircleIcon, FlagCheckeredIcon } from '@/components/ui/icons';
+import { CheckCircleIcon, FlagCheckeredIcon } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
-import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Sheet } from '@/components/ui/sheet';
 import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
-import { stageWrite } from '@/lib/api/applicant-writes';
-import { getErrorText } from '@/lib/api/error-text';
-import { createWaitingApplicantsQuery } from '@/lib/api/messages';
-import { markAllApplicantsRead, useQueuedReadCount } from '@/lib/applicants/queued-changes';
-import { useIsOnline } from '@/lib/offline/connectivity';
-import { enqueueWrite, listQueuedWrites } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
 
-import { BulkMessageSheet } from './bulk-message-sheet';
+import { DeclineOthersRow } from './decline-others';
 
-interface HireProps {
+interface HiredSheetProps {
   jobId: string;
   applicant: Recipient;
+  visible: boolean;
+  onClose(): void;
 }
 
 function CloseJobRow({ jobId }: { jobId: string }) {
@@ -50,65 +43,8 @@ function CloseJobRow({ jobId }: { jobId: string }) {
   );
 }
 
-function listQueuedDecisions(): string[] {
-  return listQueuedWrites(stageWrite).flatMap(({ payload: { stage, applicantIds } }) =>
-    stage === 'offer' || stage === 'hired' ? applicantIds : [],
-  );
-}
-
-function DeclineOthersRow({ jobId, applicant }: HireProps) {
-  const isOnline = useIsOnline();
-  const unreadCount = (useJob(jobId).job?.newApplicantCount ?? 0) - useQueuedReadCount(jobId);
-  const { data, error, refetch } = useQuery(createWaitingApplicantsQuery(jobId, applicant.id));
-  // The sheet keeps the list that it opened with, so that a refetch cannot add someone after the review.
-  const [sheet, setSheet] = useState({ visible: false, applicants: [] as Recipient[] });
-  const [declinedIds, setDeclinedIds] = useState<string[]>([]);
-  // The server may not have had these stage changes when it answered.
-  const [decidedIds] = useState(listQueuedDecisions);
-  const applicants = data?.items.filter(({ id }) => !declinedIds.includes(id) && !decidedIds.includes(id)) ?? [];
-  const waitingCount = data ? data.totalCount - data.items.length + applicants.length : undefined;
-
-  async function rejectRecipients(recipients: Recipient[]): Promise<void> {
-    const applicantIds = recipients.map(({ id }) => id);
-    await enqueueWrite(stageWrite, { jobId, applicantIds, stage: 'rejected' });
-    // The round is over, so unopened applicants would only leave a badge behind.
-    await markAllApplicantsRead(jobId, Math.max(unreadCount, 0));
-    setDeclinedIds([...declinedIds, ...applicantIds]);
-  }
-
-  function renderRow() {
-    const rowProps = { icon: ChatTextIcon, label: 'Tell the others' };
-    if (waitingCount === 0) return <ListRow icon={CheckCircleIcon} tone="success" label="No one left to tell" />;
-    if (!isOnline) return <ListRow {...rowProps} description="Connect to see who is waiting" />;
-    if (error) return <ListRow {...rowProps} description={getErrorText(error)} onPress={() => void refetch()} />;
-    if (!waitingCount || applicants.length === 0) return <ListRow {...rowProps} trailing={<LoadingIndicator />} />;
-
-    const batchText = waitingCount > applicants.length ? `, ${formatInteger(applicants.length)} at a time` : '';
-    return (
-      <ListRow
-        {...rowProps}
-        description={`Send a kind note to ${formatCount(waitingCount, 'applicant')}${batchText}`}
-        onPress={() => setSheet({ visible: true, applicants })}
-      />
-    );
-  }
-
-  return (
-    <>
-      {renderRow()}
-      <BulkMessageSheet
-        {...sheet}
-        isDecline
-        jobId={jobId}
-        onSent={rejectRecipients}
-        onClose={() => setSheet({ ...sheet, visible: false })}
-      />
-    </>
-  );
-}
-
 /** Offers the steps that end a hiring round. Neither happens unless the user confirms it. */
-export function HiredSheet({ jobId, applicant, visible, onClose }: HireProps & { visible: boolean; onClose(): void }) {
+export function HiredSheet({ jobId, applicant, visible, onClose }: HiredSheetProps) {
   return (
     <Sheet
       floating
@@ -122,7 +58,7 @@ export function HiredSheet({ jobId, applicant, visible, onClose }: HireProps & {
       </AppText>
       <Column style={styles.rows}>
         <CloseJobRow jobId={jobId} />
-        <DeclineOthersRow jobId={jobId} applicant={applicant} />
+        <DeclineOthersRow jobId={jobId} hiredApplicantId={applicant.id} />
       </Column>
     </Sheet>
   );

@@ -12,11 +12,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useServerTime } from '@/hooks/use-server-time';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { getErrorText } from '@/lib/api/error-text';
 import { INVITE_ERROR_TEXTS, resendInvite, revokeInvite } from '@/lib/api/team';
 import type { Tone } from '@/lib/theme/colors';
-
-import { useSheetItem } from './use-sheet-item';
 
 function getInviteStatus(
   { expiresAt, deliveryFailed }: Invite,

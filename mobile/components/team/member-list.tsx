@@ -12,10 +12,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { StatusPill } from '@/components/ui/status-pill';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { getErrorText } from '@/lib/api/error-text';
 import { removeMember } from '@/lib/api/team';
-
-import { useSheetItem } from './use-sheet-item';
 
 export function MemberList({ members }: { members: Member[] }) {
   const { user, isOwner } = useMembership();

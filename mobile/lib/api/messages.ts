@@ -66,7 +66,7 @@ export function createFullEmailQuery(messageId: string) {
   });
 }
 
-export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId: string) {
+export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId?: string) {
   return queryOptions({
     queryKey: ['waiting-applicants', jobId, hiredApplicantId],
     queryFn: () =>

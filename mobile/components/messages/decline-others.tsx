@@ -1,0 +1,84 @@
+import { formatCount, formatInteger } from '@hirebell/contracts/text';
+import { useState } from 'react';
+
+import { ChatTextIcon, CheckCircleIcon } from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
+import { Notice } from '@/components/ui/notice';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { getErrorText } from '@/lib/api/error-text';
+import { useIsOnline } from '@/lib/offline/connectivity';
+
+import { BulkMessageSheet } from './bulk-message-sheet';
+import { useWaitingApplicants, type WaitingApplicantList } from './use-waiting-applicants';
+
+const NO_ONE_LEFT_TEXT = 'No one left to tell';
+
+interface DeclineSheetProps {
+  jobId: string;
+  visible: boolean;
+  onClose(): void;
+}
+
+function DeclineMessageSheet({ list, ...sheetProps }: DeclineSheetProps & { list: WaitingApplicantList }) {
+  const fallback =
+    list.totalCount === 0 ? (
+      <Notice tone="success" title={NO_ONE_LEFT_TEXT} text="Everyone is hired, has an offer or has heard from you." />
+    ) : (
+      <QueryFallback query={list.query} />
+    );
+  return (
+    <BulkMessageSheet
+      {...sheetProps}
+      isDecline
+      applicants={list.applicants}
+      fallback={list.applicants.length === 0 ? fallback : undefined}
+      onSent={list.rejectApplicants}
+    />
+  );
+}
+
+/** Mount it with a new `key` each time that it opens, so that it never shows the list of an earlier opening. */
+export function DeclineOthersSheet(props: DeclineSheetProps) {
+  const list = useWaitingApplicants(props.jobId, { enabled: props.visible });
+  return <DeclineMessageSheet {...props} list={list} />;
+}
+
+export function DeclineOthersRow({ jobId, hiredApplicantId }: { jobId: string; hiredApplicantId: string }) {
+  const isOnline = useIsOnline();
+  const list = useWaitingApplicants(jobId, { hiredApplicantId });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { query, applicants, totalCount } = list;
+
+  function renderRow() {
+    const rowProps = { icon: ChatTextIcon, label: 'Tell the others' };
+    if (totalCount === 0) return <ListRow icon={CheckCircleIcon} tone="success" label={NO_ONE_LEFT_TEXT} />;
+    if (!isOnline) return <ListRow {...rowProps} description="Connect to see who is waiting" />;
+    if (query.error)
+      return (
+        <ListRow
+          {...rowProps}
+          description={getErrorText(query.error)}
+          actionLabel="Retry"
+          onPress={() => void query.refetch()}
+        />
+      );
+    if (!totalCount || applicants.length === 0) return <ListRow {...rowProps} trailing={<LoadingIndicator />} />;
+
+    const batchText = totalCount > applicants.length ? `, ${formatInteger(applicants.length)} at a time` : '';
+    return (
+      <ListRow
+        {...rowProps}
+        description={`Send a kind note to ${formatCount(totalCount, 'applicant')}${batchText}`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderRow()}
+      <DeclineMessageSheet jobId={jobId} list={list} visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
