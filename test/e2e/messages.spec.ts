@@ -88,6 +88,20 @@ test('queued messages and the composer text survive a restart, and go out once a
   expect(listReceivedLines(environment, recipient.applicant)).toEqual(bodies);
 });
 
+test('an applicant who is cached only in a list can be messaged offline', async ({ page, environment }) => {
+  const { owner, job, applicant } = await createTestRecipient(environment);
+  await openApp(page, owner, `/jobs/${job.id}/applicants`);
+  const row = page.getByRole('link', { name: applicant.name });
+  await Promise.all([row.waitFor(), getVisibleText(page, job.title).waitFor()]);
+  await disconnectBackend(page);
+  await row.click();
+  await getButton(page, 'Message').click();
+  await submitMessage(page, 'Are you free tomorrow?');
+
+  await reconnectBackend(page);
+  await expect.poll(() => listReceivedLines(environment, applicant)).toEqual(['Are you free tomorrow?']);
+});
+
 test('a message whose response is lost is shown and emailed once', async ({ page, environment }) => {
   const recipient = await createTestRecipient(environment);
   await openConversation(page, recipient);

@@ -13,7 +13,13 @@ import { CONTROL_HEIGHT, spacing } from '@/lib/theme/metrics';
 /** Long enough to dial the number on another phone. */
 const CONTACT_TOAST_MS = 12_000;
 
-export function ContactActions({ applicant, detail }: { applicant: ApplicantSummary; detail: Applicant | undefined }) {
+interface ContactActionsProps {
+  jobId: string;
+  applicant: ApplicantSummary;
+  detail: Applicant | undefined;
+}
+
+export function ContactActions({ jobId, applicant, detail }: ContactActionsProps) {
   const { company } = useMembership();
   const phone = detail?.phone;
 
@@ -51,7 +57,7 @@ export function ContactActions({ applicant, detail }: { applicant: ApplicantSumm
         compact
         icon={ChatCircleIcon}
         label="Message"
-        onPress={() => router.push(`/applicants/${applicant.id}/conversation`)}
+        onPress={() => router.push(`/applicants/${applicant.id}/conversation${detail ? '' : `?jobId=${jobId}`}`)}
         style={styles.button}
       />
     </Row>

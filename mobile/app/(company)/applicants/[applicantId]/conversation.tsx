@@ -15,25 +15,29 @@ import { EnvelopeSimpleIcon, UserIcon } from '@/components/ui/icons';
 import { flexStyles } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
+import { useJob } from '@/hooks/use-job';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { createApplicantQuery } from '@/lib/api/applicants';
+import { createApplicantQuery, findCachedApplicant } from '@/lib/api/applicants';
 import { findCachedConversation } from '@/lib/api/messages';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
 import { spacing } from '@/lib/theme/metrics';
 
-/** Offline, an applicant whose details were never opened is known only from the Inbox or the write queue. */
-function useAddressee(applicantId: string): { applicantName: string; jobTitle: string } | undefined {
+/** Offline, an applicant whose details were never opened is known only from the Inbox, the write queue or a job's list. */
+function useAddressee(applicantId: string, listJobId = ''): { applicantName: string; jobTitle: string } | undefined {
   const { data: applicant } = useScreenQuery(createApplicantQuery(applicantId));
   const unsentMessage = useUnsentMessages().find((message) => message.applicantId === applicantId);
+  const listedApplicant = applicant ? undefined : findCachedApplicant(listJobId, applicantId);
+  const { job } = useJob(listJobId, { enabled: Boolean(listedApplicant) });
+  if (listedApplicant && job) return { applicantName: listedApplicant.name, jobTitle: job.title };
   if (applicant) return { applicantName: applicant.name, jobTitle: applicant.jobTitle };
   return findCachedConversation(applicantId) ?? unsentMessage;
 }
 
 export default function ConversationRoute() {
-  const { applicantId } = useLocalSearchParams<{ applicantId: string }>();
+  const { applicantId, jobId } = useLocalSearchParams<{ applicantId: string; jobId?: string }>();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<ThreadMessage>>(null);
-  const addressee = useAddressee(applicantId);
+  const addressee = useAddressee(applicantId, jobId);
   const { query, messages } = useThread(applicantId);
 
   const header = (

@@ -66,7 +66,7 @@ export default function ApplicantDetailRoute() {
   return (
     <Screen
       {...{ header, refresh, scrollRef }}
-      footer={summary && <ContactActions applicant={summary} detail={detail} />}
+      footer={summary && <ContactActions jobId={jobId} applicant={summary} detail={detail} />}
     >
       {summary && (
         <>
