@@ -62,23 +62,17 @@ export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onTog
           </AppText>
           <StagePill stage={stage} />
         </Row>
-        <Row gap="xs">
-          <AppText
-            variant="metadata"
-            weight="regular"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            style={flexStyles.fill}
-          >
+        <Row wrap gap="xs">
+          <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={styles.details}>
             {`${appliedText} · ${sourceName}`}
           </AppText>
           {ratingText && (
-            <>
+            <Row gap="xs">
               <AppIcon icon={StarIcon} size={14} color="star" weight="fill" />
               <AppText variant="metadata" weight="semibold">
                 {ratingText}
               </AppText>
-            </>
+            </Row>
           )}
         </Row>
       </Column>
@@ -98,6 +92,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  // At a large font size, the rating moves to its own line instead of squeezing this text.
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: '72%' },
   selectedRow: { borderColor: colors.primary },
   leading: { width: AVATAR_SIZE, alignItems: 'center' },
   unreadDot: {

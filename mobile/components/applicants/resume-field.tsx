@@ -34,7 +34,9 @@ export function ResumeField({ value, onChange }: ResumeFieldProps) {
           <ListRow
             icon={FileTextIcon}
             tone="success"
-            label={value.fileName}
+            label="Attached"
+            description={value.fileName}
+            truncateDescription
             trailing={<AppIconButton icon={XIcon} label="Remove résumé" onPress={() => onChange(null)} />}
           />
         ) : (

@@ -7,7 +7,11 @@ import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { stageWrite } from '@/lib/api/applicant-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 
-const STAGE_OPTIONS = stageSchema.options.map((value) => ({ value, label: STAGE_LABELS[value] }));
+const STAGE_OPTIONS = stageSchema.options.map((value) => ({
+  value,
+  label: STAGE_LABELS[value],
+  description: value === 'rejected' ? 'This sends no email' : undefined,
+}));
 
 interface StageSheetProps {
   jobId: string;

@@ -22,7 +22,7 @@ export function DocumentLabel({ document, pageCount }: { document: DocumentLinks
     <Row gap="md" style={flexStyles.shrink}>
       <IconTile icon={icon} size={36} />
       <Column style={flexStyles.shrink}>
-        <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="label" numberOfLines={2}>
           {document.fileName}
         </AppText>
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant" numberOfLines={1}>

@@ -56,7 +56,7 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
             <AppIconButton
               icon={MagnifyingGlassMinusIcon}
               label="Zoom out"
-              color={zoom === 1 ? 'outlineVariant' : 'onSurface'}
+              color="onSurface"
               disabled={zoom === 1}
               onPress={() => setSettings({ isTextMode, zoom: zoom - ZOOM_STEP })}
             />
@@ -66,7 +66,7 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
             <AppIconButton
               icon={MagnifyingGlassPlusIcon}
               label="Zoom in"
-              color={zoom === MAX_ZOOM ? 'outlineVariant' : 'onSurface'}
+              color="onSurface"
               disabled={zoom === MAX_ZOOM}
               onPress={() => setSettings({ isTextMode, zoom: zoom + ZOOM_STEP })}
             />
@@ -87,6 +87,11 @@ export function DocumentModal({ document, visible, onClose }: DocumentModalProps
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  toolbar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.surfaceVariant,
+  },
   zoomLabel: { minWidth: 44 },
 }));

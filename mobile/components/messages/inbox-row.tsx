@@ -41,8 +41,13 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: Date }) {
     >
       <InitialsAvatar name={applicantName} size={48} />
       <Column fill style={styles.lines}>
-        <Row>
-          <AppText variant="cardTitle" weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} style={flexStyles.fill}>
+        <Row wrap rowGap="xs" justify="space-between">
+          <AppText
+            variant="cardTitle"
+            weight={isUnread ? 'bold' : 'medium'}
+            numberOfLines={2}
+            style={flexStyles.shrink}
+          >
             {applicantName}
           </AppText>
           <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
@@ -57,7 +62,7 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: Date }) {
           <AppText
             weight={isUnread ? 'semibold' : 'regular'}
             color={isUnread && lastMessage.status !== 'failed' ? 'onSurface' : color}
-            numberOfLines={1}
+            numberOfLines={2}
             style={flexStyles.fill}
           >
             {preview}

@@ -3,7 +3,7 @@ import { FORMER_MEMBER_NAME } from '@hirebell/contracts/applicants';
 import { DocumentRow } from '@/components/documents/document-row';
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
-import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
@@ -48,7 +48,7 @@ export function MessageItem({ message }: { message: ThreadMessage }) {
           weight="regular"
           color="onSurfaceVariant"
           align={isOutbound ? 'right' : undefined}
-          style={flexStyles.shrink}
+          style={styles.sender}
         >
           {details.filter(Boolean).join(' · ')}
         </AppText>
@@ -70,5 +70,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  sender: { maxWidth: '100%' },
   details: { maxWidth: '100%', paddingHorizontal: spacing.xs },
 }));

@@ -31,8 +31,11 @@ export function FailedWritesSheet({
   visible: boolean;
   onClose(): void;
 }) {
+  const footer = failedWrites.length > 1 && (
+    <AppButton label="Retry all" onPress={() => failedWrites.forEach(({ id }) => void retryWrite(id))} />
+  );
   return (
-    <Sheet {...sheetProps} title="Not saved">
+    <Sheet {...sheetProps} title="Not saved" footer={footer}>
       {failedWrites.map(({ id, title, text, reason }) => (
         <Column key={id} gap="sm">
           <AppText variant="cardTitle">{title}</AppText>

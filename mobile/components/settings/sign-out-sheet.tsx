@@ -14,7 +14,7 @@ export function SignOutSheet({ visible, onClose }: { visible: boolean; onClose()
     <ConfirmSheet
       {...{ visible, onClose, onDismiss }}
       title="Sign out?"
-      text="Notifications stop and everything saved on this device is removed. Your live jobs keep running."
+      text="This device stops getting notifications. Your live jobs keep running, and your applicants will be here when you’re back."
       cancelLabel="Stay signed in"
       confirmButton={{
         label: unsentCount > 0 ? 'Discard and sign out' : 'Sign out',

@@ -13,6 +13,9 @@ export function useJobOptions(attachedJobId = ''): SelectOption<string | null>[]
   const jobs = attachedJob ? [attachedJob, ...listedJobs.filter(({ id }) => id !== attachedJobId)] : listedJobs;
 
   return [
+    ...(attachedJobId && !jobs.some(({ id }) => id === attachedJobId)
+      ? [{ value: attachedJobId, label: 'The job you were viewing' }]
+      : []),
     ...jobs.map(({ id, title, status, location }) => ({
       value: id,
       label: formatJobTitle({ title }),
