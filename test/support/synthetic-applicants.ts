@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 
 import {
-  adjustApplicantCounts,
-  adjustJobApplicantCounts,
+  adjustJobFacetCounts,
+  adjustApplicantTotals,
   listCountChanges,
 } from '@hirebell/server/modules/applicants/applicant-counts';
 import { insertUnreadMarks } from '@hirebell/server/modules/applicants/read-marks';
@@ -101,10 +101,10 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
     ratingSum: Object.values(ratings).reduce((sum, stars) => sum + stars, 0),
     ratingCount: Object.keys(ratings).length,
   }));
-  await adjustJobApplicantCounts(database, [jobId], rows.length);
+  await adjustApplicantTotals(database, [jobId], rows.length);
   await insertRows(database, 'applicants', rows);
   await insertSearchTerms(database, rows);
-  await adjustApplicantCounts(
+  await adjustJobFacetCounts(
     database,
     jobId,
     rows.flatMap((row) => listCountChanges(row, 1)),

@@ -31,7 +31,7 @@ export function listCountChanges(
  * Adds `delta` for each occurrence of a job in `jobIds`. Also locks the jobs' rows, which serializes the applications
  * and counter updates of one job.
  */
-export async function adjustJobApplicantCounts(database: Database, jobIds: string[], delta: number): Promise<void> {
+export async function adjustApplicantTotals(database: Database, jobIds: string[], delta: number): Promise<void> {
   const distinctIds = [...new Set(jobIds)];
   const deltas = distinctIds.map((jobId) => delta * jobIds.filter((id) => id === jobId).length);
   const { numAffectedRows } = await sql`
@@ -53,7 +53,7 @@ export async function adjustFacetCounts(
 }
 
 /** adjustFacetCounts() for one job. */
-export function adjustApplicantCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
+export function adjustJobFacetCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
   return adjustFacetCounts(database, [{ jobId, changes }]);
 }
 

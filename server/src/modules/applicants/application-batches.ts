@@ -11,7 +11,7 @@ import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { enqueuePushes } from '../notifications/push';
 import { lockActiveMemberIds } from '../notifications/recipients';
-import { adjustFacetCounts, adjustJobApplicantCounts, listCountChanges } from './applicant-counts';
+import { adjustFacetCounts, adjustApplicantTotals, listCountChanges } from './applicant-counts';
 import { enqueueConfirmations, type Confirmation } from './confirmations';
 import { insertUnreadMarks } from './read-marks';
 import { createSearchText, insertSearchTerms } from './search-terms';
@@ -105,7 +105,7 @@ async function writeApplications(
   const { database } = transaction;
   const entries = applications.map((application) => ({ ...application, row: createApplicantRow(application) }));
   const jobIds = entries.map(({ job }) => job.id);
-  await adjustJobApplicantCounts(database, jobIds, 1);
+  await adjustApplicantTotals(database, jobIds, 1);
   const newEntries = await insertApplicantRows(database, entries);
   if (newEntries.length > 0) await recordNewApplicants(transaction, companyId, newEntries);
 
@@ -114,7 +114,7 @@ async function writeApplications(
     if (newEntries.includes(entry)) {
       results.push({ applicantId: entry.row.id, isNew: true, isChanged: true });
     } else {
-      await adjustJobApplicantCounts(database, [entry.job.id], -1);
+      await adjustApplicantTotals(database, [entry.job.id], -1);
       results.push({ ...(await mergeSubmission(transaction, entry.job, entry.email, entry.record)), isNew: false });
     }
   }

@@ -4,7 +4,7 @@ import type { StoredDocument } from '../../database/stored-document';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { enqueueDocumentDeletions } from '../documents/document-files';
-import { adjustApplicantCounts, adjustJobApplicantCounts, listCountChanges } from './applicant-counts';
+import { adjustJobFacetCounts, adjustApplicantTotals, listCountChanges } from './applicant-counts';
 import { getApplicantJobId, HAS_CONVERSATION, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';
 import { deleteSearchTerms } from './search-terms';
@@ -34,7 +34,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
   const jobId = await getApplicantJobId(context, companyId, applicantId);
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await adjustJobApplicantCounts(database, [jobId], -1);
+    await adjustApplicantTotals(database, [jobId], -1);
     const applicant = await database
       .selectFrom('applicants')
       .selectAll()
@@ -49,8 +49,8 @@ export async function deleteApplicant(context: Context, companyId: string, appli
       .where('applicantId', '=', applicantId)
       .execute();
     for (const mark of marks) await deleteUnreadMark(database, mark);
-    await adjustApplicantCounts(database, jobId, listCountChanges(applicant, -1));
-    if (applicant.hasConversation) await adjustApplicantCounts(database, jobId, [['messaged', applicant.stage, -1]]);
+    await adjustJobFacetCounts(database, jobId, listCountChanges(applicant, -1));
+    if (applicant.hasConversation) await adjustJobFacetCounts(database, jobId, [['messaged', applicant.stage, -1]]);
     await deleteSearchTerms(database, applicant);
 
     await enqueueDocumentDeletions(transaction, await listDocuments(transaction, applicant));

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
-import { adjustApplicantCounts, type CountChange } from './applicant-counts';
+import { adjustJobFacetCounts, type CountChange } from './applicant-counts';
 import { HAS_CONVERSATION } from './applicant-rows';
 
 /** Skips an id that is not an applicant of the job, such as one deleted while the change was queued offline. */
@@ -39,6 +39,6 @@ export function changeStage(
         ],
       ),
     );
-    await adjustApplicantCounts(database, jobId, changes);
+    await adjustJobFacetCounts(database, jobId, changes);
   });
 }

@@ -7,7 +7,7 @@ import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
-import { adjustApplicantCounts } from '../applicants/applicant-counts';
+import { adjustJobFacetCounts } from '../applicants/applicant-counts';
 import { HAS_CONVERSATION } from '../applicants/applicant-rows';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
@@ -79,7 +79,7 @@ async function createMissingConversations(
         })),
       )
       .execute();
-    await adjustApplicantCounts(
+    await adjustJobFacetCounts(
       database,
       jobId,
       newRecipients.map(({ stage }) => ['messaged', stage, 1]),
