@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Hirebell',
   slug: 'hirebell',
   description: 'Post a job once, reach every board, and hire as a team.',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'hirebell',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
