@@ -93,7 +93,7 @@ test('a support request has the linked job attached and shows its reference', as
   await getButton(page, 'Send request').click();
   const [reference] = /HELP-\d+/.exec(await page.getByRole('heading', { name: /HELP-\d+/ }).textContent());
   const mail = await waitForMail(environment, environment.server.context.settings.supportEmail, new RegExp(reference));
-  expect(mail.text).toContain('Attached ad: Weekend Baker');
+  expect(mail.text).toContain('Their ad: Weekend Baker');
 
   await getButton(page, 'Done').click();
   await getButton(page, 'Get help with my listing').click();
