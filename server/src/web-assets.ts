@@ -6,8 +6,8 @@ import { readFileSync } from 'node:fs';
 import { lightColors, renderBrandMarkSvg } from '@hirebell/contracts/design-tokens';
 import type { FastifyReply } from 'fastify';
 import sharp from 'sharp';
+import { z } from 'zod';
 
-import unicodeRangesByFileName from '../assets/fonts/unicode-ranges.json' with { type: 'json' };
 import { resolveAssetPath } from './assets';
 
 export const WEB_ASSET_PATH = '/careers-assets/';
@@ -26,6 +26,10 @@ function defineFont(fileName: string) {
 }
 
 export const latinFont = defineFont('geist.woff2');
+
+const unicodeRangesByFileName = z
+  .record(z.string(), z.string())
+  .parse(JSON.parse(readFileSync(resolveAssetPath('fonts/unicode-ranges.json'), 'utf8')));
 
 /** A client downloads a subset only when the text has a character of its range. */
 export const fontSubsets = Object.entries(unicodeRangesByFileName).map(([fileName, unicodeRange]) => ({

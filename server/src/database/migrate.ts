@@ -1,5 +1,6 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 
+import { getErrorCode } from '../errors';
 import type { Database } from './connection';
 import { accountMigrations } from './migrations/accounts';
 import { applicantMigrations } from './migrations/applicants';
@@ -39,7 +40,12 @@ async function loadMigrations(database: Database): Promise<Record<string, Migrat
   for (const [name, statement] of Object.entries(statementsByName)) {
     migrations[name] = {
       async up(connection) {
-        await sql.raw(statement).execute(connection);
+        try {
+          await sql.raw(statement).execute(connection);
+        } catch (error) {
+          // MySQL has no ADD COLUMN IF NOT EXISTS. The statement is atomic, so it completed before a crash.
+          if (getErrorCode(error) !== 'ER_DUP_FIELDNAME') throw error;
+        }
       },
     };
   }
