@@ -1,10 +1,13 @@
 import { getInitials } from '@hirebell/contracts/text';
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
 
+import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
+import { ImageIcon } from './icons';
 import { Column } from './layout';
 
 const AVATAR_TONES: Tone[] = ['primary', 'info', 'success', 'warning'];
@@ -19,6 +22,7 @@ interface InitialsAvatarProps {
 
 export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: InitialsAvatarProps) {
   const colors = useColors();
+  const [failedImageUrl, setFailedImageUrl] = useState<string>();
   const toneIndex = shape === 'square' ? 0 : (name.length + (name.codePointAt(0) ?? 0)) % AVATAR_TONES.length;
   const { foreground, background } = TONE_COLORS[AVATAR_TONES[toneIndex] ?? 'primary'];
   const frame = {
@@ -28,19 +32,31 @@ export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: 
     backgroundColor: colors[background],
   };
 
+  const placeholder = name ? (
+    <AppText
+      weight="semibold"
+      color={foreground}
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+    >
+      {getInitials(name)}
+    </AppText>
+  ) : (
+    <AppIcon icon={ImageIcon} color={foreground} size={size / 2} />
+  );
+
   return (
     <Column aria-hidden align="center" justify="center" style={[styles.avatar, frame]}>
-      {imageUrl ? (
-        <Image source={imageUrl} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      {imageUrl && imageUrl !== failedImageUrl ? (
+        <Image
+          source={imageUrl}
+          accessibilityLabel=""
+          contentFit="contain"
+          onError={() => setFailedImageUrl(imageUrl)}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
-        <AppText
-          weight="semibold"
-          color={foreground}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        >
-          {getInitials(name)}
-        </AppText>
+        placeholder
       )}
     </Column>
   );
