@@ -1,11 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+
 import { filterEditWrites } from '@/lib/api/job-writes';
 import { getSyncState, type EditWrite, type JobSyncState } from '@/lib/jobs/queued-edits';
 import { writeStore } from '@/lib/offline/write-store';
-import { useStore } from '@/lib/store';
 
-/** Returns the queued edits of one job, or of all jobs, oldest first. */
+const skipSubscription = () => () => undefined;
+
+/** Returns the queued edits of one job, or of all jobs, oldest first. An autosave does not render the screens beneath the editor. */
 export function useEditWrites(jobId?: string): EditWrite[] {
-  return filterEditWrites(useStore(writeStore), jobId);
+  const writes = useSyncExternalStore(useIsFocused() ? writeStore.subscribe : skipSubscription, writeStore.getState);
+  return filterEditWrites(writes, jobId);
 }
 
 /** Whether the server has everything typed into the job on this device. The editor resolves `failed`. */

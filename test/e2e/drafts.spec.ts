@@ -103,7 +103,7 @@ test('over-limit and half-typed input survives an immediate reload, and valid fi
 
   await waitForServerJob(owner, draft.id, { title: 'Evening Barista', description: draft.description, payMin: null });
   await waitForSaveStatus(page, 'On this device');
-  await expect(page.getByRole('alert')).toHaveText([/499 too many/, /only an amount/]);
+  await expect(page.getByRole('alert')).toHaveText([/only an amount/, /499 too many/]);
   await page.goto('/');
   await getButton(page, 'Review changes').click();
   await expect(getField(page, 'Description')).toHaveValue(longText);

@@ -19,12 +19,13 @@ import { useListedJobs } from '@/hooks/use-listed-jobs';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { isEditableAfterPublishing } from '@/lib/jobs/edit-actions';
+import { useStore } from '@/lib/store';
 
 import { FIELD_LABELS } from './field-text';
+import type { AdSnapshotStore } from './use-job-form';
 
 interface AdCheckProps {
-  job: Job;
-  input: JobInput;
+  snapshotStore: AdSnapshotStore;
   onOpen(): void;
   onApplyChanges(changes: Partial<JobInput>): void;
   onFocusField(name: JobInputName): void;
@@ -41,7 +42,8 @@ function useFindings(job: Job, { title, description, screeningQuestions }: JobIn
   return findings.filter(({ field }) => job.status === 'draft' || isEditableAfterPublishing(field));
 }
 
-export function AdCheck({ job, input, onOpen, onApplyChanges, onFocusField, onRequestHelp }: AdCheckProps) {
+export function AdCheck({ snapshotStore, onOpen, onApplyChanges, onFocusField, onRequestHelp }: AdCheckProps) {
+  const { job, input } = useStore(snapshotStore);
   const findings = useFindings(job, input);
   const [isOpen, setIsOpen] = useState(false);
   const [undoStack, setUndoStack] = useState<Partial<JobInput>[]>([]);

@@ -1,4 +1,3 @@
-import type { JobContent } from '@hirebell/contracts/job-input';
 import {
   EMPLOYMENT_TYPE_LABELS,
   formatJobLocation,
@@ -16,13 +15,22 @@ import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useMembership } from '@/context/session-provider';
+import { useStore } from '@/lib/store';
+
+import type { AdSnapshotStore } from './use-job-form';
+
+interface AdPreviewProps {
+  snapshotStore: AdSnapshotStore;
+}
 
 function formatAnswerHint({ type, options }: ScreeningQuestion): string {
   if (type === 'short_text') return 'A short written answer';
   return (type === 'yes_no' ? ['Yes', 'No'] : options).join(' · ');
 }
 
-function AdPreview({ ad }: { ad: JobContent }) {
+function AdPreview({ snapshotStore }: AdPreviewProps) {
+  const { job, input } = useStore(snapshotStore);
+  const ad = { ...job, title: input.title, description: input.description };
   const { company } = useMembership();
   const payText = formatPayRange(ad);
   return (
@@ -66,10 +74,13 @@ function AdPreview({ ad }: { ad: JobContent }) {
   );
 }
 
-export function AdPreviewSheet({ ad, ...sheetProps }: { ad: JobContent } & Pick<SheetProps, 'visible' | 'onClose'>) {
+export function AdPreviewSheet({
+  snapshotStore,
+  ...sheetProps
+}: AdPreviewProps & Pick<SheetProps, 'visible' | 'onClose'>) {
   return (
     <Sheet {...sheetProps} title="Preview">
-      <AdPreview ad={ad} />
+      <AdPreview snapshotStore={snapshotStore} />
     </Sheet>
   );
 }

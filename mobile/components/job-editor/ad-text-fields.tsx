@@ -1,13 +1,13 @@
-import { TITLE_LENGTH } from '@hirebell/contracts/jobs';
+import { DESCRIPTION_LENGTH, TITLE_LENGTH } from '@hirebell/contracts/jobs';
 import { suggestLongerTitles } from '@hirebell/contracts/templates/catalog';
 import { countCodePoints } from '@hirebell/contracts/text';
 import { useController } from 'react-hook-form';
 
 import { AppChip } from '@/components/ui/app-chip';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { Column, Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/section';
 
-import { DescriptionField } from './description-field';
+import { JobTextField } from './auto-height-field';
 import type { JobFormControl } from './use-job-form';
 
 function TitleSuggestions({ control }: { control: JobFormControl }) {
@@ -28,22 +28,35 @@ function TitleSuggestions({ control }: { control: JobFormControl }) {
   );
 }
 
-export function AdTextFields({ control }: { control: JobFormControl }) {
+export function TitleField({ control }: { control: JobFormControl }) {
   return (
-    <>
-      <Column gap="sm">
-        <FormTextField
-          control={control}
-          name="title"
-          label="Job title"
-          placeholder="One role, such as Line Cook"
-          autoCapitalize="words"
-          enterKeyHint="done"
-          maxLength={TITLE_LENGTH.maxLength}
-        />
-        <TitleSuggestions control={control} />
-      </Column>
-      <DescriptionField control={control} />
-    </>
+    <Column gap="sm">
+      <JobTextField
+        control={control}
+        name="title"
+        label="Job title"
+        placeholder="One role, such as Line Cook"
+        autoCapitalize="words"
+        maxLength={TITLE_LENGTH.maxLength}
+      />
+      <TitleSuggestions control={control} />
+    </Column>
+  );
+}
+
+export function DescriptionField({ control }: { control: JobFormControl }) {
+  return (
+    <Section title="Description">
+      <JobTextField
+        hideLabel
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What the work is, who you’re looking for and why it’s a good place to work"
+        helperText="Start a line with - for a bullet."
+        minLineCount={8}
+        maxLength={DESCRIPTION_LENGTH.maxLength}
+      />
+    </Section>
   );
 }

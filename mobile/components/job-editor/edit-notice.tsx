@@ -11,16 +11,14 @@ import type { EditState } from './use-edit-state';
 interface EditNoticeProps {
   job: Job;
   state: EditState;
-  /** Whether the ad's unpublished changes were typed before it was published or before the editor opened. */
-  hasEarlierChanges: boolean;
   flushChanges(): Promise<void>;
   onCompare(): void;
   onDiscard(): void;
 }
 
 /** Says why the server does not have what the user typed, and offers the ways to keep it. */
-export function EditNotice({ job, state, hasEarlierChanges, flushChanges, onCompare, onDiscard }: EditNoticeProps) {
-  const { isDeleted, refusedWrite } = state;
+export function EditNotice({ job, state, flushChanges, onCompare, onDiscard }: EditNoticeProps) {
+  const { noticeType, isDeleted, refusedWrite } = state;
   const discardButton = <AppButton compact variant="inverse" label="Discard" onPress={onDiscard} />;
 
   async function keepAsNewDraft(): Promise<void> {
@@ -28,7 +26,7 @@ export function EditNotice({ job, state, hasEarlierChanges, flushChanges, onComp
     router.replace(`/jobs/${await moveEditsToNewDraft(job)}/edit`);
   }
 
-  if (isDeleted || state.hasLockedChanges) {
+  if (noticeType === 'unsavable') {
     return (
       <Notice
         tone="warning"
@@ -44,7 +42,7 @@ export function EditNotice({ job, state, hasEarlierChanges, flushChanges, onComp
       </Notice>
     );
   }
-  if (state.conflictNames.length > 0) {
+  if (noticeType === 'conflict') {
     return (
       <Notice tone="warning" title="A teammate also changed this ad" text="Both versions are safe until you choose.">
         <AppButton compact variant="inverse" label="Compare versions" onPress={onCompare} />
@@ -60,15 +58,12 @@ export function EditNotice({ job, state, hasEarlierChanges, flushChanges, onComp
     );
   }
   return (
-    hasEarlierChanges &&
-    state.hasUnpublishedChanges && (
-      <Notice
-        tone="info"
-        title="Your changes aren’t in the published ad"
-        text="We kept what you typed. Job seekers see it once you save."
-      >
-        {discardButton}
-      </Notice>
-    )
+    <Notice
+      tone="info"
+      title="Your changes aren’t in the published ad"
+      text="We kept what you typed. Job seekers see it once you save."
+    >
+      {discardButton}
+    </Notice>
   );
 }

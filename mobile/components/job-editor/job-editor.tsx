@@ -13,6 +13,7 @@ import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { discardJobEdits, enqueueJobEdit } from '@/lib/api/job-writes';
 import { resolveConflict, submitPublishedEdit } from '@/lib/jobs/edit-actions';
 import { navigateToDrafts } from '@/lib/jobs/job-navigation';
@@ -20,7 +21,7 @@ import { navigateBack } from '@/lib/navigation';
 
 import { AdCheck } from './ad-check';
 import { AdPreviewSheet } from './ad-preview-sheet';
-import { AdTextFields } from './ad-text-fields';
+import { DescriptionField, TitleField } from './ad-text-fields';
 import { ConflictSheet } from './conflict-sheet';
 import { DeleteDraftButton } from './delete-draft-button';
 import { EditNotice } from './edit-notice';
@@ -39,21 +40,27 @@ interface JobEditorProps {
   queryError: Error | null;
 }
 
-/** Step 2 for a draft, and the title and description of a published ad. A job can go from one to the other while it is open. */
+/**
+ * Step 2 for a draft, and the title and description of a published ad. A job can go from one to the other while it is open.
+ * Each autosave changes `job` and `state`. No element of a draft without a notice may depend on either object, or on a
+ * callback that is not stable: the compiler then reuses the whole Screen.
+ */
 export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
+  const { id: jobId, currency } = job;
   const isDraft = job.status === 'draft';
+  const publishedJob = isDraft ? undefined : job;
   const isFocused = useIsFocused();
   const state = useEditState(job, serverJob, queryError);
-  const { form, savedInput, savedContent, flushChanges, applyChanges } = useJobForm(job, state.queuedInput);
+  const { form, savedInput, snapshotStore, flushChanges, applyChanges } = useJobForm(job, state.queuedInput);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [hasEarlierChanges] = useState(isDraft || state.hasUnpublishedChanges);
   const [sheetName, setSheetName] = useState<'preview' | 'discard'>();
   const [isConflictDeferred, setIsConflictDeferred] = useState(false);
   const hasConflict = state.conflictNames.length > 0;
-  const detailHref = `/jobs/${job.id}` as const;
+  const isDeletable = state.isStored && !state.isDeleted;
+  const detailHref = `/jobs/${jobId}` as const;
 
   const { mutate: savePublishedAd, isPending: isSaving } = useMutation({
-    mutationFn: () => submitPublishedEdit(job.id),
+    mutationFn: () => submitPublishedEdit(jobId),
   });
 
   function submitChanges(): void {
@@ -66,21 +73,21 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     });
   }
 
-  async function saveAndNavigate(href: Href): Promise<void> {
+  const saveAndNavigate = useStableCallback(async (href: Href) => {
     // An empty edit creates an unchanged template's draft, and resends a failed write.
-    if (!state.isStored || state.hasFailedWrite) await enqueueJobEdit({ jobId: job.id, base: job, input: {} });
+    if (!state.isStored || state.hasFailedWrite) await enqueueJobEdit({ jobId, base: job, input: {} });
     router.navigate(href);
-  }
+  });
 
-  async function submitForm(): Promise<void> {
+  const submitForm = useStableCallback(async () => {
     await flushChanges();
     setIsConflictDeferred(false);
     if (hasConflict || state.isDeleted) return scrollRef.current?.scrollTo({ y: 0 });
-    await form.handleSubmit(isDraft ? () => saveAndNavigate(`/jobs/${job.id}/boards`) : submitChanges, (errors) => {
+    await form.handleSubmit(isDraft ? () => saveAndNavigate(`/jobs/${jobId}/boards`) : submitChanges, (errors) => {
       // The form focuses any other invalid field by itself.
       if (Object.keys(errors).join() === 'screeningQuestions') scrollRef.current?.scrollToEnd();
     })();
-  }
+  });
 
   async function applyResolution(currentJob: Job, discardedNames: JobInputName[]): Promise<void> {
     await flushChanges();
@@ -93,23 +100,23 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     setSheetName(name);
   }
 
-  function leavePublishedAd(): void {
+  const leavePublishedAd = useStableCallback(() => {
     const { title, description } = form.getValues();
     if (title.trim() === job.title && description.trim() === job.description) navigateBack(detailHref);
     else openSheet('discard');
-  }
+  });
 
   async function discardChanges(): Promise<void> {
     setSheetName(undefined);
-    await discardJobEdits(job.id);
+    await discardJobEdits(jobId);
     if (isDraft) navigateToDrafts();
     else navigateBack(detailHref);
   }
 
-  const draftActions = state.isStored && !state.isDeleted && (
+  const draftActions = isDeletable && (
     <>
-      <SaveStatus jobId={job.id} />
-      <DeleteDraftButton jobId={job.id} onOpen={flushChanges} />
+      <SaveStatus jobId={jobId} />
+      <DeleteDraftButton jobId={jobId} onOpen={flushChanges} />
     </>
   );
   const header = isDraft ? (
@@ -133,33 +140,33 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     <Screen header={header} footer={footer} scrollRef={scrollRef} gap="xl">
       <Column gap="lg">
         {isDraft && <PageHeading title="Job details" subtitle="Make it yours. We save as you type." />}
-        <EditNotice
-          {...{ job, state, hasEarlierChanges, flushChanges }}
-          onCompare={() => setIsConflictDeferred(false)}
-          onDiscard={() => openSheet('discard')}
-        />
+        {state.noticeType && (
+          <EditNotice
+            {...{ job, state, flushChanges }}
+            onCompare={() => setIsConflictDeferred(false)}
+            onDiscard={() => openSheet('discard')}
+          />
+        )}
         <AdCheck
-          job={savedContent}
-          input={savedInput}
+          snapshotStore={snapshotStore}
           onOpen={flushChanges}
           onApplyChanges={applyChanges}
           onFocusField={form.setFocus}
-          onRequestHelp={() => void saveAndNavigate(`/support?jobId=${job.id}`)}
+          onRequestHelp={() => void saveAndNavigate(`/support?jobId=${jobId}`)}
         />
-        <AdTextFields control={form.control} />
+        <TitleField control={form.control} />
       </Column>
-      {isDraft ? (
+      {isDraft && (
         <>
-          <PayFields control={form.control} currency={job.currency} />
+          <PayFields control={form.control} currency={currency} />
           <WorkplaceFields control={form.control} />
-          <QuestionFields control={form.control} />
         </>
-      ) : (
-        <LockedFields job={job} />
       )}
+      <DescriptionField control={form.control} />
+      {publishedJob ? <LockedFields job={publishedJob} /> : <QuestionFields control={form.control} />}
 
       <AdPreviewSheet
-        ad={{ ...savedContent, title: savedInput.title, description: savedInput.description }}
+        snapshotStore={snapshotStore}
         visible={sheetName === 'preview'}
         onClose={() => setSheetName(undefined)}
       />

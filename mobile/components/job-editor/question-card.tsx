@@ -8,9 +8,9 @@ import { PencilSimpleIcon } from '@/components/ui/icons';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/lib/theme/metrics';
 
+import { AutoHeightField } from './auto-height-field';
 import { describeQuestion, QUESTION_TYPE_OPTIONS } from './field-text';
 
 interface QuestionCardProps {
@@ -47,10 +47,9 @@ export function QuestionCard({
 
   return (
     <Column gap="md" style={styles.form}>
-      <TextField
-        multiline
+      <AutoHeightField
         label={label}
-        height={72}
+        placeholder="Can you work weekends?"
         autoFocus={question.prompt === '' || Boolean(promptErrorText)}
         maxLength={MAX_PROMPT_LENGTH}
         value={question.prompt}
@@ -64,8 +63,8 @@ export function QuestionCard({
         onChange={(type) => onChange({ type })}
       />
       {question.type === 'single_choice' && (
-        <TextField
-          multiline
+        <AutoHeightField
+          minLineCount={3}
           label="Choices"
           helperText="One choice on each line."
           autoFocus={Boolean(optionsErrorText)}

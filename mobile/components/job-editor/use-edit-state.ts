@@ -1,5 +1,6 @@
 import { listChangedFields } from '@hirebell/contracts/job-edits';
 import type { Job } from '@hirebell/contracts/jobs';
+import { useState } from 'react';
 
 import { useEditWrites } from '@/hooks/use-job-sync-state';
 import { hasErrorCode } from '@/lib/api/http-error';
@@ -16,22 +17,34 @@ export function useEditState(job: Job, serverJob: Job | undefined, queryError: E
   const isDraft = job.status === 'draft';
   const autosavedEdit = mergeEditWrites(writes.filter(({ type }) => type === autosaveWrite.type));
   const unpublishedNames = !isDraft && autosavedEdit ? listChangedFields(autosavedEdit, job) : [];
-  const conflictNames = serverJob ? listQueuedConflicts(writes, serverJob) : [];
   const isDeleted =
     hasErrorCode(queryError, 'not_found') || writes.some(({ failure }) => failure?.code === 'job_deleted');
+  const conflictNames = (serverJob && !isDeleted ? listQueuedConflicts(writes, serverJob) : []).filter(
+    (name) => isDraft || isEditableAfterPublishing(name),
+  );
+  const refusedWrite = writes.find(({ failure }) => failure && !EXPLAINED_FAILURE_CODES.includes(failure.code));
+  // Whether unpublished changes were typed before the ad was published or before the editor opened.
+  const [hasEarlierChanges] = useState(isDraft || unpublishedNames.length > 0);
+
+  function getNoticeType() {
+    if (isDeleted || !unpublishedNames.every(isEditableAfterPublishing)) return 'unsavable' as const;
+    if (conflictNames.length > 0) return 'conflict' as const;
+    if (refusedWrite) return 'refused' as const;
+    return hasEarlierChanges && unpublishedNames.length > 0 ? ('unpublished' as const) : undefined;
+  }
 
   return {
     queuedInput: mergeEditWrites(writes)?.input,
     /** False for a new ad that the user has not changed. */
     isStored: serverJob !== undefined || writes.length > 0,
     isDeleted,
-    conflictNames: isDeleted ? [] : conflictNames.filter((name) => isDraft || isEditableAfterPublishing(name)),
+    conflictNames,
+    /** Why the server does not have what the user typed, unless it is on its way. */
+    noticeType: getNoticeType(),
     /** Whether the user has tapped "Save changes" since the last change. */
     isSubmitted: writes.at(-1)?.type === publishedEditWrite.type,
-    hasUnpublishedChanges: unpublishedNames.length > 0,
-    hasLockedChanges: !unpublishedNames.every(isEditableAfterPublishing),
     hasFailedWrite: writes.some(({ failure }) => failure),
-    refusedWrite: writes.find(({ failure }) => failure && !EXPLAINED_FAILURE_CODES.includes(failure.code)),
+    refusedWrite,
   };
 }
 

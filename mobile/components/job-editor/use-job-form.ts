@@ -14,7 +14,7 @@ import {
 } from '@hirebell/contracts/job-input';
 import { publishedTextSchema, type Job } from '@hirebell/contracts/jobs';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { AppState } from 'react-native';
 import type { z } from 'zod';
@@ -22,14 +22,18 @@ import type { z } from 'zod';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 import { sessionStore } from '@/lib/session/session';
+import { createStore } from '@/lib/store';
 
-// A save renders the whole editor, so it waits for a pause in typing, but never longer than the maximum.
+// A save waits for a pause in typing, but never longer than the maximum.
 const AUTOSAVE_DELAY_MS = 600;
 const MAX_AUTOSAVE_DELAY_MS = 4000;
 
 const publishedFormSchema = jobInputSchema.extend(publishedTextSchema.shape);
 
 export type JobFormControl = Control<JobInput>;
+
+/** The ad at the last pause in typing. It is a store, so that only the ad check and the preview render when it changes. */
+export type AdSnapshotStore = ReturnType<typeof createStore<{ job: Job; input: JobInput }>>;
 
 /**
  * The editor's form. Changes go to the write queue as the user types, and a field with no unsaved change
@@ -47,18 +51,26 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
 
   const lastValuesRef = useRef(savedInput);
   const unsavedEditRef = useRef<JobEdit>(undefined);
-  const saveDeadlineRef = useRef(0);
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const pauseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const deadlineTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isTyping, setIsTyping] = useState(false);
+  const [snapshotStore] = useState<AdSnapshotStore>(() => createStore({ job: savedContent, input: savedInput }));
 
-  async function flushChanges(): Promise<void> {
+  async function enqueueChanges(): Promise<void> {
     const edit = unsavedEditRef.current;
-    clearTimeout(timerRef.current);
+    clearTimeout(deadlineTimerRef.current);
     unsavedEditRef.current = undefined;
     const session = sessionStore.getState();
     // After a removal from the company, the loaded queue is no longer that company's.
     const hasLeftCompany = session && session.user.company?.id !== job.companyId;
     if (edit && !hasLeftCompany) await enqueueJobEdit(edit);
   }
+
+  const flushChanges = useStableCallback(() => {
+    clearTimeout(pauseTimerRef.current);
+    setIsTyping(false);
+    return enqueueChanges();
+  });
 
   const recordChanges = useStableCallback(() => {
     // Parsing copies the values, which the form changes in place.
@@ -70,9 +82,10 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     const edit = { jobId: job.id, base: savedContent, input: pickFields(values, names) };
     const unsavedEdit = unsavedEditRef.current;
     unsavedEditRef.current = unsavedEdit ? mergeJobEdits(unsavedEdit, edit) : edit;
-    if (!unsavedEdit) saveDeadlineRef.current = Date.now() + MAX_AUTOSAVE_DELAY_MS;
-    clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(flushChanges, Math.min(AUTOSAVE_DELAY_MS, saveDeadlineRef.current - Date.now()));
+    if (!unsavedEdit) deadlineTimerRef.current = setTimeout(enqueueChanges, MAX_AUTOSAVE_DELAY_MS);
+    clearTimeout(pauseTimerRef.current);
+    pauseTimerRef.current = setTimeout(flushChanges, AUTOSAVE_DELAY_MS);
+    setIsTyping(true);
   });
 
   const handleInterruption = useStableCallback(() => void flushChanges());
@@ -107,12 +120,17 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
   const savedInputKey = JSON.stringify(savedInput);
   useEffect(() => showSavedInput(), [savedInputKey, showSavedInput]);
 
+  const updateSnapshot = useStableCallback(() => snapshotStore.setState({ job: savedContent, input: savedInput }));
+  useEffect(() => {
+    if (!isTyping) updateSnapshot();
+  }, [isTyping, savedInputKey, job.status, job.city, job.region, job.country, updateSnapshot]);
+
   /** Changes fields as if the user had typed them, and saves at once. */
-  function applyChanges(changes: Partial<JobInput>): void {
+  const applyChanges = useStableCallback((changes: Partial<JobInput>) => {
     const values = { ...form.getValues(), ...changes };
     for (const name of listInputNames(changes)) form.setValue(name, values[name]);
     void flushChanges();
-  }
+  });
 
-  return { form, savedInput, savedContent, flushChanges, applyChanges };
+  return { form, savedInput, snapshotStore, flushChanges, applyChanges };
 }

@@ -5,13 +5,13 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/ui/app-chip';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { GlobeIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useMembership } from '@/context/session-provider';
 
+import { JobTextField } from './auto-height-field';
 import type { JobFormControl } from './use-job-form';
 
 const TYPE_OPTIONS = employmentTypeSchema.options.map((value) => ({ value, label: EMPLOYMENT_TYPE_LABELS[value] }));
@@ -31,12 +31,11 @@ export function WorkplaceFields({ control }: { control: JobFormControl }) {
       <FieldFrame label="Employment type">
         <ChipGroup label="Employment type" options={TYPE_OPTIONS} value={employmentType} onChange={setEmploymentType} />
       </FieldFrame>
-      <FormTextField
+      <JobTextField
         control={control}
         name="location"
         label="Location"
         autoCapitalize="words"
-        enterKeyHint="done"
         helperText={
           locality.city
             ? `Boards will list it in ${formatCompanyLocation(locality)}${countrySuffix}.`
