@@ -170,6 +170,8 @@ export const jobSummarySchema = z.object({
   daysLeft: z.number().nullable(),
   expiresAt: timestampSchema.nullable(),
   closedAt: timestampSchema.nullable(),
+  /** When a member last asked the owner to publish this draft. Null for any other job. */
+  publishRequestedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,
   applicantCount: z.number(),
   /** Applicants that the caller has not opened. */

@@ -167,6 +167,19 @@ describe('POST /jobs/:id/publish-request', () => {
     ]);
   });
 
+  test('marks the draft and lists it first, until it is published', async () => {
+    const { id, version } = await createTestDraft(member);
+    const laterDraft = await createTestDraft(member);
+    environment.clock.advanceTime(1000);
+    await member.api.post(`/jobs/${id}/publish-request`);
+
+    expect((await owner.api.get('/jobs?tab=drafts&limit=2')).items).toMatchObject([
+      { id, publishRequestedAt: expect.any(String) },
+      { id: laterDraft.id, publishRequestedAt: null },
+    ]);
+    expect(await publishDraft(owner, id)).toMatchObject({ status: 'live', version, publishRequestedAt: null });
+  });
+
   test('refuses an incomplete draft', async () => {
     const { id } = await createTestDraft(member, { description: '' });
     expect(await getOutcome(member, 'POST', `/jobs/${id}/publish-request`)).toBe('400 validation_failed');

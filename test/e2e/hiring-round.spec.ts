@@ -123,7 +123,7 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
   });
 
   await test.step('both rate the applicant, and the owner reads the shift lead’s note', async () => {
-    await pressButtons(memberPage, /4 new applicants/, 'View applicants');
+    await pressButtons(memberPage, /4 unread applicants/, 'View applicants');
     await getApplicantRow(memberPage, flyerApplicant.name).click();
     await memberPage.getByRole('radio', { name: '5 stars' }).click();
     await getTab(memberPage, 'Notes').click();
@@ -131,7 +131,7 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
     await pressButtons(memberPage, 'Add note');
 
     await getTab(page, 'Jobs').click();
-    await pressButtons(page, /4 new applicants/, 'View applicants');
+    await pressButtons(page, /4 unread applicants/, 'View applicants');
     await expect(getApplicantRow(page, flyerApplicant.name)).toContainText('Flyer');
     await getApplicantRow(page, flyerApplicant.name).click();
     await page.getByRole('radio', { name: '4 stars' }).click();
@@ -170,7 +170,7 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
   });
 
   await test.step('the shift lead clears the closed job’s badge and drafts a second ad', async () => {
-    await pressButtons(memberPage, 'Back', 'Back', 'Back', '3 new applicants in closed jobs');
+    await pressButtons(memberPage, 'Back', 'Back', 'Back', '3 unread applicants in closed jobs');
     await pressButtons(memberPage, /^Closed.*Morning Barista/, 'View applicants', 'More actions', /^Mark all as read/);
     await pressButtons(memberPage, 'Back', 'Back');
     await expect(getTab(memberPage, 'Jobs')).toHaveAccessibleName('Jobs');

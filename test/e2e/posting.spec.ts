@@ -66,8 +66,8 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
   await getButton(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Use at least 5 characters.',
-    'Describe the job.',
     'The maximum can’t be lower than the minimum.',
+    'Describe the job.',
     'Write the question, or remove it.',
     'Offer at least 2 different choices.',
   ]);
@@ -166,6 +166,11 @@ test('a member copies a past job and asks the owner to publish it', async ({ pag
   await waitForMail(environment, owner.email, /Jonas Weber asked you to publish/);
   const [draft] = await listServerDrafts(owner);
   await waitForServerJob(owner, draft.id, { ...VALID_JOB_FIELDS, payMin: 1900, premiumBoardIds: [] });
+  await expect(getButton(page, /^Draft/)).toContainText('Waiting for the owner');
+
+  await openApp(page, owner);
+  await getButton(page, '1 draft ready to publish').click();
+  await expect(getButton(page, /^Draft/)).toContainText('Ready for you to publish');
 });
 
 test('a live ad locks its other fields and changes only on Save, also after a restart', async ({

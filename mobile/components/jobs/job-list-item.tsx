@@ -21,6 +21,7 @@ import { useQueuedReadCount } from '@/lib/applicants/queued-changes';
 
 import { DaysLeftBar } from './days-left-bar';
 import { JobStatusPill } from './job-status-pill';
+import { PublishRequestPill } from './publish-request-pill';
 import type { ListedJob } from './use-job-list';
 
 export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date; timeZone: string }) {
@@ -35,9 +36,12 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
     <SurfaceCard onPress={() => router.push(isDraft ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
       <Row wrap justify="space-between">
         <JobStatusPill status={status} />
+        {isDraft && <PublishRequestPill job={job} />}
         {job.syncState === 'pending' && <StatusPill tone="info" icon={ClockIcon} label="Waiting to sync" />}
         {job.syncState === 'failed' && <StatusPill tone="warning" icon={WarningIcon} label="Unsaved changes" />}
-        {newApplicantCount > 0 && <StatusPill tone="primary" label={formatCount(newApplicantCount, 'new applicant')} />}
+        {newApplicantCount > 0 && (
+          <StatusPill tone="primary" label={formatCount(newApplicantCount, 'unread applicant')} />
+        )}
       </Row>
       <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
       <Row wrap gap="md" rowGap="xs">

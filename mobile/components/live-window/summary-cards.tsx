@@ -35,7 +35,7 @@ export function ApplicantsSummaryCard({ job }: { job: Job }) {
         title={job.applicantCount > 0 ? formatCount(job.applicantCount, 'applicant') : emptyTitle}
       >
         {job.newApplicantCount > 0 && (
-          <StatusPill tone="primary" label={`${formatInteger(job.newApplicantCount)} new`} />
+          <StatusPill tone="primary" label={`${formatInteger(job.newApplicantCount)} unread`} />
         )}
       </CardTitleRow>
     </SurfaceCard>

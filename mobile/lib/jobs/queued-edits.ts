@@ -41,6 +41,7 @@ export function createLocalDraft(jobId: string, content: JobContent, company: Co
     postedAt: null,
     expiresAt: null,
     closedAt: null,
+    publishRequestedAt: null,
     daysLeft: null,
     applicantCount: 0,
     newApplicantCount: 0,

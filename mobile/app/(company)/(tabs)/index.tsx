@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { TrialStrip } from '@/components/billing/trial-strip';
-import { ClosedUnreadRow } from '@/components/jobs/closed-unread-row';
 import { JobListEmptyState } from '@/components/jobs/job-list-empty-state';
 import { JobListItem } from '@/components/jobs/job-list-item';
+import { OtherTabLinks } from '@/components/jobs/other-tab-links';
 import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
 import { useJobList } from '@/components/jobs/use-job-list';
 import { usePostingPrefetch } from '@/components/jobs/use-posting-prefetch';
@@ -48,7 +48,7 @@ export default function JobsRoute() {
   const notices = (
     <>
       <TrialStrip />
-      {tab === 'active' && <ClosedUnreadRow style={styles.notice} />}
+      {tab === 'active' && <OtherTabLinks style={styles.notice} />}
       {failedJobs.map((job) => (
         <View key={job.id} style={styles.notice}>
           <UnsavedEditNotice job={job} />

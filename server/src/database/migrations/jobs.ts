@@ -49,4 +49,6 @@ export const jobMigrations = {
     PRIMARY KEY (companyId, jobId),
     FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '1400_add_job_publish_request': `ALTER TABLE jobs ADD COLUMN publishRequestedAt DATETIME(3) NULL`,
 };

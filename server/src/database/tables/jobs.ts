@@ -30,6 +30,8 @@ export interface JobTables {
     postedAt: Date | null;
     expiresAt: Date | null;
     closedAt: Date | null;
+    /** Kept after publishing, so that a draft whose payment fails is still marked. */
+    publishRequestedAt: Date | null;
     repostOfJobId: string | null;
     createdAt: Date;
     updatedAt: Date;

@@ -15,6 +15,7 @@ export type JobSummaryValues = [
   status: JobStatus,
   expiresAt: string | null,
   closedAt: string | null,
+  publishRequestedAt: string | null,
   updatedAt: string,
   applicantCount: number,
   unreadCount: number | null,
@@ -30,11 +31,23 @@ function createTimestampText(column: keyof JobRow) {
  */
 export const JOB_SUMMARY_JSON = sql<JsonText<JobSummaryValues>>`CAST(JSON_ARRAY(
   jobs.id, jobs.title, jobs.location, jobs.remote, jobs.status, ${createTimestampText('expiresAt')},
-  ${createTimestampText('closedAt')}, ${createTimestampText('updatedAt')}, jobs.applicantCount, unreadCount) AS CHAR)`;
+  ${createTimestampText('closedAt')}, ${createTimestampText('publishRequestedAt')}, ${createTimestampText('updatedAt')},
+  jobs.applicantCount, unreadCount) AS CHAR)`;
 
 export function parseJobSummary(summaryJson: JsonText<JobSummaryValues>, now: Date): JobSummary {
-  const [id, title, location, remote, storedStatus, expiresAt, closedAt, updatedAt, applicantCount, unreadCount] =
-    parseJsonColumn(summaryJson);
+  const [
+    id,
+    title,
+    location,
+    remote,
+    storedStatus,
+    expiresAt,
+    closedAt,
+    publishRequestedAt,
+    updatedAt,
+    applicantCount,
+    unreadCount,
+  ] = parseJsonColumn(summaryJson);
   const expiryTime = expiresAt === null ? null : new Date(expiresAt);
   const status = getEffectiveStatus({ status: storedStatus, expiresAt: expiryTime }, now);
   return {
@@ -46,6 +59,7 @@ export function parseJobSummary(summaryJson: JsonText<JobSummaryValues>, now: Da
     daysLeft: status === 'live' && expiryTime ? getDaysLeft(expiryTime, now) : null,
     expiresAt,
     closedAt,
+    publishRequestedAt: status === 'draft' ? publishRequestedAt : null,
     updatedAt,
     applicantCount,
     newApplicantCount: unreadCount ?? 0,

@@ -2,7 +2,7 @@ import { publishableJobSchema } from '@hirebell/contracts/jobs';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../context';
-import { getJobRow } from '../../database/tenant-rows';
+import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { getUserContact } from '../../database/user-rows';
 import { parseInput } from '../../http/http-error';
@@ -19,12 +19,19 @@ const NOTIFICATION_LIMIT: RateLimit = {
   windowMs: millisecondsInHour,
 };
 
-/** Asks the owner to publish a complete draft. A repeat within the limit's window succeeds and sends nothing. */
+/** Marks a complete draft and asks the owner to publish it. A repeat within the limit's window succeeds and sends nothing. */
 export function requestPublication(context: Context, { companyId, userId }: MemberActor, jobId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const job = await getJobRow(transaction, companyId, jobId);
+    const job = await lockJobRow(transaction, companyId, jobId);
     assertDraftStatus(job);
     parseInput(publishableJobSchema, parseJobFields(job));
+    const now = transaction.clock.now();
+    // `updatedAt` moves the draft to the top of its list.
+    await transaction.database
+      .updateTable('jobs')
+      .set({ publishRequestedAt: now, updatedAt: now })
+      .where('id', '=', jobId)
+      .execute();
     if (!(await consumeRateLimit(transaction, NOTIFICATION_LIMIT, `${jobId} ${userId}`))) return;
 
     const { name } = await getUserContact(transaction, userId);
