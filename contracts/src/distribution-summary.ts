@@ -1,3 +1,4 @@
+import { PREMIUM_DEADLINE_HOURS } from './billing';
 import type { BoardDistribution, DistributionStatus } from './boards';
 import { formatCount, formatInteger } from './text';
 
@@ -33,13 +34,16 @@ export function formatDistributionSummary(distributions: BoardDistribution[]): s
 
 /** Returns what a board's status means for the owner, or null when the status says it all. */
 export function explainDistribution(
-  { status, delivery, failureType, hasBeenLive }: BoardDistribution,
+  { status, delivery, failureType, hasBeenLive, premium }: BoardDistribution,
   isJobLive: boolean,
 ): string | null {
   switch (status) {
     case 'failed': {
-      const nextStep = failureType === 'rejected' ? 'Edit the ad or retry.' : 'We’ll keep trying.';
-      return hasBeenLive ? `It may still show your earlier text. ${nextStep}` : nextStep;
+      const nextStep =
+        failureType === 'rejected' ? 'The board turned it down. Edit the ad or retry.' : 'We’ll keep trying.';
+      if (hasBeenLive) return `${nextStep} It may still show your earlier text.`;
+      const refundText = `If it isn’t live ${PREMIUM_DEADLINE_HOURS} hours after posting, we refund this board.`;
+      return premium ? `${nextStep} ${refundText}` : nextStep;
     }
     case 'pending': {
       const subject = hasBeenLive ? 'your changes' : 'your ad';

@@ -44,6 +44,7 @@ test('explainDistribution mentions the earlier text only for a board that has sh
   const failure = { status: 'failed', failureType: 'unreachable' };
   expect(explainDistribution({ ...failure, hasBeenLive: true }, true)).toContain('earlier text');
   expect(explainDistribution({ ...failure, hasBeenLive: false }, true)).toBe('We’ll keep trying.');
+  expect(explainDistribution({ ...failure, hasBeenLive: false, premium: true }, true)).toMatch(/72 hours.*we refund/);
 });
 
 test.each([

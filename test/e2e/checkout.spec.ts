@@ -120,6 +120,18 @@ test('Acceptance check 5: a decline shows its reason and leaves a draft with no 
   expect(listChargedAmounts(environment, owner)).toEqual([1500]);
 });
 
+test('Checkout shows the details that will lock, and leads back to them', async ({ page, environment }) => {
+  await openPremiumCheckout(page, environment);
+  await expect(getVisibleText(page, 'Pay not stated')).toBeVisible();
+
+  await getButton(page, 'Edit ad').click();
+  await getField(page, 'Minimum pay').fill('19');
+  for (const name of ['Next', 'Publish']) await getButton(page, name).click();
+
+  await expect(getButton(page, 'Confirm and pay $15.00')).toBeVisible();
+  await expect(getVisibleText(page, /^From \$19 an hour$/)).toBeVisible();
+});
+
 test('a trial that ends before Confirm asks again at the new price', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
   await publishTestJob(owner);

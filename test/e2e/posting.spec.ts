@@ -133,6 +133,21 @@ test('an autosave leaves half-typed text as it is', async ({ page, environment }
   await expect(getField(page, 'Minimum pay')).toHaveValue('17.');
 });
 
+test('the title and description grow to show all their text, and the title takes no line break', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment);
+  const fields = { title: 'Barista '.repeat(12).trim(), description: 'Steam milk\n'.repeat(40) };
+  await openJobEditor(page, owner, await createTestDraft(owner, fields));
+  for (const label of ['Job title', 'Description'])
+    expect(await getField(page, label).evaluate((input) => input.scrollHeight - input.clientHeight)).toBe(0);
+
+  await getField(page, 'Job title').fill('Head\nBarista');
+  await page.keyboard.press('Enter');
+  await expect(getField(page, 'Job title')).toHaveValue('Head Barista');
+});
+
 test('the ad check applies and undoes a fix, and never blocks', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
   const draft = await createTestDraft(owner, { title: 'HEAD BARISTA' });

@@ -41,7 +41,9 @@ export function BillingOverview({ summary }: { summary: BillingSummary }) {
               {card ? `•••• ${card.last4}` : 'No card yet'}
             </AppText>
             <AppText variant="metadata" color="onPrimary">
-              {card ? `Valid through ${formatCardExpiry(card)}` : 'You need one to publish a job.'}
+              {card
+                ? `${card.expiryStatus === 'expired' ? 'Expired' : 'Valid through'} ${formatCardExpiry(card)}`
+                : 'You need one to publish a job.'}
             </AppText>
           </Column>
           <AppIcon icon={CreditCardIcon} size={28} color="onPrimary" />

@@ -1,16 +1,18 @@
-import { formatCardExpiry, type SavedCard } from '@hirebell/contracts/cards';
+import type { SavedCard } from '@hirebell/contracts/cards';
+import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 
-export function CardExpiryNotice({ card }: { card: SavedCard }) {
+const NOTICE_TEXTS = {
+  expired: { title: 'Your card has expired', text: 'Replace it before you pay for a post.' },
+  expiring: { title: 'Your card expires soon', text: 'Replace it so that your next post isn’t held up.' },
+};
+
+export function CardExpiryNotice({ card, children }: { card: SavedCard; children?: ReactNode }) {
   if (card.expiryStatus === 'valid') return null;
-  return card.expiryStatus === 'expired' ? (
-    <Notice tone="warning" title="Your card has expired" text="Replace it before you pay for a post." />
-  ) : (
-    <Notice
-      tone="warning"
-      title="Your card expires soon"
-      text={`It works through ${formatCardExpiry(card)}. Replace it so that your next post isn’t held up.`}
-    />
+  return (
+    <Notice tone="warning" {...NOTICE_TEXTS[card.expiryStatus]}>
+      {children}
+    </Notice>
   );
 }

@@ -1,5 +1,6 @@
 import { FAILURE_REASON_TEXTS, type CheckoutQuote } from '@hirebell/contracts/billing';
 import { formatCardExpiry, formatCardLabel } from '@hirebell/contracts/cards';
+import type { Job } from '@hirebell/contracts/jobs';
 import { formatMoney } from '@hirebell/contracts/money';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
@@ -48,7 +49,11 @@ function QuoteNotices({ jobId, quote }: { jobId: string; quote: CheckoutQuote })
           <AppButton compact variant="inverse" label="Use another card" onPress={() => openCardForm(jobId)} />
         </Notice>
       )}
-      {total > 0 && !failureReason && card?.expiryStatus === 'expired' && <CardExpiryNotice card={card} />}
+      {total > 0 && !failureReason && card?.expiryStatus === 'expired' && (
+        <CardExpiryNotice card={card}>
+          <AppButton compact variant="inverse" label="Replace card" onPress={() => openCardForm(jobId)} />
+        </CardExpiryNotice>
+      )}
       {unavailableBoardCount > 0 && (
         <Notice
           tone="info"
@@ -60,7 +65,8 @@ function QuoteNotices({ jobId, quote }: { jobId: string; quote: CheckoutQuote })
 }
 
 function PaymentMethodRow({ jobId, quote: { card, total } }: { jobId: string; quote: CheckoutQuote }) {
-  const expiryText = card ? `Expires ${formatCardExpiry(card)}` : 'Add one to publish';
+  const expiryVerb = card?.expiryStatus === 'expired' ? 'Expired' : 'Expires';
+  const expiryText = card ? `${expiryVerb} ${formatCardExpiry(card)}` : 'Add one to publish';
   return (
     <ListGroup>
       <ListRow
@@ -75,7 +81,8 @@ function PaymentMethodRow({ jobId, quote: { card, total } }: { jobId: string; qu
 }
 
 /** Step 4 of posting, for the owner and a complete draft. The quote waits until the draft `isSynced`. */
-export function CheckoutReview({ jobId, isSynced }: { jobId: string; isSynced: boolean }) {
+export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean }) {
+  const jobId = job.id;
   const { timeZone } = useMembership().company;
   const isOnline = useIsOnline();
   const { quote, quoteQuery, isConfirming, errorText, confirmQuote } = useCheckout(jobId, { enabled: isSynced });
@@ -96,6 +103,15 @@ export function CheckoutReview({ jobId, isSynced }: { jobId: string; isSynced: b
     if (hasError) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [hasError]);
 
+  const editButton = (
+    <AppButton
+      compact
+      variant="text"
+      label="Edit ad"
+      disabled={isConfirming}
+      onPress={() => router.dismissTo(`/jobs/${jobId}/edit`)}
+    />
+  );
   const footer = isCardMissing ? (
     <AppButton label="Add a card" onPress={() => openCardForm(jobId)} />
   ) : (
@@ -121,7 +137,7 @@ export function CheckoutReview({ jobId, isSynced }: { jobId: string; isSynced: b
     <Screen
       gap="md"
       scrollRef={scrollRef}
-      header={<StepHeader step={4} fallbackHref={`/jobs/${jobId}/boards`} />}
+      header={<StepHeader step={4} fallbackHref={`/jobs/${jobId}/boards`} actions={editButton} />}
       footer={footer}
     >
       <PageHeading title="Checkout" />
@@ -129,7 +145,7 @@ export function CheckoutReview({ jobId, isSynced }: { jobId: string; isSynced: b
         <>
           {errorText && <Notice tone="error" text={errorText} />}
           <QuoteNotices jobId={jobId} quote={quote} />
-          <OrderSummary quote={quote} timeZone={timeZone} />
+          <OrderSummary job={job} quote={quote} timeZone={timeZone} />
           <PaymentMethodRow jobId={jobId} quote={quote} />
           <OrderTerms quote={quote} timeZone={timeZone} />
         </>

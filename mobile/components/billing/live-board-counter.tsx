@@ -1,10 +1,15 @@
-import type { BoardDistribution } from '@hirebell/contracts/boards';
+import { countDistributions } from '@hirebell/contracts/distribution-summary';
+import type { Job } from '@hirebell/contracts/jobs';
 import { formatCount } from '@hirebell/contracts/text';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
+import { CaretRightIcon } from '@/components/ui/icons';
+import { flexStyles, Row } from '@/components/ui/layout';
 import { ProgressTrack } from '@/components/ui/progress-track';
 import { SurfaceCard } from '@/components/ui/surface-card';
 
@@ -25,27 +30,30 @@ function useAnimatedCount(targetCount: number): number {
 }
 
 function describeRemainingBoards(pendingCount: number, failedCount: number): string {
-  if (failedCount > 0) return `${formatCount(failedCount, 'board')} didn’t take it. View the job to see why.`;
+  if (failedCount > 0) return `${formatCount(failedCount, 'board')} didn’t take it. Tap to see why.`;
   return pendingCount > 0 ? 'The rest are on their way. Some can take up to a day.' : 'Every board has your ad.';
 }
 
-export function LiveBoardCounter({ distributions }: { distributions: BoardDistribution[] }) {
-  const countBoards = (status: BoardDistribution['status']) =>
-    distributions.filter((item) => item.status === status).length;
-  const boardCount = distributions.length - countBoards('removed');
-  const liveCount = useAnimatedCount(countBoards('live'));
+export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
+  const counts = countDistributions(distributions);
+  const boardCount = distributions.length - counts.removed;
+  const liveCount = useAnimatedCount(counts.live);
 
   return (
-    <SurfaceCard>
-      <AppText variant="label" color="onSurfaceVariant" style={styles.countLine}>
-        <AppText variant="amount" color="primary" style={styles.count}>
-          {liveCount}
+    <SurfaceCard onPress={() => router.push(`/jobs/${id}/distribution`)}>
+      <Row>
+        {' '}
+        <AppText variant="label" color="onSurfaceVariant" style={[flexStyles.fill, styles.countLine]}>
+          <AppText variant="amount" color="primary" style={styles.count}>
+            {liveCount}
+          </AppText>
+          {` of ${formatCount(boardCount, 'board')} live`}
         </AppText>
-        {` of ${formatCount(boardCount, 'board')} live`}
-      </AppText>
+        <AppIcon icon={CaretRightIcon} size={16} />
+      </Row>
       <ProgressTrack height={8} fraction={liveCount / Math.max(1, boardCount)} />
       <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-        {describeRemainingBoards(countBoards('pending'), countBoards('failed'))}
+        {describeRemainingBoards(counts.pending, counts.failed)}
       </AppText>
     </SurfaceCard>
   );

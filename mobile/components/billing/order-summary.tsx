@@ -1,11 +1,13 @@
 import { PREMIUM_DEADLINE_HOURS, TRIAL_DAYS, type CheckoutQuote } from '@hirebell/contracts/billing';
+import type { Job } from '@hirebell/contracts/jobs';
 import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatCompactMoney, formatMoney } from '@hirebell/contracts/money';
 import { formatLineItemAmount } from '@hirebell/contracts/receipts';
 import { formatCount } from '@hirebell/contracts/text';
 import { Divider } from 'react-native-paper';
 
-import { AppIcon } from '@/components/ui/app-icon';
+import { JobFacts } from '@/components/jobs/job-facts';
+import { InlineIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import {
   CalendarBlankIcon,
@@ -25,7 +27,7 @@ interface QuoteProps {
   timeZone: string;
 }
 
-export function OrderSummary({ quote, timeZone }: QuoteProps) {
+export function OrderSummary({ job, quote, timeZone }: QuoteProps & { job: Job }) {
   const boardCount = quote.standardBoardCount + quote.lineItems.filter((item) => item.boardId).length;
   const trialText = quote.trialEndsAt
     ? `Your free trial ends ${formatDateTime(quote.trialEndsAt, timeZone)}.`
@@ -33,13 +35,12 @@ export function OrderSummary({ quote, timeZone }: QuoteProps) {
 
   return (
     <SurfaceCard>
-      <Column>
-        <AppText variant="cardTitle">{quote.jobTitle}</AppText>
-        <AppText variant="metadata" color="onSurfaceVariant">
-          {`${LIVE_WINDOW_DAYS} days on ${formatCount(boardCount, 'job board')}`}
-        </AppText>
-      </Column>
+      <AppText variant="cardTitle">{quote.jobTitle}</AppText>
+      <JobFacts job={job} missingPayText="Pay not stated" />
       <Divider />
+      <AppText variant="caption" color="onSurfaceVariant">
+        {`${LIVE_WINDOW_DAYS} days on ${formatCount(boardCount, 'job board')}`}
+      </AppText>
       {quote.lineItems.map((item) => (
         <SummaryRow
           key={item.boardId ?? ''}
@@ -64,7 +65,7 @@ export function OrderSummary({ quote, timeZone }: QuoteProps) {
 function OrderTerm({ icon, text }: { icon: IconComponent; text: string }) {
   return (
     <Row align="flex-start">
-      <AppIcon icon={icon} size={18} />
+      <InlineIcon icon={icon} size={18} />
       <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={flexStyles.fill}>
         {text}
       </AppText>

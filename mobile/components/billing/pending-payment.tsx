@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StyleSheet } from 'react-native';
 
-export function PendingPayment({ jobTitle }: { jobTitle: string }) {
+export function PendingPayment() {
   return (
     <Screen footer={<AppButton variant="secondary" label="Back to Jobs" onPress={() => router.dismissTo('/')} />}>
       <Column align="center" justify="center" gap="md" style={styles.content}>
@@ -19,7 +19,7 @@ export function PendingPayment({ jobTitle }: { jobTitle: string }) {
           Confirming payment
         </AppText>
         <AppText color="onSurfaceVariant" align="center">
-          {`The bank is taking longer than usual. ${jobTitle} goes live as soon as the payment is confirmed.`}
+          The bank is taking longer than usual. Your job goes live as soon as the payment is confirmed.
         </AppText>
         <LoadingIndicator size={24} />
       </Column>

@@ -1,8 +1,14 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { BrandMarkShapes } from '@/components/illustrations/brand-mark';
 import { useColors } from '@/lib/theme/colors';
+
+const MIN_HEIGHT = 96;
+const MAX_HEIGHT = 220;
+/** What the screen's text, board count and buttons need. */
+const RESERVED_HEIGHT = 460;
 
 const AWNING_STRIPE_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
@@ -16,8 +22,9 @@ const CONFETTI: { path: string; color: ColorName }[] = [
 /** A storefront with the bell ringing on its roof and the ad in its window. */
 export function PublishedIllustration() {
   const colors = useColors();
+  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT));
   return (
-    <Svg aria-hidden width={280} height={220} viewBox="0 0 280 220">
+    <Svg aria-hidden width="100%" height={height} viewBox="0 0 280 220">
       <Circle cx={140} cy={110} r={106} fill={colors.primaryContainer} />
       <Rect x={64} y={96} width={152} height={106} rx={10} fill={colors.surface} stroke={colors.outlineVariant} />
       {AWNING_STRIPE_INDEXES.map((index) => (

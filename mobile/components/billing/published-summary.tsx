@@ -9,7 +9,7 @@ import { AppButton } from '@/components/ui/app-button';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { AppText } from '@/components/ui/app-text';
 import { ShareNetworkIcon, XIcon } from '@/components/ui/icons';
-import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useMembership } from '@/context/session-provider';
 import { playSuccessHaptic } from '@/lib/platform/haptics';
@@ -33,20 +33,20 @@ export function PublishedSummary({ job }: { job: Job }) {
   const footer = (
     <>
       <AppButton icon={ShareNetworkIcon} label="Share" onPress={() => setIsSharing(true)} />
-      <Row align="stretch">
+      <Row wrap>
         <AppButton
           variant="secondary"
           label="Print flyer"
           offlineLabel="Connect to print"
           loading={flyerDownload.isPending}
           onPress={() => flyerDownload.mutate()}
-          style={flexStyles.fill}
+          style={styles.button}
         />
         <AppButton
           variant="secondary"
           label="View job"
           onPress={() => router.replace(`/jobs/${job.id}`)}
-          style={flexStyles.fill}
+          style={styles.button}
         />
       </Row>
     </>
@@ -54,19 +54,22 @@ export function PublishedSummary({ job }: { job: Job }) {
 
   return (
     <Screen footer={footer}>
-      <Column justify="center" gap="xl" style={styles.content}>
-        <Column align="center" gap="sm">
+      <Column justify="center" gap="lg" style={styles.content}>
+        <Column gap="sm">
           <PublishedIllustration />
           <AppText role="heading" variant="headline" align="center">
             Your job is live
           </AppText>
+          <AppText variant="cardTitle" color="primary" align="center" numberOfLines={2}>
+            {job.title}
+          </AppText>
           {job.expiresAt && (
             <AppText color="onSurfaceVariant" align="center">
-              {`${job.title} runs until ${formatDateTime(job.expiresAt, timeZone)}. We’ll let you know when someone applies.`}
+              {`It runs until ${formatDateTime(job.expiresAt, timeZone)}. We’ll let you know when someone applies.`}
             </AppText>
           )}
         </Column>
-        <LiveBoardCounter distributions={job.distributions} />
+        <LiveBoardCounter job={job} />
       </Column>
       <Column style={styles.closeButton}>
         <AppIconButton icon={XIcon} label="Back to Jobs" onPress={() => router.dismissTo('/')} />
@@ -78,5 +81,6 @@ export function PublishedSummary({ job }: { job: Job }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -21,7 +21,8 @@ const CHECKOUT_ERROR_TEXTS = {
 /** Returns undefined for an error that the refreshed job or quote already explains. */
 function describeCheckoutError(error: Error, hasTrialEnded: boolean): string | undefined {
   if (hasErrorCode(error, 'card_declined', 'card_required', 'payment_pending', 'job_not_draft')) return undefined;
-  if (isIndeterminate(error)) return 'We didn’t hear back. It’s safe to confirm again: you can’t be charged twice.';
+  if (isIndeterminate(error))
+    return 'We couldn’t tell if that went through. It’s safe to confirm again: you can’t be charged twice.';
   return hasTrialEnded
     ? 'Your free trial just ended, so the price has changed. Please check the new total.'
     : getErrorText(error, CHECKOUT_ERROR_TEXTS);

@@ -1,16 +1,9 @@
-import {
-  EMPLOYMENT_TYPE_LABELS,
-  formatJobLocation,
-  formatJobTitle,
-  type ScreeningQuestion,
-} from '@hirebell/contracts/jobs';
-import { formatPayRange } from '@hirebell/contracts/money';
+import { formatJobTitle, type ScreeningQuestion } from '@hirebell/contracts/jobs';
 import { Divider } from 'react-native-paper';
 
 import { DescriptionText } from '@/components/jobs/description-text';
+import { JobFacts } from '@/components/jobs/job-facts';
 import { AppText } from '@/components/ui/app-text';
-import { IconLabel } from '@/components/ui/icon-label';
-import { BriefcaseIcon, MapPinIcon, MoneyIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
@@ -32,7 +25,6 @@ function AdPreview({ snapshotStore }: AdPreviewProps) {
   const { job, input } = useStore(snapshotStore);
   const ad = { ...job, title: input.title, description: input.description };
   const { company } = useMembership();
-  const payText = formatPayRange(ad);
   return (
     <>
       <Column gap="sm">
@@ -45,11 +37,7 @@ function AdPreview({ snapshotStore }: AdPreviewProps) {
         <AppText role="heading" aria-level={2} variant="headline">
           {formatJobTitle(ad)}
         </AppText>
-        <Row wrap gap="md">
-          <IconLabel icon={MapPinIcon} label={formatJobLocation(ad)} />
-          <IconLabel icon={BriefcaseIcon} label={EMPLOYMENT_TYPE_LABELS[ad.employmentType]} />
-          {payText && <IconLabel icon={MoneyIcon} color="success" label={payText} />}
-        </Row>
+        <JobFacts job={ad} />
       </Column>
       <Divider />
       {ad.description === '' ? (

@@ -1,6 +1,12 @@
 import type { Board } from '@hirebell/contracts/boards';
-import type { JobInput, JobInputName } from '@hirebell/contracts/job-input';
-import { EMPLOYMENT_TYPE_LABELS, screeningQuestionSchema, type ScreeningQuestion } from '@hirebell/contracts/jobs';
+import { JOB_INPUT_NAMES, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
+import {
+  EMPLOYMENT_TYPE_LABELS,
+  publishableJobSchema,
+  screeningQuestionSchema,
+  type Job,
+  type ScreeningQuestion,
+} from '@hirebell/contracts/jobs';
 
 export const FIELD_LABELS: Record<JobInputName, string> = {
   title: 'Job title',
@@ -28,6 +34,14 @@ export const QUESTION_TYPE_OPTIONS = screeningQuestionSchema.shape.type.options.
 
 export function describeQuestion({ type, required }: ScreeningQuestion): string {
   return `${QUESTION_TYPE_LABELS[type]} · ${required ? 'Required' : 'Optional'}`;
+}
+
+/** Names the fields that keep a draft from being published. With none, the cause is an edit that failed to save. */
+export function describeUnfinishedJob(job: Job): string {
+  const issues = publishableJobSchema.safeParse(job).error?.issues ?? [];
+  const names = JOB_INPUT_NAMES.filter((name) => issues.some(({ path }) => path[0] === name));
+  if (names.length === 0) return 'Your last changes need another look before you publish.';
+  return `Still to finish before you publish: ${names.map((name) => FIELD_LABELS[name].toLowerCase()).join(', ')}.`;
 }
 
 function formatQuestion(question: ScreeningQuestion): string {

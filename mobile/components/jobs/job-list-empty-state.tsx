@@ -14,7 +14,7 @@ const EMPTY_STATES = {
   active: {
     icon: MegaphoneIcon,
     title: 'No live jobs',
-    text: 'Post a new job, finish a draft or repost a closed one.',
+    text: 'A job shows here from when you publish it until it ends.',
   },
   drafts: { icon: NotePencilIcon, title: 'No drafts', text: 'An ad that you start is kept here until you publish it.' },
   closed: {

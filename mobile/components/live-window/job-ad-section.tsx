@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/section';
 import { SurfaceCard } from '@/components/ui/surface-card';
 
 function describeQuestion({ type, options, required }: ScreeningQuestion): string {
-  const answerTexts = { yes_no: 'Yes or no', single_choice: options.join(', '), short_text: 'Short answer' };
+  const answerTexts = { yes_no: 'Yes or no', single_choice: options.join(' / '), short_text: 'Short answer' };
   return required ? `${answerTexts[type]} · Required` : answerTexts[type];
 }
 
@@ -21,7 +21,7 @@ export function JobAdSection({ job }: { job: Job }) {
         </SurfaceCard>
       </Section>
       {job.screeningQuestions.length > 0 && (
-        <Section title="Questions for applicants">
+        <Section title="Screening questions">
           <ListGroup>
             {job.screeningQuestions.map((question) => (
               <ListRow

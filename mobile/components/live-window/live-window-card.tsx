@@ -52,6 +52,11 @@ export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) 
         </Column>
       </Row>
       <ProgressTrack height={6} fraction={job.daysLeft / LIVE_WINDOW_DAYS} color={isEndingSoon ? 'star' : 'primary'} />
+      {isEndingSoon && (
+        <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+          Still hiring? When it ends, you keep your applicants and can repost it from here.
+        </AppText>
+      )}
       <Row style={styles.buttons}>
         <AppButton
           {...buttonProps}

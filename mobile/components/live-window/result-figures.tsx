@@ -14,9 +14,15 @@ function formatCostPerApplicant({ costPerApplicant, totalCost, currency }: JobRe
 /** Shows dashes until `results` has loaded, so the layout does not shift. */
 export function ResultFigures({ results }: { results: JobResults | undefined }) {
   const figures = [
-    { label: 'Page views', value: results && formatInteger(results.pageViewCount) },
-    { label: 'Applicants', value: results && formatInteger(results.applicantCount) },
-    { label: 'Cost per applicant', value: results && formatCostPerApplicant(results) },
+    {
+      label: results?.pageViewCount === 1 ? 'Page view' : 'Page views',
+      value: results && formatInteger(results.pageViewCount),
+    },
+    {
+      label: results?.applicantCount === 1 ? 'Applicant' : 'Applicants',
+      value: results && formatInteger(results.applicantCount),
+    },
+    { label: 'Cost each', value: results && formatCostPerApplicant(results) },
   ];
   return (
     <Row wrap align="flex-start">

@@ -2,7 +2,7 @@ import type { Job } from '@hirebell/contracts/jobs';
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 
-import { CopyIcon, PrinterIcon, ShareNetworkIcon } from '@/components/ui/icons';
+import { CopyIcon, PrinterIcon, ShareNetworkIcon, WifiSlashIcon } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
@@ -70,8 +70,8 @@ export function ShareJobSheet({ job, visible, onClose }: ShareJobSheetProps) {
           onPress={() => void copyText(job.shortUrl, 'Link copied')}
         />
         <ListRow
-          icon={PrinterIcon}
-          tone="success"
+          icon={isOnline ? PrinterIcon : WifiSlashIcon}
+          tone={isOnline ? 'success' : 'neutral'}
           label="Print flyer"
           description={isOnline ? 'A sign with a QR code for your window' : 'Connect to print the flyer'}
           trailing={flyerDownload.isPending && <LoadingIndicator />}

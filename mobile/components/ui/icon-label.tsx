@@ -1,4 +1,5 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
+import { StyleSheet, View } from 'react-native';
 
 import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -16,11 +17,18 @@ export function IconLabel({
   color?: ColorName;
 }) {
   return (
-    <Row gap="xs" style={flexStyles.shrink}>
-      <InlineIcon icon={icon} size={16} color={color} />
+    <Row gap="xs" align="flex-start" style={flexStyles.shrink}>
+      <View style={styles.icon}>
+        <InlineIcon icon={icon} size={16} color={color} />
+      </View>
       <AppText variant="metadata" color={color} style={flexStyles.shrink}>
         {label}
       </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centers the icon on the label's first line.
+  icon: { marginTop: 1 },
+});

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });
 
 /** For a child of a Row, typically text: `fill` takes the remaining width, and `shrink` wraps when there is too little. */

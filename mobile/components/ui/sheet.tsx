@@ -53,12 +53,19 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(onClose);
   const bottomInset = Math.max(insets.bottom, floating ? FLOATING_MARGIN : spacing.lg);
+  // A sheet sized by its results would move its search field on every keystroke.
+  const heightStyle = Boolean(header) && styles.fullHeight;
 
   return (
     <Animated.View
-      style={[styles.frame, floating && { paddingHorizontal: FLOATING_MARGIN, paddingBottom: bottomInset }, drag.style]}
+      style={[
+        styles.frame,
+        heightStyle,
+        floating && { paddingHorizontal: FLOATING_MARGIN, paddingBottom: bottomInset },
+        drag.style,
+      ]}
     >
-      <View style={[styles.sheet, floating ? styles.floatingSheet : { paddingBottom: bottomInset }]}>
+      <View style={[styles.sheet, heightStyle, floating ? styles.floatingSheet : { paddingBottom: bottomInset }]}>
         <GestureDetector gesture={drag.gesture}>
           <View>
             {!floating && <View style={styles.handle} />}
@@ -128,6 +135,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flexGrow: 1 },
   floatingSheet: { paddingTop: spacing.sm, paddingBottom: spacing.lg, borderRadius: radii.sheet },
   handle: {
     alignSelf: 'center',

@@ -3,6 +3,7 @@ import { formatPayRange } from '@hirebell/contracts/money';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { BoardPicker } from '@/components/job-editor/board-picker';
+import { describeUnfinishedJob } from '@/components/job-editor/field-text';
 import { RunningTotal } from '@/components/job-editor/running-total';
 import { StepHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
@@ -53,7 +54,7 @@ function RepostedAdRow({ job }: { job: Job }) {
         icon={NotePencilIcon}
         label={formatJobTitle(job)}
         description={formatPayRange(job) ?? formatJobLocation(job)}
-        value="Edit"
+        actionLabel="Edit"
         onPress={() => router.dismissTo(`/jobs/${job.id}/edit`)}
       />
     </ListGroup>
@@ -100,7 +101,7 @@ export default function BoardsStepRoute() {
   return (
     <Screen header={header} footer={footer}>
       <PageHeading title="Where it goes" subtitle="One post, live for 30 days. Nothing renews by itself." />
-      {needsReview && <Notice tone="warning" text="The job’s details need another look before it can be published." />}
+      {needsReview && <Notice tone="warning" text={describeUnfinishedJob(job)} />}
       {job.repostOfJobId !== null && <RepostedAdRow job={job} />}
       {boardsQuery.data ? <BoardPicker job={job} boards={boardsQuery.data} /> : <QueryFallback query={boardsQuery} />}
     </Screen>

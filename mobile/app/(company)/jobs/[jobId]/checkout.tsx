@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 
 import { CheckoutReview } from '@/components/billing/checkout-review';
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
+import { describeUnfinishedJob } from '@/components/job-editor/field-text';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { EmptyState } from '@/components/ui/empty-state';
 import { CrownIcon, NotePencilIcon } from '@/components/ui/icons';
@@ -48,12 +49,12 @@ export default function CheckoutRoute() {
       <EmptyState
         illustration={<SpotIllustration icon={NotePencilIcon} />}
         title={syncState === 'failed' ? 'Your last changes aren’t saved' : 'This ad isn’t finished'}
-        text="Open it to see what needs your attention, then publish."
+        text={describeUnfinishedJob(job)}
         action={{ label: 'Open the ad', onPress: () => router.dismissTo(`/jobs/${jobId}/edit`) }}
       />
     );
   } else {
-    return <CheckoutReview jobId={jobId} isSynced={syncState === 'synced'} />;
+    return <CheckoutReview job={job} isSynced={syncState === 'synced'} />;
   }
   return <Screen header={<NavigationHeader title="Checkout" fallbackHref="/" />}>{content}</Screen>;
 }

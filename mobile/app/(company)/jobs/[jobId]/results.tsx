@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
@@ -54,7 +54,11 @@ export default function ResultsRoute() {
           text: 'Boards can take up to a day. A link or a flyer in your window can help right now.',
           action: { label: 'Share this job', onPress: () => setIsSharing(true) },
         }
-      : { title: 'Nobody applied', text: 'Try a clearer title or showing the pay when you repost.' };
+      : {
+          title: 'Nobody applied',
+          text: 'We can look over your ad with you before you repost it.',
+          action: { label: 'Get help with my listing', onPress: () => router.push(`/support?jobId=${jobId}`) },
+        };
 
   return (
     <Screen gap="xl" header={header} refresh={refresh}>
