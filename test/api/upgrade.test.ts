@@ -11,6 +11,8 @@ import { prepareDatabase } from '../../dev/database-admin';
 import { waitForIdleTasks, waitForMail } from '../../dev/wait';
 import { createTestDatabaseUrl, startTestEnvironment } from '../support/test-environment';
 
+const DOCUMENT_HEADER_BYTES = 4096;
+
 const snapshotDirectory = join(import.meta.dirname, '../releases');
 const snapshotFileNames = readdirSync(snapshotDirectory).filter((fileName) => fileName.endsWith('.json.gz'));
 
@@ -72,10 +74,15 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
       if (resumeFileUrl) fileUrls.push((await owner.get(path)).resumeFileUrl);
     expect(fileUrls.length).toBeGreaterThan(1);
 
-    const storedContents = Object.values(snapshot.files);
+    const storedContents = Object.entries(snapshot.files).map(([key, base64]) =>
+      Buffer.from(base64, 'base64').subarray(key.endsWith('.document') ? DOCUMENT_HEADER_BYTES : 0),
+    );
     for (const fileUrl of fileUrls) {
       const content = Buffer.from(await (await fetch(fileUrl)).arrayBuffer());
-      expect(storedContents.includes(content.toString('base64')), fileUrl).toBe(true);
+      expect(
+        storedContents.some((storedContent) => storedContent.equals(content)),
+        fileUrl,
+      ).toBe(true);
     }
   });
 
