@@ -51,7 +51,7 @@ export default defineConfig(
   },
   { files: ['server/assets/**/*.js'], languageOptions: { globals: globals.browser } },
   {
-    files: ['**/*.cjs', 'mobile/*.config.js', 'server/*.js'],
+    files: ['**/*.cjs', 'mobile/*.config.js'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -44,7 +44,7 @@ function splitSubset(subsetName, codePoints) {
 }
 
 const sourceCssUrl = new URL(import.meta.resolve('@fontsource-variable/geist/index.css'));
-const outputDirectory = new URL('assets/fonts/', import.meta.url);
+const outputDirectory = new URL('fonts/', import.meta.url);
 await mkdir(outputDirectory, { recursive: true });
 await copyFile(new URL('LICENSE', sourceCssUrl), new URL('LICENSE', outputDirectory));
 
