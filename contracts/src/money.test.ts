@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { formatCompactMoney, formatMoney, formatPayRange } from './money';
 import { formatMoneyInput, parseMoney } from './money-input';
@@ -95,4 +95,20 @@ describe('properties', () => {
       options,
     );
   });
+});
+
+test.each([
+  ['HUF', 2],
+  ['IDR', 2],
+  ['IQD', 3],
+])('%s amounts keep their scale where Intl defaults to %i decimals, as Hermes does on iOS', (currency, digitCount) => {
+  const { NumberFormat } = Intl;
+  const defaults = { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
+  const constructorSpy = vi.spyOn(Intl, 'NumberFormat').mockImplementation(function (locale, options) {
+    return new NumberFormat(locale, { ...defaults, ...options });
+  });
+  onTestFinished(() => constructorSpy.mockRestore());
+
+  expect(parseMoney('2,500', currency)).toEqual({ minorUnits: 2500 });
+  expect(formatMoney(2500, currency)).toBe(`${currency}\u00a02,500`);
 });

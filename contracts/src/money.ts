@@ -1,26 +1,41 @@
 import type { PayPeriod } from './jobs';
 
-const formatCache = new Map<string, Intl.NumberFormat>();
-const exponentCache = new Map<string, number>();
+// A stored format: changing an entry rescales the amounts in that currency. The values are CLDR 48's. Intl cannot
+// supply them, because runtimes disagree: HUF has 0 decimals in CLDR 48, and 2 in older versions and in Hermes on iOS.
+const CURRENCIES_BY_EXPONENT = {
+  0: `AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PKR PYG RWF SLL SOS SYP UGX UYI
+    VND VUV XAF XOF XPF YER`,
+  3: 'BHD JOD KWD LYD OMR TND',
+  4: 'CLF UYW',
+};
+const DEFAULT_EXPONENT = 2;
 
-function getCurrencyFormat(currency: string, minimumFractionDigits?: number): Intl.NumberFormat {
-  const cacheKey = `${currency} ${minimumFractionDigits}`;
-  let currencyFormat = formatCache.get(cacheKey);
-  if (!currencyFormat) {
-    currencyFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency, minimumFractionDigits });
-    formatCache.set(cacheKey, currencyFormat);
-  }
-  return currencyFormat;
-}
+const exponentsByCurrency = new Map(
+  Object.entries(CURRENCIES_BY_EXPONENT).flatMap(([exponent, currencies]) =>
+    currencies.split(/\s+/).map((currency) => [currency, Number(exponent)]),
+  ),
+);
 
 /** Returns the number of decimal digits in the currency's minor unit: 2 for USD, 0 for JPY. */
 export function getCurrencyExponent(currency: string): number {
-  let exponent = exponentCache.get(currency);
-  if (exponent === undefined) {
-    exponent = getCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2;
-    exponentCache.set(currency, exponent);
+  return exponentsByCurrency.get(currency) ?? DEFAULT_EXPONENT;
+}
+
+const formatCache = new Map<string, Intl.NumberFormat>();
+
+function getCurrencyFormat(currency: string, digitCount = getCurrencyExponent(currency)): Intl.NumberFormat {
+  const cacheKey = `${currency} ${digitCount}`;
+  let currencyFormat = formatCache.get(cacheKey);
+  if (!currencyFormat) {
+    currencyFormat = new Intl.NumberFormat('en-US', {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    });
+    formatCache.set(cacheKey, currencyFormat);
   }
-  return exponent;
+  return currencyFormat;
 }
 
 export function convertToMajorUnits(minorUnits: number, currency: string): number {
