@@ -25,7 +25,8 @@ const MAX_CACHED_TEXT_COUNT = 5000;
 const cachedTexts = new Map<string, string>();
 
 function convertToTimeZone(timeMs: number, timeZone: string): Date {
-  // This needs Intl's `longOffset` zone names. Hermes has them on iOS and Android, so IANA zones need no polyfill.
+  // For an IANA zone, this needs only Intl's `longOffset` zone name. Hermes 0.14 implements it on iOS and Android, so
+  // the app omits the polyfills that the README of @date-fns/tz lists.
   const zonedDate = new TZDateMini(timeMs, timeZone);
   // Hermes reads the phone's zone table, and an old one lacks names such as Europe/Kyiv. The phone's zone then applies.
   return Number.isNaN(zonedDate.getTime()) ? new Date(timeMs) : zonedDate;
