@@ -42,7 +42,6 @@ export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
   return (
     <SurfaceCard onPress={() => router.push(`/jobs/${id}/distribution`)}>
       <Row>
-        {' '}
         <AppText variant="label" color="onSurfaceVariant" style={[flexStyles.fill, styles.countLine]}>
           <AppText variant="amount" color="primary" style={styles.count}>
             {liveCount}
