@@ -13,21 +13,29 @@ import { HttpRequestError } from '@/lib/api/http-error';
 import { queryClient } from '@/lib/api/query-client';
 import { apiUrl } from '@/lib/config';
 import { setOnline } from '@/lib/offline/connectivity';
+import { retryUnstoredChanges } from '@/lib/offline/device-storage';
 import { getUserStorageKey } from '@/lib/offline/user-storage';
 import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
 import { writeStore } from '@/lib/offline/write-store';
-import { endSession, restoreSession, sessionStore, setSessionUser, startSession } from '@/lib/session/session';
+import { endSession, restoreSession, sessionStore, setSessionUser, signOut, startSession } from '@/lib/session/session';
 
 import { screenData, WAIT_OPTIONS } from './support/render-app';
 
 const { owner, newUser } = screenData.sessions;
+const setStoredItem = AsyncStorage.setItem.getMockImplementation();
 const textWrite = { type: 'test.text', payloadSchema: z.string(), getOrderingKey: () => 'text', send: jest.fn() };
 
 function listQueuedPayloads() {
   return writeStore.getState().map(({ payload }) => payload);
 }
 
-afterEach(() => {
+function signUpTestUser() {
+  return signUp({ name: 'Ada Obi', email: `${randomUUID()}@example.com`, password: randomUUID() });
+}
+
+afterEach(async () => {
+  AsyncStorage.setItem.mockImplementation(setStoredItem);
+  await retryUnstoredChanges();
   textWrite.send.mockReset();
   setOnline(true);
 });
@@ -107,13 +115,31 @@ test('a timeout uses no attempt while the backend is unreachable, and one attemp
 });
 
 test('startSession revokes the token of the session that it replaces', async () => {
-  const replacedSession = await signUp({
-    name: 'Ada Obi',
-    email: `${randomUUID()}@example.com`,
-    password: randomUUID(),
-  });
+  const replacedSession = await signUpTestUser();
   await startSession(replacedSession);
   await startSession(owner);
   const config = { headers: { Authorization: `Bearer ${replacedSession.token}` }, validateStatus: null };
   await waitFor(async () => expect((await axios.get(`${apiUrl}/me`, config)).status).toBe(401), WAIT_OPTIONS);
+});
+
+test('a write that full storage refuses survives a 401 for its own user only, and not a sign-out', async () => {
+  const session = await signUpTestUser();
+  AsyncStorage.setItem.mockImplementation((key, value) =>
+    key.includes(session.user.id) ? Promise.reject(new Error('database or disk is full')) : setStoredItem(key, value),
+  );
+  await startSession(session);
+  setOnline(false);
+  await enqueueWrite(textWrite, 'unstored');
+  await endSession();
+
+  await startSession(owner);
+  expect(listQueuedPayloads()).toEqual([]);
+  await endSession();
+  await startSession(session);
+  expect(listQueuedPayloads()).toEqual(['unstored']);
+
+  await signOut();
+  AsyncStorage.setItem.mockImplementation(setStoredItem);
+  await retryUnstoredChanges();
+  expect((await AsyncStorage.getAllKeys()).filter((key) => !key.includes(owner.user.id))).toEqual([]);
 });

@@ -7,42 +7,53 @@ import { WarningCircleIcon, WifiSlashIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsOnline } from '@/lib/offline/connectivity';
+import { useHasUnstoredWrites } from '@/lib/offline/write-queue';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
 
 import { FailedWritesSheet, useFailedWrites } from './failed-writes-sheet';
 
-/** Tells the user that the app is offline, or that a queued change has failed. */
+/** Tells the user that the app is offline, or that a queued change has failed or is only in memory. */
 export function SyncBanner() {
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const hasUnstoredWrites = useHasUnstoredWrites();
   const failedWrites = useFailedWrites();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (isSheetOpen && failedWrites.length === 0) setIsSheetOpen(false);
 
-  if (!isOnline) {
-    return (
-      <Row role="status" justify="center" style={styles.offline}>
-        <IconLabel icon={WifiSlashIcon} color="warning" label="Offline" />
-      </Row>
-    );
-  }
   return (
-    failedWrites.length > 0 && (
-      <>
-        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.failure}>
+    <>
+      {!isOnline && (
+        <Row role="status" justify="center" style={styles.offline}>
+          <IconLabel icon={WifiSlashIcon} color="warning" label="Offline" />
+        </Row>
+      )}
+      {hasUnstoredWrites && (
+        <Row role="alert" style={styles.failure}>
           <IconLabel
             icon={WarningCircleIcon}
             color="error"
-            label={`${formatCount(failedWrites.length, 'change')} couldn’t be saved`}
+            label="This device’s storage is full. Keep Hirebell open until your changes are sent, or free up some space."
           />
-          <AppText variant="metadata" weight="bold" color="error">
-            Review
-          </AppText>
-        </Touchable>
-        <FailedWritesSheet visible={isSheetOpen} failedWrites={failedWrites} onClose={() => setIsSheetOpen(false)} />
-      </>
-    )
+        </Row>
+      )}
+      {isOnline && failedWrites.length > 0 && (
+        <>
+          <Touchable onPress={() => setIsSheetOpen(true)} style={styles.failure}>
+            <IconLabel
+              icon={WarningCircleIcon}
+              color="error"
+              label={`${formatCount(failedWrites.length, 'change')} couldn’t be saved`}
+            />
+            <AppText variant="metadata" weight="bold" color="error">
+              Review
+            </AppText>
+          </Touchable>
+          <FailedWritesSheet visible={isSheetOpen} failedWrites={failedWrites} onClose={() => setIsSheetOpen(false)} />
+        </>
+      )}
+    </>
   );
 }
 
@@ -55,6 +66,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.errorContainer,
   },
 }));

@@ -1,3 +1,5 @@
+import { DeviceStorageError } from '@/lib/offline/device-storage';
+
 import { HttpRequestError } from './http-error';
 
 /** Maps an error `code` of the API to the user's words. */
@@ -17,6 +19,7 @@ const COMMON_ERROR_TEXTS: ErrorTexts = {
 
 /** Returns the sentence to show for an error. A feature passes the texts of its own codes. */
 export function getErrorText(error: unknown, featureTexts: ErrorTexts = {}): string {
+  if (error instanceof DeviceStorageError) return 'We can’t save to this device. Free up some storage and try again.';
   const text =
     error instanceof HttpRequestError &&
     (featureTexts[error.code] ?? COMMON_ERROR_TEXTS[error.code] ?? Object.values(error.fields)[0]);

@@ -10,7 +10,7 @@ import Constants from 'expo-constants';
 
 import { queryClient } from '@/lib/api/query-client';
 
-import { getUserStorageKey } from './user-storage';
+import { getCacheStorageKey } from './user-storage';
 
 // The cache is one AsyncStorage value. Android cannot read one over about 2 MB, and a character takes up to 3 bytes.
 const MAX_CACHE_CHARACTERS = 600_000;
@@ -52,7 +52,7 @@ function serializeCache(client: PersistedClient): string {
 export async function startCachePersistence(userId: string): Promise<() => Promise<void>> {
   let isActive = true;
   const persister = createAsyncStoragePersister({
-    key: getUserStorageKey(userId, 'cache'),
+    key: getCacheStorageKey(userId),
     serialize: serializeCache,
     throttleTime: 500,
     storage: {

@@ -1,16 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deviceStorage } from './device-storage';
 
 /** Every stored value of a user has this prefix, so another user never reads it and sign-out deletes all of it. */
 export function getUserStorageKey(userId: string, name: string): string {
   return `hirebell:user:${userId}:${name}`;
 }
 
+export function getCacheStorageKey(userId: string): string {
+  return getUserStorageKey(userId, 'cache');
+}
+
 export async function listUserStorageKeys(userId: string, namePrefix = ''): Promise<string[]> {
   const prefix = getUserStorageKey(userId, namePrefix);
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
 export async function clearUserStorage(userId: string): Promise<void> {
-  const keys = await listUserStorageKeys(userId);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  await Promise.all((await listUserStorageKeys(userId)).map(deviceStorage.removeItem));
 }

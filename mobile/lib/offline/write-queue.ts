@@ -3,12 +3,17 @@ import { randomUUID } from 'expo-crypto';
 import { getServerTime } from '@/lib/api/server-time';
 import { useStore } from '@/lib/store';
 
+import { useIsOnline } from './connectivity';
+import { unstoredKeysStore } from './device-storage';
 import type { QueuedWrite, WriteDefinition } from './write-definition';
-import { saveWrite, updateWrite, writeStore } from './write-store';
+import { getEntryKey, saveWrite, updateWrite, writeStore } from './write-store';
 
 export { deleteWrite as discardWrite } from './write-store';
 
-/** Resolves once the write is stored on the device. Clear the user's input only after that. */
+/**
+ * Resolves once the write is stored on the device. Clear the user's input only after that. While the storage is full,
+ * the write is sent from memory, and `useHasUnstoredWrites` reports it if it has to wait.
+ */
 export function enqueueWrite<Payload>(definition: WriteDefinition<Payload>, payload: Payload): Promise<void> {
   const writes = writeStore.getState();
   const id = randomUUID();
@@ -56,6 +61,15 @@ export function listQueuedWrites<Payload>(definition: WriteDefinition<Payload>):
  */
 export function useQueuedWrites<Payload>(definition: WriteDefinition<Payload>): QueuedWrite<Payload>[] {
   return filterWrites(useStore(writeStore), definition);
+}
+
+/** Whether closing the app would lose a write that is waiting for a connection, a retry or the user. */
+export function useHasUnstoredWrites(): boolean {
+  const isOnline = useIsOnline();
+  const unstoredKeys = useStore(unstoredKeysStore);
+  return useStore(writeStore).some(
+    (write) => (!isOnline || write.attemptCount > 0) && unstoredKeys.includes(getEntryKey(write)),
+  );
 }
 
 export function useUnsentWriteCount(): number {

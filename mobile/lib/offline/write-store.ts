@@ -1,28 +1,31 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { parseJson } from '@/lib/json';
 import { createStore } from '@/lib/store';
 
-import { getUserStorageKey, listUserStorageKeys } from './user-storage';
+import { deviceStorage, retryUnstoredChanges } from './device-storage';
+import { getCacheStorageKey, getUserStorageKey, listUserStorageKeys } from './user-storage';
 import { queuedWriteSchema, type QueuedWrite } from './write-definition';
 
 const KEY_PREFIX = 'write:';
 
-/** The signed-in user's queue, in order. Each entry is also one AsyncStorage value, apart from the query cache. */
+/** The signed-in user's queue, in order. Each entry is also one stored value, apart from the query cache. */
 export const writeStore = createStore<QueuedWrite[]>([]);
 
 let queueUserId: string | null = null;
 
-function getEntryKey({ entryId }: QueuedWrite): string {
+function getQueueUserId(): string {
   if (!queueUserId) throw new Error('The write queue is not loaded');
-  return getUserStorageKey(queueUserId, `${KEY_PREFIX}${entryId}`);
+  return queueUserId;
+}
+
+export function getEntryKey({ entryId }: QueuedWrite): string {
+  return getUserStorageKey(getQueueUserId(), `${KEY_PREFIX}${entryId}`);
 }
 
 /** An entry that cannot be parsed is left out, so that it blocks neither start-up nor the other entries. */
 async function readStoredWrites(userId: string): Promise<QueuedWrite[]> {
-  const entries = await AsyncStorage.multiGet(await listUserStorageKeys(userId, KEY_PREFIX));
+  const entries = await Promise.all((await listUserStorageKeys(userId, KEY_PREFIX)).map(deviceStorage.getItem));
   return entries
-    .flatMap(([, json]) => parseJson(queuedWriteSchema, json) ?? [])
+    .flatMap((json) => parseJson(queuedWriteSchema, json) ?? [])
     .sort((first, second) => first.sequence - second.sequence);
 }
 
@@ -55,15 +58,19 @@ export function findWrite(writeId: string): QueuedWrite | undefined {
   return writeStore.getState().find((write) => write.id === writeId);
 }
 
-/** Adds or replaces an entry. Memory changes synchronously; the promise resolves once the entry is stored. */
-export function saveWrite(write: QueuedWrite): Promise<void> {
-  const storing = AsyncStorage.setItem(getEntryKey(write), JSON.stringify(write));
+/** Adds or replaces an entry. Memory changes synchronously; the promise resolves once storage has taken or refused it. */
+export async function saveWrite(write: QueuedWrite): Promise<void> {
+  const userId = getQueueUserId();
+  const storing = deviceStorage.setItem(getEntryKey(write), JSON.stringify(write));
   const writes = writeStore.getState();
   const isNew = !writes.some(({ entryId }) => entryId === write.entryId);
   writeStore.setState(
     isNew ? [...writes, write] : writes.map((entry) => (entry.entryId === write.entryId ? write : entry)),
   );
-  return storing;
+  if (await storing) return;
+  // The query cache can be fetched again, so it gives up its space to the user's input.
+  await deviceStorage.removeItem(getCacheStorageKey(userId));
+  await retryUnstoredChanges();
 }
 
 export async function updateWrite(writeId: string, changes: Partial<QueuedWrite>): Promise<void> {
@@ -74,7 +81,7 @@ export async function updateWrite(writeId: string, changes: Partial<QueuedWrite>
 export async function deleteWrite(writeId: string): Promise<void> {
   const write = findWrite(writeId);
   if (!write) return;
-  const removal = AsyncStorage.removeItem(getEntryKey(write));
+  const removal = deviceStorage.removeItem(getEntryKey(write));
   writeStore.setState(writeStore.getState().filter((entry) => entry !== write));
   await removal;
 }

@@ -3,6 +3,7 @@ import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { FILE_TIMEOUT_MS, sendRequest } from '@/lib/api/http-client';
+import { DeviceStorageError } from '@/lib/offline/device-storage';
 
 interface DownloadRequest {
   /** A backend path, which is sent with the bearer token, or an absolute signed URL. */
@@ -22,6 +23,17 @@ function prepareDownloadTarget(fileName: string): File {
   return new File(directory, fileName.replace(/[/\\:*?"<>|%#[\]^]/g, '_'));
 }
 
+function writeDownloadedFile(fileName: string, content: ArrayBuffer): File {
+  try {
+    const file = prepareDownloadTarget(fileName);
+    file.create({ overwrite: true });
+    file.write(new Uint8Array(content));
+    return file;
+  } catch (cause) {
+    throw new DeviceStorageError(`Writing ${content.byteLength} bytes to the download directory failed`, { cause });
+  }
+}
+
 /** Saves a file in a browser. On a phone, writes it to the cache and opens the share sheet, which can also save and print. */
 export async function downloadFile({ url, fileName, mimeType }: DownloadRequest): Promise<void> {
   const { data } = await sendRequest<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
@@ -35,10 +47,7 @@ export async function downloadFile({ url, fileName, mimeType }: DownloadRequest)
     return;
   }
 
-  const file = prepareDownloadTarget(fileName);
-  file.create({ overwrite: true });
-  file.write(new Uint8Array(data));
-  await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  await Sharing.shareAsync(writeDownloadedFile(fileName, data).uri, { mimeType, dialogTitle: fileName });
 }
 
 /** Streams a zip archive from a signed URL to disk. Unlike downloadFile(), it never holds the content in memory. */

@@ -5,11 +5,11 @@ import {
   type PushData,
   type PushTokenRequest,
 } from '@hirebell/contracts/notifications';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import type { DevicePushToken, NotificationResponse } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { deviceStorage } from '@/lib/offline/device-storage';
 import { createStore } from '@/lib/store';
 
 type NotificationsModule = typeof import('expo-notifications');
@@ -34,7 +34,7 @@ export async function refreshPushPermission(): Promise<void> {
   if (!isPushSupported) return;
   const { granted, canAskAgain } = await loadNotifications().getPermissionsAsync();
   // Android 13 and later report the status "denied" both before the first request and after a refusal.
-  const isUndetermined = canAskAgain && !(await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY));
+  const isUndetermined = canAskAgain && !(await deviceStorage.getItem(PERMISSION_REQUESTED_KEY));
   pushPermissionStore.setState(granted ? 'granted' : isUndetermined ? 'undetermined' : 'denied');
 }
 
@@ -44,7 +44,7 @@ export async function requestPushPermission(): Promise<void> {
     await refreshPushPermission();
     if (pushPermissionStore.getState() !== 'undetermined') return;
     await loadNotifications().requestPermissionsAsync();
-    await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+    await deviceStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
     await refreshPushPermission();
   } catch (error) {
     console.warn('Requesting the notification permission failed', error);

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { queryClient } from '@/lib/api/query-client';
+import { clearPendingChange } from '@/lib/offline/device-storage';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { isLoadedEntryKey, reloadWrites } from '@/lib/offline/write-store';
 
@@ -14,6 +15,8 @@ export function monitorOtherTabs(writeDefinitions: WriteDefinition[]): (() => vo
   if (Platform.OS !== 'web') return undefined;
 
   async function handleStorageChange({ key, newValue }: StorageEvent): Promise<void> {
+    // The other tab's change supersedes one that this tab could not store.
+    if (key) clearPendingChange(key);
     if (!isLoadedEntryKey(key)) return restoreSession(writeDefinitions);
     // A new entry stays with the tab that queued it, whose cache needs the response.
     await reloadWrites({ includeNewEntries: false });

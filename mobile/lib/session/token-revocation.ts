@@ -6,8 +6,13 @@ import { secureStorage } from '@/lib/platform/secure-storage';
 const SIGNED_OUT_TOKEN_KEY = 'hirebell.signed-out-token';
 
 export async function scheduleTokenRevocation(token: string): Promise<void> {
-  await secureStorage.setItem(SIGNED_OUT_TOKEN_KEY, token);
-  void revokeScheduledToken();
+  try {
+    await secureStorage.setItem(SIGNED_OUT_TOKEN_KEY, token);
+    void revokeScheduledToken();
+  } catch {
+    // A token that full storage refuses gets one attempt.
+    revokeToken(token).catch(() => undefined);
+  }
 }
 
 export async function revokeScheduledToken(): Promise<void> {

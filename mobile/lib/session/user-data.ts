@@ -1,7 +1,7 @@
 import type { User } from '@hirebell/contracts/accounts';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { startCachePersistence } from '@/lib/offline/cache-persistence';
+import { deviceStorage } from '@/lib/offline/device-storage';
 import { clearUserStorage, getUserStorageKey } from '@/lib/offline/user-storage';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { startWriteSender } from '@/lib/offline/write-sender';
@@ -21,9 +21,9 @@ export async function closeUserData(): Promise<void> {
 export async function openUserData(user: User, writeDefinitions: WriteDefinition[]): Promise<void> {
   await closeUserData();
   const companyKey = getUserStorageKey(user.id, 'company-id');
-  const storedCompanyId = await AsyncStorage.getItem(companyKey);
+  const storedCompanyId = await deviceStorage.getItem(companyKey);
   if (storedCompanyId && storedCompanyId !== user.company?.id) await clearUserStorage(user.id);
-  if (user.company) await AsyncStorage.setItem(companyKey, user.company.id);
+  if (user.company) await deviceStorage.setItem(companyKey, user.company.id);
 
   await loadWrites(user.id);
   const stopCachePersistence = await startCachePersistence(user.id);
