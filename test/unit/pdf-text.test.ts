@@ -39,6 +39,10 @@ test('splitRuns orders the words, numbers and brackets of a right-to-left line',
   expect(listRunTexts('קפה 24 (חיפה)')).toEqual(['(', 'חיפה', ') ', '24', ' ', 'קפה']);
 });
 
+test('splitRuns gives each right-to-left word a run of its own', () => {
+  expect(listRunTexts('مقهى الشام')).toEqual(['الشام', ' ', 'مقهى']);
+});
+
 test('splitRuns replaces a letter that no font has', () => {
   expect(listRunTexts('Aཀ')).toEqual(['A', '\uFFFD']);
 });

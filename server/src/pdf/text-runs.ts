@@ -3,7 +3,10 @@ import type { Font } from 'fontkit';
 
 import { findFont, type PdfFontWeight } from './fonts';
 
-/** Text in one font and one direction. */
+/**
+ * Text in one font and one direction. A space always takes the first font, so a right-to-left run is at most one
+ * word: pdfkit shapes each word separately, and draws the words of a run from left to right.
+ */
 export interface TextRun {
   font: Font;
   text: string;
@@ -11,6 +14,7 @@ export interface TextRun {
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const RIGHT_TO_LEFT_SCRIPT = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+const PRINTABLE_ASCII = /^[ -~]+$/;
 const bidi = createBidi();
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
@@ -27,6 +31,10 @@ function resolveGrapheme(grapheme: string, weight: PdfFontWeight): TextRun | und
 
 /** Returns the runs of one line from left to right, as the Unicode bidirectional algorithm orders them. */
 export function splitRuns(line: string, weight: PdfFontWeight = 'regular'): TextRun[] {
+  // The first font has every printable ASCII character, so such a line needs no segmentation.
+  const asciiFont = PRINTABLE_ASCII.test(line) && findFont(' ', weight);
+  if (asciiFont) return [{ font: asciiFont, text: line }];
+
   const embedding = RIGHT_TO_LEFT_SCRIPT.test(line) ? bidi.getEmbeddingLevels(line) : undefined;
   const runs: (TextRun & { index: number; level: number })[] = [];
   for (const { segment, index } of graphemeSegmenter.segment(line)) {

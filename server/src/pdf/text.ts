@@ -1,7 +1,6 @@
 // pdfkit draws a string in one font and has no fallback, so lines are broken and drawn here, run by run.
 
 import { lightColors } from '@hirebell/contracts/design-tokens';
-import { LRUCache } from 'lru-cache';
 
 import type { PdfDocument } from './document';
 import type { PdfFontWeight } from './fonts';
@@ -33,20 +32,8 @@ const DEFAULT_LINE_HEIGHT = 1.3;
 /** Half of Geist's cap height in em: the distance from the middle of a line to its baseline. */
 const BASELINE_OFFSET = 0.355;
 
-// With `features`, pdfkit shapes a whole run instead of each word separately.
-function createRunOptions(): PDFKit.Mixins.TextOptions {
-  return { features: [], lineBreak: false, baseline: 'alphabetic' };
-}
-
-/** Widths in em. Shaping dominates the cost of a PDF, and a run is measured several times before it is drawn. */
-const runWidthCache = new LRUCache<string, number>({ max: 2000 });
-
 function measureRun(document: PdfDocument, { font, text }: TextRun, size: number): number {
-  const cacheKey = `${font.postscriptName} ${text}`;
-  const widthEm =
-    runWidthCache.get(cacheKey) ?? document.font(font).fontSize(1).widthOfString(text, createRunOptions());
-  runWidthCache.set(cacheKey, widthEm);
-  return widthEm * size;
+  return document.font(font).fontSize(size).widthOfString(text);
 }
 
 function measureLine(document: PdfDocument, line: string, style: PdfTextStyle): number {
@@ -117,7 +104,7 @@ export function drawText(document: PdfDocument, text: string, options: PdfTextOp
     let x = options.x + (width - measureLine(document, line, options)) * ALIGNMENT_FACTORS[align];
     const baselineY = y + lineHeight / 2 + size * BASELINE_OFFSET;
     for (const run of splitRuns(line, options.weight)) {
-      document.font(run.font).fontSize(size).text(run.text, x, baselineY, createRunOptions());
+      document.font(run.font).fontSize(size).text(run.text, x, baselineY, { lineBreak: false, baseline: 'alphabetic' });
       x += measureRun(document, run, size);
     }
     y += lineHeight;
