@@ -34,11 +34,13 @@ async function createRecords(
   applicants: ApplicantRow[],
 ) {
   const ids = applicants.map(({ id }) => id);
+  // Ordered by its primary key alone, a table may be read whole.
   const [listSubmissions, listNotes, listMessages] = await Promise.all([
     database
       .selectFrom('earlier_submissions')
       .selectAll()
       .where('applicantId', 'in', ids)
+      .orderBy('applicantId')
       .orderBy('id')
       .execute()
       .then(groupByApplicant),
@@ -46,6 +48,7 @@ async function createRecords(
       .selectFrom('notes')
       .selectAll()
       .where('applicantId', 'in', ids)
+      .orderBy('applicantId')
       .orderBy('sequence')
       .execute()
       .then(groupByApplicant),
