@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-interface Store<State> {
+export interface Store<State> {
   getState(): State;
   setState(state: State): void;
   subscribe(listener: () => void): () => void;

@@ -7,7 +7,6 @@ import { Column, Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
 import { useStoredText } from '@/hooks/use-stored-text';
 import { noteWrite } from '@/lib/api/applicant-writes';
-import { getErrorText } from '@/lib/api/error-text';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 
 export function NoteComposer({ applicantId, applicantName }: { applicantId: string; applicantName: string }) {
@@ -17,7 +16,7 @@ export function NoteComposer({ applicantId, applicantName }: { applicantId: stri
     onSuccess: () => setText(null),
   });
   const { data: body, error } = createNoteSchema.shape.body.safeParse(text);
-  const validationText = text.trim() ? error?.issues[0]?.message : undefined;
+  const errorText = text.trim() ? error?.issues[0]?.message : undefined;
 
   return (
     <Row align="flex-start">
@@ -30,7 +29,7 @@ export function NoteComposer({ applicantId, applicantName }: { applicantId: stri
           helperText="Only your team sees notes."
           height={92}
           maxLength={text ? MAX_NOTE_LENGTH : undefined}
-          errorText={queueMutation.error ? getErrorText(queueMutation.error) : validationText}
+          errorText={errorText}
           value={text}
           onChangeText={setText}
         />

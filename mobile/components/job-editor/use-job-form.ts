@@ -22,7 +22,7 @@ import type { z } from 'zod';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 import { sessionStore } from '@/lib/session/session';
-import { createStore } from '@/lib/store';
+import { createStore, type Store } from '@/lib/store';
 
 // A save waits for a pause in typing, but never longer than the maximum.
 const AUTOSAVE_DELAY_MS = 600;
@@ -33,7 +33,7 @@ const publishedFormSchema = jobInputSchema.extend(publishedTextSchema.shape);
 export type JobFormControl = Control<JobInput>;
 
 /** The ad at the last pause in typing. It is a store, so that only the ad check and the preview render when it changes. */
-export type AdSnapshotStore = ReturnType<typeof createStore<{ job: Job; input: JobInput }>>;
+export type AdSnapshotStore = Store<{ job: Job; input: JobInput }>;
 
 /**
  * The editor's form. Changes go to the write queue as the user types, and a field with no unsaved change

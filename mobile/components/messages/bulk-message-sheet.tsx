@@ -12,14 +12,12 @@ import { useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
 import { useStoredText } from '@/hooks/use-stored-text';
-import { getErrorText } from '@/lib/api/error-text';
 import { bulkMessageWrite } from '@/lib/api/message-writes';
 import { composeDecline } from '@/lib/messages/reply-templates';
 import { useIsOnline } from '@/lib/offline/connectivity';
@@ -116,7 +114,6 @@ export function BulkMessageSheet({
     );
     return (
       <Sheet visible={visible} title="Review and send" footer={footer} onClose={closeSheet}>
-        {sendMutation.error && <Notice tone="error" text={getErrorText(sendMutation.error)} />}
         <BulkMessageReview
           body={body}
           applicants={reviewedApplicants}

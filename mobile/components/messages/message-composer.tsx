@@ -9,7 +9,6 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { useStoredText } from '@/hooks/use-stored-text';
-import { getErrorText } from '@/lib/api/error-text';
 import { messageWrite } from '@/lib/api/message-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
@@ -47,7 +46,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
   const { data: body, error } = messageBodySchema.safeParse(text);
   const length = countCodePoints(text.trim());
   const count = length >= MIN_COUNTED_LENGTH ? { length, maxLength: MAX_MESSAGE_LENGTH } : undefined;
-  const errorText = queueMutation.error ? getErrorText(queueMutation.error) : count && error?.issues[0]?.message;
+  const errorText = count && error?.issues[0]?.message;
 
   return (
     <BottomBar>

@@ -8,6 +8,7 @@ import { supportRequestsQuery } from './account';
 import { invalidateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { hasErrorCode } from './http-error';
+import { getJobOrderingKey } from './job-writes';
 import { queryClient } from './query-client';
 
 export const profileWrite = defineWrite<ProfileChanges>({
@@ -34,7 +35,7 @@ export const supportRequestWrite = defineWrite<NewSupportRequest>({
   type: 'support.create_request',
   payloadSchema: newSupportRequestSchema,
   // The key of the job's own edits, so support receives the text that the user saw.
-  getOrderingKey: ({ jobId }) => (jobId ? `job:${jobId}` : 'support'),
+  getOrderingKey: ({ jobId }) => (jobId ? getJobOrderingKey({ jobId }) : 'support'),
   async send(data) {
     const request = await postSupportRequest(data).catch((error: unknown) => {
       // The draft was deleted while the request was queued.

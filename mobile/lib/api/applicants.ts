@@ -15,7 +15,7 @@ import { downloadFile } from '@/lib/platform/download';
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries, updateCachedItems } from './cache-updates';
 import { FILE_TIMEOUT_MS, requestJson, sendRequest } from './http-client';
-import { cursorPaging, flattenPages, POLL_INTERVAL_MS, queryClient } from './query-client';
+import { cursorPaging, listCachedItems, POLL_INTERVAL_MS, queryClient } from './query-client';
 
 export type ApplicantPages = InfiniteData<Page<ApplicantSummary>>;
 
@@ -33,10 +33,7 @@ export function createApplicantListQuery(jobId: string, criteria: ApplicantCrite
 }
 
 export function findCachedApplicant(jobId: string, applicantId: string): ApplicantSummary | undefined {
-  return queryClient
-    .getQueriesData<ApplicantPages>({ queryKey: cacheKeys.applicantLists(jobId) })
-    .flatMap(([, pages]) => flattenPages(pages))
-    .find(({ id }) => id === applicantId);
+  return listCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId)).find(({ id }) => id === applicantId);
 }
 
 export function createApplicantCountsQuery(jobId: string) {

@@ -14,7 +14,7 @@ import { downloadFile } from '@/lib/platform/download';
 
 import { cacheKeys } from './cache-keys';
 import { requestJson } from './http-client';
-import { cursorPaging, flattenPages, queryClient } from './query-client';
+import { cursorPaging, listCachedItems, queryClient } from './query-client';
 
 export const pricingQuery = queryOptions({
   queryKey: [...cacheKeys.billing, 'pricing'],
@@ -38,8 +38,7 @@ export function createReceiptQuery(receiptId: string) {
   return queryOptions({
     queryKey: [...cacheKeys.billing, 'receipt', receiptId],
     queryFn: () => requestJson(receiptSchema, { url: `/billing/receipts/${receiptId}` }),
-    initialData: () =>
-      flattenPages(queryClient.getQueryData(receiptListQuery.queryKey)).find((receipt) => receipt.id === receiptId),
+    initialData: () => listCachedItems<Receipt>(receiptListQuery.queryKey).find(({ id }) => id === receiptId),
     initialDataUpdatedAt: 0,
   });
 }

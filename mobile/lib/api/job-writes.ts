@@ -16,7 +16,7 @@ import { getCachedJob, sendJobEdit } from './job-requests';
 import { removeJobFromLists, storeJobInCache } from './jobs';
 import { queryClient } from './query-client';
 
-function getOrderingKey({ jobId }: { jobId: string }): string {
+export function getJobOrderingKey({ jobId }: { jobId: string }): string {
   return `job:${jobId}`;
 }
 
@@ -40,7 +40,7 @@ async function mergeFailedWrites(edit: JobEdit, writeId: string): Promise<JobEdi
 export const autosaveWrite = defineWrite<JobEdit>({
   type: 'jobs.autosave',
   payloadSchema: jobEditSchema,
-  getOrderingKey,
+  getOrderingKey: getJobOrderingKey,
   mergePayloads: mergeJobEdits,
   async send(queuedEdit, writeId): Promise<void> {
     const edit = await mergeFailedWrites(queuedEdit, writeId);
@@ -67,7 +67,7 @@ export const autosaveWrite = defineWrite<JobEdit>({
 export const publishedEditWrite = defineWrite<JobEdit>({
   type: 'jobs.edit_published',
   payloadSchema: jobEditSchema,
-  getOrderingKey,
+  getOrderingKey: getJobOrderingKey,
   mergePayloads: mergeJobEdits,
   async send(queuedEdit, writeId): Promise<void> {
     void storeJobInCache(await sendJobEdit('PATCH', await mergeFailedWrites(queuedEdit, writeId), writeId));
@@ -77,7 +77,7 @@ export const publishedEditWrite = defineWrite<JobEdit>({
 export const publishRequestWrite = defineWrite<{ jobId: string; title: string }>({
   type: 'jobs.request_publication',
   payloadSchema: z.object({ jobId: z.string(), title: z.string() }),
-  getOrderingKey,
+  getOrderingKey: getJobOrderingKey,
   async send({ jobId }) {
     try {
       await sendRequest({ method: 'POST', url: `/jobs/${jobId}/publish-request` });
@@ -97,7 +97,7 @@ export function filterEditWrites(writes: QueuedWrite[], jobId?: string): QueuedW
   return writes.filter(
     (write): write is QueuedWrite<JobEdit> =>
       (write.type === autosaveWrite.type || write.type === publishedEditWrite.type) &&
-      (jobId === undefined || write.orderingKey === getOrderingKey({ jobId })),
+      (jobId === undefined || write.orderingKey === getJobOrderingKey({ jobId })),
   );
 }
 

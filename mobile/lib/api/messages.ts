@@ -1,4 +1,3 @@
-import type { Page } from '@hirebell/contracts/common';
 import {
   conversationPageSchema,
   fullEmailSchema,
@@ -9,12 +8,12 @@ import {
   type Message,
   type MessagePage,
 } from '@hirebell/contracts/messages';
-import { infiniteQueryOptions, keepPreviousData, queryOptions, type InfiniteData } from '@tanstack/react-query';
+import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries, updateCachedItems, updateCachedPages } from './cache-updates';
 import { requestJson } from './http-client';
-import { cursorPaging, flattenPages, POLL_INTERVAL_MS, queryClient } from './query-client';
+import { cursorPaging, listCachedItems, POLL_INTERVAL_MS } from './query-client';
 
 const DELIVERY_POLL_INTERVAL_MS = 1000;
 
@@ -40,10 +39,9 @@ export function createInboxQuery(search: string) {
 }
 
 export function findCachedConversation(applicantId: string): ConversationSummary | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<ConversationSummary>>>({ queryKey: cacheKeys.conversations })
-    .flatMap(([, data]) => flattenPages(data))
-    .find((conversation) => conversation.applicantId === applicantId);
+  return listCachedItems<ConversationSummary>(cacheKeys.conversations).find(
+    (conversation) => conversation.applicantId === applicantId,
+  );
 }
 
 export function createMessageListQuery(applicantId: string) {

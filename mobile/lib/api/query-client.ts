@@ -1,5 +1,5 @@
 import type { Page } from '@hirebell/contracts/common';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
 import { HttpRequestError } from './http-error';
 
@@ -32,4 +32,9 @@ export const cursorPaging = {
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Returns the items of every cached list whose key starts with `queryKey`. */
+export function listCachedItems<Item>(queryKey: QueryKey): Item[] {
+  return queryClient.getQueriesData<InfiniteData<Page<Item>>>({ queryKey }).flatMap(([, data]) => flattenPages(data));
 }
