@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { CompiledQuery } from 'kysely';
 
 import type { Database } from './connection';
 
@@ -8,10 +8,11 @@ class ParameterReference {
 
 /**
  * Builds and compiles a query once, then binds `parameters` on each call. On a frequent read, Kysely's
- * builder costs as much CPU time as the round trip. `buildQuery` may only pass a parameter on as a value.
+ * builder costs as much CPU time as the round trip. `buildQuery` returns a query builder or an `sql` template,
+ * and may only pass a parameter on as a value.
  */
 export function prepareQuery<Parameters extends object, Row>(
-  buildQuery: (database: Database, parameters: Parameters) => Compilable<Row>,
+  buildQuery: (database: Database, parameters: Parameters) => { compile(database: Database): CompiledQuery<Row> },
 ) {
   let compiledQuery: CompiledQuery<Row> | undefined;
 
@@ -19,7 +20,7 @@ export function prepareQuery<Parameters extends object, Row>(
     compiledQuery ??= buildQuery(
       database,
       new Proxy(parameters, { get: (_target, name) => new ParameterReference(String(name)) }),
-    ).compile();
+    ).compile(database);
     const values = compiledQuery.parameters.map((parameter) =>
       parameter instanceof ParameterReference ? parameters[parameter.name as keyof Parameters] : parameter,
     );

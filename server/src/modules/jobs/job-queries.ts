@@ -13,8 +13,8 @@ import type { MemberActor } from '../../http/sessions';
 import { getJobPageUrl, getShortUrl } from '../../urls';
 import { listDistributions } from '../boards/distribution-queries';
 import { createOverdueJobSource } from './job-counts';
-import { JOB_SUMMARY_JSON, parseJobFields, parseJobSummary, type JobSummaryValues } from './job-rows';
-import { serializeJobSummary } from './job-summary-cache';
+import { parseJobFields } from './job-rows';
+import { JOB_SUMMARY_JSON, parseJobSummary, serializeJobSummary, type JobSummaryValues } from './job-summaries';
 
 const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
 const FIRST_PAGE_SORT_KEY: z.output<typeof sortKeySchema> = [new Date('9999-01-01'), ''];
@@ -32,14 +32,13 @@ interface JobPageParameters {
 }
 
 function prepareJobPageQuery(createSource: (parameters: JobPageParameters, pageClause: SqlFragment) => SqlFragment) {
-  return prepareQuery((database, parameters: JobPageParameters) => {
+  return prepareQuery((_database, parameters: JobPageParameters) => {
     const { beforeTime, beforeId, rowLimit } = parameters;
     const pageClause = sql`(listedAt < ${beforeTime} OR (listedAt = ${beforeTime} AND id < ${beforeId}))
       ORDER BY listedAt DESC, id DESC LIMIT ${rowLimit}`;
-    const query = sql<{ summaryJson: JsonText<JobSummaryValues>; listedTimeMs: number }>`
+    return sql<{ summaryJson: JsonText<JobSummaryValues>; listedTimeMs: number }>`
       SELECT ${JOB_SUMMARY_JSON} AS summaryJson, TIMESTAMPDIFF(MICROSECOND, TIMESTAMP '1970-01-01 00:00:00', listedAt) DIV 1000 AS listedTimeMs
       FROM ${createSource(parameters, pageClause)}`;
-    return { compile: () => query.compile(database) };
   });
 }
 

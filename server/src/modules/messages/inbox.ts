@@ -42,22 +42,19 @@ function prepareSectionQuery(
   const nameCopy = sql.ref(`${sortTable}.applicantName`);
   const titleCopy = sql.ref(`${sortTable}.jobTitle`);
   return prepareQuery(
-    (database, { companyId, userId, pattern, beforeTime, beforeId, rowLimit }: SectionParameters) => ({
-      compile: () =>
-        sql<InboxRow>`
-          SELECT STRAIGHT_JOIN conversations.applicantId, conversations.applicantName, conversations.jobId,
-            conversations.jobTitle, COALESCE(unread.unreadCount, 0) AS unreadCount, messages.position,
-            messages.direction, LEFT(messages.body, ${PREVIEW_LENGTH}) AS body, messages.status, messages.isAutoReply,
-            messages.attachments IS NOT NULL AS hasAttachments, messages.createdAt
-          FROM ${createSource(userId)}
-          JOIN messages ON messages.applicantId = conversations.applicantId
-            AND messages.position = conversations.lastPosition
-          WHERE conversations.companyId = ${companyId} AND ${condition}
-            AND (${sortTime} < ${beforeTime} OR (${sortTime} = ${beforeTime} AND ${sortId} < ${beforeId}))
-            AND (${pattern} IS NULL OR ${nameCopy} LIKE ${pattern} OR ${titleCopy} LIKE ${pattern})
-          ORDER BY ${sortTime} DESC, ${sortId} DESC
-          LIMIT ${rowLimit}`.compile(database),
-    }),
+    (_database, { companyId, userId, pattern, beforeTime, beforeId, rowLimit }: SectionParameters) => sql<InboxRow>`
+      SELECT STRAIGHT_JOIN conversations.applicantId, conversations.applicantName, conversations.jobId,
+        conversations.jobTitle, COALESCE(unread.unreadCount, 0) AS unreadCount, messages.position,
+        messages.direction, LEFT(messages.body, ${PREVIEW_LENGTH}) AS body, messages.status, messages.isAutoReply,
+        messages.attachments IS NOT NULL AS hasAttachments, messages.createdAt
+      FROM ${createSource(userId)}
+      JOIN messages ON messages.applicantId = conversations.applicantId
+        AND messages.position = conversations.lastPosition
+      WHERE conversations.companyId = ${companyId} AND ${condition}
+        AND (${sortTime} < ${beforeTime} OR (${sortTime} = ${beforeTime} AND ${sortId} < ${beforeId}))
+        AND (${pattern} IS NULL OR ${nameCopy} LIKE ${pattern} OR ${titleCopy} LIKE ${pattern})
+      ORDER BY ${sortTime} DESC, ${sortId} DESC
+      LIMIT ${rowLimit}`,
   );
 }
 

@@ -9,18 +9,15 @@ import { prepareQuery } from '../../database/prepared-query';
 import { runTransaction } from '../../database/transaction';
 import type { MemberActor } from '../../http/sessions';
 
-const selectUnreadCounts = prepareQuery((database, { userId, companyId }: MemberActor) => ({
-  compile: () =>
-    sql<UnreadCounts>`
-      SELECT
-        COALESCE(SUM(unreadCount - rolledUpCount), 0) + COALESCE(
-          (SELECT rolledUpCount FROM unread_applicant_totals WHERE userId = ${userId} AND companyId = ${companyId}), 0
-        ) AS unreadApplicantCount,
-        (SELECT COUNT(*) FROM unread_conversations WHERE userId = ${userId}) AS unreadConversationCount
-      FROM unread_applicant_counts FORCE INDEX (byDirtyFlag) WHERE isDirty = 1 AND userId = ${userId}`.compile(
-      database,
-    ),
-}));
+const selectUnreadCounts = prepareQuery(
+  (_database, { userId, companyId }: MemberActor) => sql<UnreadCounts>`
+    SELECT
+      COALESCE(SUM(unreadCount - rolledUpCount), 0) + COALESCE(
+        (SELECT rolledUpCount FROM unread_applicant_totals WHERE userId = ${userId} AND companyId = ${companyId}), 0
+      ) AS unreadApplicantCount,
+      (SELECT COUNT(*) FROM unread_conversations WHERE userId = ${userId}) AS unreadConversationCount
+    FROM unread_applicant_counts FORCE INDEX (byDirtyFlag) WHERE isDirty = 1 AND userId = ${userId}`,
+);
 
 export async function getUnreadCounts({ database }: Context, member: MemberActor): Promise<UnreadCounts> {
   const [counts] = await selectUnreadCounts(database, member);
