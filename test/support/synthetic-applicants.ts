@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 
 import {
-  adjustJobFacetCounts,
   adjustApplicantTotals,
+  adjustFacetCounts,
   listCountChanges,
 } from '@hirebell/server/modules/applicants/applicant-counts';
 import { insertUnreadMarks } from '@hirebell/server/modules/applicants/read-marks';
@@ -104,9 +104,8 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
   await adjustApplicantTotals(database, [jobId], rows.length);
   await insertRows(database, 'applicants', rows);
   await insertSearchTerms(database, rows);
-  await adjustJobFacetCounts(
+  await adjustFacetCounts(
     database,
-    jobId,
     rows.flatMap((row) => listCountChanges(row, 1)),
   );
 

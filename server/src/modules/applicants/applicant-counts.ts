@@ -10,20 +10,30 @@ import type { TableRow } from '../../database/schema';
 import { createNotFoundError } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
 
-export type CountChange = [facet: TableRow<'applicant_counts'>['facet'], facetValue: string, delta: number];
+export type CountChange = [
+  jobId: string,
+  facet: TableRow<'applicant_counts'>['facet'],
+  facetValue: string,
+  delta: number,
+];
 
 /** Every time zone's midnight falls on a multiple of this, so counts per interval add up to counts per local day. */
 const COUNT_INTERVAL_MS = 15 * millisecondsInMinute;
 
 /** Returns the changes for adding or deleting an applicant. An interval is identified by its start in epoch milliseconds. */
 export function listCountChanges(
-  { stage, sourceBoardId, appliedAt }: Pick<TableRow<'applicants'>, 'stage' | 'sourceBoardId' | 'appliedAt'>,
+  {
+    jobId,
+    stage,
+    sourceBoardId,
+    appliedAt,
+  }: Pick<TableRow<'applicants'>, 'jobId' | 'stage' | 'sourceBoardId' | 'appliedAt'>,
   delta: 1 | -1,
 ): CountChange[] {
   return [
-    ['stage', stage, delta],
-    ['source', sourceBoardId, delta],
-    ['interval', String(appliedAt.getTime() - (appliedAt.getTime() % COUNT_INTERVAL_MS)), delta],
+    [jobId, 'stage', stage, delta],
+    [jobId, 'source', sourceBoardId, delta],
+    [jobId, 'interval', String(appliedAt.getTime() - (appliedAt.getTime() % COUNT_INTERVAL_MS)), delta],
   ];
 }
 
@@ -42,19 +52,10 @@ export async function adjustApplicantTotals(database: Database, jobIds: string[]
 }
 
 /** The caller holds the jobs' row locks. */
-export async function adjustFacetCounts(
-  database: Database,
-  jobChanges: { jobId: string; changes: CountChange[] }[],
-): Promise<void> {
-  const rows = jobChanges.flatMap(({ jobId, changes }) => changes.map((change) => [jobId, ...change]));
+export async function adjustFacetCounts(database: Database, changes: CountChange[]): Promise<void> {
   await sql`
-    INSERT INTO applicant_counts (jobId, facet, facetValue, applicantCount) VALUES ${sql.val(rows)}
+    INSERT INTO applicant_counts (jobId, facet, facetValue, applicantCount) VALUES ${sql.val(changes)}
     ON DUPLICATE KEY UPDATE applicantCount = applicantCount + VALUES(applicantCount)`.execute(database);
-}
-
-/** adjustFacetCounts() for one job. */
-export function adjustJobFacetCounts(database: Database, jobId: string, changes: CountChange[]): Promise<void> {
-  return adjustFacetCounts(database, [{ jobId, changes }]);
 }
 
 const selectCounts = prepareQuery(

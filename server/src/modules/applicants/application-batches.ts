@@ -91,7 +91,7 @@ async function recordNewApplicants(transaction: Context, companyId: string, newE
   await insertSearchTerms(transaction.database, rows);
   await adjustFacetCounts(
     transaction.database,
-    rows.map((row) => ({ jobId: row.jobId, changes: listCountChanges(row, 1) })),
+    rows.flatMap((row) => listCountChanges(row, 1)),
   );
   await notifyMembers(transaction, companyId, newEntries);
   await enqueueConfirmations(transaction, companyId, confirmations);

@@ -4,7 +4,7 @@ import type { StoredDocument } from '../../database/stored-document';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
 import { enqueueDocumentDeletions } from '../documents/document-files';
-import { adjustJobFacetCounts, adjustApplicantTotals, listCountChanges } from './applicant-counts';
+import { adjustApplicantTotals, adjustFacetCounts, listCountChanges } from './applicant-counts';
 import { getApplicantJobId, HAS_CONVERSATION, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';
 import { deleteSearchTerms } from './search-terms';
@@ -49,8 +49,8 @@ export async function deleteApplicant(context: Context, companyId: string, appli
       .where('applicantId', '=', applicantId)
       .execute();
     for (const mark of marks) await deleteUnreadMark(database, mark);
-    await adjustJobFacetCounts(database, jobId, listCountChanges(applicant, -1));
-    if (applicant.hasConversation) await adjustJobFacetCounts(database, jobId, [['messaged', applicant.stage, -1]]);
+    await adjustFacetCounts(database, listCountChanges(applicant, -1));
+    if (applicant.hasConversation) await adjustFacetCounts(database, [[jobId, 'messaged', applicant.stage, -1]]);
     await deleteSearchTerms(database, applicant);
 
     await enqueueDocumentDeletions(transaction, await listDocuments(transaction, applicant));

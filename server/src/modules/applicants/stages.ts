@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { lockJobRow } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../http/http-error';
-import { adjustJobFacetCounts, type CountChange } from './applicant-counts';
+import { adjustFacetCounts, type CountChange } from './applicant-counts';
 import { HAS_CONVERSATION } from './applicant-rows';
 
 /** Skips an id that is not an applicant of the job, such as one deleted while the change was queued offline. */
@@ -31,14 +31,12 @@ export function changeStage(
       .where('jobId', '=', jobId)
       .where('id', 'in', applicantIds)
       .execute();
-    const changes = rows.flatMap((row) =>
-      (row.hasConversation ? (['stage', 'messaged'] as const) : (['stage'] as const)).flatMap(
-        (facet): CountChange[] => [
-          [facet, row.stage, -1],
-          [facet, stage, 1],
-        ],
-      ),
-    );
-    await adjustJobFacetCounts(database, jobId, changes);
+    const changes = rows.flatMap((row): CountChange[] => [
+      [jobId, 'stage', row.stage, -1],
+      [jobId, 'stage', stage, 1],
+    ]);
+    for (const row of rows.filter(({ hasConversation }) => hasConversation))
+      changes.push([jobId, 'messaged', row.stage, -1], [jobId, 'messaged', stage, 1]);
+    await adjustFacetCounts(database, changes);
   });
 }

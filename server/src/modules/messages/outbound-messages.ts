@@ -7,7 +7,7 @@ import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
-import { adjustJobFacetCounts } from '../applicants/applicant-counts';
+import { adjustFacetCounts } from '../applicants/applicant-counts';
 import { HAS_CONVERSATION } from '../applicants/applicant-rows';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
@@ -60,31 +60,29 @@ async function createMissingConversations(
   // The job's lock keeps the name, the title and the stage unchanged until their copies are committed.
   for (const jobId of jobIds) await lockJobRow(transaction, companyId, jobId);
   const recipients = await resolveRecipients(transaction, companyId, requestedRecipients);
-  for (const jobId of jobIds) {
-    const newRecipients = recipients.filter((recipient) => recipient.jobId === jobId && !recipient.hasConversation);
-    if (newRecipients.length === 0) continue;
-    await database
-      .insertInto('conversations')
-      .values(
-        newRecipients.map(({ applicantId, name, title, companyName }) => ({
-          applicantId,
-          companyId,
-          jobId,
-          applicantName: name,
-          jobTitle: title,
-          replyToken: generateRelayToken(),
-          subject: `Your application: ${title} at ${companyName}`,
-          lastPosition: 0,
-          lastMessageAt: clock.now(),
-        })),
-      )
-      .execute();
-    await adjustJobFacetCounts(
-      database,
-      jobId,
-      newRecipients.map(({ stage }) => ['messaged', stage, 1]),
-    );
-  }
+  const newRecipients = recipients.filter(({ hasConversation }) => !hasConversation);
+  if (newRecipients.length === 0) return recipients;
+
+  await database
+    .insertInto('conversations')
+    .values(
+      newRecipients.map(({ applicantId, jobId, name, title, companyName }) => ({
+        applicantId,
+        companyId,
+        jobId,
+        applicantName: name,
+        jobTitle: title,
+        replyToken: generateRelayToken(),
+        subject: `Your application: ${title} at ${companyName}`,
+        lastPosition: 0,
+        lastMessageAt: clock.now(),
+      })),
+    )
+    .execute();
+  await adjustFacetCounts(
+    database,
+    newRecipients.map(({ jobId, stage }) => [jobId, 'messaged', stage, 1]),
+  );
   return recipients;
 }
 
