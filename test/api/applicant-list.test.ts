@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { applicantSortSchema, stageSchema } from '@hirebell/contracts/applicants';
-import { findTermSources } from '@hirebell/server/modules/applicants/term-ranges';
+import { findTermSources } from '@hirebell/server/modules/applicants/term-sources';
 import { parse as parseCsv } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';

@@ -8,9 +8,9 @@ import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../context';
 import { parseJsonColumn } from '../../database/columns';
 import type { TableRow } from '../../database/schema';
-import { createKeysetCondition } from './applicant-list';
 import { calculateAverageRating, type ApplicantRow } from './applicant-rows';
 import { listNotes } from './notes';
+import { createKeysetCondition } from './sort-orders';
 
 type ExportedCompany = Pick<TableRow<'companies'>, 'id' | 'timeZone'>;
 type ExportedJob = Pick<TableRow<'jobs'>, 'id' | 'screeningQuestions'>;

@@ -2,7 +2,7 @@ import type { HttpApp, ServerModule } from '../../server-module';
 import { registerGatewayRoutes } from './gateway-routes';
 import { registerListRoutes } from './list-routes';
 import { registerReviewRoutes } from './review-routes';
-import { registerWalkInRoute } from './walk-ins';
+import { registerWalkInRoute } from './walk-in-routes';
 
 export const applicantsModule: ServerModule = {
   async registerRoutes(app, context) {

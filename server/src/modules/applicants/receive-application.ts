@@ -13,7 +13,7 @@ import type { SubmissionRecord } from './submissions';
 export type ReceivingJob = Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title' | 'country' | 'screeningQuestions'>;
 
 /** The output of one of the schemas in contracts/applications, with its source and file. */
-export interface ApplicationSubmission extends Omit<Application, 'job' | 'record'> {
+interface ApplicationSubmission extends Omit<Application, 'job' | 'record'> {
   name: string;
   phone?: string | null;
   coverLetter?: string | null;
