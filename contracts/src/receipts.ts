@@ -42,13 +42,20 @@ export function formatLineItemAmount(item: LineItem, { trial, currency }: Pick<Q
   return trial && item.boardId === null ? TRIAL_PRICE_LABEL : formatMoney(item.amount, currency);
 }
 
+/** Writes the year once, unless the period spans two. */
+export function formatAdPeriod({ issuedAt, timeZone }: Pick<Receipt, 'issuedAt' | 'timeZone'>): string {
+  const startDate = formatDate(issuedAt, timeZone);
+  const startDay = formatDate(issuedAt, timeZone, 'day');
+  const endDate = formatDate(calculateExpiresAt(new Date(issuedAt)), timeZone);
+  const startYearSuffix = startDate.slice(startDay.length);
+  return `${endDate.endsWith(startYearSuffix) ? startDay : startDate} – ${endDate}`;
+}
+
 /** The descriptive rows of a receipt, shared by the screen, the PDF and the email. */
 export function listReceiptDetailRows(receipt: Receipt): ReceiptRow[] {
-  const { issuedAt, timeZone } = receipt;
-  const expiresAt = calculateExpiresAt(new Date(issuedAt));
   return [
     { label: 'Job', value: receipt.jobTitle },
-    { label: 'Ad period', value: `${formatDate(issuedAt, timeZone, 'day')} – ${formatDate(expiresAt, timeZone)}` },
+    { label: 'Ad period', value: formatAdPeriod(receipt) },
     { label: 'Billed to', value: `${receipt.companyName}, ${receipt.companyAddress}` },
     { label: 'Paid with', value: receipt.total > 0 ? formatCardLabel(receipt.card) : 'No charge' },
   ];
