@@ -1,9 +1,8 @@
-import { confirmResetSchema, ACCOUNT_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
+import { confirmResetSchema } from '@hirebell/contracts/accounts';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
-import { AuthForm } from '@/components/auth/auth-form';
+import { CodeForm } from '@/components/auth/code-form';
 import { EMAILED_CODE_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
-import { useResendCodeButton } from '@/components/auth/use-resend-code-button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -22,24 +21,21 @@ export default function NewPasswordRoute() {
       router.dismissTo(getReturnHref());
     },
   });
-  const resendButton = useResendCodeButton(() => requestPasswordReset(email));
   if (!email) return <Redirect href="/reset-password" />;
 
   return (
-    <AuthForm
-      title="Check your email"
-      subtitle={`If ${email} has an account, a code is on its way. It works for ${ACCOUNT_CODE_LIFETIME_MINUTES} minutes.`}
+    <CodeForm
+      subtitle={`If ${email} has an account, a code is on its way.`}
       errorText={errorText}
       fallbackHref="/reset-password"
       submitButton={{ label: 'Save and sign in', loading: isSubmitting, onPress: submitForm }}
-      footerLink={resendButton}
+      requestCode={() => requestPasswordReset(email)}
     >
       <FormTextField
         {...EMAILED_CODE_PROPS}
         control={control}
         name="code"
         label="Code"
-
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -48,10 +44,9 @@ export default function NewPasswordRoute() {
         control={control}
         name="password"
         label="New password"
-
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-    </AuthForm>
+    </CodeForm>
   );
 }

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 
-interface AuthFormProps {
+export interface AuthFormProps {
   title: string;
   subtitle: string;
   submitButton: AppButtonProps;
