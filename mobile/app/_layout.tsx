@@ -22,7 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <AppThemeProvider>
-      <AppFrame>
+      <AppFrame role="main">
         <EmptyState
           illustration={<SpotIllustration icon={WarningIcon} />}
           title="Something went wrong"
@@ -48,7 +48,7 @@ export default function AppLayout() {
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
             <StatusBar style="auto" />
-            <AppFrame>
+            <AppFrame role="main">
               <SessionProvider>{(areFontsLoaded || fontError) && <RootStack />}</SessionProvider>
               <FloatingToastHost />
             </AppFrame>

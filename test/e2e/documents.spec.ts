@@ -46,6 +46,9 @@ test('a PDF opens in full screen, zooms, and reflows as text', async ({ page, en
   await textModeChip.click();
   await expect(viewer.getByRole('paragraph')).toHaveText(['Six years of latte art', 'References']);
   await expectNoAxeViolations(page, { selector: '[role=dialog]' });
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect.poll(() => dialog.locator('iframe').boundingBox()).toMatchObject({ x: 320, width: 640 });
   await getButton(dialog, 'Close').click();
   await expect(dialog).toBeHidden();
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppFrame } from '@/components/navigation/app-frame';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { AppModal } from '@/components/ui/app-modal';
@@ -80,7 +81,9 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
 export function DocumentModal({ document, visible, onClose }: DocumentModalProps) {
   return (
     <AppModal fullScreen visible={visible} title={document.fileName} onClose={onClose}>
-      <FullScreenViewer key={document.id} document={document} onClose={onClose} />
+      <AppFrame>
+        <FullScreenViewer key={document.id} document={document} onClose={onClose} />
+      </AppFrame>
     </AppModal>
   );
 }

@@ -1,17 +1,14 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH } from '@/lib/theme/metrics';
 
 /** Keeps the app in a centered column on a wide window. */
-export function AppFrame({ children }: { children: ReactNode }) {
+export function AppFrame(props: Pick<ViewProps, 'role' | 'children'>) {
   const styles = useStyles();
   return (
     <View style={styles.window}>
-      <View role="main" style={styles.column}>
-        {children}
-      </View>
+      <View {...props} style={styles.column} />
     </View>
   );
 }
