@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { sendBoardApplicant } from '../../dev/applicants/board-applicants';
@@ -95,6 +96,36 @@ for (const connection of ['online', 'offline']) {
     await expectListedNames(page, ['Nguyễn Thị An']);
   });
 }
+
+test('an empty stage has its own empty state, which leads to all applicants', async ({ page, environment }) => {
+  const { owner, listPath } = await createJobWithApplicants(environment, [{ name: 'Ada' }]);
+  await openApp(page, owner, listPath);
+  await page.getByRole('tab', { name: 'Interview 0' }).click();
+  await expect(page.getByRole('heading', { name: 'No one to interview' })).toBeVisible();
+  await getButton(page, 'Show everyone').click();
+  await expectListedNames(page, ['Ada']);
+});
+
+test('the list of a missing job has no controls, and keeps its error during a poll', async ({ page, environment }) => {
+  const listPath = `/jobs/${randomUUID()}/applicants`;
+  await openApp(page, await createTestCompany(environment, { card: null }), listPath);
+  await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible();
+  await expect(page.getByRole('searchbox').or(page.getByRole('tab')).or(page.getByRole('checkbox'))).toHaveCount(0);
+  await expect(getButton(page, 'More actions')).toBeHidden();
+
+  // The intercepted request stays pending.
+  await new Promise((resolve) => void page.route(`**${listPath}?*`, resolve));
+  await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible({ timeout: 1000 });
+});
+
+test('a refused stage change names the applicant', async ({ page, environment }) => {
+  const { owner, applicants, listPath } = await createJobWithApplicants(environment, [{ name: 'Ada Lind' }]);
+  await openApp(page, owner, `/applicants/${applicants[0].id}`);
+  await page.route(`**${listPath}`, (route) => route.continue({ postData: '{}' }));
+  await chooseOption(page, /^Stage/, 'Interview');
+  await page.getByRole('button', { name: '1 change couldn’t be saved' }).click();
+  await expect(page.getByRole('dialog', { name: 'Not saved' })).toContainText('Move Ada Lind to Interview');
+});
 
 test('selected applicants change stage together and can be messaged', async ({ page, environment }) => {
   const { owner, applicants, listPath } = await createJobWithApplicants(environment, [

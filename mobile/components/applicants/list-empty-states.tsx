@@ -1,3 +1,4 @@
+import type { Stage } from '@hirebell/contracts/applicants';
 import type { Job } from '@hirebell/contracts/jobs';
 import { isEndedStatus } from '@hirebell/contracts/live-window';
 import { router } from 'expo-router';
@@ -7,6 +8,15 @@ import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { ShareJobSheet } from '@/components/share/share-job-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { MagnifyingGlassIcon, ShareNetworkIcon, UsersIcon } from '@/components/ui/icons';
+
+const EMPTY_STAGE_TITLES: Record<Stage, string> = {
+  new: 'No new applicants',
+  reviewing: 'No one in review',
+  interview: 'No one to interview',
+  offer: 'No open offers',
+  hired: 'No one hired yet',
+  rejected: 'No one rejected',
+};
 
 export function NoApplicantsState({ job }: { job: Job | undefined }) {
   const [isSharing, setIsSharing] = useState(false);
@@ -33,6 +43,21 @@ export function NoApplicantsState({ job }: { job: Job | undefined }) {
       />
       {job && <ShareJobSheet job={job} visible={isSharing} onClose={() => setIsSharing(false)} />}
     </>
+  );
+}
+
+export function EmptyStageState({ stage, onClear }: { stage: Stage; onClear(): void }) {
+  return (
+    <EmptyState
+      illustration={<SpotIllustration icon={UsersIcon} />}
+      title={EMPTY_STAGE_TITLES[stage]}
+      text={
+        stage === 'new'
+          ? 'The next person to apply will appear here.'
+          : 'To move someone here, open their application and tap Stage.'
+      }
+      action={{ label: 'Show everyone', variant: 'secondary', onPress: onClear }}
+    />
   );
 }
 

@@ -36,6 +36,7 @@ export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: S
       stage,
       applicantIds: movedApplicants.map(({ id }) => id),
       previousStages: movedApplicants.map((movedApplicant) => movedApplicant.stage),
+      applicantName: movedApplicants.length === 1 ? applicant.name : undefined,
     });
     onChanged?.(stage);
     if (stage === 'hired') runAfterDismissal(() => setHire({ applicant, isSheetOpen: true }));

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { getErrorText } from '@/lib/api/error-text';
@@ -17,6 +18,10 @@ export function QueryFallback({
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch(): unknown };
 }) {
   const isOnline = useIsOnline();
+  // Each refetch of a query without data clears its error, so a poll would flash the skeleton.
+  const [error, setError] = useState(query.error);
+  if (error !== query.error && !query.isFetching) setError(query.error);
+
   if (!isOnline) {
     return (
       <EmptyState
@@ -26,13 +31,13 @@ export function QueryFallback({
       />
     );
   }
-  if (!query.error) return <SkeletonCards />;
-  if (hasErrorCode(query.error, 'not_found', 'owner_required')) {
+  if (!error) return <SkeletonCards />;
+  if (hasErrorCode(error, 'not_found', 'owner_required')) {
     return (
       <EmptyState
         illustration={<SpotIllustration icon={MagnifyingGlassIcon} />}
         title="Not available"
-        text={getErrorText(query.error)}
+        text={getErrorText(error)}
         action={{ label: 'Go to Jobs', variant: 'secondary', onPress: () => router.dismissTo('/') }}
       />
     );
@@ -41,7 +46,7 @@ export function QueryFallback({
     <EmptyState
       illustration={<SpotIllustration icon={WarningIcon} />}
       title="This didn’t load"
-      text={getErrorText(query.error)}
+      text={getErrorText(error)}
       action={{ label: 'Retry', variant: 'secondary', loading: query.isFetching, onPress: () => query.refetch() }}
     />
   );

@@ -49,6 +49,8 @@ export const stageWrite = defineWrite({
     stage: stageSchema,
     /** The stages that the applicants leave, which keeps the stage counts right while the write is queued. */
     previousStages: z.array(stageSchema).optional(),
+    /** Set when one applicant is moved. */
+    applicantName: z.string().optional(),
   }),
   getOrderingKey: ({ jobId }) => `applicant-stages:${jobId}`,
   async send({ jobId, applicantIds, stage }) {
@@ -57,8 +59,8 @@ export const stageWrite = defineWrite({
     await updateCachedApplicants(jobId, applicantIds, () => ({ stage }));
     await updateCachedQueries(createApplicantCountsQuery(jobId).queryKey, () => counts);
   },
-  describeFailure: ({ applicantIds, stage }) => ({
-    title: `Move ${formatCount(applicantIds.length, 'applicant')} to ${STAGE_LABELS[stage]}`,
+  describeFailure: ({ applicantIds, applicantName, stage }) => ({
+    title: `Move ${applicantName ?? formatCount(applicantIds.length, 'applicant')} to ${STAGE_LABELS[stage]}`,
   }),
 });
 

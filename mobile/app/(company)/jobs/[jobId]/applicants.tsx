@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { ApplicantRow } from '@/components/applicants/applicant-row';
 import { ApplicantFilterChips } from '@/components/applicants/filter-chips';
-import { NoApplicantsState, NoMatchesState } from '@/components/applicants/list-empty-states';
+import { EmptyStageState, NoApplicantsState, NoMatchesState } from '@/components/applicants/list-empty-states';
 import { ApplicantListMenu } from '@/components/applicants/list-menu';
 import { SelectionActions } from '@/components/applicants/selection-actions';
 import { StageTabs } from '@/components/applicants/stage-tabs';
@@ -48,7 +48,7 @@ export default function ApplicantListRoute() {
   const list = useApplicantList(jobId, criteria);
   const selection = useApplicantSelection(list);
   const refresh = useRefresh(list.refetchList);
-  const hasApplicants = list.counts?.total !== 0 || list.applicants.length > 0;
+  const hasApplicants = Boolean(list.counts?.total ?? job?.applicantCount) || list.applicants.length > 0;
   const selectedCount = selection.applicants.length;
   const isAllSelected = selectedCount > 0 && selectedCount === list.applicants.length;
 
@@ -70,7 +70,11 @@ export default function ApplicantListRoute() {
 
   function renderEmptyState() {
     if (list.isAwaitingResults) return <SkeletonCards />;
-    return hasApplicants ? <NoMatchesState onClear={clearFilters} /> : <NoApplicantsState job={job} />;
+    if (!hasApplicants) return <NoApplicantsState job={job} />;
+    const { stage } = criteria;
+    if (stage && !search && list.counts?.stages[stage] === 0)
+      return <EmptyStageState stage={stage} onClear={clearFilters} />;
+    return <NoMatchesState onClear={clearFilters} />;
   }
 
   const headerActions = selection.isActive ? (
@@ -99,7 +103,7 @@ export default function ApplicantListRoute() {
       subtitle={job?.title}
       fallbackHref={`/jobs/${jobId}`}
       onBack={selection.isActive ? selection.endSelection : undefined}
-      actions={headerActions}
+      actions={(job !== undefined || hasApplicants) && headerActions}
     >
       {hasApplicants && (
         <>
