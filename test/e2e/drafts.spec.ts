@@ -191,7 +191,7 @@ test('text typed into a draft that was meanwhile published can be saved to the a
   await publishDraft(owner, job.id);
   await reconnectBackend(page);
 
-  await expect(getVisibleText(page, 'This ad was published without your changes')).toBeVisible();
+  await expect(getVisibleText(page, 'This ad was published without your changes')).toBeInViewport();
   expect((await owner.api.get(`/jobs/${job.id}`)).title).toBe(job.title);
   await getButton(page, 'Save changes').click();
   await waitForServerJob(owner, job.id, { title: 'Offline Barista', location: 'Denver, CO' });

@@ -81,10 +81,12 @@ test('a support request has the linked job attached and shows its reference', as
   const job = await createTestDraft(owner, { title: 'Weekend Baker' });
   const otherJob = await createTestDraft(owner, { title: 'Line Cook' });
   await createTestDraft(owner);
+  // At this size only the first line of the message field is in view, so focusing it scrolls nothing.
+  await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page, owner, `/support?jobId=${job.id}`);
   await expect(getButton(page, 'Job: Weekend Baker')).toBeVisible();
   await getButton(page, 'Send request').click();
-  await expect(getVisibleText(page, 'Tell us what you’d like help with.')).toBeVisible();
+  await expect(getVisibleText(page, 'Tell us what you’d like help with.')).toBeInViewport({ ratio: 1 });
   await expectNoAxeViolations(page);
 
   await getField(page, 'How can we help?').fill('Is the title clear?');

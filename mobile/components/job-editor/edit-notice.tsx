@@ -34,7 +34,7 @@ export function EditNotice({ job, state, flushChanges, onCompare, onDiscard }: E
         text={
           isDeleted
             ? 'Everything you wrote is still on this device.'
-            : 'Some of them are to details that are now locked. A new draft keeps them all.'
+            : 'Some details that you changed are now locked. A new draft keeps everything.'
         }
       >
         <AppButton compact variant="inverse" label="Keep as a new draft" onPress={keepAsNewDraft} />

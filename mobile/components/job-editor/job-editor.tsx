@@ -3,7 +3,7 @@ import type { Job } from '@hirebell/contracts/jobs';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { NavigationHeader, StepHeader } from '@/components/navigation/headers';
@@ -58,6 +58,12 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
   const hasConflict = state.conflictNames.length > 0;
   const isDeletable = state.isStored && !state.isDeleted;
   const detailHref = `/jobs/${jobId}` as const;
+
+  // The notice is above the fields, and what the user types from here on may never reach the ad.
+  const isUnsavable = state.noticeType === 'unsavable';
+  useEffect(() => {
+    if (isUnsavable) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isUnsavable]);
 
   const { mutate: savePublishedAd, isPending: isSaving } = useMutation({
     mutationFn: () => submitPublishedEdit(jobId),

@@ -5,8 +5,9 @@ import {
   supportTopicSchema,
 } from '@hirebell/contracts/support';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppButton } from '@/components/ui/app-button';
 import { ChoiceRow } from '@/components/ui/choice-row';
@@ -21,6 +22,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStoredText } from '@/hooks/use-stored-text';
 import { supportRequestWrite } from '@/lib/api/account-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
+import { spacing } from '@/lib/theme/metrics';
 
 import { SupportHistory } from './support-history';
 import { useJobOptions } from './use-job-options';
@@ -43,7 +45,7 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
     return chosenJobId === undefined ? (attachedJobId ?? jobOptions[0]?.value ?? null) : chosenJobId;
   }
 
-  const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
+  const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: supportFormSchema,
     defaultValues: { topic: 'wording', body: '' },
     async onSubmit(values) {
@@ -62,10 +64,23 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
   useEffect(() => void setFormBody(body), [body, setFormBody]);
   const jobId = resolveJobId(jobField.value);
 
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const bodyOffsetRef = useRef(0);
+
+  async function submitRequest(): Promise<void> {
+    // Focus reveals only the caret, and the error is below the field.
+    if (!(await form.trigger('body')))
+      scrollRef.current?.scrollTo({ y: bodyOffsetRef.current - spacing.lg, animated: false });
+    submitForm();
+  }
+
   return (
     <Screen
       header={header}
-      footer={<AppButton label="Send request" icon={PaperPlaneTiltIcon} loading={isSubmitting} onPress={submitForm} />}
+      scrollRef={scrollRef}
+      footer={
+        <AppButton label="Send request" icon={PaperPlaneTiltIcon} loading={isSubmitting} onPress={submitRequest} />
+      }
     >
       {errorText && <Notice tone="error" text={errorText} />}
       <SelectField
@@ -88,17 +103,19 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
           ))}
         </ListGroup>
       </Column>
-      <TextField
-        ref={bodyRef}
-        value={body}
-        onChangeText={setBody}
-        errorText={bodyState.error?.message}
-        label="How can we help?"
-        placeholder="Tell us who you hope to hire, and what’s happened so far."
-        helperText="We answer by email."
-        multiline
-        maxLength={MAX_SUPPORT_BODY_LENGTH}
-      />
+      <Column onLayout={(event) => (bodyOffsetRef.current = event.nativeEvent.layout.y)}>
+        <TextField
+          ref={bodyRef}
+          value={body}
+          onChangeText={setBody}
+          errorText={bodyState.error?.message}
+          label="How can we help?"
+          placeholder="Tell us who you hope to hire, and what’s happened so far."
+          helperText="We answer by email."
+          multiline
+          maxLength={MAX_SUPPORT_BODY_LENGTH}
+        />
+      </Column>
       <SupportHistory />
     </Screen>
   );
