@@ -6,6 +6,7 @@ import {
   publishTestJob,
 } from '../support/factories';
 import { captureInvite, createTestInvite, createTestMember } from '../support/team-factories';
+import { waitForIdleTasks, waitUntil } from '../support/wait';
 import { expect, getButton, getField, getVisibleText, openApp, test, waitForPersistedText } from './support/fixtures';
 
 async function createOwnerWithDraft(environment, companyFields = { card: null }) {
@@ -116,6 +117,22 @@ test('the owner resends and revokes an invite, and removes a member', async ({ p
   await getButton(page, 'Remove').click();
   await expect(page.getByRole('heading', { name: '1 member' })).toBeVisible();
   expect((await owner.api.get('/members')).items).toHaveLength(1);
+});
+
+test('an undelivered invite says so and asks the owner to check the address', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  const email = createTestEmail();
+  environment.smtpSink.refusedAddresses.add(email);
+  await owner.api.post('/invites', { email });
+  await waitUntil(async () => {
+    await waitForIdleTasks(environment);
+    await environment.advanceClock(1);
+    return (await owner.api.get('/members')).items[1].deliveryFailed;
+  });
+  await openApp(page, owner, '/team');
+
+  await page.getByRole('button', { name: 'We couldn’t deliver this invite' }).click();
+  await expect(page.getByRole('dialog')).toContainText(`Our email didn’t reach ${email}. If the address is right`);
 });
 
 test('a member removed while signed in loses the screens and the stored data', async ({ page, environment }) => {

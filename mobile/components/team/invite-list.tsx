@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
-import { EnvelopeSimpleIcon } from '@/components/ui/icons';
+import { EnvelopeSimpleIcon, WarningCircleIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -60,7 +60,13 @@ export function InviteList({ invites }: { invites: Invite[] }) {
                 key={invite.id}
                 label={invite.invitedEmail}
                 description={text}
-                leading={<IconTile icon={EnvelopeSimpleIcon} tone={tone} size={40} />}
+                leading={
+                  <IconTile
+                    icon={invite.deliveryFailed ? WarningCircleIcon : EnvelopeSimpleIcon}
+                    tone={tone}
+                    size={40}
+                  />
+                }
                 onPress={isOwner ? () => openSheet(invite) : undefined}
               />
             );
@@ -91,7 +97,9 @@ export function InviteList({ invites }: { invites: Invite[] }) {
           }
         >
           <AppText color="onSurfaceVariant">
-            {`${selectedInvite.invitedEmail} hasn’t joined yet. If you resend or revoke the invite, the earlier code stops working.`}
+            {selectedInvite.deliveryFailed
+              ? `Our email didn’t reach ${selectedInvite.invitedEmail}. If the address is right, resend the invite. If not, revoke it and send a new one.`
+              : `${selectedInvite.invitedEmail} hasn’t joined yet. If you resend or revoke the invite, the earlier code stops working.`}
           </AppText>
         </Sheet>
       )}
