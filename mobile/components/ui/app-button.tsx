@@ -63,7 +63,14 @@ export function AppButton({
       disabled={disabled || loading}
       aria-label={accessibleName ?? label}
       aria-busy={loading}
-      style={[styles.button, compact && styles.compact, background && { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        background && { backgroundColor: colors[background] },
+        // White is nearly invisible on the pale tint of a notice.
+        variant === 'inverse' && { borderWidth: 1, borderColor: colors.outlineVariant },
+        style,
+      ]}
     >
       {loading ? (
         <LoadingIndicator color={foreground} size={18} />

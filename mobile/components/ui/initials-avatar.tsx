@@ -1,3 +1,4 @@
+import { lightColors } from '@hirebell/contracts/design-tokens';
 import { getInitials } from '@hirebell/contracts/text';
 import { Image } from 'expo-image';
 import { useState } from 'react';
@@ -53,7 +54,7 @@ export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: 
           accessibilityLabel=""
           contentFit="contain"
           onError={() => setFailedImageUrl(imageUrl)}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.image]}
         />
       ) : (
         placeholder
@@ -64,4 +65,6 @@ export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: 
 
 const styles = StyleSheet.create({
   avatar: { overflow: 'hidden' },
+  // A logo can be transparent until the server has flattened it, and most are drawn for a light background.
+  image: { backgroundColor: lightColors.surfaceVariant },
 });
