@@ -140,7 +140,7 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
       header={<StepHeader step={4} fallbackHref={`/jobs/${jobId}/boards`} actions={editButton} />}
       footer={footer}
     >
-      <PageHeading title="Checkout" />
+      <PageHeading title="Checkout" subtitle="One last look before it goes live." />
       {quote ? (
         <>
           {errorText && <Notice tone="error" text={errorText} />}

@@ -4,6 +4,7 @@ import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatCompactMoney, formatMoney } from '@hirebell/contracts/money';
 import { formatLineItemAmount } from '@hirebell/contracts/receipts';
 import { formatCount } from '@hirebell/contracts/text';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { JobFacts } from '@/components/jobs/job-facts';
@@ -20,6 +21,7 @@ import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { SummaryRow } from '@/components/ui/summary-row';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { spacing } from '@/lib/theme/metrics';
 import { formatDateTime } from '@/lib/time-text';
 
 interface QuoteProps {
@@ -37,7 +39,7 @@ export function OrderSummary({ job, quote, timeZone }: QuoteProps & { job: Job }
     <SurfaceCard>
       <AppText variant="cardTitle">{quote.jobTitle}</AppText>
       <JobFacts job={job} missingPayText="Pay not stated" />
-      <Divider />
+      <Divider style={styles.divider} />
       <AppText variant="caption" color="onSurfaceVariant">
         {`${LIVE_WINDOW_DAYS} days on ${formatCount(boardCount, 'job board')}`}
       </AppText>
@@ -49,7 +51,7 @@ export function OrderSummary({ job, quote, timeZone }: QuoteProps & { job: Job }
           valueColor={item.amount === 0 ? 'success' : undefined}
         />
       ))}
-      <Divider />
+      <Divider style={styles.divider} />
       <SummaryRow emphasized label="Total" value={formatMoney(quote.total, quote.currency)} valueColor="primary" />
       {quote.trial && (
         <Notice
@@ -90,3 +92,7 @@ export function OrderTerms({ quote, timeZone }: QuoteProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { marginVertical: spacing.xs },
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { AppButton } from '@/components/ui/app-button';
@@ -8,7 +9,6 @@ import { Column } from '@/components/ui/layout';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { StyleSheet } from 'react-native';
 
 export function PendingPayment() {
   return (

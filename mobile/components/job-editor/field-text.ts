@@ -22,9 +22,9 @@ export const FIELD_LABELS: Record<JobInputName, string> = {
 };
 
 const QUESTION_TYPE_LABELS: Record<ScreeningQuestion['type'], string> = {
-  yes_no: 'Yes/no',
+  yes_no: 'Yes or no',
   single_choice: 'Single choice',
-  short_text: 'Short text',
+  short_text: 'Short answer',
 };
 
 export const QUESTION_TYPE_OPTIONS = screeningQuestionSchema.shape.type.options.map((value) => ({
@@ -40,7 +40,7 @@ export function describeQuestion({ type, required }: ScreeningQuestion): string 
 export function describeUnfinishedJob(job: Job): string {
   const issues = publishableJobSchema.safeParse(job).error?.issues ?? [];
   const names = JOB_INPUT_NAMES.filter((name) => issues.some(({ path }) => path[0] === name));
-  if (names.length === 0) return 'Your last changes need another look before you publish.';
+  if (names.length === 0) return 'They’re still on this device. Open the ad to save them, and then publish.';
   return `Still to finish before you publish: ${names.map((name) => FIELD_LABELS[name].toLowerCase()).join(', ')}.`;
 }
 

@@ -14,7 +14,7 @@ const EMPTY_STATES = {
   active: {
     icon: MegaphoneIcon,
     title: 'No live jobs',
-    text: 'A job shows here from when you publish it until it ends.',
+    text: 'Post a new job, finish one in Drafts, or repost one from Closed.',
   },
   drafts: { icon: NotePencilIcon, title: 'No drafts', text: 'An ad that you start is kept here until you publish it.' },
   closed: {

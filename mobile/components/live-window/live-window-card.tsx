@@ -26,7 +26,7 @@ export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) 
 
   if (job.daysLeft === null) {
     return (
-      <SurfaceCard>
+      <SurfaceCard style={styles.card}>
         <Row gap="md">
           <IconTile icon={FlagCheckeredIcon} tone="neutral" size={TILE_SIZE} />
           <Column fill>
@@ -34,6 +34,11 @@ export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) 
             <AppText color="onSurfaceVariant">{`Posted ${formatDate(job.postedAt, company.timeZone)}`}</AppText>
           </Column>
         </Row>
+        {!job.repostedAsJobId && (
+          <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+            {`Still hiring? Repost it for another ${LIVE_WINDOW_DAYS} days. Your old links and flyers will lead to the new ad.`}
+          </AppText>
+        )}
       </SurfaceCard>
     );
   }

@@ -22,7 +22,7 @@ export function ResultFigures({ results }: { results: JobResults | undefined }) 
       label: results?.applicantCount === 1 ? 'Applicant' : 'Applicants',
       value: results && formatInteger(results.applicantCount),
     },
-    { label: 'Cost each', value: results && formatCostPerApplicant(results) },
+    { label: 'Per applicant', value: results && formatCostPerApplicant(results) },
   ];
   return (
     <Row wrap align="flex-start">
