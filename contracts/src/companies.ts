@@ -6,13 +6,13 @@ import { createTextSchema } from './text';
 
 export const MAX_LOGO_BYTES = 10 * 1024 * 1024;
 export const MAX_LOGO_PIXELS = 50_000_000;
-/** These formats are decoded whole, at 7 and 22 bytes a pixel. The limit admits 2048 x 2048. */
-export const MAX_GIF_AND_AVIF_PIXELS = 4_200_000;
+/** An AVIF is decoded whole at about 20 bytes a pixel, which is 1 GB at MAX_LOGO_PIXELS. This admits a phone photo. */
+export const MAX_AVIF_LOGO_PIXELS = 13_000_000;
 
 /** The user's words for each way that a logo is refused, by error code. */
 export const LOGO_ERROR_TEXTS = {
   payload_too_large: 'That image is over 10 MB. Choose a smaller one.',
-  too_many_pixels: 'That image is over 50 megapixels (4.2 for a GIF or AVIF). Choose a smaller one.',
+  too_many_pixels: 'That image is over 50 megapixels (13 for an AVIF). Choose a smaller one.',
   unsupported_image: 'We can’t read that image. Choose a PNG, JPEG or WebP file.',
 };
 

@@ -131,7 +131,7 @@ test('a logo at each limit is accepted, and one past it is refused with the limi
   });
 });
 
-test('a large interlaced PNG keeps its color and shape, and a GIF has a lower pixel limit', async () => {
+test('a large interlaced PNG keeps its color and shape', async () => {
   const owner = await createOwner();
   const png = await createTestImage({ width: 7000, height: 1600, background: 'blue' })
     .png({ progressive: true, compressionLevel: 1 })
@@ -141,9 +141,14 @@ test('a large interlaced PNG keeps its color and shape, and a GIF has a lower pi
     [0, 0, 255],
     [255, 255, 255],
   ]);
+});
 
-  const gif = await createTestImage({ width: 2000, height: 2101 }).gif({ effort: 1, dither: 0 }).toBuffer();
-  expect((await uploadTestLogo(owner, gif)).body.error.message).toContain('limit of 4200000 pixels');
+test('only an AVIF logo has a lower pixel limit', async () => {
+  const owner = await createOwner();
+  const image = createTestImage({ width: 4000, height: 3251 }).removeAlpha();
+  const avif = await image.avif({ effort: 0, quality: 1, chromaSubsampling: '4:2:0' }).toBuffer();
+  expect((await uploadTestLogo(owner, avif)).body.error.message).toContain('limit of 13000000 pixels');
+  expect((await uploadTestLogo(owner, await image.gif({ effort: 1, dither: 0 }).toBuffer())).status).toBe(200);
 });
 
 test('an unreadable logo is refused, and the previous one stays', async () => {

@@ -1,4 +1,4 @@
-import { MAX_GIF_AND_AVIF_PIXELS, MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
+import { MAX_AVIF_LOGO_PIXELS, MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
 import { lightColors } from '@hirebell/contracts/design-tokens';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Metadata, type Sharp } from 'sharp';
@@ -70,7 +70,7 @@ async function convertContent(content: Buffer): Promise<Buffer> {
 
   const metadata = await sharp(content, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
   const { width, height } = metadata;
-  const maxPixelCount = ['gif', 'heif'].includes(metadata.format) ? MAX_GIF_AND_AVIF_PIXELS : MAX_LOGO_PIXELS;
+  const maxPixelCount = metadata.format === 'heif' ? MAX_AVIF_LOGO_PIXELS : MAX_LOGO_PIXELS;
   if (width * height > maxPixelCount)
     throw new HttpError(
       413,
