@@ -106,6 +106,14 @@ test('an empty stage has its own empty state, which leads to all applicants', as
   await expectListedNames(page, ['Ada']);
 });
 
+test('the selected stage tab scrolls into view', async ({ page, environment }) => {
+  const { owner, listPath } = await createJobWithApplicants(environment, [{ name: 'Ada' }]);
+  await openApp(page, owner, `${listPath}?stage=hired`);
+  await expect(page.getByRole('tab', { name: 'Hired 0' })).toBeInViewport({ ratio: 0.99 });
+  await getButton(page, 'Show everyone').click();
+  await expect(page.getByRole('tab', { name: 'All 1' })).toBeInViewport({ ratio: 0.99 });
+});
+
 test('the list of a missing job has no controls, and keeps its error during a poll', async ({ page, environment }) => {
   const listPath = `/jobs/${randomUUID()}/applicants`;
   await openApp(page, await createTestCompany(environment, { card: null }), listPath);

@@ -1,13 +1,17 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/lib/theme/metrics';
 
-type ScrollingRowProps = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'>;
+interface ScrollingRowProps extends Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'> {
+  ref?: Ref<ScrollView>;
+}
 
 /** A row of chips or tabs that scrolls sideways across its parent's gutters. */
-export function ScrollingRow({ style, contentContainerStyle, children }: ScrollingRowProps) {
+export function ScrollingRow({ ref, style, contentContainerStyle, children }: ScrollingRowProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
