@@ -189,6 +189,15 @@ test('with SMTP down, a resend still invalidates the old code, and the invite re
   expect(await getAcceptResult(invitee, resent.code)).toBe(200);
 });
 
+test('an invite is undelivered without a retry when SMTP refuses its recipient', async () => {
+  const owner = await createTestCompany(environment, { card: null });
+  const email = createTestEmail();
+  environment.smtpSink.refusedAddresses.add(email);
+  await owner.api.post('/invites', { email });
+  await waitForIdleTasks(environment);
+  expect((await owner.api.get('/members')).items[1]).toMatchObject({ invitedEmail: email, deliveryFailed: true });
+});
+
 test('invite emails are limited per recipient, per owner and per client address', async () => {
   async function countAcceptedInvites(owner, getEmail) {
     for (let inviteCount = 0; inviteCount <= 200; inviteCount += 1) {

@@ -1,5 +1,6 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import * as quotedPrintable from 'nodemailer/lib/qp';
+import { z } from 'zod';
 
 import { QUEUE_CONCURRENCY } from '../tasks/queues';
 
@@ -7,6 +8,13 @@ export interface MailTransport {
   /** Resolves once the SMTP server has accepted the message. */
   sendMail(message: SendMailOptions): Promise<unknown>;
   close(): void;
+}
+
+const recipientRefusalSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
+
+/** Whether sendMail() failed because the server permanently refused the recipient. */
+export function isRecipientRefusal(error: unknown): boolean {
+  return recipientRefusalSchema.safeParse(error).success;
 }
 
 const SMTP_TIMEOUT_MS = 15_000;

@@ -4,6 +4,7 @@ import { INVITE_LIFETIME_DAYS, type Invite } from '@hirebell/contracts/team';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { isRecipientRefusal } from '../../adapters/mail-transport';
 import type { Context } from '../../context';
 import { lockOwnedCompany } from '../../database/tenant-rows';
 import { runTransaction } from '../../database/transaction';
@@ -27,6 +28,10 @@ export interface InviteSender extends MemberActor {
 
 function updateInvite({ database }: Context, inviteId: string) {
   return database.updateTable('memberships').where('id', '=', inviteId).where('status', '=', 'invited');
+}
+
+async function recordDeliveryFailure(context: Context, inviteId: string): Promise<void> {
+  await updateInvite(context, inviteId).set({ inviteDeliveryFailed: true }).execute();
 }
 
 // The task generates the code, so that no table ever holds it in plain text.
@@ -67,11 +72,12 @@ export const sendInviteTask = defineTask({
         url: getAppUrl(context.settings, `/invite/${inviteId}?code=${formatCode(code)}`),
       },
       footnote: `The invite works once, for ${INVITE_LIFETIME_DAYS} days. If you didn’t expect it, ignore this email.`,
+    }).catch((error: unknown) => {
+      if (!isRecipientRefusal(error)) throw error;
+      return recordDeliveryFailure(context, inviteId);
     });
   },
-  async handleExhaustion(context, { inviteId }) {
-    await updateInvite(context, inviteId).set({ inviteDeliveryFailed: true }).execute();
-  },
+  handleExhaustion: (context, { inviteId }) => recordDeliveryFailure(context, inviteId),
 });
 
 /** Stores the invite, invalidates its previous code and queues its email. The company's row must be locked. */
