@@ -9,6 +9,8 @@ import { HttpRequestError } from '@/lib/api/http-error';
 interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
+  /** The stored values of a form that edits a record. A field follows them until the user changes it. */
+  savedValues?: Input;
   onSubmit(values: Output): Promise<unknown>;
   errorTexts?: ErrorTexts;
 }
@@ -17,10 +19,16 @@ interface SchemaFormOptions<Input extends FieldValues, Output> {
 export function useSchemaForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
+  savedValues,
   onSubmit,
   errorTexts,
 }: SchemaFormOptions<Input, Output>) {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values: savedValues,
+    resetOptions: savedValues && { keepDirtyValues: true, keepErrors: true },
+  });
 
   function listFieldErrors(error: Error): [string, string][] {
     return error instanceof HttpRequestError

@@ -133,6 +133,29 @@ test('company details keep their edits through refused logos and Back, and then 
   expect((await owner.api.get('/company')).city).toBe('Denver');
 });
 
+test('company details follow a change from another device, except in an edited field', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment, { card: null });
+  await openApp(page, owner, '/company/details');
+  await expect(getField(page, 'City')).toHaveValue('Denver');
+  await disconnectBackend(page);
+  await page.reload();
+  await getField(page, 'Company name').fill('Juniper Coffee');
+  await owner.api.patch('/company', { name: 'Aspen Coffee', city: 'Boulder', timeZone: 'America/Phoenix' });
+  await reconnectBackend(page);
+
+  await expect(getField(page, 'City')).toHaveValue('Boulder');
+  await getButton(page, 'Save').click();
+  await expect(page).toHaveURL('/settings');
+  expect(await owner.api.get('/company')).toMatchObject({
+    name: 'Juniper Coffee',
+    city: 'Boulder',
+    timeZone: 'America/Phoenix',
+  });
+});
+
 test('an owner exports the data, closes the company and then deletes the account', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { card: null });
   await createTestDraft(owner);

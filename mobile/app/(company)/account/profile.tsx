@@ -21,9 +21,11 @@ import { enqueueWrite } from '@/lib/offline/write-queue';
 export default function ProfileRoute() {
   const profile = useCurrentProfile();
   const isOnline = useIsOnline();
+  const savedValues = { name: profile.name, phone: profile.phone ?? '' };
   const { form, control, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
     schema: profileSchema,
-    defaultValues: { name: profile.name, phone: profile.phone ?? '' },
+    defaultValues: savedValues,
+    savedValues,
     async onSubmit(values) {
       await enqueueWrite(profileWrite, values);
       showToast(isOnline ? 'Profile saved' : 'Saved. It will sync when you’re back online.');

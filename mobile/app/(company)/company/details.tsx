@@ -29,10 +29,12 @@ async function saveDetails(fields: CompanyFields, logo: PickedLogo | null | unde
 export default function CompanyDetailsRoute() {
   const { company, isOwner } = useMembership();
   const { name, city, region, postcode, country, timeZone, currency } = company;
+  const savedValues = { name, city, region: region ?? '', postcode, country, timeZone, currency };
   const [logo, setLogo] = useState<PickedLogo | null>();
   const { form, control, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
     schema: companyFieldsSchema,
-    defaultValues: { name, city, region: region ?? '', postcode, country, timeZone, currency },
+    defaultValues: savedValues,
+    savedValues,
     errorTexts: LOGO_ERROR_TEXTS,
     onSubmit: (fields) => saveDetails(fields, logo),
   });
