@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema, timestampSchema } from './common';
 import { companySchema, roleSchema } from './companies';
-import { createTextSchema } from './text';
+import { createTextSchema, normalizeParserInput } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const ONE_TIME_CODE_LENGTH = 8;
@@ -24,6 +24,7 @@ export const currentPasswordSchema = z
 /** An emailed code in Crockford's Base32: case, spaces and dashes are ignored, O is 0, I and L are 1. */
 export const oneTimeCodeSchema = z
   .string({ error: 'Enter the code from the email.' })
+  .overwrite(normalizeParserInput)
   .toUpperCase()
   .overwrite((code) =>
     code

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { personNameSchema } from './accounts';
-import { emailSchema, idSchema } from './common';
+import { contactEmailSchema, idSchema } from './common';
 import type { ScreeningQuestion } from './jobs';
 import { createTextSchema } from './text';
 
@@ -14,7 +14,7 @@ const YES_NO_OPTIONS = ['Yes', 'No'];
 
 const contactSchema = z.object({
   name: personNameSchema,
-  email: emailSchema,
+  email: contactEmailSchema,
   phone: createTextSchema({ maxLength: MAX_PHONE_LENGTH }).nullish(),
 });
 

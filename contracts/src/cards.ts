@@ -2,7 +2,7 @@ import cardValidator from 'card-validator';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { normalizeUnicode } from './text';
+import { normalizeParserInput } from './text';
 
 const CARD_EXPIRY_WARNING_MS = 60 * millisecondsInDay;
 const MAX_CARD_VALIDITY_YEARS = 30;
@@ -15,7 +15,7 @@ export interface CardExpiry {
 
 /** Removes the separators and invisible characters of typed or pasted digits, and converts full-width digits. */
 function removeSeparators(text: string): string {
-  return normalizeUnicode(text, 'NFKC').replace(/[\s.\-\u200b-\u2015\u202a-\u202e]/g, '');
+  return normalizeParserInput(text).replace(/[\s.\-\u200c-\u2015\u2212\u30fc]/g, '');
 }
 
 /** Describes a card number that may still be incomplete. */
@@ -33,7 +33,7 @@ export function inspectCardNumber(text: string) {
 
 /** Groups the digits as they are printed on the card. */
 export function formatCardNumber(text: string): string {
-  const digits = normalizeUnicode(text, 'NFKC').replace(/\D/g, '');
+  const digits = normalizeParserInput(text).replace(/\D/g, '');
   const offsets = [0, ...inspectCardNumber(digits).groupOffsets];
   return offsets
     .map((offset, index) => digits.slice(offset, offsets[index + 1]))
@@ -43,7 +43,7 @@ export function formatCardNumber(text: string): string {
 
 /** Inserts the slash while the user types: "3" becomes "03", and "329" or "0329" becomes "03/29". */
 export function formatExpiryInput(text: string): string {
-  const input = normalizeUnicode(text, 'NFKC').replace(/^\D+/, '');
+  const input = normalizeParserInput(text).replace(/^\D+/, '');
   const separated = /^(\d{1,2})\D+(.*)/.exec(input);
   if (separated) return `${separated[1]?.padStart(2, '0')}/${separated[2]?.trimEnd()}`;
   // Browser autofill uses the HTML month format.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeUnicode } from './text';
+import { APOSTROPHES, normalizeUnicode } from './text';
 
 export const MAX_PAGE_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 50;
@@ -23,8 +23,10 @@ function normalizeEmail(text: string): string {
   const input = text
     .replace(/\p{Cf}/gu, '')
     .trim()
+    .replace(/[.,;]$/, '')
     .toLowerCase();
-  const address = /^[^<>]*<([^<>]+)>$/.exec(input)?.[1]?.trim() ?? input;
+  // An address and a separator before the brackets make a list, not a display name.
+  const address = /^[^<>@]*(?:@[^<>,;]*)?<([^<>]+)>$/.exec(input)?.[1]?.trim() ?? input;
   return normalizeUnicode(address.replace(/^mailto:/, ''), 'NFC');
 }
 
@@ -38,6 +40,12 @@ export const emailSchema = z
     /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u,
     'Enter an email address like name@example.com.',
   );
+
+/** Also converts full-width characters and curly apostrophes. An account's address is a stored key, so it keeps them. */
+export const contactEmailSchema = z
+  .string({ error: 'Enter an email address.' })
+  .overwrite((text) => normalizeUnicode(text.replace(APOSTROPHES, "'").replaceAll('。', '.'), 'NFKC'))
+  .pipe(emailSchema);
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),

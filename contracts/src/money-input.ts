@@ -1,4 +1,5 @@
 import { convertToMajorUnits, getCurrencyExponent, getCurrencySymbol } from './money';
+import { normalizeParserInput } from './text';
 
 export type MoneyParseResult = { minorUnits: number } | { errorText: string };
 
@@ -11,12 +12,13 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}
 function isCurrencyLabel(label: string, currency: string): boolean {
   const symbol = getCurrencySymbol(currency);
   const sign = symbol.replace(/[A-Z]/g, '');
-  return ['', currency, symbol, sign, `${currency.slice(0, 2)}${sign}`].includes(label.trim());
+  const prefixedSigns = [`${currency.slice(0, 2)}${sign}`, sign && `${currency.slice(0, 1)}${sign}`];
+  return ['', currency, symbol, sign, ...prefixedSigns].includes(label.replaceAll(' ', ''));
 }
 
 /** Parses an amount as people type it: "$17.15", "17,15", "45,000", "45 000", "45k". */
 export function parseMoney(text: string, currency: string): MoneyParseResult {
-  const input = text.normalize('NFKC').replaceAll('’', "'").trim().toUpperCase();
+  const input = normalizeParserInput(text).replaceAll('’', "'").trim().toUpperCase();
   if (input.length > MAX_INPUT_LENGTH) return FORMAT_ERROR;
   if (/\dK?\s*(?:[-–—]|TO)\D*\d/.test(input)) return { errorText: 'That’s a range. Enter one amount in each box.' };
 

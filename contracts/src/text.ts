@@ -6,6 +6,10 @@ const LINE_SEPARATORS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const INVALID_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff\ufeff\ufffe\uffff]/gu;
 // The two half-width sound marks are letters, but decompose to combining marks.
 const EXCESS_COMBINING_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+// The soft hyphen, zero-width spaces and directional marks. The joiners U+200C and U+200D are part of a spelling.
+const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** The characters that keyboards type for an apostrophe. */
+export const APOSTROPHES = /['’‘´`]/g;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 /** Returns the length in Unicode code points, the unit of MySQL's VARCHAR and of every text limit. */
@@ -35,11 +39,21 @@ export function normalizeUnicode(text: string, form: 'NFC' | 'NFD' | 'NFKC'): st
   return text.replace(EXCESS_COMBINING_MARKS, '$1').normalize(form);
 }
 
+/** Removes the characters that copied text carries without showing them. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+/** Prepares text for a parser: removes invisible characters, and converts full-width forms and special spaces. */
+export function normalizeParserInput(text: string): string {
+  return normalizeUnicode(removeInvisibleCharacters(text), 'NFKC');
+}
+
 /** Lower-cases text and removes diacritics, so that the query "cafe" matches "Café". */
 export function normalizeSearchText(text: string): string {
-  return normalizeUnicode(normalizeSingleLineText(text), 'NFD')
+  return normalizeUnicode(normalizeSingleLineText(removeInvisibleCharacters(text)), 'NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('’', "'")
+    .replace(APOSTROPHES, "'")
     .toLowerCase();
 }
 
@@ -71,6 +85,7 @@ export function createTextSchema({ requiredMessage, minLength = 0, maxLength, mu
   return z
     .string({ error: requiredMessage })
     .overwrite(multiline ? normalizeMultilineText : normalizeSingleLineText)
+    .overwrite((text) => (removeInvisibleCharacters(text).trim() === '' ? '' : text))
     .superRefine((text, context) => {
       const length = countCodePoints(text);
       if (length === 0) {

@@ -16,6 +16,8 @@ describe('the card form schema', () => {
     { number: '4242-4242-4242-4242' },
     { number: '\u202a4242\u00a04242–4242 4242\u202c\n' },
     { number: '４２４２４２４２４２４２４２４２' },
+    { number: '\u20664242\u22124242\u20604242 4242\u2069' },
+    { expiry: '\u202a03/29\u202c' },
     { expiry: '3/29' },
     { expiry: '03/2029' },
     { expiry: ' 03 / 29 ' },
