@@ -7,6 +7,8 @@ test.each([
   '+1 303 555 0142',
   '(303) 555-0142',
   '303.555.0142',
+  '(+1) 303 555 0142',
+  'tel:+13035550142',
   '1-303-555-0142',
   '\u202d(303) 555\u20110142\u202c',
 ])('normalizePhone reads %j as one US number', (text) => {
@@ -28,9 +30,13 @@ test('normalizePhone keeps an extension in formattedPhone', () => {
   });
 });
 
-test.each(['555-0142', 'ask for Sam at 303 555 0142', '303 555 0142 / 720 555 0177', 'n/a'])(
-  'normalizePhone keeps %j as typed',
-  (text) => {
-    expect(normalizePhone(text, 'US')).toEqual({ phone: text, formattedPhone: text });
-  },
-);
+test.each([
+  '555-0142',
+  '310-0142',
+  '0412 345 678',
+  'ask for Sam at 303 555 0142',
+  '303 555 0142 / 720 555 0177',
+  'n/a',
+])('normalizePhone keeps %j as typed', (text) => {
+  expect(normalizePhone(text, 'US')).toEqual({ phone: text, formattedPhone: text });
+});
