@@ -1,7 +1,7 @@
 import { countries } from 'countries-list';
 
 import { findRegions, hasRegionList, type Region } from './regions';
-import { normalizeSearchText, normalizeSingleLineText, truncateText } from './text';
+import { normalizeParserInput, normalizeSearchText, normalizeSingleLineText, truncateText } from './text';
 
 export interface Locality {
   city: string;
@@ -30,13 +30,17 @@ const CITY_ALIASES = new Map(
   ].flatMap(({ names, ...locality }) => names.map((name) => [name, { ...locality, country: 'US' }])),
 );
 
-const PART_SEPARATOR = /[,;()/|]| [-–—] /;
+const PART_SEPARATOR = /[,;()/|•]| [-–—·] | (?=(?:USA?|UK|United States)$)/;
+/** The words around an address, as in "Hybrid remote in Austin, TX area", and a full stop after its postcode. */
+const PART_AFFIXES = /^(?:(?:hybrid|remote|on-?site|based) )+in |(?<=(?:^| )[a-z]{2}) area$|(?<=\d)\.$/gi;
 const POSTCODE = /(?:^| )(?:\d{4,6}(?:-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2})$/i;
+const POSTCODE_BEFORE_CITY = /^\d{4,5} (?:[A-Z]{2} )?/;
 const STREET_SUFFIX = '(?:st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|ln|lane|mall)\\.?';
 const STREET_BEFORE_CITY = new RegExp(`^\\d+ .+? ${STREET_SUFFIX} (?=.{3})`, 'i');
 const STREET_ADDRESS = new RegExp(`\\d| ${STREET_SUFFIX}$`, 'i');
 const UNSPECIFIC_LOCATION =
-  /^(?:(?:fully )?remote|hybrid|on-?site|anywhere|work from home|downtown|(?:various|multiple) locations)$/i;
+  /^(?:(?:fully )?remote(?: only)?|hybrid|on-?site|in[ -]person|anywhere|work from home|downtown|(?:various|multiple) locations)$/i;
+const LANDMARK = /^(?:near|next to|close to|across from) /i;
 
 /** A state wins over a country of the same name, such as Georgia. */
 function findCountryCode(text: string): string | undefined {
@@ -65,9 +69,26 @@ function formatCity(city: string): string {
 }
 
 function splitLocation(location: string): string[] {
-  return normalizeSingleLineText(location)
+  return normalizeSingleLineText(normalizeParserInput(location))
     .split(PART_SEPARATOR)
-    .map((part) => part.trim());
+    .map((part) => part.trim().replace(PART_AFFIXES, ''));
+}
+
+/** Removes the country from an address as maps and autofill write it: "Denver, CO, USA". */
+export function removeTrailingCountry(location: string): string {
+  const parts = splitLocation(location);
+  return parts.length > 1 && findCountryCode(parts.at(-1) ?? '') ? parts.slice(0, -1).join(', ') : location;
+}
+
+/** Removes the remarks after an address: "Austin, TX (2 days in the office)", "Boulder, near campus". */
+function removeRemarks(parts: string[], country: string): string[] {
+  const lastPart = parts.at(-1) ?? '';
+  if (parts.length < 2 || findCountryCode(lastPart) || splitRegion(lastPart, country, true)) return parts;
+  const regionIndex = parts.findLastIndex((part) =>
+    findRegions(part).some((region) => region.code === part || region.country === country),
+  );
+  if (regionIndex > 0) return parts.slice(0, regionIndex + (findCountryCode(parts[regionIndex + 1] ?? '') ? 2 : 1));
+  return LANDMARK.test(lastPart) ? parts.slice(0, -1) : parts;
 }
 
 function isSpecificPart(part: string): boolean {
@@ -76,7 +97,7 @@ function isSpecificPart(part: string): boolean {
 
 /** Returns the postcode that ends a typed address. An earlier number, as in "Suite 1200", is not one. */
 export function findPostcode(location: string): string | undefined {
-  if (!/\d/.test(location)) return undefined;
+  if (!/[\d０-９]/.test(location)) return undefined;
   const addressParts = splitLocation(location).filter((part) => isSpecificPart(part) && !findCountryCode(part));
   return POSTCODE.exec(addressParts.at(-1) ?? '')?.[0]
     .trim()
@@ -85,9 +106,12 @@ export function findPostcode(location: string): string | undefined {
 
 /** Reads the city, region and country from a typed location. What it does not state comes from `company`. */
 export function parseLocation(location: string, company: Locality): Locality {
-  const parts = splitLocation(location)
-    .map((part) => part.replace(POSTCODE, ''))
-    .filter(isSpecificPart);
+  const parts = removeRemarks(
+    splitLocation(location)
+      .map((part) => part.replace(POSTCODE, ''))
+      .filter(isSpecificPart),
+    company.country,
+  );
 
   const companyCityKey = normalizeSearchText(company.city);
   // A town can have a country's name, such as Lebanon or Peru.
@@ -106,6 +130,7 @@ export function parseLocation(location: string, company: Locality): Locality {
   const country = region?.country ?? statedCountry ?? company.country;
   const candidates = [...parts, prefix]
     .map((part) => part.replace(STREET_BEFORE_CITY, ''))
+    .map((part) => (hasRegionList(country) ? part : part.replace(POSTCODE_BEFORE_CITY, '')))
     .filter((part) => part !== '' && !STREET_ADDRESS.test(part));
 
   const companyRegionCode = findRegion(company)?.code;

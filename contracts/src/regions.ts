@@ -21,6 +21,26 @@ const REGION_LISTS = {
     SA South Australia, TAS Tasmania, VIC Victoria, WA Western Australia`,
 };
 
+/** The abbreviations of newspapers and older addresses, such as "Calif.". */
+const US_REGION_ALIASES = new Map(
+  Object.entries({
+    ariz: 'az',
+    calif: 'ca',
+    colo: 'co',
+    conn: 'ct',
+    fla: 'fl',
+    ill: 'il',
+    mass: 'ma',
+    mich: 'mi',
+    minn: 'mn',
+    okla: 'ok',
+    penn: 'pa',
+    tenn: 'tn',
+    tex: 'tx',
+    wis: 'wi',
+  }),
+);
+
 const REGIONS: Region[] = Object.entries(REGION_LISTS).flatMap(([country, list]) =>
   list.split(/,\s+/).map((entry) => {
     const spaceIndex = entry.indexOf(' ');
@@ -30,7 +50,8 @@ const REGIONS: Region[] = Object.entries(REGION_LISTS).flatMap(([country, list])
 
 /** Returns the regions with this abbreviation or name. "WA" matches one in the US and one in Australia. */
 export function findRegions(text: string): Region[] {
-  const key = normalizeSearchText(text).replaceAll('.', '');
+  const input = normalizeSearchText(text).replaceAll('.', '');
+  const key = US_REGION_ALIASES.get(input) ?? input;
   return REGIONS.filter(({ code, name }) => code.toLowerCase() === key || name.toLowerCase() === key);
 }
 

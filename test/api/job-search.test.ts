@@ -54,6 +54,7 @@ test.each([
   [{ q: '100% _ \\ "zzz"' }, []],
   [{ location: 'co' }, ['Bookkeeper', 'Morning Barista']],
   [{ location: 'Denver, Colorado' }, ['Bookkeeper', 'Morning Barista']],
+  [{ location: 'San Francisco, CA, USA' }, ['Line Cook']],
   [{ location: '94108' }, ['Line Cook']],
   [{ location: 'remote' }, ['Bookkeeper']],
   [{ type: 'part_time' }, ['Line Cook']],

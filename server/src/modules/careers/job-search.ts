@@ -1,6 +1,7 @@
 import { idSchema, type Page } from '@hirebell/contracts/common';
 import { employmentTypeSchema } from '@hirebell/contracts/jobs';
 import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
+import { removeTrailingCountry } from '@hirebell/contracts/location';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
@@ -40,7 +41,7 @@ function parseSearchTerms(keywords: string, location: string) {
   const keywordTerms = extractTerms(keywords).filter((term) => !STOP_WORDS.has(term));
   return [
     ...keywordTerms.map((term) => ({ field: 'keyword', term })),
-    ...extractTerms(location).map((term) => ({ field: 'location', term })),
+    ...extractTerms(removeTrailingCountry(location)).map((term) => ({ field: 'location', term })),
   ]
     .sort((left, right) => right.term.length - left.term.length)
     .slice(0, MAX_TERM_COUNT);
