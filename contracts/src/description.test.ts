@@ -22,3 +22,10 @@ test.each(['<b>Bold</b> </script> ]]>', '-5°C in the freezer', '*Tips* are shar
     expect(parseDescription(line)).toEqual([{ type: 'paragraph', lines: [line] }]);
   },
 );
+
+test.each(['o\t', '\uf0d8\t', '\uf0fc ', '➢ ', '\u200b• '])(
+  'parseDescription reads the pasted prefix %j as a bullet',
+  (prefix) => {
+    expect(parseDescription(`${prefix}open\n${prefix}close`)).toEqual([{ type: 'list', items: ['open', 'close'] }]);
+  },
+);

@@ -3,8 +3,8 @@ import { normalizeMultilineText } from './text';
 export type DescriptionBlock =
   { type: 'heading'; text: string } | { type: 'paragraph'; lines: string[] } | { type: 'list'; items: string[] };
 
-// U+F0B7 and U+F0A7 are the bullets that Word's symbol fonts leave in pasted text.
-const BULLET_PREFIX = /^(?:[•◦▪■●‣·\uf0b7\uf0a7]\s*|[-*–—]\s+)/;
+// Text pasted from Word has its symbol fonts' bullets at U+F021 to U+F0FF, and "o" with a tab at the second level.
+const BULLET_PREFIX = /^(?:[•◦▪■●○‣▸►➢⁃·∙・\uf021-\uf0ff]\s*|[-*–—]\s+|o\t\s*)/;
 const MAX_HEADING_LENGTH = 60;
 
 /** Splits a plain-text description into the blocks that the preview, the public page and the feeds render. */
@@ -13,7 +13,7 @@ export function parseDescription(description: string): DescriptionBlock[] {
   let openBlock: DescriptionBlock | undefined;
 
   for (const rawLine of normalizeMultilineText(description).split('\n')) {
-    const line = rawLine.trim();
+    const line = rawLine.replace(/^[\s\u200b]+/, '').trimEnd();
     const text = line.replace(BULLET_PREFIX, '');
     if (line === '') {
       openBlock = undefined;
