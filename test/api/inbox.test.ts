@@ -59,6 +59,18 @@ test('search matches names and job titles as people type them, across pages with
   }
 });
 
+test('search matches a name that was sent with combining accents', async () => {
+  const owner = await createTestCompany(environment, { card: null });
+  const job = await createTestDraft(owner);
+  const applicant = await createTestApplicant(environment, job, { name: 'José García'.normalize('NFD') });
+  await postTestMessage(owner, applicant, 'Hello');
+  for (const search of ['jose garcia', '\u202aJosé García\u202c'.normalize('NFD')])
+    expect(await listInboxNames(owner, { search })).toEqual(['José García']);
+
+  await createTestApplicant(environment, job, { name: 'José Núñez'.normalize('NFD'), email: applicant.email });
+  expect(await listInboxNames(owner, { search: 'nunez' })).toEqual(['José Núñez']);
+});
+
 test('search follows a new name and a new title, whether the conversation is unread or read', async () => {
   const { owner, job, applicant, mail } = await createTestConversation(environment);
   await replyToMail(environment, mail, { text: 'Yes.' });

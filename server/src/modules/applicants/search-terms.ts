@@ -7,6 +7,8 @@ import type { Database } from '../../database/connection';
 const UNSPACED_CHARACTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 // A word longer than applicant_search_terms.term is split, in a record and in a query alike.
 const WORDS = /[\p{L}\p{M}]{1,32}|\p{N}{1,32}/gu;
+// Unicode classifies the ʻokina and the modifier apostrophe as letters.
+const NAME_PUNCTUATION = /['’‘´`ʻʼ-]/g;
 
 export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text).normalize('NFC').replace(UNSPACED_CHARACTERS, ' $& ').match(WORDS) ?? [];
@@ -21,7 +23,8 @@ interface SearchableFields {
 
 /** Returns the value of applicants.searchText. "O’Neil" gives o, neil and oneil; a phone number also gives its digits. */
 export function createSearchText({ name, email, phone, formattedPhone }: SearchableFields): string {
-  const variants = [name, name.replace(/['’-]/g, ''), email, phone, formattedPhone, formattedPhone?.replace(/\D/g, '')];
+  const nameVariants = [name, name.replace(NAME_PUNCTUATION, ' '), name.replace(NAME_PUNCTUATION, '')];
+  const variants = [...nameVariants, email, phone, formattedPhone, formattedPhone?.replace(/\D/g, '')];
   return ['', ...new Set(splitSearchWords(variants.join(' ')))].join(' ');
 }
 

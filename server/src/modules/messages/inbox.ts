@@ -1,5 +1,6 @@
 import { idSchema, type Page } from '@hirebell/contracts/common';
 import type { ConversationListQuery, ConversationSummary } from '@hirebell/contracts/messages';
+import { APOSTROPHES } from '@hirebell/contracts/text';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
@@ -9,6 +10,7 @@ import { prepareQuery } from '../../database/prepared-query';
 import type { TableRow } from '../../database/schema';
 import { createPage, decodeCursor } from '../../http/pagination';
 import type { MemberActor } from '../../http/sessions';
+import { createSearchCopy } from '../../search/conversation-copies';
 
 const PREVIEW_LENGTH = 140;
 
@@ -100,7 +102,7 @@ export async function listConversations(
     : [];
   const { database } = context;
   // A phone's keyboard types ’ where the stored name may have ', and the collation distinguishes them.
-  const pattern = search ? createContainsPattern(search).replace(/['’]/g, '_') : null;
+  const pattern = search ? createContainsPattern(createSearchCopy(search)).replace(APOSTROPHES, '_') : null;
   const parameters = { pattern, companyId, userId, beforeTime, beforeId, rowLimit: limit + 1 };
 
   const rows = await (section === 'read' ? selectReadSection : selectUnreadSection)(database, parameters);

@@ -7,6 +7,7 @@ import { runTransaction } from '../../database/transaction';
 import { isDuplicateKeyError } from '../../errors';
 import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
 import type { MemberActor } from '../../http/sessions';
+import { createSearchCopy } from '../../search/conversation-copies';
 import { adjustFacetCounts } from '../applicants/applicant-counts';
 import { HAS_CONVERSATION } from '../applicants/applicant-rows';
 import { appendMessages, lockConversations } from './conversations';
@@ -70,8 +71,8 @@ async function createMissingConversations(
         applicantId,
         companyId,
         jobId,
-        applicantName: name,
-        jobTitle: title,
+        applicantName: createSearchCopy(name),
+        jobTitle: createSearchCopy(title),
         replyToken: generateRelayToken(),
         subject: `Your application: ${title} at ${companyName}`,
         lastPosition: 0,
