@@ -198,6 +198,7 @@ describe('names', async () => {
     "D'Andre",
     'de la Cruz',
     'Émile Zola-Park',
+    'Kaʻiulani',
     'Łukasz',
     'Nguyễn Thị An',
     'O’Neil',
@@ -221,6 +222,8 @@ describe('names', async () => {
     ['d’andre', ["D'Andre"]],
     ['dandre', ["D'Andre"]],
     ["o'neil", ['O’Neil']],
+    ["ka'iulani", ['Kaʻiulani']],
+    ['kaiulani', ['Kaʻiulani']],
     ['an nguyen', ['Nguyễn Thị An']],
     ['lukasz', ['Łukasz']],
     ['park', ['Émile Zola-Park']],
@@ -234,6 +237,12 @@ describe('names', async () => {
   ])('the search %j finds %j', async (search, expectedNames) => {
     expect((await fetchAllPages(owner, job.id, { search })).map(({ name }) => name)).toEqual(expectedNames);
   });
+});
+
+test('an empty query parameter counts as absent', async () => {
+  const { jobId } = await createPopulatedJob(3);
+  const query = { sort: '', stage: '', minRating: '', sourceBoardId: '', unread: '', limit: '' };
+  expect(await fetchAllPages(owner, jobId, query)).toHaveLength(3);
 });
 
 test('the export is UTF-8 with a byte order mark, keeps formulas as text and uses the company time zone', async () => {

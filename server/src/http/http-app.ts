@@ -52,6 +52,9 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
     const { headers } = request.raw;
     if (headers['content-type'] && !headers['transfer-encoding'] && !Number(headers['content-length']))
       delete headers['content-type'];
+    // Many also send an unset filter as an empty parameter: `?stage=&limit=`.
+    if (/=(?:&|$)/.test(request.url))
+      request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {
