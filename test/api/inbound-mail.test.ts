@@ -75,6 +75,15 @@ test('a reply above a wrapped quote header shows its own sentence, and marks the
 });
 
 test.each([
+  ['Yes, Tuesday at 3:30 works', 'Yes, Tuesday at 3:30 works'],
+  ['AW: Your application', ''],
+])('a reply with no text and the subject %j has the body %j', async (subject, expectedBody) => {
+  const { owner, applicant, mail } = await createTestConversation(environment);
+  await deliverReply(mail, { subject, text: '' });
+  expect((await listThread(owner, applicant))[1].body).toBe(expectedBody);
+});
+
+test.each([
   ['alone', []],
   ['beside an attachment', [{ filename: 'notes.txt', content: 'Notes' }]],
 ])('an HTML-only reply %s becomes readable text', async (_description, attachments) => {

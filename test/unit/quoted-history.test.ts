@@ -1,7 +1,7 @@
 import { removeQuotedHistory } from '@hirebell/server/modules/messages/quoted-history';
 import { expect, test } from 'vitest';
 
-const SENDER = 'Maya at Larkspur <larkspur+a1b2@mail.example.com>';
+const SENDER = 'Maya at Larkspur <larkspur+a1b2c3d4e5f6g7h8j9k0m1n2@mail.example.com>';
 const ATTRIBUTION = `On Mon, Jan 4, 2027 at 9:12 AM ${SENDER} wrote:`;
 const QUOTE = '> Can you come in?\n>\n> Maya';
 
@@ -23,6 +23,11 @@ const HISTORIES = [
   `Vào Th 2, 4 thg 1, 2027 vào lúc 09:12 ${SENDER} đã viết:\n\n${QUOTE}`,
   `${SENDER} 于2027年1月4日周一 09:12写道：\n\n${QUOTE}`,
   `${SENDER} schrieb am Mo., 4. Jan. 2027, 09:12:\n\n${QUOTE}`,
+  `${SENDER} 於 2027年1月4日 週一 上午9:12寫道：\n\n${QUOTE}`,
+  `пн, 4 січ. 2027 р. о 09:12 ${SENDER.replace('<', '<\n')} пише:\n\n${QUOTE}`,
+  `${SENDER}, 4 Oca 2027 Pzt, 09:12\ntarihinde şunu yazdı:\n\n${QUOTE}`,
+  `\u202bفي الاثنين، 4 يناير 2027 في 9:12 ص تمت كتابة ما يلي بواسطة \u202a${SENDER}\u202c:\u202c\n\n${QUOTE}`,
+  `________________________________\nKimden: ${SENDER}\nGönderildi: 4 Ocak 2027 09:12\nKime: Sam\n\nCan you come in?`,
   `________________________________\nFrom: ${SENDER}\nSent: Monday\nTo: Sam\nSubject: Your application\n\nCan you come in?`,
   `-------- Original message --------\nFrom: ${SENDER}\n\nCan you come in?`,
   `${QUOTE}\n> Reply to this email to answer. Larkspur sent it\n> with Hirebell.`,
@@ -38,6 +43,7 @@ const OWN_TEXTS = [
   'My hours:\nDate: Tuesday\nFrom: 9am\nTo: 5pm',
   'I taught at a school.\nFrom: 2019\nTo: 2023\nSubject: Math',
   'My experience:\n> 5 years behind a bar\n> 2 years as a shift lead',
+  'I wrote to larkspur+a1b2c3d4e5f6g7h8j9k0m1n2@mail.example.com as you asked.',
   'My manager wrote:\n\nSam is always on time.',
   'Thanks!\n\n-- \nSam\n303 555 0142',
 ];

@@ -18,6 +18,8 @@ const COMPARED_WORD_COUNT = 20;
 const MIN_SHARED_WORD_FRACTION = 0.75;
 // The HTML converter writes a link's target in brackets, and a plain-text part may omit it.
 const LINK_TARGETS = /\[[^\s[\]]*\]/g;
+/** "Re:" in any language. */
+const REPLY_SUBJECT = /^\p{L}{2,4} ?[:：]/u;
 const MAX_REFERENCE_COUNT = 50;
 const MESSAGE_ID_PATTERN = /^<[\x21-\x7e]{1,253}>$/;
 
@@ -91,6 +93,8 @@ export async function parseInboundMail(
     attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });
   const text = normalizeMultilineText(wholeText.slice(0, MAX_TEXT_LENGTH));
 
+  const subject = normalizeMultilineText(mail.subject ?? '');
+
   return {
     classification: await classifyMail(mail, text, hasNullSender),
     senderEmail: emailSchema.safeParse(mail.from?.value[0]?.address).data ?? null,
@@ -100,7 +104,8 @@ export async function parseInboundMail(
       .flat()
       .filter((messageId) => MESSAGE_ID_PATTERN.test(messageId))
       .slice(-MAX_REFERENCE_COUNT),
-    text,
+    // Some people type a short answer as the subject.
+    text: text || (REPLY_SUBJECT.test(subject) ? '' : subject.slice(0, MAX_TEXT_LENGTH)),
     attachments,
   };
 }

@@ -1,6 +1,8 @@
 // Hiding a candidate's own words is worse than showing a quote, so each rule requires several signs at once.
 // Sentences such as "On Monday, I sent my résumé" and "From: 9am" resemble a quote header by one sign only.
 
+import { REPLY_ADDRESS_PATTERN } from './relay-addresses';
+
 /** Ends every outbound message. */
 export const FOOTER_SUFFIX = 'sent it with Hirebell.';
 
@@ -25,7 +27,7 @@ const WRAPPED_ATTRIBUTION_END = /^>(?: wrote)?:$/;
 const ATTRIBUTION_VERB =
   /(?:wrote|a écrit|escribió|ha scritto|geschreven|napisał(?:\(a\))?|писал(?:\(а\))?|пишет|đã viết|写道|작성|のメール)\s?[:：]$|wrote ?-{2,}$|\b(?:schrieb|schreef|skrev|escreveu)\b.*:$/;
 const SEPARATOR_LINE =
-  /^-{2,} ?(?:Original Message|Reply Message|Mensaje original|Mensagem original|Message d['’]origine|Messaggio originale|Ursprüngliche Nachricht|Oorspronkelijk bericht) ?-{2,}/i;
+  /^-{2,} ?(?:Original Message|Reply Message|Mensaje original|Mensagem original|Message d['’]origine|Messaggio originale|Ursprüngliche Nachricht|Oorspronkelijk bericht|原始邮件) ?-{2,}/i;
 const FORWARD_LINE = /^(?:-{2,} ?Forwarded message ?-{2,}|Begin forwarded message:)$/i;
 const FROM_HEADER = /^\*?(?:From|De|Von|Van|Da|Fra|Från|Od|От|发件人|差出人|보낸 사람)\s?[:：]/i;
 const SUBJECT_HEADER =
@@ -33,7 +35,14 @@ const SUBJECT_HEADER =
 const DATE_HEADER = /^Date: /;
 /** A blank line, a quote or an attribution. */
 const HEADER_BLOCK_END = /\n(?:\n|>|On )/;
+const ANY_HEADER = /^\*?[\p{L}\p{M} ]{1,20}[:：]/u;
+const COLON_AT_END = /[:：]\p{Cf}*$/u;
 const RULE_OR_BLANK_LINE = /^(?:[_-]{8,})?$/;
+
+/** Whether a quote starts at `index`, or after one blank line. */
+function isQuoteNext(lines: string[], index: number): boolean {
+  return QUOTED_LINE.test(lines.slice(index, index + 2).join(''));
+}
 
 /** Returns the line count of the attribution ("On …, … wrote:") that starts at `startIndex`, or 0. */
 function measureAttribution(lines: string[], startIndex: number): number {
@@ -46,11 +55,34 @@ function measureAttribution(lines: string[], startIndex: number): number {
 
     text += ` ${line}`;
     const signCount = [ADDRESS, TIME_OF_DAY, ATTRIBUTION_VERB].filter((sign) => sign.test(text)).length;
-    const isAboveQuote = QUOTED_LINE.test(lines.slice(startIndex + lineCount, startIndex + lineCount + 2).join(''));
+    const isAboveQuote = isQuoteNext(lines, startIndex + lineCount);
     if (signCount >= (isAboveQuote ? 1 : 2) && (ATTRIBUTION_VERB.test(text) || />\s?[:：]$/.test(text)))
       return lineCount;
   }
   return 0;
+}
+
+/** Like measureAttribution(), in any language: a date and our reply address, up to a colon directly above a quote. */
+function measureRelayAttribution(lines: string[], startIndex: number): number {
+  const nextLines = lines.slice(startIndex, startIndex + MAX_ATTRIBUTION_LINES + 1);
+  const [firstLine = '', secondLine = ''] = nextLines;
+  const isAddressWrapped = firstLine.endsWith('<') || (YEAR.test(firstLine) && secondLine.startsWith('<'));
+  if (!REPLY_ADDRESS_PATTERN.test(isAddressWrapped ? secondLine : firstLine)) return 0;
+
+  const lineCount = nextLines.findIndex((line) => line === '' || QUOTED_LINE.test(line));
+  if (lineCount < 1 || !isQuoteNext(lines, startIndex + lineCount)) return 0;
+  const text = nextLines.slice(0, lineCount).join(' ');
+  // With two addresses, the first is in the candidate's own sentence.
+  const hasOneAddress = text.split(REPLY_ADDRESS_PATTERN).length === 2;
+  return hasOneAddress && [YEAR, TIME_OF_DAY, COLON_AT_END].every((sign) => sign.test(text)) ? lineCount : 0;
+}
+
+/** Matches a header block in any language: our reply address, then the date, then the recipient. */
+function isRelayHeaderBlock(lines: string[], startIndex: number): boolean {
+  return [REPLY_ADDRESS_PATTERN, YEAR, ANY_HEADER].every((sign, offset) => {
+    const line = lines[startIndex + offset] ?? '';
+    return sign.test(line) && ANY_HEADER.test(line);
+  });
 }
 
 /** Matches the From, Date, To and Subject lines that some clients write instead of an attribution. */
@@ -95,8 +127,8 @@ function splitSections(text: string): Section[] {
 
   for (let index = 0; index < lines.length;) {
     const line = lines[index] ?? '';
-    if (SEPARATOR_LINE.test(line) || isHeaderBlock(lines, index)) break;
-    const attributionLineCount = measureAttribution(lines, index);
+    if (SEPARATOR_LINE.test(line) || isHeaderBlock(lines, index) || isRelayHeaderBlock(lines, index)) break;
+    const attributionLineCount = measureAttribution(lines, index) || measureRelayAttribution(lines, index);
     if (attributionLineCount > 0) {
       index = skipLines(lines, index + attributionLineCount, /^$/);
       if (!QUOTED_LINE.test(lines[index] ?? '')) break;

@@ -6,6 +6,7 @@ const TOKEN_LENGTH = 24;
 const MAX_SLUG_LENGTH = 64 - TOKEN_LENGTH - 1;
 // A slug has no dot, so no company's address has the bounce prefix.
 const LOCAL_PART_PATTERN = new RegExp(`^(?:(bounce\\.)|[a-z0-9-]+\\+)([a-z0-9]{${TOKEN_LENGTH}})$`);
+export const REPLY_ADDRESS_PATTERN = new RegExp(`\\+[a-z0-9]{${TOKEN_LENGTH}}@`, 'i');
 
 /** Lower case, because some mail servers change the case of a local part. */
 export function generateRelayToken(): string {
