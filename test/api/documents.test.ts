@@ -64,6 +64,7 @@ describe('storage', () => {
     ['Résumé.pdf', 'Résumé.pdf'],
     ['Sam "final" CV?.pdf', 'Sam "final" CV?.pdf'],
     ['CV.PDF', 'CV.PDF'],
+    ['CV 1/8/27.pdf', 'CV 1-8-27.pdf'],
     ['C:\\Users\\sam\\cv.pdf', 'cv.pdf'],
     ['../../cv\r\nX-Header: 1.pdf', 'cv X-Header: 1.pdf'],
     ['cv\u202efdp.exe', 'cvfdp.exe'],

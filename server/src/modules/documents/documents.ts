@@ -14,6 +14,8 @@ import { detectMimeType } from './mime-type';
 const MAX_FILE_NAME_LENGTH = 200;
 // These can display "fdp.exe" as "exe.pdf".
 const BIDIRECTIONAL_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+// Google Docs and macOS allow a name such as "CV 1/8/27.pdf", which is not a path.
+const DATE_SLASHES = /(?<=\d)\/(?=\d)/g;
 
 export interface NamedFile {
   fileName: string;
@@ -21,7 +23,8 @@ export interface NamedFile {
 }
 
 function normalizeFileName(fileName: string): string {
-  const baseName = normalizeSingleLineText(fileName.replace(BIDIRECTIONAL_CONTROLS, '').split(/[/\\]/).at(-1) ?? '');
+  const path = fileName.replace(BIDIRECTIONAL_CONTROLS, '').replace(DATE_SLASHES, '-');
+  const baseName = normalizeSingleLineText(path.split(/[/\\]/).at(-1) ?? '');
   const { stem, extension } = splitFileName(baseName);
   return truncateText(stem || 'document', MAX_FILE_NAME_LENGTH - extension.length) + extension;
 }
