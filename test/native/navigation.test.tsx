@@ -72,6 +72,21 @@ test('an exclusive sheet is not presented until the other sheet has left', () =>
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
+test('a sheet is not dismissed until its nested sheet has left', () => {
+  function createSheets(isOuterVisible, isInnerVisible) {
+    return (
+      <Sheet title="Outer" visible={isOuterVisible} onClose={jest.fn()}>
+        <Sheet title="Inner" visible={isInnerVisible} onClose={jest.fn()} />
+      </Sheet>
+    );
+  }
+  render(createSheets(true, true), { wrapper: AppThemeProvider });
+  screen.rerender(createSheets(false, true));
+  expect(screen.getByText('Outer')).toBeOnTheScreen();
+  screen.rerender(createSheets(false, false));
+  expect(screen.queryByText('Outer')).toBeNull();
+});
+
 test('a sheet calls the onDismiss of the render that hides it', () => {
   const onDismiss = jest.fn();
   render(<Sheet visible title="Sheet" onClose={jest.fn()} />, { wrapper: AppThemeProvider });

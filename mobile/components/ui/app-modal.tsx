@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useId, type ReactNode } from 'react';
+import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -20,6 +20,8 @@ export interface AppModalProps {
 }
 
 const presentedModalIdsStore = createStore<string[]>([]);
+/** Tells the enclosing modal whether a modal among its children is on screen. */
+const NestedModalContext = createContext<((isPresented: boolean) => void) | null>(null);
 
 interface ModalLifecycleProps {
   id: string;
@@ -31,6 +33,7 @@ interface ModalLifecycleProps {
 /** Modal mounts its children exactly while it is on screen, whereas its own `onDismiss` never fires on Android. */
 function ModalLifecycle({ id, onBlur, onDismiss }: ModalLifecycleProps) {
   const navigation = use(NavigationContext);
+  const reportPresence = use(NestedModalContext);
 
   // A notification or a link can open another screen, which the modal would cover.
   useEffect(() => navigation?.addListener('blur', onBlur), [navigation, onBlur]);
@@ -38,11 +41,13 @@ function ModalLifecycle({ id, onBlur, onDismiss }: ModalLifecycleProps) {
   useEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
     presentedModalIdsStore.setState([...presentedModalIdsStore.getState(), id]);
+    reportPresence?.(true);
     return () => {
+      reportPresence?.(false);
       presentedModalIdsStore.setState(presentedModalIdsStore.getState().filter((otherId) => otherId !== id));
       onDismiss();
     };
-  }, [id, onDismiss]);
+  }, [id, onDismiss, reportPresence]);
 
   return null;
 }
@@ -51,6 +56,8 @@ export function AppModal({ visible, title, onClose, onDismiss, exclusive, fullSc
   const id = useId();
   const isMotionReduced = useReducedMotion();
   const [firstPresentedId = id] = useStore(presentedModalIdsStore);
+  // Dismissing a modal that presents another makes iOS dismiss only the other, and the first then blocks every touch.
+  const [hasNestedModal, setHasNestedModal] = useState(false);
   const handleDismissal = useStableCallback(() => onDismiss?.());
   const animationType = fullScreen ? 'slide' : 'fade';
 
@@ -59,12 +66,12 @@ export function AppModal({ visible, title, onClose, onDismiss, exclusive, fullSc
       statusBarTranslucent
       navigationBarTranslucent
       transparent={!fullScreen}
-      visible={visible && (!exclusive || firstPresentedId === id)}
+      visible={hasNestedModal || (visible && (!exclusive || firstPresentedId === id))}
       aria-label={title}
       animationType={isMotionReduced ? 'none' : animationType}
       onRequestClose={onClose}
     >
-      {children}
+      <NestedModalContext value={setHasNestedModal}>{children}</NestedModalContext>
       <ModalLifecycle id={id} onBlur={onClose} onDismiss={handleDismissal} />
     </Modal>
   );
