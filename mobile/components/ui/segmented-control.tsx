@@ -34,7 +34,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(segment.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* Android omits a view without a background, and drops its border radius when it gains one. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
                 variant="label"
                 align="center"
