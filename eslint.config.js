@@ -5,6 +5,15 @@ import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
 const REMOVED_EXPORT_MESSAGE = 'mobile/babel.config.js removes what it needs from the app bundles.';
+const NUMBER_NAME_PATTERN = '/^(length|size|total)$|(Count|Length|Size|Amount)$/';
+const TEXT_CHILD_SELECTORS = [
+  // JSX drops white space only when it contains a line break.
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+  ...['name', 'property.name', 'expression.property.name'].map(
+    (path) => `JSXExpressionContainer > LogicalExpression[operator='&&'][left.${path}=${NUMBER_NAME_PATTERN}]`,
+  ),
+];
 
 export default defineConfig(
   globalIgnores([
@@ -30,6 +39,18 @@ export default defineConfig(
         'no-duplicates',
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
+  },
+  {
+    files: ['mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...TEXT_CHILD_SELECTORS.map((selector) => ({
+          selector: `:matches(JSXElement, JSXFragment):not([openingElement.name.name=/Text$/]) > ${selector}`,
+          message: 'React Native renders a string or a number, including the 0 of `items.length &&`, only inside Text.',
+        })),
+      ],
+    },
   },
   {
     files: ['mobile/**', 'contracts/**'],
