@@ -90,7 +90,10 @@ export const publishableShape = {
   ...publishedTextSchema.shape,
   location: createTextSchema({ requiredMessage: 'Enter where the job is.', maxLength: MAX_LOCATION_LENGTH }),
   screeningQuestions: jobFieldsSchema.shape.screeningQuestions.superRefine((questions, context) => {
-    for (const [index, { type, prompt, options }] of questions.entries()) {
+    for (const [index, { id, type, prompt, options }] of questions.entries()) {
+      // Answers are keyed by the question's id.
+      if (questions.findIndex((question) => question.id === id) < index)
+        context.addIssue({ code: 'custom', path: [index, 'id'], message: 'Each question id must be unique' });
       if (prompt === '')
         context.addIssue({ code: 'custom', path: [index, 'prompt'], message: 'Write the question, or remove it.' });
       if (type === 'single_choice' && options.length < 2)
