@@ -105,6 +105,7 @@ test('a sheet closes after a long downward drag, and stays after a short one', a
   await openSession(page, screenData.sessions.owner, `/jobs/${screenData.jobIds.live}/applicants`);
   await getButton(page, 'Source').click();
   const heading = page.getByRole('dialog').getByRole('heading');
+  await heading.hover();
   const initialBox = await heading.boundingBox();
 
   async function dragHeading(...distances) {

@@ -12,6 +12,7 @@ import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 import { AppIconButton } from './app-icon-button';
 import { AppModal, type AppModalProps } from './app-modal';
 import { AppText } from './app-text';
+import { DoubleTapGuard } from './double-tap-guard';
 import { XIcon } from './icons';
 import { Column, flexStyles, Row } from './layout';
 import { ToastHost } from './toast';
@@ -121,6 +122,7 @@ export function Sheet(props: SheetProps) {
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </AppModal>
   );
