@@ -1,4 +1,5 @@
 import { useMembership } from '@/context/session-provider';
+import { hasErrorCode } from '@/lib/api/http-error';
 import { createJobQuery } from '@/lib/api/jobs';
 import { applyEditWrites, getSyncState } from '@/lib/jobs/queued-edits';
 
@@ -18,5 +19,10 @@ export function useJob(jobId: string, { refetchInterval, enabled = true }: JobQu
     // Until its first save arrives, a new draft would answer 404.
     enabled: ({ state }) => state.data !== undefined || (enabled && !isSaving),
   });
-  return { job: applyEditWrites(query.data, writes, company), query };
+  return {
+    job: applyEditWrites(query.data, writes, company),
+    query,
+    /** False while this device has edits, which the editor can keep as a new draft. */
+    isDeleted: writes.length === 0 && hasErrorCode(query.error, 'not_found'),
+  };
 }

@@ -6,6 +6,7 @@ import { BulkMessageSheet } from '@/components/messages/bulk-message-sheet';
 import { AppButton } from '@/components/ui/app-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { flexStyles, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 
 import { StageSheet } from './stage-sheet';
@@ -17,6 +18,11 @@ export function SelectionActions({ jobId, selection }: { jobId: string; selectio
   const { applicants, endSelection } = selection;
   const sheetProps = { jobId, applicants, onClose: () => setOpenSheet(undefined) };
   const buttonProps = { disabled: applicants.length === 0, style: flexStyles.fill };
+  // A teammate can move the selected applicants out of the filter while the sheet is open.
+  const messageFallback =
+    selection.isActive && applicants.length === 0 ? (
+      <Notice tone="info" text="The people you selected are no longer in this list. We’ve kept your message." />
+    ) : undefined;
 
   return (
     <>
@@ -36,7 +42,12 @@ export function SelectionActions({ jobId, selection }: { jobId: string; selectio
           endSelection();
         }}
       />
-      <BulkMessageSheet {...sheetProps} visible={openSheet === 'message'} onSent={endSelection} />
+      <BulkMessageSheet
+        {...sheetProps}
+        visible={openSheet === 'message'}
+        fallback={messageFallback}
+        onSent={endSelection}
+      />
     </>
   );
 }

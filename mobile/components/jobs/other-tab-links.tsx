@@ -7,12 +7,15 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/context/session-provider';
 import { useListedJobs } from '@/hooks/use-listed-jobs';
+import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 
 /** Shows under Active what waits for the user under Drafts and Closed. */
 export function OtherTabLinks({ style }: { style?: StyleProp<ViewStyle> }) {
   const { isOwner } = useMembership();
-  const requestCount = useListedJobs('drafts').filter((job) => isOwner && job.publishRequestedAt).length;
-  const unreadCount = useListedJobs('closed').reduce((total, job) => total + job.newApplicantCount, 0);
+  const drafts = useListedJobs('drafts', { refetchInterval: POLL_INTERVAL_MS });
+  const closedJobs = useListedJobs('closed', { refetchInterval: POLL_INTERVAL_MS });
+  const requestCount = drafts.filter((job) => isOwner && job.publishRequestedAt).length;
+  const unreadCount = closedJobs.reduce((total, job) => total + job.newApplicantCount, 0);
   if (requestCount + unreadCount === 0) return null;
   return (
     <View style={style}>

@@ -55,8 +55,8 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
             isOwner && { label: 'Close early', icon: XCircleIcon, tone: 'error', onPress: () => onChange('close') },
         ]}
       />
-      <ShareJobSheet job={job} visible={visibleSheet === 'share'} onClose={closeSheet} />
-      <CloseJobSheet jobId={job.id} visible={visibleSheet === 'close'} onClose={closeSheet} />
+      <ShareJobSheet job={job} visible={isLive && visibleSheet === 'share'} onClose={closeSheet} />
+      <CloseJobSheet jobId={job.id} visible={isLive && visibleSheet === 'close'} onClose={closeSheet} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { useMembership } from '@/context/session-provider';
 import { useScreenInfiniteQuery } from '@/hooks/use-screen-query';
+import { hasErrorCode } from '@/lib/api/http-error';
 import { conversationReadWrite } from '@/lib/api/message-writes';
 import { createMessageListQuery } from '@/lib/api/messages';
 import { flattenPages } from '@/lib/api/query-client';
@@ -20,7 +21,8 @@ export function useThread(applicantId: string) {
   const { user } = useMembership();
   const isFocused = useIsFocused();
   const query = useScreenInfiniteQuery(createMessageListQuery(applicantId));
-  const storedMessages = flattenPages(query.data);
+  const isDeleted = hasErrorCode(query.error, 'not_found');
+  const storedMessages = isDeleted ? [] : flattenPages(query.data);
 
   const position = storedMessages[0]?.position;
   const unreadCount = query.data?.pages[0]?.unreadCount;
@@ -50,5 +52,5 @@ export function useThread(applicantId: string) {
       attachments: [],
     }));
   const messages: ThreadMessage[] = [...unsentMessages.reverse(), ...storedMessages];
-  return { query, messages };
+  return { query, messages, isDeleted };
 }

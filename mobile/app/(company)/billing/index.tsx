@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { BillingOverview } from '@/components/billing/billing-overview';
@@ -11,6 +12,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
+import { useMembership } from '@/context/session-provider';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { billingSummaryQuery, receiptListQuery } from '@/lib/api/billing';
@@ -18,11 +20,14 @@ import { flattenPages } from '@/lib/api/query-client';
 import { spacing } from '@/lib/theme/metrics';
 
 export default function BillingRoute() {
+  const { isOwner } = useMembership();
   const summaryQuery = useScreenQuery(billingSummaryQuery);
   const receiptsQuery = useScreenInfiniteQuery(receiptListQuery);
   const refresh = useRefresh(() => Promise.all([summaryQuery.refetch(), receiptsQuery.refetch()]));
   const receipts = flattenPages(receiptsQuery.data);
   const summary = summaryQuery.data;
+
+  if (!isOwner) return <Redirect href="/settings" />;
 
   return (
     <Screen

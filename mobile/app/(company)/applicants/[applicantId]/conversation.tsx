@@ -38,7 +38,7 @@ export default function ConversationRoute() {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const addressee = useAddressee(applicantId, jobId);
-  const { query, messages } = useThread(applicantId);
+  const { query, messages, isDeleted } = useThread(applicantId);
 
   const header = (
     <NavigationHeader
@@ -66,7 +66,7 @@ export default function ConversationRoute() {
           <MessageList ref={listRef} messages={messages} query={query} />
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
-            {query.data ? (
+            {query.data && !isDeleted ? (
               <EmptyState
                 illustration={<SpotIllustration icon={EnvelopeSimpleIcon} />}
                 title="Start the conversation"
@@ -77,7 +77,7 @@ export default function ConversationRoute() {
             )}
           </ScrollView>
         )}
-        {addressee && (
+        {addressee && !isDeleted && (
           <MessageComposer
             applicantId={applicantId}
             applicantName={addressee.applicantName}

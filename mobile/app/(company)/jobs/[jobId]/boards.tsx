@@ -21,6 +21,7 @@ import { useJobSyncState } from '@/hooks/use-job-sync-state';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { boardCatalogQuery } from '@/lib/api/boards';
 import { publishRequestWrite } from '@/lib/api/job-writes';
+import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { navigateToDrafts } from '@/lib/jobs/job-navigation';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -63,7 +64,7 @@ function RepostedAdRow({ job }: { job: Job }) {
 
 export default function BoardsStepRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const { job, query } = useJob(jobId);
+  const { job, query, isDeleted } = useJob(jobId, { refetchInterval: POLL_INTERVAL_MS });
   const syncState = useJobSyncState(jobId);
   const boardsQuery = useScreenQuery(boardCatalogQuery);
   const editorHref = `/jobs/${jobId}/edit` as const;
@@ -75,7 +76,7 @@ export default function BoardsStepRoute() {
     />
   );
 
-  if (!job) {
+  if (!job || isDeleted) {
     return (
       <Screen header={header}>
         <QueryFallback query={query} />

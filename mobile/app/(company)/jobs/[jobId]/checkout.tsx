@@ -18,7 +18,7 @@ import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 export default function CheckoutRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const { isOwner } = useMembership();
-  const { job, query } = useJob(jobId, { refetchInterval: POLL_INTERVAL_MS });
+  const { job, query, isDeleted } = useJob(jobId, { refetchInterval: POLL_INTERVAL_MS });
   const syncState = useJobSyncState(jobId);
 
   // The job's status decides, not the response to Confirm, which may be lost or go to another device.
@@ -33,7 +33,7 @@ export default function CheckoutRoute() {
   );
 
   let content;
-  if (!job) {
+  if (!job || isDeleted) {
     content = <QueryFallback query={query} />;
   } else if (!isOwner) {
     content = (
