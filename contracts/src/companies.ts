@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { timestampSchema } from './common';
 import { isValidTimeZone } from './dates';
-import { createTextSchema } from './text';
+import { createTextSchema, normalizeParserInput } from './text';
 
 export const MAX_LOGO_BYTES = 10 * 1024 * 1024;
 export const MAX_LOGO_PIXELS = 50_000_000;
@@ -34,10 +34,17 @@ export const currencyCodeSchema = z
   .regex(/^[A-Z]{3}$/, 'Choose a currency.');
 export const regionSchema = createTextSchema({ maxLength: 80 }).nullable();
 
+const MISSING_POSTCODE_TEXT = 'Enter your postcode or ZIP code.';
+const postcodeSchema = z
+  .string({ error: MISSING_POSTCODE_TEXT })
+  .overwrite(normalizeParserInput)
+  .toUpperCase()
+  .pipe(createTextSchema({ requiredMessage: MISSING_POSTCODE_TEXT, maxLength: 16 }));
+
 export const companyFieldsSchema = z.object({
   name: createTextSchema({ requiredMessage: 'Enter your company’s name.', minLength: 2, maxLength: 80 }),
   city: createTextSchema({ requiredMessage: 'Enter your city or town.', maxLength: 80 }),
-  postcode: createTextSchema({ requiredMessage: 'Enter your postcode or ZIP code.', maxLength: 16 }).toUpperCase(),
+  postcode: postcodeSchema,
   region: regionSchema.overwrite((region) => region || null),
   country: countryCodeSchema,
   timeZone: z.string().max(64).refine(isValidTimeZone, 'Choose a time zone.'),

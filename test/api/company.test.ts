@@ -28,6 +28,7 @@ test.each([
   ['K1A 0B1', 'K1A 0B1'],
   [' k1a\u00a0 0b1\n', 'K1A 0B1'],
   ['02134-1234', '02134-1234'],
+  ['\u200b１５０－０００１', '150-0001'],
 ])('the postcode %j is stored as %j', async (postcode, expected) => {
   const owner = await createOwner({ postcode });
   expect((await owner.api.get('/company')).postcode).toBe(expected);
