@@ -19,7 +19,7 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 test('Call and Email hand off to the system, and a device without a dialer shows the number', async () => {
   const { id, phone, email, formattedPhone } = screenData.applicant;
@@ -52,6 +52,15 @@ test('downloadFile shares a file whose URI has no bracket, which Android would r
   await startSession(screenData.sessions.owner);
   await downloadFlyer(screenData.jobIds.live);
   expect(Sharing.shareAsync.mock.lastCall[0]).toMatch(/downloads\/Cook%20_nights_\.pdf$/);
+});
+
+test('downloadFile resolves when the share sheet reports no result, and rejects when it cannot open', async () => {
+  await startSession(screenData.sessions.owner);
+  Sharing.shareAsync.mockReturnValueOnce(new Promise(() => undefined));
+  await expect(downloadFlyer(screenData.jobIds.live)).resolves.toBeUndefined();
+
+  Sharing.shareAsync.mockRejectedValueOnce(new Error('The file is not readable'));
+  await expect(downloadFlyer(screenData.jobIds.live)).rejects.toThrow('The file is not readable');
 });
 
 test('downloadFile rejects with the error code of the response', async () => {

@@ -9,6 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -56,6 +57,8 @@ export function BulkMessageSheet({
 }: BulkMessageSheetProps) {
   const isOnline = useIsOnline();
   const { height: windowHeight } = useWindowDimensions();
+  // Above the keyboard there is room for the field alone, and iOS does not scroll a sheet to the cursor.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
   const [text, setText] = useStoredText(
@@ -134,14 +137,16 @@ export function BulkMessageSheet({
     >
       {isFormShown ? (
         <>
-          <AppText color="onSurfaceVariant">
-            {`Each person gets their own email and can’t see the others.${isDecline ? ' They’ll move to Rejected.' : ''}`}
-          </AppText>
-          {!isDecline && <ReplyChips names={names} text={text} onSelect={setText} />}
+          {keyboardHeight === 0 && (
+            <AppText color="onSurfaceVariant">
+              {`Each person gets their own email and can’t see the others.${isDecline ? ' They’ll move to Rejected.' : ''}`}
+            </AppText>
+          )}
+          {keyboardHeight === 0 && !isDecline && <ReplyChips names={names} text={text} onSelect={setText} />}
           <TextField
             multiline
             label="Message"
-            height={Math.min(MAX_FIELD_HEIGHT, windowHeight * MAX_FIELD_WINDOW_FRACTION)}
+            height={Math.min(MAX_FIELD_HEIGHT, (windowHeight - keyboardHeight) * MAX_FIELD_WINDOW_FRACTION)}
             maxLength={MAX_MESSAGE_LENGTH}
             helperText={`${FIRST_NAME_PLACEHOLDER} becomes each person’s name.`}
             errorText={step === 'correcting' ? error?.issues[0]?.message : undefined}

@@ -1,6 +1,6 @@
 import type { Job } from '@hirebell/contracts/jobs';
 import { setStringAsync } from 'expo-clipboard';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { CopyIcon, PrinterIcon, ShareNetworkIcon, WifiSlashIcon } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
@@ -76,7 +76,8 @@ export function ShareJobSheet({ job, visible, onClose }: ShareJobSheetProps) {
           description={isOnline ? 'A sign with a QR code for your window' : 'Connect to print the flyer'}
           trailing={flyerDownload.isPending && <LoadingIndicator />}
           disabled={!isOnline || flyerDownload.isPending}
-          onPress={() => flyerDownload.mutate(undefined, { onSettled: onClose })}
+          // On iOS this sheet presents the share sheet, so closing it would dismiss that one instead.
+          onPress={() => flyerDownload.mutate(undefined, { onSettled: Platform.OS === 'ios' ? undefined : onClose })}
         />
       </Column>
     </Sheet>

@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { FILE_TIMEOUT_MS, sendRequest } from '@/lib/api/http-client';
 import { DeviceStorageError } from '@/lib/offline/device-storage';
 
+const SHARE_SHEET_TIMEOUT_MS = 1000;
+
 interface DownloadRequest {
   /** A backend path, which is sent with the bearer token, or an absolute signed URL. */
   url: string;
@@ -34,6 +36,16 @@ function writeDownloadedFile(fileName: string, content: ArrayBuffer): File {
   }
 }
 
+/** Waits only long enough to report a failure: on iOS, shareAsync() never settles after a cancelled action such as Print. */
+function openShareSheet({ uri }: File, options: Sharing.SharingOptions): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, SHARE_SHEET_TIMEOUT_MS);
+    void Sharing.shareAsync(uri, options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 /** Saves a file in a browser. On a phone, writes it to the cache and opens the share sheet, which can also save and print. */
 export async function downloadFile({ url, fileName, mimeType }: DownloadRequest): Promise<void> {
   const { data } = await sendRequest<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
@@ -47,7 +59,7 @@ export async function downloadFile({ url, fileName, mimeType }: DownloadRequest)
     return;
   }
 
-  await Sharing.shareAsync(writeDownloadedFile(fileName, data).uri, { mimeType, dialogTitle: fileName });
+  await openShareSheet(writeDownloadedFile(fileName, data), { mimeType, dialogTitle: fileName });
 }
 
 /** Streams a zip archive from a signed URL to disk. Unlike downloadFile(), it never holds the content in memory. */
@@ -56,7 +68,7 @@ export async function downloadArchive({ url, fileName }: Omit<DownloadRequest, '
   if (Platform.OS === 'web') return window.location.assign(url);
 
   const file = await File.downloadFileAsync(url, prepareDownloadTarget(fileName), { idempotent: true });
-  await Sharing.shareAsync(file.uri, { mimeType: 'application/zip', dialogTitle: fileName });
+  await openShareSheet(file, { mimeType: 'application/zip', dialogTitle: fileName });
 }
 
 /** Deletes the phone's copies, which can hold applicants' personal data. */
