@@ -76,6 +76,7 @@ test('a reply above a wrapped quote header shows its own sentence, and marks the
 
 test.each([
   ['Yes, Tuesday at 3:30 works', 'Yes, Tuesday at 3:30 works'],
+  ['Yes: 3pm', 'Yes: 3pm'],
   ['AW: Your application', ''],
 ])('a reply with no text and the subject %j has the body %j', async (subject, expectedBody) => {
   const { owner, applicant, mail } = await createTestConversation(environment);

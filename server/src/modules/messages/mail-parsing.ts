@@ -8,6 +8,7 @@ import type { Upload, UploadScope } from '../../uploads/upload';
 import type { NamedFile } from '../documents/documents';
 import { classifyMail, type MailClassification } from './mail-classification';
 import { readMimeMessage, type MimeMessage } from './mime-reader';
+import { isQuotedSubject } from './quoted-history';
 
 // Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
 const MAX_TEXT_LENGTH = 100_000;
@@ -18,8 +19,6 @@ const COMPARED_WORD_COUNT = 20;
 const MIN_SHARED_WORD_FRACTION = 0.75;
 // The HTML converter writes a link's target in brackets, and a plain-text part may omit it.
 const LINK_TARGETS = /\[[^\s[\]]*\]/g;
-/** "Re:" in any language. */
-const REPLY_SUBJECT = /^\p{L}{2,4} ?[:：]/u;
 const MAX_REFERENCE_COUNT = 50;
 const MESSAGE_ID_PATTERN = /^<[\x21-\x7e]{1,253}>$/;
 
@@ -105,7 +104,7 @@ export async function parseInboundMail(
       .filter((messageId) => MESSAGE_ID_PATTERN.test(messageId))
       .slice(-MAX_REFERENCE_COUNT),
     // Some people type a short answer as the subject.
-    text: text || (REPLY_SUBJECT.test(subject) ? '' : subject.slice(0, MAX_TEXT_LENGTH)),
+    text: text || (isQuotedSubject(subject) ? '' : subject.slice(0, MAX_TEXT_LENGTH)),
     attachments,
   };
 }

@@ -13,6 +13,7 @@ import { HAS_CONVERSATION } from '../applicants/applicant-rows';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { getMessage } from './message-queries';
+import { SUBJECT_PREFIX } from './quoted-history';
 import { generateRelayToken } from './relay-addresses';
 import { enforceRetryLimits, enforceSendingLimits, type MessageSender } from './sending-limits';
 
@@ -74,7 +75,7 @@ async function createMissingConversations(
         applicantName: createSearchCopy(name),
         jobTitle: createSearchCopy(title),
         replyToken: generateRelayToken(),
-        subject: `Your application: ${title} at ${companyName}`,
+        subject: `${SUBJECT_PREFIX}: ${title} at ${companyName}`,
         lastPosition: 0,
         lastMessageAt: clock.now(),
       })),

@@ -5,6 +5,7 @@ import { REPLY_ADDRESS_PATTERN } from './relay-addresses';
 
 /** Ends every outbound message. */
 export const FOOTER_SUFFIX = 'sent it with Hirebell.';
+export const SUBJECT_PREFIX = 'Your application';
 
 const MAX_HEADER_LENGTH = 400;
 const MAX_ATTRIBUTION_LINES = 4;
@@ -162,4 +163,9 @@ export function removeQuotedHistory(text: string): string {
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
+}
+
+/** Whether a mail client wrote the subject. Its "Re:" depends on the language, but the text after it is ours. */
+export function isQuotedSubject(subject: string): boolean {
+  return subject.includes(SUBJECT_PREFIX) || /^re ?:/i.test(subject);
 }
