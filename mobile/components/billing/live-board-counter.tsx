@@ -43,7 +43,7 @@ export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
     <SurfaceCard onPress={() => router.push(`/jobs/${id}/distribution`)}>
       <Row>
         <AppText variant="label" color="onSurfaceVariant" style={[flexStyles.fill, styles.countLine]}>
-          <AppText variant="amount" color="primary" style={styles.count}>
+          <AppText variant="amount" color="primary">
             {liveCount}
           </AppText>
           {` of ${formatCount(boardCount, 'board')} live`}
@@ -61,5 +61,4 @@ export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
 const styles = StyleSheet.create({
   // On a phone, nested text takes the line height of its parent.
   countLine: { lineHeight: 40 },
-  count: { fontVariant: ['tabular-nums'] },
 });

@@ -10,11 +10,11 @@ import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
 import { findWrite, updateWrite, writeStore } from '@/lib/offline/write-store';
 
 import { cacheKeys } from './cache-keys';
+import { invalidateCachedQueries } from './cache-updates';
 import { sendRequest } from './http-client';
 import { hasErrorCode, HttpRequestError } from './http-error';
 import { getCachedJob, sendJobEdit } from './job-requests';
 import { removeJobFromLists, storeJobInCache } from './jobs';
-import { queryClient } from './query-client';
 
 export function getJobOrderingKey({ jobId }: { jobId: string }): string {
   return `job:${jobId}`;
@@ -85,7 +85,7 @@ export const publishRequestWrite = defineWrite<{ jobId: string; title: string }>
       // The owner has already published it.
       if (!hasErrorCode(error, 'job_not_draft')) throw error;
     }
-    await queryClient.invalidateQueries({ queryKey: cacheKeys.jobLists });
+    invalidateCachedQueries(cacheKeys.jobLists);
   },
   describeFailure: ({ title }) => ({ title: `Your request to publish “${title}”` }),
 });
