@@ -271,3 +271,24 @@ test('Published counts up to every board, and shares the job and its flyer', asy
   expect(download.suggestedFilename()).toMatch(/\.pdf$/);
   await expect(page.getByRole('dialog', { name: 'Share this job' })).toBeVisible();
 });
+
+test('a board price that changes before Confirm also changes in step 3', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment);
+  await openApp(page, owner, `/jobs/${(await createTestDraft(owner, PREMIUM_DRAFT_FIELDS)).id}/boards`);
+  await expect(getSummaryRow(page, 'Total')).toContainText('$15.00');
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Confirm and pay $15.00').waitFor();
+  const { boardCatalog } = environment.server.context;
+  const board = boardCatalog.get('apron-ladle');
+  boardCatalog.set(board.id, { ...board, price: 2200 });
+  try {
+    await getButton(page, 'Confirm and pay $15.00').click();
+    await expect(getButton(page, 'Confirm and pay $22.00')).toBeVisible();
+
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByRole('status', { name: 'Running total' })).toContainText('$22.00');
+  } finally {
+    boardCatalog.set(board.id, board);
+  }
+});

@@ -47,7 +47,7 @@ export function useCheckout(jobId: string, { enabled }: { enabled: boolean }) {
         expectedVersion: attempt.quote.jobVersion,
       }),
     async onSettled(_posting, checkoutError) {
-      invalidateCachedQueries(cacheKeys.jobLists, cacheKeys.billing, cacheKeys.currentUser);
+      invalidateCachedQueries(cacheKeys.jobLists, cacheKeys.billing, cacheKeys.boards, cacheKeys.currentUser);
       await queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
       // After an indeterminate failure, the next attempt repeats the same postingId.
       if (checkoutError && !isIndeterminate(checkoutError)) setPostingId(randomUUID());
