@@ -165,3 +165,19 @@ test('the owner transfers the company and then leaves it', async ({ page, enviro
   await expect(getButton(page, 'Create company')).toBeVisible();
   expect((await member.api.get('/members')).items).toMatchObject([{ userId: member.user.id, role: 'owner' }]);
 });
+
+test('a transfer whose response is lost still leaves the form', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  const member = await createTestMember(environment, owner);
+  await openApp(page, owner, `/company/transfer?userId=${member.user.id}`);
+  await getField(page, 'Your password').fill(owner.password);
+  await page.route('**/company/transfer', async (route) => {
+    await owner.api.post('/company/transfer', route.request().postDataJSON());
+    await route.abort('connectionreset');
+  });
+
+  await getButton(page, 'Transfer ownership').click();
+
+  await expect(getVisibleText(page, 'Ownership transferred.')).toBeVisible();
+  await expect(getVisibleText(page, 'Only the owner can invite or remove teammates.')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { transferOwnershipSchema, type Member } from '@hirebell/contracts/team';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { PasswordConfirmationField } from '@/components/company/password-confirmation-field';
@@ -33,12 +33,7 @@ function TransferForm({ members }: { members: Member[] }) {
     schema: transferOwnershipSchema,
     defaultValues: { userId: members.find((member) => member.userId === userId)?.userId ?? '', password: '' },
     errorTexts: { not_found: 'That person is no longer on the team. Choose someone else.' },
-    async onSubmit(values) {
-      await transferOwnership(values);
-      await refreshSessionUser();
-      showToast('Ownership transferred. You’re now a member.');
-      navigateBack('/team');
-    },
+    onSubmit: (values) => transferOwnership(values).finally(refreshSessionUser),
   });
   const { field, fieldState } = useController({ control, name: 'userId' });
 
@@ -92,10 +87,19 @@ function TransferForm({ members }: { members: Member[] }) {
 }
 
 export default function TransferOwnershipRoute() {
-  // The role at the time of opening, because a completed transfer navigates by itself.
-  const [wasOwner] = useState(useMembership().isOwner);
+  const { isOwner } = useMembership();
+  const [wasOwner] = useState(isOwner);
   const query = useScreenQuery(teamQuery);
   const members = query.data?.members.filter((member) => member.role !== 'owner');
+
+  // The role decides, not the response to the transfer, which may be lost.
+  useFocusEffect(
+    useCallback(() => {
+      if (isOwner || !wasOwner) return;
+      showToast('Ownership transferred. You’re now a member.');
+      navigateBack('/team');
+    }, [isOwner, wasOwner]),
+  );
 
   if (!wasOwner) return <Redirect href="/settings" />;
   if (members?.length) return <TransferForm members={members} />;
