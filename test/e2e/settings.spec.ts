@@ -167,6 +167,7 @@ test('a 401 keeps the queue for the same user, and never sends it as another', a
   await owner.api.post('/auth/logout');
   await reconnectBackend(page);
   await expect(page).toHaveURL('/welcome');
+  await expect(getVisibleText(page, /You’ve been signed out/)).toBeVisible();
 
   await submitSignIn(page, member);
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -6,16 +6,23 @@ import { DistributionIllustration } from '@/components/illustrations/distributio
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { isTokenRejectedStore } from '@/lib/session/session';
+import { useStore } from '@/lib/store';
 import { spacing } from '@/lib/theme/metrics';
 
 export default function WelcomeRoute() {
+  const isTokenRejected = useStore(isTokenRejectedStore);
   return (
     <Screen gap="xl">
       <Row justify="center" style={styles.brand}>
         <BrandMark size={32} />
         <AppText variant="title">Hirebell</AppText>
       </Row>
+      {isTokenRejected && (
+        <Notice tone="info" text="You’ve been signed out. Sign in again and your work will be here." />
+      )}
       <View style={styles.illustration}>
         <View style={StyleSheet.absoluteFill}>
           <DistributionIllustration />

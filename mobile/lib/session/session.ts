@@ -16,6 +16,9 @@ import { closeUserData, openUserData } from './user-data';
 /** Undefined until the stored session has been read; null when signed out. */
 export const sessionStore = createStore<Session | null | undefined>(undefined);
 
+/** True from a 401 until the next sign-in or sign-out. */
+export const isTokenRejectedStore = createStore(false);
+
 // A transition awaits storage between its steps, so an overlapping one could restore a session that has ended.
 const runTransition = createSerialRunner();
 const runRefresh = createSerialRunner();
@@ -23,7 +26,10 @@ const runRefresh = createSerialRunner();
 let writeDefinitions: WriteDefinition[] = [];
 
 function handleAccessDenied({ code }: HttpRequestError): void {
-  if (code === 'unauthenticated') void endSession();
+  if (code === 'unauthenticated') {
+    isTokenRejectedStore.setState(true);
+    void endSession();
+  }
   if (code === 'membership_required' || code === 'owner_required') refreshSessionUser().catch(() => undefined);
 }
 
@@ -38,6 +44,7 @@ async function activateSession(session: Session): Promise<void> {
   setCredentials({ token: session.token, onAccessDenied: handleAccessDenied });
   await openUserData(session.user, writeDefinitions);
   sessionStore.setState(session);
+  isTokenRejectedStore.setState(false);
 }
 
 /** Activates the stored session unless it is already active. Unreadable storage counts as signed out. */
@@ -75,6 +82,7 @@ export function endSession(): Promise<void> {
 /** Revokes the bearer token and deletes everything that the device stores for the user. */
 export function signOut(): Promise<void> {
   return runTransition(async () => {
+    isTokenRejectedStore.setState(false);
     const session = sessionStore.getState();
     if (!session) return;
     // Concurrent, so that a step that fails skips no other.
