@@ -38,6 +38,9 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
     // The first start has a fixed clock, so that its scheduled jobs do not expire the snapshot's ads and sessions.
     const snapshotTime = new Date(snapshot.time);
     environment = await startTestEnvironment({ databaseUrl, dependencies: { clock: { now: () => snapshotTime } } });
+    // A crawl would change the recorded status of a feed board.
+    for (const { id, delivery } of environment.boards.catalog.values())
+      if (delivery === 'feed') environment.boards.setResponseMode(id, 'unreachable');
     environment.clock.freezeTime(snapshotTime);
     await environment.restartBackend({ dependencies: {} });
     for (const [key, base64] of Object.entries(snapshot.files))

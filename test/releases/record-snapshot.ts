@@ -16,9 +16,10 @@ import { startTestEnvironment } from '../support/test-environment';
 
 /** Performs writes whose tasks stay queued for 10 minutes, and returns the recipients of their mail. */
 async function queueTasks(connection, { owner, jobIds, applicantIds }) {
-  await connection.query(
-    'CREATE TRIGGER postpone BEFORE INSERT ON tasks FOR EACH ROW SET NEW.runAt = NEW.runAt + INTERVAL 10 MINUTE',
-  );
+  // A board task has a backdated runAt.
+  await connection.query(`
+    CREATE TRIGGER postpone BEFORE INSERT ON tasks FOR EACH ROW
+    SET NEW.runAt = GREATEST(NEW.runAt, NEW.createdAt) + INTERVAL 10 MINUTE`);
   const [applicantEmail, inviteeEmail] = [createTestEmail(), createTestEmail()];
   const { publicUrl } = await owner.patch(`/jobs/${jobIds.live}`, { title: 'Lead Barista' });
   const resume = new File([await createTestImage().png().toBuffer()], 'résumé.png');
