@@ -1,3 +1,5 @@
+const MODULE_INDEX_PATH = '^server/src/modules/[^/]+/index\\.ts$';
+
 module.exports = {
   forbidden: [
     {
@@ -21,6 +23,24 @@ module.exports = {
       scope: 'folder',
       from: { path: '^server/src/modules/[^/]+$' },
       to: { circular: true },
+    },
+    {
+      name: 'module-imports-only-index-of-another',
+      severity: 'error',
+      from: { path: '^server/src/modules/([^/]+)/' },
+      to: { path: '^server/src/modules/[^/]+/', pathNot: ['^server/src/modules/$1/', MODULE_INDEX_PATH] },
+    },
+    {
+      name: 'entry-point-imports-only-module-index',
+      severity: 'error',
+      from: { path: '^server/src/(modules/)?[^/]+$' },
+      to: { path: '^server/src/modules/[^/]+/', pathNot: MODULE_INDEX_PATH },
+    },
+    {
+      name: 'platform-and-adapters-import-no-module',
+      severity: 'error',
+      from: { path: '^server/src/(platform|adapters)/' },
+      to: { path: '^server/src/modules/' },
     },
     {
       name: 'no-unresolved-import',

@@ -4,9 +4,9 @@ import { createHttpBoardClient } from '@hirebell/server/adapters/board-client';
 import { createDirectoryFileStore } from '@hirebell/server/adapters/file-store';
 import { createSmtpTransport } from '@hirebell/server/adapters/mail-transport';
 import { buildServer, type Server } from '@hirebell/server/app';
-import type { ServerDependencies, ServerSettings } from '@hirebell/server/context';
-import { createDatabase } from '@hirebell/server/database/connection';
-import { createLogger } from '@hirebell/server/logger';
+import type { ServerDependencies, ServerSettings } from '@hirebell/server/platform/context';
+import { createDatabase } from '@hirebell/server/platform/database/connection';
+import { createLogger } from '@hirebell/server/platform/logger';
 
 import { LOOPBACK_HOST } from './ports';
 import type { StandIns } from './stand-ins';

@@ -1,5 +1,6 @@
-import { createDatabase } from '@hirebell/server/database/connection';
-import { migrateDatabase } from '@hirebell/server/database/migrate';
+import { serverModules } from '@hirebell/server/modules/index';
+import { createDatabase } from '@hirebell/server/platform/database/connection';
+import { migrateDatabase } from '@hirebell/server/platform/database/migrate';
 import { createConnection, type QueryError, type RowDataPacket } from 'mysql2/promise';
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -33,7 +34,7 @@ export function selectExistingRows(databaseUrl: string, statement: string): Prom
 export async function prepareDatabase(databaseUrl: string, lastMigrationName?: string): Promise<void> {
   await executeDatabaseStatement(databaseUrl, 'CREATE DATABASE IF NOT EXISTS ?? CHARACTER SET utf8mb4');
   const database = createDatabase(databaseUrl, 2);
-  await migrateDatabase(database, lastMigrationName).finally(() => database.destroy());
+  await migrateDatabase(database, serverModules, lastMigrationName).finally(() => database.destroy());
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

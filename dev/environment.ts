@@ -1,5 +1,5 @@
 import type { Server } from '@hirebell/server/app';
-import { pingDatabase } from '@hirebell/server/database/connection';
+import { pingDatabase } from '@hirebell/server/platform/database/connection';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { startBackend, type BackendOptions } from './backend';

@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { ConfigurationError, exitWithStartupError } from '@hirebell/server/startup-errors';
+import { ConfigurationError, exitWithStartupError } from '@hirebell/server/platform/startup/startup-errors';
 
 import { startAutoApplicants } from './applicants/auto-applicants';
 import { startDevConsole } from './console/console-app';

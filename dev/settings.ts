@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { databaseUrlSchema, parseEnvironment } from '@hirebell/server/config';
-import { exitWithStartupError } from '@hirebell/server/startup-errors';
+import { databaseUrlSchema, parseEnvironment } from '@hirebell/server/platform/startup/config';
+import { exitWithStartupError } from '@hirebell/server/platform/startup/startup-errors';
 import { z } from 'zod';
 
 export const projectDirectory = join(import.meta.dirname, '..');

@@ -2,7 +2,7 @@ import type { ApplicationReceipt, GatewayApplication } from '@hirebell/contracts
 import type { ErrorResponse } from '@hirebell/contracts/common';
 import type { CatalogBoard } from '@hirebell/server/adapters/board-catalog';
 import { createSignatureHeaders } from '@hirebell/server/adapters/board-signature';
-import { parseJsonColumn } from '@hirebell/server/database/columns';
+import { parseJsonColumn } from '@hirebell/server/platform/database/columns';
 
 import type { Environment } from '../environment';
 import { createCannedApplication, createEmailAddress, getCyclicItem } from './canned-applications';

@@ -1,5 +1,5 @@
-import { renderPdf } from '@hirebell/server/pdf/document';
-import { drawText, type PdfTextStyle } from '@hirebell/server/pdf/text';
+import { renderPdf } from '@hirebell/server/platform/pdf/document';
+import { drawText, type PdfTextStyle } from '@hirebell/server/platform/pdf/text';
 import { Document, HeadingLevel, Packer, Paragraph, type IParagraphOptions } from 'docx';
 
 import type { ResumeContent } from './candidate-profiles';

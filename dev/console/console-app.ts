@@ -1,4 +1,4 @@
-import type { HttpApp } from '@hirebell/server/server-module';
+import type { HttpApp } from '@hirebell/server/platform/server-module';
 import fastify, { type FastifyError } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 

@@ -1,6 +1,6 @@
 import { lightColors, renderBrandMarkSvg } from '@hirebell/contracts/design-tokens';
 import { formatMoney } from '@hirebell/contracts/money';
-import type { HttpApp } from '@hirebell/server/server-module';
+import type { HttpApp } from '@hirebell/server/platform/server-module';
 import { Eta } from 'eta';
 
 import { TEST_CARD_NUMBERS } from '../../test/fake-payment-gateway';

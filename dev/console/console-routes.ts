@@ -1,6 +1,6 @@
 import { idSchema, type Page } from '@hirebell/contracts/common';
-import { createNotFoundError } from '@hirebell/server/http/http-error';
-import type { HttpApp } from '@hirebell/server/server-module';
+import { createNotFoundError } from '@hirebell/server/platform/http/http-error';
+import type { HttpApp } from '@hirebell/server/platform/server-module';
 import { z } from 'zod';
 
 import { sendBoardApplicant } from '../applicants/board-applicants';

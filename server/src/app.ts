@@ -1,10 +1,10 @@
-import type { Context, ServerDependencies } from './context';
-import { createHttpApp } from './http/http-app';
 import { serverModules } from './modules';
-import type { HttpApp } from './server-module';
-import type { QueueName } from './tasks/queues';
-import { Scheduler } from './tasks/schedule';
-import { QueueWorker } from './tasks/worker';
+import type { Context, ServerDependencies } from './platform/context';
+import { createHttpApp } from './platform/http/http-app';
+import type { HttpApp } from './platform/server-module';
+import type { QueueName } from './platform/tasks/queues';
+import { Scheduler } from './platform/tasks/schedule';
+import { QueueWorker } from './platform/tasks/worker';
 
 export interface Server {
   app: HttpApp;
@@ -22,6 +22,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     ...dependencies,
     runAfterCommit: (callback) => callback(),
     notifyWorker: (queue) => workers.get(queue)?.requestPoll(),
+    eventHandlers: serverModules.flatMap((module) => module.eventHandlers ?? []),
   };
 
   const tasks = serverModules.flatMap((module) => module.tasks ?? []);

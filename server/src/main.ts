@@ -9,13 +9,14 @@ import { createHttpPaymentGateway } from './adapters/http-payment-gateway';
 import { createSmtpTransport } from './adapters/mail-transport';
 import { createPushRelayService } from './adapters/push-relay';
 import { buildServer } from './app';
-import { configSchema, parseEnvironment, type Config } from './config';
-import type { ServerDependencies } from './context';
-import { createDatabase } from './database/connection';
-import { migrateDatabase } from './database/migrate';
-import { getErrorMessage } from './errors';
-import { createBufferedDestination, createLogger } from './logger';
-import { ConfigurationError, exitWithStartupError } from './startup-errors';
+import { serverModules } from './modules';
+import type { ServerDependencies } from './platform/context';
+import { createDatabase } from './platform/database/connection';
+import { migrateDatabase } from './platform/database/migrate';
+import { getErrorMessage } from './platform/errors';
+import { createBufferedDestination, createLogger } from './platform/logger';
+import { configSchema, parseEnvironment, type Config } from './platform/startup/config';
+import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -77,7 +78,7 @@ async function main(): Promise<void> {
   const config = parseEnvironment(configSchema);
   const dependencies = createDependencies(config);
   const { database, logger, mailTransport } = dependencies;
-  await migrateDatabase(database);
+  await migrateDatabase(database, serverModules);
   const server = await buildServer(dependencies);
 
   function exitWithFatalError(error: unknown): never {

@@ -2,16 +2,12 @@ import { idSchema } from '@hirebell/contracts/common';
 import { z } from 'zod';
 
 import { systemClock } from './adapters/clock';
-import { databaseUrlSchema, parseEnvironment } from './config';
-import { createDatabase } from './database/connection';
-import { markPostingNotCharged } from './modules/billing/posting-rows';
-import {
-  listFailedTasks,
-  listStuckPayments,
-  retryFailedTasks,
-  type OperatorContext,
-} from './modules/operations/operator-queries';
-import { ConfigurationError, exitWithStartupError } from './startup-errors';
+import { markPostingNotCharged } from './modules/billing';
+import { listStuckPayments } from './modules/operations';
+import { createDatabase } from './platform/database/connection';
+import { databaseUrlSchema, parseEnvironment } from './platform/startup/config';
+import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
+import { listFailedTasks, retryFailedTasks, type OperatorContext } from './platform/tasks/failed-tasks';
 
 const USAGE = `Usage: npm run operator -- <command>
   failed-tasks

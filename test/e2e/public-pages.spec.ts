@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { darkColors } from '@hirebell/contracts/design-tokens';
 import { DESCRIPTION_LENGTH } from '@hirebell/contracts/jobs';
-import { resolvePackagePath } from '@hirebell/server/assets';
+import { resolvePackagePath } from '@hirebell/server/platform/assets/asset-files';
 
 import { createTestApplicant } from '../support/applicant-factories';
 import { createDocx, createPdf } from '../support/document-fixtures';

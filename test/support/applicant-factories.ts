@@ -1,5 +1,5 @@
-import { getJobRow } from '@hirebell/server/database/tenant-rows';
 import { receiveApplication } from '@hirebell/server/modules/applicants/receive-application';
+import { getJobRow } from '@hirebell/server/modules/jobs/job-rows';
 
 import { createTestEmail } from './factories';
 

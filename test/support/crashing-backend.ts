@@ -1,7 +1,7 @@
 // A backend process that sends itself SIGKILL at the step that its parent names over IPC.
 
 import { createHttpPaymentGateway } from '@hirebell/server/adapters/http-payment-gateway';
-import { createDatabase } from '@hirebell/server/database/connection';
+import { createDatabase } from '@hirebell/server/platform/database/connection';
 
 import { AdjustableClock } from '../../dev/adjustable-clock';
 import { startBackend } from '../../dev/backend';

@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { createDatabase } from '@hirebell/server/database/connection';
+import { createDatabase } from '@hirebell/server/platform/database/connection';
 import { createConnection } from 'mysql2/promise';
 
 import { ApiClient } from '../../dev/api-client';

@@ -1,6 +1,6 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
-import { batchQuery } from '@hirebell/server/database/batched-query';
+import { batchQuery } from '@hirebell/server/platform/database/batched-query';
 import { expect, test } from 'vitest';
 
 const database = {};

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@hirebell/server/database/columns';
+import { formatTimestamp } from '@hirebell/server/platform/database/columns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

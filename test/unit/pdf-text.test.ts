@@ -1,6 +1,6 @@
-import { renderPdf } from '@hirebell/server/pdf/document';
-import { drawText } from '@hirebell/server/pdf/text';
-import { splitRuns } from '@hirebell/server/pdf/text-runs';
+import { renderPdf } from '@hirebell/server/platform/pdf/document';
+import { drawText } from '@hirebell/server/platform/pdf/text';
+import { splitRuns } from '@hirebell/server/platform/pdf/text-runs';
 import { expect, test } from 'vitest';
 
 import { renderFirstPdfPage } from '../support/pdf-page';

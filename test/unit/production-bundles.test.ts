@@ -46,7 +46,7 @@ describe('the server build', () => {
 
       // esbuild starts each bundled module with a comment that holds its path.
       const modulePaths = listMatches(/^\/\/ (\S+)$/gm);
-      expect(modulePaths).toContain('src/config.ts');
+      expect(modulePaths).toContain('src/platform/startup/config.ts');
       expect(modulePaths.filter((path) => !/^(src\/|\.\.\/contracts\/src\/|package\.json$)/.test(path))).toEqual([]);
 
       const packageNames = listMatches(/^(?:import |(?:import .*|\}) from )"((?:@[^/"]+\/)?[^/"]+)/gm).filter(

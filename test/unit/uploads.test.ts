@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { createDirectoryFileStore } from '@hirebell/server/adapters/file-store';
-import { JsonBodyReader } from '@hirebell/server/uploads/json-body-reader';
-import { UploadScope } from '@hirebell/server/uploads/upload';
+import { JsonBodyReader } from '@hirebell/server/platform/uploads/json-body-reader';
+import { UploadScope } from '@hirebell/server/platform/uploads/upload';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 
 const directory = await mkdtemp(join(tmpdir(), 'hirebell-uploads-'));

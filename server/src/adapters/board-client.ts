@@ -4,7 +4,7 @@ import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text'
 import { Agent, request } from 'undici';
 import { z } from 'zod';
 
-import { getErrorMessage } from '../errors';
+import { getErrorMessage } from '../platform/errors';
 import type { ApiBoard } from './board-catalog';
 import { createSignatureHeaders } from './board-signature';
 import type { Clock } from './clock';

@@ -3,7 +3,7 @@ import { mkdir, open, readFile, rm, unlink, type FileHandle } from 'node:fs/prom
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
-import { getErrorCode } from '../errors';
+import { getErrorCode } from '../platform/errors';
 
 /** Immutable files under generated keys. A key is a relative path, and never contains a user's file name. */
 export interface FileStore {

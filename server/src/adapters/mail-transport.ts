@@ -2,7 +2,7 @@ import { createTransport, type SendMailOptions } from 'nodemailer';
 import * as quotedPrintable from 'nodemailer/lib/qp';
 import { z } from 'zod';
 
-import { QUEUE_CONCURRENCY } from '../tasks/queues';
+import { QUEUE_CONCURRENCY } from '../platform/tasks/queues';
 
 export interface MailTransport {
   /** Resolves once the SMTP server has accepted the message. */

@@ -5,9 +5,9 @@ import { truncateText } from '@hirebell/contracts/text';
 import { Agent, request } from 'undici';
 import { z } from 'zod';
 
-import { batchOperation } from '../batched-operation';
-import type { Database } from '../database/connection';
-import { clearPushToken, listPushTokens } from '../database/push-tokens';
+import { batchOperation } from '../platform/batched-operation';
+import type { Database } from '../platform/database/connection';
+import { clearPushToken, listPushTokens } from '../platform/sessions/push-tokens';
 import type { PushService } from './push-service';
 
 const RELAY_TIMEOUT_MS = 10_000;

@@ -1,4 +1,4 @@
-import type { ServerModule } from '../server-module';
+import type { ServerModule } from '../platform/server-module';
 import { accountsModule } from './accounts';
 import { applicantsModule } from './applicants';
 import { billingModule } from './billing';
@@ -6,6 +6,8 @@ import { boardsModule } from './boards';
 import { careersModule } from './careers';
 import { companiesModule } from './companies';
 import { documentsModule } from './documents';
+import { exportsModule } from './exports';
+import { jobSearchModule } from './job-search';
 import { jobsModule } from './jobs';
 import { liveWindowModule } from './live-window';
 import { messagesModule } from './messages';
@@ -19,6 +21,7 @@ export const serverModules: ServerModule[] = [
   accountsModule,
   companiesModule,
   jobsModule,
+  jobSearchModule,
   boardsModule,
   liveWindowModule,
   billingModule,
@@ -26,5 +29,6 @@ export const serverModules: ServerModule[] = [
   applicantsModule,
   careersModule,
   messagesModule,
+  exportsModule,
   supportModule,
 ];

@@ -3,8 +3,8 @@
 import { ACCOUNT_CODE_LIFETIME_MINUTES } from '@hirebell/contracts/accounts';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { Context } from '../../context';
-import { HttpError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { HttpError } from '../../platform/http/http-error';
 
 export const CODE_INSTRUCTION = `Enter this code in the app. It works once, for the next ${ACCOUNT_CODE_LIFETIME_MINUTES} minutes.`;
 

@@ -8,11 +8,12 @@ import {
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 
-import type { Context } from '../../context';
-import { getActor } from '../../http/access';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { HttpApp } from '../../server-module';
-import { signIn, signOut, signUp } from './authentication';
+import type { Context } from '../../platform/context';
+import { getActor } from '../../platform/http/access';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { HttpApp } from '../../platform/server-module';
+import { deleteSession } from '../../platform/sessions/sessions';
+import { signIn, signUp } from './authentication';
 import { confirmPasswordReset, requestPasswordReset } from './password-reset';
 
 const ADDRESS_LIMIT: RateLimit = { name: 'auth_per_address', maxCount: 300, windowMs: 15 * millisecondsInMinute };
@@ -39,7 +40,7 @@ export function registerAuthRoutes(app: HttpApp, context: Context): void {
   );
 
   app.post('/auth/logout', { config: { access: 'user' } }, async (request, reply) => {
-    await signOut(context, getActor(request));
+    await deleteSession(context, getActor(request));
     return reply.code(204).send();
   });
 

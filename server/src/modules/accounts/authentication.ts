@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { Session, SignInRequest, SignUpRequest } from '@hirebell/contracts/accounts';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { isDuplicateKeyError } from '../../errors';
-import { HttpError } from '../../http/http-error';
-import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
-import { createSession, type Actor } from '../../http/sessions';
-import { hashPassword, verifyPassword } from '../../passwords';
+import type { Context } from '../../platform/context';
+import { hashPassword, verifyPassword } from '../../platform/crypto/passwords';
+import { isDuplicateKeyError } from '../../platform/errors';
+import { HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { createSession } from '../../platform/sessions/sessions';
 import { getUser } from './user-queries';
 
 export const SIGN_IN_LIMIT: RateLimit = {
@@ -54,8 +54,4 @@ export async function signIn(context: Context, { email, password }: SignInReques
   }
   await resetRateLimit(context, SIGN_IN_LIMIT, email);
   return startSession(context, user.id);
-}
-
-export async function signOut({ database }: Context, { tokenHash }: Actor): Promise<void> {
-  await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }

@@ -2,18 +2,16 @@ import type { ChangeEmailRequest } from '@hirebell/contracts/accounts';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { lockCompanyRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { isDuplicateKeyError } from '../../errors';
-import { createValidationError, HttpError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { Actor } from '../../http/sessions';
-import { formatCode, generateCode, hashCode } from '../../secrets';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { confirmPassword } from '../companies/confirm-password';
-import { lockActorUser, updateMembershipEmail } from '../companies/memberships';
-import { enqueueNoticeMail, sendNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { runTransaction } from '../../platform/database/transaction';
+import { isDuplicateKeyError } from '../../platform/errors';
+import { createValidationError, HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { Actor } from '../../platform/sessions/sessions';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { confirmPassword, lockActorUser, lockCompanyRow, updateMembershipEmail } from '../companies';
+import { enqueueNoticeMail, sendNoticeMail } from '../notifications';
 import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAccountCodes } from './account-codes';
 import { findUserId } from './user-queries';
 

@@ -1,11 +1,17 @@
-import type { ServerModule } from '../../server-module';
+import { createExpiredRowsJob } from '../../platform/database/expired-rows';
+import type { ServerModule } from '../../platform/server-module';
 import { registerAuthRoutes } from './auth-routes';
 import { sendEmailChangeCodeTask } from './email-change';
+import { accountsMigrations } from './migrations';
 import { sendResetCodeTask } from './password-reset';
 import { registerProfileRoutes } from './profile-routes';
 
+export { recordUserTrial } from './profile';
+
 export const accountsModule: ServerModule = {
+  migrations: accountsMigrations,
   tasks: [sendResetCodeTask, sendEmailChangeCodeTask],
+  scheduledJobs: [createExpiredRowsJob('password_resets'), createExpiredRowsJob('email_changes')],
   registerRoutes(app, context) {
     registerAuthRoutes(app, context);
     registerProfileRoutes(app, context);

@@ -2,13 +2,14 @@ import type { ConfirmResetRequest, Session } from '@hirebell/contracts/accounts'
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
-import { hashPassword } from '../../passwords';
-import { formatCode, generateCode, hashCode } from '../../secrets';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { sendNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { hashPassword } from '../../platform/crypto/passwords';
+import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { runTransaction } from '../../platform/database/transaction';
+import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { deleteUserSessions } from '../../platform/sessions/sessions';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { sendNoticeMail } from '../notifications';
 import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAccountCodes } from './account-codes';
 import { SIGN_IN_LIMIT, startSession } from './authentication';
 import { findUserId } from './user-queries';
@@ -77,7 +78,7 @@ export async function confirmPasswordReset(
 
     await revokeAccountCodes(transaction, reset.userId);
     await database.updateTable('users').set({ passwordHash }).where('id', '=', reset.userId).execute();
-    await database.deleteFrom('sessions').where('userId', '=', reset.userId).execute();
+    await deleteUserSessions(transaction, reset.userId);
     await resetRateLimit(transaction, SIGN_IN_LIMIT, email);
     return startSession(transaction, reset.userId);
   });

@@ -5,10 +5,13 @@ import {
   profileChangesSchema,
   userSchema,
 } from '@hirebell/contracts/accounts';
+import { passwordConfirmationSchema } from '@hirebell/contracts/team';
 
-import type { Context } from '../../context';
-import { getActor } from '../../http/access';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getActor } from '../../platform/http/access';
+import type { HttpApp } from '../../platform/server-module';
+import { confirmPassword } from '../companies';
+import { deleteUserAccount } from './delete-account';
 import { confirmEmailChange, requestEmailChange } from './email-change';
 import { replacePassword, updateUser } from './profile';
 import { getUser } from './user-queries';
@@ -38,4 +41,15 @@ export function registerProfileRoutes(app: HttpApp, context: Context): void {
     await confirmEmailChange(context, actor, request.body.code);
     return getUser(context, actor.userId);
   });
+
+  app.delete(
+    '/me',
+    { config: { access: 'user' }, schema: { body: passwordConfirmationSchema.partial().nullish() } },
+    async (request, reply) => {
+      const { userId } = getActor(request);
+      if (request.body?.password) await confirmPassword(context, userId, request.body.password);
+      await deleteUserAccount(context, userId);
+      return reply.code(204).send();
+    },
+  );
 }

@@ -1,14 +1,14 @@
 import type { ChangePasswordRequest, ProfileChanges, User } from '@hirebell/contracts/accounts';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { Actor } from '../../http/sessions';
-import { hashPassword } from '../../passwords';
-import { getAppUrl } from '../../urls';
-import { confirmPassword } from '../companies/confirm-password';
-import { enqueueNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { hashPassword } from '../../platform/crypto/passwords';
+import { runTransaction } from '../../platform/database/transaction';
+import { getAppUrl } from '../../platform/http/app-url';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { deleteUserSessions, type Actor } from '../../platform/sessions/sessions';
+import { confirmPassword } from '../companies';
+import { enqueueNoticeMail } from '../notifications';
 import { revokeAccountCodes } from './account-codes';
 import { getUser } from './user-queries';
 
@@ -46,7 +46,7 @@ export async function replacePassword(
     const { database, settings } = transaction;
     await database.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await revokeAccountCodes(transaction, userId);
-    await database.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '!=', tokenHash).execute();
+    await deleteUserSessions(transaction, userId, tokenHash);
     await enqueueNoticeMail(transaction, {
       to: email,
       subject: 'Your Hirebell password was changed',
@@ -55,4 +55,9 @@ export async function replacePassword(
       action: { label: 'Reset password', url: getAppUrl(settings, '/reset-password') },
     });
   });
+}
+
+/** Records that the user has used their one trial. */
+export async function recordUserTrial({ database }: Context, userId: string, trialStartedAt: Date): Promise<void> {
+  await database.updateTable('users').set({ trialStartedAt }).where('id', '=', userId).execute();
 }

@@ -1,8 +1,8 @@
 import type { User } from '@hirebell/contracts/accounts';
 
-import type { Context } from '../../context';
-import { createNotFoundError } from '../../http/http-error';
-import { getCompany } from '../companies/company-queries';
+import type { Context } from '../../platform/context';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { getCompany } from '../companies';
 
 export async function findUserId({ database }: Context, email: string): Promise<string | undefined> {
   return (await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;

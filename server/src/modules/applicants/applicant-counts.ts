@@ -3,12 +3,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
-import type { Context } from '../../context';
-import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/prepared-query';
-import type { TableRow } from '../../database/schema';
-import { createNotFoundError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import type { TableRow } from '../../platform/database/schema';
+import { createNotFoundError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
 
 export type CountChange = [
   jobId: string,

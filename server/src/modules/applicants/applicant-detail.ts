@@ -1,10 +1,10 @@
 import type { Applicant, OtherApplication, Submission } from '@hirebell/contracts/applicants';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
 import { mapApplicantSummary, type ApplicantRow } from './applicant-rows';
 import { listNotes } from './notes';
 import { mapSubmission } from './submissions';

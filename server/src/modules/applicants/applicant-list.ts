@@ -2,10 +2,10 @@ import type { ApplicantListQuery, ApplicantSummary } from '@hirebell/contracts/a
 import type { Page } from '@hirebell/contracts/common';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { getJobRow } from '../../database/tenant-rows';
-import { createPage, decodeCursor } from '../../http/pagination';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { getJobRow } from '../jobs';
 import { mapApplicantSummary, type ApplicantSummaryRow } from './applicant-rows';
 import { createIndexPath, createListFilters } from './list-filters';
 import { chooseRowSources } from './row-sources';

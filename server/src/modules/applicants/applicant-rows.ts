@@ -2,10 +2,10 @@ import type { ApplicantSummary } from '@hirebell/contracts/applicants';
 import { sql } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
-import type { Context } from '../../context';
-import { formatTimestamp } from '../../database/columns';
-import type { TableRow } from '../../database/schema';
-import { createNotFoundError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { formatTimestamp } from '../../platform/database/columns';
+import type { TableRow } from '../../platform/database/schema';
+import { createNotFoundError } from '../../platform/http/http-error';
 
 export type ApplicantRow = TableRow<'applicants'>;
 

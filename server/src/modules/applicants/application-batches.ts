@@ -3,15 +3,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSourceName } from '../../adapters/board-catalog';
-import { batchOperation } from '../../batched-operation';
-import type { Context } from '../../context';
-import type { Database } from '../../database/connection';
-import type { TableRow } from '../../database/schema';
-import { runTransaction } from '../../database/transaction';
-import { isDuplicateKeyError } from '../../errors';
-import { enqueuePushes } from '../notifications/push';
-import { lockActiveMemberIds } from '../notifications/recipients';
-import { adjustFacetCounts, adjustApplicantTotals, listCountChanges } from './applicant-counts';
+import { batchOperation } from '../../platform/batched-operation';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { isDuplicateKeyError } from '../../platform/errors';
+import { enqueuePushes, lockActiveMemberIds } from '../notifications';
+import { adjustApplicantTotals, adjustFacetCounts, listCountChanges } from './applicant-counts';
 import { enqueueConfirmations, type Confirmation } from './confirmations';
 import { insertUnreadMarks } from './read-marks';
 import { createSearchText, insertSearchTerms } from './search-terms';

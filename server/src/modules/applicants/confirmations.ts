@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { consumeRateLimits } from '../../http/rate-limit';
-import { enqueueNoticeMail, type NoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { consumeRateLimits } from '../../platform/http/rate-limit';
+import { enqueueNoticeMail, type NoticeMail } from '../notifications';
 
 export const CONFIRMATION_LIMITS = {
   address: { name: 'careers.confirmations_per_address', maxCount: 150, windowMs: millisecondsInDay },

@@ -5,9 +5,9 @@ import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
-import type { Context } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import type { TableRow } from '../../database/schema';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import type { TableRow } from '../../platform/database/schema';
 import { calculateAverageRating, type ApplicantRow } from './applicant-rows';
 import { listNotes } from './notes';
 import { createKeysetCondition } from './sort-orders';

@@ -1,9 +1,8 @@
-import type { Context } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import type { StoredDocument } from '../../database/stored-document';
-import { runTransaction } from '../../database/transaction';
-import { createNotFoundError } from '../../http/http-error';
-import { enqueueDocumentDeletions } from '../documents/document-files';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { enqueueDocumentDeletions, type StoredDocument } from '../documents';
 import { adjustApplicantTotals, adjustFacetCounts, listCountChanges } from './applicant-counts';
 import { getApplicantJobId, HAS_CONVERSATION, type ApplicantRow } from './applicant-rows';
 import { deleteUnreadMark } from './read-marks';

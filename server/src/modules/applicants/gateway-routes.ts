@@ -4,11 +4,11 @@ import type { FastifyRequest } from 'fastify';
 
 import type { CatalogBoard } from '../../adapters/board-catalog';
 import { BOARD_ID_HEADER, createBoardHmac, SIGNATURE_HEADER, TIMESTAMP_HEADER } from '../../adapters/board-signature';
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import { isEqualSecret } from '../../secrets';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { isEqualSecret } from '../../platform/crypto/secrets';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import type { HttpApp } from '../../platform/server-module';
 import { receiveApplication, type ReceivingJob } from './receive-application';
 import { registerResumeParser } from './resume-upload';
 

@@ -8,11 +8,12 @@ import {
 import { idParamsSchema } from '@hirebell/contracts/common';
 import { getApplicantExportFileName } from '@hirebell/contracts/file-names';
 
-import type { Context } from '../../context';
-import { getCompanyRow, getJobRow } from '../../database/tenant-rows';
-import { getMember } from '../../http/access';
-import { sendDownload } from '../../http/download';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getMember } from '../../platform/http/access';
+import { sendDownload } from '../../platform/http/download';
+import type { HttpApp } from '../../platform/server-module';
+import { getCompanyRow } from '../companies';
+import { getJobRow } from '../jobs';
 import { getApplicantCounts } from './applicant-counts';
 import { listApplicants } from './applicant-list';
 import { createApplicantCsvStream } from './csv-export';

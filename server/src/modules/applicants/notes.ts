@@ -1,10 +1,10 @@
 import { FORMER_MEMBER_NAME, type CreateNoteRequest, type Note } from '@hirebell/contracts/applicants';
 import { sql, type SqlBool } from 'kysely';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
 import { getApplicantJobId } from './applicant-rows';
 
 // The author's columns are null unless the author is still an active member of the company.

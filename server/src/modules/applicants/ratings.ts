@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import type { MemberActor } from '../../platform/sessions/sessions';
 import { getApplicantJobId } from './applicant-rows';
 
 /** Sets the member's rating, or removes it when `stars` is null. */

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import type { Database } from '../../database/connection';
-import type { TableRow } from '../../database/schema';
-import { lockJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { lockJobRow } from '../jobs';
 import { getApplicantJobId } from './applicant-rows';
 
 /** Marks applicants that were just inserted as unread for each of `userIds`. */

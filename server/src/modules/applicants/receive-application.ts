@@ -1,12 +1,11 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { normalizePhone } from '@hirebell/contracts/phone';
 
-import type { Context } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import type { TableRow } from '../../database/schema';
-import { HttpError } from '../../http/http-error';
-import { deleteDocument } from '../documents/document-files';
-import { storeDocument, type NamedFile } from '../documents/documents';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import type { TableRow } from '../../platform/database/schema';
+import { HttpError } from '../../platform/http/http-error';
+import { deleteDocument, storeDocument, type NamedFile } from '../documents';
 import { commitApplication, type Application } from './application-batches';
 import type { SubmissionRecord } from './submissions';
 

@@ -4,12 +4,12 @@ import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import type { ResumeUpload } from '@hirebell/contracts/applications';
 import type { FastifyRequest } from 'fastify';
 
-import type { Context } from '../../context';
-import { createValidationError } from '../../http/http-error';
-import type { HttpApp } from '../../server-module';
-import { JsonBodyReader } from '../../uploads/json-body-reader';
-import { readBodyChunks, registerUploadScopes } from '../../uploads/request-uploads';
-import type { NamedFile } from '../documents/documents';
+import type { Context } from '../../platform/context';
+import { createValidationError } from '../../platform/http/http-error';
+import type { HttpApp } from '../../platform/server-module';
+import { JsonBodyReader } from '../../platform/uploads/json-body-reader';
+import { readBodyChunks, registerUploadScopes } from '../../platform/uploads/request-uploads';
+import type { NamedFile } from '../documents';
 
 type BodyVerifier = (request: FastifyRequest, chunks: AsyncIterable<Buffer>) => AsyncIterable<Buffer>;
 

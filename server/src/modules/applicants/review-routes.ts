@@ -7,9 +7,9 @@ import {
 } from '@hirebell/contracts/applicants';
 import { idParamsSchema, idSchema } from '@hirebell/contracts/common';
 
-import type { Context } from '../../context';
-import { getMember } from '../../http/access';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getMember } from '../../platform/http/access';
+import type { HttpApp } from '../../platform/server-module';
 import { getApplicant } from './applicant-detail';
 import { getApplicantJobId } from './applicant-rows';
 import { deleteApplicant } from './delete-applicant';

@@ -1,8 +1,8 @@
 import type { ApplicantListQuery } from '@hirebell/contracts/applicants';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { createNotFoundError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { createNotFoundError } from '../../platform/http/http-error';
 import { createIndexPath, type AccessPath, type ListFilter, type RowSource } from './list-filters';
 import { SORT_ORDERS } from './sort-orders';
 import { findTermSources } from './term-sources';

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@hirebell/contracts/text';
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection';
+import type { Database } from '../../platform/database/connection';
 
 // Chinese, Japanese and Korean names have no spaces, so each of their characters is a word.
 const UNSPACED_CHARACTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;

@@ -1,9 +1,9 @@
 import type { BulkChangeStageRequest } from '@hirebell/contracts/applicants';
 
-import type { Context } from '../../context';
-import { lockJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { createNotFoundError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { lockJobRow } from '../jobs';
 import { adjustFacetCounts, type CountChange } from './applicant-counts';
 import { HAS_CONVERSATION } from './applicant-rows';
 

@@ -3,13 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Submission } from '@hirebell/contracts/applicants';
 import type { Selectable } from 'kysely';
 
-import type { Context } from '../../context';
-import { parseJsonColumn, serializeJsonColumn } from '../../database/columns';
-import type { SubmissionColumns } from '../../database/tables/applicants';
-import type { StoredDocument } from '../../database/stored-document';
-import { updateSearchCopies } from '../../search/conversation-copies';
-import { describeDocument, hashDocument } from '../documents/documents';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
+import { describeDocument, hashDocument, type StoredDocument } from '../documents';
+import { updateSearchCopies } from '../job-search';
 import { createSearchText, deleteSearchTerms, insertSearchTerms } from './search-terms';
+import type { SubmissionColumns } from './tables';
 
 /** The fields of an applicant that a repeated application can replace. */
 export interface SubmissionRecord extends Omit<Submission, 'resume' | 'submittedAt'> {

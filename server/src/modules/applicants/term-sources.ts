@@ -2,7 +2,7 @@
 
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection';
+import type { Database } from '../../platform/database/connection';
 import { createIdListSource, type RowSource } from './list-filters';
 
 const ENTRIES_PER_PROBE = 50;

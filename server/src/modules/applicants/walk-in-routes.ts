@@ -3,11 +3,11 @@ import { applicationReceiptSchema, RESUME_TOO_LARGE_MESSAGE, walkInSchema } from
 import { idParamsSchema, MAX_JSON_BYTES } from '@hirebell/contracts/common';
 import type { BuiltInSourceId } from '@hirebell/contracts/sources';
 
-import type { Context } from '../../context';
-import { getJobRow } from '../../database/tenant-rows';
-import { getMember } from '../../http/access';
-import { createValidationError, HttpError } from '../../http/http-error';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getMember } from '../../platform/http/access';
+import { createValidationError, HttpError } from '../../platform/http/http-error';
+import type { HttpApp } from '../../platform/server-module';
+import { getJobRow } from '../jobs';
 import { receiveApplication } from './receive-application';
 import { registerResumeParser } from './resume-upload';
 

@@ -2,15 +2,14 @@ import type { CheckoutRequest, Posting, Quote } from '@hirebell/contracts/billin
 import { publishableJobSchema } from '@hirebell/contracts/jobs';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import type { TableRow } from '../../database/schema';
-import { lockJobRow, lockOwnedCompany } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { HttpError, parseInput } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { MemberActor } from '../../http/sessions';
-import { refreshJobCounts } from '../jobs/job-counts';
-import { parseJobFields, type JobRow } from '../jobs/job-rows';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { HttpError, parseInput } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { lockOwnedCompany } from '../companies';
+import { lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
 import { createDeclineError } from './billing-errors';
 import { findPaymentMethod } from './payment-methods';
 import { findPostingRow, getPostingRow, mapPosting, type PostingRow } from './posting-rows';
@@ -100,8 +99,7 @@ async function beginCheckout(
     await settlePosting(transaction, posting, { status: 'succeeded', paymentRef: null });
     return { posting, shouldCharge: false };
   }
-  await transaction.database.updateTable('jobs').set({ status: 'pending_payment' }).where('id', '=', jobId).execute();
-  await refreshJobCounts(transaction, companyId);
+  await markJobPendingPayment(transaction, job);
   await enqueueReconciliation(transaction, postingId);
   return { posting, shouldCharge: true };
 }

@@ -9,10 +9,11 @@ import { cardDetailsSchema } from '@hirebell/contracts/cards';
 import { idParamsSchema, pageQuerySchema } from '@hirebell/contracts/common';
 import { getReceiptFileName, receiptPageSchema, receiptSchema } from '@hirebell/contracts/receipts';
 
-import { getMember } from '../../http/access';
-import { sendDownload } from '../../http/download';
-import type { ServerModule } from '../../server-module';
+import { getMember } from '../../platform/http/access';
+import { sendDownload } from '../../platform/http/download';
+import type { ServerModule } from '../../platform/server-module';
 import { confirmCheckout } from './checkout';
+import { billingMigrations } from './migrations';
 import { savePaymentMethod } from './payment-methods';
 import { getBillingSummary, getCheckoutQuote, getPricing } from './quotes';
 import { sendReceiptMailTask } from './receipt-mail';
@@ -21,7 +22,17 @@ import { getReceipt, listReceipts } from './receipt-queries';
 import { reconcilePostingTask } from './reconciliation';
 import { auditPremiumBoardsTask, refundPostingTask } from './refunds';
 
+export { markPostingNotCharged } from './posting-rows';
+export { renderReceiptPdf } from './receipt-pdf';
+export { listReceipts } from './receipt-queries';
+
 export const billingModule: ServerModule = {
+  migrations: billingMigrations,
+  eventHandlers: {
+    async ownershipTransferred({ database }, { companyId }) {
+      await database.deleteFrom('payment_methods').where('companyId', '=', companyId).execute();
+    },
+  },
   tasks: [reconcilePostingTask, auditPremiumBoardsTask, refundPostingTask, sendReceiptMailTask],
   registerRoutes(app, context) {
     const memberConfig = { access: 'member' } as const;

@@ -1,14 +1,14 @@
 import { getCardExpiryError, getCardExpiryStatus, type CardDetails, type SavedCard } from '@hirebell/contracts/cards';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import type { TableRow } from '../../database/schema';
-import { lockOwnedCompany } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { createValidationError, HttpError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { createValidationError, HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { lockOwnedCompany } from '../companies';
 import { createDeclineError } from './billing-errors';
 
 // Both limits keep the route from being used to test stolen card numbers; one client can create many companies.

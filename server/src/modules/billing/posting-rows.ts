@@ -1,8 +1,8 @@
 import type { Posting } from '@hirebell/contracts/billing';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import type { TableRow } from '../../database/schema';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import type { TableRow } from '../../platform/database/schema';
 
 export type PostingRow = TableRow<'postings'>;
 export type PostingLineRow = TableRow<'posting_lines'>;

@@ -7,12 +7,12 @@ import {
 } from '@hirebell/contracts/billing';
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 
-import type { Context } from '../../context';
-import { formatTimestamp, parseJsonColumn } from '../../database/columns';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
-import type { JobRow } from '../jobs/job-rows';
+import type { Context } from '../../platform/context';
+import { formatTimestamp, parseJsonColumn } from '../../platform/database/columns';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import type { JobRow } from '../jobs';
 import { findPaymentMethod, mapSavedCard } from './payment-methods';
 
 export function calculatePricing({ settings, clock }: Context, trialEndsAt: Date | null): Pricing {

@@ -10,11 +10,10 @@ import {
 } from '@hirebell/contracts/receipts';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { getAppUrl } from '../../urls';
-import { MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from '../notifications/mail';
-import { findOwner } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { getAppUrl } from '../../platform/http/app-url';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { findOwner, MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from '../notifications';
 import type { PostingRow } from './posting-rows';
 import { renderReceiptPdf } from './receipt-pdf';
 import { getReceipt } from './receipt-queries';

@@ -8,9 +8,9 @@ import {
   type ReceiptRow,
 } from '@hirebell/contracts/receipts';
 
-import type { Context } from '../../context';
-import { drawBrandMark, renderPdf, type PdfDocument } from '../../pdf/document';
-import { drawText, measureText, type PdfTextOptions } from '../../pdf/text';
+import type { Context } from '../../platform/context';
+import { drawBrandMark, renderPdf, type PdfDocument } from '../../platform/pdf/document';
+import { drawText, measureText, type PdfTextOptions } from '../../platform/pdf/text';
 
 const PAGE_MARGIN = 56;
 const FOOTER_HEIGHT = 24;

@@ -3,12 +3,12 @@ import type { Page, PageQuery } from '@hirebell/contracts/common';
 import type { Receipt } from '@hirebell/contracts/receipts';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { formatTimestamp } from '../../database/columns';
-import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
-import { createPage, decodeCursor } from '../../http/pagination';
+import type { Context } from '../../platform/context';
+import { formatTimestamp } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connection';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
 import { listPostingLines, type PostingLineRow } from './posting-rows';
 
 const sortKeySchema = z.tuple([z.int()]);

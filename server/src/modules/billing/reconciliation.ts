@@ -1,12 +1,12 @@
 import { FAILURE_REASON_TEXTS } from '@hirebell/contracts/billing';
 import { formatMoney } from '@hirebell/contracts/money';
 
-import type { Context } from '../../context';
-import { getJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { getAppUrl } from '../../urls';
-import { notifyOwner } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { getAppUrl } from '../../platform/http/app-url';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { getJobRow } from '../jobs';
+import { notifyOwner } from '../notifications';
 import { getPostingRow, type PostingRow } from './posting-rows';
 import { chargePosting, settlePosting, type PostingOutcome } from './settlement';
 import {

@@ -2,12 +2,12 @@ import { PREMIUM_DEADLINE_HOURS, sumAmounts } from '@hirebell/contracts/billing'
 import { formatMoney } from '@hirebell/contracts/money';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { withdrawDistribution } from '../boards/distributions';
-import { recordJobEvent } from '../jobs/job-events';
-import { notifyOwner } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { withdrawDistribution } from '../boards';
+import { recordJobEvent } from '../jobs';
+import { notifyOwner } from '../notifications';
 import { getPostingRow, listPostingLines, type PostingLineRow, type PostingRow } from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
 import {

@@ -1,23 +1,17 @@
 import type { FailureReason } from '@hirebell/contracts/billing';
 import { formatCompanyLocation } from '@hirebell/contracts/companies';
-import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 import { formatMoney } from '@hirebell/contracts/money';
 
 import type { ChargeResult } from '../../adapters/payment-gateway';
-import type { Context } from '../../context';
-import { serializeJsonColumn } from '../../database/columns';
-import type { TableRow } from '../../database/schema';
-import { lockCompanyRow, lockJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { indexJob } from '../../search/job-index';
-import { createDistributions } from '../boards/distributions';
-import { refreshJobCounts } from '../jobs/job-counts';
-import { recordJobEvent } from '../jobs/job-events';
-import type { JobRow } from '../jobs/job-rows';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { recordUserTrial } from '../accounts';
+import { lockCompanyRow, startCompanyTrial } from '../companies';
+import { lockJobRow, publishJob, recordJobEvent, revertJobToDraft, type JobRow } from '../jobs';
 import { listPostingLines, type PostingRow } from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
 import { enqueuePremiumBoardAudit } from './refunds';
-import { startTrial } from './trials';
 
 export type PostingOutcome =
   { status: 'succeeded'; paymentRef: string | null } | { status: 'declined'; reason: FailureReason };
@@ -31,7 +25,7 @@ export function chargePosting({ paymentGateway }: Context, posting: PostingRow):
   });
 }
 
-async function publishJob(
+async function fulfillPosting(
   transaction: Context,
   company: TableRow<'companies'>,
   job: JobRow,
@@ -39,22 +33,13 @@ async function publishJob(
 ): Promise<void> {
   const { database, clock } = transaction;
   const now = clock.now();
-  if (!company.trialStartedAt) await startTrial(transaction, company, now);
+  if (!company.trialStartedAt) {
+    await startCompanyTrial(transaction, company.id, now);
+    await recordUserTrial(transaction, company.ownerId, now);
+  }
 
   const paidBoardIds = (await listPostingLines(transaction, [posting.id])).map((line) => line.boardId);
-  await database
-    .updateTable('jobs')
-    .set({
-      status: 'live',
-      postedAt: now,
-      expiresAt: calculateExpiresAt(now),
-      updatedAt: now,
-      premiumBoardIds: serializeJsonColumn(paidBoardIds),
-    })
-    .where('id', '=', job.id)
-    .execute();
-  await indexJob(transaction, job.id);
-  await createDistributions(transaction, job.id, paidBoardIds);
+  await publishJob(transaction, job, paidBoardIds, now);
   if (paidBoardIds.length > 0) await enqueuePremiumBoardAudit(transaction, posting.id);
   const detail = posting.total > 0 ? `Paid ${formatMoney(posting.total, posting.currency)}` : 'No charge';
   await recordJobEvent(transaction, job.id, 'posted', detail);
@@ -95,9 +80,8 @@ export function settlePosting(context: Context, posting: PostingRow, outcome: Po
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) return false;
 
-    if (outcome.status === 'succeeded') await publishJob(transaction, company, job, posting);
-    else await database.updateTable('jobs').set({ status: 'draft' }).where('id', '=', job.id).execute();
-    await refreshJobCounts(transaction, company.id);
+    if (outcome.status === 'succeeded') await fulfillPosting(transaction, company, job, posting);
+    else await revertJobToDraft(transaction, job);
     return true;
   });
 }

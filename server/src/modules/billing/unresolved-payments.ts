@@ -5,9 +5,9 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { ProcessorReceipt } from '../../adapters/payment-gateway';
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { enqueueNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { enqueueNoticeMail } from '../notifications';
 import type { PostingRow } from './posting-rows';
 
 /** Processors may forget an idempotency key after 24 hours. The margin covers clock skew and a delayed request. */

@@ -1,10 +1,15 @@
 import type { BoardAd } from '../../adapters/board-client';
-import type { ServerSettings } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import type { Database } from '../../database/connection';
-import { renderDescriptionHtml } from '../../description-html';
-import { COMPANY_ADDRESS_COLUMNS, getJobPostcode } from '../../job-postcode';
-import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
+import type { ServerSettings } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connection';
+import {
+  COMPANY_ADDRESS_COLUMNS,
+  getCompanyPageUrl,
+  getJobPageUrl,
+  getJobPostcode,
+  getLogoUrl,
+  renderDescriptionHtml,
+} from '../ads';
 
 /** Selects the ads that a board should show at `now`. One statement reads each text together with its revision. */
 export function selectBoardAds(database: Database, boardId: string, now: Date) {

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { BoardMessage, BoardResult } from '../../adapters/board-client';
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { defineTask } from '../../tasks/task';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { defineTask } from '../../platform/tasks/task';
 import { mapBoardAd, selectBoardAds } from './board-ads';
 
 /** About a day. During a rolling deployment, another instance may have a board that this catalog lacks. */

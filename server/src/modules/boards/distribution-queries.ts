@@ -1,8 +1,8 @@
 import type { BoardDistribution } from '@hirebell/contracts/boards';
 import { REMOVED_DISTRIBUTION_STATE } from '@hirebell/contracts/live-window';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
 
 const selectDistributions = prepareQuery((database, { jobId }: { jobId: string }) =>
   database

@@ -7,10 +7,10 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import { z } from 'zod';
 
 import type { CatalogBoard } from '../../adapters/board-catalog';
-import type { Context } from '../../context';
-import { parseJsonColumn, type JsonText } from '../../database/columns';
-import type { DatabaseSchema, TableRow } from '../../database/schema';
-import { defineTask, enqueueTasks } from '../../tasks/task';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn, type JsonText } from '../../platform/database/columns';
+import type { DatabaseSchema, TableRow } from '../../platform/database/schema';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { deliverDistributionTask } from './delivery-task';
 
 /** Tasks are claimed in `runAt` order, so backdating puts a new ad ahead of a backlog of removals. */

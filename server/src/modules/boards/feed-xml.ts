@@ -2,7 +2,7 @@ import type { EmploymentType } from '@hirebell/contracts/jobs';
 import { formatPayRange } from '@hirebell/contracts/money';
 import { normalizeMultilineText } from '@hirebell/contracts/text';
 
-import type { ServerSettings } from '../../context';
+import type { ServerSettings } from '../../platform/context';
 import { mapBoardAd, type BoardAdRow } from './board-ads';
 
 const FEED_JOB_TYPES: Record<EmploymentType, string> = {

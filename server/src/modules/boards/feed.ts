@@ -8,8 +8,8 @@ import { finished } from 'node:stream/promises';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
 import { selectBoardAds } from './board-ads';
 import { FEED_FOOTER, renderFeedHeader, renderFeedJob } from './feed-xml';
 

@@ -1,35 +1,26 @@
-import {
-  boardIdSchema,
-  boardPageSchema,
-  distributeRequestSchema,
-  distributionPageSchema,
-} from '@hirebell/contracts/boards';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { boardIdSchema, boardPageSchema } from '@hirebell/contracts/boards';
 import { z } from 'zod';
 
-import { getMember } from '../../http/access';
-import { createNotFoundError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import { isEqualSecret } from '../../secrets';
-import type { ServerModule } from '../../server-module';
+import { isEqualSecret } from '../../platform/crypto/secrets';
+import { createNotFoundError } from '../../platform/http/http-error';
+import type { ServerModule } from '../../platform/server-module';
 import { deliverDistributionTask } from './delivery-task';
-import { listDistributions } from './distribution-queries';
 import { removeDeletedJobTask } from './distributions';
 import { sendFeed } from './feed';
-import { distributeCurrentText, distributeToMissingBoards } from './redistribution';
+import { boardsMigrations } from './migrations';
 
-const DISTRIBUTE_RATE_LIMIT: RateLimit = {
-  name: 'redistributions_per_company',
-  maxCount: 300,
-  windowMs: 10 * millisecondsInMinute,
-};
-
-const DISTRIBUTE_OPERATIONS = [
-  ['POST', distributeToMissingBoards],
-  ['PATCH', distributeCurrentText],
-] as const;
+export { listDistributions } from './distribution-queries';
+export {
+  createDistributions,
+  enqueueDeletedJobRemovals,
+  insertDistributions,
+  removeDistributions,
+  reviseDistributions,
+  withdrawDistribution,
+} from './distributions';
 
 export const boardsModule: ServerModule = {
+  migrations: boardsMigrations,
   tasks: [deliverDistributionTask, removeDeletedJobTask],
 
   registerRoutes(app, context) {
@@ -48,21 +39,6 @@ export const boardsModule: ServerModule = {
       }));
       return { items, nextCursor: null };
     });
-
-    for (const [method, distributeJob] of DISTRIBUTE_OPERATIONS) {
-      app.route({
-        method,
-        url: '/boards/distribute',
-        config,
-        schema: { body: distributeRequestSchema, response: { 200: distributionPageSchema } },
-        async handler(request) {
-          const { companyId } = getMember(request);
-          await enforceRateLimit(context, DISTRIBUTE_RATE_LIMIT, companyId);
-          await distributeJob(context, companyId, request.body);
-          return { items: await listDistributions(context, request.body.jobId, false), nextCursor: null };
-        },
-      });
-    }
 
     app.get(
       '/feeds/:boardId.xml',

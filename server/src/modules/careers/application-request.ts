@@ -1,9 +1,9 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import type { FastifyRequest } from 'fastify';
 
-import { getErrorMessage } from '../../errors';
-import { HttpError } from '../../http/http-error';
-import type { Upload, UploadScope } from '../../uploads/upload';
+import { getErrorMessage } from '../../platform/errors';
+import { HttpError } from '../../platform/http/http-error';
+import { Upload, UploadScope } from '../../platform/uploads/upload';
 
 /** Up to this size, the excess of a file is read and discarded, so that the rest of the form can be kept. */
 const MAX_REQUEST_BYTES = 100 * 1024 * 1024;

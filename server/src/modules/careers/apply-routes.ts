@@ -1,11 +1,11 @@
 import multipart from '@fastify/multipart';
 import type { FastifyError } from 'fastify';
 
-import type { Context } from '../../context';
-import { convertToHttpError } from '../../http/error-handler';
-import type { HttpError } from '../../http/http-error';
-import type { HttpApp } from '../../server-module';
-import { registerUploadScopes } from '../../uploads/request-uploads';
+import type { Context } from '../../platform/context';
+import { convertToHttpError } from '../../platform/http/error-handler';
+import { HttpError } from '../../platform/http/http-error';
+import type { HttpApp } from '../../platform/server-module';
+import { registerUploadScopes } from '../../platform/uploads/request-uploads';
 import { readApplicationRequest, type ApplicationRequest } from './application-request';
 import { getJobPagePath } from './job-cards';
 import { renderAppliedPage, renderEndedPage, renderRejectedFormPage, type FormRejection } from './job-pages';

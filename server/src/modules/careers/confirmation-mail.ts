@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
-import { getJobPageUrl } from '../../urls';
-import type { NoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { getJobPageUrl } from '../ads';
+import type { NoticeMail } from '../notifications';
 import type { PublicJob } from './public-jobs';
 
 /** Anyone can type any address into the form, so the mail repeats none of the typed text. */

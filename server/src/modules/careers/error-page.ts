@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 
-import type { ServerSettings } from '../../context';
+import type { ServerSettings } from '../../platform/context';
 import { renderPage, sendPage } from './page-response';
 
 const NOT_FOUND_TEXT = {

@@ -1,11 +1,11 @@
 import { lightColors } from '@hirebell/contracts/design-tokens';
 import { encode } from 'uqr';
 
-import { getLogoKey } from '../../company-files';
-import type { Context } from '../../context';
-import { drawBrandMark, renderPdf, type PdfDocument } from '../../pdf/document';
-import { drawText, measureText, type PdfTextStyle } from '../../pdf/text';
-import { getShortUrl } from '../../urls';
+import type { Context } from '../../platform/context';
+import { drawBrandMark, renderPdf, type PdfDocument } from '../../platform/pdf/document';
+import { drawText, measureText, type PdfTextStyle } from '../../platform/pdf/text';
+import { getShortUrl } from '../ads';
+import { getLogoKey } from '../companies';
 import { createJobCard, formatJobFacts, type JobCard } from './job-cards';
 import type { PublicJob } from './public-jobs';
 

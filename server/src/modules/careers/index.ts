@@ -2,17 +2,17 @@ import { idParamsSchema } from '@hirebell/contracts/common';
 import { getFlyerFileName } from '@hirebell/contracts/file-names';
 import type { FastifyError } from 'fastify';
 
-import type { Context } from '../../context';
-import { assertJobLive, getJobRow } from '../../database/tenant-rows';
-import { getMember } from '../../http/access';
-import { sendDownload } from '../../http/download';
-import { convertToHttpError } from '../../http/error-handler';
-import type { HttpError } from '../../http/http-error';
-import { reconcileJobIndex } from '../../search/job-index';
-import type { HttpApp, ServerModule } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getMember } from '../../platform/http/access';
+import { sendDownload } from '../../platform/http/download';
+import { convertToHttpError } from '../../platform/http/error-handler';
+import { HttpError } from '../../platform/http/http-error';
+import type { HttpApp, ServerModule } from '../../platform/server-module';
+import { assertJobLive, getJobRow } from '../jobs';
 import { registerApplyRoutes } from './apply-routes';
 import { sendErrorPage } from './error-page';
 import { renderFlyer } from './flyer';
+import { careersMigrations } from './migrations';
 import { registerAssetRoutes } from './page-assets';
 import { registerPageRoutes } from './page-routes';
 import { getPublicJob } from './public-jobs';
@@ -42,7 +42,7 @@ async function registerHtmlRoutes(app: HttpApp, context: Context): Promise<void>
 }
 
 export const careersModule: ServerModule = {
-  scheduledJobs: [{ name: 'careers.reconcile_job_index', cronPattern: '20 * * * *', run: reconcileJobIndex }],
+  migrations: careersMigrations,
   async registerRoutes(app, context) {
     registerFlyerRoute(app, context);
     registerAssetRoutes(app);

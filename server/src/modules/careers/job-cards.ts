@@ -3,8 +3,8 @@ import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 import { formatPayRange, type PayRange } from '@hirebell/contracts/money';
 import { getInitials } from '@hirebell/contracts/text';
 
-import type { ServerSettings } from '../../context';
-import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
+import type { ServerSettings } from '../../platform/context';
+import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../ads';
 import type { PublicJob } from './public-jobs';
 
 type CompanyCardRow = Pick<PublicJob, 'companyId' | 'companyName' | 'companySlug' | 'logoId'>;

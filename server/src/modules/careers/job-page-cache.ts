@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import type { Context } from '../../context';
-import type { CompressibleBody } from './compressible-body';
+import type { Context } from '../../platform/context';
+import { CompressibleBody } from './compressible-body';
 import { renderJobPage } from './job-pages';
 import { findLivePageRevision, type PublicJob } from './public-jobs';
 

@@ -3,11 +3,11 @@ import { getAnswerOptions, RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/
 import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
-import type { Context, ServerSettings } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import { renderDescriptionHtml } from '../../description-html';
+import type { Context, ServerSettings } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import { renderDescriptionHtml } from '../ads';
 import type { FormValues } from './application-request';
-import type { CompressibleBody } from './compressible-body';
+import { CompressibleBody } from './compressible-body';
 import { createJobCard, formatJobFacts } from './job-cards';
 import { serializeJobPosting } from './job-posting';
 import { listCompanyJobs } from './job-search';

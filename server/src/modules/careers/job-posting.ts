@@ -1,9 +1,8 @@
 import type { EmploymentType } from '@hirebell/contracts/jobs';
 import { convertToMajorUnits, type PayRange } from '@hirebell/contracts/money';
 
-import type { ServerSettings } from '../../context';
-import { getJobPostcode } from '../../job-postcode';
-import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../../urls';
+import type { ServerSettings } from '../../platform/context';
+import { getCompanyPageUrl, getJobPageUrl, getJobPostcode, getLogoUrl } from '../ads';
 import type { PublicJob } from './public-jobs';
 
 const SCHEMA_EMPLOYMENT_TYPES: Record<EmploymentType, string> = {

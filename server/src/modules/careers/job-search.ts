@@ -7,9 +7,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { createPage, decodeCursor } from '../../http/pagination';
-import { extractTerms } from '../../search/terms';
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import { extractTerms } from '../job-search';
 import { createJobCard, type JobCard, type JobCardRow } from './job-cards';
 
 const PAGE_SIZE = 20;

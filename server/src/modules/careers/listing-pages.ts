@@ -1,10 +1,10 @@
 import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
-import type { CompressibleBody } from './compressible-body';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { CompressibleBody } from './compressible-body';
 import { createCompanyCard } from './job-cards';
 import { listCompanyJobs, searchJobs, type JobSearch } from './job-search';
 import { renderPage } from './page-response';

@@ -2,8 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { darkColors, lightColors, type ColorTokens } from '@hirebell/contracts/design-tokens';
 
-import { resolveAssetPath } from '../../assets';
-import type { HttpApp } from '../../server-module';
+import { resolveAssetPath } from '../../platform/assets/asset-files';
 import {
   brandMarkSvg,
   defineWebAsset,
@@ -14,7 +13,8 @@ import {
   markImage,
   previewImage,
   WEB_ASSET_PATH,
-} from '../../web-assets';
+} from '../../platform/assets/web-assets';
+import type { HttpApp } from '../../platform/server-module';
 import { CompressibleBody } from './compressible-body';
 
 const styleRules = readFileSync(resolveAssetPath('careers/pages.css'), 'utf8').replace(/ ?([{}:;,])\s+/g, '$1');

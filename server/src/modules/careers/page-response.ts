@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 
 import type { FastifyReply } from 'fastify';
 
-import { renderTemplate } from '../../assets';
-import type { ServerSettings } from '../../context';
+import { renderTemplate } from '../../platform/assets/asset-files';
+import type { ServerSettings } from '../../platform/context';
 import { CompressibleBody } from './compressible-body';
 import { pageAssets } from './page-assets';
 

@@ -1,9 +1,9 @@
 import { oneTimeCodeSchema } from '@hirebell/contracts/accounts';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import type { HttpApp } from '../../server-module';
-import { getJobPageUrl } from '../../urls';
+import type { Context } from '../../platform/context';
+import type { HttpApp } from '../../platform/server-module';
+import { getJobPageUrl } from '../ads';
 import { sendErrorPage } from './error-page';
 import { JobPageCache } from './job-page-cache';
 import { renderEndedPage } from './job-pages';

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { isbot } from 'isbot';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import type { Context } from '../../platform/context';
 
 const FLUSH_DELAY_MS = 100;
 

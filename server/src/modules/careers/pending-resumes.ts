@@ -6,10 +6,10 @@ import { idSchema } from '@hirebell/contracts/common';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
-import { enqueueFileDeletions } from '../../company-files';
-import type { Context } from '../../context';
-import { getErrorCode } from '../../errors';
-import type { UploadScope } from '../../uploads/upload';
+import type { Context } from '../../platform/context';
+import { getErrorCode } from '../../platform/errors';
+import { enqueueFileDeletions } from '../../platform/files/file-deletion';
+import { UploadScope } from '../../platform/uploads/upload';
 import type { FormValues, ResumeFile } from './application-request';
 
 const RETENTION_MS = millisecondsInDay;

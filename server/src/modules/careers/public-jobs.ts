@@ -1,12 +1,12 @@
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { sql, type NotNull } from 'kysely';
 
-import type { Context } from '../../context';
-import { batchQuery } from '../../database/batched-query';
-import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
-import { COMPANY_ADDRESS_COLUMNS } from '../../job-postcode';
+import type { Context } from '../../platform/context';
+import { batchQuery } from '../../platform/database/batched-query';
+import type { Database } from '../../platform/database/connection';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { COMPANY_ADDRESS_COLUMNS } from '../ads';
 
 /** Covers every value on a live job's page that can change, so equal revisions mean equal pages. */
 const pageRevision = sql<string>`CONCAT_WS('\\n', jobs.version, name, slug, logoId, timeZone,

@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
-import { renderTemplate } from '../../assets';
-import type { Context } from '../../context';
-import type { HttpApp } from '../../server-module';
-import { getCompanyPageUrl, getJobPageUrl } from '../../urls';
+import { renderTemplate } from '../../platform/assets/asset-files';
+import type { Context } from '../../platform/context';
+import type { HttpApp } from '../../platform/server-module';
+import { getCompanyPageUrl, getJobPageUrl } from '../ads';
 import { CompressibleBody } from './compressible-body';
 
 /** Bounds the cost of one request. An index may list 50,000 sitemaps, so the limit is five million live jobs. */

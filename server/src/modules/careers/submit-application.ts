@@ -3,11 +3,11 @@ import { getFieldErrors } from '@hirebell/contracts/common';
 import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 
-import type { Context } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import { createBatchedRateLimiter } from '../../http/rate-limit';
-import type { UploadScope } from '../../uploads/upload';
-import { receiveApplication } from '../applicants/receive-application';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import { createBatchedRateLimiter } from '../../platform/http/rate-limit';
+import { UploadScope } from '../../platform/uploads/upload';
+import { receiveApplication } from '../applicants';
 import type { ApplicationRequest, ResumeFile } from './application-request';
 import { createConfirmationMail } from './confirmation-mail';
 import type { FormRejection } from './job-pages';

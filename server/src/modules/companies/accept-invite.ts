@@ -2,14 +2,14 @@ import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import type { AcceptInviteRequest, InvitePreview } from '@hirebell/contracts/team';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { lockCompanyRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { getUserContact } from '../../database/user-rows';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import { hashCode } from '../../secrets';
+import type { Context } from '../../platform/context';
+import { hashCode } from '../../platform/crypto/secrets';
+import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { getUserContact } from '../../platform/sessions/user-rows';
 import { getCompany } from './company-queries';
+import { lockCompanyRow } from './company-rows';
 import { createMembershipConflictError, createOwnerConflictError, endMembership, lockActorUser } from './memberships';
 
 // Keyed by email and not by user, so that deleting and recreating the account does not reset the count.

@@ -1,15 +1,15 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
-import { enqueueFileDeletions } from '../../company-files';
-import type { Context } from '../../context';
-import type { TableRow } from '../../database/schema';
-import { lockOwnedCompany } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { HttpError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
-import { enqueueNoticeMail } from '../notifications/mail';
-import { deleteCompanyJobs } from './job-deletion';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { publishEvent } from '../../platform/events';
+import { enqueueFileDeletions } from '../../platform/files/file-deletion';
+import { HttpError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { enqueueNoticeMail } from '../notifications';
+import { lockOwnedCompany } from './company-rows';
 
 /** Checkout inserts its Posting under the company's lock, so none can start after this check. */
 async function assertNoPendingPayment({ database }: Context, companyId: string): Promise<void> {
@@ -53,7 +53,7 @@ export async function closeCompany(context: Context, owner: MemberActor): Promis
     await assertNoPendingPayment(transaction, company.id);
 
     await notifyMembers(transaction, company);
-    await deleteCompanyJobs(transaction, company.id);
+    await publishEvent(transaction, 'companyClosing', { companyId: company.id });
     await database.deleteFrom('companies').where('id', '=', company.id).execute();
 
     // The second run deletes any upload that was in progress during the first.

@@ -1,9 +1,9 @@
 import type { Company } from '@hirebell/contracts/companies';
 
-import type { Context } from '../../context';
-import { formatTimestamp } from '../../database/columns';
-import { getCompanyRow } from '../../database/tenant-rows';
-import { getCompanyPageUrl, getLogoUrl } from '../../urls';
+import type { Context } from '../../platform/context';
+import { formatTimestamp } from '../../platform/database/columns';
+import { getCompanyPageUrl, getLogoUrl } from '../ads';
+import { getCompanyRow } from './company-rows';
 
 export async function getCompany(context: Context, companyId: string): Promise<Company> {
   const company = await getCompanyRow(context, companyId);

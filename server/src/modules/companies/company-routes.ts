@@ -1,14 +1,13 @@
 import { companySchema, createCompanySchema, updateCompanySchema } from '@hirebell/contracts/companies';
 import { passwordConfirmationSchema } from '@hirebell/contracts/team';
 
-import type { Context } from '../../context';
-import { getActor, getMember } from '../../http/access';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getActor, getMember } from '../../platform/http/access';
+import type { HttpApp } from '../../platform/server-module';
 import { closeCompany } from './close-company';
 import { getCompany } from './company-queries';
 import { confirmPassword } from './confirm-password';
 import { createCompany } from './create-company';
-import { deleteUserAccount } from './delete-account';
 import { updateCompany } from './update-company';
 
 export function registerCompanyRoutes(app: HttpApp, context: Context): void {
@@ -34,13 +33,6 @@ export function registerCompanyRoutes(app: HttpApp, context: Context): void {
     const owner = getMember(request);
     if (request.body?.password) await confirmPassword(context, owner.userId, request.body.password);
     await closeCompany(context, owner);
-    return reply.code(204).send();
-  });
-
-  app.delete('/me', { config: { access: 'user' }, schema: deletionSchema }, async (request, reply) => {
-    const { userId } = getActor(request);
-    if (request.body?.password) await confirmPassword(context, userId, request.body.password);
-    await deleteUserAccount(context, userId);
     return reply.code(204).send();
   });
 }

@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { HttpError } from '../../http/http-error';
-import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
-import { verifyPassword } from '../../passwords';
+import type { Context } from '../../platform/context';
+import { verifyPassword } from '../../platform/crypto/passwords';
+import { HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 
 const CONFIRMATION_LIMIT: RateLimit = {
   name: 'password_confirmations_per_user',

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_LOCALE_FIELDS, type CreateCompanyRequest } from '@hirebell/contracts/companies';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { isDuplicateKeyError } from '../../errors';
-import { generateCode } from '../../secrets';
-import { inheritOwnerTrial } from '../billing/trials';
+import type { Context } from '../../platform/context';
+import { generateCode } from '../../platform/crypto/secrets';
+import { runTransaction } from '../../platform/database/transaction';
+import { isDuplicateKeyError } from '../../platform/errors';
 import { createMembershipConflictError, lockActorUser } from './memberships';
+import { inheritOwnerTrial } from './trials';
 
 function createSlug(name: string): string {
   const words = normalizeSearchText(name)

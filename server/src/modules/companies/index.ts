@@ -1,19 +1,24 @@
-import { deleteFilesTask } from '../../company-files';
-import type { HttpApp, ServerModule } from '../../server-module';
+import { deleteFilesTask } from '../../platform/files/file-deletion';
+import type { HttpApp, ServerModule } from '../../platform/server-module';
 import { registerCompanyRoutes } from './company-routes';
-import { registerExportRoutes } from './export/export-routes';
 import { sendInviteTask } from './invites';
-import { purgeDeletedJobsTask } from './job-deletion';
 import { registerLogoRoutes } from './logo-routes';
+import { companiesMigrations } from './migrations';
 import { registerTeamRoutes } from './team-routes';
-import { refreshJobAdTask } from './update-company';
+
+export { getCompany } from './company-queries';
+export { assertCurrentOwner, getCompanyRow, lockCompanyRow, lockOwnedCompany } from './company-rows';
+export { confirmPassword } from './confirm-password';
+export { getLogoKey } from './logo-key';
+export { createOwnerConflictError, lockActorUser, updateMembershipEmail } from './memberships';
+export { startCompanyTrial } from './trials';
 
 export const companiesModule: ServerModule = {
-  tasks: [sendInviteTask, deleteFilesTask, refreshJobAdTask, purgeDeletedJobsTask],
+  migrations: companiesMigrations,
+  tasks: [sendInviteTask, deleteFilesTask],
   async registerRoutes(app, context) {
     registerCompanyRoutes(app, context);
     registerTeamRoutes(app, context);
-    registerExportRoutes(app, context);
     await app.register(async (scope: HttpApp) => registerLogoRoutes(scope, context));
   },
 };

@@ -5,16 +5,16 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { isRecipientRefusal } from '../../adapters/mail-transport';
-import type { Context } from '../../context';
-import { lockOwnedCompany } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { MemberActor } from '../../http/sessions';
-import { formatCode, generateCode, hashCode } from '../../secrets';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { getAppUrl } from '../../urls';
-import { sendNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { runTransaction } from '../../platform/database/transaction';
+import { getAppUrl } from '../../platform/http/app-url';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { sendNoticeMail } from '../notifications';
+import { lockOwnedCompany } from './company-rows';
 import { mapInviteRow } from './membership-queries';
 
 // Accounts and companies are free to create, so the client address and the recipient are limited as well.

@@ -3,10 +3,10 @@ import { lightColors } from '@hirebell/contracts/design-tokens';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
-import { getErrorMessage } from '../../errors';
-import { HttpError } from '../../http/http-error';
-import { createMutex } from '../../mutex';
-import type { Upload } from '../../uploads/upload';
+import { getErrorMessage } from '../../platform/errors';
+import { HttpError } from '../../platform/http/http-error';
+import { createMutex } from '../../platform/mutex';
+import { Upload } from '../../platform/uploads/upload';
 import { reduceInterlacedPng } from './logo-reduction/interlaced-png';
 import { reduceProgressiveJpeg } from './logo-reduction/progressive-jpeg';
 

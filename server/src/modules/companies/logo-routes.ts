@@ -7,16 +7,16 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { getLogoKey } from '../../company-files';
-import type { Context } from '../../context';
-import { getErrorCode } from '../../errors';
-import { getMember } from '../../http/access';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { HttpApp } from '../../server-module';
-import { readBodyChunks, registerUploadScopes } from '../../uploads/request-uploads';
-import { Upload } from '../../uploads/upload';
+import type { Context } from '../../platform/context';
+import { getErrorCode } from '../../platform/errors';
+import { getMember } from '../../platform/http/access';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { HttpApp } from '../../platform/server-module';
+import { readBodyChunks, registerUploadScopes } from '../../platform/uploads/request-uploads';
+import { Upload } from '../../platform/uploads/upload';
 import { convertLogo } from './logo-image';
+import { getLogoKey } from './logo-key';
 import { updateCompany } from './update-company';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'logo_uploads_per_address', maxCount: 60, windowMs: millisecondsInHour };

@@ -2,10 +2,10 @@ import { idSchema, type Page, type PageQuery } from '@hirebell/contracts/common'
 import type { Invite, Membership } from '@hirebell/contracts/team';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import type { TableRow } from '../../database/schema';
-import { createPage, decodeCursor } from '../../http/pagination';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import type { TableRow } from '../../platform/database/schema';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
 
 const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
 

@@ -1,12 +1,13 @@
 // Every change of a membership locks the company, its memberships and then the user, and reads the role after them.
 
-import type { Context } from '../../context';
-import { lockCompanyRow, lockOwnedCompany } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { findActiveMembership } from '../../database/user-rows';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
-import { lockActiveMemberIds } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { publishEvent } from '../../platform/events';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { findActiveMembership } from '../../platform/sessions/user-rows';
+import { lockActiveMemberIds } from '../notifications';
+import { lockCompanyRow, lockOwnedCompany } from './company-rows';
 
 export function createMembershipConflictError(userId: string, companyId: string): HttpError {
   return new HttpError(409, 'already_in_company', `userId ${userId} is an active member of companyId ${companyId}`);
@@ -53,14 +54,7 @@ export async function endMembership(transaction: Context, userId: string): Promi
     .where('userId', '=', userId)
     .where('activeFlag', '=', 1)
     .execute();
-  // Unread rows are keyed by user and not by company, so they would otherwise count in the user's next company.
-  for (const table of [
-    'unread_applicants',
-    'unread_applicant_counts',
-    'unread_applicant_totals',
-    'unread_conversations',
-  ] as const)
-    await transaction.database.deleteFrom(table).where('userId', '=', userId).execute();
+  await publishEvent(transaction, 'membershipEnded', { userId });
 }
 
 /** A company has one row per address, so an invite to `email` or a former membership under it is deleted. */

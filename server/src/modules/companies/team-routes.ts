@@ -13,9 +13,9 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { getActor, getMember } from '../../http/access';
-import type { HttpApp } from '../../server-module';
+import type { Context } from '../../platform/context';
+import { getActor, getMember } from '../../platform/http/access';
+import type { HttpApp } from '../../platform/server-module';
 import { acceptInvite, previewInvite, previewInviteLink } from './accept-invite';
 import { getCompany } from './company-queries';
 import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';

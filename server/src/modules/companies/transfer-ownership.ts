@@ -1,14 +1,15 @@
 import type { TransferOwnershipRequest } from '@hirebell/contracts/team';
 
-import type { Context } from '../../context';
-import { lockOwnedCompany } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import type { MemberActor } from '../../http/sessions';
-import { getAppUrl } from '../../urls';
-import { inheritOwnerTrial } from '../billing/trials';
-import { enqueueNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { publishEvent } from '../../platform/events';
+import { getAppUrl } from '../../platform/http/app-url';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { enqueueNoticeMail } from '../notifications';
+import { lockOwnedCompany } from './company-rows';
 import { confirmPassword } from './confirm-password';
 import { lockMemberUser } from './memberships';
+import { inheritOwnerTrial } from './trials';
 
 export async function transferOwnership(
   context: Context,
@@ -32,7 +33,7 @@ export async function transferOwnership(
       .where('id', '=', company.id)
       .execute();
     await inheritOwnerTrial(transaction, { id: company.id, ownerId: userId });
-    await database.deleteFrom('payment_methods').where('companyId', '=', company.id).execute();
+    await publishEvent(transaction, 'ownershipTransferred', { companyId: company.id });
 
     await enqueueNoticeMail(transaction, {
       to: newOwner.email,

@@ -6,11 +6,11 @@ import type { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
-import { enqueueFileDeletions } from '../../company-files';
-import type { Context } from '../../context';
-import { storedDocumentSchema, type StoredDocument } from '../../database/stored-document';
-import { getErrorCode } from '../../errors';
-import { createNotFoundError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { getErrorCode } from '../../platform/errors';
+import { enqueueFileDeletions } from '../../platform/files/file-deletion';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { storedDocumentSchema, type StoredDocument } from './stored-document';
 
 const HEADER_BYTES = 4096;
 

@@ -4,12 +4,12 @@ import { getDocumentFormat, type DocumentLinks } from '@hirebell/contracts/docum
 import { splitFileName } from '@hirebell/contracts/file-names';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
-import type { Context } from '../../context';
-import type { StoredDocument } from '../../database/stored-document';
-import { createSignedUrl } from '../../http/signed-url';
-import type { FileContent } from '../../uploads/upload';
+import type { Context } from '../../platform/context';
+import { createSignedUrl } from '../../platform/http/signed-url';
+import type { FileContent } from '../../platform/uploads/upload';
 import { openDocument, writeDocument, type DocumentKey } from './document-files';
 import { detectMimeType } from './mime-type';
+import type { StoredDocument } from './stored-document';
 
 const MAX_FILE_NAME_LENGTH = 200;
 // These can display "fdp.exe" as "exe.pdf".

@@ -2,15 +2,19 @@ import { idSchema } from '@hirebell/contracts/common';
 import { getDocumentFormat } from '@hirebell/contracts/documents';
 import { z } from 'zod';
 
-import { sendDownload } from '../../http/download';
-import { convertToHttpError } from '../../http/error-handler';
-import { createNotFoundError } from '../../http/http-error';
-import type { ServerModule } from '../../server-module';
+import { sendDownload } from '../../platform/http/download';
+import { convertToHttpError } from '../../platform/http/error-handler';
+import { createNotFoundError } from '../../platform/http/http-error';
+import type { ServerModule } from '../../platform/server-module';
 import { getDocument, openDocument } from './document-files';
 import { createDocumentUrl } from './documents';
 import { registerViewerAssets } from './viewer-assets';
 import { sendViewerPage } from './viewer-page';
 import { extractWordText } from './word-text';
+
+export { deleteDocument, enqueueDocumentDeletions, openDocument, readDocument } from './document-files';
+export { describeDocument, hashDocument, storeDocument, type NamedFile } from './documents';
+export type { StoredDocument } from './stored-document';
 
 const documentRoute = {
   config: { access: 'signed' as const },

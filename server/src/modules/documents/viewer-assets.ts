@@ -9,8 +9,8 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
-import { resolveAssetPath, resolvePackagePath } from '../../assets';
-import type { HttpApp } from '../../server-module';
+import { resolveAssetPath, resolvePackagePath } from '../../platform/assets/asset-files';
+import type { HttpApp } from '../../platform/server-module';
 
 export const VIEWER_ASSET_PATH = '/document-viewer/';
 

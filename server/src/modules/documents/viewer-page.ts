@@ -4,8 +4,8 @@ import { darkColors, lightColors } from '@hirebell/contracts/design-tokens';
 import type { DocumentFormat } from '@hirebell/contracts/documents';
 import type { FastifyReply } from 'fastify';
 
-import { renderTemplate } from '../../assets';
-import type { ServerSettings } from '../../context';
+import { renderTemplate } from '../../platform/assets/asset-files';
+import type { ServerSettings } from '../../platform/context';
 import { VIEWER_ASSET_PATH } from './viewer-assets';
 
 type ViewerPage =

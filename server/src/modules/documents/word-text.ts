@@ -2,9 +2,9 @@ import { execFile } from 'node:child_process';
 import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
-import { resolveAssetPath } from '../../assets';
-import { HttpError } from '../../http/http-error';
-import { createMutex } from '../../mutex';
+import { resolveAssetPath } from '../../platform/assets/asset-files';
+import { HttpError } from '../../platform/http/http-error';
+import { createMutex } from '../../platform/mutex';
 
 const MAX_PENDING_COUNT = 4;
 const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;

@@ -1,39 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { createDefaultJobFields, type JobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
+import { createDefaultJobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
 import { parseLocation } from '@hirebell/contracts/location';
 
-import type { Context } from '../../context';
-import { isDeletedDraft, lockCompanyRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { createNotFoundError, HttpError } from '../../http/http-error';
-import { generateCode } from '../../secrets';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { lockCompanyRow } from '../companies';
 import { refreshJobCounts } from './job-counts';
 import { assertDraftStatus, assertJobVersion, recordMutation } from './job-mutations';
-import { parseJobFields, serializeJobFields } from './job-rows';
-
-interface DraftIdentity {
-  id: string;
-  companyId: string;
-  repostOfJobId?: string;
-}
-
-export async function insertDraft(transaction: Context, identity: DraftIdentity, fields: JobFields): Promise<void> {
-  const now = transaction.clock.now();
-  await transaction.database
-    .insertInto('jobs')
-    .values({
-      ...identity,
-      ...serializeJobFields(fields),
-      shortCode: generateCode().toLowerCase(),
-      status: 'draft',
-      version: 1,
-      createdAt: now,
-      updatedAt: now,
-    })
-    .execute();
-  await refreshJobCounts(transaction, identity.companyId);
-}
+import { isDeletedDraft, parseJobFields, serializeJobFields } from './job-rows';
+import { insertDraft } from './life-cycle';
 
 /** The company lock serializes writes to a jobId that has no row to lock yet. */
 async function lockDraftRows(transaction: Context, companyId: string, jobId: string) {

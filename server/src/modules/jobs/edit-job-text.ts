@@ -1,15 +1,14 @@
 import { publishedTextSchema, type EditJobTextRequest } from '@hirebell/contracts/jobs';
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 
-import type { Context } from '../../context';
-import { lockJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { parseInput } from '../../http/http-error';
-import { updateSearchCopies } from '../../search/conversation-copies';
-import { indexJob } from '../../search/job-index';
-import { reviseDistributions } from '../boards/distributions';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { parseInput } from '../../platform/http/http-error';
+import { reviseDistributions } from '../boards';
+import { indexJob, updateSearchCopies } from '../job-search';
 import { recordJobEvent } from './job-events';
 import { assertJobVersion, recordMutation } from './job-mutations';
+import { lockJobRow } from './job-rows';
 
 /** Changes the title and description in any state. Only a live job's change goes to its boards. */
 export function editJobText(

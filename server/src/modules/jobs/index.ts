@@ -8,16 +8,27 @@ import {
   saveDraftSchema,
 } from '@hirebell/contracts/jobs';
 
-import { getMember } from '../../http/access';
-import { sendSerializedJson } from '../../http/response-serializer';
-import type { ServerModule } from '../../server-module';
+import { getMember } from '../../platform/http/access';
+import { sendSerializedJson } from '../../platform/http/response-serializer';
+import type { ServerModule } from '../../platform/server-module';
+import { enqueueAdRefreshes, refreshJobAdTask } from './ad-refresh';
 import { deleteDraft, saveDraft } from './drafts';
 import { editJobText } from './edit-job-text';
 import { countJobsByTab } from './job-counts';
 import { getJob, getJobPageJson } from './job-queries';
+import { withdrawCompanyJobs } from './life-cycle';
+import { jobsMigrations } from './migrations';
 import { requestPublication } from './publish-request';
 
+export { recordJobEvent } from './job-events';
+export { getJob } from './job-queries';
+export { assertJobLive, getJobRow, isDeletedDraft, lockJobRow, parseJobFields, type JobRow } from './job-rows';
+export { closeJob, expireJobs, insertDraft, markJobPendingPayment, publishJob, revertJobToDraft } from './life-cycle';
+
 export const jobsModule: ServerModule = {
+  migrations: jobsMigrations,
+  eventHandlers: { companyProfileChanged: enqueueAdRefreshes, companyClosing: withdrawCompanyJobs },
+  tasks: [refreshJobAdTask],
   registerRoutes(app, context) {
     const config = { access: 'member' } as const;
     const jobRouteSchema = { params: idParamsSchema, response: { 200: jobSchema } };

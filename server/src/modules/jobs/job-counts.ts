@@ -1,9 +1,9 @@
 import type { JobCounts } from '@hirebell/contracts/jobs';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/prepared-query';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import { prepareQuery } from '../../platform/database/prepared-query';
 
 /** A FROM clause for the jobs that are past `expiresAt`, but that the expiry job has not yet moved to Closed. */
 export function createOverdueJobSource(companyId: string, now: Date) {

@@ -1,7 +1,7 @@
 import { truncateText } from '@hirebell/contracts/text';
 
-import type { Context } from '../../context';
-import type { TableRow } from '../../database/schema';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
 
 /** Appends to the job's timeline. `detail` is shown to users as it is. */
 export async function recordJobEvent(

@@ -1,5 +1,5 @@
-import type { Context } from '../../context';
-import { HttpError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { HttpError } from '../../platform/http/http-error';
 import type { JobRow } from './job-rows';
 
 /** Call it in the write's transaction, so that a refused write leaves no record. */

@@ -1,7 +1,10 @@
 import type { JobFields } from '@hirebell/contracts/jobs';
+import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 
-import { parseJsonColumn, serializeJsonColumn } from '../../database/columns';
-import type { TableRow } from '../../database/schema';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
+import type { TableRow } from '../../platform/database/schema';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 
 export type JobRow = TableRow<'jobs'>;
 
@@ -32,4 +35,34 @@ export function serializeJobFields(fields: JobFields) {
     premiumBoardIds: serializeJsonColumn(fields.premiumBoardIds),
     screeningQuestions: serializeJsonColumn(fields.screeningQuestions),
   };
+}
+
+function selectJob({ database }: Context, companyId: string, jobId: string) {
+  return database.selectFrom('jobs').selectAll().where('id', '=', jobId).where('companyId', '=', companyId);
+}
+
+/** Throws a 404 error for a job of another company. */
+export function getJobRow(context: Context, companyId: string, jobId: string): Promise<JobRow> {
+  return selectJob(context, companyId, jobId).executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
+}
+
+export function lockJobRow(transaction: Context, companyId: string, jobId: string): Promise<JobRow> {
+  return selectJob(transaction, companyId, jobId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
+}
+
+export async function isDeletedDraft({ database }: Context, companyId: string, jobId: string): Promise<boolean> {
+  const tombstone = await database
+    .selectFrom('deleted_drafts')
+    .select('jobId')
+    .where('companyId', '=', companyId)
+    .where('jobId', '=', jobId)
+    .executeTakeFirst();
+  return tombstone !== undefined;
+}
+
+export function assertJobLive({ clock }: Context, job: JobRow): void {
+  const status = getEffectiveStatus(job, clock.now());
+  if (status !== 'live') throw new HttpError(409, 'job_not_live', `jobId ${job.id} has status ${status}`);
 }

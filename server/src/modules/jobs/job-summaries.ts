@@ -3,7 +3,7 @@ import { getDaysLeft, getEffectiveStatus } from '@hirebell/contracts/live-window
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { parseJsonColumn, type JsonText } from '../../database/columns';
+import { parseJsonColumn, type JsonText } from '../../platform/database/columns';
 import type { JobRow } from './job-rows';
 
 export type JobSummaryValues = [

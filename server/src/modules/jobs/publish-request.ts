@@ -1,17 +1,16 @@
 import { publishableJobSchema } from '@hirebell/contracts/jobs';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { lockJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { getUserContact } from '../../database/user-rows';
-import { parseInput } from '../../http/http-error';
-import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { MemberActor } from '../../http/sessions';
-import { getAppUrl } from '../../urls';
-import { notifyOwner } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { getAppUrl } from '../../platform/http/app-url';
+import { parseInput } from '../../platform/http/http-error';
+import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { getUserContact } from '../../platform/sessions/user-rows';
+import { notifyOwner } from '../notifications';
 import { assertDraftStatus } from './job-mutations';
-import { parseJobFields } from './job-rows';
+import { lockJobRow, parseJobFields } from './job-rows';
 
 const NOTIFICATION_LIMIT: RateLimit = {
   name: 'publish_requests_per_job_and_user',

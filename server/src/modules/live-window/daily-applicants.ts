@@ -1,9 +1,9 @@
 import type { JobResults } from '@hirebell/contracts/results';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import type { JobRow } from '../jobs/job-rows';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import type { JobRow } from '../jobs';
 
 const selectIntervalCounts = prepareQuery((database, { jobId }: { jobId: string }) =>
   database

@@ -3,12 +3,12 @@ import { formatCount } from '@hirebell/contracts/text';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { getCompanyRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { recordJobEvent } from '../jobs/job-events';
-import { notifyOwner } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { getCompanyRow } from '../companies';
+import { recordJobEvent } from '../jobs';
+import { notifyOwner } from '../notifications';
 import { createExpiredNotice, createReminderNotice } from './notice-content';
 import { calculateJobResults } from './results';
 

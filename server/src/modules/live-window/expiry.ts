@@ -1,8 +1,7 @@
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { enqueueTasks } from '../../tasks/task';
-import { removeDistributions } from '../boards/distributions';
-import { refreshJobCounts } from '../jobs/job-counts';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { enqueueTasks } from '../../platform/tasks/task';
+import { expireJobs } from '../jobs';
 import { sendExpiryNoticeTask } from './expiry-notices';
 
 export const EXPIRY_BATCH_SIZE = 50;
@@ -20,30 +19,15 @@ async function expireNextBatch(transaction: Context): Promise<boolean> {
     .execute();
   if (dueJobs.length === 0) return false;
 
-  // Locking by primary key, as an edit or a close does, avoids a deadlock with them over the status index.
-  const lockedJobs = await database
-    .selectFrom('jobs')
-    .select(['id', 'companyId', 'status'])
-    .where(
-      'id',
-      'in',
-      dueJobs.map(({ id }) => id),
-    )
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  const jobIds = lockedJobs.filter(({ status }) => status === 'live').map(({ id }) => id);
-  if (jobIds.length === 0) return true;
-
-  await database.updateTable('jobs').set({ status: 'expired', updatedAt: now }).where('id', 'in', jobIds).execute();
-  await removeDistributions(transaction, jobIds);
+  const jobIds = await expireJobs(
+    transaction,
+    dueJobs.map(({ id }) => id),
+  );
   await enqueueTasks(
     transaction,
     sendExpiryNoticeTask,
     jobIds.map((jobId) => ({ jobId })),
   );
-  for (const companyId of new Set(lockedJobs.map((job) => job.companyId).sort()))
-    await refreshJobCounts(transaction, companyId);
   return true;
 }
 

@@ -3,17 +3,19 @@ import { jobSchema } from '@hirebell/contracts/jobs';
 import { jobResultsSchema } from '@hirebell/contracts/results';
 import { timelineSchema } from '@hirebell/contracts/timeline';
 
-import { getMember } from '../../http/access';
-import type { ServerModule } from '../../server-module';
-import { getJob } from '../jobs/job-queries';
-import { closeJob } from './close-job';
+import { getMember } from '../../platform/http/access';
+import type { ServerModule } from '../../platform/server-module';
+import { closeJob, getJob } from '../jobs';
 import { expireDueJobs } from './expiry';
 import { enqueueDueReminders, sendExpiryNoticeTask } from './expiry-notices';
+import { liveWindowMigrations } from './migrations';
+import { registerRedistributionRoutes } from './redistribution-routes';
 import { repostJob } from './repost';
 import { getJobResults } from './results';
 import { listTimelineEvents } from './timeline';
 
 export const liveWindowModule: ServerModule = {
+  migrations: liveWindowMigrations,
   tasks: [sendExpiryNoticeTask],
 
   scheduledJobs: [
@@ -25,6 +27,8 @@ export const liveWindowModule: ServerModule = {
     const config = { access: 'member' } as const;
     const params = idParamsSchema;
     const jobRouteSchema = { params, response: { 200: jobSchema } };
+
+    registerRedistributionRoutes(app, context);
 
     app.post('/jobs/:id/close', { config: { access: 'owner' }, schema: jobRouteSchema }, async (request) => {
       const member = getMember(request);

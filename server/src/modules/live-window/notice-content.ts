@@ -3,9 +3,9 @@ import { formatMoney } from '@hirebell/contracts/money';
 import type { JobResults } from '@hirebell/contracts/results';
 import { formatCount, formatInteger } from '@hirebell/contracts/text';
 
-import type { ServerSettings } from '../../context';
-import { getAppUrl } from '../../urls';
-import type { notifyOwner } from '../notifications/recipients';
+import type { ServerSettings } from '../../platform/context';
+import { getAppUrl } from '../../platform/http/app-url';
+import { notifyOwner } from '../notifications';
 
 type OwnerNotice = Parameters<typeof notifyOwner>[2];
 

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { getEffectiveStatus, isEndedStatus } from '@hirebell/contracts/live-window';
 
-import type { Context } from '../../context';
-import { getJobRow, lockCompanyRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { HttpError } from '../../http/http-error';
-import { insertDraft } from '../jobs/drafts';
-import { parseJobFields, type JobRow } from '../jobs/job-rows';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { HttpError } from '../../platform/http/http-error';
+import { lockCompanyRow } from '../companies';
+import { getJobRow, insertDraft, parseJobFields, type JobRow } from '../jobs';
 
 type Round = Pick<JobRow, 'id' | 'status' | 'expiresAt'>;
 

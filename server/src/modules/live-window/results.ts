@@ -1,9 +1,9 @@
 import { calculateCostPerApplicant, type JobResults } from '@hirebell/contracts/results';
 
 import { getSourceName } from '../../adapters/board-catalog';
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
 import { countDailyApplicants, type JobDates } from './daily-applicants';
 
 type SourceResult = JobResults['sources'][number];

@@ -1,9 +1,9 @@
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import type { TimelineEvent } from '@hirebell/contracts/timeline';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
 
 const selectJobWithEvents = prepareQuery((database, { companyId, jobId }: { companyId: string; jobId: string }) =>
   database

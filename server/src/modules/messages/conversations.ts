@@ -2,11 +2,11 @@
 
 import { sql, type Insertable } from 'kysely';
 
-import type { Context } from '../../context';
-import type { DatabaseSchema } from '../../database/schema';
-import { runTransaction } from '../../database/transaction';
-import { createNotFoundError } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import type { DatabaseSchema } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
 
 type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
 

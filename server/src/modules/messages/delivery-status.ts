@@ -1,8 +1,8 @@
 import type { MessageStatus } from '@hirebell/contracts/messages';
 
-import type { Context } from '../../context';
-import { runTransaction } from '../../database/transaction';
-import { lockActiveMemberIds } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { lockActiveMemberIds } from '../notifications';
 import { incrementUnreadCounts, lockConversations } from './conversations';
 
 // RFC 3463 status codes, and the wording of servers that send none.

@@ -2,12 +2,12 @@ import { MAX_SEND_ATTEMPTS } from '@hirebell/contracts/messages';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { getErrorCode, getErrorMessage } from '../../errors';
-import { renderMailHtml } from '../../mail-html';
-import { defineTask, enqueueTasks } from '../../tasks/task';
-import { MAX_MAIL_ATTEMPTS } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { getErrorCode, getErrorMessage } from '../../platform/errors';
+import { renderMailHtml } from '../../platform/mail/mail-html';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { MAX_MAIL_ATTEMPTS } from '../notifications';
 import { describeRefusal, failMessage } from './delivery-status';
 import { FOOTER_SUFFIX } from './quoted-history';
 import { getBounceAddress, getReplyAddress } from './relay-addresses';

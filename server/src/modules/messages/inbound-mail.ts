@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
-import type { Context } from '../../context';
-import { serializeJsonColumn } from '../../database/columns';
-import { runTransaction } from '../../database/transaction';
-import { getErrorCode, isDuplicateKeyError } from '../../errors';
-import { hashToken } from '../../secrets';
-import { deleteDocument } from '../documents/document-files';
-import { storeDocument } from '../documents/documents';
-import { enqueuePushes } from '../notifications/push';
-import { lockActiveMemberIds } from '../notifications/recipients';
+import type { Context } from '../../platform/context';
+import { hashToken } from '../../platform/crypto/secrets';
+import { serializeJsonColumn } from '../../platform/database/columns';
+import { runTransaction } from '../../platform/database/transaction';
+import { getErrorCode, isDuplicateKeyError } from '../../platform/errors';
+import { deleteDocument, storeDocument } from '../documents';
+import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { appendMessages, incrementUnreadCounts, lockConversations } from './conversations';
 import { describeRefusal, failMessage } from './delivery-status';
 import type { InboundMail } from './mail-parsing';

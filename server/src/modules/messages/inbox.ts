@@ -4,13 +4,13 @@ import { APOSTROPHES } from '@hirebell/contracts/text';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { createContainsPattern } from '../../database/columns';
-import { prepareQuery } from '../../database/prepared-query';
-import type { TableRow } from '../../database/schema';
-import { createPage, decodeCursor } from '../../http/pagination';
-import type { MemberActor } from '../../http/sessions';
-import { createSearchCopy } from '../../search/conversation-copies';
+import type { Context } from '../../platform/context';
+import { createContainsPattern } from '../../platform/database/columns';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import type { TableRow } from '../../platform/database/schema';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { createSearchCopy } from '../job-search';
 
 const PREVIEW_LENGTH = 140;
 

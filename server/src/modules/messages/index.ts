@@ -13,17 +13,24 @@ import {
 } from '@hirebell/contracts/messages';
 import { z } from 'zod';
 
-import { getMember } from '../../http/access';
-import type { ServerModule } from '../../server-module';
+import { getMember } from '../../platform/http/access';
+import type { ServerModule } from '../../platform/server-module';
 import { saveReadMark } from './conversations';
 import { deliverMessagesTask } from './delivery';
 import { listConversations } from './inbox';
 import { getFullEmailText, getMessage, listMessages } from './message-queries';
+import { messagesMigrations } from './migrations';
 import { createBulkMessages, createOutboundMessage, retryMessage } from './outbound-messages';
 import { startSmtpListener } from './smtp-listener';
 import { listWaitingApplicants } from './waiting-applicants';
 
 export const messagesModule: ServerModule = {
+  migrations: messagesMigrations,
+  eventHandlers: {
+    async membershipEnded({ database }, { userId }) {
+      await database.deleteFrom('unread_conversations').where('userId', '=', userId).execute();
+    },
+  },
   tasks: [deliverMessagesTask],
   startService: startSmtpListener,
   registerRoutes(app, context) {

@@ -3,9 +3,9 @@ import { normalizeMultilineText } from '@hirebell/contracts/text';
 import { compile as compileHtmlConverter } from 'html-to-text';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
-import { extractTerms } from '../../search/terms';
-import type { Upload, UploadScope } from '../../uploads/upload';
-import type { NamedFile } from '../documents/documents';
+import { Upload, UploadScope } from '../../platform/uploads/upload';
+import type { NamedFile } from '../documents';
+import { extractTerms } from '../job-search';
 import { classifyMail, type MailClassification } from './mail-classification';
 import { readMimeMessage, type MimeMessage } from './mime-reader';
 import { isQuotedSubject } from './quoted-history';

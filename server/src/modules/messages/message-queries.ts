@@ -3,14 +3,14 @@ import type { Message, MessagePage } from '@hirebell/contracts/messages';
 import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { parseJsonColumn } from '../../database/columns';
-import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/prepared-query';
-import { createNotFoundError } from '../../http/http-error';
-import { createPage, decodeCursor } from '../../http/pagination';
-import type { MemberActor } from '../../http/sessions';
-import { describeDocument } from '../documents/documents';
+import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connection';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { describeDocument } from '../documents';
 
 const sortKeySchema = z.tuple([z.int()]);
 

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { MailParser, type AttachmentStream, type MessageText, type ParsedMail } from 'mailparser';
 
-import type { Upload, UploadScope } from '../../uploads/upload';
+import { Upload, UploadScope } from '../../platform/uploads/upload';
 
 /** The parser keeps several copies of the headers and the text parts in memory. */
 const MAX_BYTES_WITHOUT_ATTACHMENTS = 4 * 1024 * 1024;

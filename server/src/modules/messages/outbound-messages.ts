@@ -1,15 +1,14 @@
 import { messageBodySchema, personalizeBody, type BulkMessageRequest } from '@hirebell/contracts/messages';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { lockJobRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { isDuplicateKeyError } from '../../errors';
-import { createNotFoundError, HttpError, parseInput } from '../../http/http-error';
-import type { MemberActor } from '../../http/sessions';
-import { createSearchCopy } from '../../search/conversation-copies';
-import { adjustFacetCounts } from '../applicants/applicant-counts';
-import { HAS_CONVERSATION } from '../applicants/applicant-rows';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { isDuplicateKeyError } from '../../platform/errors';
+import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { adjustFacetCounts, HAS_CONVERSATION } from '../applicants';
+import { createSearchCopy } from '../job-search';
+import { lockJobRow } from '../jobs';
 import { appendMessages, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { getMessage } from './message-queries';

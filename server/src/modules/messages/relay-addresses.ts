@@ -1,5 +1,5 @@
-import type { ServerSettings } from '../../context';
-import { generateCode } from '../../secrets';
+import type { ServerSettings } from '../../platform/context';
+import { generateCode } from '../../platform/crypto/secrets';
 
 const TOKEN_LENGTH = 24;
 // RFC 5321 limits a local part to 64 octets.

@@ -2,10 +2,10 @@ import { isBuiltInSourceId } from '@hirebell/contracts/sources';
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { HttpError } from '../../http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { HttpError } from '../../platform/http/http-error';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { MemberActor } from '../../platform/sessions/sessions';
 
 const COMPANY_LIMIT: RateLimit = { name: 'messages_per_company', maxCount: 3000, windowMs: millisecondsInDay };
 // A company can enter any address as a walk-in or on its own public form. It cannot forge a board's applicant.

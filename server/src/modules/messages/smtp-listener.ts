@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 
-import type { Context } from '../../context';
-import { getErrorMessage } from '../../errors';
-import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
-import { createMutex } from '../../mutex';
-import { UploadScope, type Upload } from '../../uploads/upload';
+import type { Context } from '../../platform/context';
+import { getErrorMessage } from '../../platform/errors';
+import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { createMutex } from '../../platform/mutex';
+import { Upload, UploadScope } from '../../platform/uploads/upload';
 import { findMailDestination, receiveMail, type MailDestination } from './inbound-mail';
 import { parseInboundMail } from './mail-parsing';
 

@@ -2,9 +2,9 @@ import { MAX_BULK_APPLICANTS, type Stage } from '@hirebell/contracts/applicants'
 import type { WaitingApplicants } from '@hirebell/contracts/messages';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { getJobRow } from '../../database/tenant-rows';
-import { HAS_CONVERSATION } from '../applicants/applicant-rows';
+import type { Context } from '../../platform/context';
+import { HAS_CONVERSATION } from '../applicants';
+import { getJobRow } from '../jobs';
 
 const UNDECIDED_STAGES: Stage[] = ['new', 'reviewing', 'interview'];
 

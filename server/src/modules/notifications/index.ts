@@ -1,11 +1,15 @@
 import { pushTokenSchema, unreadCountsSchema } from '@hirebell/contracts/notifications';
 
-import { getActor, getMember } from '../../http/access';
-import type { ServerModule } from '../../server-module';
+import { getActor, getMember } from '../../platform/http/access';
+import type { ServerModule } from '../../platform/server-module';
 import { sendNoticeMailTask } from './mail';
 import { sendPushTask } from './push';
 import { registerPushToken } from './push-registration';
 import { getUnreadCounts, rollUpUnreadCounts } from './unread-counts';
+
+export { enqueueNoticeMail, MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from './mail';
+export { enqueuePushes } from './push';
+export { findOwner, lockActiveMemberIds, notifyOwner } from './recipients';
 
 export const notificationsModule: ServerModule = {
   tasks: [sendNoticeMailTask, sendPushTask],

@@ -4,9 +4,9 @@ import { joinDayPeriod } from '@hirebell/contracts/dates';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { renderMailHtml } from '../../mail-html';
-import { defineTask, enqueueTasks } from '../../tasks/task';
+import type { Context } from '../../platform/context';
+import { renderMailHtml } from '../../platform/mail/mail-html';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 
 /** About a day of retries with the default backoff. */
 export const MAX_MAIL_ATTEMPTS = 32;

@@ -1,9 +1,9 @@
 import { pushPayloadSchema, type PushPayload } from '@hirebell/contracts/notifications';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import { batchQuery } from '../../database/batched-query';
-import { defineTask, enqueueTasks } from '../../tasks/task';
+import type { Context } from '../../platform/context';
+import { batchQuery } from '../../platform/database/batched-query';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 
 const selectActiveMembers = batchQuery((database, { keys }: { keys: string[] }) =>
   database

@@ -1,7 +1,7 @@
 import type { PushPayload } from '@hirebell/contracts/notifications';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import type { Context } from '../../platform/context';
 import { enqueueNoticeMail, type NoticeMail } from './mail';
 import { enqueuePushes } from './push';
 

@@ -4,10 +4,10 @@
 import type { UnreadCounts } from '@hirebell/contracts/notifications';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
-import { prepareQuery } from '../../database/prepared-query';
-import { runTransaction } from '../../database/transaction';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
+import { runTransaction } from '../../platform/database/transaction';
+import type { MemberActor } from '../../platform/sessions/sessions';
 
 const selectUnreadCounts = prepareQuery(
   (_database, { userId, companyId }: MemberActor) => sql<UnreadCounts>`

@@ -2,7 +2,7 @@ import type { ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import type { HttpApp } from '../../server-module';
+import type { HttpApp } from '../../platform/server-module';
 
 const POLL_INTERVAL_MS = 50;
 /** Longer than the timeout of the payment gateway, which is the slowest call of any handler. */

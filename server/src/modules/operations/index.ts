@@ -1,13 +1,20 @@
 import { z } from 'zod';
 
-import { pingDatabase } from '../../database/connection';
-import { HttpError } from '../../http/http-error';
-import type { ServerModule } from '../../server-module';
+import { pingDatabase } from '../../platform/database/connection';
+import { createExpiredRowsJob } from '../../platform/database/expired-rows';
+import { HttpError } from '../../platform/http/http-error';
+import type { ServerModule } from '../../platform/server-module';
+import { deleteFailedMailTasks } from '../../platform/tasks/failed-tasks';
 import { registerConnectionDraining } from './connection-draining';
-import { deleteExpiredRowsJob } from './expired-rows';
+
+export { listStuckPayments } from './operator-queries';
 
 export const operationsModule: ServerModule = {
-  scheduledJobs: [deleteExpiredRowsJob],
+  scheduledJobs: [
+    createExpiredRowsJob('rate_limits'),
+    createExpiredRowsJob('sessions'),
+    { name: 'tasks.delete_failed_mail', cronPattern: '37 * * * *', run: deleteFailedMailTasks },
+  ],
   registerRoutes(app, context) {
     registerConnectionDraining(app);
     app.get(

@@ -1,11 +1,13 @@
 import { pageQuerySchema } from '@hirebell/contracts/common';
 import { newSupportRequestSchema, supportRequestPageSchema, supportRequestSchema } from '@hirebell/contracts/support';
 
-import { getMember } from '../../http/access';
-import type { ServerModule } from '../../server-module';
+import { getMember } from '../../platform/http/access';
+import type { ServerModule } from '../../platform/server-module';
+import { supportMigrations } from './migrations';
 import { listSupportRequests, storeSupportRequest } from './support-requests';
 
 export const supportModule: ServerModule = {
+  migrations: supportMigrations,
   registerRoutes(app, context) {
     const config = { access: 'member' as const };
 

@@ -3,11 +3,11 @@ import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { formatPayRange } from '@hirebell/contracts/money';
 import { SUPPORT_TOPIC_LABELS, type SupportRequest } from '@hirebell/contracts/support';
 
-import type { Context } from '../../context';
-import type { TableRow } from '../../database/schema';
-import { getUserContact } from '../../database/user-rows';
-import { getJobPageUrl } from '../../urls';
-import { enqueueNoticeMail } from '../notifications/mail';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
+import { getUserContact } from '../../platform/sessions/user-rows';
+import { getJobPageUrl } from '../ads';
+import { enqueueNoticeMail } from '../notifications';
 
 interface SupportMailSource {
   request: SupportRequest;

@@ -3,14 +3,15 @@ import type { NewSupportRequest, SupportRequest } from '@hirebell/contracts/supp
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { Context } from '../../context';
-import type { TableRow } from '../../database/schema';
-import { getJobRow, isDeletedDraft, lockCompanyRow } from '../../database/tenant-rows';
-import { runTransaction } from '../../database/transaction';
-import { createNotFoundError } from '../../http/http-error';
-import { createPage, decodeCursor } from '../../http/pagination';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { MemberActor } from '../../http/sessions';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError } from '../../platform/http/http-error';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import type { MemberActor } from '../../platform/sessions/sessions';
+import { lockCompanyRow } from '../companies';
+import { getJobRow, isDeletedDraft } from '../jobs';
 import { enqueueSupportMails } from './support-mail';
 
 const REQUEST_LIMIT: RateLimit = { name: 'support_requests_per_user', maxCount: 20, windowMs: millisecondsInHour };

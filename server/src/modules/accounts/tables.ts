@@ -1,0 +1,21 @@
+import type { BooleanColumn } from '../../platform/database/columns';
+
+declare module '../../platform/database/schema' {
+  interface DatabaseSchema {
+    users: {
+      id: string;
+      email: string;
+      name: string;
+      phone: string | null;
+      passwordHash: string;
+      notifyNewApplicant: BooleanColumn;
+      notifyNewMessage: BooleanColumn;
+      /** The start of the one trial that this user has started as an owner. */
+      trialStartedAt: Date | null;
+      createdAt: Date;
+    };
+    password_resets: { userId: string; codeHash: Buffer; expiresAt: Date };
+    /** `codeHash` is null until the task has generated a code for `email`. */
+    email_changes: { userId: string; email: string; codeHash: Buffer | null; expiresAt: Date };
+  }
+}

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../platform/server-module';
+import { registerExportRoutes } from './export-routes';
+
+export const exportsModule: ServerModule = { registerRoutes: registerExportRoutes };

@@ -1,0 +1,12 @@
+import type { ServerModule } from '../../platform/server-module';
+import { reconcileJobIndex } from './job-index';
+import { jobSearchMigrations } from './migrations';
+
+export { createSearchCopy, updateSearchCopies } from './conversation-copies';
+export { indexJob } from './job-index';
+export { extractTerms } from './terms';
+
+export const jobSearchModule: ServerModule = {
+  migrations: jobSearchMigrations,
+  scheduledJobs: [{ name: 'job_search.reconcile_index', cronPattern: '20 * * * *', run: reconcileJobIndex }],
+};

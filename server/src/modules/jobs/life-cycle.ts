@@ -1,0 +1,128 @@
+// Every change of a job's status. Unless a function locks the job itself, its caller has.
+//
+//   draft → pending_payment → live → closed or expired
+//     ↑___________|
+//
+// A free post goes from draft to live in one transaction. A repost is a new draft.
+
+import type { JobFields } from '@hirebell/contracts/jobs';
+import { calculateExpiresAt } from '@hirebell/contracts/live-window';
+import type { Updateable } from 'kysely';
+
+import type { Context } from '../../platform/context';
+import { generateCode } from '../../platform/crypto/secrets';
+import { serializeJsonColumn } from '../../platform/database/columns';
+import type { DatabaseSchema } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { createDistributions, enqueueDeletedJobRemovals, removeDistributions } from '../boards';
+import { indexJob } from '../job-search';
+import { refreshJobCounts } from './job-counts';
+import { assertJobLive, lockJobRow, serializeJobFields, type JobRow } from './job-rows';
+
+interface DraftIdentity {
+  id: string;
+  companyId: string;
+  repostOfJobId?: string;
+}
+
+export async function insertDraft(transaction: Context, identity: DraftIdentity, fields: JobFields): Promise<void> {
+  const now = transaction.clock.now();
+  await transaction.database
+    .insertInto('jobs')
+    .values({
+      ...identity,
+      ...serializeJobFields(fields),
+      shortCode: generateCode().toLowerCase(),
+      status: 'draft',
+      version: 1,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+  await refreshJobCounts(transaction, identity.companyId);
+}
+
+async function updateJobStatus(
+  transaction: Context,
+  job: JobRow,
+  changes: Updateable<DatabaseSchema['jobs']>,
+): Promise<void> {
+  await transaction.database.updateTable('jobs').set(changes).where('id', '=', job.id).execute();
+  await refreshJobCounts(transaction, job.companyId);
+}
+
+export function markJobPendingPayment(transaction: Context, job: JobRow): Promise<void> {
+  return updateJobStatus(transaction, job, { status: 'pending_payment' });
+}
+
+export function revertJobToDraft(transaction: Context, job: JobRow): Promise<void> {
+  return updateJobStatus(transaction, job, { status: 'draft' });
+}
+
+/** Starts the live window, and sends the job to the standard boards and to `paidBoardIds`. */
+export async function publishJob(
+  transaction: Context,
+  job: JobRow,
+  paidBoardIds: string[],
+  postedAt: Date,
+): Promise<void> {
+  await updateJobStatus(transaction, job, {
+    status: 'live',
+    postedAt,
+    expiresAt: calculateExpiresAt(postedAt),
+    updatedAt: postedAt,
+    premiumBoardIds: serializeJsonColumn(paidBoardIds),
+  });
+  await indexJob(transaction, job.id);
+  await createDistributions(transaction, job.id, paidBoardIds);
+}
+
+/** Ends a live job early, without a refund. Closing a closed job changes nothing. */
+export function closeJob(context: Context, companyId: string, jobId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const job = await lockJobRow(transaction, companyId, jobId);
+    const now = transaction.clock.now();
+    if (job.status === 'closed') return;
+    assertJobLive(transaction, job);
+
+    await updateJobStatus(transaction, job, { status: 'closed', closedAt: now, updatedAt: now });
+    await removeDistributions(transaction, [jobId]);
+  });
+}
+
+/** Expires those of `dueJobIds` that are still live, and returns their ids. */
+export async function expireJobs(transaction: Context, dueJobIds: string[]): Promise<string[]> {
+  const { database, clock } = transaction;
+  // Locking by primary key, as an edit or a close does, avoids a deadlock with them over the status index.
+  const lockedJobs = await database
+    .selectFrom('jobs')
+    .select(['id', 'companyId', 'status'])
+    .where('id', 'in', dueJobIds)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const jobIds = lockedJobs.filter(({ status }) => status === 'live').map(({ id }) => id);
+  if (jobIds.length === 0) return [];
+
+  await database
+    .updateTable('jobs')
+    .set({ status: 'expired', updatedAt: clock.now() })
+    .where('id', 'in', jobIds)
+    .execute();
+  await removeDistributions(transaction, jobIds);
+  for (const companyId of new Set(lockedJobs.map((job) => job.companyId).sort()))
+    await refreshJobCounts(transaction, companyId);
+  return jobIds;
+}
+
+/** Takes down the ads of a company that is about to be deleted with its jobs. */
+export async function withdrawCompanyJobs(transaction: Context, { companyId }: { companyId: string }): Promise<void> {
+  const jobs = await transaction.database
+    .selectFrom('jobs')
+    .select(['id', 'status'])
+    .where('companyId', '=', companyId)
+    .forUpdate()
+    .execute();
+  const liveJobIds = jobs.filter(({ status }) => status === 'live').map(({ id }) => id);
+  await enqueueDeletedJobRemovals(transaction, liveJobIds);
+}

@@ -1,0 +1,60 @@
+import type { EmploymentType, JobStatus, PayPeriod, ScreeningQuestion } from '@hirebell/contracts/jobs';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { BooleanColumn, JsonText } from '../../platform/database/columns';
+
+declare module '../../platform/database/schema' {
+  interface DatabaseSchema {
+    job_events: {
+      id: Generated<number>;
+      jobId: string;
+      type: 'posted' | 'edited' | 'reminded' | 'refunded';
+      detail: string | null;
+      createdAt: Date;
+    };
+    jobs: {
+      id: string;
+      companyId: string;
+      shortCode: string;
+      title: string;
+      description: string;
+      location: string;
+      city: string;
+      region: string | null;
+      country: string;
+      remote: BooleanColumn;
+      employmentType: EmploymentType;
+      payMin: number | null;
+      payMax: number | null;
+      payPeriod: PayPeriod;
+      currency: string;
+      premiumBoardIds: JsonText<string[]>;
+      screeningQuestions: JsonText<ScreeningQuestion[]>;
+      /** The stored status. Readers derive the current one with getEffectiveStatus(). */
+      status: JobStatus;
+      /** Incremented when an editable field changes, and not on a status change. */
+      version: number;
+      applicantCount: Generated<number>;
+      postedAt: Date | null;
+      expiresAt: Date | null;
+      closedAt: Date | null;
+      /** Kept after publishing, so that a draft whose payment fails is still marked. */
+      publishRequestedAt: Date | null;
+      repostOfJobId: string | null;
+      createdAt: Date;
+      updatedAt: Date;
+      /** The sort key of the Jobs list. */
+      listedAt: GeneratedAlways<Date>;
+    };
+    /** The company's jobs per value of jobs.storedTab, an invisible column that is generated from the stored status. */
+    job_counts: {
+      companyId: string;
+      draftCount: Generated<number>;
+      activeCount: Generated<number>;
+      closedCount: Generated<number>;
+    };
+    /** The writes that were applied, so that a replay is recognized after any number of later ones. */
+    job_mutations: { jobId: string; mutationId: string };
+    /** Tombstones, so that a queued save does not create a deleted draft again. */
+    deleted_drafts: { companyId: string; jobId: string };
+  }
+}

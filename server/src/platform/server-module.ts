@@ -1,0 +1,33 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { Context, EventHandlers } from './context';
+import type { ScheduledJob } from './tasks/schedule';
+import type { TaskDefinition } from './tasks/task';
+
+export type HttpApp = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** What a directory of modules/ contributes to the server. */
+export interface ServerModule {
+  /** Runs in an encapsulated Fastify scope, so hooks, parsers and error handlers stay within the module. */
+  registerRoutes?(app: HttpApp, context: Context): void | Promise<void>;
+  /** One idempotent statement per name, because MySQL cannot roll DDL back. A released migration never changes. */
+  migrations?: Record<string, string>;
+  eventHandlers?: EventHandlers;
+  tasks?: TaskDefinition[];
+  scheduledJobs?: ScheduledJob[];
+  /** Starts a background service, such as a listener, and returns the function that stops it. */
+  startService?(context: Context): Promise<() => Promise<void>>;
+}

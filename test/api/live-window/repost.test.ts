@@ -1,0 +1,113 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
+import { createTestApplicant } from '../../support/applicant-factories';
+import { PREMIUM_BOARD_IDS, restrictCatalog } from '../../support/board-support';
+import {
+  createTestCompany,
+  createTestDraft,
+  publishDraft,
+  publishTestJob,
+  VALID_JOB_FIELDS,
+} from '../../support/factories';
+import { createTestMember } from '../../support/team-factories';
+import { startTestEnvironment } from '../../support/test-environment';
+import { waitForIdleTasks } from '../../support/wait';
+
+let environment;
+let owner;
+
+beforeAll(async () => {
+  environment = await startTestEnvironment();
+  environment.clock.freezeTime();
+});
+beforeEach(async () => {
+  await restrictCatalog(environment, PREMIUM_BOARD_IDS);
+  owner = await createTestCompany(environment);
+});
+afterAll(() => environment.stop());
+
+async function createClosedJob(fields) {
+  return owner.api.post(`/jobs/${(await publishTestJob(owner, fields)).id}/close`);
+}
+
+function repostJob(job, member = owner) {
+  return member.api.post(`/jobs/${job.id}/repost`);
+}
+
+test('a repost three months after expiry has a new id and fresh dates, and leaves the old job unchanged', async () => {
+  const fields = {
+    remote: true,
+    employmentType: 'part_time',
+    payMin: 1715,
+    payMax: 2100,
+    premiumBoardIds: PREMIUM_BOARD_IDS,
+    screeningQuestions: [
+      { id: crypto.randomUUID(), type: 'yes_no', prompt: 'Weekends?', options: [], required: false },
+    ],
+  };
+  const pastedText = 'Duties:\r\n•\tOpen at 6\r\n•\tPull shots\r\n\r\nJoin us 😂';
+  const job = await publishTestJob(owner, { ...fields, description: `${VALID_JOB_FIELDS.description}\n${pastedText}` });
+  await createTestApplicant(environment, job);
+  await waitForIdleTasks(environment);
+  let expiredJob;
+  for (let monthIndex = 0; monthIndex < 4; monthIndex += 1) {
+    await environment.advanceClock(720);
+    expiredJob = await owner.api.get(`/jobs/${job.id}`);
+  }
+
+  const draft = await repostJob(job);
+  expect(draft.id).not.toBe(job.id);
+  expect(draft).toMatchObject({ ...fields, title: job.title, status: 'draft', repostOfJobId: job.id, postedAt: null });
+  expect(draft.description).toContain(pastedText.replaceAll('\r', ''));
+
+  const repost = await publishDraft(owner, draft.id);
+  expect(repost).toMatchObject({ postedAt: environment.clock.now().toISOString(), daysLeft: 30, applicantCount: 0 });
+  expect(await owner.api.get(`/jobs/${job.id}`)).toEqual({
+    ...expiredJob,
+    applicantCount: 1,
+    repostedAsJobId: draft.id,
+  });
+  expect((await owner.api.get('/billing/receipts')).items.map(({ total }) => total)).toEqual([8900, 4000]);
+});
+
+test('a repost keeps only the premium boards that are still available, at their current price', async () => {
+  const job = await createClosedJob({ premiumBoardIds: PREMIUM_BOARD_IDS });
+  await waitForIdleTasks(environment);
+  const repricedBoard = { ...environment.boards.catalog.get('shiftlark'), price: 3000 };
+  await environment.restartBackend({ dependencies: { boardCatalog: new Map([['shiftlark', repricedBoard]]) } });
+
+  const draft = await repostJob(job);
+  expect(draft.premiumBoardIds).toEqual(['shiftlark']);
+  expect((await owner.api.get(`/jobs/${draft.id}/quote`)).premiumAmount).toBe(3000);
+});
+
+test('repeating a repost, by anyone on the team, returns the same draft until it is deleted', async () => {
+  const job = await createClosedJob();
+  const member = await createTestMember(environment, owner);
+  const drafts = await Promise.all([repostJob(job), repostJob(job, member), repostJob(job)]);
+  expect(new Set(drafts.map(({ id }) => id)).size).toBe(1);
+
+  await owner.api.patch(`/jobs/${drafts[0].id}`, { title: 'Edited Draft' });
+  expect((await repostJob(job)).title).toBe('Edited Draft');
+  await owner.api.delete(`/jobs/${drafts[0].id}`);
+  expect((await repostJob(job)).title).toBe(job.title);
+});
+
+test('reposting the first of several rounds extends the chain, and its flyer link leads to the live round', async () => {
+  const firstRound = await createClosedJob();
+  const secondRound = await publishDraft(owner, (await repostJob(firstRound)).id);
+  expect(await repostJob(firstRound)).toMatchObject({ id: secondRound.id, status: 'live' });
+
+  await owner.api.post(`/jobs/${secondRound.id}/close`);
+  const thirdRound = await publishDraft(owner, (await repostJob(firstRound)).id);
+  expect(thirdRound.repostOfJobId).toBe(secondRound.id);
+  expect((await fetch(`${firstRound.shortUrl}?source=flyer`)).url).toBe(`${thirdRound.publicUrl}?source=flyer`);
+});
+
+test('only an ended job of the own company can be reposted', async () => {
+  const getRepostStatus = async (member, job) =>
+    (await member.api.sendRequest('POST', `/jobs/${job.id}/repost`)).status;
+  expect(await getRepostStatus(owner, await createTestDraft(owner))).toBe(409);
+  expect(await getRepostStatus(owner, await publishTestJob(owner))).toBe(409);
+  expect(await getRepostStatus(await createTestCompany(environment), await createClosedJob())).toBe(404);
+});

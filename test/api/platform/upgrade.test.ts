@@ -1,0 +1,111 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { sql } from 'kysely';
+import { createConnection } from 'mysql2/promise';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { ApiClient } from '../../../dev/api-client';
+import { prepareDatabase } from '../../../dev/database-admin';
+import { waitForIdleTasks, waitForMail } from '../../../dev/wait';
+import { createTestDatabaseUrl, startTestEnvironment } from '../../support/test-environment';
+
+const DOCUMENT_HEADER_BYTES = 4096;
+
+const snapshotDirectory = join(import.meta.dirname, '../../releases');
+const snapshotFileNames = readdirSync(snapshotDirectory).filter((fileName) => fileName.endsWith('.json.gz'));
+
+/** Replaces each URL with a matcher, because its origin and signature depend on the server. */
+function createResponseMatcher(response) {
+  return JSON.parse(JSON.stringify(response), (key, value) =>
+    /url$/i.test(key) && value ? expect.any(String) : value,
+  );
+}
+
+describe.each(snapshotFileNames)('the data in %s', (fileName) => {
+  const snapshot = JSON.parse(gunzipSync(readFileSync(join(snapshotDirectory, fileName))));
+  let environment;
+  let owner;
+
+  beforeAll(async () => {
+    const databaseUrl = createTestDatabaseUrl();
+    await prepareDatabase(databaseUrl, snapshot.lastMigrationName);
+    const connection = await createConnection({ uri: databaseUrl, multipleStatements: true });
+    await connection.query(['SET foreign_key_checks = 0', ...snapshot.insertStatements].join(';'));
+    await connection.end();
+
+    // The first start has a fixed clock, so that its scheduled jobs do not expire the snapshot's ads and sessions.
+    const snapshotTime = new Date(snapshot.time);
+    environment = await startTestEnvironment({ databaseUrl, dependencies: { clock: { now: () => snapshotTime } } });
+    // A crawl would change the recorded status of a feed board.
+    for (const { id, delivery } of environment.boards.catalog.values())
+      if (delivery === 'feed') environment.boards.setResponseMode(id, 'unreachable');
+    environment.clock.freezeTime(snapshotTime);
+    await environment.restartBackend({ dependencies: {} });
+    for (const [key, base64] of Object.entries(snapshot.files))
+      await environment.server.context.fileStore.writeFile(key, Buffer.from(base64, 'base64'));
+    owner = new ApiClient(environment.backendUrl, snapshot.owner.token);
+  });
+  afterAll(() => environment.stop());
+
+  test('gives the recorded responses to the stored session', async () => {
+    for (const [path, response] of Object.entries(snapshot.responses))
+      expect(await owner.get(path), path).toMatchObject(createResponseMatcher(response));
+  });
+
+  test('has its derived columns and counters filled', async () => {
+    const { rows } = await sql`SELECT
+      (SELECT COUNT(*) FROM applicant_search_terms AS terms JOIN applicants ON id = applicantId
+        WHERE terms.appliedAt != applicants.appliedAt) AS undatedTermCount,
+      (SELECT COUNT(*) FROM conversations WHERE applicantName IS NULL OR jobTitle IS NULL) AS missingCopyCount,
+      (SELECT COUNT(*) FROM conversations)
+        - (SELECT SUM(applicantCount) FROM applicant_counts WHERE facet = 'messaged') AS uncountedConversationCount`.execute(
+      environment.server.context.database,
+    );
+    expect(rows).toEqual([{ undatedTermCount: 0, missingCopyCount: 0, uncountedConversationCount: 0 }]);
+  });
+
+  test('accepts the stored password', async () => {
+    const { email, password } = snapshot.owner;
+    expect((await environment.api.post('/auth/login', { email, password })).user.email).toBe(email);
+  });
+
+  test('serves the logo and every résumé unchanged', async () => {
+    const fileUrls = [(await owner.get('/company')).logoUrl];
+    for (const [path, { resumeFileUrl }] of Object.entries(snapshot.responses))
+      if (resumeFileUrl) fileUrls.push((await owner.get(path)).resumeFileUrl);
+    expect(fileUrls.length).toBeGreaterThan(1);
+
+    const storedContents = Object.entries(snapshot.files).map(([key, base64]) =>
+      Buffer.from(base64, 'base64').subarray(key.endsWith('.document') ? DOCUMENT_HEADER_BYTES : 0),
+    );
+    for (const fileUrl of fileUrls) {
+      const content = Buffer.from(await (await fetch(fileUrl)).arrayBuffer());
+      expect(
+        storedContents.some((storedContent) => storedContent.equals(content)),
+        fileUrl,
+      ).toBe(true);
+    }
+  });
+
+  test('completes the queued tasks', async () => {
+    await environment.advanceClock(0.25);
+    for (const recipient of snapshot.pendingRecipients) await waitForMail(environment, recipient);
+    await waitForIdleTasks(environment);
+
+    const { distributions } = await owner.get(`/jobs/${snapshot.jobIds.live}`);
+    const isApiBoard = ({ boardId }) => environment.boards.catalog.get(boardId)?.delivery === 'api';
+    expect(new Set(distributions.filter(isApiBoard).map(({ status }) => status))).toEqual(new Set(['live']));
+    const { database } = environment.server.context;
+    expect(await database.selectFrom('tasks').selectAll().where('lastError', 'is not', null).execute()).toEqual([]);
+  });
+
+  test('counts the stored trial as its owner’s, and no member’s', async () => {
+    const { ownerId, trialStartedAt } = await owner.get('/company');
+    const users = environment.server.context.database.selectFrom('users').select(['id', 'trialStartedAt']);
+    expect(await users.where('trialStartedAt', 'is not', null).execute()).toEqual([
+      { id: ownerId, trialStartedAt: new Date(trialStartedAt) },
+    ]);
+  });
+});
