@@ -5,7 +5,6 @@ import { truncateText } from '@hirebell/contracts/text';
 import { Agent, request } from 'undici';
 import { z } from 'zod';
 
-import { batchOperation } from '../platform/batched-operation';
 import type { Database } from '../platform/database/connection';
 import { clearPushToken, listPushTokens } from '../platform/sessions/push-tokens';
 import type { PushService } from './push-service';
@@ -27,11 +26,6 @@ interface PushRelayOptions {
   /** The app's iOS bundle identifier, which is its APNs topic. */
   iosBundleId: string;
   database: Database;
-}
-
-interface DeviceSend {
-  device: PushTokenRequest;
-  payload: PushPayload;
 }
 
 function createNotification({ token, platform }: PushTokenRequest, payload: PushPayload, iosBundleId: string) {
@@ -60,13 +54,12 @@ export function createPushRelayService({ url, iosBundleId, database }: PushRelay
   const dispatcher = new Agent();
 
   // One request per device, because the relay masks the token in a log entry by default.
-  async function postNotifications(device: PushTokenRequest, payloads: PushPayload[]): Promise<void> {
-    const notifications = payloads.map((payload) => createNotification(device, payload, iosBundleId));
+  async function sendToDevice(device: PushTokenRequest, payload: PushPayload): Promise<void> {
     const response = await request(pushUrl, {
       dispatcher,
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ notifications }),
+      body: JSON.stringify({ notifications: [createNotification(device, payload, iosBundleId)] }),
       signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
     });
     const responseText = await response.body.text();
@@ -80,15 +73,6 @@ export function createPushRelayService({ url, iosBundleId, database }: PushRelay
       throw new Error(`Push relay failed for platform ${device.platform}: ${failure.error}`);
     await clearPushToken(database, device.token);
   }
-
-  // Concurrent pushes to one device share a request, and are retried together when any of them fails.
-  const sendInBatch = batchOperation(async (_dispatcher: Agent, _token, sends: DeviceSend[]) => {
-    const payloads = sends.map(({ payload }) => payload);
-    if (sends[0]) await postNotifications(sends[0].device, payloads);
-    return sends.map(() => undefined);
-  });
-  const sendToDevice = (device: PushTokenRequest, payload: PushPayload) =>
-    sendInBatch(dispatcher, device.token, { device, payload });
 
   return {
     // The relay keeps no device list: each send names its token.

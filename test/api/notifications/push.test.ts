@@ -109,7 +109,11 @@ describe('tokens and the relay adapter', () => {
     const device = await registerDevice(account, 'ios');
     const bodies = Array.from({ length: 40 }, (_, index) => `Applicant ${index}`);
     await Promise.all(bodies.map((body) => relayService.send(account.user.id, { ...payload, body })));
-    expect(listNotifications(device).map(({ message }) => message)).toEqual(bodies);
+    expect(
+      listNotifications(device)
+        .map(({ message }) => message)
+        .toSorted(),
+    ).toEqual(bodies.toSorted());
   });
 
   test('a long message stays within the 4 KB payload limit', async () => {

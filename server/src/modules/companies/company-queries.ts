@@ -1,7 +1,6 @@
 import type { Company } from '@hirebell/contracts/companies';
 
 import type { Context } from '../../platform/context';
-import { formatTimestamp } from '../../platform/database/columns';
 import { getCompanyPageUrl, getLogoUrl } from '../ads';
 import { getCompanyRow } from './company-rows';
 
@@ -11,7 +10,7 @@ export async function getCompany(context: Context, companyId: string): Promise<C
     ...company,
     logoUrl: getLogoUrl(context.settings, company.id, company.logoId),
     publicUrl: getCompanyPageUrl(context.settings, company.slug),
-    trialStartedAt: formatTimestamp(company.trialStartedAt),
-    trialEndsAt: formatTimestamp(company.trialEndsAt),
+    trialStartedAt: company.trialStartedAt?.toISOString() ?? null,
+    trialEndsAt: company.trialEndsAt?.toISOString() ?? null,
   };
 }

@@ -3,7 +3,6 @@ import type { Invite, Membership } from '@hirebell/contracts/team';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import type { TableRow } from '../../platform/database/schema';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 
@@ -21,41 +20,26 @@ export function mapInviteRow(row: TableRow<'memberships'>): Invite {
   };
 }
 
-const selectMemberships = prepareQuery(
-  (
-    database,
-    { companyId, createdAt, id, rowLimit }: { companyId: string; createdAt: Date; id: string; rowLimit: number },
-  ) =>
-    database
-      .selectFrom('memberships')
-      .leftJoin('users', 'users.id', 'memberships.userId')
-      .selectAll('memberships')
-      .select(['users.name', 'users.email'])
-      .where('companyId', '=', companyId)
-      .where('status', '!=', 'removed')
-      .where((eb) =>
-        eb('memberships.createdAt', '>', createdAt).or(
-          eb('memberships.createdAt', '=', createdAt).and('memberships.id', '>', id),
-        ),
-      )
-      .orderBy('memberships.createdAt')
-      .orderBy('memberships.id')
-      .limit(rowLimit),
-);
-
 /** Lists the active members and the pending invites, oldest first. */
 export async function listMemberships(
   { database }: Context,
   companyId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Membership>> {
-  const [createdAt, id] = cursor ? decodeCursor(cursor, sortKeySchema) : [0, ''];
-  const rows = await selectMemberships(database, {
-    companyId,
-    createdAt: new Date(createdAt),
-    id,
-    rowLimit: limit + 1,
-  });
+  const [timestamp, id] = cursor ? decodeCursor(cursor, sortKeySchema) : [0, ''];
+  const createdAt = new Date(timestamp);
+  const rows = await database
+    .selectFrom('memberships')
+    .leftJoin('users', 'users.id', 'memberships.userId')
+    .selectAll('memberships')
+    .select(['users.name', 'users.email'])
+    .where('companyId', '=', companyId)
+    .where('status', '!=', 'removed')
+    .where((eb) => eb(eb.refTuple('memberships.createdAt', 'memberships.id'), '>', eb.tuple(createdAt, id)))
+    .orderBy('memberships.createdAt')
+    .orderBy('memberships.id')
+    .limit(limit + 1)
+    .execute();
   return createPage(
     rows,
     limit,

@@ -2,18 +2,7 @@ import { pushPayloadSchema, type PushPayload } from '@hirebell/contracts/notific
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { batchQuery } from '../../platform/database/batched-query';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-
-const selectActiveMembers = batchQuery((database, { keys }: { keys: string[] }) =>
-  database
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'companyId', 'notifyNewApplicant', 'notifyNewMessage'])
-    .where('userId', 'in', keys)
-    .where('activeFlag', '=', 1)
-    .execute(),
-);
 
 /** Checked at send time, so that a removal or a toggle also stops a push that is already queued. */
 async function isEligibleRecipient(
@@ -22,8 +11,15 @@ async function isEligibleRecipient(
   userId: string,
   { type }: PushPayload,
 ): Promise<boolean> {
-  const member = (await selectActiveMembers(database, userId)).find((row) => row.userId === userId);
-  if (member?.companyId !== companyId) return false;
+  const member = await database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['notifyNewApplicant', 'notifyNewMessage'])
+    .where('userId', '=', userId)
+    .where('companyId', '=', companyId)
+    .where('activeFlag', '=', 1)
+    .executeTakeFirst();
+  if (!member) return false;
   if (type === 'new_applicant') return member.notifyNewApplicant === 1;
   return type !== 'new_message' || member.notifyNewMessage === 1;
 }

@@ -2,21 +2,16 @@
 
 import type { PushTokenRequest } from '@hirebell/contracts/notifications';
 
-import { batchQuery } from '../database/batched-query';
 import type { Database } from '../database/connection';
 
-const selectPushTokens = batchQuery((database, { keys }: { keys: string[] }) =>
-  database
+export function listPushTokens(database: Database, userId: string): Promise<PushTokenRequest[]> {
+  return database
     .selectFrom('sessions')
-    .select(['userId', 'pushToken as token', 'pushPlatform as platform'])
-    .where('userId', 'in', keys)
+    .select(['pushToken as token', 'pushPlatform as platform'])
+    .where('userId', '=', userId)
     .where('pushToken', 'is not', null)
     .$narrowType<PushTokenRequest>()
-    .execute(),
-);
-
-export async function listPushTokens(database: Database, userId: string): Promise<PushTokenRequest[]> {
-  return (await selectPushTokens(database, userId)).filter((row) => row.userId === userId);
+    .execute();
 }
 
 export async function clearPushToken(database: Database, token: string): Promise<void> {
