@@ -2,7 +2,6 @@ import type { ErrorResponse } from '@hirebell/contracts/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { createValidationError, HttpError } from './http-error';
-import { SECURITY_HEADERS } from './security-headers';
 
 /** Each item of an oversized array can be invalid, which would make the error many times larger than the request. */
 const MAX_REPORTED_ISSUES = 50;
@@ -42,8 +41,8 @@ export function handleRequestError(
   const body: ErrorResponse = { error: { code, message, fields: options.fields, details: options.details } };
   void reply
     .code(statusCode)
-    // The error of a malformed URL precedes the hook that sets the security headers.
-    .headers({ ...SECURITY_HEADERS, ...options.headers })
+    // The error of a malformed URL quotes the URL, and precedes the hook that sets the security headers.
+    .headers({ 'x-content-type-options': 'nosniff', ...options.headers })
     .type('application/json')
     .send(JSON.stringify(body));
 }

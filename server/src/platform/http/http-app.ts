@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
 import { MAX_JSON_BYTES, SERVER_TIME_HEADER } from '@hirebell/contracts/common';
 import fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -12,10 +15,12 @@ import { handleRequestError } from './error-handler';
 import { HttpError } from './http-error';
 import { registerOpenApi } from './openapi';
 import { compileResponseSerializer } from './response-serializer';
-import { SECURITY_HEADERS } from './security-headers';
+import { helmetOptions } from './security-headers';
 
 /** Long enough for a 10 MB résumé on a slow connection. Without it, a stalled upload would hold its buffer forever. */
 const REQUEST_TIMEOUT_MS = 300_000;
+/** Compressing this much takes about a millisecond. A larger body goes through the thread pool. */
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 
 export async function createHttpApp(context: Context, modules: ServerModule[]): Promise<HttpApp> {
   const { settings, clock } = context;
@@ -37,17 +42,26 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
     throw new HttpError(404, 'not_found', `No ${request.method} route matches this path`);
   });
 
+  await app.register(helmet, helmetOptions);
   await app.register(cors, {
     origin: [settings.appUrl],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, 'etag'],
     maxAge: 7200,
   });
+  // Weak, because one tag covers every content encoding.
+  await app.register(etag, { weak: true });
+  // Compression can be asynchronous, so an async handler that calls reply.send() must return or await the reply.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    // A stored file that is itself gzip must reach the client unchanged.
+    detectAlreadyCompressed: false,
+    globalDecompression: false,
+  });
   app.addHook('onRequest', (request, reply, done) => {
-    void reply
-      .headers(SECURITY_HEADERS)
-      .header('x-request-id', request.id)
-      .header(SERVER_TIME_HEADER, clock.now().getTime());
+    void reply.header('x-request-id', request.id).header(SERVER_TIME_HEADER, clock.now().getTime());
     // Many HTTP clients send a default Content-Type on a request without a body, which Fastify would refuse.
     const { headers } = request.raw;
     if (headers['content-type'] && !headers['transfer-encoding'] && !Number(headers['content-length']))
