@@ -1,19 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatDayHeading, getGreetingName, personalizeBody } from './messages';
-
-test.each([
-  ['Sam Rivera', 'Sam'],
-  ["D'Andre", "D'Andre"],
-  ['李娜', '李娜'],
-  ['Rivera, Sam', 'Sam'],
-  ['Sam Rivera, RN', 'Sam'],
-  ['Dr. Priya Nair', 'Priya'],
-  ['Ms. Nair', 'Ms. Nair'],
-  ['J. Ortiz', 'J. Ortiz'],
-])('getGreetingName(%j) is %j', (fullName, expectedName) => {
-  expect(getGreetingName(fullName)).toBe(expectedName);
-});
+import { formatDayHeading, personalizeBody } from './messages';
 
 test('personalizeBody fills each spelling of the placeholder with the literal name', () => {
   expect(personalizeBody('{first name} {FirstName} {{first_name}} [First Name]', "$&' Lee")).toBe("$&' $&' $&' $&'");

@@ -5,6 +5,7 @@ import { MAX_BULK_APPLICANTS, MAX_SEARCH_LENGTH } from './applicants';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { formatDate } from './dates';
 import { documentLinksSchema } from './documents';
+import { getGreetingName } from './names';
 import { createTextSchema } from './text';
 
 export const MAX_MESSAGE_LENGTH = 5000;
@@ -21,16 +22,6 @@ export const createMessageSchema = z.object({ id: idSchema, body: messageBodySch
 
 export const FIRST_NAME_PLACEHOLDER = '{first name}';
 const FIRST_NAME_PLACEHOLDERS = /[{[]{1,2} ?first[ _-]?name ?[}\]]{1,2}/gi;
-const HONORIFIC = /^(?:mr|mrs|ms|mx|miss|dr|prof)\.? /i;
-
-/** Returns the name to greet a person by. An initial is no greeting, so "J. Ortiz" stays whole. */
-export function getGreetingName(fullName: string): string {
-  const invertedGivenName = /^[^\s,]+, (\S+)/.exec(fullName)?.[1];
-  const words = fullName.replace(HONORIFIC, '').split(' ');
-  const givenName = invertedGivenName ?? words[0] ?? fullName;
-  const isAmbiguous = /^\p{L}\.?$/u.test(givenName) || (words.length === 1 && HONORIFIC.test(fullName));
-  return isAmbiguous ? fullName : givenName;
-}
 
 export function personalizeBody(template: string, fullName: string): string {
   return template.replace(FIRST_NAME_PLACEHOLDERS, () => getGreetingName(fullName));

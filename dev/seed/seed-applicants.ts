@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Stage } from '@hirebell/contracts/applicants';
 import { idParamsSchema } from '@hirebell/contracts/common';
-import { getGreetingName } from '@hirebell/contracts/messages';
+import { getGreetingName } from '@hirebell/contracts/names';
 
 import type { ApiClient } from '../api-client';
 import { sendBoardApplicant } from '../applicants/board-applicants';

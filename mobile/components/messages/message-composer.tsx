@@ -1,4 +1,5 @@
-import { getGreetingName, MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messages';
+import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messages';
+import { getGreetingName } from '@hirebell/contracts/names';
 import { countCodePoints } from '@hirebell/contracts/text';
 import { useMutation } from '@tanstack/react-query';
 import { Platform, TextInput, useWindowDimensions } from 'react-native';

@@ -1,4 +1,4 @@
-import { getGreetingName } from '@hirebell/contracts/messages';
+import { getGreetingName } from '@hirebell/contracts/names';
 
 import { useMembership } from '@/context/session-provider';
 import type { TemplateNames } from '@/lib/messages/reply-templates';
