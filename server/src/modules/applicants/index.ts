@@ -5,8 +5,7 @@ import { applicantsMigrations } from './migrations';
 import { registerReviewRoutes } from './review-routes';
 import { registerWalkInRoute } from './walk-in-routes';
 
-export { adjustFacetCounts } from './applicant-counts';
-export { calculateAverageRating, HAS_CONVERSATION, type ApplicantRow } from './applicant-rows';
+export { calculateAverageRating, type ApplicantRow } from './applicant-rows';
 export { createApplicantCsvStream } from './csv-export';
 export { receiveApplication } from './receive-application';
 export type { SubmissionColumns } from './tables';

@@ -137,4 +137,6 @@ export const applicantsMigrations = {
     ALTER COLUMN appliedAt DROP DEFAULT, DROP PRIMARY KEY, ADD PRIMARY KEY (jobId, term, appliedAt, applicantId)`,
 
   '1500_delete_orphaned_applicants': `DELETE FROM applicants WHERE jobId NOT IN (SELECT id FROM jobs)`,
+
+  '1650_add_applicant_declined_at': `ALTER TABLE applicants ADD COLUMN declinedAt DATETIME(3) NULL`,
 };

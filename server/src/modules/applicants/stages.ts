@@ -5,7 +5,6 @@ import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { lockJobRow } from '../jobs';
 import { adjustFacetCounts, type CountChange } from './applicant-counts';
-import { HAS_CONVERSATION } from './applicant-rows';
 
 /** Skips an id that is not an applicant of the job, such as one deleted while the change was queued offline. */
 export function changeStage(
@@ -19,7 +18,7 @@ export function changeStage(
     await lockJobRow(transaction, companyId, jobId);
     const rows = await database
       .selectFrom('applicants')
-      .select(['stage', HAS_CONVERSATION.as('hasConversation')])
+      .select('stage')
       .where('jobId', '=', jobId)
       .where('id', 'in', applicantIds)
       .execute();
@@ -35,8 +34,6 @@ export function changeStage(
       [jobId, 'stage', row.stage, -1],
       [jobId, 'stage', stage, 1],
     ]);
-    for (const row of rows.filter(({ hasConversation }) => hasConversation))
-      changes.push([jobId, 'messaged', row.stage, -1], [jobId, 'messaged', stage, 1]);
     await adjustFacetCounts(database, changes);
   });
 }

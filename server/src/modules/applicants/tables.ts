@@ -23,6 +23,8 @@ declare module '../../platform/database/schema' {
       email: string;
       sourceBoardId: string;
       stage: Generated<Stage>;
+      /** When a decline was last queued for this person. Written only by stages.ts and by a repeated application. */
+      declinedAt: Date | null;
       appliedAt: Date;
       ratingSum: Generated<number>;
       ratingCount: Generated<number>;

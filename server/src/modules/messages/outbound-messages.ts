@@ -6,7 +6,6 @@ import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
 import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
-import { adjustFacetCounts, HAS_CONVERSATION } from '../applicants';
 import { createSearchCopy } from '../job-search';
 import { lockJobRow } from '../jobs';
 import { appendMessages, lockConversations } from './conversations';
@@ -26,8 +25,16 @@ async function resolveRecipients({ database }: Context, companyId: string, recip
     .selectFrom('applicants')
     .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .innerJoin('companies', 'companies.id', 'applicants.companyId')
-    .select(['applicants.id', 'applicants.name', 'jobId', 'sourceBoardId', 'title', 'companies.name as companyName'])
-    .select(['stage', HAS_CONVERSATION.as('hasConversation')])
+    .leftJoin('conversations', 'conversations.applicantId', 'applicants.id')
+    .select([
+      'applicants.id',
+      'applicants.name',
+      'applicants.jobId',
+      'sourceBoardId',
+      'title',
+      'companies.name as companyName',
+    ])
+    .select((builder) => builder('conversations.applicantId', 'is not', null).as('hasConversation'))
     .where(
       'applicants.id',
       'in',
@@ -80,10 +87,6 @@ async function createMissingConversations(
       })),
     )
     .execute();
-  await adjustFacetCounts(
-    database,
-    newRecipients.map(({ jobId, stage }) => [jobId, 'messaged', stage, 1]),
-  );
   return recipients;
 }
 

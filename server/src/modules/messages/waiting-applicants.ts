@@ -3,23 +3,16 @@ import type { WaitingApplicants } from '@hirebell/contracts/messages';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import { HAS_CONVERSATION } from '../applicants';
 import { getJobRow } from '../jobs';
 
 const UNDECIDED_STAGES: Stage[] = ['new', 'reviewing', 'interview'];
 
-const IS_WAITING = sql`(stage IN (${sql.val(UNDECIDED_STAGES)}) OR (stage = 'rejected' AND NOT ${HAS_CONVERSATION}))`;
+const IS_WAITING = sql`(stage IN (${sql.val(UNDECIDED_STAGES)}) OR (stage = 'rejected' AND id NOT IN (SELECT applicantId FROM conversations)))`;
 
 async function countWaitingApplicants({ database }: Context, jobId: string, hiredApplicantId: string): Promise<number> {
   const { rows } = await sql<{ totalCount: number | null }>`
-    SELECT SUM(IF(facet = 'stage', applicantCount, -applicantCount))
-      - (SELECT COUNT(*) FROM applicants WHERE jobId = ${jobId} AND id = ${hiredApplicantId} AND ${IS_WAITING})
-      AS totalCount
-    FROM applicant_counts
-    WHERE jobId = ${jobId} AND facet IN ('stage', 'messaged')
-      AND (facetValue = 'rejected' OR (facet = 'stage' AND facetValue IN (${sql.val(UNDECIDED_STAGES)})))`.execute(
-    database,
-  );
+    SELECT COUNT(*) AS totalCount FROM applicants
+    WHERE jobId = ${jobId} AND id != ${hiredApplicantId} AND ${IS_WAITING}`.execute(database);
   return rows[0]?.totalCount ?? 0;
 }
 
@@ -32,7 +25,7 @@ export async function listWaitingApplicants(
 ): Promise<WaitingApplicants> {
   await getJobRow(context, companyId, jobId);
   const { rows: items } = await sql<WaitingApplicants['items'][number]>`
-    SELECT id, name FROM applicants FORCE INDEX (byName)
+    SELECT id, name FROM applicants
     WHERE jobId = ${jobId} AND id != ${hiredApplicantId} AND ${IS_WAITING}
     ORDER BY name LIMIT ${MAX_BULK_APPLICANTS}`.execute(context.database);
   const isComplete = items.length < MAX_BULK_APPLICANTS;
