@@ -58,7 +58,14 @@ export async function sendBoardApplicant(
   const job = await environment.server.context.database
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
-    .select(['title', 'companies.name as companyName', 'screeningQuestions', 'applicantCount'])
+    .select(['title', 'companies.name as companyName', 'screeningQuestions'])
+    .select((eb) =>
+      eb
+        .selectFrom('applicants')
+        .select(eb.fn.countAll<number>().as('count'))
+        .where('jobId', '=', jobId)
+        .as('applicantCount'),
+    )
     .where('jobs.id', '=', jobId)
     .executeTakeFirst();
   const index = Math.max(job?.applicantCount ?? 0, nextIndexByJobId.get(jobId) ?? 0);

@@ -72,7 +72,12 @@ async function* generateJobEntries(
   // A draft can be deleted during the export.
   if (!job) return;
 
-  const { id, applicantCount, postedAt, expiresAt, closedAt, repostOfJobId, createdAt } = job;
+  const { id, postedAt, expiresAt, closedAt, repostOfJobId, createdAt } = job;
+  const { applicantCount } = await context.database
+    .selectFrom('applicants')
+    .select(({ fn }) => fn.countAll<number>().as('applicantCount'))
+    .where('jobId', '=', id)
+    .executeTakeFirstOrThrow();
   const directory = `jobs/${createEntryName(job.title, job.shortCode)}`;
   const status = getEffectiveStatus(job, context.clock.now());
   yield createJsonEntry(`${directory}/job.json`, {

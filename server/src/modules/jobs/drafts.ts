@@ -7,7 +7,6 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import { lockCompanyRow } from '../companies';
-import { refreshJobCounts } from './job-counts';
 import { assertDraftStatus, assertJobVersion, recordMutation } from './job-mutations';
 import { isDeletedDraft, parseJobFields, serializeJobFields } from './job-rows';
 import { insertDraft } from './life-cycle';
@@ -81,7 +80,6 @@ export function deleteDraft(context: Context, companyId: string, jobId: string):
     if (job) {
       assertDraftStatus(job);
       await database.deleteFrom('jobs').where('id', '=', jobId).execute();
-      await refreshJobCounts(transaction, companyId);
     }
     await database.insertInto('deleted_drafts').ignore().values({ companyId, jobId }).execute();
   });

@@ -9,13 +9,11 @@ import {
 } from '@hirebell/contracts/jobs';
 
 import { getMember } from '../../platform/http/access';
-import { sendSerializedJson } from '../../platform/http/response-serializer';
 import type { ServerModule } from '../../platform/server-module';
 import { enqueueAdRefreshes, refreshJobAdTask } from './ad-refresh';
 import { deleteDraft, saveDraft } from './drafts';
 import { editJobText } from './edit-job-text';
-import { countJobsByTab } from './job-counts';
-import { getJob, getJobPageJson } from './job-queries';
+import { countJobsByTab, getJob, listJobs } from './job-queries';
 import { withdrawCompanyJobs } from './life-cycle';
 import { jobsMigrations } from './migrations';
 import { requestPublication } from './publish-request';
@@ -36,10 +34,7 @@ export const jobsModule: ServerModule = {
     app.get(
       '/jobs',
       { config, schema: { querystring: jobListQuerySchema, response: { 200: jobPageSchema } } },
-      async (request, reply) => {
-        sendSerializedJson(reply, await getJobPageJson(context, getMember(request), request.query));
-        return reply;
-      },
+      (request) => listJobs(context, getMember(request), request.query),
     );
 
     app.get('/jobs/counts', { config, schema: { response: { 200: jobCountsSchema } } }, (request) =>

@@ -1,114 +1,118 @@
-import { idSchema } from '@hirebell/contracts/common';
-import type { Job, JobListQuery, JobTab } from '@hirebell/contracts/jobs';
-import { isEndedStatus } from '@hirebell/contracts/live-window';
-import { sql, type RawBuilder } from 'kysely';
+import { idSchema, type Page } from '@hirebell/contracts/common';
+import type { Job, JobCounts, JobListQuery, JobSummary, JobTab } from '@hirebell/contracts/jobs';
+import { getDaysLeft, getEffectiveStatus, isEndedStatus } from '@hirebell/contracts/live-window';
+import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { formatTimestamp, type JsonText } from '../../platform/database/columns';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getJobPageUrl, getShortUrl } from '../ads';
 import { listDistributions } from '../boards';
-import { createOverdueJobSource } from './job-counts';
 import { parseJobFields } from './job-rows';
-import { JOB_SUMMARY_JSON, parseJobSummary, serializeJobSummary, type JobSummaryValues } from './job-summaries';
 
 const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
-const FIRST_PAGE_SORT_KEY: z.output<typeof sortKeySchema> = [new Date('9999-01-01'), ''];
 
-type SqlFragment = RawBuilder<unknown>;
-
-interface JobPageParameters {
-  companyId: string;
-  userId: string;
-  tab: JobTab;
-  now: Date;
-  beforeTime: Date;
-  beforeId: string;
-  rowLimit: number;
+/** A live job is in Closed from `expiresAt` onward, before the expiry job changes its status. */
+function createTabExpression(now: Date) {
+  return sql<JobTab>`CASE
+    WHEN status = 'draft' THEN 'drafts'
+    WHEN status = 'pending_payment' OR (status = 'live' AND expiresAt > ${now}) THEN 'active'
+    ELSE 'closed' END`;
 }
 
-function prepareJobPageQuery(createSource: (parameters: JobPageParameters, pageClause: SqlFragment) => SqlFragment) {
-  return prepareQuery((_database, parameters: JobPageParameters) => {
-    const { beforeTime, beforeId, rowLimit } = parameters;
-    const pageClause = sql`(listedAt < ${beforeTime} OR (listedAt = ${beforeTime} AND id < ${beforeId}))
-      ORDER BY listedAt DESC, id DESC LIMIT ${rowLimit}`;
-    return sql<{ summaryJson: JsonText<JobSummaryValues>; listedTimeMs: number }>`
-      SELECT ${JOB_SUMMARY_JSON} AS summaryJson, TIMESTAMPDIFF(MICROSECOND, TIMESTAMP '1970-01-01 00:00:00', listedAt) DIV 1000 AS listedTimeMs
-      FROM ${createSource(parameters, pageClause)}`;
-  });
+function selectJobSummaries({ database }: Context, { companyId, userId }: MemberActor) {
+  return database
+    .selectFrom('jobs')
+    .select([
+      'jobs.id',
+      'jobs.title',
+      'jobs.location',
+      'jobs.remote',
+      'jobs.status',
+      'jobs.expiresAt',
+      'jobs.closedAt',
+      'jobs.publishRequestedAt',
+      'jobs.updatedAt',
+      sql<number>`(SELECT COUNT(*) FROM applicants WHERE jobId = jobs.id)`.as('applicantCount'),
+      sql<number>`(SELECT COUNT(*) FROM unread_applicants WHERE userId = ${userId} AND jobId = jobs.id)`.as(
+        'newApplicantCount',
+      ),
+    ])
+    .where('jobs.companyId', '=', companyId);
 }
 
-function createUnreadJoin(userId: string) {
-  return sql`LEFT JOIN unread_applicant_counts FORCE INDEX (PRIMARY) ON userId = ${userId} AND jobId = id`;
+function mapJobSummary(row: InferResult<ReturnType<typeof selectJobSummaries>>[number], now: Date): JobSummary {
+  const status = getEffectiveStatus(row, now);
+  return {
+    id: row.id,
+    title: row.title,
+    location: row.location,
+    remote: row.remote === 1,
+    status,
+    daysLeft: status === 'live' && row.expiresAt ? getDaysLeft(row.expiresAt, now) : null,
+    expiresAt: row.expiresAt?.toISOString() ?? null,
+    closedAt: row.closedAt?.toISOString() ?? null,
+    publishRequestedAt: status === 'draft' ? (row.publishRequestedAt?.toISOString() ?? null) : null,
+    updatedAt: row.updatedAt.toISOString(),
+    applicantCount: row.applicantCount,
+    newApplicantCount: row.newApplicantCount,
+  };
 }
 
-const selectOpenJobPage = prepareJobPageQuery(
-  ({ companyId, userId, tab, now }, pageClause) => sql`jobs FORCE INDEX (byTab) ${createUnreadJoin(userId)}
-    WHERE companyId = ${companyId} AND storedTab = ${tab} AND (expiresAt IS NULL OR expiresAt > ${now}) AND ${pageClause}`,
-);
-
-const selectClosedJobPage = prepareJobPageQuery(
-  ({ companyId, userId, now }, pageClause) => sql`(
-      (SELECT id AS pageId FROM jobs FORCE INDEX (byTab)
-        WHERE companyId = ${companyId} AND storedTab = 'closed' AND ${pageClause})
-      UNION ALL (SELECT id FROM ${createOverdueJobSource(companyId, now)} AND ${pageClause})
-    ) AS page STRAIGHT_JOIN jobs FORCE INDEX (PRIMARY) ON id = pageId ${createUnreadJoin(userId)} WHERE ${pageClause}`,
-);
-
-/** Returns the JSON text of a Page<JobSummary>. */
-export async function getJobPageJson(
+export async function listJobs(
   context: Context,
-  { companyId, userId }: MemberActor,
+  member: MemberActor,
   { tab, cursor, limit }: JobListQuery,
-): Promise<string> {
+): Promise<Page<JobSummary>> {
   const now = context.clock.now();
-  const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
-  const rows = await (tab === 'closed' ? selectClosedJobPage : selectOpenJobPage)(context.database, {
-    companyId,
-    userId,
-    tab,
-    now,
-    beforeTime,
-    beforeId,
-    rowLimit: limit + 1,
-  });
-  const { items, nextCursor } = createPage(
-    rows,
+  let query = selectJobSummaries(context, member)
+    .select('listedAt')
+    .where(createTabExpression(now), '=', tab)
+    .orderBy('listedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  if (cursor) {
+    const [listedAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where((eb) => eb('listedAt', '<', listedAt).or(eb('listedAt', '=', listedAt).and('id', '<', id)));
+  }
+  return createPage(
+    await query.execute(),
     limit,
-    (row) => [new Date(row.listedTimeMs), parseJobSummary(row.summaryJson, now).id],
-    (row) => serializeJobSummary(row.summaryJson, now),
+    (row) => [row.listedAt, row.id],
+    (row) => mapJobSummary(row, now),
   );
-  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
-const selectJob = prepareQuery(
-  (database, { companyId, userId, jobId }: { companyId: string; userId: string; jobId: string }) =>
-    database
-      .selectFrom('jobs')
-      .innerJoin('companies', 'companies.id', 'jobs.companyId')
-      .leftJoin('jobs as nextRound', 'nextRound.repostOfJobId', 'jobs.id')
-      .leftJoin('unread_applicant_counts', (join) => join.onRef('jobId', '=', 'jobs.id').on('userId', '=', userId))
-      .selectAll('jobs')
-      .select(['companies.slug', 'nextRound.id as repostedAsJobId', JOB_SUMMARY_JSON.as('summaryJson')])
-      .where('jobs.id', '=', jobId)
-      .where('jobs.companyId', '=', companyId),
-);
+export async function countJobsByTab({ database, clock }: Context, companyId: string): Promise<JobCounts> {
+  const rows = await database
+    .selectFrom('jobs')
+    .select([createTabExpression(clock.now()).as('tab'), database.fn.countAll<number>().as('jobCount')])
+    .where('companyId', '=', companyId)
+    .groupBy('tab')
+    .execute();
+  const counts = { active: 0, drafts: 0, closed: 0 };
+  for (const { tab, jobCount } of rows) counts[tab] = jobCount;
+  return counts;
+}
 
-export async function getJob(context: Context, { companyId, userId }: MemberActor, jobId: string): Promise<Job> {
-  const [row] = await selectJob(context.database, { companyId, userId, jobId });
-  if (!row) throw createNotFoundError('Job', jobId);
+export async function getJob(context: Context, member: MemberActor, jobId: string): Promise<Job> {
+  const row = await selectJobSummaries(context, member)
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .leftJoin('jobs as nextRound', 'nextRound.repostOfJobId', 'jobs.id')
+    .selectAll('jobs')
+    .select(['companies.slug', 'nextRound.id as repostedAsJobId'])
+    .where('jobs.id', '=', jobId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
 
-  const summary = parseJobSummary(row.summaryJson, context.clock.now());
+  const summary = mapJobSummary(row, context.clock.now());
   return {
     ...summary,
     ...parseJobFields(row),
-    companyId,
+    companyId: row.companyId,
     version: row.version,
-    postedAt: formatTimestamp(row.postedAt),
+    postedAt: row.postedAt?.toISOString() ?? null,
     repostOfJobId: row.repostOfJobId,
     repostedAsJobId: row.repostedAsJobId,
     publicUrl: getJobPageUrl(context.settings, row.slug, jobId),

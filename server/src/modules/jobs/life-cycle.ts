@@ -16,7 +16,6 @@ import type { DatabaseSchema } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { createDistributions, enqueueDeletedJobRemovals, removeDistributions } from '../boards';
 import { indexJob } from '../job-search';
-import { refreshJobCounts } from './job-counts';
 import { assertJobLive, lockJobRow, serializeJobFields, type JobRow } from './job-rows';
 
 interface DraftIdentity {
@@ -39,7 +38,6 @@ export async function insertDraft(transaction: Context, identity: DraftIdentity,
       updatedAt: now,
     })
     .execute();
-  await refreshJobCounts(transaction, identity.companyId);
 }
 
 async function updateJobStatus(
@@ -48,7 +46,6 @@ async function updateJobStatus(
   changes: Updateable<DatabaseSchema['jobs']>,
 ): Promise<void> {
   await transaction.database.updateTable('jobs').set(changes).where('id', '=', job.id).execute();
-  await refreshJobCounts(transaction, job.companyId);
 }
 
 export function markJobPendingPayment(transaction: Context, job: JobRow): Promise<void> {
@@ -96,7 +93,7 @@ export async function expireJobs(transaction: Context, dueJobIds: string[]): Pro
   // Locking by primary key, as an edit or a close does, avoids a deadlock with them over the status index.
   const lockedJobs = await database
     .selectFrom('jobs')
-    .select(['id', 'companyId', 'status'])
+    .select(['id', 'status'])
     .where('id', 'in', dueJobIds)
     .orderBy('id')
     .forUpdate()
@@ -110,8 +107,6 @@ export async function expireJobs(transaction: Context, dueJobIds: string[]): Pro
     .where('id', 'in', jobIds)
     .execute();
   await removeDistributions(transaction, jobIds);
-  for (const companyId of new Set(lockedJobs.map((job) => job.companyId).sort()))
-    await refreshJobCounts(transaction, companyId);
   return jobIds;
 }
 

@@ -45,13 +45,6 @@ declare module '../../platform/database/schema' {
       /** The sort key of the Jobs list. */
       listedAt: GeneratedAlways<Date>;
     };
-    /** The company's jobs per value of jobs.storedTab, an invisible column that is generated from the stored status. */
-    job_counts: {
-      companyId: string;
-      draftCount: Generated<number>;
-      activeCount: Generated<number>;
-      closedCount: Generated<number>;
-    };
     /** The writes that were applied, so that a replay is recognized after any number of later ones. */
     job_mutations: { jobId: string; mutationId: string };
     /** Tombstones, so that a queued save does not create a deleted draft again. */

@@ -1,54 +1,23 @@
 import type { JobResults } from '@hirebell/contracts/results';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, secondsInMinute } from 'date-fns/constants';
+import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import type { JobRow } from '../jobs';
 
-const selectIntervalCounts = prepareQuery((database, { jobId }: { jobId: string }) =>
-  database
-    .selectFrom('applicant_counts')
-    .select(['facetValue', 'applicantCount'])
-    .where('jobId', '=', jobId)
-    .where('facet', '=', 'interval')
-    .where('applicantCount', '>', 0)
-    .orderBy('facetValue'),
-);
-
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
-
-/** Returns the calendar date in `timeZone` as YYYY-MM-DD. */
-function getLocalDate(timeMs: number, timeZone: string): string {
-  const dateFormat =
-    dateFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-  dateFormats.set(timeZone, dateFormat);
-  const [month, day, year] = dateFormat.format(timeMs).split('/');
-  return `${year}-${month}-${day}`;
-}
-
-type IntervalCounts = Awaited<ReturnType<typeof selectIntervalCounts>>;
-
-/** Halves the sorted `intervals` until each part lies within one date, because formatting a date is slow. */
-function addIntervalCounts(countByDate: Map<string, number>, intervals: IntervalCounts, timeZone: string): void {
-  const [firstDate, lastDate] = [intervals[0], intervals.at(-1)].map(
-    (interval) => interval && getLocalDate(Number(interval.facetValue), timeZone),
-  );
-  if (!firstDate) return;
-  if (firstDate === lastDate) {
-    const previousCount = countByDate.get(firstDate) ?? 0;
-    countByDate.set(
-      firstDate,
-      intervals.reduce((sum, { applicantCount }) => sum + applicantCount, previousCount),
-    );
-    return;
-  }
-  const middleIndex = Math.floor(intervals.length / 2);
-  addIntervalCounts(countByDate, intervals.slice(0, middleIndex), timeZone);
-  addIntervalCounts(countByDate, intervals.slice(middleIndex), timeZone);
-}
+/** Every time zone's midnight falls on a multiple of this. CONVERT_TZ() needs tables that many servers lack. */
+const INTERVAL_SECONDS = 15 * secondsInMinute;
 
 export type JobDates = Pick<JobRow, 'id' | 'postedAt' | 'expiresAt' | 'closedAt'>;
+
+/** Returns a function that gives the calendar date in `timeZone` as YYYY-MM-DD. */
+function createLocalDateFormatter(timeZone: string): (time: Date | number) => string {
+  const dateFormat = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  return (time) => {
+    const [month, day, year] = dateFormat.format(time).split('/');
+    return `${year}-${month}-${day}`;
+  };
+}
 
 export async function countDailyApplicants(
   { database, clock }: Context,
@@ -56,13 +25,22 @@ export async function countDailyApplicants(
   timeZone: string,
 ): Promise<JobResults['dailyApplicants']> {
   if (!postedAt || !expiresAt) return [];
-  const endMs = Math.min((closedAt ?? expiresAt).getTime(), clock.now().getTime());
-  const firstDayMs = Date.parse(getLocalDate(postedAt.getTime(), timeZone));
-  const lastDayMs = Date.parse(getLocalDate(endMs, timeZone));
+  const intervals = await database
+    .selectFrom('applicants')
+    .select(({ fn }) => [fn.min('appliedAt').as('firstAppliedAt'), fn.countAll<number>().as('applicantCount')])
+    .where('jobId', '=', id)
+    .groupBy(sql`TO_SECONDS(appliedAt) DIV ${INTERVAL_SECONDS}`)
+    .orderBy('firstAppliedAt')
+    .execute();
 
+  const formatLocalDate = createLocalDateFormatter(timeZone);
+  const lastDayMs = Date.parse(formatLocalDate(Math.min((closedAt ?? expiresAt).getTime(), clock.now().getTime())));
   const countByDate = new Map<string, number>();
-  for (let dayMs = firstDayMs; dayMs <= lastDayMs; dayMs += millisecondsInDay)
+  for (let dayMs = Date.parse(formatLocalDate(postedAt)); dayMs <= lastDayMs; dayMs += millisecondsInDay)
     countByDate.set(new Date(dayMs).toISOString().slice(0, 10), 0);
-  addIntervalCounts(countByDate, await selectIntervalCounts(database, { jobId: id }), timeZone);
+  for (const { firstAppliedAt, applicantCount } of intervals) {
+    const date = formatLocalDate(firstAppliedAt);
+    countByDate.set(date, (countByDate.get(date) ?? 0) + applicantCount);
+  }
   return Array.from(countByDate, ([date, applicantCount]) => ({ date, applicantCount }));
 }

@@ -2,43 +2,34 @@ import { calculateCostPerApplicant, type JobResults } from '@hirebell/contracts/
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { countDailyApplicants, type JobDates } from './daily-applicants';
 
 type SourceResult = JobResults['sources'][number];
 
-const selectJobDates = prepareQuery((database, { companyId, jobId }: { companyId: string; jobId: string }) =>
-  database
-    .selectFrom('jobs')
-    .innerJoin('companies', 'companies.id', 'jobs.companyId')
-    .select(['jobs.id', 'postedAt', 'expiresAt', 'closedAt', 'timeZone'])
-    .where('jobs.id', '=', jobId)
-    .where('companyId', '=', companyId),
-);
-
-const selectApplicantCounts = prepareQuery((database, { jobId }: { jobId: string }) =>
-  database
-    .selectFrom('applicant_counts')
-    .select(['facet', 'facetValue', 'applicantCount'])
+function countApplicantsBySource({ database }: Context, jobId: string) {
+  return database
+    .selectFrom('applicants')
+    .select((eb) => [
+      'sourceBoardId',
+      eb.fn.countAll<number>().as('applicantCount'),
+      eb.fn.sum<number>(eb('stage', '=', 'hired')).as('hiredCount'),
+    ])
     .where('jobId', '=', jobId)
-    .where('facet', 'in', ['stage', 'source'])
-    .where('applicantCount', '>', 0),
-);
+    .groupBy('sourceBoardId')
+    .execute();
+}
 
-const selectPageViews = prepareQuery((database, { jobId }: { jobId: string }) =>
-  database.selectFrom('page_views').select(['sourceId', 'viewCount']).where('jobId', '=', jobId),
-);
-
-const selectPostingLines = prepareQuery((database, { jobId }: { jobId: string }) =>
-  database
+function listPaidLines({ database }: Context, jobId: string) {
+  return database
     .selectFrom('postings')
     .leftJoin('posting_lines', 'posting_lines.postingId', 'postings.id')
     .select(['baseAmount', 'total', 'currency', 'boardId', 'boardName', 'amount', 'posting_lines.refundedAt'])
     .where('jobId', '=', jobId)
     .where('postings.status', '=', 'succeeded')
-    .orderBy('boardName'),
-);
+    .orderBy('boardName')
+    .execute();
+}
 
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
@@ -54,17 +45,14 @@ function compareSources(left: SourceResult, right: SourceResult): number {
 
 export async function calculateJobResults(context: Context, job: JobDates, timeZone: string): Promise<JobResults> {
   const { database, boardCatalog, settings } = context;
-  const parameters = { jobId: job.id };
-  const [countRows, viewRows, postingRows, dailyApplicants] = await Promise.all([
-    selectApplicantCounts(database, parameters),
-    selectPageViews(database, parameters),
-    selectPostingLines(database, parameters),
+  const [sourceRows, viewRows, postingRows, dailyApplicants] = await Promise.all([
+    countApplicantsBySource(context, job.id),
+    database.selectFrom('page_views').select(['sourceId', 'viewCount']).where('jobId', '=', job.id).execute(),
+    listPaidLines(context, job.id),
     countDailyApplicants(context, job, timeZone),
   ]);
 
-  const sourceRows = countRows.filter(({ facet }) => facet === 'source');
-  const hiredRow = countRows.find(({ facet, facetValue }) => facet === 'stage' && facetValue === 'hired');
-  const applicantCounts = new Map(sourceRows.map((row) => [row.facetValue, row.applicantCount]));
+  const applicantCounts = new Map(sourceRows.map((row) => [row.sourceBoardId, row.applicantCount]));
   const viewCounts = new Map(viewRows.map((row) => [row.sourceId, row.viewCount]));
   const sources = Array.from(new Set([...applicantCounts.keys(), ...viewCounts.keys()]), (sourceId) => ({
     sourceId,
@@ -87,7 +75,7 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
   return {
     pageViewCount: sumValues([...viewCounts.values()]),
     applicantCount,
-    hiredCount: hiredRow?.applicantCount ?? 0,
+    hiredCount: sumValues(sourceRows.map((row) => row.hiredCount)),
     currency: posting?.currency ?? settings.billingCurrency,
     baseAmount: posting?.baseAmount ?? 0,
     totalCost,
@@ -99,7 +87,12 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
 }
 
 export async function getJobResults(context: Context, companyId: string, jobId: string): Promise<JobResults> {
-  const [job] = await selectJobDates(context.database, { companyId, jobId });
-  if (!job) throw createNotFoundError('Job', jobId);
+  const job = await context.database
+    .selectFrom('jobs')
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .select(['jobs.id', 'postedAt', 'expiresAt', 'closedAt', 'timeZone'])
+    .where('jobs.id', '=', jobId)
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
   return calculateJobResults(context, job, job.timeZone);
 }

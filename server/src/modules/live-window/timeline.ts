@@ -2,11 +2,11 @@ import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import type { TimelineEvent } from '@hirebell/contracts/timeline';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
 
-const selectJobWithEvents = prepareQuery((database, { companyId, jobId }: { companyId: string; jobId: string }) =>
-  database
+/** Returns the job's events, oldest first. The end and the repost are derived from dates, so they are exact. */
+export async function listTimelineEvents(context: Context, companyId: string, jobId: string): Promise<TimelineEvent[]> {
+  const rows = await context.database
     .selectFrom('jobs')
     .leftJoin('jobs as nextRound', 'nextRound.repostOfJobId', 'jobs.id')
     .leftJoin('job_events', 'job_events.jobId', 'jobs.id')
@@ -14,12 +14,8 @@ const selectJobWithEvents = prepareQuery((database, { companyId, jobId }: { comp
     .select(['type', 'detail', 'job_events.createdAt'])
     .where('jobs.id', '=', jobId)
     .where('jobs.companyId', '=', companyId)
-    .orderBy('job_events.id'),
-);
-
-/** Returns the job's events, oldest first. The end and the repost are derived from dates, so they are exact. */
-export async function listTimelineEvents(context: Context, companyId: string, jobId: string): Promise<TimelineEvent[]> {
-  const rows = await selectJobWithEvents(context.database, { companyId, jobId });
+    .orderBy('job_events.id')
+    .execute();
   const [job] = rows;
   if (!job) throw createNotFoundError('Job', jobId);
 
