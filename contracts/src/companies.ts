@@ -4,6 +4,8 @@ import { timestampSchema } from './common';
 import { isValidTimeZone } from './dates';
 import { createTextSchema, normalizeParserInput } from './text';
 
+/** The width and height of a stored logo, in pixels. */
+export const LOGO_SIZE = 512;
 export const MAX_LOGO_BYTES = 10 * 1024 * 1024;
 export const MAX_LOGO_PIXELS = 50_000_000;
 /** An AVIF is decoded whole at about 20 bytes a pixel, which is 1 GB at MAX_LOGO_PIXELS. This admits a phone photo. */

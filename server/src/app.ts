@@ -41,6 +41,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     app,
     context,
     async start(address) {
+      for (const module of serverModules) await module.migrateFiles?.(context);
       for (const module of serverModules) {
         if (module.startService) serviceStoppers.push(await module.startService(context));
       }

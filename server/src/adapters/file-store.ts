@@ -1,21 +1,25 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rm, unlink, type FileHandle } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
 import { getErrorCode } from '../platform/errors';
 
-/** Immutable files under generated keys. A key is a relative path, and never contains a user's file name. */
+/** Immutable files under generated keys. A key is segments joined by `/`, and never contains a user's file name. */
 export interface FileStore {
-  /** Writes the concatenation of `chunks`, and resolves once it is on durable storage. */
-  writeFile(key: string, ...chunks: Uint8Array[]): Promise<void>;
+  /** Creates or replaces the file, and resolves once it is on durable storage. */
+  writeFile(key: string, content: Buffer): Promise<void>;
+  /** Rejects with FileNotFoundError when `key` is missing. */
   readFile(key: string): Promise<Buffer>;
-  /** `range.end` is inclusive. */
-  openReadStream(key: string, range?: { start?: number; end?: number }): Promise<Readable>;
-  /** Deletes the file at `key`, or every file below it. A missing key is not an error. */
+  /** Rejects with FileNotFoundError when `key` is missing. */
+  openReadStream(key: string): Promise<Readable>;
+  /** Deletes the file at `key`, and every file whose key starts with `key/`. A missing key is not an error. */
   deleteFiles(key: string): Promise<void>;
-  /** Opens a file without a key, whose space is freed when it is closed or the process ends. */
-  openTemporaryFile(): Promise<FileHandle>;
+}
+
+export class FileNotFoundError extends Error {
+  constructor(key: string) {
+    super(`File key "${key}" is not in the file store`);
+  }
 }
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
@@ -25,20 +29,10 @@ export function getCompanyFileKey(companyId: string, ...segments: string[]): str
   return ['companies', companyId, ...segments].join('/');
 }
 
-function createFile(filePath: string): Promise<FileHandle> {
-  return open(filePath, 'w+').catch(async (error: unknown) => {
-    if (getErrorCode(error) !== 'ENOENT') throw error;
-    await mkdir(dirname(filePath), { recursive: true });
-    return open(filePath, 'w+');
-  });
-}
-
-/** Writes `chunks` at the file's current position. */
-export async function writeChunks(file: FileHandle, chunks: Uint8Array[]): Promise<void> {
-  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-  // When the disk fills up after the first byte, writev() reports a short count and no error.
-  const { bytesWritten } = await file.writev(chunks);
-  if (bytesWritten !== byteCount) throw new Error(`writev() wrote ${bytesWritten} of ${byteCount} bytes`);
+/** fsync() of a new file does not make its directory entry durable. */
+async function syncDirectory(directoryPath: string): Promise<void> {
+  const directory = await open(directoryPath);
+  await directory.sync().finally(() => directory.close());
 }
 
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
@@ -47,24 +41,21 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     return join(rootDirectory, key);
   }
 
+  function accessFile<Result>(key: string, access: (filePath: string) => Promise<Result>): Promise<Result> {
+    return access(resolveKey(key)).catch((error: unknown) => {
+      throw getErrorCode(error) === 'ENOENT' ? new FileNotFoundError(key) : error;
+    });
+  }
+
   return {
-    async writeFile(key, ...chunks) {
-      const file = await createFile(resolveKey(key));
-      try {
-        await writeChunks(file, chunks);
-        await file.sync();
-      } finally {
-        await file.close();
-      }
+    async writeFile(key, content) {
+      const filePath = resolveKey(key);
+      await mkdir(dirname(filePath), { recursive: true });
+      await writeFile(filePath, content, { flush: true });
+      await syncDirectory(dirname(filePath));
     },
-    readFile: (key) => readFile(resolveKey(key)),
-    openReadStream: async (key, range) => (await open(resolveKey(key))).createReadStream(range),
+    readFile: (key) => accessFile(key, (filePath) => readFile(filePath)),
+    openReadStream: async (key) => (await accessFile(key, open)).createReadStream(),
     deleteFiles: (key) => rm(resolveKey(key), { recursive: true, force: true }),
-    async openTemporaryFile() {
-      const filePath = resolveKey(`temporary/${randomUUID()}`);
-      const file = await createFile(filePath);
-      await unlink(filePath);
-      return file;
-    },
   };
 }

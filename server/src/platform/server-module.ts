@@ -25,6 +25,8 @@ export interface ServerModule {
   registerRoutes?(app: HttpApp, context: Context): void | Promise<void>;
   /** One idempotent statement per name, because MySQL cannot roll DDL back. A released migration never changes. */
   migrations?: Record<string, string>;
+  /** Runs at every start, before any request or task. It must be resumable, and safe on several instances at once. */
+  migrateFiles?(context: Context): Promise<void>;
   eventHandlers?: EventHandlers;
   tasks?: TaskDefinition[];
   scheduledJobs?: ScheduledJob[];

@@ -42,9 +42,9 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
     for (const { id, delivery } of environment.boards.catalog.values())
       if (delivery === 'feed') environment.boards.setResponseMode(id, 'unreachable');
     environment.clock.freezeTime(snapshotTime);
-    await environment.restartBackend({ dependencies: {} });
     for (const [key, base64] of Object.entries(snapshot.files))
       await environment.server.context.fileStore.writeFile(key, Buffer.from(base64, 'base64'));
+    await environment.restartBackend({ dependencies: {} });
     owner = new ApiClient(environment.backendUrl, snapshot.owner.token);
   });
   afterAll(() => environment.stop());

@@ -10,7 +10,7 @@ import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
 import { receiveApplication, type ReceivingJob } from './receive-application';
-import { registerResumeParser } from './resume-upload';
+import { decodeResume, registerResumeParser } from './resume-upload';
 
 const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
 const MAX_CLOCK_SKEW_SECONDS = 300;
@@ -77,9 +77,7 @@ async function getAcceptingJob({ database, clock }: Context, jobId: string, boar
 /** `app` must be a scope of its own: its only body parser verifies the signature, so no unsigned body is handled. */
 export function registerGatewayRoutes(app: HttpApp, context: Context): void {
   app.addHook('onRequest', async (request) => verifyHeaders(context, request));
-  const resolveResume = registerResumeParser(app, context, (request, chunks) =>
-    verifySignature(context, request, chunks),
-  );
+  registerResumeParser(app, (request, chunks) => verifySignature(context, request, chunks));
 
   app.post(
     '/gateway/applicants',
@@ -98,7 +96,7 @@ export function registerGatewayRoutes(app: HttpApp, context: Context): void {
       const { applicantId, isNew } = await receiveApplication(context, job, {
         ...fields,
         sourceBoardId,
-        resume: await resolveResume(request, resume),
+        resume: decodeResume(resume),
       });
       return reply.code(isNew ? 201 : 200).send({ id: applicantId, isNew });
     },

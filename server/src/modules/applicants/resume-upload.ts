@@ -1,42 +1,53 @@
+import { isUtf8 } from 'node:buffer';
 import type { IncomingMessage } from 'node:http';
 
-import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import type { ResumeUpload } from '@hirebell/contracts/applications';
 import type { FastifyRequest } from 'fastify';
 
-import type { Context } from '../../platform/context';
-import { createValidationError } from '../../platform/http/http-error';
+import { createValidationError, HttpError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
-import { JsonBodyReader } from '../../platform/uploads/json-body-reader';
-import { readBodyChunks, registerUploadScopes } from '../../platform/uploads/request-uploads';
+import { readBodyChunks, registerUploadReader } from '../../platform/uploads/request-uploads';
 import type { NamedFile } from '../documents';
+
+/** Many megabytes of small JSON values would take seconds and hundreds of megabytes to parse. One long string does not. */
+const MAX_BYTES_WITHOUT_FILES = 1024 * 1024;
+const BASE64_MEMBERS = /"base64"\s*:\s*"[^"]*/g;
+const DATA_URL_PREFIX = /^data:[^,]{0,200};base64,/;
+/** Standard or URL-safe, with or without line breaks. */
+const BASE64_PATTERN = /^[\w+/\t\n\r -]*(=[=\t\n\r ]*)?$/;
 
 type BodyVerifier = (request: FastifyRequest, chunks: AsyncIterable<Buffer>) => AsyncIterable<Buffer>;
 
+function parseBody(content: Buffer): unknown {
+  if (!isUtf8(content)) throw new HttpError(400, 'bad_request', 'The request body is not valid UTF-8');
+  const text = new TextDecoder().decode(content);
+  if (Buffer.byteLength(text.replace(BASE64_MEMBERS, '')) > MAX_BYTES_WITHOUT_FILES) {
+    const message = `Request body without its base64 values exceeds the limit of ${MAX_BYTES_WITHOUT_FILES} bytes`;
+    throw new HttpError(413, 'payload_too_large', message);
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new HttpError(400, 'bad_request', 'The request body is not valid JSON');
+  }
+}
+
 /**
  * Replaces the body parsers of `app` with one for JSON that holds a résumé. `verifyBody` passes the chunks on, and
- * may throw after the last one. Returns the function that gives the file of a request's `resume` member.
+ * may throw after the last one.
  */
-export function registerResumeParser(
-  app: HttpApp,
-  context: Context,
-  verifyBody: BodyVerifier = (_request, chunks) => chunks,
-) {
-  const getUploadScope = registerUploadScopes(app, context);
-  const readers = new WeakMap<FastifyRequest, JsonBodyReader>();
-
+export function registerResumeParser(app: HttpApp, verifyBody: BodyVerifier = (_request, chunks) => chunks): void {
+  const readUpload = registerUploadReader(app);
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', async (request: FastifyRequest, payload: IncomingMessage) => {
-    const reader = new JsonBodyReader(getUploadScope(request), MAX_RESUME_BYTES);
-    readers.set(request, reader);
-    for await (const chunk of verifyBody(request, readBodyChunks(request, payload))) await reader.writeChunk(chunk);
-    return reader.parseBody();
-  });
+  app.addContentTypeParser('application/json', async (request: FastifyRequest, payload: IncomingMessage) =>
+    parseBody(await readUpload(request, verifyBody(request, readBodyChunks(request, payload)))),
+  );
+}
 
-  return async (request: FastifyRequest, resume?: ResumeUpload | null): Promise<NamedFile | undefined> => {
-    if (!resume) return undefined;
-    const content = await readers.get(request)?.resolveFile(resume.base64);
-    if (!content) throw createValidationError({ 'resume.base64': 'Encode the file as base64.' });
-    return { fileName: resume.fileName, content };
-  };
+export function decodeResume(resume?: ResumeUpload | null): NamedFile | undefined {
+  if (!resume) return undefined;
+  const base64 = resume.base64.replace(DATA_URL_PREFIX, '');
+  // Buffer.from() skips an invalid character, which would store a corrupt file.
+  if (!BASE64_PATTERN.test(base64)) throw createValidationError({ 'resume.base64': 'Encode the file as base64.' });
+  return { fileName: resume.fileName, content: Buffer.from(base64, 'base64') };
 }

@@ -9,13 +9,13 @@ import { createValidationError, HttpError } from '../../platform/http/http-error
 import type { HttpApp } from '../../platform/server-module';
 import { getJobRow } from '../jobs';
 import { receiveApplication } from './receive-application';
-import { registerResumeParser } from './resume-upload';
+import { decodeResume, registerResumeParser } from './resume-upload';
 
 const MAX_WALK_IN_BYTES = Math.ceil(MAX_RESUME_BYTES / 3) * 4 + MAX_JSON_BYTES;
 
 /** `app` must be a scope of its own, because the route replaces the body parsers. */
 export function registerWalkInRoute(app: HttpApp, context: Context): void {
-  const resolveResume = registerResumeParser(app, context);
+  registerResumeParser(app);
 
   app.post(
     '/jobs/:id/applicants',
@@ -29,7 +29,7 @@ export function registerWalkInRoute(app: HttpApp, context: Context): void {
       const job = await getJobRow(context, companyId, request.params.id);
       if (!job.postedAt) throw new HttpError(409, 'job_not_published', `Job ${job.id} has status ${job.status}`);
 
-      const resume = await resolveResume(request, request.body.resume);
+      const resume = decodeResume(request.body.resume);
       if (resume && resume.content.length > MAX_RESUME_BYTES)
         throw createValidationError({ resume: RESUME_TOO_LARGE_MESSAGE });
 

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { getErrorMessage } from '../../platform/errors';
 import { HttpError } from '../../platform/http/http-error';
-import { Upload, UploadScope } from '../../platform/uploads/upload';
+import type { UploadReader } from '../../platform/uploads/request-uploads';
 
 /** Up to this size, the excess of a file is read and discarded, so that the rest of the form can be kept. */
 const MAX_REQUEST_BYTES = 100 * 1024 * 1024;
@@ -19,23 +19,19 @@ export type FormValues = Partial<Record<string, string>>;
 
 export interface ResumeFile {
   fileName: string;
-  content: Upload;
+  content: Buffer;
 }
 
 export interface ApplicationRequest {
   values: FormValues;
   upload?: ResumeFile;
   isUploadTooLarge: boolean;
+  /** A server fault lost the file. `values` is still complete. */
+  uploadFailure?: { error: unknown };
 }
 
-export async function readApplicationRequest(
-  request: FastifyRequest,
-  uploads: UploadScope,
-): Promise<ApplicationRequest> {
-  if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES)
-    throw new HttpError(413, 'payload_too_large', `Request body exceeds the limit of ${MAX_REQUEST_BYTES} bytes`);
-
-  const result: ApplicationRequest = { values: {}, isUploadTooLarge: false };
+/** Yields the content of the file, and records every other part in `form`. */
+async function* readParts(request: FastifyRequest, form: ApplicationRequest): AsyncGenerator<Buffer> {
   let textLength = 0;
   try {
     for await (const part of request.parts(MULTIPART_OPTIONS)) {
@@ -43,17 +39,33 @@ export async function readApplicationRequest(
         if (typeof part.value !== 'string') continue;
         textLength += part.value.length;
         if (textLength > MAX_TEXT_LENGTH) throw new Error(`its fields exceed ${MAX_TEXT_LENGTH} characters`);
-        result.values[part.fieldname] = part.value;
+        form.values[part.fieldname] = part.value;
         continue;
       }
-      const content = await uploads.receiveUpload(part.file);
-      result.isUploadTooLarge = part.file.truncated;
+      yield* part.file;
+      form.isUploadTooLarge = part.file.truncated;
       // An untouched file input is sent without a file name. Browsers encode a quote in a name as %22.
       if (part.filename && !part.file.truncated)
-        result.upload = { fileName: part.filename.replaceAll('%22', '"'), content };
+        form.upload = { fileName: part.filename.replaceAll('%22', '"'), content: Buffer.alloc(0) };
     }
   } catch (error) {
     throw new HttpError(400, 'bad_request', `Invalid multipart body: ${getErrorMessage(error)}`);
   }
-  return result;
+}
+
+export async function readApplicationRequest(
+  request: FastifyRequest,
+  readUpload: UploadReader,
+): Promise<ApplicationRequest> {
+  if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES)
+    throw new HttpError(413, 'payload_too_large', `Request body exceeds the limit of ${MAX_REQUEST_BYTES} bytes`);
+
+  const form: ApplicationRequest = { values: {}, isUploadTooLarge: false };
+  try {
+    const content = await readUpload(request, readParts(request, form));
+    return { ...form, upload: form.upload && { ...form.upload, content } };
+  } catch (error) {
+    if (error instanceof HttpError) throw error;
+    return { ...form, uploadFailure: { error } };
+  }
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { convertToHttpError } from '../../platform/http/error-handler';
 import { HttpError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
-import { registerUploadScopes } from '../../platform/uploads/request-uploads';
+import { registerUploadReader } from '../../platform/uploads/request-uploads';
 import { readApplicationRequest, type ApplicationRequest } from './application-request';
 import { getJobPagePath } from './job-cards';
 import { renderAppliedPage, renderEndedPage, renderRejectedFormPage, type FormRejection } from './job-pages';
@@ -33,17 +33,16 @@ export async function registerApplyRoutes(app: HttpApp, context: Context): Promi
   const { settings } = context;
   const routeOptions = { config: { access: 'public' }, schema: jobPageRouteSchema } as const;
   await app.register(multipart);
-  const getUploadScope = registerUploadScopes(app, context);
+  const readUpload = registerUploadReader(app);
 
   app.post(JOB_PAGE_ROUTE, routeOptions, async (request, reply) => {
-    const uploads = getUploadScope(request);
-    const form = await readApplicationRequest(request, uploads);
+    const form = await readApplicationRequest(request, readUpload);
     const viewedJob = await getPublicJob(context, request.params.jobId);
     const job = await findLiveRound(context, viewedJob);
     if (!job) return sendPage(settings, reply.code(410), await renderEndedPage(context, viewedJob, form.values));
 
     const sourceId = resolveSourceId(context, request.query.source);
-    const submission = { ...form, uploads, viewedJobId: viewedJob.id, sourceId, ipAddress: request.ip };
+    const submission = { ...form, viewedJobId: viewedJob.id, sourceId, ipAddress: request.ip };
     const rejection = await submitApplication(context, job, submission).catch((error: FastifyError | HttpError) => {
       const { statusCode, options } = convertToHttpError(error, request);
       void reply.headers(options.headers ?? {});

@@ -5,11 +5,9 @@ import { randomUUID } from 'node:crypto';
 import { idSchema } from '@hirebell/contracts/common';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getCompanyFileKey } from '../../adapters/file-store';
+import { FileNotFoundError, getCompanyFileKey } from '../../adapters/file-store';
 import type { Context } from '../../platform/context';
-import { getErrorCode } from '../../platform/errors';
 import { enqueueFileDeletions } from '../../platform/files/file-deletion';
-import { UploadScope } from '../../platform/uploads/upload';
 import type { FormValues, ResumeFile } from './application-request';
 
 const RETENTION_MS = millisecondsInDay;
@@ -37,7 +35,7 @@ export async function storePendingResume(
   const key = getPendingResumeKey(companyId, id);
   // The task is stored first, so that a crash leaves no file without one.
   await enqueueFileDeletions(context, [key], { delayMs: RETENTION_MS });
-  await content.useContent((buffer) => context.fileStore.writeFile(key, buffer));
+  await context.fileStore.writeFile(key, content);
   return { id, fileName };
 }
 
@@ -46,14 +44,12 @@ export async function readPendingResume(
   { fileStore }: Context,
   companyId: string,
   { id, fileName }: PendingResume,
-  uploads: UploadScope,
 ): Promise<ResumeFile | undefined> {
   if (!idSchema.safeParse(id).success) return undefined;
   try {
-    const source = await fileStore.openReadStream(getPendingResumeKey(companyId, id));
-    return { fileName, content: await uploads.receiveUpload(source) };
+    return { fileName, content: await fileStore.readFile(getPendingResumeKey(companyId, id)) };
   } catch (error) {
-    if (getErrorCode(error) === 'ENOENT') return undefined;
+    if (error instanceof FileNotFoundError) return undefined;
     throw error;
   }
 }

@@ -6,7 +6,6 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import { createBatchedRateLimiter } from '../../platform/http/rate-limit';
-import { UploadScope } from '../../platform/uploads/upload';
 import { receiveApplication } from '../applicants';
 import type { ApplicationRequest, ResumeFile } from './application-request';
 import { createConfirmationMail } from './confirmation-mail';
@@ -33,17 +32,17 @@ interface Submission extends ApplicationRequest {
   viewedJobId: string;
   sourceId: string;
   ipAddress: string;
-  uploads: UploadScope;
 }
 
 async function resolveResume(
   context: Context,
   companyId: string,
-  { values, upload, isUploadTooLarge, uploads }: Submission,
+  { values, upload, isUploadTooLarge, uploadFailure }: Submission,
 ): Promise<{ resume?: ResumeFile; resumeError?: string }> {
+  if (uploadFailure) throw uploadFailure.error;
   if (upload?.content.length) return { resume: upload };
   const pendingResume = getPendingResume(values);
-  const resume = pendingResume && (await readPendingResume(context, companyId, pendingResume, uploads));
+  const resume = pendingResume && (await readPendingResume(context, companyId, pendingResume));
   if (isUploadTooLarge) return { resume, resumeError: RESUME_TOO_LARGE_MESSAGE };
   if (upload) return { resume, resumeError: 'That file is empty. Choose it again, or choose another.' };
   if (pendingResume && !resume) return { resumeError: 'We keep an unsent file for one day. Choose it again.' };

@@ -1,69 +1,72 @@
-// A document is one file, `<id>.document`: its metadata as JSON padded to HEADER_BYTES, then its content. The routes
-// read that copy of the metadata, so they do not depend on the table that references the document.
-// Release 1.0.0 stored two files, `<id>.json` and `<id>`, which are still read and deleted.
+// A document is a file with the sender's bytes, and a row of `documents`. A row is committed only after its file is durable.
 
+import { hash } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import { json } from 'node:stream/consumers';
 
 import { getCompanyFileKey } from '../../adapters/file-store';
 import type { Context } from '../../platform/context';
-import { getErrorCode } from '../../platform/errors';
+import type { TableRow } from '../../platform/database/schema';
 import { enqueueFileDeletions } from '../../platform/files/file-deletion';
 import { createNotFoundError } from '../../platform/http/http-error';
-import { storedDocumentSchema, type StoredDocument } from './stored-document';
+import type { DocumentKey, StoredDocument } from './stored-document';
 
-const HEADER_BYTES = 4096;
-
-export type DocumentKey = Pick<StoredDocument, 'companyId' | 'id'>;
-
-function getFileKeys({ companyId, id }: DocumentKey) {
-  const baseKey = getCompanyFileKey(companyId, 'documents', id);
-  return { key: `${baseKey}.document`, legacyMetadataKey: `${baseKey}.json`, legacyContentKey: baseKey };
+export function getDocumentFileKey({ companyId, id }: DocumentKey): string {
+  return getCompanyFileKey(companyId, 'documents', id);
 }
 
-function handleMissingFile<Result>(getFallback: () => Result) {
-  return (error: unknown): Result => {
-    if (getErrorCode(error) !== 'ENOENT') throw error;
-    return getFallback();
-  };
+export function createDocumentRow(document: StoredDocument, content: Buffer): TableRow<'documents'> {
+  return { ...document, contentHash: hash('sha256', content) };
 }
 
-export function writeDocument({ fileStore }: Context, document: StoredDocument, content: Buffer): Promise<void> {
-  const header = Buffer.alloc(HEADER_BYTES, ' ');
-  header.set(Buffer.from(JSON.stringify(document)));
-  return fileStore.writeFile(getFileKeys(document).key, header, content);
+export async function writeDocument(context: Context, document: StoredDocument, content: Buffer): Promise<void> {
+  await context.fileStore.writeFile(getDocumentFileKey(document), content);
+  await context.database.insertInto('documents').values(createDocumentRow(document, content)).execute();
 }
 
-export async function getDocument({ fileStore }: Context, document: DocumentKey): Promise<StoredDocument> {
-  const { key, legacyMetadataKey } = getFileKeys(document);
-  const metadata = await fileStore
-    .openReadStream(key, { end: HEADER_BYTES - 1 })
-    .catch(handleMissingFile(() => fileStore.openReadStream(legacyMetadataKey)))
-    .catch(handleMissingFile(() => Promise.reject(createNotFoundError('Document', document.id))));
-  return storedDocumentSchema.parse(await json(metadata));
+function selectDocument({ database }: Context, { companyId, id }: DocumentKey) {
+  return database.selectFrom('documents').where(({ and }) => and({ companyId, id }));
 }
 
-export function openDocument({ fileStore }: Context, document: DocumentKey): Promise<Readable> {
-  const { key, legacyContentKey } = getFileKeys(document);
-  return fileStore
-    .openReadStream(key, { start: HEADER_BYTES })
-    .catch(handleMissingFile(() => fileStore.openReadStream(legacyContentKey)));
+export function findDocument(context: Context, key: DocumentKey): Promise<StoredDocument | undefined> {
+  return selectDocument(context, key)
+    .select(['id', 'companyId', 'fileName', 'mimeType', 'byteCount'])
+    .executeTakeFirst();
 }
 
-export function readDocument({ fileStore }: Context, document: DocumentKey): Promise<Buffer> {
-  const { key, legacyContentKey } = getFileKeys(document);
-  return fileStore.readFile(key).then(
-    (file) => file.subarray(HEADER_BYTES),
-    handleMissingFile(() => fileStore.readFile(legacyContentKey)),
-  );
+export async function getDocument(context: Context, key: DocumentKey): Promise<StoredDocument> {
+  const document = await findDocument(context, key);
+  if (!document) throw createNotFoundError('Document', key.id);
+  return document;
 }
 
-/** Deletes a document that was just written and that no row references. */
-export function deleteDocument({ fileStore }: Context, document: DocumentKey): Promise<void> {
-  return fileStore.deleteFiles(getFileKeys(document).key);
+/** Returns the SHA-256 of the content, or undefined when the document is missing. */
+export async function hashDocument(context: Context, key: DocumentKey): Promise<string | undefined> {
+  return (await selectDocument(context, key).select('contentHash').executeTakeFirst())?.contentHash;
 }
 
-export function enqueueDocumentDeletions(transaction: Context, documents: DocumentKey[]): Promise<void> {
-  const keys = documents.flatMap((document) => Object.values(getFileKeys(document)));
-  return enqueueFileDeletions(transaction, [...new Set(keys)]);
+export function openDocument({ fileStore }: Context, key: DocumentKey): Promise<Readable> {
+  return fileStore.openReadStream(getDocumentFileKey(key));
+}
+
+export function readDocument({ fileStore }: Context, key: DocumentKey): Promise<Buffer> {
+  return fileStore.readFile(getDocumentFileKey(key));
+}
+
+async function deleteRows({ database }: Context, keys: DocumentKey[]): Promise<void> {
+  await database
+    .deleteFrom('documents')
+    .where(({ and, or }) => or(keys.map(({ companyId, id }) => and({ companyId, id }))))
+    .execute();
+}
+
+/** Deletes a document that no other row references. Call it outside a transaction. */
+export async function deleteDocument(context: Context, key: DocumentKey): Promise<void> {
+  await deleteRows(context, [key]);
+  await context.fileStore.deleteFiles(getDocumentFileKey(key));
+}
+
+/** Call it in the transaction that drops the last reference to the documents. */
+export async function enqueueDocumentDeletions(transaction: Context, keys: DocumentKey[]): Promise<void> {
+  await deleteRows(transaction, keys);
+  await enqueueFileDeletions(transaction, [...new Set(keys.map(getDocumentFileKey))]);
 }

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { getDocumentFormat, type DocumentLinks } from '@hirebell/contracts/documents';
 import { splitFileName } from '@hirebell/contracts/file-names';
@@ -7,9 +7,9 @@ import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text'
 import type { Context } from '../../platform/context';
 import { createSignedUrl } from '../../platform/http/signed-url';
 import type { FileContent } from '../../platform/uploads/upload';
-import { openDocument, writeDocument, type DocumentKey } from './document-files';
+import { writeDocument } from './document-files';
 import { detectMimeType } from './mime-type';
-import type { StoredDocument } from './stored-document';
+import type { DocumentKey, StoredDocument } from './stored-document';
 
 const MAX_FILE_NAME_LENGTH = 200;
 // These can display "fdp.exe" as "exe.pdf".
@@ -47,12 +47,6 @@ export async function storeDocument(
   };
   await writeDocument(context, document, content);
   return document;
-}
-
-export async function hashDocument(context: Context, document: DocumentKey): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of (await openDocument(context, document)) as AsyncIterable<Buffer>) hash.update(chunk);
-  return hash.digest('hex');
 }
 
 export function createDocumentUrl(

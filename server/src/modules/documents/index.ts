@@ -8,12 +8,21 @@ import { createNotFoundError } from '../../platform/http/http-error';
 import type { ServerModule } from '../../platform/server-module';
 import { getDocument, openDocument } from './document-files';
 import { createDocumentUrl } from './documents';
+import { migrateLegacyFiles } from './legacy-files';
+import { documentsMigrations } from './migrations';
 import { registerViewerAssets } from './viewer-assets';
 import { sendViewerPage } from './viewer-page';
 import { extractWordText } from './word-text';
 
-export { deleteDocument, enqueueDocumentDeletions, openDocument, readDocument } from './document-files';
-export { describeDocument, hashDocument, storeDocument, type NamedFile } from './documents';
+export {
+  deleteDocument,
+  enqueueDocumentDeletions,
+  findDocument,
+  hashDocument,
+  openDocument,
+  readDocument,
+} from './document-files';
+export { describeDocument, storeDocument, type NamedFile } from './documents';
 export type { StoredDocument } from './stored-document';
 
 const documentRoute = {
@@ -22,6 +31,8 @@ const documentRoute = {
 };
 
 export const documentsModule: ServerModule = {
+  migrations: documentsMigrations,
+  migrateFiles: migrateLegacyFiles,
   async registerRoutes(app, context) {
     app.get('/documents/:companyId/:id/file', documentRoute, async (request, reply) => {
       const document = await getDocument(context, request.params);

@@ -1,11 +1,10 @@
-import { z } from 'zod';
+/** A document never changes, so a row that references one keeps this copy in a JSON column. */
+export interface StoredDocument {
+  id: string;
+  companyId: string;
+  fileName: string;
+  mimeType: string;
+  byteCount: number;
+}
 
-/** The reference to a file that a row keeps in a JSON column. */
-export const storedDocumentSchema = z.object({
-  id: z.string(),
-  companyId: z.string(),
-  fileName: z.string(),
-  mimeType: z.string(),
-  byteCount: z.number(),
-});
-export type StoredDocument = z.output<typeof storedDocumentSchema>;
+export type DocumentKey = Pick<StoredDocument, 'companyId' | 'id'>;

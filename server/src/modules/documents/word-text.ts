@@ -2,9 +2,10 @@ import { execFile } from 'node:child_process';
 import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
+import pLimit from 'p-limit';
+
 import { resolveAssetPath } from '../../platform/assets/asset-files';
 import { HttpError } from '../../platform/http/http-error';
-import { createMutex } from '../../platform/mutex';
 
 const MAX_PENDING_COUNT = 4;
 const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;
@@ -12,8 +13,7 @@ const EXTRACTION_TIMEOUT_MS = 10_000;
 
 const executeFile = promisify(execFile);
 // One process at a time bounds the memory.
-const runExclusively = createMutex();
-let pendingCount = 0;
+const extractionLimit = pLimit(1);
 
 async function runExtraction(content: Readable): Promise<string> {
   try {
@@ -42,13 +42,8 @@ async function runExtraction(content: Readable): Promise<string> {
  * chain, so it runs in a child process: exhausting a worker thread's heap can abort the whole server.
  */
 export async function extractWordText(openContent: () => Promise<Readable>): Promise<string> {
-  if (pendingCount >= MAX_PENDING_COUNT)
+  if (extractionLimit.activeCount + extractionLimit.pendingCount >= MAX_PENDING_COUNT)
     throw new HttpError(503, 'converter_busy', `${MAX_PENDING_COUNT} Word conversions are already pending`);
 
-  pendingCount += 1;
-  try {
-    return await runExclusively(async () => runExtraction(await openContent()));
-  } finally {
-    pendingCount -= 1;
-  }
+  return extractionLimit(async () => runExtraction(await openContent()));
 }

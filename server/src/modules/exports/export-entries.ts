@@ -5,9 +5,9 @@ import { companySchema } from '@hirebell/contracts/companies';
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
 import { receiptSchema } from '@hirebell/contracts/receipts';
 
+import { FileNotFoundError } from '../../adapters/file-store';
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
-import { getErrorCode } from '../../platform/errors';
 import { createApplicantCsvStream } from '../applicants';
 import { listReceipts, renderReceiptPdf } from '../billing';
 import { getCompany, getCompanyRow, getLogoKey } from '../companies';
@@ -36,7 +36,7 @@ async function createFileEntry(
   try {
     return { path, content: await content, isStored: true };
   } catch (error) {
-    if (getErrorCode(error) !== 'ENOENT') throw error;
+    if (!(error instanceof FileNotFoundError)) throw error;
     logger.error({ err: error }, 'A referenced file is missing from the file store');
     return { path: `${path}.missing.txt`, content: 'Hirebell couldn’t find this file. Please contact support.\n' };
   }

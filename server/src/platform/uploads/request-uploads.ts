@@ -1,26 +1,34 @@
 import type { Readable } from 'node:stream';
 
 import { errorCodes, type FastifyRequest } from 'fastify';
+import type { LimitFunction } from 'p-limit';
 
-import type { Context } from '../context';
 import { getErrorMessage } from '../errors';
 import { HttpError } from '../http/http-error';
 import type { HttpApp } from '../server-module';
-import { UploadScope } from './upload';
+import { processUpload } from './process-upload';
 
-/** Returns a function that gives each request of `app` its uploads, which are disposed when it is answered. */
-export function registerUploadScopes(app: HttpApp, { fileStore }: Context): (request: FastifyRequest) => UploadScope {
-  const scopes = new WeakMap<FastifyRequest, UploadScope>();
+/** Returns the content of `source`. Call it at most once per request. */
+export type UploadReader = (request: FastifyRequest, source: AsyncIterable<Buffer>) => Promise<Buffer>;
+
+/** processUpload() for the routes of `app`: a large upload counts against `limit` until its request is answered. */
+export function registerUploadReader(app: HttpApp, limit?: LimitFunction): UploadReader {
+  const releaseCallbacks = new WeakMap<FastifyRequest, () => void>();
   // Unlike onResponse, this hook also runs when the client has disconnected, and never while the handler runs.
   app.addHook('onSend', (request, _reply, _payload, done) => {
-    void scopes.get(request)?.dispose();
+    releaseCallbacks.get(request)?.();
+    releaseCallbacks.delete(request);
     done();
   });
-  return (request) => {
-    const scope = scopes.get(request) ?? new UploadScope(fileStore);
-    scopes.set(request, scope);
-    return scope;
-  };
+
+  return (request, source) =>
+    new Promise((resolve, reject) => {
+      function holdUntilAnswered(content: Buffer): Promise<void> {
+        resolve(content);
+        return new Promise((release) => releaseCallbacks.set(request, release));
+      }
+      processUpload(source, holdUntilAnswered, limit).catch(reject);
+    });
 }
 
 /** Enforces the route's bodyLimit, which Fastify applies only to a body that it buffers. */

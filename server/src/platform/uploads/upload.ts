@@ -1,7 +1,8 @@
 import type { FileHandle } from 'node:fs/promises';
 
-import { writeChunks, type FileStore } from '../../adapters/file-store';
+import type { FileStore } from '../../adapters/file-store';
 import { createMutex } from '../mutex';
+import { openTemporaryFile } from './process-upload';
 
 const MAX_SMALL_UPLOAD_BYTES = 512 * 1024;
 /** Across all uploads of the process. */
@@ -43,8 +44,8 @@ export class Upload {
 
     const chunks = this.removeChunks();
     try {
-      this.file ??= await this.fileStore.openTemporaryFile();
-      await writeChunks(this.file, chunks);
+      this.file ??= await openTemporaryFile();
+      await this.file.writeFile(Buffer.concat(chunks));
     } catch (error) {
       this.writeFailure = { error };
     }
