@@ -236,3 +236,18 @@ test('deleting a draft straight after typing removes it from the list and the se
   await expect(page.getByRole('tab', { name: 'Drafts', exact: true })).toBeVisible();
   expect(await listServerDrafts(owner)).toEqual([]);
 });
+
+test('a cached list of drafts shrinks after a restart without an error', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  const drafts = [];
+  for (const title of ['Line Cook', 'Dishwasher', 'Shift Lead']) drafts.push(await createTestDraft(owner, { title }));
+  await openApp(page, owner, '/?tab=drafts');
+  await waitForPersistedText(page, 'Shift Lead');
+  await page.goto('/metadata.json');
+  for (const { id } of drafts.slice(0, 2)) await owner.api.delete(`/jobs/${id}`);
+
+  await page.goto('/?tab=drafts');
+
+  await expect(getVisibleText(page, 'Shift Lead')).toBeVisible();
+  await expect(getVisibleText(page, /Line Cook|Dishwasher/)).toHaveCount(0);
+});

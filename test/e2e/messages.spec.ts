@@ -170,7 +170,6 @@ test('a reply moves to the top of the Inbox with a badge until it is read', asyn
   });
   await expect(page.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
   const unreadRow = page.getByRole('button', { name: /Sam Rivera, 1 unread.*Sent an attachment/ });
-  // The list recycles its elements, so their order in the document is not their order on screen.
   await expect
     .poll(async () => (await unreadRow.boundingBox()).y - (await rows.getByText('Nguyễn Thị An').boundingBox()).y)
     .toBeLessThan(0);

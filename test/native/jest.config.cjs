@@ -16,7 +16,7 @@ function createProject(platform) {
       [SOURCE_PATTERN]: [transformer, { ...babelOptions, configFile: join(rootDir, 'mobile/babel.config.js') }],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(phosphor-react-native|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(phosphor-react-native|'),
     ),
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/$1',

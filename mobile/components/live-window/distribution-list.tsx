@@ -2,9 +2,8 @@ import type { BoardDistribution } from '@hirebell/contracts/boards';
 import { formatDistributionSummary, sortDistributions } from '@hirebell/contracts/distribution-summary';
 import type { Job } from '@hirebell/contracts/jobs';
 import { normalizeSearchText } from '@hirebell/contracts/text';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
@@ -18,9 +17,9 @@ import { DistributionRow } from './distribution-row';
 
 export function DistributionList({ job, searchText }: { job: Job; searchText: string }) {
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<BoardDistribution>>(null);
+  const listRef = useRef<FlatList<BoardDistribution>>(null);
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchText]);
 
   const isJobLive = job.status === 'live';
@@ -31,7 +30,7 @@ export function DistributionList({ job, searchText }: { job: Job; searchText: st
   });
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       // Lets a keyboard user scroll while no row has a Retry button.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
@@ -47,8 +46,6 @@ export function DistributionList({ job, searchText }: { job: Job; searchText: st
       )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      // By default, a board that fails and moves to the top stays out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
       ListHeaderComponent={
         <Column gap="xs" style={styles.heading}>

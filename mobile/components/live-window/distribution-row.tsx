@@ -56,9 +56,7 @@ export function DistributionRow({ distribution, isJobLive, isFirst, isLast }: Di
               {explanation}
             </AppText>
             <Row wrap style={styles.buttons}>
-              {/* The key resets the mutation when the list recycles this row for another board. */}
               <RetryBoardsButton
-                key={boardId}
                 compact
                 variant="secondary"
                 label="Retry"

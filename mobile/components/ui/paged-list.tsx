@@ -1,7 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getScrollBottomPadding, spacing } from '@/lib/theme/metrics';
@@ -10,8 +9,10 @@ import { AppButton } from './app-button';
 import { LoadingIndicator } from './loading-indicator';
 import { QueryFallback } from './query-fallback';
 
-interface PagedListProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+const RENDERED_VIEWPORT_COUNT = 5;
+
+interface PagedListProps<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
   query: UseInfiniteQueryResult;
   emptyState: ReactElement;
 }
@@ -39,11 +40,10 @@ export function PagedList<Item>({ query, emptyState, ...listProps }: PagedListPr
   ) : null;
 
   return (
-    <FlashList
+    <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      // By default, a row inserted at the top stays out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom: getScrollBottomPadding(insets.bottom) }}
       ItemSeparatorComponent={CardSeparator}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}

@@ -18,16 +18,8 @@ export function getApplicantRow(page, name) {
   return page.getByRole('link', { name: `${name},` });
 }
 
-/** Compares by position on screen, because the list recycles its elements out of order. */
 export function expectListedNames(page, expectedNames) {
-  const readNames = () =>
-    page
-      .getByRole('link')
-      .evaluateAll((rows) =>
-        rows
-          .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
-          .map((row) => row.ariaLabel.split(',')[0]),
-      );
+  const readNames = () => page.getByRole('link').evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(',')[0]));
   return expect.poll(readNames).toEqual(expectedNames);
 }
 

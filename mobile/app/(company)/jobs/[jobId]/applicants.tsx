@@ -1,10 +1,9 @@
 import { MAX_SEARCH_LENGTH, type ApplicantCriteria, type ApplicantSummary } from '@hirebell/contracts/applicants';
 import { formatElapsedTime } from '@hirebell/contracts/dates';
 import { formatCount, truncateText } from '@hirebell/contracts/text';
-import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 
 import { ApplicantRow } from '@/components/applicants/applicant-row';
 import { ApplicantFilterChips } from '@/components/applicants/filter-chips';
@@ -53,7 +52,7 @@ export default function ApplicantListRoute() {
   const isAllSelected = selectedCount > 0 && selectedCount === list.applicants.length;
 
   // The other criteria are changed from the top of the list.
-  const listRef = useRef<FlashListRef<ApplicantSummary>>(null);
+  const listRef = useRef<FlatList<ApplicantSummary>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteria.stage, search]);
 
   function clearFilters(): void {
