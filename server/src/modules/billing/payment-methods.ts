@@ -2,7 +2,6 @@ import { getCardExpiryError, getCardExpiryStatus, type CardDetails, type SavedCa
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import type { TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { createValidationError, HttpError } from '../../platform/http/http-error';
@@ -21,12 +20,11 @@ const SAVE_CARD_ADDRESS_LIMIT: RateLimit = {
 
 type PaymentMethodRow = TableRow<'payment_methods'>;
 
-const selectPaymentMethod = prepareQuery((database, { companyId }: { companyId: string }) =>
-  database.selectFrom('payment_methods').selectAll().where('companyId', '=', companyId),
-);
-
 export async function findPaymentMethod({ database }: Context, companyId: string): Promise<PaymentMethodRow | null> {
-  return (await selectPaymentMethod(database, { companyId }))[0] ?? null;
+  return (
+    (await database.selectFrom('payment_methods').selectAll().where('companyId', '=', companyId).executeTakeFirst()) ??
+    null
+  );
 }
 
 export function mapSavedCard(row: PaymentMethodRow, now: Date): SavedCard {

@@ -1,18 +1,13 @@
 import type { Posting } from '@hirebell/contracts/billing';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import type { TableRow } from '../../platform/database/schema';
 
 export type PostingRow = TableRow<'postings'>;
 export type PostingLineRow = TableRow<'posting_lines'>;
 
-const selectPosting = prepareQuery((database, { postingId }: { postingId: string }) =>
-  database.selectFrom('postings').selectAll().where('id', '=', postingId),
-);
-
-export async function findPostingRow({ database }: Context, postingId: string): Promise<PostingRow | undefined> {
-  return (await selectPosting(database, { postingId }))[0];
+export function findPostingRow({ database }: Context, postingId: string): Promise<PostingRow | undefined> {
+  return database.selectFrom('postings').selectAll().where('id', '=', postingId).executeTakeFirst();
 }
 
 export async function getPostingRow(context: Context, postingId: string): Promise<PostingRow> {

@@ -8,8 +8,7 @@ import {
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 
 import type { Context } from '../../platform/context';
-import { formatTimestamp, parseJsonColumn } from '../../platform/database/columns';
-import { prepareQuery } from '../../platform/database/prepared-query';
+import { parseJsonColumn } from '../../platform/database/columns';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import type { JobRow } from '../jobs';
@@ -20,7 +19,7 @@ export function calculatePricing({ settings, clock }: Context, trialEndsAt: Date
     basePrice: settings.basePrice,
     currency: settings.billingCurrency,
     trial: isTrialApplicable(trialEndsAt, clock.now()),
-    trialEndsAt: formatTimestamp(trialEndsAt),
+    trialEndsAt: trialEndsAt?.toISOString() ?? null,
   };
 }
 
@@ -31,13 +30,12 @@ export function calculateJobQuote({ boardCatalog }: Context, pricing: Pricing, j
   return { ...calculateQuote(pricing, boards), unavailableBoardCount: boardIds.length - boards.length };
 }
 
-const selectTrial = prepareQuery((database, { companyId }: { companyId: string }) =>
-  database.selectFrom('companies').select('trialEndsAt').where('id', '=', companyId),
-);
-
 export async function getPricing(context: Context, companyId: string): Promise<Pricing> {
-  const [company] = await selectTrial(context.database, { companyId });
-  if (!company) throw createNotFoundError('Company', companyId);
+  const company = await context.database
+    .selectFrom('companies')
+    .select('trialEndsAt')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Company', companyId));
   return calculatePricing(context, company.trialEndsAt);
 }
 
@@ -46,8 +44,12 @@ export async function getBillingSummary(context: Context, companyId: string): Pr
   return { ...pricing, card: card && mapSavedCard(card, context.clock.now()) };
 }
 
-const selectQuotedJob = prepareQuery((database, { companyId, jobId }: { companyId: string; jobId: string }) =>
-  database
+export async function getCheckoutQuote(
+  context: Context,
+  { companyId, role }: MemberActor,
+  jobId: string,
+): Promise<CheckoutQuote> {
+  const job = await context.database
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .leftJoin('postings as lastPosting', 'lastPosting.jobId', 'jobs.id')
@@ -55,19 +57,9 @@ const selectQuotedJob = prepareQuery((database, { companyId, jobId }: { companyI
     .where('jobs.id', '=', jobId)
     .where('jobs.companyId', '=', companyId)
     .orderBy('lastPosting.createdAt', 'desc')
-    .limit(1),
-);
-
-export async function getCheckoutQuote(
-  context: Context,
-  { companyId, role }: MemberActor,
-  jobId: string,
-): Promise<CheckoutQuote> {
-  const [[job], card] = await Promise.all([
-    selectQuotedJob(context.database, { companyId, jobId }),
-    role === 'owner' ? findPaymentMethod(context, companyId) : null,
-  ]);
-  if (!job) throw createNotFoundError('Job', jobId);
+    .limit(1)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
+  const card = role === 'owner' ? await findPaymentMethod(context, companyId) : null;
 
   const now = context.clock.now();
   const pricing = calculatePricing(context, job.trialEndsAt);

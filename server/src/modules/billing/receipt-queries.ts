@@ -1,12 +1,11 @@
 import { STANDARD_POST_LABEL, sumAmounts } from '@hirebell/contracts/billing';
 import type { Page, PageQuery } from '@hirebell/contracts/common';
 import type { Receipt } from '@hirebell/contracts/receipts';
+import type { InferResult } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { formatTimestamp } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connection';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import { listPostingLines, type PostingLineRow } from './posting-rows';
@@ -22,16 +21,7 @@ function selectReceipts(database: Database, companyId: string) {
     .where('receipts.companyId', '=', companyId);
 }
 
-const selectReceiptPage = prepareQuery(
-  (database, { companyId, beforeNumber, rowLimit }: { companyId: string; beforeNumber: number; rowLimit: number }) =>
-    selectReceipts(database, companyId).where('number', '<', beforeNumber).orderBy('number', 'desc').limit(rowLimit),
-);
-
-const selectReceipt = prepareQuery((database, { companyId, postingId }: { companyId: string; postingId: string }) =>
-  selectReceipts(database, companyId).where('postingId', '=', postingId),
-);
-
-function mapReceipt(row: Awaited<ReturnType<typeof selectReceipt>>[number], pageLines: PostingLineRow[]): Receipt {
+function mapReceipt(row: InferResult<ReturnType<typeof selectReceipts>>[number], pageLines: PostingLineRow[]): Receipt {
   const lines = pageLines.filter((line) => line.postingId === row.id);
   const refundedLines = lines.filter((line) => line.refundedAt);
   return {
@@ -50,7 +40,7 @@ function mapReceipt(row: Awaited<ReturnType<typeof selectReceipt>>[number], page
       })),
     ],
     refundedAmount: sumAmounts(refundedLines),
-    refundedAt: formatTimestamp(refundedLines[0]?.refundedAt ?? null),
+    refundedAt: refundedLines[0]?.refundedAt?.toISOString() ?? null,
   };
 }
 
@@ -60,7 +50,11 @@ export async function listReceipts(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Receipt>> {
   const [beforeNumber] = cursor ? decodeCursor(cursor, sortKeySchema) : [Number.MAX_SAFE_INTEGER];
-  const rows = await selectReceiptPage(context.database, { companyId, beforeNumber, rowLimit: limit + 1 });
+  const rows = await selectReceipts(context.database, companyId)
+    .where('number', '<', beforeNumber)
+    .orderBy('number', 'desc')
+    .limit(limit + 1)
+    .execute();
   const postingIds = rows.map((row) => row.id);
   const lines = await listPostingLines(context, postingIds);
   return createPage(
@@ -72,7 +66,8 @@ export async function listReceipts(
 }
 
 export async function getReceipt(context: Context, companyId: string, postingId: string): Promise<Receipt> {
-  const [row] = await selectReceipt(context.database, { companyId, postingId });
-  if (!row) throw createNotFoundError('Receipt', postingId);
+  const row = await selectReceipts(context.database, companyId)
+    .where('postingId', '=', postingId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Receipt', postingId));
   return mapReceipt(row, await listPostingLines(context, [postingId]));
 }

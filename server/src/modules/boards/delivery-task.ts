@@ -4,7 +4,6 @@ import { z } from 'zod';
 
 import type { BoardMessage, BoardResult } from '../../adapters/board-client';
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { defineTask } from '../../platform/tasks/task';
 import { mapBoardAd, selectBoardAds } from './board-ads';
 
@@ -15,10 +14,6 @@ interface DistributionKey {
   jobId: string;
   boardId: string;
 }
-
-const selectBoardAd = prepareQuery((database, { jobId, boardId, now }: DistributionKey & { now: Date }) =>
-  selectBoardAds(database, boardId, now).where('jobs.id', '=', jobId),
-);
 
 async function sendToBoard(context: Context, boardId: string, message: BoardMessage): Promise<BoardResult> {
   const board = context.boardCatalog.get(boardId);
@@ -33,12 +28,18 @@ async function recordAcceptance(
   revision: number,
   externalRef: string | null,
 ): Promise<void> {
-  await sql`
-    UPDATE distributions
-    SET status = IF(revision = ${revision}, 'live', status), error = IF(revision = ${revision}, NULL, error),
-      failureType = IF(revision = ${revision}, NULL, failureType),
-      externalRef = COALESCE(${externalRef}, externalRef), firstLiveAt = COALESCE(firstLiveAt, ${clock.now()})
-    WHERE jobId = ${jobId} AND boardId = ${boardId} AND status != 'removed'`.execute(database);
+  await database
+    .updateTable('distributions')
+    .set({
+      status: sql`IF(revision = ${revision}, 'live', status)`,
+      error: sql`IF(revision = ${revision}, NULL, error)`,
+      failureType: sql`IF(revision = ${revision}, NULL, failureType)`,
+      externalRef: sql`COALESCE(${externalRef}, externalRef)`,
+      firstLiveAt: sql`COALESCE(firstLiveAt, ${clock.now()})`,
+    })
+    .where((eb) => eb.and({ jobId, boardId }))
+    .where('status', '!=', 'removed')
+    .execute();
 }
 
 async function recordFailure(
@@ -56,7 +57,9 @@ async function recordFailure(
 
 async function publishCurrentAd(context: Context, key: DistributionKey): Promise<BoardResult | undefined> {
   const { jobId, boardId } = key;
-  const [row] = await selectBoardAd(context.database, { ...key, now: context.clock.now() });
+  const row = await selectBoardAds(context.database, boardId, context.clock.now())
+    .where('jobs.id', '=', jobId)
+    .executeTakeFirst();
   // The job has ended. The transaction that records this enqueues the removal.
   if (!row) return undefined;
 

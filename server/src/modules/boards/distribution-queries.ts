@@ -2,16 +2,6 @@ import type { BoardDistribution } from '@hirebell/contracts/boards';
 import { REMOVED_DISTRIBUTION_STATE } from '@hirebell/contracts/live-window';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
-
-const selectDistributions = prepareQuery((database, { jobId }: { jobId: string }) =>
-  database
-    .selectFrom('distributions')
-    .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error', 'failureType'])
-    .select((eb) => eb('firstLiveAt', 'is not', null).as('hasBeenLive'))
-    .where('jobId', '=', jobId)
-    .orderBy('boardId'),
-);
 
 /** `hasEnded` reports every board as removed, which covers the time between `expiresAt` and the expiry job. */
 export async function listDistributions(
@@ -19,7 +9,13 @@ export async function listDistributions(
   jobId: string,
   hasEnded: boolean,
 ): Promise<BoardDistribution[]> {
-  const rows = await selectDistributions(database, { jobId });
+  const rows = await database
+    .selectFrom('distributions')
+    .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error', 'failureType'])
+    .select((eb) => eb('firstLiveAt', 'is not', null).as('hasBeenLive'))
+    .where('jobId', '=', jobId)
+    .orderBy('boardId')
+    .execute();
   return rows.map((row) => ({
     ...row,
     jobId,

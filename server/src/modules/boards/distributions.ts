@@ -8,7 +8,6 @@ import { z } from 'zod';
 
 import type { CatalogBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
-import { parseJsonColumn, type JsonText } from '../../platform/database/columns';
 import type { DatabaseSchema, TableRow } from '../../platform/database/schema';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { deliverDistributionTask } from './delivery-task';
@@ -58,22 +57,17 @@ async function removeMatchingDistributions(transaction: Context, filter: Distrib
 
 export async function insertDistributions(transaction: Context, jobId: string, boards: NewBoard[]): Promise<void> {
   if (boards.length === 0) return;
-  const rows = boards.map(({ id, name, premium, delivery }) => [
+  const rows = boards.map(({ id, name, premium, delivery }) => ({
     jobId,
-    id,
-    randomUUID(),
-    name,
+    boardId: id,
+    id: randomUUID(),
+    boardName: name,
     premium,
     delivery,
-    'pending',
-  ]);
-  await sql`
-    INSERT INTO distributions (jobId, boardId, id, boardName, premium, delivery, status)
-    VALUES ${sql.val(rows)}`.execute(transaction.database);
-  await enqueuePublications(
-    transaction,
-    boards.map(({ id, delivery }) => ({ jobId, boardId: id, delivery })),
-  );
+    status: 'pending' as const,
+  }));
+  await transaction.database.insertInto('distributions').values(rows).execute();
+  await enqueuePublications(transaction, rows);
 }
 
 /** Sends a job that has just become live to every standard board and to its paid premium boards. */
@@ -118,20 +112,17 @@ export const removeDeletedJobTask = defineTask({
 
 /** For jobs that the transaction then deletes. It writes one row per job, and removeDistributions() two per board. */
 export async function enqueueDeletedJobRemovals(transaction: Context, jobIds: string[]): Promise<void> {
-  if (jobIds.length === 0) return;
-  const rows = await transaction.database
-    .selectFrom('distributions')
-    .select([
-      'jobId',
-      sql<JsonText<Record<string, number>>>`CAST(JSON_OBJECTAGG(boardId, revision + 1) AS CHAR)`.as('revisions'),
-    ])
-    .where('jobId', 'in', jobIds)
-    .where('delivery', '=', 'api')
-    .where('status', '!=', 'removed')
-    .groupBy('jobId')
-    .execute();
-  const payloads = rows.map(({ jobId, revisions }) => ({ jobId, revisionsByBoardId: parseJsonColumn(revisions) }));
-  await enqueueTasks(transaction, removeDeletedJobTask, payloads);
+  for (const jobId of jobIds) {
+    const rows = await transaction.database
+      .selectFrom('distributions')
+      .select(['boardId', 'revision'])
+      .where('jobId', '=', jobId)
+      .where('delivery', '=', 'api')
+      .where('status', '!=', 'removed')
+      .execute();
+    const revisionsByBoardId = Object.fromEntries(rows.map(({ boardId, revision }) => [boardId, revision + 1]));
+    await enqueueTasks(transaction, removeDeletedJobTask, [{ jobId, revisionsByBoardId }]);
+  }
 }
 
 /** Removes a board that has never shown the ad. Returns false if it has, or if it is already removed. */
