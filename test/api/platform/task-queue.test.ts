@@ -61,28 +61,21 @@ test('concurrent workers run each task once', async () => {
   expect(task.run.mock.calls.map(([, payload]) => payload).sort((a, b) => a - b)).toEqual(payloads);
 });
 
-test('a prefetched task that finds no free slot is released without using an attempt', async () => {
+test('a worker leases no more tasks than it has slots, and refills each slot as it becomes free', async () => {
   const blockedRuns = [];
-  let isBlocking = true;
-  // The first tasks finish at once, so that the next claim prefetches.
-  const run = vi.fn(async () => {
-    if (isBlocking && run.mock.calls.length > QUEUE_CONCURRENCY.mail)
-      await new Promise((resolve) => blockedRuns.push(resolve));
-  });
-  const task = createTestTask({ run });
-  const countAttemptedTasks = async () => (await listTaskRows()).filter((row) => row.attemptCount > 0).length;
+  const task = createTestTask({ run: vi.fn(() => new Promise((resolve) => blockedRuns.push(resolve))) });
   await enqueueTasks(context, task, Array(40).fill(1));
   startWorker(task);
-  await waitUntil(async () => blockedRuns.length > 0 && (await listTaskRows()).length === 40 - QUEUE_CONCURRENCY.mail);
-  expect(await countAttemptedTasks()).toBeGreaterThan(QUEUE_CONCURRENCY.mail);
-  expect(blockedRuns).toHaveLength(QUEUE_CONCURRENCY.mail);
+  await waitUntil(() => blockedRuns.length === QUEUE_CONCURRENCY.mail);
 
-  nowMs += 5000;
-  await waitUntil(async () => (await countAttemptedTasks()) === QUEUE_CONCURRENCY.mail);
-  isBlocking = false;
+  blockedRuns[0]();
+  await waitUntil(() => blockedRuns.length === QUEUE_CONCURRENCY.mail + 1);
+  expect((await listTaskRows()).filter((row) => row.leaseId)).toHaveLength(QUEUE_CONCURRENCY.mail);
+
+  task.run.mockResolvedValue(undefined);
   for (const finishRun of blockedRuns) finishRun();
   await waitForEmptyQueue();
-  expect(run).toHaveBeenCalledTimes(40);
+  expect(task.run).toHaveBeenCalledTimes(40);
 });
 
 test('a rolled-back transaction stores no task', async () => {

@@ -2,12 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import type { Role } from '@hirebell/contracts/companies';
 import { millisecondsInDay } from 'date-fns/constants';
-import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { hashToken } from '../crypto/secrets';
-import { batchQuery } from '../database/batched-query';
-import { prepareQuery } from '../database/prepared-query';
 
 const SESSION_IDLE_TIMEOUT_MS = 365 * millisecondsInDay;
 const SESSION_RENEWAL_INTERVAL_MS = 30 * millisecondsInDay;
@@ -37,22 +34,17 @@ export async function createSession({ database, clock }: Context, userId: string
   return token;
 }
 
-const selectSessions = batchQuery(
-  prepareQuery((database, { keys }: { keys: Buffer[] }) =>
-    database
-      .selectFrom('sessions')
-      .leftJoin('memberships', (join) =>
-        join.onRef('memberships.userId', '=', 'sessions.userId').on('activeFlag', '=', 1),
-      )
-      .select(['tokenHash', 'sessions.userId', 'sessions.expiresAt', 'companyId', 'role'])
-      .where(sql<boolean>`tokenHash IN (${keys})`),
-  ),
-);
-
 /** Reads the membership on every request, so that a removal or a role change applies at once on every instance. */
 export async function findActor({ database, clock }: Context, token: string): Promise<Actor | undefined> {
   const tokenHash = hashToken(token);
-  const session = (await selectSessions(database, tokenHash)).find((row) => row.tokenHash.equals(tokenHash));
+  const session = await database
+    .selectFrom('sessions')
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.userId', '=', 'sessions.userId').on('activeFlag', '=', 1),
+    )
+    .select(['sessions.userId', 'sessions.expiresAt', 'companyId', 'role'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   const nowMs = clock.now().getTime();
   if (!session || session.expiresAt.getTime() <= nowMs) return undefined;
 

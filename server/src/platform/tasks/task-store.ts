@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { sql, type Updateable } from 'kysely';
 
 import type { Context } from '../context';
-import { batchQuery } from '../database/batched-query';
-import { prepareQuery } from '../database/prepared-query';
 import type { DatabaseSchema } from '../database/schema';
 import { retryOnDeadlock, runTransaction } from '../database/transaction';
 import { TASK_LEASE_MS, type QueueName } from './queues';
-
-const DELETION_BATCH_DELAY_MS = 10;
 
 export interface ClaimedTask {
   id: number;
@@ -23,21 +18,19 @@ export interface ClaimedTask {
   attemptCount: number;
 }
 
-const selectDueTask = prepareQuery((database, { queue, now }: { queue: QueueName; now: Date }) =>
-  database.selectFrom('tasks').select('id').where('queue', '=', queue).where('runAt', '<=', now).limit(1),
-);
+function selectDueTasks({ database }: Context, queue: QueueName, now: Date) {
+  return database.selectFrom('tasks').where('queue', '=', queue).where('runAt', '<=', now);
+}
 
 /** Leases up to `limit` due tasks by moving their `runAt` forward. */
 export async function claimTasks(context: Context, queue: QueueName, limit: number): Promise<ClaimedTask[]> {
   const now = context.clock.now();
-  if ((await selectDueTask(context.database, { queue, now })).length === 0) return [];
+  // An idle poll then takes one round trip instead of a transaction's three.
+  if (!(await selectDueTasks(context, queue, now).select('id').limit(1).executeTakeFirst())) return [];
 
-  return runTransaction(context, async ({ database }) => {
-    const rows = await database
-      .selectFrom('tasks')
+  return runTransaction(context, async (transaction) => {
+    const rows = await selectDueTasks(transaction, queue, now)
       .select(['id', 'type', 'payload', 'uniqueKey', 'generation', 'attemptCount'])
-      .where('queue', '=', queue)
-      .where('runAt', '<=', now)
       .orderBy('runAt')
       .limit(limit)
       .forUpdate()
@@ -50,7 +43,7 @@ export async function claimTasks(context: Context, queue: QueueName, limit: numb
     await sql`
       UPDATE tasks FORCE INDEX (PRIMARY)
       SET leaseId = ${leaseId}, runAt = ${new Date(now.getTime() + TASK_LEASE_MS)}, attemptCount = attemptCount + 1
-      WHERE id IN (${sql.val(rows.map((row) => row.id))})`.execute(database);
+      WHERE id IN (${sql.val(rows.map((row) => row.id))})`.execute(transaction.database);
     return rows.map((row) => ({ ...row, leaseId, attemptCount: row.attemptCount + 1 }));
   });
 }
@@ -65,24 +58,17 @@ async function requeueTask({ database, clock }: Context, { id, leaseId }: Claime
     .execute();
 }
 
-const deleteTasks = batchQuery(
-  async (database, { keys }: { keys: number[] }) => {
-    await sql`DELETE tasks FROM tasks FORCE INDEX (PRIMARY) WHERE id IN (${sql.val(keys)})`.execute(database);
-  },
-  () => delay(DELETION_BATCH_DELAY_MS),
-);
-
 export async function completeTask(context: Context, task: ClaimedTask): Promise<void> {
-  // Only a task with a unique key can be enqueued again while it runs.
-  if (task.uniqueKey === null) return deleteTasks(context.database, task.id);
-
+  const deletion = context.database
+    .deleteFrom('tasks')
+    .where('id', '=', task.id)
+    // Only a task with a unique key can be enqueued again while it runs.
+    .$if(task.uniqueKey !== null, (query) =>
+      query.where('leaseId', '=', task.leaseId).where('generation', '=', task.generation),
+    );
   // enqueueTasks() locks the unique index and then the row; this statement locks them in the opposite order.
-  const { numAffectedRows } = await retryOnDeadlock(() =>
-    sql`DELETE FROM tasks WHERE id = ${task.id} AND leaseId = ${task.leaseId} AND generation = ${task.generation}`.execute(
-      context.database,
-    ),
-  );
-  if (!numAffectedRows) await requeueTask(context, task);
+  const { numDeletedRows } = await retryOnDeadlock(() => deletion.executeTakeFirstOrThrow());
+  if (numDeletedRows === 0n) await requeueTask(context, task);
 }
 
 /** Ends the lease of a task that must run again, or that has failed permanently. */

@@ -40,14 +40,24 @@ export async function enqueueTasks<Payload>(
   if (payloads.length === 0) return;
   const createdAt = context.clock.now();
   const runAt = new Date(createdAt.getTime() + delayMs);
-  const rows = payloads.map((payload) => {
-    const uniqueKey = task.getUniqueKey ? `${task.type}:${task.getUniqueKey(payload)}` : null;
-    return [task.queue, task.type, JSON.stringify(payload), uniqueKey, runAt, createdAt];
-  });
-  // mysql2 expands one nested array into a VALUES list, at a fraction of the query builder's cost.
-  await sql`
-    INSERT INTO tasks (queue, type, payload, uniqueKey, runAt, createdAt) VALUES ${sql.val(rows)}
-    ON DUPLICATE KEY UPDATE generation = generation + 1, payload = VALUES(payload), attemptCount = 0, failedAt = NULL,
-      runAt = IF(leaseId IS NULL, VALUES(runAt), runAt)`.execute(context.database);
+  const rows = payloads.map((payload) => ({
+    queue: task.queue,
+    type: task.type,
+    payload: JSON.stringify(payload),
+    uniqueKey: task.getUniqueKey ? `${task.type}:${task.getUniqueKey(payload)}` : null,
+    runAt,
+    createdAt,
+  }));
+  await context.database
+    .insertInto('tasks')
+    .values(rows)
+    .onDuplicateKeyUpdate({
+      generation: sql`generation + 1`,
+      payload: sql`VALUES(payload)`,
+      attemptCount: 0,
+      failedAt: null,
+      runAt: sql`IF(leaseId IS NULL, VALUES(runAt), runAt)`,
+    })
+    .execute();
   context.runAfterCommit(() => context.notifyWorker(task.queue));
 }

@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { truncateText } from '@hirebell/contracts/text';
 import { millisecondsInHour } from 'date-fns/constants';
 
@@ -10,26 +8,14 @@ import type { TaskDefinition } from './task';
 import { claimTasks, completeTask, releaseTask, type ClaimedTask } from './task-store';
 
 const POLL_INTERVAL_MS = 500;
-/** A claim costs five round trips for any number of tasks, so a burst of poll requests shares one. */
-const MIN_POLL_INTERVAL_MS = 40;
-const MAX_PREFETCH_COUNT = 64;
-/** A prefetched task that has not started after this long is released, so that it runs within its lease. */
-const MAX_PREFETCH_AGE_MS = 5000;
 
 function getDefaultRetryDelayMs(attemptCount: number): number {
   return Math.min(5000 * 2 ** (attemptCount - 1), millisecondsInHour);
 }
 
-/**
- * Runs the due tasks of one queue, refilling each free slot without waiting for the other tasks. While tasks finish
- * quickly, a claim also prefetches those that the slots will need before the next claim.
- */
+/** Runs the due tasks of one queue, refilling each free slot without waiting for the other tasks. */
 export class QueueWorker {
-  /** Includes the tasks whose result is being stored, which no longer occupy a slot. */
   private readonly runningTasks = new Set<Promise<void>>();
-  private readonly waitingTasks: { task: ClaimedTask; claimTimeMs: number }[] = [];
-  private occupiedSlotCount = 0;
-  private finishedCountSincePoll = 0;
   private pollTimer: NodeJS.Timeout | undefined;
   private activePoll: Promise<void> | undefined;
   private isPollRequested = false;
@@ -50,7 +36,6 @@ export class QueueWorker {
     clearInterval(this.pollTimer);
     this.pollTimer = undefined;
     await this.activePoll;
-    this.releaseWaitingTasks(0);
     await Promise.all(this.runningTasks);
   }
 
@@ -59,7 +44,6 @@ export class QueueWorker {
     this.isPollRequested = this.activePoll !== undefined;
     this.activePoll ??= this.fillSlots()
       .catch((error: unknown) => this.context.logger.error({ err: error, queue: this.queue }, 'Task claim failed'))
-      .then(() => delay(MIN_POLL_INTERVAL_MS))
       .finally(() => {
         this.activePoll = undefined;
         if (this.isPollRequested) this.requestPoll();
@@ -67,33 +51,13 @@ export class QueueWorker {
   }
 
   private async fillSlots(): Promise<void> {
-    this.releaseWaitingTasks(MAX_PREFETCH_AGE_MS);
-    const prefetchCount = Math.min(2 * this.finishedCountSincePoll, MAX_PREFETCH_COUNT);
-    this.finishedCountSincePoll = 0;
-    const limit = QUEUE_CONCURRENCY[this.queue] + prefetchCount - this.occupiedSlotCount - this.waitingTasks.length;
-    if (limit <= 0) return;
-
-    const tasks = await claimTasks(this.context, this.queue, limit);
-    const claimTimeMs = this.context.clock.now().getTime();
-    this.waitingTasks.push(...tasks.map((task) => ({ task, claimTimeMs })));
-    this.startWaitingTasks();
+    const freeSlotCount = QUEUE_CONCURRENCY[this.queue] - this.runningTasks.size;
+    if (freeSlotCount === 0) return;
+    for (const task of await claimTasks(this.context, this.queue, freeSlotCount)) this.startTask(task);
   }
 
-  private startWaitingTasks(): void {
-    for (const { task } of this.waitingTasks.splice(0, QUEUE_CONCURRENCY[this.queue] - this.occupiedSlotCount)) {
-      this.occupiedSlotCount += 1;
-      this.trackExecution(task, this.executeTask(task));
-    }
-  }
-
-  private releaseWaitingTasks(minAgeMs: number): void {
-    const maxClaimTimeMs = this.context.clock.now().getTime() - minAgeMs;
-    const taskCount = this.waitingTasks.findLastIndex(({ claimTimeMs }) => claimTimeMs <= maxClaimTimeMs) + 1;
-    for (const { task } of this.waitingTasks.splice(0, taskCount)) this.trackExecution(task, this.deferTask(task, 0));
-  }
-
-  private trackExecution(task: ClaimedTask, operation: Promise<void>): void {
-    const execution = operation
+  private startTask(task: ClaimedTask): void {
+    const execution = this.executeTask(task)
       .catch((error: unknown) =>
         this.context.logger.error(
           { err: error, taskId: task.id },
@@ -107,12 +71,6 @@ export class QueueWorker {
     this.runningTasks.add(execution);
   }
 
-  private releaseSlot(): void {
-    this.occupiedSlotCount -= 1;
-    this.finishedCountSincePoll += 1;
-    this.startWaitingTasks();
-  }
-
   private async runHandler(task: ClaimedTask, definition: TaskDefinition | undefined) {
     if (!definition) throw new Error(`No definition is registered for task type ${task.type}`);
     return definition.run(this.context, definition.payloadSchema.parse(JSON.parse(task.payload)), task.attemptCount);
@@ -122,7 +80,7 @@ export class QueueWorker {
     const definition = this.definitions.get(task.type);
     let result;
     try {
-      result = await this.runHandler(task, definition).finally(() => this.releaseSlot());
+      result = await this.runHandler(task, definition);
     } catch (error) {
       return this.recordFailure(task, definition, error);
     }
