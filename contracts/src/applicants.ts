@@ -45,6 +45,9 @@ const applicantSummarySchema = z.object({
   id: z.string(),
   name: z.string(),
   email: z.string(),
+  /** E.164, or as typed when it does not parse. */
+  phone: z.string().nullable(),
+  formattedPhone: z.string().nullable(),
   sourceBoardId: z.string(),
   sourceName: z.string(),
   stage: stageSchema,
@@ -55,7 +58,11 @@ const applicantSummarySchema = z.object({
   myRating: z.number().nullable(),
   hasCoverLetter: z.boolean(),
   unread: z.boolean(),
+  /** The public form's honeypot field was filled, by a script or by a candidate's form filler. */
+  possibleSpam: z.boolean(),
   appliedAt: timestampSchema,
+  /** Later than `appliedAt` once a repeated application has changed the record. */
+  submittedAt: timestampSchema,
 });
 export type ApplicantSummary = z.output<typeof applicantSummarySchema>;
 
@@ -67,6 +74,8 @@ export const applicantCountsSchema = z.object({
   stages: z.record(stageSchema, z.number()),
   /** The sources that have sent an applicant, largest first. */
   sources: z.array(z.object({ id: z.string(), name: z.string(), count: z.number() })),
+  /** The latest `submittedAt` of the counted applicants. */
+  lastSubmittedAt: timestampSchema.nullable(),
 });
 export type ApplicantCounts = z.output<typeof applicantCountsSchema>;
 
@@ -85,10 +94,7 @@ const screeningAnswerSchema = z.object({ questionId: z.string(), prompt: z.strin
 export type ScreeningAnswer = z.output<typeof screeningAnswerSchema>;
 
 const submissionSchema = z.object({
-  name: z.string(),
-  /** E.164, or as typed when it does not parse. */
-  phone: z.string().nullable(),
-  formattedPhone: z.string().nullable(),
+  ...applicantSummarySchema.pick({ name: true, phone: true, formattedPhone: true, possibleSpam: true }).shape,
   coverLetter: z.string().nullable(),
   answers: z.array(screeningAnswerSchema),
   resume: documentLinksSchema.nullable(),
@@ -100,6 +106,7 @@ export type Submission = z.output<typeof submissionSchema>;
 
 const otherApplicationSchema = z.object({
   applicantId: z.string(),
+  name: z.string(),
   jobId: z.string(),
   jobTitle: z.string(),
   stage: stageSchema,
@@ -116,7 +123,7 @@ export const applicantSchema = applicantSummarySchema.extend({
   resumeMime: z.string().nullable(),
   /** Oldest first. */
   notes: z.array(noteSchema),
-  /** The record as it was before each repeated application, newest first. */
+  /** The record before each repeated application, and any possible spam that did not replace it. Newest first. */
   earlierSubmissions: z.array(submissionSchema),
   /** Applications from the same email address to the company's other jobs, newest first. */
   otherApplications: z.array(otherApplicationSchema),
@@ -133,7 +140,8 @@ export const bulkChangeStageSchema = changeStageSchema.extend({
 });
 export type BulkChangeStageRequest = z.output<typeof bulkChangeStageSchema>;
 
-export const markAllReadSchema = z.object({ appliedUntil: z.iso.datetime() });
+/** `appliedUntil` is the latest `submittedAt` that the user has seen. */
+export const markReadSchema = z.object({ appliedUntil: z.iso.datetime() });
 
 export const rateApplicantSchema = z.object({ stars: z.int().min(1).max(MAX_STARS) });
 

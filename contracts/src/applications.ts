@@ -52,8 +52,16 @@ export const gatewayApplicationSchema = contactSchema.extend({
 });
 export type GatewayApplication = z.output<typeof gatewayApplicationSchema>;
 
-export const walkInSchema = contactSchema.extend({ resume: resumeUploadSchema.nullish() });
+export const walkInSchema = contactSchema.extend({
+  resume: resumeUploadSchema.nullish(),
+  /** Confirms the update of the applicant that an `applicant_exists` error named. */
+  updateApplicantId: idSchema.optional(),
+});
 export type WalkInRequest = z.output<typeof walkInSchema>;
+
+/** The `details` of an `applicant_exists` error. */
+export const existingApplicantSchema = z.object({ id: z.string(), name: z.string() });
+export type ExistingApplicant = z.output<typeof existingApplicantSchema>;
 
 export const applicationReceiptSchema = z.object({
   /** The applicant's id. */

@@ -1,12 +1,6 @@
 import { hash } from 'node:crypto';
 
-import {
-  adjustApplicantTotals,
-  adjustFacetCounts,
-  listCountChanges,
-} from '@hirebell/server/modules/applicants/applicant-counts';
-import { insertUnreadMarks } from '@hirebell/server/modules/applicants/read-marks';
-import { createSearchText, insertSearchTerms } from '@hirebell/server/modules/applicants/search-terms';
+import { createSearchText } from '@hirebell/contracts/applicant-search';
 import { sql } from 'kysely';
 
 const BATCH_SIZE = 2000;
@@ -101,18 +95,9 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
     ratingSum: Object.values(ratings).reduce((sum, stars) => sum + stars, 0),
     ratingCount: Object.keys(ratings).length,
   }));
-  await adjustApplicantTotals(database, [jobId], rows.length);
-  await insertRows(database, 'applicants', rows);
-  await insertSearchTerms(database, rows);
-  await adjustFacetCounts(
-    database,
-    rows.flatMap((row) => listCountChanges(row, 1)),
+  const markRows = applicants.flatMap(({ id, unreadBy }) =>
+    unreadBy.map((userId) => ({ userId, jobId, applicantId: id })),
   );
-
-  for (const memberId of memberIds) {
-    const unreadApplicants = applicants.filter(({ unreadBy }) => unreadBy.includes(memberId));
-    await insertUnreadMarks(database, [memberId], unreadApplicants);
-  }
   const ratingRows = applicants.flatMap(({ id, ratings, appliedAt }) =>
     Object.entries(ratings).map(([userId, stars]) => ({ applicantId: id, userId, stars, updatedAt: appliedAt })),
   );
@@ -125,14 +110,15 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
       body: note,
       createdAt: appliedAt,
     }));
+  await insertRows(database, 'applicants', rows);
+  await insertRows(database, 'unread_applicants', markRows);
   await insertRows(database, 'ratings', ratingRows);
   await insertRows(database, 'notes', noteRows);
 }
 
 /**
- * Inserts `count` applicants with stages, ratings, notes and unread marks, keeps every counter exact, and returns
- * them. A `seed` determines the people, so use it once per job. All share the optional stored document `resume`.
- * No push is queued.
+ * Inserts `count` applicants with stages, ratings, notes and unread marks, and returns them. A `seed` determines the
+ * people, so use it once per job. All share the optional stored document `resume`. No push is queued.
  */
 export async function insertSyntheticApplicants(database, { seed = 1, latestTime = Date.now(), ...options }) {
   const applicants = Array.from({ length: options.count }, (_, index) =>

@@ -129,7 +129,7 @@ describe('stages and read marks', () => {
     expect((await owner.api.get(`/applicants/${outsider.id}`)).stage).toBe('new');
   });
 
-  test('counters stay exact under concurrent applications, stage changes and repeated read marks', async () => {
+  test('counts are exact under concurrent applications, stage changes and repeated read marks', async () => {
     const busyJob = await createTestDraft(owner);
     const createApplicants = () =>
       Promise.all(Array.from({ length: 12 }, () => createTestApplicant(environment, busyJob)));
@@ -209,7 +209,7 @@ describe('a walk-in', () => {
   });
 });
 
-test('the owner deletes an applicant with every file, and the counters follow', async () => {
+test('the owner deletes an applicant with every file, and the counts follow', async () => {
   const otherJob = await createTestDraft(owner);
   const email = createTestEmail();
   const submitResume = (text) =>

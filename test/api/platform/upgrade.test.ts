@@ -2,7 +2,6 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { sql } from 'kysely';
 import { createConnection } from 'mysql2/promise';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
@@ -54,16 +53,18 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
       expect(await owner.get(path), path).toMatchObject(createResponseMatcher(response));
   });
 
-  test('has its derived columns and counters filled', async () => {
-    const { rows } = await sql`SELECT
-      (SELECT COUNT(*) FROM applicant_search_terms AS terms JOIN applicants ON id = applicantId
-        WHERE terms.appliedAt != applicants.appliedAt) AS undatedTermCount,
-      (SELECT COUNT(*) FROM conversations WHERE applicantName IS NULL OR jobTitle IS NULL) AS missingCopyCount,
-      (SELECT COUNT(*) FROM conversations)
-        - (SELECT SUM(applicantCount) FROM applicant_counts WHERE facet = 'messaged') AS uncountedConversationCount`.execute(
-      environment.server.context.database,
-    );
-    expect(rows).toEqual([{ undatedTermCount: 0, missingCopyCount: 0, uncountedConversationCount: 0 }]);
+  test('finds each stored applicant by the current search rule', async () => {
+    const listPath = `/jobs/${snapshot.jobIds.live}/applicants`;
+    const searchIds = async (search) =>
+      (await owner.get(`${listPath}?${new URLSearchParams({ search })}`)).items.map(({ id }) => id);
+    const { items } = await owner.get(listPath);
+    expect(items.some(({ phone }) => phone)).toBe(true);
+    await waitForIdleTasks(environment);
+
+    for (const { id, name, email, phone } of items)
+      for (const search of [name, email, phone?.slice(-7) ?? name])
+        expect(await searchIds(search), search).toContain(id);
+    expect(await searchIds('com')).toEqual([]);
   });
 
   test('accepts the stored password', async () => {

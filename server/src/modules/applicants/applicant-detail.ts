@@ -2,63 +2,42 @@ import type { Applicant, OtherApplication, Submission } from '@hirebell/contract
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
-import { mapApplicantSummary, type ApplicantRow } from './applicant-rows';
+import { mapApplicantSummary, selectApplicantSummaries, type ApplicantRow } from './applicant-rows';
 import { listNotes } from './notes';
 import { mapSubmission } from './submissions';
 
 // The EXISTS flags let a typical applicant be read in one round trip.
-const selectApplicant = prepareQuery(
-  (database, { companyId, userId, applicantId }: { companyId: string; userId: string; applicantId: string }) =>
-    database
-      .selectFrom('applicants')
-      .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
-      .leftJoin('ratings', (join) => join.on('ratings.applicantId', '=', applicantId).on('ratings.userId', '=', userId))
-      .leftJoin('unread_applicants as mark', (join) =>
-        join
-          .on('mark.userId', '=', userId)
-          .onRef('mark.jobId', '=', 'jobs.id')
-          .on('mark.applicantId', '=', applicantId),
-      )
-      .select([
-        'applicants.jobId',
-        'name',
-        'email',
-        'sourceBoardId',
-        'stage',
-        'ratingSum',
-        'ratingCount',
-        'appliedAt',
-        'phone',
-        'formattedPhone',
-        'hasCoverLetter',
-        'coverLetter',
-        'answers',
-        'resume',
-        'resumeTooLarge',
-        'submittedAt',
-        'jobs.title as jobTitle',
-        'ratings.stars as myRating',
-        sql<0 | 1>`mark.userId IS NOT NULL`.as('unread'),
-        sql<0 | 1>`EXISTS (SELECT 1 FROM notes WHERE notes.applicantId = applicants.id)`.as('hasNotes'),
+function getDetailRow(context: Context, member: MemberActor, applicantId: string) {
+  return selectApplicantSummaries(context, member)
+    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
+    .select([
+      'applicants.jobId',
+      'jobs.title as jobTitle',
+      'coverLetter',
+      'answers',
+      'resume',
+      'resumeTooLarge',
+      sql<0 | 1>`EXISTS (SELECT 1 FROM notes WHERE applicantId = applicants.id)`.as('hasNotes'),
+      sql<0 | 1>`EXISTS (SELECT 1 FROM earlier_submissions WHERE applicantId = applicants.id)`.as(
         'hasEarlierSubmissions',
-        sql<0 | 1>`EXISTS (
-          SELECT 1 FROM applicants AS other FORCE INDEX (byEmail)
-          WHERE other.companyId = ${companyId} AND other.email = applicants.email AND other.jobId <> jobs.id)`.as(
-          'hasOtherApplications',
-        ),
-      ])
-      .where('applicants.id', '=', applicantId)
-      .where('applicants.companyId', '=', companyId),
-);
+      ),
+      sql<0 | 1>`EXISTS (
+        SELECT 1 FROM applicants AS other
+        WHERE other.companyId = applicants.companyId AND other.email = applicants.email AND other.jobId <> jobs.id
+      )`.as('hasOtherApplications'),
+    ])
+    .where('applicants.id', '=', applicantId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Applicant', applicantId));
+}
 
 async function listEarlierSubmissions(context: Context, userId: string, applicantId: string): Promise<Submission[]> {
   const rows = await context.database
     .selectFrom('earlier_submissions')
     .selectAll()
     .where('applicantId', '=', applicantId)
+    .orderBy('submittedAt', 'desc')
     .orderBy('id', 'desc')
     .execute();
   return rows.map((row) => mapSubmission(context, userId, row));
@@ -72,7 +51,7 @@ async function listOtherApplications(
   const rows = await database
     .selectFrom('applicants')
     .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select(['applicants.id as applicantId', 'jobId', 'title as jobTitle', 'stage', 'appliedAt'])
+    .select(['applicants.id as applicantId', 'name', 'jobId', 'title as jobTitle', 'stage', 'appliedAt'])
     .where('applicants.companyId', '=', companyId)
     .where('email', '=', email)
     .where('jobId', '!=', jobId)
@@ -81,16 +60,13 @@ async function listOtherApplications(
   return rows.map((row) => ({ ...row, appliedAt: row.appliedAt.toISOString() }));
 }
 
-export async function getApplicant(
-  context: Context,
-  { companyId, userId }: MemberActor,
-  applicantId: string,
-): Promise<Applicant> {
-  const [row] = await selectApplicant(context.database, { companyId, userId, applicantId });
-  if (!row) throw createNotFoundError('Applicant', applicantId);
-
+export async function getApplicant(context: Context, member: MemberActor, applicantId: string): Promise<Applicant> {
+  const { companyId, userId } = member;
+  const row = await getDetailRow(context, member, applicantId);
   const submission = mapSubmission(context, userId, row);
-  return Object.assign(mapApplicantSummary(context, { ...row, id: applicantId }), submission, {
+  return {
+    ...mapApplicantSummary(context, row),
+    ...submission,
     jobId: row.jobId,
     jobTitle: row.jobTitle,
     resumeFileUrl: submission.resume?.fileUrl ?? null,
@@ -99,5 +75,5 @@ export async function getApplicant(
     notes: row.hasNotes ? await listNotes(context, companyId, [applicantId]) : [],
     earlierSubmissions: row.hasEarlierSubmissions ? await listEarlierSubmissions(context, userId, applicantId) : [],
     otherApplications: row.hasOtherApplications ? await listOtherApplications(context, companyId, row) : [],
-  });
+  };
 }

@@ -1,56 +1,45 @@
+import { parseSearchQuery } from '@hirebell/contracts/applicant-search';
 import type { ApplicantListQuery, ApplicantSummary } from '@hirebell/contracts/applicants';
 import type { Page } from '@hirebell/contracts/common';
-import { sql } from 'kysely';
+import { expressionBuilder } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { createContainsPattern } from '../../platform/database/columns';
+import type { DatabaseSchema } from '../../platform/database/schema';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getJobRow } from '../jobs';
-import { mapApplicantSummary, type ApplicantSummaryRow } from './applicant-rows';
-import { createIndexPath, createListFilters } from './list-filters';
-import { chooseRowSources } from './row-sources';
-import { createKeysetCondition, createOrderClause, SORT_ORDERS } from './sort-orders';
+import { mapApplicantSummary, selectApplicantSummaries } from './applicant-rows';
+import { createKeysetCondition, SORT_ORDERS } from './sort-orders';
 
-type ListRow = ApplicantSummaryRow & { ratingScore: number };
+const RATING_SCORE_SCALE = 1_000_000;
+
+function createSearchCondition(search: string) {
+  const eb = expressionBuilder<DatabaseSchema, 'applicants'>();
+  const containsFragment = (fragment: string) => eb('searchText', 'like', createContainsPattern(fragment));
+  return eb.and(parseSearchQuery(search).map((fragments) => eb.or(fragments.map(containsFragment))));
+}
 
 export async function listApplicants(
   context: Context,
-  { companyId, userId }: MemberActor,
+  member: MemberActor,
   jobId: string,
-  query: ApplicantListQuery,
+  { sort, cursor, limit, stage, sourceBoardId, minRating, hasCoverLetter, unread, search }: ApplicantListQuery,
 ): Promise<Page<ApplicantSummary>> {
-  const { sort, cursor, limit } = query;
-  const { indexName, columns, keySchema } = SORT_ORDERS[sort];
-  const sortKey = cursor ? decodeCursor(cursor, keySchema) : undefined;
-  const filters = createListFilters(jobId, userId, query);
+  const { columns, direction, keySchema } = SORT_ORDERS[sort];
 
-  let { source } = createIndexPath(indexName, [sort]);
-  if (filters.length > 0) {
-    const rowSources = await chooseRowSources(context, companyId, jobId, query, filters);
-    if (rowSources.length === 0) return { items: [], nextCursor: null };
-    const conditions = filters.map((filter) => filter.condition);
-    // Selects the page's ids first, so that only their table rows are read.
-    const idQueries = rowSources.map(
-      ({ source: rowSource, sortColumns }) => sql`(
-        SELECT id AS pageId FROM ${rowSource}
-        WHERE applicants.jobId = ${jobId} AND ${createKeysetCondition(sort, sortKey, sortColumns)}
-          AND ${sql.join(conditions, sql` AND `)}
-        ${createOrderClause(sort, sortColumns)} LIMIT ${limit + 1})`,
-    );
-    source = sql`(${sql.join(idQueries, sql` UNION `)}) AS page STRAIGHT_JOIN applicants FORCE INDEX (PRIMARY) ON id = pageId`;
-  }
+  let query = selectApplicantSummaries(context, member).where('applicants.jobId', '=', jobId);
+  if (stage) query = query.where('stage', '=', stage);
+  if (sourceBoardId) query = query.where('sourceBoardId', '=', sourceBoardId);
+  if (minRating) query = query.where('ratingScore', '>=', Math.round(minRating * RATING_SCORE_SCALE));
+  if (hasCoverLetter !== undefined) query = query.where('hasCoverLetter', '=', hasCoverLetter ? 1 : 0);
+  if (unread !== undefined) query = query.where('mark.userId', unread ? 'is not' : 'is', null);
+  if (search) query = query.where(createSearchCondition(search));
+  if (cursor) query = query.where(createKeysetCondition(sort, decodeCursor(cursor, keySchema)));
+  for (const column of columns) query = query.orderBy(`applicants.${column}`, direction);
 
-  const { rows } = await sql<ListRow>`
-    SELECT id, name, email, sourceBoardId, stage, ratingSum, ratingCount, ratingScore, hasCoverLetter, appliedAt,
-      IF(ratingCount = 0, NULL, (SELECT stars FROM ratings WHERE applicantId = id AND userId = ${userId})) AS myRating,
-      mark.userId IS NOT NULL AS unread
-    FROM ${source}
-    LEFT JOIN unread_applicants AS mark ON mark.userId = ${userId} AND mark.jobId = ${jobId} AND mark.applicantId = id
-    WHERE applicants.jobId = ${jobId} AND ${createKeysetCondition(sort, sortKey)}
-      AND (SELECT companyId FROM jobs WHERE jobs.id = ${jobId}) = ${companyId}
-    ${createOrderClause(sort)} LIMIT ${limit + 1}`.execute(context.database);
-  if (rows.length === 0) await getJobRow(context, companyId, jobId);
-
+  const rows = await query.limit(limit + 1).execute();
+  if (rows.length === 0) await getJobRow(context, member.companyId, jobId);
   return createPage(
     rows,
     limit,

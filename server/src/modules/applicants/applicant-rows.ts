@@ -1,26 +1,49 @@
 import type { ApplicantSummary } from '@hirebell/contracts/applicants';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
-import { formatTimestamp } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { createNotFoundError } from '../../platform/http/http-error';
+import type { MemberActor } from '../../platform/sessions/sessions';
 
 export type ApplicantRow = TableRow<'applicants'>;
 
-export interface ApplicantSummaryRow extends Pick<
-  ApplicantRow,
-  'id' | 'name' | 'email' | 'sourceBoardId' | 'stage' | 'ratingSum' | 'ratingCount' | 'hasCoverLetter' | 'appliedAt'
-> {
-  myRating: number | null;
-  unread: 0 | 1;
+/** Selects the applicants of the member's company, with that member's own rating and unread mark. */
+export function selectApplicantSummaries({ database }: Context, { companyId, userId }: MemberActor) {
+  return database
+    .selectFrom('applicants')
+    .leftJoin('ratings', (join) =>
+      join.onRef('ratings.applicantId', '=', 'applicants.id').on('ratings.userId', '=', userId),
+    )
+    .leftJoin('unread_applicants as mark', (join) =>
+      join
+        .on('mark.userId', '=', userId)
+        .onRef('mark.jobId', '=', 'applicants.jobId')
+        .onRef('mark.applicantId', '=', 'applicants.id'),
+    )
+    .select([
+      'applicants.id',
+      'name',
+      'email',
+      'phone',
+      'formattedPhone',
+      'sourceBoardId',
+      'stage',
+      'ratingSum',
+      'ratingCount',
+      'ratingScore',
+      'hasCoverLetter',
+      'possibleSpam',
+      'appliedAt',
+      'submittedAt',
+      'ratings.stars as myRating',
+      sql<0 | 1>`mark.userId IS NOT NULL`.as('unread'),
+    ])
+    .where('applicants.companyId', '=', companyId);
 }
 
-// A scalar subquery, because the optimizer can turn EXISTS into a scan of every conversation.
-export const HAS_CONVERSATION = sql<
-  0 | 1
->`((SELECT 1 FROM conversations WHERE applicantId = applicants.id) IS NOT NULL)`;
+type ApplicantSummaryRow = InferResult<ReturnType<typeof selectApplicantSummaries>>[number];
 
 export function calculateAverageRating({ ratingSum, ratingCount }: Pick<ApplicantRow, 'ratingSum' | 'ratingCount'>) {
   return ratingCount > 0 ? ratingSum / ratingCount : null;
@@ -31,6 +54,8 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     id: row.id,
     name: row.name,
     email: row.email,
+    phone: row.phone,
+    formattedPhone: row.formattedPhone,
     sourceBoardId: row.sourceBoardId,
     sourceName: getSourceName(boardCatalog, row.sourceBoardId),
     stage: row.stage,
@@ -39,7 +64,9 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     myRating: row.myRating,
     hasCoverLetter: row.hasCoverLetter === 1,
     unread: row.unread === 1,
-    appliedAt: formatTimestamp(row.appliedAt),
+    possibleSpam: row.possibleSpam === 1,
+    appliedAt: row.appliedAt.toISOString(),
+    submittedAt: row.submittedAt.toISOString(),
   };
 }
 

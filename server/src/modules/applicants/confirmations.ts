@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
-import { consumeRateLimits } from '../../platform/http/rate-limit';
+import { consumeRateLimit } from '../../platform/http/rate-limit';
 import { enqueueNoticeMail, type NoticeMail } from '../notifications';
 
 export const CONFIRMATION_LIMITS = {
@@ -20,19 +20,14 @@ export interface Confirmation {
  * Anyone can type any address into the form, so past a limit the application is accepted without its mail. A mail
  * that one limit refuses is not counted by the later ones.
  */
-export async function enqueueConfirmations(
+export async function enqueueConfirmation(
   transaction: Context,
   companyId: string,
-  confirmations: Confirmation[],
+  { mail, ipAddress }: Confirmation,
 ): Promise<void> {
-  let allowedMails = confirmations.map(({ mail, ipAddress }) => ({
-    mail,
-    subjects: { address: ipAddress, recipient: mail.to, company: companyId },
-  }));
-  for (const scope of ['address', 'recipient', 'company'] as const) {
-    const scopeSubjects = allowedMails.map(({ subjects }) => subjects[scope]);
-    const results = await consumeRateLimits(transaction, CONFIRMATION_LIMITS[scope], scopeSubjects);
-    allowedMails = allowedMails.filter((_mail, index) => results[index]);
-  }
-  await enqueueNoticeMail(transaction, ...allowedMails.map(({ mail }) => mail));
+  const isAllowed =
+    (await consumeRateLimit(transaction, CONFIRMATION_LIMITS.address, ipAddress)) &&
+    (await consumeRateLimit(transaction, CONFIRMATION_LIMITS.recipient, mail.to)) &&
+    (await consumeRateLimit(transaction, CONFIRMATION_LIMITS.company, companyId));
+  if (isAllowed) await enqueueNoticeMail(transaction, mail);
 }

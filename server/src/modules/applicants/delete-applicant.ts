@@ -3,10 +3,8 @@ import { parseJsonColumn } from '../../platform/database/columns';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { enqueueDocumentDeletions, type StoredDocument } from '../documents';
-import { adjustApplicantTotals, adjustFacetCounts, listCountChanges } from './applicant-counts';
-import { getApplicantJobId, HAS_CONVERSATION, type ApplicantRow } from './applicant-rows';
-import { deleteUnreadMark } from './read-marks';
-import { deleteSearchTerms } from './search-terms';
+import { lockJobRow } from '../jobs';
+import { getApplicantJobId, type ApplicantRow } from './applicant-rows';
 
 async function listDocuments({ database }: Context, applicant: ApplicantRow): Promise<StoredDocument[]> {
   const submissions = await database
@@ -33,24 +31,13 @@ export async function deleteApplicant(context: Context, companyId: string, appli
   const jobId = await getApplicantJobId(context, companyId, applicantId);
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await adjustApplicantTotals(database, [jobId], -1);
+    await lockJobRow(transaction, companyId, jobId);
     const applicant = await database
       .selectFrom('applicants')
       .selectAll()
-      .select(HAS_CONVERSATION.as('hasConversation'))
       .where('id', '=', applicantId)
       .forUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('Applicant', applicantId));
-
-    const marks = await database
-      .selectFrom('unread_applicants')
-      .selectAll()
-      .where('applicantId', '=', applicantId)
-      .execute();
-    for (const mark of marks) await deleteUnreadMark(database, mark);
-    await adjustFacetCounts(database, listCountChanges(applicant, -1));
-    if (applicant.hasConversation) await adjustFacetCounts(database, [[jobId, 'messaged', applicant.stage, -1]]);
-    await deleteSearchTerms(database, applicant);
 
     await enqueueDocumentDeletions(transaction, await listDocuments(transaction, applicant));
     await database.deleteFrom('applicants').where('id', '=', applicantId).execute();

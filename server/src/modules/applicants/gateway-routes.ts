@@ -6,7 +6,6 @@ import type { CatalogBoard } from '../../adapters/board-catalog';
 import { BOARD_ID_HEADER, createBoardHmac, SIGNATURE_HEADER, TIMESTAMP_HEADER } from '../../adapters/board-signature';
 import type { Context } from '../../platform/context';
 import { isEqualSecret } from '../../platform/crypto/secrets';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
 import { receiveApplication, type ReceivingJob } from './receive-application';
@@ -47,26 +46,15 @@ async function* verifySignature(context: Context, request: FastifyRequest, chunk
     throw createSignatureError(`${SIGNATURE_HEADER} does not match the timestamp and the body`);
 }
 
-const selectDistributedJob = prepareQuery((database, { jobId, boardId }: { jobId: string; boardId: string }) =>
-  database
-    .selectFrom('jobs')
-    .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
-    .select([
-      'jobs.id',
-      'jobs.companyId',
-      'jobs.title',
-      'jobs.country',
-      'jobs.screeningQuestions',
-      'jobs.closedAt',
-      'jobs.expiresAt',
-    ])
-    .where('jobs.id', '=', jobId)
-    .where('boardId', '=', boardId),
-);
-
 /** A board reaches only the jobs that were distributed to it. */
 async function getAcceptingJob({ database, clock }: Context, jobId: string, boardId: string): Promise<ReceivingJob> {
-  const [job] = await selectDistributedJob(database, { jobId, boardId });
+  const job = await database
+    .selectFrom('jobs')
+    .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
+    .select(['jobs.id', 'jobs.companyId', 'title', 'country', 'screeningQuestions', 'closedAt', 'jobs.expiresAt'])
+    .where('jobs.id', '=', jobId)
+    .where('boardId', '=', boardId)
+    .executeTakeFirst();
   const endsAt = job?.closedAt ?? job?.expiresAt;
   if (!job || !endsAt) throw createNotFoundError('Job', jobId);
   if (clock.now().getTime() >= endsAt.getTime() + GRACE_PERIOD_HOURS * millisecondsInHour)

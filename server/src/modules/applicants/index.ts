@@ -3,6 +3,7 @@ import { registerGatewayRoutes } from './gateway-routes';
 import { registerListRoutes } from './list-routes';
 import { applicantsMigrations } from './migrations';
 import { registerReviewRoutes } from './review-routes';
+import { rebuildSearchTextTask } from './search-text-rebuild';
 import { registerWalkInRoute } from './walk-in-routes';
 
 export { calculateAverageRating, type ApplicantRow } from './applicant-rows';
@@ -12,11 +13,11 @@ export type { SubmissionColumns } from './tables';
 
 export const applicantsModule: ServerModule = {
   migrations: applicantsMigrations,
+  tasks: [rebuildSearchTextTask],
   eventHandlers: {
     // Unread rows are keyed by user and not by company, so they would otherwise count in the user's next company.
     async membershipEnded({ database }, { userId }) {
-      for (const table of ['unread_applicants', 'unread_applicant_counts', 'unread_applicant_totals'] as const)
-        await database.deleteFrom(table).where('userId', '=', userId).execute();
+      await database.deleteFrom('unread_applicants').where('userId', '=', userId).execute();
     },
   },
   async registerRoutes(app, context) {

@@ -3,7 +3,7 @@ import {
   applicantListQuerySchema,
   applicantPageSchema,
   bulkChangeStageSchema,
-  markAllReadSchema,
+  markReadSchema,
 } from '@hirebell/contracts/applicants';
 import { idParamsSchema } from '@hirebell/contracts/common';
 import { getApplicantExportFileName } from '@hirebell/contracts/file-names';
@@ -17,7 +17,7 @@ import { getJobRow } from '../jobs';
 import { getApplicantCounts } from './applicant-counts';
 import { listApplicants } from './applicant-list';
 import { createApplicantCsvStream } from './csv-export';
-import { markAllApplicantsRead } from './read-marks';
+import { deleteUnreadMarks } from './read-marks';
 import { changeStage } from './stages';
 
 /** Registers the routes of one job's applicants. */
@@ -47,14 +47,12 @@ export function registerListRoutes(app: HttpApp, context: Context): void {
     });
   });
 
-  app.put(
-    '/jobs/:id/applicants/read',
-    { config, schema: { params, body: markAllReadSchema } },
-    async (request, reply) => {
-      await markAllApplicantsRead(context, getMember(request), request.params.id, new Date(request.body.appliedUntil));
-      return reply.code(204).send();
-    },
-  );
+  app.put('/jobs/:id/applicants/read', { config, schema: { params, body: markReadSchema } }, async (request, reply) => {
+    const member = getMember(request);
+    const job = await getJobRow(context, member.companyId, request.params.id);
+    await deleteUnreadMarks(context, member, { ...request.body, jobId: job.id });
+    return reply.code(204).send();
+  });
 
   app.patch(
     '/jobs/:id/applicants',

@@ -138,5 +138,23 @@ export const applicantsMigrations = {
 
   '1500_delete_orphaned_applicants': `DELETE FROM applicants WHERE jobId NOT IN (SELECT id FROM jobs)`,
 
+  '1600_drop_applicant_counters': `DROP TABLE IF EXISTS
+    applicant_counts, unread_applicant_counts, unread_applicant_totals, applicant_search_terms`,
+
+  // searchText is binary, so that LIKE matches exactly what the app's offline search does.
+  '1601_simplify_applicants': `ALTER TABLE applicants
+    DROP KEY byName, DROP KEY byRating, DROP KEY byStage, DROP KEY bySource, DROP COLUMN hasEarlierSubmissions,
+    MODIFY searchText TEXT COLLATE utf8mb4_bin NOT NULL`,
+
+  '1602_queue_search_text_rebuild': `INSERT IGNORE INTO tasks (queue, type, payload, uniqueKey, runAt, createdAt)
+    SELECT 'maintenance', 'applicants.rebuild_search_text', '{"afterId":""}', 'applicants.rebuild_search_text',
+      '1970-01-01', '1970-01-01'
+    FROM applicants LIMIT 1`,
+
+  '1610_add_applicant_possible_spam': `ALTER TABLE applicants ADD COLUMN possibleSpam BOOLEAN NOT NULL DEFAULT FALSE`,
+
+  '1611_add_submission_possible_spam': `ALTER TABLE earlier_submissions
+    ADD COLUMN possibleSpam BOOLEAN NOT NULL DEFAULT FALSE`,
+
   '1650_add_applicant_declined_at': `ALTER TABLE applicants ADD COLUMN declinedAt DATETIME(3) NULL`,
 };

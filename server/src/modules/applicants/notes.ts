@@ -1,37 +1,26 @@
 import { FORMER_MEMBER_NAME, type CreateNoteRequest, type Note } from '@hirebell/contracts/applicants';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getApplicantJobId } from './applicant-rows';
 
-// The author's columns are null unless the author is still an active member of the company.
-const selectNotes = prepareQuery(
-  (database, { companyId, applicantIds }: { companyId: string; applicantIds: string[] }) =>
-    database
-      .selectFrom('notes')
-      .leftJoin('memberships', (join) =>
-        join.onRef('memberships.userId', '=', 'authorId').on('activeFlag', '=', 1).on('companyId', '=', companyId),
-      )
-      .leftJoin('users', 'users.id', 'memberships.userId')
-      .select([
-        'notes.id',
-        'applicantId',
-        'users.id as authorId',
-        'users.name as authorName',
-        'body',
-        'notes.createdAt',
-      ])
-      .where(sql<SqlBool>`applicantId IN (${sql.val(applicantIds)})`)
-      // Ordered by sequence alone, the optimizer reads the whole table in primary-key order.
-      .orderBy('applicantId')
-      .orderBy('sequence'),
-);
-
+/** The author's columns are null unless the author is still an active member of the company. */
 export async function listNotes({ database }: Context, companyId: string, applicantIds: string[]): Promise<Note[]> {
-  return (await selectNotes(database, { companyId, applicantIds })).map((row) => ({
+  const rows = await database
+    .selectFrom('notes')
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.userId', '=', 'authorId').on('activeFlag', '=', 1).on('companyId', '=', companyId),
+    )
+    .leftJoin('users', 'users.id', 'memberships.userId')
+    .select(['notes.id', 'applicantId', 'users.id as authorId', 'users.name as authorName', 'body', 'notes.createdAt'])
+    .where('applicantId', 'in', applicantIds)
+    // Ordered by sequence alone, the optimizer reads the whole table in primary-key order.
+    .orderBy('applicantId')
+    .orderBy('sequence')
+    .execute();
+  return rows.map((row) => ({
     ...row,
     authorName: row.authorName ?? FORMER_MEMBER_NAME,
     createdAt: row.createdAt.toISOString(),

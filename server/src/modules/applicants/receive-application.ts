@@ -6,13 +6,12 @@ import { parseJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { HttpError } from '../../platform/http/http-error';
 import { deleteDocument, storeDocument, type NamedFile } from '../documents';
-import { commitApplication, type Application } from './application-batches';
-import type { SubmissionRecord } from './submissions';
+import { storeApplication, type Application } from './store-application';
 
 export type ReceivingJob = Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title' | 'country' | 'screeningQuestions'>;
 
 /** The output of one of the schemas in contracts/applications, with its source and file. */
-interface ApplicationSubmission extends Omit<Application, 'job' | 'record'> {
+interface ApplicationSubmission extends Omit<Application, 'job' | 'content'> {
   name: string;
   phone?: string | null;
   coverLetter?: string | null;
@@ -20,13 +19,15 @@ interface ApplicationSubmission extends Omit<Application, 'job' | 'record'> {
   answers?: Record<string, string> | null;
   /** A file over MAX_RESUME_BYTES is not stored, and the applicant is marked `resumeTooLarge`. */
   resume?: NamedFile | null;
+  /** Marks the submission, which then causes no confirmation or push, and replaces no genuine record. */
+  possibleSpam?: boolean;
 }
 
-async function createSubmissionRecord(
+async function createContent(
   context: Context,
   job: ReceivingJob,
-  { name, phone, coverLetter, answers, resume }: ApplicationSubmission,
-): Promise<SubmissionRecord> {
+  { name, phone, coverLetter, answers, resume, possibleSpam = false }: ApplicationSubmission,
+): Promise<Application['content']> {
   const resumeByteCount = resume?.content.length ?? 0;
   const resumeTooLarge = resumeByteCount > MAX_RESUME_BYTES;
   return {
@@ -41,7 +42,7 @@ async function createSubmissionRecord(
     resume:
       resume && resumeByteCount > 0 && !resumeTooLarge ? await storeDocument(context, job.companyId, resume) : null,
     resumeTooLarge,
-    submittedAt: context.clock.now(),
+    possibleSpam,
   };
 }
 
@@ -54,17 +55,17 @@ export async function receiveApplication(
   job: ReceivingJob,
   submission: ApplicationSubmission,
 ): Promise<{ applicantId: string; isNew: boolean }> {
-  const record = await createSubmissionRecord(context, job, submission);
+  const content = await createContent(context, job, submission);
   let isResumeUnused = false;
   try {
-    const { isChanged, ...result } = await commitApplication(context, { ...submission, job, record });
-    isResumeUnused = !isChanged;
+    const { isStored, ...result } = await storeApplication(context, { ...submission, job, content });
+    isResumeUnused = !isStored;
     return result;
   } catch (error) {
     // After a database error the commit may have succeeded, so the file must stay.
     isResumeUnused = error instanceof HttpError;
     throw error;
   } finally {
-    if (isResumeUnused && record.resume) await deleteDocument(context, record.resume);
+    if (isResumeUnused && content.resume) await deleteDocument(context, content.resume);
   }
 }

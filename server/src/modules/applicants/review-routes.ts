@@ -2,6 +2,7 @@ import {
   applicantSchema,
   changeStageSchema,
   createNoteSchema,
+  markReadSchema,
   noteSchema,
   rateApplicantSchema,
 } from '@hirebell/contracts/applicants';
@@ -15,7 +16,7 @@ import { getApplicantJobId } from './applicant-rows';
 import { deleteApplicant } from './delete-applicant';
 import { createNote, deleteNote } from './notes';
 import { rateApplicant } from './ratings';
-import { markApplicantRead } from './read-marks';
+import { deleteUnreadMarks } from './read-marks';
 import { changeStage } from './stages';
 
 /** Registers the routes of one applicant. */
@@ -54,10 +55,17 @@ export function registerReviewRoutes(app: HttpApp, context: Context): void {
     return getApplicant(context, getMember(request), request.params.id);
   });
 
-  app.put('/applicants/:id/read', { config, schema: { params: idParamsSchema } }, async (request, reply) => {
-    await markApplicantRead(context, getMember(request), request.params.id);
-    return reply.code(204).send();
-  });
+  app.put(
+    '/applicants/:id/read',
+    { config, schema: { params: idParamsSchema, body: markReadSchema.partial().nullish() } },
+    async (request, reply) => {
+      const member = getMember(request);
+      const applicantId = request.params.id;
+      const jobId = await getApplicantJobId(context, member.companyId, applicantId);
+      await deleteUnreadMarks(context, member, { ...request.body, jobId, applicantId });
+      return reply.code(204).send();
+    },
+  );
 
   app.post(
     '/applicants/:id/notes',

@@ -4,7 +4,6 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { lockJobRow } from '../jobs';
-import { adjustFacetCounts, type CountChange } from './applicant-counts';
 
 /** Skips an id that is not an applicant of the job, such as one deleted while the change was queued offline. */
 export function changeStage(
@@ -30,10 +29,5 @@ export function changeStage(
       .where('jobId', '=', jobId)
       .where('id', 'in', applicantIds)
       .execute();
-    const changes = rows.flatMap((row): CountChange[] => [
-      [jobId, 'stage', row.stage, -1],
-      [jobId, 'stage', stage, 1],
-    ]);
-    await adjustFacetCounts(database, changes);
   });
 }

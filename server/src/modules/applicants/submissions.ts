@@ -1,13 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Submission } from '@hirebell/contracts/applicants';
+import { hasSameFirstName } from '@hirebell/contracts/names';
 import type { Selectable } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
 import { describeDocument, hashDocument, type StoredDocument } from '../documents';
-import { updateSearchCopies } from '../job-search';
-import { createSearchText, deleteSearchTerms, insertSearchTerms } from './search-terms';
 import type { SubmissionColumns } from './tables';
 
 /** The fields of an applicant that a repeated application can replace. */
@@ -24,7 +23,7 @@ export function serializeSubmission(record: SubmissionRecord) {
   };
 }
 
-function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionRecord {
+export function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionRecord {
   return {
     name: row.name,
     phone: row.phone,
@@ -33,6 +32,7 @@ function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionRecord {
     answers: parseJsonColumn(row.answers),
     resume: row.resume && parseJsonColumn(row.resume),
     resumeTooLarge: row.resumeTooLarge === 1,
+    possibleSpam: row.possibleSpam === 1,
     submittedAt: row.submittedAt,
   };
 }
@@ -46,7 +46,9 @@ export function mapSubmission(context: Context, userId: string, row: Selectable<
   };
 }
 
-function combineRecords(current: SubmissionRecord, next: SubmissionRecord): SubmissionRecord {
+/** Fills the empty fields of `next` from `current`, unless they are two people who share an email address. */
+export function combineRecords(current: SubmissionRecord, next: SubmissionRecord): SubmissionRecord {
+  if (!hasSameFirstName(current.name, next.name)) return next;
   const currentAnswers = new Map(current.answers.map(({ questionId, answer }) => [questionId, answer]));
   return {
     name: next.name,
@@ -59,11 +61,16 @@ function combineRecords(current: SubmissionRecord, next: SubmissionRecord): Subm
     })),
     resume: next.resume ?? current.resume,
     resumeTooLarge: !next.resume && (next.resumeTooLarge || current.resumeTooLarge),
+    possibleSpam: next.possibleSpam && current.possibleSpam,
     submittedAt: next.submittedAt,
   };
 }
 
-async function hasEqualContent(context: Context, first: SubmissionRecord, second: SubmissionRecord): Promise<boolean> {
+export async function hasEqualContent(
+  context: Context,
+  first: SubmissionRecord,
+  second: SubmissionRecord,
+): Promise<boolean> {
   const omitIdentity = (record: SubmissionRecord) => ({
     ...record,
     submittedAt: null,
@@ -73,42 +80,4 @@ async function hasEqualContent(context: Context, first: SubmissionRecord, second
   if (!first.resume || !second.resume || first.resume.id === second.resume.id) return true;
 
   return (await hashDocument(context, first.resume)) === (await hashDocument(context, second.resume));
-}
-
-/**
- * Applies a repeated application. Anyone can type another person's email address, so the replaced values are
- * kept. A board's retry changes nothing and is not recorded. The caller holds the job's row lock.
- */
-export async function mergeSubmission(
-  transaction: Context,
-  { id: jobId, companyId }: { id: string; companyId: string },
-  email: string,
-  record: SubmissionRecord,
-): Promise<{ applicantId: string; isChanged: boolean }> {
-  const { database } = transaction;
-  const row = await database
-    .selectFrom('applicants')
-    .selectAll()
-    .where(({ and }) => and({ companyId, email, jobId }))
-    .executeTakeFirstOrThrow();
-  const currentRecord = parseSubmission(row);
-  const mergedRecord = combineRecords(currentRecord, record);
-  if (await hasEqualContent(transaction, currentRecord, mergedRecord)) return { applicantId: row.id, isChanged: false };
-
-  const searchText = createSearchText({ ...mergedRecord, email });
-  await database
-    .updateTable('applicants')
-    .set({ ...serializeSubmission(mergedRecord), searchText, hasEarlierSubmissions: true })
-    .where('id', '=', row.id)
-    .execute();
-  await database
-    .insertInto('earlier_submissions')
-    .values({ ...serializeSubmission(currentRecord), applicantId: row.id })
-    .execute();
-  if (record.name !== row.name) await updateSearchCopies(transaction, 'applicantName', row.id, record.name);
-  if (searchText !== row.searchText) {
-    await deleteSearchTerms(database, row);
-    await insertSearchTerms(database, [{ ...row, searchText }]);
-  }
-  return { applicantId: row.id, isChanged: true };
 }

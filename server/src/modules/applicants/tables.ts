@@ -11,6 +11,7 @@ export interface SubmissionColumns {
   answers: JsonText<ScreeningAnswer[]>;
   resume: JsonText<StoredDocument> | null;
   resumeTooLarge: BooleanColumn;
+  possibleSpam: BooleanColumn;
   submittedAt: Date;
 }
 
@@ -28,31 +29,13 @@ declare module '../../platform/database/schema' {
       appliedAt: Date;
       ratingSum: Generated<number>;
       ratingCount: Generated<number>;
-      hasEarlierSubmissions: BooleanColumn;
-      /** The search terms, each preceded by a space. */
+      /** The output of createSearchText(). */
       searchText: string;
       /** The average rating in millionths; 0 when unrated. */
       ratingScore: GeneratedAlways<number>;
       hasCoverLetter: GeneratedAlways<0 | 1>;
     };
     unread_applicants: { userId: string; jobId: string; applicantId: string };
-    unread_applicant_counts: {
-      userId: string;
-      jobId: string;
-      unreadCount: number;
-      /** The part of unread_applicant_totals.rolledUpCount that came from this row. */
-      rolledUpCount: Generated<number>;
-      isDirty: GeneratedAlways<0 | 1>;
-    };
-    unread_applicant_totals: { userId: string; companyId: string; rolledUpCount: number };
-    applicant_counts: {
-      jobId: string;
-      /** 'messaged' counts the applicants of each stage who have a conversation. */
-      facet: 'stage' | 'source' | 'interval' | 'messaged';
-      facetValue: string;
-      applicantCount: number;
-    };
-    applicant_search_terms: { jobId: string; term: string; appliedAt: Date; applicantId: string };
     earlier_submissions: SubmissionColumns & { id: Generated<number>; applicantId: string };
     ratings: { applicantId: string; userId: string; stars: number; updatedAt: Date };
     notes: {

@@ -84,6 +84,8 @@ export const jobsMigrations = {
 
   '1500_delete_orphaned_job_events': `DELETE FROM job_events WHERE jobId NOT IN (SELECT id FROM jobs)`,
 
+  '1603_drop_job_applicant_count': `ALTER TABLE jobs DROP COLUMN applicantCount`,
+
   '1900_drop_job_counts': `DROP TABLE IF EXISTS job_counts`,
 
   '1901_drop_job_tab': `ALTER TABLE jobs DROP KEY byTab, DROP KEY byTabExpiry, DROP COLUMN storedTab`,

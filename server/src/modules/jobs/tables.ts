@@ -33,7 +33,6 @@ declare module '../../platform/database/schema' {
       status: JobStatus;
       /** Incremented when an editable field changes, and not on a status change. */
       version: number;
-      applicantCount: Generated<number>;
       postedAt: Date | null;
       expiresAt: Date | null;
       closedAt: Date | null;

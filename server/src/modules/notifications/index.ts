@@ -5,7 +5,7 @@ import type { ServerModule } from '../../platform/server-module';
 import { sendNoticeMailTask } from './mail';
 import { sendPushTask } from './push';
 import { registerPushToken } from './push-registration';
-import { getUnreadCounts, rollUpUnreadCounts } from './unread-counts';
+import { getUnreadCounts } from './unread-counts';
 
 export { enqueueNoticeMail, MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from './mail';
 export { enqueuePushes } from './push';
@@ -13,9 +13,6 @@ export { findOwner, lockActiveMemberIds, notifyOwner } from './recipients';
 
 export const notificationsModule: ServerModule = {
   tasks: [sendNoticeMailTask, sendPushTask],
-  scheduledJobs: [
-    { name: 'notifications.roll_up_unread_counts', cronPattern: '*/10 * * * *', run: rollUpUnreadCounts },
-  ],
   registerRoutes(app, context) {
     app.put(
       '/me/push-token',

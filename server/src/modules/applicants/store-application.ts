@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+
+import { createSearchText } from '@hirebell/contracts/applicant-search';
+import type { ExistingApplicant } from '@hirebell/contracts/applications';
+import { hasSameFirstName } from '@hirebell/contracts/names';
+
+import { getSourceName } from '../../adapters/board-catalog';
+import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
+import { runTransaction } from '../../platform/database/transaction';
+import { HttpError } from '../../platform/http/http-error';
+import { lockJobRow } from '../jobs';
+import { enqueuePushes, lockActiveMemberIds } from '../notifications';
+import type { ApplicantRow } from './applicant-rows';
+import { enqueueConfirmation, type Confirmation } from './confirmations';
+import { insertUnreadMarks } from './read-marks';
+import {
+  combineRecords,
+  hasEqualContent,
+  parseSubmission,
+  serializeSubmission,
+  type SubmissionRecord,
+} from './submissions';
+
+export interface Application {
+  job: Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title'>;
+  email: string;
+  sourceBoardId: string;
+  content: Omit<SubmissionRecord, 'submittedAt'>;
+  /** The member who entered the application, and so is not notified of it. */
+  enteredByUserId?: string;
+  /** The only existing applicant that an application with `enteredByUserId` may change. */
+  updateApplicantId?: string;
+  /** Sent only for the applicant's first application that is not possible spam. */
+  confirmation?: Confirmation;
+}
+
+interface ApplicationResult {
+  applicantId: string;
+  isNew: boolean;
+  /** False for a repeat that changes nothing, such as a board's retry. */
+  isStored: boolean;
+}
+
+async function insertApplicant(
+  { database }: Context,
+  id: string,
+  { job, email, sourceBoardId }: Application,
+  record: SubmissionRecord,
+): Promise<void> {
+  await database
+    .insertInto('applicants')
+    .values({
+      ...serializeSubmission(record),
+      id,
+      jobId: job.id,
+      companyId: job.companyId,
+      email,
+      sourceBoardId,
+      appliedAt: record.submittedAt,
+      searchText: createSearchText({ ...record, email }),
+    })
+    .execute();
+}
+
+/**
+ * Anyone can type another person's email address, so the replaced values are kept. Possible spam never replaces a
+ * genuine record, and is kept beside it.
+ */
+async function updateApplicant({ database }: Context, row: ApplicantRow, record: SubmissionRecord): Promise<void> {
+  const currentRecord = parseSubmission(row);
+  const isReplacing = currentRecord.possibleSpam || !record.possibleSpam;
+  await database
+    .insertInto('earlier_submissions')
+    .values({ ...serializeSubmission(isReplacing ? currentRecord : record), applicantId: row.id })
+    .execute();
+  if (!isReplacing) return;
+
+  const nextRecord = combineRecords(currentRecord, record);
+  await database
+    .updateTable('applicants')
+    .set({ ...serializeSubmission(nextRecord), searchText: createSearchText({ ...nextRecord, email: row.email }) })
+    .$if(!hasSameFirstName(row.name, record.name), (query) =>
+      query.set({ stage: row.stage === 'rejected' ? 'new' : row.stage, declinedAt: null }),
+    )
+    .where('id', '=', row.id)
+    .execute();
+}
+
+function assertUpdateAllowed({ enteredByUserId, updateApplicantId }: Application, { id, name }: ApplicantRow): void {
+  if (!enteredByUserId || updateApplicantId === id) return;
+  throw new HttpError(409, 'applicant_exists', `email belongs to applicant ${id}; send that id as updateApplicantId`, {
+    details: { id, name } satisfies ExistingApplicant,
+  });
+}
+
+async function announceApplicant(
+  transaction: Context,
+  userIds: string[],
+  applicantId: string,
+  { job, content, sourceBoardId, confirmation }: Application,
+): Promise<void> {
+  await enqueuePushes(transaction, job.companyId, userIds, {
+    type: 'new_applicant',
+    jobId: job.id,
+    applicantId,
+    title: `New applicant for ${job.title}`,
+    body: `${content.name} applied · ${getSourceName(transaction.boardCatalog, sourceBoardId)}`,
+  });
+  if (confirmation) await enqueueConfirmation(transaction, job.companyId, confirmation);
+}
+
+/** Inserts or updates the applicant, with the unread marks, pushes and confirmation, in one transaction. */
+export function storeApplication(context: Context, application: Application): Promise<ApplicationResult> {
+  const { job, email, content, enteredByUserId } = application;
+  return runTransaction(context, async (transaction) => {
+    // The lock serializes a job's applications, so that submittedAt follows the commit order, as read marks assume.
+    await lockJobRow(transaction, job.companyId, job.id);
+    const record = { ...content, submittedAt: transaction.clock.now() };
+    const row = await transaction.database
+      .selectFrom('applicants')
+      .selectAll()
+      .where(({ and }) => and({ companyId: job.companyId, email, jobId: job.id }))
+      .forUpdate()
+      .executeTakeFirst();
+    const applicantId = row?.id ?? randomUUID();
+
+    if (row) {
+      const currentRecord = parseSubmission(row);
+      if (await hasEqualContent(transaction, currentRecord, combineRecords(currentRecord, record)))
+        return { applicantId, isNew: false, isStored: false };
+      assertUpdateAllowed(application, row);
+      await updateApplicant(transaction, row, record);
+    } else {
+      await insertApplicant(transaction, applicantId, application, record);
+    }
+
+    const userIds = (await lockActiveMemberIds(transaction, job.companyId)).filter((id) => id !== enteredByUserId);
+    await insertUnreadMarks(transaction, userIds, job.id, applicantId);
+    const isAlreadyAnnounced = row?.possibleSpam === 0;
+    if (!isAlreadyAnnounced && !record.possibleSpam)
+      await announceApplicant(transaction, userIds, applicantId, application);
+    return { applicantId, isNew: !row, isStored: true };
+  });
+}
