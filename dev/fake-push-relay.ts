@@ -20,6 +20,8 @@ export interface FakePushRelay {
   notifications: RelayNotification[];
   /** The error that APNs or FCM reports for a token. */
   errorsByToken: Map<string, string>;
+  /** The `platform` values whose notifications the relay drops without a log entry. */
+  disabledPlatforms: Set<number>;
   stop(): Promise<void>;
 }
 
@@ -27,10 +29,13 @@ export interface FakePushRelay {
 export async function startFakePushRelay(port = 0): Promise<FakePushRelay> {
   const notifications: RelayNotification[] = [];
   const errorsByToken = new Map<string, string>();
+  const disabledPlatforms = new Set<number>();
   const app = fastify();
 
   app.post('/api/push', (request) => {
-    const requestedNotifications = pushRequestSchema.parse(request.body).notifications;
+    const requestedNotifications = pushRequestSchema
+      .parse(request.body)
+      .notifications.filter(({ platform }) => !disabledPlatforms.has(platform));
     const logs = requestedNotifications.flatMap((notification) =>
       notification.tokens.flatMap((token) => {
         const error = notification.platform === 1 && !notification.topic ? 'MissingTopic' : errorsByToken.get(token);
@@ -43,5 +48,5 @@ export async function startFakePushRelay(port = 0): Promise<FakePushRelay> {
   });
 
   const url = await app.listen({ host: LOOPBACK_HOST, port });
-  return { url, notifications, errorsByToken, stop: () => app.close() };
+  return { url, notifications, errorsByToken, disabledPlatforms, stop: () => app.close() };
 }

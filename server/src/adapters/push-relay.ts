@@ -13,10 +13,12 @@ const RELAY_TIMEOUT_MS = 10_000;
 // APNs and FCM refuse a payload over 4 KB.
 const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 240;
-const DEAD_TOKEN_ERRORS = { ios: 'Unregistered', android: 'Requested entity was not found.' };
+const DEAD_TOKEN_ERRORS = { ios: ['Unregistered'], android: ['Requested entity was not found.', 'NotRegistered'] };
 
 // The relay answers 200 even when a send fails, and lists the failure in `logs`.
 const relayResponseSchema = z.object({
+  /** The number of tokens that it accepted. It drops those of a disabled platform without a log entry. */
+  counts: z.number().optional(),
   logs: z.array(z.object({ type: z.string(), error: z.string() })).nullish(),
 });
 
@@ -65,11 +67,12 @@ export function createPushRelayService({ url, iosBundleId, database }: PushRelay
     const responseText = await response.body.text();
     if (response.statusCode >= 300) throw new Error(`Push relay answered status ${response.statusCode}`);
 
-    const failure = relayResponseSchema
-      .parse(JSON.parse(responseText))
-      .logs?.find(({ type }) => type === 'failed-push');
+    const { counts, logs } = relayResponseSchema.parse(JSON.parse(responseText));
+    if (counts === 0)
+      throw new Error(`Push relay accepted no token: set ${device.platform}.enabled in its configuration`);
+    const failure = logs?.find(({ type }) => type === 'failed-push');
     if (!failure) return;
-    if (!failure.error.includes(DEAD_TOKEN_ERRORS[device.platform]))
+    if (!DEAD_TOKEN_ERRORS[device.platform].some((error) => failure.error.includes(error)))
       throw new Error(`Push relay failed for platform ${device.platform}: ${failure.error}`);
     await clearPushToken(database, device.token);
   }

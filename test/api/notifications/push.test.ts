@@ -141,6 +141,7 @@ describe('tokens and the relay adapter', () => {
   test.each([
     ['ios', 'Unregistered'],
     ['android', 'Requested entity was not found.'],
+    ['android', 'NotRegistered'],
   ])('a dead %s token is pruned without a retry, and its session stays valid', async (platform, error) => {
     const account = await createTestUser(environment);
     const device = await registerDevice(account, platform);
@@ -165,6 +166,17 @@ describe('tokens and the relay adapter', () => {
     const [{ collapse_id: collapseId }] = listNotifications(failingDevice);
     expect(collapseId).toMatch(/^.{1,64}$/);
     expect(listNotifications(otherDevice)).toMatchObject([{ collapse_id: collapseId }, { collapse_id: collapseId }]);
+  });
+
+  test('a push to a platform that the relay has disabled rejects, and keeps the token', async () => {
+    const account = await createTestUser(environment);
+    const device = await registerDevice(account, 'ios');
+    relay.disabledPlatforms.add(1);
+    const send = relayService.send(account.user.id, payload).finally(() => relay.disabledPlatforms.clear());
+    await expect(send).rejects.toThrow('ios.enabled');
+
+    await relayService.send(account.user.id, payload);
+    expect(listNotifications(device)).toHaveLength(1);
   });
 
   test('an error status from the relay rejects', async () => {
