@@ -1,7 +1,7 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { databaseUrlSchema, parseEnvironment } from '@hirebell/server/platform/startup/config';
+import { loadSettingsFile } from '@hirebell/server/platform/startup/settings-files';
 import { exitWithStartupError } from '@hirebell/server/platform/startup/startup-errors';
 import { z } from 'zod';
 
@@ -15,9 +15,8 @@ const devSettingsSchema = z.object({
 
 /** Reads the settings of development and tests from the environment and an optional .env file. Exits on an invalid one. */
 export function readDevSettings() {
-  const envFilePath = join(projectDirectory, '.env');
-  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
   try {
+    loadSettingsFile(join(projectDirectory, '.env'));
     const settings = parseEnvironment(devSettingsSchema);
     return {
       databaseUrl: settings.DATABASE_URL,

@@ -16,6 +16,7 @@ import { migrateDatabase } from './platform/database/migrate';
 import { getErrorMessage } from './platform/errors';
 import { createBufferedDestination, createLogger } from './platform/logger';
 import { configSchema, parseEnvironment, type Config } from './platform/startup/config';
+import { loadSettingsFile } from './platform/startup/settings-files';
 import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -75,6 +76,7 @@ function createDependencies(config: Config): ServerDependencies {
 }
 
 async function main(): Promise<void> {
+  loadSettingsFile();
   const config = parseEnvironment(configSchema);
   const dependencies = createDependencies(config);
   const { database, logger, mailTransport } = dependencies;

@@ -6,6 +6,7 @@ import { markPostingNotCharged } from './modules/billing';
 import { listStuckPayments } from './modules/operations';
 import { createDatabase } from './platform/database/connection';
 import { databaseUrlSchema, parseEnvironment } from './platform/startup/config';
+import { loadSettingsFile } from './platform/startup/settings-files';
 import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
 import { listFailedTasks, retryFailedTasks, type OperatorContext } from './platform/tasks/failed-tasks';
 
@@ -45,6 +46,7 @@ async function runCommand(context: OperatorContext, [command, ...commandArgument
 }
 
 async function main(): Promise<void> {
+  loadSettingsFile();
   const { DATABASE_URL } = parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }));
   const database = createDatabase(DATABASE_URL, 1);
   for (const row of await runCommand({ database, clock: systemClock }, process.argv.slice(2)))

@@ -52,6 +52,15 @@ test.each([
   expect(() => loadCatalogText(JSON.stringify({ boards }))).toThrow(expectedMessage);
 });
 
+test.each([
+  ['Windows-1252', (text) => Buffer.from(text, 'latin1')],
+  ['UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['UTF-16 without a byte order mark', (text) => Buffer.from(text.replace('é', 'e'), 'utf16le')],
+])('a catalog in %s is refused with the instruction to save it as UTF-8', (_encoding, encodeText) => {
+  const text = JSON.stringify({ boards: [{ ...VALID_BOARD, name: 'Café Jobs' }] });
+  expect(() => loadCatalogText(encodeText(text))).toThrow(/catalog\.json.*save it as UTF-8/);
+});
+
 test('a syntax error names the file without quoting it', () => {
   expect(() => loadCatalogText('{"secret": unquoted}')).toThrow(/catalog\.json is not valid JSON( at position \d+)?$/);
 });

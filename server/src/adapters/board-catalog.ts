@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { boardIdSchema } from '@hirebell/contracts/boards';
 import { secureUrlSchema } from '@hirebell/contracts/secure-url';
 import { BUILT_IN_SOURCE_NAMES, isBuiltInSourceId } from '@hirebell/contracts/sources';
 import { z } from 'zod';
+
+import { readUtf8File } from '../platform/startup/settings-files';
 
 const commonBoardShape = {
   id: z
@@ -54,8 +54,7 @@ export type FeedBoard = Extract<CatalogBoard, { delivery: 'feed' }>;
 export type BoardCatalog = ReadonlyMap<string, CatalogBoard>;
 
 function readCatalogJson(filePath: string): unknown {
-  // TextDecoder drops the byte order mark that some editors write.
-  const text = new TextDecoder().decode(readFileSync(filePath));
+  const text = readUtf8File(filePath);
   try {
     return JSON.parse(text);
   } catch (error) {

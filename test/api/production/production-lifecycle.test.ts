@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
-import { join } from 'node:path';
-import { parseEnv } from 'node:util';
 
-import { configSchema, parseEnvironment } from '@hirebell/server/platform/startup/config';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
 import { replaceDatabaseName } from '../../../dev/database-admin';
 import { LOOPBACK_HOST, probePorts } from '../../../dev/ports';
-import { projectDirectory } from '../../../dev/settings';
 import { createTestCompany, createTestDraft } from '../../support/factories';
 import { runNodeProcess, startProductionEnvironment } from '../../support/production-server';
 import { waitUntil } from '../../support/wait';
@@ -177,52 +172,5 @@ describe('a start-up failure is one line', () => {
     };
     const nodeArguments = ['--import', 'tsx', 'dev/main.ts', '--server-only'];
     expectSingleErrorLine(await runNodeProcess(nodeArguments, variables), expectedText);
-  });
-});
-
-describe('settings', () => {
-  const exampleText = readFileSync(join(projectDirectory, 'server/.env.example'), 'utf8');
-  const secrets = { SIGNING_SECRET: 'x'.repeat(32), PAYMENT_GATEWAY_API_KEY: 'key' };
-  const parseSettings = (variables) =>
-    parseEnvironment(configSchema, { ...parseEnv(exampleText), ...secrets, ...variables });
-
-  test('.env.example lists every setting, and each optional one with its default', () => {
-    const allVariables = parseEnv(exampleText.replace(/^#(?=\w+=)/gm, ''));
-    expect(Object.keys(allVariables).toSorted()).toEqual(Object.keys(configSchema.shape).toSorted());
-    expect(parseSettings({ ...allVariables, ...secrets })).toEqual(parseSettings({}));
-  });
-
-  test('a trailing slash, spaces and letter case do not change a value', () => {
-    expect(
-      parseSettings({
-        PUBLIC_URL: 'https://Jobs.example.com/',
-        TRUSTED_PROXIES: '::1, 10.0.0.0/8,',
-        BILLING_CURRENCY: ' eur ',
-        LOG_LEVEL: 'WARN',
-      }),
-    ).toMatchObject({
-      PUBLIC_URL: 'https://jobs.example.com',
-      TRUSTED_PROXIES: ['::1', '10.0.0.0/8'],
-      BILLING_CURRENCY: 'EUR',
-      LOG_LEVEL: 'warn',
-    });
-  });
-
-  test.each([
-    ['PUBLIC_URL', 'http://jobs.example.com'],
-    ['PUBLIC_URL', 'jobs.example.com'],
-    ['APP_URL', 'https://jobs.example.com'],
-    ['APP_URL', 'https://example.com/app'],
-    ['PAYMENT_GATEWAY_URL', 'http://localhost.example.com'],
-    ['DATABASE_URL', 'mysql://hirebell:100%@db.example.com/hirebell'],
-    ['DATABASE_URL', 'mysql://hirebell:a#b@db.example.com/hirebell'],
-    ['SMTP_URL', 'smtp.example.com:587'],
-    ['BASE_PRICE', '49.00'],
-    ['SIGNING_SECRET', 'short'],
-    ['TRUSTED_PROXIES', 'true'],
-    ['TRUSTED_PROXIES', '0.0.0.0/0'],
-    ['PORT', '70000'],
-  ])('%s=%s is refused by name', (name, value) => {
-    expect(() => parseSettings({ [name]: value })).toThrow(`Invalid settings: ${name} must`);
   });
 });

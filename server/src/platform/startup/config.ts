@@ -1,5 +1,5 @@
 import { emailSchema } from '@hirebell/contracts/common';
-import { secureUrlSchema } from '@hirebell/contracts/secure-url';
+import { isLoopbackHost, secureUrlSchema } from '@hirebell/contracts/secure-url';
 import { z } from 'zod';
 
 import { ConfigurationError } from './startup-errors';
@@ -25,8 +25,16 @@ function createUrlSchema(protocol: RegExp, expectedForm: string) {
  */
 function allowLoopbackKeyRetrieval(databaseUrl: string): string {
   const url = new URL(databaseUrl);
-  if (['localhost', '127.0.0.1', '[::1]'].includes(url.hostname) && !url.searchParams.has('allowPublicKeyRetrieval'))
+  if (isLoopbackHost(url.hostname) && !url.searchParams.has('allowPublicKeyRetrieval'))
     url.searchParams.set('allowPublicKeyRetrieval', 'true');
+  return url.href;
+}
+
+/** Without `requireTLS`, nodemailer sends the password and the mail in plain text when the server offers no STARTTLS. */
+function requireRemoteTls(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (url.protocol === 'smtp:' && !isLoopbackHost(url.hostname) && !url.searchParams.has('requireTLS'))
+    url.searchParams.set('requireTLS', 'true');
   return url.href;
 }
 
@@ -61,7 +69,7 @@ export const configSchema = z
       )
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')))
       .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must not trust every address')
-      .default([]),
+      .default(['127.0.0.0/8', '::1']),
     SIGNING_SECRET: z.string().min(32, 'must have at least 32 characters'),
     FILE_DIRECTORY: z.string(),
     BOARD_CATALOG_FILE: z.string(),
@@ -79,7 +87,7 @@ export const configSchema = z
     PAYMENT_GATEWAY_API_KEY: z.string(),
     PUSH_RELAY_URL: createUrlSchema(/^https?$/, 'http://host:8088'),
     IOS_BUNDLE_ID: z.string().default('com.hirebell.app'),
-    SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465'),
+    SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465').transform(requireRemoteTls),
     MAIL_DOMAIN: z.hostname().toLowerCase(),
     SUPPORT_EMAIL: z.string().pipe(emailSchema),
     INBOUND_SMTP_HOST: listenHostSchema,
@@ -97,6 +105,10 @@ export const configSchema = z
   .refine((config) => !config.INBOUND_SMTP_KEY_FILE === !config.INBOUND_SMTP_CERT_FILE, {
     path: ['INBOUND_SMTP_KEY_FILE'],
     error: 'and INBOUND_SMTP_CERT_FILE must be set together',
+  })
+  .refine((config) => config.INBOUND_SMTP_KEY_FILE || isLoopbackHost(config.INBOUND_SMTP_HOST), {
+    path: ['INBOUND_SMTP_KEY_FILE'],
+    error: 'and INBOUND_SMTP_CERT_FILE are required unless INBOUND_SMTP_HOST is a loopback address',
   });
 
 export type Config = z.output<typeof configSchema>;
