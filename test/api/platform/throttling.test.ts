@@ -10,6 +10,9 @@ import { startAdditionalBackend, startTestEnvironment } from '../../support/test
 import { extractCode, waitForMail } from '../../support/wait';
 
 // The client addresses in this file are from the documentation ranges, and appear only in a header.
+const OWNER_ADDRESS = '203.0.113.1';
+const STRANGER_ADDRESS = '203.0.113.2';
+
 let environment;
 let proxiedBackends;
 let requestCount = 0;
@@ -57,33 +60,65 @@ async function countStatuses(attemptCount, sendRequest) {
 const requestReset = (forwardedFor, options) =>
   postThroughProxy(forwardedFor, '/auth/reset', { email: createTestEmail() }, options);
 
-test('concurrent sign-ins from many addresses through two instances get 10 password attempts in total', async () => {
+test('a stranger gets 10 password attempts from one network, and the owner still signs in', async () => {
   const { email, password } = await createTestUser(environment);
-  const signIn = (index, attemptedPassword) =>
-    postThroughProxy(`192.0.2.${index}`, '/auth/login', {
+  const signInAsStranger = (index, attemptedPassword = randomUUID()) =>
+    postThroughProxy(`2001:db8::${index}`, '/auth/login', {
       email: index % 2 ? email : ` ${email.toUpperCase()}`,
       password: attemptedPassword,
     });
-  expect(await countStatuses(30, (index) => signIn(index, randomUUID()))).toEqual({ 401: 10, 429: 20 });
-  expect(await signIn(31, password)).toBe(429);
+  expect(await countStatuses(110, signInAsStranger)).toEqual({ 401: 10, 429: 100 });
+  expect(await postThroughProxy(OWNER_ADDRESS, '/auth/login', { email, password })).toBe(200);
+  expect(await signInAsStranger(1, password)).toBe(429);
 });
 
-test('a reset code gets 10 attempts in total, and requesting a new code adds none', async () => {
+test('many addresses get 100 password attempts in total, and a password reset lifts that limit', async () => {
   const { email } = await createTestUser(environment);
-  const confirmReset = (index, code) =>
-    postThroughProxy(`192.0.2.${index}`, '/auth/reset/confirm', { email, code, password: randomUUID() });
-  expect(await countStatuses(30, (index) => confirmReset(index, 'AAAA-AAAA'))).toEqual({ 400: 10, 429: 20 });
+  const password = randomUUID();
+  const signIn = (address) => postThroughProxy(address, '/auth/login', { email, password });
+  expect(await countStatuses(105, (index) => signIn(`192.0.2.${index}`))).toEqual({ 401: 100, 429: 5 });
 
   await environment.api.post('/auth/reset', { email });
-  expect(await confirmReset(31, extractCode(await waitForMail(environment, email, /reset/)))).toBe(429);
+  const code = extractCode(await waitForMail(environment, email, /reset/));
+  await environment.api.post('/auth/reset/confirm', { email, code, password });
+  expect(await signIn(OWNER_ADDRESS)).toBe(200);
 });
 
-test('one account gets 5 reset emails an hour', async () => {
+test('a stranger gets 10 reset code attempts, a new code adds none, and the owner’s code still works', async () => {
   const { email } = await createTestUser(environment);
-  expect(await countStatuses(8, (index) => postThroughProxy(`192.0.2.${index}`, '/auth/reset', { email }))).toEqual({
-    204: 5,
-    429: 3,
-  });
+  const confirmReset = (address, code) =>
+    postThroughProxy(address, '/auth/reset/confirm', { email, code, password: randomUUID() });
+  expect(await countStatuses(30, () => confirmReset(STRANGER_ADDRESS, 'AAAA-AAAA'))).toEqual({ 400: 10, 429: 20 });
+
+  await environment.api.post('/auth/reset', { email });
+  const code = extractCode(await waitForMail(environment, email, /reset/));
+  expect(await confirmReset(STRANGER_ADDRESS, code)).toBe(429);
+  expect(await confirmReset(OWNER_ADDRESS, code)).toBe(200);
+});
+
+test('one account gets 5 reset emails an hour from one address, and 25 from all', async () => {
+  const { email } = await createTestUser(environment);
+  const requestCode = (address) => postThroughProxy(address, '/auth/reset', { email });
+  expect(await countStatuses(8, () => requestCode(STRANGER_ADDRESS))).toEqual({ 204: 5, 429: 3 });
+  expect(await countStatuses(23, (index) => requestCode(`192.0.2.${index}`))).toEqual({ 204: 20, 429: 3 });
+});
+
+test('a stranger’s email changes to an address do not block its holder’s', async () => {
+  const [stranger, owner] = await Promise.all([createTestUser(environment), createTestUser(environment)]);
+  const email = createTestEmail();
+  const requestChange = (address, user) =>
+    postThroughProxy(address, '/me/email', { email, password: user.password }, user);
+  for (let index = 0; index < 5; index += 1) expect(await requestChange(STRANGER_ADDRESS, stranger)).toBe(204);
+  expect(await requestChange(OWNER_ADDRESS, owner)).toBe(204);
+});
+
+test('a stranger’s invites to an address do not block another owner’s', async () => {
+  const [stranger, owner] = await Promise.all([1, 2].map(() => createTestCompany(environment, { card: null })));
+  const email = createTestEmail();
+  const { id } = await stranger.api.post('/invites', { email });
+  const resendInvite = () => postThroughProxy(STRANGER_ADDRESS, `/invites/${id}/resend`, {}, stranger);
+  expect(await countStatuses(12, resendInvite)).toEqual({ 200: 10, 429: 2 });
+  expect(await postThroughProxy(OWNER_ADDRESS, '/invites', { email }, owner)).toBe(200);
 });
 
 test('the addresses of one IPv6 /64 network share a limit', async () => {

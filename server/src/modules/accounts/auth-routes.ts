@@ -36,7 +36,7 @@ export function registerAuthRoutes(app: HttpApp, context: Context): void {
   );
 
   app.post('/auth/login', { ...publicRoute, schema: { body: signInSchema, response } }, (request) =>
-    signIn(context, request.body),
+    signIn(context, request.body, request.ip),
   );
 
   app.post('/auth/logout', { config: { access: 'user' } }, async (request, reply) => {
@@ -46,11 +46,11 @@ export function registerAuthRoutes(app: HttpApp, context: Context): void {
 
   app.post('/auth/reset', { ...publicRoute, schema: { body: requestResetSchema } }, async (request, reply) => {
     await enforceRateLimit(context, RESET_ADDRESS_LIMIT, request.ip);
-    await requestPasswordReset(context, request.body.email);
+    await requestPasswordReset(context, request.body.email, request.ip);
     return reply.code(204).send();
   });
 
   app.post('/auth/reset/confirm', { ...publicRoute, schema: { body: confirmResetSchema, response } }, (request) =>
-    confirmPasswordReset(context, request.body),
+    confirmPasswordReset(context, request.body, request.ip),
   );
 }

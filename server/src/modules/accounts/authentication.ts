@@ -6,14 +6,15 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Context } from '../../platform/context';
 import { hashPassword, verifyPassword } from '../../platform/crypto/passwords';
 import { isDuplicateKeyError } from '../../platform/errors';
+import { enforceEmailRateLimit, resetEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { HttpError } from '../../platform/http/http-error';
-import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import { createSession } from '../../platform/sessions/sessions';
 import { getUser } from './user-queries';
 
-export const SIGN_IN_LIMIT: RateLimit = {
+export const SIGN_IN_LIMIT: EmailRateLimit = {
   name: 'sign_in_per_email',
   maxCount: 10,
+  maxTotalCount: 100,
   windowMs: 15 * millisecondsInMinute,
 };
 
@@ -40,8 +41,12 @@ export async function signUp(context: Context, { name, email, password }: SignUp
   return startSession(context, user.id);
 }
 
-export async function signIn(context: Context, { email, password }: SignInRequest): Promise<Session> {
-  await enforceRateLimit(context, SIGN_IN_LIMIT, email);
+export async function signIn(
+  context: Context,
+  { email, password }: SignInRequest,
+  ipAddress: string,
+): Promise<Session> {
+  await enforceEmailRateLimit(context, SIGN_IN_LIMIT, email, ipAddress);
   const user = await context.database
     .selectFrom('users')
     .select(['id', 'passwordHash'])
@@ -52,6 +57,6 @@ export async function signIn(context: Context, { email, password }: SignInReques
   if (!user || !(await verifyPassword(user.passwordHash, password))) {
     throw new HttpError(401, 'invalid_credentials', 'email and password do not match a user');
   }
-  await resetRateLimit(context, SIGN_IN_LIMIT, email);
+  await resetEmailRateLimit(context, SIGN_IN_LIMIT, email, ipAddress);
   return startSession(context, user.id);
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
+import { enforceEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { createValidationError, HttpError } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { Actor } from '../../platform/sessions/sessions';
@@ -18,7 +19,12 @@ import { findUserId } from './user-queries';
 // Accounts are free to create, so the client address and the recipient are limited as well as the user.
 const USER_LIMIT: RateLimit = { name: 'email_changes_per_user', maxCount: 5, windowMs: millisecondsInHour };
 const ADDRESS_LIMIT: RateLimit = { name: 'email_changes_per_address', maxCount: 30, windowMs: millisecondsInDay };
-const RECIPIENT_LIMIT: RateLimit = { name: 'email_changes_per_recipient', maxCount: 5, windowMs: millisecondsInHour };
+const RECIPIENT_LIMIT: EmailRateLimit = {
+  name: 'email_changes_per_recipient',
+  maxCount: 5,
+  maxTotalCount: 25,
+  windowMs: millisecondsInHour,
+};
 const ATTEMPT_LIMIT: RateLimit = {
   name: 'email_change_attempts_per_user',
   maxCount: 10,
@@ -80,7 +86,7 @@ export async function requestEmailChange(
   await enforceRateLimit(context, USER_LIMIT, userId);
   await enforceRateLimit(context, ADDRESS_LIMIT, ipAddress);
   if (existingUserId) throw createEmailTakenError();
-  await enforceRateLimit(context, RECIPIENT_LIMIT, email);
+  await enforceEmailRateLimit(context, RECIPIENT_LIMIT, email, ipAddress);
 
   await runTransaction(context, async (transaction) => {
     const change = { email, codeHash: null, expiresAt: calculateCodeExpiry(transaction) };

@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context';
 import { hashPassword } from '../../platform/crypto/passwords';
 import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
-import { enforceRateLimit, resetRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { enforceEmailRateLimit, resetEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { deleteUserSessions } from '../../platform/sessions/sessions';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { sendNoticeMail } from '../notifications';
@@ -14,10 +14,17 @@ import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAc
 import { SIGN_IN_LIMIT, startSession } from './authentication';
 import { findUserId } from './user-queries';
 
-const RESET_REQUEST_LIMIT: RateLimit = { name: 'reset_requests_per_email', maxCount: 5, windowMs: millisecondsInHour };
-const RESET_ATTEMPT_LIMIT: RateLimit = {
+const RESET_REQUEST_LIMIT: EmailRateLimit = {
+  name: 'reset_requests_per_email',
+  maxCount: 5,
+  maxTotalCount: 25,
+  windowMs: millisecondsInHour,
+};
+const RESET_ATTEMPT_LIMIT: EmailRateLimit = {
   name: 'reset_attempts_per_email',
   maxCount: 10,
+  // A code has 40 random bits, so it withstands more guesses than a password.
+  maxTotalCount: 1000,
   windowMs: 15 * millisecondsInMinute,
 };
 
@@ -51,8 +58,8 @@ export const sendResetCodeTask = defineTask({
 });
 
 /** Does the same work for every email, so the response does not reveal whether the account exists. */
-export async function requestPasswordReset(context: Context, email: string): Promise<void> {
-  await enforceRateLimit(context, RESET_REQUEST_LIMIT, email);
+export async function requestPasswordReset(context: Context, email: string, ipAddress: string): Promise<void> {
+  await enforceEmailRateLimit(context, RESET_REQUEST_LIMIT, email, ipAddress);
   await enqueueTasks(context, sendResetCodeTask, [{ email }]);
 }
 
@@ -60,8 +67,9 @@ export async function requestPasswordReset(context: Context, email: string): Pro
 export async function confirmPasswordReset(
   context: Context,
   { email, code, password }: ConfirmResetRequest,
+  ipAddress: string,
 ): Promise<Session> {
-  await enforceRateLimit(context, RESET_ATTEMPT_LIMIT, email);
+  await enforceEmailRateLimit(context, RESET_ATTEMPT_LIMIT, email, ipAddress);
   const passwordHash = await hashPassword(password);
 
   return runTransaction(context, async (transaction) => {
@@ -79,7 +87,7 @@ export async function confirmPasswordReset(
     await revokeAccountCodes(transaction, reset.userId);
     await database.updateTable('users').set({ passwordHash }).where('id', '=', reset.userId).execute();
     await deleteUserSessions(transaction, reset.userId);
-    await resetRateLimit(transaction, SIGN_IN_LIMIT, email);
+    await resetEmailRateLimit(transaction, SIGN_IN_LIMIT, email, ipAddress);
     return startSession(transaction, reset.userId);
   });
 }

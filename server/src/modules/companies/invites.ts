@@ -9,6 +9,7 @@ import type { Context } from '../../platform/context';
 import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
 import { getAppUrl } from '../../platform/http/app-url';
+import { enforceEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
@@ -20,7 +21,12 @@ import { mapInviteRow } from './membership-queries';
 // Accounts and companies are free to create, so the client address and the recipient are limited as well.
 const SENDER_LIMIT: RateLimit = { name: 'invites_per_user', maxCount: 100, windowMs: millisecondsInDay };
 const ADDRESS_LIMIT: RateLimit = { name: 'invites_per_address', maxCount: 200, windowMs: millisecondsInDay };
-const RECIPIENT_LIMIT: RateLimit = { name: 'invites_per_recipient', maxCount: 10, windowMs: millisecondsInDay };
+const RECIPIENT_LIMIT: EmailRateLimit = {
+  name: 'invites_per_recipient',
+  maxCount: 10,
+  maxTotalCount: 50,
+  windowMs: millisecondsInDay,
+};
 
 export interface InviteSender extends MemberActor {
   ipAddress: string;
@@ -98,7 +104,7 @@ async function issueInvite(transaction: Context, sender: InviteSender, invitedEm
 
   await enforceRateLimit(transaction, SENDER_LIMIT, sender.userId);
   await enforceRateLimit(transaction, ADDRESS_LIMIT, sender.ipAddress);
-  await enforceRateLimit(transaction, RECIPIENT_LIMIT, invitedEmail);
+  await enforceEmailRateLimit(transaction, RECIPIENT_LIMIT, invitedEmail, sender.ipAddress);
 
   const now = clock.now();
   const inviteColumns = {
