@@ -12,6 +12,9 @@ import { allocatePorts, LOOPBACK_HOST } from './ports';
 import { startSeededEnvironment } from './seed/seeded-environment';
 import { projectDirectory, readDevSettings } from './settings';
 
+const EXPO_GO_HINT =
+  'needs Expo Go for SDK 55, not the App Store’s: get it at expo.dev/go, or for an iPhone at sign.expo.dev';
+
 const { databaseUrl, basePort, hasAutoApplicants } = readDevSettings();
 const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' }, 'server-only': { type: 'boolean' } } });
 
@@ -65,7 +68,7 @@ async function main(): Promise<void> {
   // Printed last, so that Expo's output does not scroll the addresses away.
   const addressLines = [
     expo && `App          ${appUrl}`,
-    expo && flags.lan && `Phone        exp://${hostName}:${ports.app}`,
+    expo && flags.lan && `Phone        exp://${hostName}:${ports.app}  (${EXPO_GO_HINT})`,
     `Dev console  http://${LOOPBACK_HOST}:${ports.console}  (test logins, test cards, mail, clock)`,
     `Job listing  ${publicUrl}/careers`,
     `Backend      ${publicUrl}`,

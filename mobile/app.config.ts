@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import packageJson from './package.json';
+
 const ACCENT_COLOR = '#5b3df5';
 const APPLICATION_ID = 'com.hirebell.app';
 
@@ -7,17 +9,28 @@ const APPLICATION_ID = 'com.hirebell.app';
 const appUrl = process.env.APP_URL ? new URL(process.env.APP_URL) : undefined;
 const linkHost = appUrl?.protocol === 'https:' ? appUrl.hostname : undefined;
 
+/** A store refuses a number that it has seen. 1.2.0 gives 1020000, and `buildIndex` counts further uploads of a version. */
+function calculateBuildNumber(version: string, buildIndex: string): number {
+  const parts = [...version.split('.'), buildIndex];
+  if (!parts.every((part) => /^\d{1,2}$/.test(part)))
+    throw new Error(`BUILD_INDEX ${buildIndex} and each part of version ${version} must be an integer from 0 to 99`);
+  return Number(parts.map((part) => part.padStart(2, '0')).join(''));
+}
+
+const buildNumber = calculateBuildNumber(packageJson.version, process.env.BUILD_INDEX || '0');
+
 const config: ExpoConfig = {
   name: 'Hirebell',
   slug: 'hirebell',
   description: 'Post a job once, reach every board, and hire as a team.',
-  version: '1.1.0',
+  version: packageJson.version,
   scheme: 'hirebell',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(buildNumber),
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : undefined,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
@@ -28,6 +41,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: buildNumber,
     intentFilters: linkHost
       ? [
           {

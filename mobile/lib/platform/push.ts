@@ -5,8 +5,8 @@ import {
   type PushData,
   type PushTokenRequest,
 } from '@hirebell/contracts/notifications';
-import { isRunningInExpoGo } from 'expo';
-import type { DevicePushToken, NotificationResponse } from 'expo-notifications';
+import { isRunningInExpoGo, requireNativeModule } from 'expo';
+import type { NotificationResponse } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { deviceStorage } from '@/lib/offline/device-storage';
@@ -51,13 +51,22 @@ export async function requestPushPermission(): Promise<void> {
   }
 }
 
-function parseDeviceToken({ data, type }: DevicePushToken): PushTokenRequest {
+function parseDeviceToken({ data, type }: { data: unknown; type: string }): PushTokenRequest {
   return pushTokenSchema.parse({ token: data, platform: type });
+}
+
+/**
+ * After one failure, getDevicePushTokenAsync() of expo-notifications 55 returns the same rejection until the process
+ * ends. Its native module keeps no such state.
+ */
+async function retryTokenRequest() {
+  const tokenManager = requireNativeModule<{ getDevicePushTokenAsync(): Promise<unknown> }>('ExpoPushTokenManager');
+  return { data: await tokenManager.getDevicePushTokenAsync(), type: Platform.OS };
 }
 
 /** Returns the APNs or FCM token. */
 export async function getDeviceToken(): Promise<PushTokenRequest> {
-  return parseDeviceToken(await loadNotifications().getDevicePushTokenAsync());
+  return parseDeviceToken(await loadNotifications().getDevicePushTokenAsync().catch(retryTokenRequest));
 }
 
 /** Removes the app's notifications from the notification center. */
