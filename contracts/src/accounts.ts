@@ -83,6 +83,8 @@ export const confirmEmailChangeSchema = z.object({ code: oneTimeCodeSchema });
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
+  /** The new address of an email change that awaits its code. */
+  pendingEmail: z.string().nullish(),
   name: z.string(),
   phone: z.string().nullable(),
   notifyNewApplicant: z.boolean(),

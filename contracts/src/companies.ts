@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { timestampSchema } from './common';
-import { isValidTimeZone } from './dates';
 import { createTextSchema, normalizeParserInput } from './text';
 
 /** The width and height of a stored logo, in pixels. */
@@ -49,7 +48,7 @@ export const companyFieldsSchema = z.object({
   postcode: postcodeSchema,
   region: regionSchema.overwrite((region) => region || null),
   country: countryCodeSchema,
-  timeZone: z.string().max(64).refine(isValidTimeZone, 'Choose a time zone.'),
+  timeZone: z.string().max(64),
   currency: currencyCodeSchema,
 });
 export type CompanyFields = z.output<typeof companyFieldsSchema>;

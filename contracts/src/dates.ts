@@ -19,6 +19,21 @@ const DATE_PATTERNS = {
   dateTime: 'MMM d, h:mm a',
 };
 
+/** Zone names that an old phone may lack, each with an older name that has the same clock today. */
+const FALLBACK_TIME_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Argentina/Buenos_Aires',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Argentina/Buenos_Aires',
+  'Asia/Atyrau': 'Asia/Aqtobe',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 const MAX_CACHED_TEXT_COUNT = 5000;
 
 // Lists and public pages format the same dates on every render, and each conversion to a time zone calls Intl four times.
@@ -28,8 +43,10 @@ function convertToTimeZone(timeMs: number, timeZone: string): Date {
   // For an IANA zone, this needs only Intl's `longOffset` zone name. Hermes 0.14 implements it on iOS and Android, so
   // the app omits the polyfills that the README of @date-fns/tz lists.
   const zonedDate = new TZDateMini(timeMs, timeZone);
-  // Hermes reads the phone's zone table, and an old one lacks names such as Europe/Kyiv. The phone's zone then applies.
-  return Number.isNaN(zonedDate.getTime()) ? new Date(timeMs) : zonedDate;
+  if (!Number.isNaN(zonedDate.getTime())) return zonedDate;
+  // Hermes reads the phone's zone table. For a missing name without a fallback, the phone's own zone applies.
+  const fallbackZone = FALLBACK_TIME_ZONES[timeZone];
+  return fallbackZone ? convertToTimeZone(timeMs, fallbackZone) : new Date(timeMs);
 }
 
 export function formatDate(value: DateInput, timeZone: string, style: keyof typeof DATE_PATTERNS = 'date'): string {
@@ -61,13 +78,4 @@ export function formatElapsedTime(value: DateInput, now: Date, timeZone: string)
   if (minuteCount < minutesInDay) return `${differenceInHours(now, value)}h ago`;
   const dayCount = Math.floor(minuteCount / minutesInDay);
   return dayCount < daysInWeek ? `${dayCount}d ago` : formatDate(value, timeZone, dayCount < 300 ? 'day' : 'date');
-}
-
-export function isValidTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }

@@ -52,7 +52,8 @@ export type Membership = z.output<typeof membershipSchema>;
 
 export const membershipPageSchema = createPageSchema(membershipSchema);
 
-export const formerCompanySchema = z.object({ name: z.string().nullable() });
+export const formerCompanySchema = z.object({ name: z.string().nullable(), isClosed: z.boolean() });
+export type FormerCompany = z.output<typeof formerCompanySchema>;
 
 /** What a signed-out holder of an invite's link may see: no more than the company's public page shows. */
 export const inviteLinkPreviewSchema = z.object({

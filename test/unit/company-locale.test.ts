@@ -1,4 +1,4 @@
-import { companyFieldsSchema } from '@hirebell/contracts/companies';
+import { knownLocaleSchema } from '@hirebell/contracts/known-locale';
 import { expect, test } from 'vitest';
 
 import {
@@ -21,7 +21,7 @@ test.each([
 });
 
 test('every country has defaults that the server accepts and that the pickers list', () => {
-  const localeSchema = companyFieldsSchema.pick({ country: true, timeZone: true, currency: true });
+  const localeSchema = knownLocaleSchema.required();
   for (const { value: country } of listCountryOptions('US')) {
     const locale = localeSchema.parse(getCountryLocale(country, 'UTC'));
     expect(listTimeZoneOptions(locale).filter(({ value }) => value === locale.timeZone)).toHaveLength(1);

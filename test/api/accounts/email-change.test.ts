@@ -40,6 +40,14 @@ test('the code from the new address changes the email, voids a reset code and no
   expect((await waitForMail(environment, user.email, /email was changed/)).text).not.toContain(email);
 });
 
+test('GET /me names the requested address until its code expires', async () => {
+  const user = await createTestUser(environment);
+  const { email } = await requestCode(user);
+  expect((await user.api.get('/me')).pendingEmail).toBe(email);
+  await environment.advanceClock(0.5);
+  expect((await user.api.get('/me')).pendingEmail).toBeNull();
+});
+
 test('an incorrect password, the current email and another user’s email are field errors', async () => {
   const [user, otherUser] = await Promise.all([createTestUser(environment), createTestUser(environment)]);
   const responses = [

@@ -83,7 +83,7 @@ test('removal ends access, queued pushes and unread rows at once, and keeps the 
   await owner.api.delete(`/members/${member.user.id}`);
   expect((await member.api.sendRequest('GET', `/applicants/${applicant.id}`)).status).toBe(403);
   expect(await member.api.get('/me')).toMatchObject({ role: null, company: null });
-  expect(await member.api.get('/me/former-company')).toEqual({ name: owner.company.name });
+  expect(await member.api.get('/me/former-company')).toEqual({ name: owner.company.name, isClosed: false });
   expect(
     (await listTablesContaining(environment, member.user.id)).filter((name) => name.startsWith('unread_')),
   ).toEqual([]);
@@ -161,7 +161,7 @@ test('a user’s trial continues in a company that they create or receive later'
   await publishTestJob(owner);
   const { trialEndsAt } = await owner.api.get('/pricing');
   const companyFields = { name: 'Brook Bakery', city: 'Denver', postcode: '80202' };
-  await owner.api.delete('/company');
+  await owner.api.delete('/company', { password: owner.password });
   await owner.api.post('/company', companyFields);
   expect(await owner.api.get('/pricing')).toMatchObject({ trial: true, trialEndsAt });
 
@@ -171,7 +171,7 @@ test('a user’s trial continues in a company that they create or receive later'
 
   await member.api.post('/company', companyFields);
   expect(await member.api.get('/pricing')).toMatchObject({ trial: true, trialEndsAt: null });
-  await owner.api.delete('/company');
+  await owner.api.delete('/company', { password: owner.password });
   await owner.api.post('/invites/accept', { code: (await createTestInvite(environment, member, owner.email)).code });
   await requestTransfer(member, owner);
   expect(await owner.api.get('/pricing')).toMatchObject({ trial: false, trialEndsAt });
@@ -192,20 +192,13 @@ test('deleting an account erases its name and email from every table, and keeps 
 
   expect((await requestDeletion(member)).status).toBe(204);
   expect((await member.api.sendRequest('GET', '/me')).status).toBe(401);
+  await waitForIdleTasks(environment);
   expect(await listTablesContaining(environment, member.email, member.name)).toEqual([]);
   expect(await owner.api.get(`/applicants/${applicant.id}`)).toMatchObject({
     averageRating: 4,
     notes: [{ authorName: 'Former member', body: 'Great latte art' }],
   });
   expect((await createTestUser(environment, { email: member.email })).user.company).toBeNull();
-});
-
-test('DELETE /company and DELETE /me accept a request without a body', async () => {
-  const { api } = await createTestCompany(environment, { card: null });
-  expect((await api.sendRequest('DELETE', '/me')).body.error.code).toBe('user_is_owner');
-  await api.delete('/company');
-  await api.delete('/me');
-  expect((await api.sendRequest('GET', '/me')).status).toBe(401);
 });
 
 const COMPETING_REQUESTS = {

@@ -198,7 +198,7 @@ test('every write to a job of another company answers 404', async () => {
 test('the id of a closed company’s job cannot be reused to read its Posting', async () => {
   const formerOwner = await createTestCompany(environment);
   const path = `/jobs/${(await publishTestJob(formerOwner)).id}`;
-  await formerOwner.api.delete('/company');
+  await formerOwner.api.delete('/company', { password: formerOwner.password });
   expect(await getOutcome(owner, 'PUT', path, VALID_JOB_FIELDS)).toBe('404 not_found');
   expect(await getOutcome(owner, 'GET', `${path}/results`)).toBe('404 not_found');
 });

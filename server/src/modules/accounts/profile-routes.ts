@@ -10,7 +10,6 @@ import { passwordConfirmationSchema } from '@hirebell/contracts/team';
 import type { Context } from '../../platform/context';
 import { getActor } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
-import { confirmPassword } from '../companies';
 import { deleteUserAccount } from './delete-account';
 import { confirmEmailChange, requestEmailChange } from './email-change';
 import { replacePassword, updateUser } from './profile';
@@ -42,14 +41,8 @@ export function registerProfileRoutes(app: HttpApp, context: Context): void {
     return getUser(context, actor.userId);
   });
 
-  app.delete(
-    '/me',
-    { config: { access: 'user' }, schema: { body: passwordConfirmationSchema.partial().nullish() } },
-    async (request, reply) => {
-      const { userId } = getActor(request);
-      if (request.body?.password) await confirmPassword(context, userId, request.body.password);
-      await deleteUserAccount(context, userId);
-      return reply.code(204).send();
-    },
-  );
+  app.delete('/me', { config, schema: { body: passwordConfirmationSchema } }, async (request, reply) => {
+    await deleteUserAccount(context, getActor(request).userId, request.body.password);
+    return reply.code(204).send();
+  });
 }

@@ -12,9 +12,13 @@ export async function getUser(context: Context, userId: string): Promise<User> {
   const { companyId, ...user } = await context.database
     .selectFrom('users')
     .leftJoin('memberships', (join) => join.onRef('memberships.userId', '=', 'users.id').on('activeFlag', '=', 1))
+    .leftJoin('email_changes', (join) =>
+      join.onRef('email_changes.userId', '=', 'users.id').on('email_changes.expiresAt', '>', context.clock.now()),
+    )
     .select([
       'users.id',
-      'email',
+      'users.email',
+      'email_changes.email as pendingEmail',
       'name',
       'phone',
       'notifyNewApplicant',

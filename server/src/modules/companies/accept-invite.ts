@@ -10,6 +10,7 @@ import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit
 import { getUserContact } from '../../platform/sessions/user-rows';
 import { getCompany } from './company-queries';
 import { lockCompanyRow } from './company-rows';
+import { deleteClosureNotice } from './former-company';
 import { createMembershipConflictError, createOwnerConflictError, endMembership, lockActorUser } from './memberships';
 
 // Keyed by email and not by user, so that deleting and recreating the account does not reset the count.
@@ -99,6 +100,7 @@ export async function acceptInvite(
     if (membership?.role === 'owner') throw createOwnerConflictError(userId);
 
     await endMembership(transaction, userId);
+    await deleteClosureNotice(transaction, userId);
     await transaction.database
       .updateTable('memberships')
       .set({ status: 'active', userId, inviteCodeHash: null, inviteExpiresAt: null })

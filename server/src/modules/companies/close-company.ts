@@ -8,8 +8,12 @@ import { publishEvent } from '../../platform/events';
 import { enqueueFileDeletions } from '../../platform/files/file-deletion';
 import { HttpError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { getUserContact } from '../../platform/sessions/user-rows';
 import { enqueueNoticeMail } from '../notifications';
 import { lockOwnedCompany } from './company-rows';
+import { confirmPassword } from './confirm-password';
+import { enqueueDeletionNotice } from './deletion-notice';
+import { recordClosureNotice } from './former-company';
 
 /** Checkout inserts its Posting under the company's lock, so none can start after this check. */
 async function assertNoPendingPayment({ database }: Context, companyId: string): Promise<void> {
@@ -27,12 +31,15 @@ async function notifyMembers(transaction: Context, company: TableRow<'companies'
   const members = await transaction.database
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select('email')
+    .select(['users.id', 'email'])
     .where('companyId', '=', company.id)
     .where('status', '=', 'active')
     .where('role', '=', 'member')
+    // A member may be deleting their account or joining another company, which does not lock this one.
+    .forUpdate()
     .execute();
-  for (const { email } of members) {
+  for (const { id, email } of members) {
+    await recordClosureNotice(transaction, id, company.name);
     await enqueueNoticeMail(transaction, {
       to: email,
       subject: `${company.name} has left Hirebell`,
@@ -45,13 +52,24 @@ async function notifyMembers(transaction: Context, company: TableRow<'companies'
   }
 }
 
+async function notifyOwner(transaction: Context, ownerId: string): Promise<void> {
+  await enqueueDeletionNotice(transaction, {
+    to: (await getUserContact(transaction, ownerId)).email,
+    subject: 'Your company on Hirebell was closed',
+    text: 'Its ads are coming down, and its jobs and applicants were deleted. Your own account stays.',
+  });
+}
+
 /** Deletes the company with everything that references it. Postings and receipts have no such reference, and remain. */
-export async function closeCompany(context: Context, owner: MemberActor): Promise<void> {
+export async function closeCompany(context: Context, owner: MemberActor, password: string): Promise<void> {
+  await confirmPassword(context, owner.userId, password);
+
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
     const company = await lockOwnedCompany(transaction, owner);
     await assertNoPendingPayment(transaction, company.id);
 
+    await notifyOwner(transaction, owner.userId);
     await notifyMembers(transaction, company);
     await publishEvent(transaction, 'companyClosing', { companyId: company.id });
     await database.deleteFrom('companies').where('id', '=', company.id).execute();

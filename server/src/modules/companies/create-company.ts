@@ -1,22 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_LOCALE_FIELDS, type CreateCompanyRequest } from '@hirebell/contracts/companies';
-import { normalizeSearchText } from '@hirebell/contracts/text';
 
 import type { Context } from '../../platform/context';
-import { generateCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
-import { isDuplicateKeyError } from '../../platform/errors';
+import { deleteClosureNotice } from './former-company';
 import { createMembershipConflictError, lockActorUser } from './memberships';
+import { reserveSlug } from './slugs';
 import { inheritOwnerTrial } from './trials';
-
-function createSlug(name: string): string {
-  const words = normalizeSearchText(name)
-    .replaceAll("'", '')
-    .slice(0, 40)
-    .match(/[a-z0-9]+/g);
-  return words?.join('-') ?? 'company';
-}
 
 /** Creates a company with `userId` as its owner and returns its id. */
 export function createCompany(context: Context, userId: string, fields: CreateCompanyRequest): Promise<string> {
@@ -30,20 +21,12 @@ export function createCompany(context: Context, userId: string, fields: CreateCo
       ...DEFAULT_LOCALE_FIELDS,
       ...fields,
       id: randomUUID(),
-      slug: createSlug(fields.name),
+      slug: await reserveSlug(database, fields.name),
       ownerId: userId,
       createdAt,
       updatedAt: createdAt,
     };
-    try {
-      await database.insertInto('companies').values(company).execute();
-    } catch (error) {
-      if (!isDuplicateKeyError(error)) throw error;
-      await database
-        .insertInto('companies')
-        .values({ ...company, slug: `${company.slug}-${generateCode(6).toLowerCase()}` })
-        .execute();
-    }
+    await database.insertInto('companies').values(company).execute();
     await database
       .insertInto('memberships')
       .values({
@@ -56,6 +39,7 @@ export function createCompany(context: Context, userId: string, fields: CreateCo
         createdAt,
       })
       .execute();
+    await deleteClosureNotice(transaction, userId);
     await inheritOwnerTrial(transaction, company);
     return company.id;
   });

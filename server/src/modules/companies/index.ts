@@ -9,6 +9,7 @@ import { registerTeamRoutes } from './team-routes';
 export { getCompany } from './company-queries';
 export { assertCurrentOwner, getCompanyRow, lockCompanyRow, lockOwnedCompany } from './company-rows';
 export { confirmPassword } from './confirm-password';
+export { enqueueDeletionNotice } from './deletion-notice';
 export { getLogoKey } from './logo-key';
 export { createOwnerConflictError, lockActorUser, updateMembershipEmail } from './memberships';
 export { startCompanyTrial } from './trials';

@@ -52,17 +52,3 @@ export async function listMemberships(
     },
   );
 }
-
-/** Returns the name of the company that `userId` last left or was removed from. */
-export async function findFormerCompanyName({ database }: Context, userId: string): Promise<string | null> {
-  const company = await database
-    .selectFrom('memberships')
-    .innerJoin('companies', 'companies.id', 'memberships.companyId')
-    .select('name')
-    .where('userId', '=', userId)
-    .where('status', '=', 'removed')
-    .orderBy('removedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return company?.name ?? null;
-}

@@ -1,4 +1,5 @@
 import { ASCII, EMAIL, ID, TABLE_OPTIONS } from '../../platform/database/ddl';
+import { reserveClosedCompanySlugs } from './slugs';
 
 export const companiesMigrations = {
   '0200_create_companies': `CREATE TABLE IF NOT EXISTS companies (
@@ -41,6 +42,20 @@ export const companiesMigrations = {
     UNIQUE KEY byEmail (invitedEmail, companyId),
     KEY byCompany (companyId, createdAt, id),
     FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE,
+    FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '1800_create_company_slugs': `CREATE TABLE IF NOT EXISTS company_slugs (
+    slug VARCHAR(60) ${ASCII} NOT NULL PRIMARY KEY
+  ) ${TABLE_OPTIONS}`,
+
+  '1801_reserve_company_slugs': `INSERT IGNORE INTO company_slugs (slug) SELECT slug FROM companies`,
+
+  '1802_reserve_closed_company_slugs': reserveClosedCompanySlugs,
+
+  '1810_create_closure_notices': `CREATE TABLE IF NOT EXISTS closure_notices (
+    userId ${ID} NOT NULL PRIMARY KEY,
+    companyName VARCHAR(80) NOT NULL,
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 };

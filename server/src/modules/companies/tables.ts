@@ -21,6 +21,8 @@ declare module '../../platform/database/schema' {
       createdAt: Date;
       updatedAt: Date;
     };
+    company_slugs: { slug: string };
+    closure_notices: { userId: string; companyName: string };
     memberships: {
       id: string;
       companyId: string;

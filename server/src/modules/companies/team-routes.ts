@@ -18,8 +18,9 @@ import { getActor, getMember } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
 import { acceptInvite, previewInvite, previewInviteLink } from './accept-invite';
 import { getCompany } from './company-queries';
+import { getFormerCompany } from './former-company';
 import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';
-import { findFormerCompanyName, listMemberships } from './membership-queries';
+import { listMemberships } from './membership-queries';
 import { leaveCompany, removeMember } from './memberships';
 import { transferOwnership } from './transfer-ownership';
 
@@ -51,9 +52,7 @@ export function registerTeamRoutes(app: HttpApp, context: Context): void {
   app.get(
     '/me/former-company',
     { config: { access: 'user' }, schema: { response: { 200: formerCompanySchema } } },
-    async (request) => ({
-      name: await findFormerCompanyName(context, getActor(request).userId),
-    }),
+    (request) => getFormerCompany(context, getActor(request).userId),
   );
 
   app.post(

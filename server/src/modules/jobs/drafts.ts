@@ -1,11 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { createDefaultJobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
+import { pickFields } from '@hirebell/contracts/job-input';
+import { createDefaultJobFields, type JobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
+import { knownLocaleSchema } from '@hirebell/contracts/known-locale';
 import { parseLocation } from '@hirebell/contracts/location';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
 import { lockCompanyRow } from '../companies';
 import { assertDraftStatus, assertJobVersion, recordMutation } from './job-mutations';
 import { isDeletedDraft, parseJobFields, serializeJobFields } from './job-rows';
@@ -36,6 +38,12 @@ async function assertUnusedJobId(context: Context, companyId: string, jobId: str
   if (posting) throw createNotFoundError('Job', jobId);
 }
 
+/** A stored code stays valid, because the app sends it back with each save. */
+function assertKnownLocale(changes: Partial<JobFields>, currentFields: JobFields): void {
+  const changedNames = (['country', 'currency'] as const).filter((name) => changes[name] !== currentFields[name]);
+  parseInput(knownLocaleSchema, pickFields(changes, changedNames));
+}
+
 /** Creates the draft or updates the given fields. Repeating a `mutationId` changes nothing. */
 export function saveDraft(
   context: Context,
@@ -46,6 +54,7 @@ export function saveDraft(
   return runTransaction(context, async (transaction) => {
     const { company, job } = await lockDraftRows(transaction, companyId, jobId);
     const currentFields = job ? parseJobFields(job) : createDefaultJobFields(company);
+    assertKnownLocale(changes, currentFields);
     const { location = currentFields.location } = changes;
     const fields = {
       ...currentFields,

@@ -3,14 +3,14 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import { getErrorCode } from '../errors';
 import type { ServerModule } from '../server-module';
 import type { Database } from './connection';
-import { platformMigrations } from './migrations';
+import { platformMigrations, type MigrationStep } from './migrations';
 
 /** MySQL has no IF [NOT] EXISTS for columns and keys. A DDL statement is atomic, so these mean that it has been applied. */
 const ALREADY_APPLIED_CODES = ['ER_DUP_FIELDNAME', 'ER_DUP_KEYNAME', 'ER_CANT_DROP_FIELD_OR_KEY'];
 
-async function applyStatement(database: Database, statement: string): Promise<void> {
+async function applyStep(database: Database, step: MigrationStep): Promise<void> {
   try {
-    await sql.raw(statement).execute(database);
+    await (typeof step === 'string' ? sql.raw(step).execute(database) : step(database));
   } catch (error) {
     if (!ALREADY_APPLIED_CODES.includes(getErrorCode(error) ?? '')) throw error;
   }
@@ -25,9 +25,9 @@ async function loadMigrations(database: Database, modules: ServerModule[]): Prom
   }>`SELECT name FROM ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(database);
   for (const { name } of appliedRows) migrations[name] = { up: async () => undefined };
 
-  for (const statementsByName of [platformMigrations, ...modules.map((module) => module.migrations ?? {})]) {
-    for (const [name, statement] of Object.entries(statementsByName))
-      migrations[name] = { up: (connection) => applyStatement(connection, statement) };
+  for (const stepsByName of [platformMigrations, ...modules.map((module) => module.migrations ?? {})]) {
+    for (const [name, step] of Object.entries(stepsByName))
+      migrations[name] = { up: (connection) => applyStep(connection, step) };
   }
   return migrations;
 }

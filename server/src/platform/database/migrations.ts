@@ -1,4 +1,8 @@
+import type { Database } from './connection';
 import { ASCII, ID, TABLE_OPTIONS } from './ddl';
+
+/** An idempotent statement, or a function for a change that SQL cannot express. */
+export type MigrationStep = string | ((database: Database) => Promise<void>);
 
 export const platformMigrations = {
   '0010_create_tasks': `CREATE TABLE IF NOT EXISTS tasks (
