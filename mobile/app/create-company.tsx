@@ -5,22 +5,20 @@ import { useState } from 'react';
 
 import { AccountMenu } from '@/components/company/account-menu';
 import { CompanyFormFields } from '@/components/company/company-fields';
+import { FormerCompanyNotice } from '@/components/company/former-company-notice';
 import { LogoField } from '@/components/company/logo-field';
 import { BrandMark } from '@/components/illustrations/brand-mark';
 import { TabHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
-import { Notice } from '@/components/ui/notice';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useSessionUser } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createCompany, uploadLogo } from '@/lib/api/company';
 import { getErrorText } from '@/lib/api/error-text';
 import { hasErrorCode } from '@/lib/api/http-error';
-import { formerCompanyQuery } from '@/lib/api/team';
 import { inferLocale } from '@/lib/company-locale';
 import type { PickedLogo } from '@/lib/platform/logo-picker';
 import { refreshSessionUser } from '@/lib/session/session';
@@ -56,7 +54,6 @@ async function submitCompany(fields: CompanyFields, logo: PickedLogo | null): Pr
 function CreateCompanyForm({ email }: { email: string }) {
   const [defaultValues] = useState(createDefaultValues);
   const [logo, setLogo] = useState<PickedLogo | null>(null);
-  const formerCompanyName = useScreenQuery(formerCompanyQuery).data?.name;
   const { form, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: companyFieldsSchema,
     defaultValues,
@@ -81,13 +78,7 @@ function CreateCompanyForm({ email }: { email: string }) {
 
   return (
     <Screen header={header} footer={footer}>
-      {formerCompanyName && (
-        <Notice
-          tone="info"
-          title={`You’re no longer on the team at ${formerCompanyName}`}
-          text="Create your own company, or join one with an invite."
-        />
-      )}
+      <FormerCompanyNotice />
       <PageHeading
         variant="headline"
         title="Create your company"

@@ -30,6 +30,7 @@ export default function NewPasswordRoute() {
       fallbackHref="/reset-password"
       submitButton={{ label: 'Save and sign in', loading: isSubmitting, onPress: submitForm }}
       requestCode={() => requestPasswordReset(email)}
+      codeRequestedText="If that address has an account, a new code is on its way. Use the newest one."
     >
       <FormTextField
         {...EMAILED_CODE_PROPS}

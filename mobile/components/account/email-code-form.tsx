@@ -21,7 +21,8 @@ export function EmailCodeForm({ request, onBack }: { request: ChangeEmailRequest
       errorText={errorText}
       onBack={onBack}
       submitButton={{ label: 'Confirm new email', loading: isSubmitting, onPress: submitForm }}
-      requestCode={() => requestEmailChange(request)}
+      requestCode={request.password ? () => requestEmailChange(request) : undefined}
+      codeRequestedText="We sent a new code. The old one no longer works."
     >
       <FormTextField
         {...EMAILED_CODE_PROPS}

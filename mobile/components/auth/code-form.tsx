@@ -7,14 +7,16 @@ import { getErrorText } from '@/lib/api/error-text';
 import { AuthForm, type AuthFormProps } from './auth-form';
 
 interface CodeFormProps extends Omit<AuthFormProps, 'title' | 'footerLink'> {
-  requestCode(): Promise<unknown>;
+  /** Omit it when a new code needs input from the previous step: the link then calls `onBack`. */
+  requestCode?(): Promise<unknown>;
+  codeRequestedText: string;
 }
 
 /** An AuthForm for an emailed code: it states the code's lifetime and offers a new one. */
-export function CodeForm({ subtitle, requestCode, ...formProps }: CodeFormProps) {
+export function CodeForm({ subtitle, requestCode, codeRequestedText, ...formProps }: CodeFormProps) {
   const { mutate, isPending } = useMutation({
     mutationFn: requestCode,
-    onSuccess: () => showToast('We sent a new code. The old one no longer works.'),
+    onSuccess: () => showToast(codeRequestedText),
     onError: (error) => showToast(getErrorText(error)),
   });
   return (
@@ -22,7 +24,11 @@ export function CodeForm({ subtitle, requestCode, ...formProps }: CodeFormProps)
       {...formProps}
       title="Check your email"
       subtitle={`${subtitle} It works for ${ACCOUNT_CODE_LIFETIME_MINUTES} minutes.`}
-      footerLink={{ label: 'Send a new code', loading: isPending, onPress: () => mutate() }}
+      footerLink={{
+        label: 'Send a new code',
+        loading: isPending,
+        onPress: () => (requestCode ? mutate() : formProps.onBack?.()),
+      }}
     />
   );
 }

@@ -32,15 +32,19 @@ export default function CloseCompanyRoute() {
   });
   if (!isOwner) return <Redirect href="/settings" />;
 
+  // The content fills a phone's screen, so a field below it would have its error behind the footer.
   const footer = (
-    <SubmitButton
-      variant="destructive"
-      label="Close company for good"
-      offlineLabel="Connect to close"
-      loading={isSubmitting}
-      errorText={errorText}
-      onPress={submitForm}
-    />
+    <>
+      <PasswordConfirmationField control={control} />
+      <SubmitButton
+        variant="destructive"
+        label="Close company for good"
+        offlineLabel="Connect to close"
+        loading={isSubmitting}
+        errorText={errorText}
+        onPress={submitForm}
+      />
+    </>
   );
 
   return (
@@ -81,7 +85,6 @@ export default function CloseCompanyRoute() {
       <ListGroup caption="Keep a copy first">
         <CompanyExportRow />
       </ListGroup>
-      <PasswordConfirmationField control={control} />
     </Screen>
   );
 }
