@@ -315,6 +315,26 @@ li::marker {
   outline: none;
   font-size: 0.9375rem;
 }
+.notice > div {
+  flex: 1;
+}
+.notice p + p,
+.notice .choices {
+  margin-top: 8px;
+}
+.notice .button {
+  flex: auto;
+  padding-inline: 12px;
+  background: var(--surface);
+  font-size: inherit;
+}
+#status {
+  outline: none;
+}
+.footnote {
+  text-align: center;
+  text-wrap: balance;
+}
 .notice a {
   display: flex;
   align-items: center;

@@ -166,6 +166,28 @@ describe('a rejected form', () => {
     expect(await listApplicants(repost.id)).toMatchObject([{ sourceBoardId: 'share', resume: { fileName: 'cv.pdf' } }]);
   });
 
+  test('shows the new terms when the job was reposted at lower pay after the page was opened', async () => {
+    job = await publishTestJob(owner, { payMin: 2200, payMax: 2200 });
+    await owner.api.post(`/jobs/${job.id}/close`);
+    const { id, description } = await owner.api.post(`/jobs/${job.id}/repost`);
+    await owner.api.put(`/jobs/${id}`, { payMin: 1800, payMax: 1800, description: `${description}\nWeekends only.` });
+    await publishDraft(owner, id);
+
+    const text = (await submitForm()).html.replace(/(<[^>]+>|\s)+/g, ' ');
+    expect(text).toContain('Pay is now $18 an hour (was $22 an hour)');
+    expect(text).not.toContain('Location is now');
+    expect(text).toContain('Weekends only.');
+    expect(await listApplicants(id)).toEqual([]);
+  });
+
+  test('says that nothing was sent when the company closed after the page was opened', async () => {
+    await owner.api.delete('/company', { password: owner.password });
+    const { status, html } = await submitForm({ coverLetter: 'I can start Monday.' });
+    expect(status).toBe(404);
+    expect(html).toContain('Your application wasn’t sent');
+    expect(html).toContain('I can start Monday.');
+  });
+
   test('keeps the text when the file store fails', async () => {
     vi.spyOn(environment.server.context.fileStore, 'writeFile').mockRejectedValueOnce(new Error('Simulated ENOSPC'));
     const { status, html } = await submitForm({ resume: new File([RESUME_CONTENT], 'cv.pdf') });
@@ -191,10 +213,37 @@ describe('a rejected form', () => {
 });
 
 describe('abuse limits', () => {
-  test('a filled honeypot gets the success page, and nothing is stored or sent', async () => {
+  test('an application with a filled honeypot is not stored, without a mail', async () => {
     expect((await submitForm({ homepage: 'https://spam.example' })).status).toBe(303);
-    expect(await listApplicants()).toEqual([]);
+    expect(await listApplicants()).toHaveLength(0);
     expect(await countMails(candidate.email)).toBe(0);
+  });
+
+  test('a kept file is stored once, however often its form is rejected', async () => {
+    const { html } = await submitForm({ email: '', resume: new File([RESUME_CONTENT], 'cv.pdf') });
+    const writeFile = vi.spyOn(environment.server.context.fileStore, 'writeFile').mockClear();
+    await submitForm({ email: '', ...extractPendingResumeFields(html) });
+    expect(writeFile).not.toHaveBeenCalled();
+  });
+
+  test('one address stores at most 100 MB of files a day, through invalid and repeated applications', async () => {
+    const createResume = (index) => new File([Buffer.alloc(MAX_RESUME_BYTES, index)], `scan-${index}.pdf`);
+    for (let index = 0; index < 5; index += 1) {
+      expect((await submitForm({ email: '', resume: createResume(index) })).status).toBe(400);
+      expect((await submitForm({ resume: createResume(index) })).status).toBe(303);
+    }
+
+    const writeFile = vi.spyOn(environment.server.context.fileStore, 'writeFile').mockClear();
+    for (const email of ['', candidate.email]) {
+      const { status, html } = await submitForm({ email, resume: createResume(9) });
+      expect(status).toBe(429);
+      expect(extractFieldError(html, 'resume')).toContain('Too many files');
+      expect(html).toContain(`value="${candidate.name}"`);
+    }
+    expect(writeFile).not.toHaveBeenCalled();
+    expect((await submitForm({ email: createTestEmail() })).status).toBe(303);
+    const resume = new File([RESUME_CONTENT], 'cv.pdf');
+    expect((await submitApplyForm(job.publicUrl, { ...candidate, resume })).status).toBe(303);
   });
 
   test('an address over its submission limit gets 429 with the text kept, and other addresses are unaffected', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { formatDate } from '@hirebell/contracts/dates';
 import { JOBS_PER_SITEMAP } from '@hirebell/server/modules/careers/sitemap';
 import { SaxesParser } from 'saxes';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -133,6 +134,37 @@ describe('links', () => {
       status: 302,
       location: `${thirdRound.publicUrl}?source=flyer`,
     });
+  });
+
+  test('the first round’s flyer shows the title and end date of the last round', async () => {
+    const firstRound = await publishTestJob(owner);
+    const secondRound = await publishDraft(owner, (await closeAndRepost(firstRound)).id);
+    const { id } = await closeAndRepost(secondRound);
+    await owner.api.put(`/jobs/${id}`, { title: 'Evening Barista' });
+    await publishDraft(owner, id);
+    await environment.advanceClock(72);
+    const { closedAt } = await owner.api.post(`/jobs/${id}/close`);
+
+    const { status, html } = await fetchPage(`${firstRound.shortUrl}?source=flyer`, { redirect: 'follow' });
+    expect(status).toBe(410);
+    expect(html).toContain('Closed: Evening Barista');
+    expect(html).toContain(`This job closed on ${formatDate(closedAt, owner.company.timeZone)}`);
+    expect((await fetchPage(firstRound.publicUrl)).html).toBe(html);
+  });
+
+  test('after applying and on an ended ad, the main links lead to the company’s own jobs', async () => {
+    const shopOwner = await createTestCompany(environment, { name: 'Petal Shop' });
+    const job = await publishTestJob(shopOwner, { title: 'Florist' });
+    const listMainLinks = async (url) =>
+      [...(await fetchPage(url)).html.matchAll(/(?:<h3><a|<a class="button") href="([^"]+)/g)].map(
+        ([, path]) => environment.backendUrl + path,
+      );
+    expect(await listMainLinks(`${job.publicUrl}/applied`)).toEqual([]);
+
+    const otherJob = await publishTestJob(shopOwner, { title: 'Delivery Driver' });
+    expect(await listMainLinks(`${job.publicUrl}/applied`)).toEqual([otherJob.publicUrl, shopOwner.company.publicUrl]);
+    await shopOwner.api.post(`/jobs/${job.id}/close`);
+    expect(await listMainLinks(job.publicUrl)).toEqual([otherJob.publicUrl, shopOwner.company.publicUrl]);
   });
 
   test('the sitemap lists live jobs with the time of their last edit', async () => {

@@ -1,6 +1,7 @@
 import type { EmploymentType } from '@hirebell/contracts/jobs';
 import { formatPayRange } from '@hirebell/contracts/money';
 import { normalizeMultilineText } from '@hirebell/contracts/text';
+import { createCB } from 'xmlbuilder2';
 
 import type { ServerSettings } from '../../platform/context';
 import { mapBoardAd, type BoardAdRow } from './board-ads';
@@ -12,28 +13,12 @@ const FEED_JOB_TYPES: Record<EmploymentType, string> = {
   temporary: 'temporary',
 };
 
-/** Renders one CDATA element per value that is not null. */
-function renderElements(values: Record<string, string | null>): string {
-  let xml = '';
-  for (const [name, value] of Object.entries(values)) {
-    if (value === null) continue;
-    // Normalization comes first: dropping a character that XML forbids can join "]]" and ">".
-    const text = normalizeMultilineText(value).replaceAll(']]>', ']]]]><![CDATA[>');
-    xml += `<${name}><![CDATA[${text}]]></${name}>\n`;
-  }
-  return xml;
-}
+/** Keyed by element name. A null value has no element. */
+type ElementValues = Record<string, string | null>;
 
-export function renderFeedHeader({ publicUrl }: ServerSettings): string {
-  const publisher = renderElements({ publisher: 'Hirebell', publisherurl: `${publicUrl}/careers` });
-  return `<?xml version="1.0" encoding="utf-8"?>\n<source>\n${publisher}`;
-}
-
-export const FEED_FOOTER = '</source>\n';
-
-export function renderFeedJob(settings: ServerSettings, boardId: string, row: BoardAdRow): string {
+function mapFeedJob(settings: ServerSettings, boardId: string, row: BoardAdRow): ElementValues {
   const ad = mapBoardAd(settings, boardId, row);
-  const elements = renderElements({
+  return {
     title: ad.title,
     date: ad.postedAt,
     referencenumber: row.jobId,
@@ -52,6 +37,43 @@ export function renderFeedJob(settings: ServerSettings, boardId: string, row: Bo
     jobtype: FEED_JOB_TYPES[ad.employmentType],
     expirationdate: ad.expiresAt,
     remotetype: ad.remote ? 'Fully remote' : null,
-  });
-  return `<job>\n${elements}</job>\n`;
+  };
+}
+
+/** Writes one feed in chunks. Each method returns the XML that no earlier call has returned. */
+export class FeedWriter {
+  private readonly chunks: string[] = [];
+  private readonly builder = createCB({ data: (chunk: string) => this.chunks.push(chunk) });
+
+  constructor(
+    private readonly settings: ServerSettings,
+    private readonly boardId: string,
+  ) {
+    this.builder.dec({ version: '1.0', encoding: 'utf-8' }).ele('source');
+    this.writeElements({ publisher: 'Hirebell', publisherurl: `${settings.publicUrl}/careers` });
+  }
+
+  writeJobs(rows: BoardAdRow[]): string {
+    for (const row of rows) {
+      this.builder.ele('job');
+      this.writeElements(mapFeedJob(this.settings, this.boardId, row));
+      this.builder.up();
+    }
+    return this.chunks.splice(0).join('');
+  }
+
+  endFeed(): string {
+    this.builder.end();
+    return this.chunks.splice(0).join('');
+  }
+
+  private writeElements(values: ElementValues): void {
+    for (const [name, value] of Object.entries(values)) {
+      if (value === null) continue;
+      this.builder.ele(name);
+      // A section cannot hold "]]>". Normalization comes first: dropping a character that XML forbids can form one.
+      for (const section of normalizeMultilineText(value).split(/(?<=\]\])(?=>)/)) this.builder.dat(section);
+      this.builder.up();
+    }
+  }
 }

@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { selectBoardAds } from './board-ads';
-import { FEED_FOOTER, renderFeedHeader, renderFeedJob } from './feed-xml';
+import { FeedWriter } from './feed-xml';
 
 export const FEED_BATCH_SIZE = 200;
 
@@ -21,7 +21,7 @@ type JobRevision = { jobId: string; revision: number };
 async function* generateFeed(context: Context, boardId: string, pendingBatches: JobRevision[][]) {
   const { database, settings } = context;
   const now = context.clock.now();
-  yield renderFeedHeader(settings);
+  const writer = new FeedWriter(settings, boardId);
 
   // A job's expiresAt never changes, so concurrent writes cannot make this keyset skip or repeat one.
   let cursor: { expiresAt: Date; jobId: string } | undefined = { expiresAt: now, jobId: '' };
@@ -38,10 +38,10 @@ async function* generateFeed(context: Context, boardId: string, pendingBatches: 
     const pendingRows = rows.filter((row) => row.status === 'pending');
     if (pendingRows.length > 0)
       pendingBatches.push(pendingRows.map((row) => ({ jobId: row.jobId, revision: row.revision })));
-    yield rows.map((row) => renderFeedJob(settings, boardId, row)).join('');
+    yield writer.writeJobs(rows);
     cursor = rows[FEED_BATCH_SIZE - 1];
   }
-  yield FEED_FOOTER;
+  yield writer.endFeed();
 }
 
 /** A job that was edited or ended during the fetch has a newer revision, and keeps its status. */

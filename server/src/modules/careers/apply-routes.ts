@@ -8,11 +8,17 @@ import type { HttpApp } from '../../platform/server-module';
 import { registerUploadReader } from '../../platform/uploads/request-uploads';
 import { readApplicationRequest, type ApplicationRequest } from './application-request';
 import { getJobPagePath } from './job-cards';
-import { renderAppliedPage, renderEndedPage, renderRejectedFormPage, type FormRejection } from './job-pages';
+import {
+  renderAppliedPage,
+  renderEndedPage,
+  renderRejectedFormPage,
+  renderRemovedPage,
+  type FormRejection,
+} from './job-pages';
 import { sendPage } from './page-response';
 import { resolveSourceId } from './page-views';
 import { getPendingResume } from './pending-resumes';
-import { findLiveRound, getPublicJob } from './public-jobs';
+import { findPublicJob, getCurrentRound, getPublicJob, isJobLive } from './public-jobs';
 import { JOB_PAGE_ROUTE, jobPageRouteSchema } from './route-schemas';
 import { submitApplication } from './submit-application';
 
@@ -37,9 +43,11 @@ export async function registerApplyRoutes(app: HttpApp, context: Context): Promi
 
   app.post(JOB_PAGE_ROUTE, routeOptions, async (request, reply) => {
     const form = await readApplicationRequest(request, readUpload);
-    const viewedJob = await getPublicJob(context, request.params.jobId);
-    const job = await findLiveRound(context, viewedJob);
-    if (!job) return sendPage(settings, reply.code(410), await renderEndedPage(context, viewedJob, form.values));
+    const viewedJob = await findPublicJob(context, request.params.jobId);
+    if (!viewedJob) return sendPage(settings, reply.code(404), renderRemovedPage(settings, form.values));
+    const job = await getCurrentRound(context, viewedJob);
+    if (!isJobLive(context, job))
+      return sendPage(settings, reply.code(410), await renderEndedPage(context, job, form.values));
 
     const sourceId = resolveSourceId(context, request.query.source);
     const submission = { ...form, viewedJobId: viewedJob.id, sourceId, ipAddress: request.ip };
@@ -50,11 +58,11 @@ export async function registerApplyRoutes(app: HttpApp, context: Context): Promi
     });
     if (!rejection) return reply.redirect(`${getJobPagePath(settings, job)}/applied`, 303);
 
-    const page = renderRejectedFormPage(settings, job, { ...rejection, sourceId, values: form.values });
+    const page = renderRejectedFormPage(settings, job, { ...rejection, viewedJob, sourceId, values: form.values });
     return sendPage(settings, reply.code(rejection.statusCode), page);
   });
 
   app.get(`${JOB_PAGE_ROUTE}/applied`, routeOptions, async (request, reply) =>
-    sendPage(settings, reply, renderAppliedPage(settings, await getPublicJob(context, request.params.jobId))),
+    sendPage(settings, reply, await renderAppliedPage(context, await getPublicJob(context, request.params.jobId))),
   );
 }

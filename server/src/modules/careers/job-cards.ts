@@ -34,6 +34,7 @@ export function createCompanyCard(settings: ServerSettings, row: CompanyCardRow)
 /** Returns the job's facts as candidates read them. */
 export function createJobCard(settings: ServerSettings, row: JobCardRow) {
   return {
+    id: row.id,
     title: row.title,
     path: getJobPagePath(settings, row),
     company: createCompanyCard(settings, row),

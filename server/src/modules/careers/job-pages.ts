@@ -1,14 +1,14 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { getAnswerOptions, RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/applications';
 import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
+import { formatJobLocation } from '@hirebell/contracts/jobs';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
 import type { Context, ServerSettings } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import { renderDescriptionHtml } from '../ads';
 import type { FormValues } from './application-request';
-import { CompressibleBody } from './compressible-body';
-import { createJobCard, formatJobFacts } from './job-cards';
+import { createJobCard, formatJobFacts, type JobCard } from './job-cards';
 import { serializeJobPosting } from './job-posting';
 import { listCompanyJobs } from './job-search';
 import { renderPage } from './page-response';
@@ -27,7 +27,7 @@ export interface FormRejection {
   pendingResume?: PendingResume;
 }
 
-type RejectedForm = FormRejection & { sourceId: string; values: FormValues };
+type RejectedForm = FormRejection & { viewedJob: PublicJob; sourceId: string; values: FormValues };
 
 function describeForm(job: PublicJob) {
   return {
@@ -44,10 +44,18 @@ function describeForm(job: PublicJob) {
   };
 }
 
-/** The result depends only on `job.pageRevision`: it shows no relative time, and its form posts to the current URL. */
-export function renderJobPage(settings: ServerSettings, job: PublicJob): CompressibleBody {
-  const card = createJobCard(settings, job);
-  const descriptionHtml = renderDescriptionHtml(job.description);
+function createJobPageData(settings: ServerSettings, job: PublicJob) {
+  return {
+    job: createJobCard(settings, job),
+    deadline: formatDateTime(job.expiresAt, job.timeZone),
+    descriptionHtml: renderDescriptionHtml(job.description),
+    form: describeForm(job),
+  };
+}
+
+export function renderJobPage(settings: ServerSettings, job: PublicJob): string {
+  const pageData = createJobPageData(settings, job);
+  const { job: card, descriptionHtml } = pageData;
   const summary = [card.pay, formatJobFacts(card), normalizeSingleLineText(job.description)]
     .filter(Boolean)
     .join(' · ');
@@ -60,35 +68,51 @@ export function renderJobPage(settings: ServerSettings, job: PublicJob): Compres
     },
   };
   return renderPage(settings, 'job', head, {
-    job: card,
-    deadline: formatDateTime(job.expiresAt, job.timeZone),
-    descriptionHtml,
+    ...pageData,
     jsonLd: serializeJobPosting(settings, job, descriptionHtml),
-    form: describeForm(job),
   });
 }
 
-export function renderRejectedFormPage(settings: ServerSettings, job: PublicJob, form: RejectedForm): CompressibleBody {
-  const card = createJobCard(settings, job);
-  return renderPage(
-    settings,
-    'rejected-form',
-    { title: `Not sent yet: ${job.title} at ${job.companyName}` },
-    { job: card, form: { ...describeForm(job), ...form, action: `${card.path}?source=${form.sourceId}` } },
-  );
+function listTerms(card: JobCard): Record<string, string> {
+  return {
+    Title: card.title,
+    Pay: card.pay ?? 'not stated',
+    'Job type': card.employmentType,
+    Location: formatJobLocation({ location: card.location, remote: card.isRemote }),
+  };
 }
 
-export function renderAppliedPage(settings: ServerSettings, job: PublicJob): CompressibleBody {
-  return renderPage(settings, 'applied', { title: 'Application sent' }, { job: createJobCard(settings, job) });
+function listChangedTerms(previousCard: JobCard, card: JobCard) {
+  const previousTerms = listTerms(previousCard);
+  return Object.entries(listTerms(card))
+    .map(([label, value]) => ({ label, value, previousValue: previousTerms[label] }))
+    .filter(({ value, previousValue }) => value !== previousValue);
+}
+
+/** When `job` is a later round than `form.viewedJob`, the page shows the whole new ad and what changed. */
+export function renderRejectedFormPage(settings: ServerSettings, job: PublicJob, form: RejectedForm): string {
+  const pageData = createJobPageData(settings, job);
+  const head = { title: `Not sent yet: ${job.title} at ${job.companyName}` };
+  const isReposted = form.viewedJob.id !== job.id;
+  return renderPage(settings, isReposted ? 'job' : 'rejected-form', head, {
+    ...pageData,
+    changedTerms: isReposted && listChangedTerms(createJobCard(settings, form.viewedJob), pageData.job),
+    form: { ...pageData.form, ...form, action: `${pageData.job.path}?source=${form.sourceId}` },
+  });
+}
+
+async function listOtherCompanyJobs(context: Context, job: PublicJob): Promise<JobCard[]> {
+  const { items } = await listCompanyJobs(context, job.companyId);
+  return items.filter(({ id }) => id !== job.id).slice(0, SUGGESTED_JOB_COUNT);
+}
+
+export async function renderAppliedPage(context: Context, job: PublicJob): Promise<string> {
+  const pageData = { job: createJobCard(context.settings, job), jobs: await listOtherCompanyJobs(context, job) };
+  return renderPage(context.settings, 'applied', { title: 'Application sent' }, pageData);
 }
 
 /** `unsentValues` are those of a form that was submitted after the job ended. */
-export async function renderEndedPage(
-  context: Context,
-  job: PublicJob,
-  unsentValues?: FormValues,
-): Promise<CompressibleBody> {
-  const openJobs = await listCompanyJobs(context, job.companyId);
+export async function renderEndedPage(context: Context, job: PublicJob, unsentValues?: FormValues): Promise<string> {
   return renderPage(
     context.settings,
     'ended',
@@ -96,8 +120,13 @@ export async function renderEndedPage(
     {
       job: createJobCard(context.settings, job),
       endDate: formatDate(job.closedAt ?? job.expiresAt, job.timeZone),
-      jobs: openJobs.items.slice(0, SUGGESTED_JOB_COUNT),
+      jobs: await listOtherCompanyJobs(context, job),
       unsentValues,
     },
   );
+}
+
+/** For a form that was submitted after its company, and so its job, was deleted. */
+export function renderRemovedPage(settings: ServerSettings, unsentValues: FormValues): string {
+  return renderPage(settings, 'removed', { title: 'Your application wasn’t sent' }, { unsentValues });
 }

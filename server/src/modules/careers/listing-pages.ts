@@ -2,14 +2,12 @@ import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
-import { CompressibleBody } from './compressible-body';
 import { createCompanyCard } from './job-cards';
 import { listCompanyJobs, searchJobs, type JobSearch } from './job-search';
 import { renderPage } from './page-response';
 
-export async function renderListingPage(context: Context, search: JobSearch): Promise<CompressibleBody> {
+export async function renderListingPage(context: Context, search: JobSearch): Promise<string> {
   const { items, nextCursor } = await searchJobs(context, search);
   const { cursor, ...filters } = search;
   const activeFilters = Object.entries(filters).flatMap<[string, string]>(([name, value]) =>
@@ -33,16 +31,12 @@ export async function renderListingPage(context: Context, search: JobSearch): Pr
   );
 }
 
-const selectCompany = prepareQuery((database, { slug }: { slug: string }) =>
-  database
+export async function renderCompanyPage(context: Context, slug: string, cursor?: string): Promise<string> {
+  const row = await context.database
     .selectFrom('companies')
     .select(['id as companyId', 'name as companyName', 'slug as companySlug', 'logoId', 'city', 'region'])
-    .where('slug', '=', slug),
-);
-
-export async function renderCompanyPage(context: Context, slug: string, cursor?: string): Promise<CompressibleBody> {
-  const [row] = await selectCompany(context.database, { slug });
-  if (!row) throw createNotFoundError('Company with slug', slug);
+    .where('slug', '=', slug)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Company with slug', slug));
 
   const { items, nextCursor } = await listCompanyJobs(context, row.companyId, cursor);
   const company = createCompanyCard(context.settings, row);

@@ -15,7 +15,6 @@ import {
   WEB_ASSET_PATH,
 } from '../../platform/assets/web-assets';
 import type { HttpApp } from '../../platform/server-module';
-import { CompressibleBody } from './compressible-body';
 
 const styleRules = readFileSync(resolveAssetPath('careers/pages.css'), 'utf8').replace(/ ?([{}:;,])\s+/g, '$1');
 
@@ -26,16 +25,15 @@ function declareColors(colors: ColorTokens): string {
   return `:root{${declarations.join(';')}}`;
 }
 
-const stylesheetBody = new CompressibleBody(
-  'text/css',
-  [
-    fontFaceRules,
-    declareColors(lightColors),
-    `@media screen and (prefers-color-scheme:dark){${declareColors(darkColors)}}`,
-    styleRules,
-  ].join('\n'),
+const stylesheetText = [
+  fontFaceRules,
+  declareColors(lightColors),
+  `@media screen and (prefers-color-scheme:dark){${declareColors(darkColors)}}`,
+  styleRules,
+].join('\n');
+const stylesheet = defineWebAsset('pages.css', stylesheetText, (reply) =>
+  reply.type('text/css; charset=utf-8').send(stylesheetText),
 );
-const stylesheet = defineWebAsset('pages.css', stylesheetBody.content, (reply) => stylesheetBody.sendContent(reply));
 
 export const pageAssets = {
   fontUrl: latinFont.url,
@@ -50,7 +48,7 @@ export function registerAssetRoutes(app: HttpApp): void {
   const assets = [stylesheet, fontStylesheet, previewImage, markImage, ...fontSubsets];
   app.get<{ Params: { '*': string } }>(
     `${WEB_ASSET_PATH}*`,
-    { config: { access: 'public' }, schema: { hide: true } },
+    { config: { access: 'public' }, compress: { zlibOptions: { level: 9 } }, schema: { hide: true } },
     (request, reply) => {
       const asset = assets.find(({ fileName }) => fileName === request.params['*']);
       if (!asset) return reply.callNotFound();

@@ -4,20 +4,18 @@ import type { FastifyReply } from 'fastify';
 
 import { renderTemplate } from '../../platform/assets/asset-files';
 import type { ServerSettings } from '../../platform/context';
-import { CompressibleBody } from './compressible-body';
 import { pageAssets } from './page-assets';
 
-// No upgrade-insecure-requests: it would break every asset of a server on plain HTTP.
-const POLICY_DIRECTIVES = [
-  "default-src 'none'",
-  "style-src 'self'",
-  "font-src 'self'",
-  `script-src 'sha256-${hash('sha256', pageAssets.applyFormScript, 'base64')}'`,
-  "connect-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+const POLICY_DIRECTIVES = {
+  defaultSrc: "'none'",
+  styleSrc: "'self'",
+  fontSrc: "'self'",
+  scriptSrc: `'sha256-${hash('sha256', pageAssets.applyFormScript, 'base64')}'`,
+  connectSrc: "'self'",
+  formAction: "'self'",
+  baseUri: "'none'",
+  frameAncestors: "'none'",
+};
 
 interface PageHead {
   title: string;
@@ -31,15 +29,15 @@ export function renderPage(
   templateName: string,
   head: PageHead,
   data: object,
-): CompressibleBody {
+): string {
   const commonData = { assets: pageAssets, publicUrl, appUrl, supportEmail };
   const body = renderTemplate(`careers/${templateName}`, { ...commonData, ...data });
-  return new CompressibleBody('text/html', renderTemplate('careers/layout', { ...commonData, ...head, body }));
+  return renderTemplate('careers/layout', { ...commonData, ...head, body });
 }
 
-export function sendPage({ publicUrl }: ServerSettings, reply: FastifyReply, page: CompressibleBody): FastifyReply {
-  void reply
-    .header('content-security-policy', `${POLICY_DIRECTIVES}; img-src data: ${publicUrl}`)
-    .header('cache-control', 'no-cache');
-  return page.sendContent(reply);
+export function sendPage({ publicUrl }: ServerSettings, reply: FastifyReply, html: string): FastifyReply {
+  const directives = { ...POLICY_DIRECTIVES, imgSrc: ['data:', publicUrl] };
+  // Helmet's default directives include upgrade-insecure-requests, which breaks every asset on plain HTTP.
+  reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
+  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(html);
 }

@@ -5,13 +5,12 @@ import type { Context } from '../../platform/context';
 import type { HttpApp } from '../../platform/server-module';
 import { getJobPageUrl } from '../ads';
 import { sendErrorPage } from './error-page';
-import { JobPageCache } from './job-page-cache';
-import { renderEndedPage } from './job-pages';
+import { renderEndedPage, renderJobPage } from './job-pages';
 import { jobSearchSchema } from './job-search';
 import { renderCompanyPage, renderListingPage } from './listing-pages';
 import { sendPage } from './page-response';
 import { isVisitorRequest, PageViewCounter, resolveSourceId } from './page-views';
-import { findLiveRound, getPublicJob, getPublicJobByShortCode } from './public-jobs';
+import { getCurrentRound, getPublicJob, getPublicJobByShortCode, isJobLive } from './public-jobs';
 import { companyParamsSchema, JOB_PAGE_ROUTE, jobPageRouteSchema, sourceQuerySchema } from './route-schemas';
 
 const config = { access: 'public' } as const;
@@ -21,26 +20,22 @@ const shortLinkParamsSchema = z.object({ shortCode: oneTimeCodeSchema.toLowerCas
 
 function registerJobPageRoute(app: HttpApp, context: Context): void {
   const { settings } = context;
-  const pageCache = new JobPageCache(context);
   const viewCounter = new PageViewCounter(context);
   app.addHook('onClose', () => viewCounter.flushViews());
 
-  app.get(JOB_PAGE_ROUTE, { config, schema: jobPageRouteSchema }, async (request, reply) => {
+  // A lower level misses the JSON-LD's repetition of a long description.
+  const compress = { zlibOptions: { level: 6 } };
+  app.get(JOB_PAGE_ROUTE, { config, compress, schema: jobPageRouteSchema }, async (request, reply) => {
     const { companySlug, jobId } = request.params;
     const { source } = request.query;
     const sourceId = resolveSourceId(context, source);
 
-    let page = await pageCache.findPage(companySlug, jobId);
-    if (!page) {
-      const job = await getPublicJob(context, jobId);
-      const liveRound = await findLiveRound(context, job);
-      if (!liveRound) return sendPage(settings, reply.code(410), await renderEndedPage(context, job));
-      if (liveRound !== job || companySlug !== job.companySlug)
-        return reply.redirect(getJobPageUrl(settings, job.companySlug, liveRound.id, source && sourceId));
-      page = pageCache.addPage(job);
-    }
+    const job = await getCurrentRound(context, await getPublicJob(context, jobId));
+    if (!isJobLive(context, job)) return sendPage(settings, reply.code(410), await renderEndedPage(context, job));
+    if (job.id !== jobId || job.companySlug !== companySlug)
+      return reply.redirect(getJobPageUrl(settings, job.companySlug, job.id, source && sourceId));
     if (isVisitorRequest(request)) viewCounter.recordView(jobId, sourceId);
-    return sendPage(settings, reply, page);
+    return sendPage(settings, reply, renderJobPage(settings, job));
   });
 }
 
@@ -67,7 +62,7 @@ export function registerPageRoutes(app: HttpApp, context: Context): void {
     { config, schema: { params: shortLinkParamsSchema, querystring: sourceQuerySchema } },
     async ({ params, query }, reply) => {
       const job = await getPublicJobByShortCode(context, params.shortCode);
-      const { id } = (await findLiveRound(context, job)) ?? job;
+      const { id } = await getCurrentRound(context, job);
       return reply.redirect(
         getJobPageUrl(settings, job.companySlug, id, resolveSourceId(context, query.source, 'link')),
       );

@@ -1,16 +1,19 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { create } from 'xmlbuilder2';
 import { z } from 'zod';
 
-import { renderTemplate } from '../../platform/assets/asset-files';
 import type { Context } from '../../platform/context';
 import type { HttpApp } from '../../platform/server-module';
 import { getCompanyPageUrl, getJobPageUrl } from '../ads';
-import { CompressibleBody } from './compressible-body';
 
 /** Bounds the cost of one request. An index may list 50,000 sitemaps, so the limit is five million live jobs. */
 export const JOBS_PER_SITEMAP = 100;
+
+function renderXml(rootName: string, children: object): string {
+  const root = { '@xmlns': 'http://www.sitemaps.org/schemas/sitemap/0.9', ...children };
+  return create({ encoding: 'UTF-8' }, { [rootName]: root }).end();
+}
 
 function selectLiveJobs({ database, clock }: Context) {
   return database.selectFrom('jobs').where('status', '=', 'live').where('expiresAt', '>', clock.now());
@@ -30,14 +33,16 @@ async function renderSitemap(context: Context, pageNumber: number): Promise<stri
     .innerJoin('jobs', 'jobs.id', 'page.id')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select(({ fn }) => ['jobs.id', 'slug', fn<Date>('GREATEST', ['postedAt', 'jobs.updatedAt']).as('modifiedAt')])
-    .modifyFront(sql`STRAIGHT_JOIN`)
     .execute();
   const companySlugs = new Set(jobs.map(({ slug }) => slug));
-  return renderTemplate('careers/sitemap', {
-    entries: [
-      { url: `${settings.publicUrl}/careers` },
-      ...[...companySlugs].map((slug) => ({ url: getCompanyPageUrl(settings, slug) })),
-      ...jobs.map(({ id, slug, modifiedAt }) => ({ url: getJobPageUrl(settings, slug, id), modifiedAt })),
+  return renderXml('urlset', {
+    url: [
+      { loc: `${settings.publicUrl}/careers` },
+      ...[...companySlugs].map((slug) => ({ loc: getCompanyPageUrl(settings, slug) })),
+      ...jobs.map(({ id, slug, modifiedAt }) => ({
+        loc: getJobPageUrl(settings, slug, id),
+        lastmod: modifiedAt.toISOString(),
+      })),
     ],
   });
 }
@@ -52,7 +57,7 @@ async function renderSitemapIndex(context: Context): Promise<string | undefined>
     { length: Math.ceil(jobCount / JOBS_PER_SITEMAP) },
     (_value, index) => `${context.settings.publicUrl}/sitemap.xml?page=${index + 1}`,
   );
-  return renderTemplate('careers/sitemap-index', { urls });
+  return renderXml('sitemapindex', { sitemap: urls.map((loc) => ({ loc })) });
 }
 
 function renderRobotsFile({ settings }: Context): string {
@@ -73,7 +78,7 @@ export function registerSitemapRoutes(app: HttpApp, context: Context): void {
   app.get('/sitemap.xml', { config, schema: { querystring } }, async ({ query: { page } }, reply) => {
     const indexXml = page ? undefined : await indexCache.fetch('index');
     const xml = indexXml ?? (await renderSitemap(context, page ?? 1));
-    return new CompressibleBody('application/xml', xml).sendContent(reply);
+    return reply.type('application/xml; charset=utf-8').send(xml);
   });
   app.get('/robots.txt', { config }, () => renderRobotsFile(context));
 }

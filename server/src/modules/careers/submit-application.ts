@@ -1,16 +1,15 @@
 import { createApplicationSchema, RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/applications';
 import { getFieldErrors } from '@hirebell/contracts/common';
-import { millisecondsInHour } from 'date-fns/constants';
-import { LRUCache } from 'lru-cache';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
-import { createBatchedRateLimiter } from '../../platform/http/rate-limit';
+import { consumeRateLimit, enforceRateLimit } from '../../platform/http/rate-limit';
 import { receiveApplication } from '../applicants';
 import type { ApplicationRequest, ResumeFile } from './application-request';
 import { createConfirmationMail } from './confirmation-mail';
 import type { FormRejection } from './job-pages';
-import { getPendingResume, readPendingResume, storePendingResume } from './pending-resumes';
+import { getPendingResume, readPendingResume, storePendingResume, type PendingResume } from './pending-resumes';
 import type { PublicJob } from './public-jobs';
 
 export const SUBMISSION_LIMIT = {
@@ -19,65 +18,82 @@ export const SUBMISSION_LIMIT = {
   windowMs: millisecondsInHour,
 };
 
-const enforceSubmissionLimit = createBatchedRateLimiter(SUBMISSION_LIMIT);
+/** In kilobytes. It admits several hundred ordinary résumés from a library or a job fair behind one address. */
+const FILE_STORAGE_LIMIT = {
+  name: 'careers.stored_kilobytes_per_address',
+  maxCount: 100 * 1024,
+  windowMs: millisecondsInDay,
+};
 
-// Zod compiles an object schema on first use, which costs far more than parsing with it.
-const schemaCache = new LRUCache<PublicJob['screeningQuestions'], ReturnType<typeof createApplicationSchema>>({
-  max: 200,
-  memoMethod: (questionsJson) => createApplicationSchema(parseJsonColumn(questionsJson)),
-});
-
-interface Submission extends ApplicationRequest {
+interface PostedForm extends ApplicationRequest {
   /** The job whose page the candidate read. */
   viewedJobId: string;
   sourceId: string;
   ipAddress: string;
 }
 
+interface ResumeResolution {
+  resume?: ResumeFile;
+  /** Set when `resume` is the file that an earlier rejection stored. */
+  pendingResume?: PendingResume;
+  resumeError?: { statusCode: number; text: string };
+}
+
 async function resolveResume(
   context: Context,
   companyId: string,
-  { values, upload, isUploadTooLarge, uploadFailure }: Submission,
-): Promise<{ resume?: ResumeFile; resumeError?: string }> {
+  { values, upload, isUploadTooLarge, uploadFailure }: PostedForm,
+): Promise<ResumeResolution> {
   if (uploadFailure) throw uploadFailure.error;
   if (upload?.content.length) return { resume: upload };
   const pendingResume = getPendingResume(values);
   const resume = pendingResume && (await readPendingResume(context, companyId, pendingResume));
-  if (isUploadTooLarge) return { resume, resumeError: RESUME_TOO_LARGE_MESSAGE };
-  if (upload) return { resume, resumeError: 'That file is empty. Choose it again, or choose another.' };
-  if (pendingResume && !resume) return { resumeError: 'We keep an unsent file for one day. Choose it again.' };
-  return { resume };
+  const storedFile = resume ? { resume, pendingResume } : {};
+  const createFailure = (statusCode: number, text: string) => ({ ...storedFile, resumeError: { statusCode, text } });
+  if (isUploadTooLarge) return createFailure(413, RESUME_TOO_LARGE_MESSAGE);
+  if (upload) return createFailure(400, 'That file is empty. Choose it again, or choose another.');
+  if (pendingResume && !resume) return createFailure(400, 'We keep an unsent file for one day. Choose it again.');
+  return storedFile;
 }
 
 /** Stores the application to the live `job`, or returns why the form must be shown again. */
 export async function submitApplication(
   context: Context,
   job: PublicJob,
-  submission: Submission,
+  form: PostedForm,
 ): Promise<FormRejection | undefined> {
-  const { values, viewedJobId, sourceId, ipAddress } = submission;
-  await enforceSubmissionLimit(context, ipAddress);
-  // The honeypot. A script that fills it gets the same answer as a candidate.
+  const { values, viewedJobId, sourceId, ipAddress } = form;
+  await enforceRateLimit(context, SUBMISSION_LIMIT, ipAddress);
   if (values.homepage) return undefined;
 
-  const answers = Object.fromEntries(
-    parseJsonColumn(job.screeningQuestions).map(({ id }) => [id, values[`answers.${id}`]]),
-  );
-  const { data, error } = schemaCache.memo(job.screeningQuestions).safeParse({ ...values, answers });
-  const { resume, resumeError } = await resolveResume(context, job.companyId, submission);
-  const isReposted = viewedJobId !== job.id;
-  if (!data || resumeError || isReposted) {
+  const questions = parseJsonColumn(job.screeningQuestions);
+  const answers = Object.fromEntries(questions.map(({ id }) => [id, values[`answers.${id}`]]));
+  const { data, error } = createApplicationSchema(questions).safeParse({ ...values, answers });
+  const { resume, pendingResume, resumeError } = await resolveResume(context, job.companyId, form);
+  const createRejection = (statusCode: number, resumeErrorText?: string) => ({
+    statusCode,
+    reason: `We kept your answers.${error || resumeErrorText ? ' Please check:' : ''}`,
+    errors: { ...(error && getFieldErrors(error)), ...(resumeErrorText && { resume: resumeErrorText }) },
+  });
+
+  const isAccepted = data && !resumeError && viewedJobId === job.id;
+  if (resume && (isAccepted || !pendingResume)) {
+    const kilobyteCount = Math.ceil(resume.content.length / 1024);
+    if (!(await consumeRateLimit(context, FILE_STORAGE_LIMIT, ipAddress, kilobyteCount)))
+      return createRejection(429, 'Too many files came from your network today. Use mobile data, or send without one.');
+  }
+  if (!isAccepted) {
     return {
-      statusCode: isReposted ? 409 : submission.isUploadTooLarge ? 413 : 400,
-      reason: isReposted
-        ? 'This job was posted again after you opened it. We kept your answers: check them and send again.'
-        : 'We kept your answers. Please check:',
-      errors: { ...(error && getFieldErrors(error)), ...(resumeError && { resume: resumeError }) },
-      pendingResume: resume && (await storePendingResume(context, job.companyId, resume)),
+      ...createRejection(viewedJobId === job.id ? (resumeError?.statusCode ?? 400) : 409, resumeError?.text),
+      pendingResume: pendingResume ?? (resume && (await storePendingResume(context, job.companyId, resume))),
     };
   }
 
-  const confirmation = { mail: createConfirmationMail(context, job, data.email), ipAddress };
-  await receiveApplication(context, job, { ...data, sourceBoardId: sourceId, resume, confirmation });
+  await receiveApplication(context, job, {
+    ...data,
+    sourceBoardId: sourceId,
+    resume,
+    confirmation: { mail: createConfirmationMail(context, job, data.email), ipAddress },
+  });
   return undefined;
 }
