@@ -213,9 +213,9 @@ describe('a rejected form', () => {
 });
 
 describe('abuse limits', () => {
-  test('an application with a filled honeypot is not stored, without a mail', async () => {
+  test('an application with a filled honeypot is kept as possible spam, without a mail', async () => {
     expect((await submitForm({ homepage: 'https://spam.example' })).status).toBe(303);
-    expect(await listApplicants()).toHaveLength(0);
+    expect(await listApplicants()).toMatchObject([{ ...candidate, possibleSpam: true }]);
     expect(await countMails(candidate.email)).toBe(0);
   });
 

@@ -64,7 +64,6 @@ export async function submitApplication(
 ): Promise<FormRejection | undefined> {
   const { values, viewedJobId, sourceId, ipAddress } = form;
   await enforceRateLimit(context, SUBMISSION_LIMIT, ipAddress);
-  if (values.homepage) return undefined;
 
   const questions = parseJsonColumn(job.screeningQuestions);
   const answers = Object.fromEntries(questions.map(({ id }) => [id, values[`answers.${id}`]]));
@@ -94,6 +93,8 @@ export async function submitApplication(
     sourceBoardId: sourceId,
     resume,
     confirmation: { mail: createConfirmationMail(context, job, data.email), ipAddress },
+    // The honeypot. A candidate's form filler can fill it too.
+    possibleSpam: Boolean(values.homepage),
   });
   return undefined;
 }
