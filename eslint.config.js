@@ -49,6 +49,7 @@ export default defineConfig(
           selector: `:matches(JSXElement, JSXFragment):not([openingElement.name.name=/Text$/]) > ${selector}`,
           message: 'React Native renders a string or a number, including the 0 of `items.length &&`, only inside Text.',
         })),
+        { selector: 'Property[key.name="refetchInterval"]', message: 'lib/api/change-check.ts refetches every query.' },
       ],
     },
   },

@@ -14,6 +14,7 @@ import { WarningIcon } from '@/components/ui/icons';
 import { FloatingToastHost } from '@/components/ui/toast';
 import { SessionProvider } from '@/context/session-provider';
 import { AppThemeProvider } from '@/context/theme-provider';
+import { recordInteraction } from '@/lib/api/change-check';
 import { queryClient } from '@/lib/api/query-client';
 import { fontAssets } from '@/lib/theme/typography';
 
@@ -48,7 +49,7 @@ export default function AppLayout() {
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
             <StatusBar style="auto" />
-            <AppFrame role="main">
+            <AppFrame role="main" onTouchStart={recordInteraction} onPointerMove={recordInteraction}>
               <SessionProvider>{(areFontsLoaded || fontError) && <RootStack />}</SessionProvider>
               <FloatingToastHost />
             </AppFrame>

@@ -3,14 +3,13 @@ import { onlineManager, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 
 import { cacheKeys } from '@/lib/api/cache-keys';
+import { startChangeCheck } from '@/lib/api/change-check';
 import { writeDefinitions } from '@/lib/api/write-definitions';
 import { monitorConnectivity } from '@/lib/offline/connectivity';
 import { monitorOtherTabs } from '@/lib/session/browser-tabs';
 import { refreshSessionUser, restoreSession, sessionStore } from '@/lib/session/session';
 import { revokeScheduledToken } from '@/lib/session/token-revocation';
 import { useStore } from '@/lib/store';
-
-const USER_REFRESH_INTERVAL_MS = 60_000;
 
 const SessionUserContext = createContext<User | null>(null);
 
@@ -25,12 +24,13 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   }, []);
   useEffect(() => monitorConnectivity(), []);
   useEffect(() => monitorOtherTabs(writeDefinitions), []);
+  const token = session?.token;
+  useEffect(() => (token ? startChangeCheck() : undefined), [token]);
 
   useQuery({
     queryKey: [...cacheKeys.currentUser, session?.user.id, session?.user.company?.id],
     queryFn: () => refreshSessionUser().then(() => null),
     enabled: Boolean(session),
-    refetchInterval: USER_REFRESH_INTERVAL_MS,
     meta: { isPersisted: false },
   });
 

@@ -6,16 +6,13 @@ import { applyEditWrites, getSyncState } from '@/lib/jobs/queued-edits';
 import { useEditWrites } from './use-job-sync-state';
 import { useScreenQuery } from './use-screen-query';
 
-type JobQueryOptions = Pick<ReturnType<typeof createJobQuery>, 'refetchInterval'> & { enabled?: boolean };
-
 /** Returns the server's job with this device's queued edits applied, or the draft that only this device has. */
-export function useJob(jobId: string, { refetchInterval, enabled = true }: JobQueryOptions = {}) {
+export function useJob(jobId: string, { enabled = true } = {}) {
   const { company } = useMembership();
   const writes = useEditWrites(jobId);
   const isSaving = getSyncState(writes) === 'pending';
   const query = useScreenQuery({
     ...createJobQuery(jobId),
-    refetchInterval,
     // Until its first save arrives, a new draft would answer 404.
     enabled: ({ state }) => state.data !== undefined || (enabled && !isSaving),
   });

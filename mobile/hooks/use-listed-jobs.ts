@@ -6,6 +6,6 @@ import { flattenPages } from '@/lib/api/query-client';
 import { useScreenInfiniteQuery } from './use-screen-query';
 
 /** Returns the loaded pages of one tab of the Jobs list, without queued edits. */
-export function useListedJobs(tab: JobTab, options?: { refetchInterval: number }): JobSummary[] {
-  return flattenPages(useScreenInfiniteQuery({ ...createJobListQuery(tab), ...options }).data);
+export function useListedJobs(tab: JobTab): JobSummary[] {
+  return flattenPages(useScreenInfiniteQuery(createJobListQuery(tab)).data);
 }

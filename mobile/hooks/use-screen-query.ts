@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-// Screens stay mounted beneath others. These hooks poll only while their screen is visible, and refetch
-// stale data when the user returns to it.
+// Screens stay mounted beneath others. These hooks follow the change check only while their screen is visible, and
+// refetch stale data when the user returns to it.
 
 export const useScreenQuery = function useScreenQuery(options: Parameters<typeof useQuery>[0]) {
   return useQuery({ ...options, subscribed: useIsFocused() });

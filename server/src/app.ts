@@ -1,4 +1,5 @@
 import { serverModules } from './modules';
+import { addTaskSignals, registerRequestSignals, RevisionWriter } from './modules/changes';
 import type { Context, ServerDependencies } from './platform/context';
 import { createHttpApp } from './platform/http/http-app';
 import type { HttpApp } from './platform/server-module';
@@ -23,9 +24,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     runAfterCommit: (callback) => callback(),
     notifyWorker: (queue) => workers.get(queue)?.requestPoll(),
     eventHandlers: serverModules.flatMap((module) => module.eventHandlers ?? []),
+    revisionWriter: new RevisionWriter(dependencies),
   };
 
-  const tasks = serverModules.flatMap((module) => module.tasks ?? []);
+  const tasks = serverModules.flatMap((module) => module.tasks ?? []).map(addTaskSignals);
   const tasksByType = new Map(tasks.map((task) => [task.type, task]));
   for (const queue of new Set(tasks.map((task) => task.queue)))
     workers.set(queue, new QueueWorker(context, queue, tasksByType));
@@ -35,6 +37,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     serverModules.flatMap((module) => module.scheduledJobs ?? []),
   );
   const app = await createHttpApp(context, serverModules);
+  registerRequestSignals(app, context);
   const serviceStoppers: (() => Promise<void>)[] = [];
 
   return {
@@ -53,6 +56,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
       await app.close();
       await Promise.all(serviceStoppers.splice(0).map((stopService) => stopService()));
       await Promise.all([scheduler, ...workers.values()].map((runner) => runner.stop()));
+      await context.revisionWriter.flushSubjects();
     },
     async runScheduledJobs() {
       await scheduler.runAllJobs();

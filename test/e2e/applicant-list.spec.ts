@@ -114,7 +114,10 @@ test('the selected stage tab scrolls into view', async ({ page, environment }) =
   await expect(page.getByRole('tab', { name: 'All 1' })).toBeInViewport({ ratio: 0.99 });
 });
 
-test('the list of a missing job has no controls, and keeps its error during a poll', async ({ page, environment }) => {
+test('the list of a missing job has no controls, and keeps its error during a refetch', async ({
+  page,
+  environment,
+}) => {
   const listPath = `/jobs/${randomUUID()}/applicants`;
   await openApp(page, await createTestCompany(environment, { card: null }), listPath);
   await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible();

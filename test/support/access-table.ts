@@ -67,6 +67,7 @@ export const ROUTES_BY_AUDIENCE = {
   user: {
     'POST /auth/logout': {},
     'GET /me': {},
+    'GET /me/revision': {},
     'PATCH /me': { body: () => ({ name: 'Ada Brook' }) },
     'DELETE /me': ownPassword,
     'PUT /me/password': { body: (_tenant, { password }) => ({ currentPassword: password, newPassword: randomUUID() }) },

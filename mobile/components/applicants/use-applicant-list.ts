@@ -3,7 +3,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { createApplicantCountsQuery, createApplicantListQuery } from '@/lib/api/applicants';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { matchesFilters } from '@/lib/applicants/criteria';
 import { useQueuedApplicantChanges } from '@/lib/applicants/queued-changes';
 import { useIsOnline } from '@/lib/offline/connectivity';
@@ -18,8 +17,6 @@ export function useApplicantList(jobId: string, criteria: ApplicantCriteria) {
   const query = useScreenInfiniteQuery({
     ...createApplicantListQuery(jobId, criteria),
     placeholderData: keepPreviousData,
-    // A refetch requests every loaded page, so this keeps the request rate constant.
-    refetchInterval: ({ state }) => POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
   });
   const loadedApplicants = useLoadedApplicants(jobId, criteria, query.data);
   const counts = countsQuery.data && applyToCounts(countsQuery.data);

@@ -5,7 +5,7 @@ import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query
 import { applicantReadWrite } from '@/lib/api/applicant-writes';
 import { createApplicantListQuery, createApplicantQuery } from '@/lib/api/applicants';
 import { hasErrorCode } from '@/lib/api/http-error';
-import { flattenPages, POLL_INTERVAL_MS, queryClient } from '@/lib/api/query-client';
+import { flattenPages, queryClient } from '@/lib/api/query-client';
 import { matchesFilters } from '@/lib/applicants/criteria';
 import { useQueuedApplicantChanges } from '@/lib/applicants/queued-changes';
 import { useIsOnline } from '@/lib/offline/connectivity';
@@ -48,7 +48,7 @@ function useSurroundingApplicants(applicantId: string, jobId: string, criteria: 
  * opens at once, and stages and ratings also work offline for an applicant who was never opened.
  */
 export function useApplicantReview(applicantId: string, listJobId: string | undefined, criteria: ApplicantCriteria) {
-  const query = useScreenQuery({ ...createApplicantQuery(applicantId), refetchInterval: POLL_INTERVAL_MS });
+  const query = useScreenQuery(createApplicantQuery(applicantId));
   const isDeleted = hasErrorCode(query.error, 'not_found');
   const detail = isDeleted ? undefined : query.data;
   const jobId = detail?.jobId ?? listJobId ?? '';

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { GiftIcon } from '@/components/ui/icons';
 import { flexStyles, Row } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
+import { usePastJobs } from '@/hooks/use-past-jobs';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
 import { pricingQuery } from '@/lib/api/billing';
@@ -21,7 +22,9 @@ export function TrialStrip({ style }: { style?: StyleProp<ViewStyle> }) {
   const now = useServerTime();
   const { data: pricing } = useScreenQuery(pricingQuery);
   const trial = pricing && describeTrial(pricing, now, company.timeZone);
-  if (!trial || trial.daysLeft === 0) return null;
+  // Offline, the cached pricing can be older than the first post.
+  const hasPosted = usePastJobs().some(({ expiresAt }) => expiresAt !== null);
+  if (!trial || trial.daysLeft === 0 || (trial.daysLeft === null && hasPosted)) return null;
 
   return (
     <Row style={[styles.strip, style]}>

@@ -11,7 +11,6 @@ import { useEffect, useState } from 'react';
 import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
 import { createJobQuery } from '@/lib/api/jobs';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { getServerTime } from '@/lib/api/server-time';
 import { createLocalDraft } from '@/lib/jobs/queued-edits';
 
@@ -35,7 +34,7 @@ export function useEditorJob() {
   const { company } = useMembership();
   const navigation = useNavigation<{ setParams(parameters: Partial<DraftOrigin>): void }>();
   const { jobId, start, source } = useLocalSearchParams<{ jobId: string } & Partial<DraftOrigin>>();
-  const { job: savedJob, query } = useJob(jobId, { refetchInterval: POLL_INTERVAL_MS, enabled: !start });
+  const { job: savedJob, query } = useJob(jobId, { enabled: !start });
   const sourceQuery = useQuery({ ...createJobQuery(source ?? jobId), enabled: start === 'copy' });
   const [initialDraft] = useState(() =>
     createLocalDraft(jobId, createInitialContent({ start, source }, company), company, getServerTime().toISOString()),

@@ -7,16 +7,12 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/context/session-provider';
 import { useListedJobs } from '@/hooks/use-listed-jobs';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
-
-/** This list is the longest, and changes least. */
-const CLOSED_JOBS_POLL_INTERVAL_MS = 6 * POLL_INTERVAL_MS;
 
 /** Shows under Active what waits for the user under Drafts and Closed. */
 export function OtherTabLinks({ style }: { style?: StyleProp<ViewStyle> }) {
   const { isOwner } = useMembership();
-  const drafts = useListedJobs('drafts', { refetchInterval: POLL_INTERVAL_MS });
-  const closedJobs = useListedJobs('closed', { refetchInterval: CLOSED_JOBS_POLL_INTERVAL_MS });
+  const drafts = useListedJobs('drafts');
+  const closedJobs = useListedJobs('closed');
   const requestCount = drafts.filter((job) => isOwner && job.publishRequestedAt).length;
   const unreadCount = closedJobs.reduce((total, job) => total + job.newApplicantCount, 0);
   if (requestCount + unreadCount === 0) return null;

@@ -8,7 +8,7 @@ import { useListedJobs } from '@/hooks/use-listed-jobs';
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { filterEditWrites } from '@/lib/api/job-writes';
 import { createJobListQuery, createJobQuery, jobCountsQuery } from '@/lib/api/jobs';
-import { flattenPages, POLL_INTERVAL_MS } from '@/lib/api/query-client';
+import { flattenPages } from '@/lib/api/query-client';
 import { applyEditWrites, getSyncState, type JobSyncState } from '@/lib/jobs/queued-edits';
 
 export type ListedJob = JobSummary & { syncState?: JobSyncState };
@@ -37,8 +37,8 @@ function useEditedJobs(): (Job & ListedJob)[] {
 
 /** One tab of the Jobs list and the count of each tab, with this device's unsynced drafts and edits included. */
 export function useJobList(tab: JobTab) {
-  const listQuery = useScreenInfiniteQuery({ ...createJobListQuery(tab), refetchInterval: POLL_INTERVAL_MS });
-  const countsQuery = useScreenQuery({ ...jobCountsQuery, refetchInterval: POLL_INTERVAL_MS });
+  const listQuery = useScreenInfiniteQuery(createJobListQuery(tab));
+  const countsQuery = useScreenQuery(jobCountsQuery);
   const serverDrafts = useListedJobs('drafts');
   const editedJobs = useEditedJobs();
 

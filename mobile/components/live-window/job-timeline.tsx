@@ -22,7 +22,6 @@ import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createTimelineQuery } from '@/lib/api/live-window';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 import { formatDateTime } from '@/lib/time-text';
@@ -44,7 +43,7 @@ export function JobTimeline({ job }: { job: Job }) {
   const styles = useStyles();
   const { company } = useMembership();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { data: events } = useScreenQuery({ ...createTimelineQuery(job.id), refetchInterval: POLL_INTERVAL_MS });
+  const { data: events } = useScreenQuery(createTimelineQuery(job.id));
   if (!events) return null;
 
   const pastEntries = events.map((event) => ({ ...event, ...EVENT_APPEARANCE[event.type], isUpcoming: false }));

@@ -7,7 +7,6 @@ import {
 import type { Job } from '@hirebell/contracts/jobs';
 import { formatCount, formatInteger } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -17,7 +16,6 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createResultsQuery } from '@/lib/api/live-window';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { spacing } from '@/lib/theme/metrics';
 
 import { CardTitleRow } from './card-title-row';
@@ -75,16 +73,8 @@ export function BoardsSummaryCard({ job: { id, status, distributions } }: { job:
   );
 }
 
-export function ResultsSummaryCard({ job: { id: jobId, applicantCount } }: { job: Job }) {
-  const { data: results, refetch } = useScreenQuery({
-    ...createResultsQuery(jobId),
-    refetchInterval: POLL_INTERVAL_MS,
-  });
-  // The job and its results are polled separately, and this screen shows the applicant count of both.
-  const isOutdated = results !== undefined && results.applicantCount !== applicantCount;
-  useEffect(() => {
-    if (isOutdated) void refetch();
-  }, [isOutdated, refetch]);
+export function ResultsSummaryCard({ job: { id: jobId } }: { job: Job }) {
+  const { data: results } = useScreenQuery(createResultsQuery(jobId));
 
   return (
     <SurfaceCard style={styles.card} onPress={() => router.push(`/jobs/${jobId}/results`)}>

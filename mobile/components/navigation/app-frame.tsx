@@ -4,7 +4,7 @@ import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH } from '@/lib/theme/metrics';
 
 /** Keeps the app in a centered column on a wide window. */
-export function AppFrame(props: Pick<ViewProps, 'role' | 'children'>) {
+export function AppFrame(props: Omit<ViewProps, 'style'>) {
   const styles = useStyles();
   return (
     <View style={styles.window}>

@@ -15,7 +15,7 @@ import { downloadFile } from '@/lib/platform/download';
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries, updateCachedItems } from './cache-updates';
 import { FILE_TIMEOUT_MS, requestJson, sendRequest } from './http-client';
-import { cursorPaging, listCachedItems, POLL_INTERVAL_MS, queryClient } from './query-client';
+import { cursorPaging, listCachedItems, queryClient } from './query-client';
 
 export type ApplicantPages = InfiniteData<Page<ApplicantSummary>>;
 
@@ -40,7 +40,6 @@ export function createApplicantCountsQuery(jobId: string) {
   return queryOptions({
     queryKey: [...cacheKeys.applicants, 'counts', jobId],
     queryFn: () => requestJson(applicantCountsSchema, { url: `/jobs/${jobId}/applicants/counts` }),
-    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -6,6 +6,7 @@ import { apiUrl } from '@/lib/config';
 import { setOnline, verifyConnection } from '@/lib/offline/connectivity';
 
 import { convertAxiosError, HttpRequestError } from './http-error';
+import { clearResponseCache, fetchConditionally } from './response-cache';
 import { recordServerTime } from './server-time';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -28,6 +29,7 @@ let currentCredentials: Credentials | null = null;
 
 export function setCredentials(credentials: Credentials | null): void {
   currentCredentials = credentials;
+  clearResponseCache();
 }
 
 /** The caller of an earlier session's request would otherwise fill the next user's cache, or go on with their token. */
@@ -66,5 +68,7 @@ export async function requestJson<Schema extends z.ZodType>(
   responseSchema: Schema,
   config: AxiosRequestConfig,
 ): Promise<z.output<Schema>> {
-  return responseSchema.parse((await sendRequest(config)).data);
+  if (config.method) return responseSchema.parse((await sendRequest(config)).data);
+  const url = httpClient.getUri(config);
+  return responseSchema.parse(await fetchConditionally(url, (condition) => sendRequest({ ...config, ...condition })));
 }

@@ -13,9 +13,7 @@ import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries, updateCachedItems, updateCachedPages } from './cache-updates';
 import { requestJson } from './http-client';
-import { cursorPaging, listCachedItems, POLL_INTERVAL_MS } from './query-client';
-
-const DELIVERY_POLL_INTERVAL_MS = 1000;
+import { cursorPaging, listCachedItems } from './query-client';
 
 export const MESSAGE_ERROR_TEXTS = {
   rate_limited: 'You’ve reached today’s limit for messages. Try again tomorrow.',
@@ -32,8 +30,6 @@ export function createInboxQuery(search: string) {
       }),
     ...cursorPaging,
     placeholderData: keepPreviousData,
-    // A refetch requests every loaded page, so the interval grows with their number.
-    refetchInterval: ({ state }) => !search && POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
     meta: { isPersisted: !search },
   });
 }
@@ -50,8 +46,6 @@ export function createMessageListQuery(applicantId: string) {
     queryFn: ({ pageParam }) =>
       requestJson(messagePageSchema, { url: `/applicants/${applicantId}/messages`, params: { cursor: pageParam } }),
     ...cursorPaging,
-    refetchInterval: ({ state }) =>
-      state.data?.pages[0]?.items[0]?.status === 'queued' ? DELIVERY_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
   });
 }
 
@@ -69,7 +63,6 @@ export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId?: s
     queryKey: ['waiting-applicants', jobId, hiredApplicantId],
     queryFn: () =>
       requestJson(waitingApplicantsSchema, { url: `/jobs/${jobId}/waiting-applicants`, params: { hiredApplicantId } }),
-    refetchInterval: POLL_INTERVAL_MS,
     // An outdated list could send a rejection to someone who has since been hired.
     gcTime: 0,
     meta: { isPersisted: false },

@@ -3,9 +3,6 @@ import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-q
 
 import { HttpRequestError } from './http-error';
 
-/** How often a visible screen refetches data that other people change. */
-export const POLL_INTERVAL_MS = 5000;
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

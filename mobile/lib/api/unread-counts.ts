@@ -3,10 +3,8 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
 import { requestJson } from './http-client';
-import { POLL_INTERVAL_MS } from './query-client';
 
 export const unreadCountsQuery = queryOptions({
   queryKey: cacheKeys.unreadCounts,
   queryFn: () => requestJson(unreadCountsSchema, { url: '/me/unread-counts' }),
-  refetchInterval: POLL_INTERVAL_MS,
 });

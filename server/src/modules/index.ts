@@ -4,6 +4,7 @@ import { applicantsModule } from './applicants';
 import { billingModule } from './billing';
 import { boardsModule } from './boards';
 import { careersModule } from './careers';
+import { changesModule } from './changes';
 import { companiesModule } from './companies';
 import { documentsModule } from './documents';
 import { exportsModule } from './exports';
@@ -31,4 +32,5 @@ export const serverModules: ServerModule[] = [
   messagesModule,
   exportsModule,
   supportModule,
+  changesModule,
 ];

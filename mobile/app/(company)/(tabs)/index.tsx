@@ -8,7 +8,7 @@ import { JobListItem } from '@/components/jobs/job-list-item';
 import { OtherTabLinks } from '@/components/jobs/other-tab-links';
 import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
 import { useJobList } from '@/components/jobs/use-job-list';
-import { usePostingPrefetch } from '@/components/jobs/use-posting-prefetch';
+import { useOfflinePrefetch } from '@/components/jobs/use-offline-prefetch';
 import { TabHeader } from '@/components/navigation/headers';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { PagedList } from '@/components/ui/paged-list';
@@ -28,7 +28,7 @@ export default function JobsRoute() {
   const tab = jobTabSchema.catch('active').parse(useLocalSearchParams().tab);
   const { jobs, counts, failedJobs, listQuery, refetchAll } = useJobList(tab);
   const refresh = useRefresh(refetchAll);
-  usePostingPrefetch();
+  useOfflinePrefetch();
 
   const header = (
     <TabHeader

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { TabHeader } from '@/components/navigation/headers';
 import { InviteForm } from '@/components/team/invite-form';
 import { InviteList } from '@/components/team/invite-list';
@@ -11,21 +9,12 @@ import { Screen } from '@/components/ui/screen';
 import { useMembership } from '@/context/session-provider';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { cacheKeys } from '@/lib/api/cache-keys';
-import { invalidateCachedQueries } from '@/lib/api/cache-updates';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { teamQuery } from '@/lib/api/team';
 
 export default function TeamRoute() {
-  const { user, company, isOwner } = useMembership();
-  const query = useScreenQuery({ ...teamQuery, refetchInterval: POLL_INTERVAL_MS });
+  const { company, isOwner } = useMembership();
+  const query = useScreenQuery(teamQuery);
   const refresh = useRefresh(query.refetch);
-
-  // The team is polled more often than the session's user, so it shows a transfer of ownership first.
-  const isRoleOutdated = query.data?.members.some(({ userId, role }) => userId === user.id && role !== user.role);
-  useEffect(() => {
-    if (isRoleOutdated) invalidateCachedQueries(cacheKeys.currentUser);
-  }, [isRoleOutdated]);
 
   return (
     <Screen

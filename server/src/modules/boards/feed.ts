@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
+import { signalChange } from '../changes';
 import { selectBoardAds } from './board-ads';
 import { FeedWriter } from './feed-xml';
 
@@ -85,4 +86,5 @@ export async function sendFeed(context: Context, boardId: string, reply: Fastify
     await rm(filePath, { force: true });
   }
   for (const revisions of pendingBatches) await recordFeedPickup(context, boardId, revisions);
+  for (const { jobId } of pendingBatches.flat()) signalChange(context, { jobId });
 }

@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { enqueueTasks } from '../../platform/tasks/task';
+import { signalChange } from '../changes';
 import { expireJobs } from '../jobs';
 import { sendExpiryNoticeTask } from './expiry-notices';
 
@@ -28,6 +29,7 @@ async function expireNextBatch(transaction: Context): Promise<boolean> {
     sendExpiryNoticeTask,
     jobIds.map((jobId) => ({ jobId })),
   );
+  for (const jobId of jobIds) signalChange(transaction, { jobId });
   return true;
 }
 

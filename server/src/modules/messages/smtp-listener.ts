@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../platform/errors';
 import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import { createMutex } from '../../platform/mutex';
 import { Upload, UploadScope } from '../../platform/uploads/upload';
+import { signalChange } from '../changes';
 import { findMailDestination, receiveMail, type MailDestination } from './inbound-mail';
 import { parseInboundMail } from './mail-parsing';
 
@@ -69,7 +70,10 @@ class MailReceiver {
     const mail = await parseInboundMail(source, uploads, hasNullSender).catch((error: unknown) => {
       throw new SmtpRefusal(554, `Message could not be parsed: ${getErrorMessage(error)}`);
     });
-    for (const destination of destinations) await receiveMail(this.context, destination, mail);
+    for (const destination of destinations) {
+      await receiveMail(this.context, destination, mail);
+      signalChange(this.context, destination);
+    }
   }
 }
 

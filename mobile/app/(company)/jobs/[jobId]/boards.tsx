@@ -21,7 +21,6 @@ import { useJobSyncState } from '@/hooks/use-job-sync-state';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { boardCatalogQuery } from '@/lib/api/boards';
 import { publishRequestWrite } from '@/lib/api/job-writes';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 import { navigateToDrafts } from '@/lib/jobs/job-navigation';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -64,7 +63,7 @@ function RepostedAdRow({ job }: { job: Job }) {
 
 export default function BoardsStepRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const { job, query, isDeleted } = useJob(jobId, { refetchInterval: POLL_INTERVAL_MS });
+  const { job, query, isDeleted } = useJob(jobId);
   const syncState = useJobSyncState(jobId);
   const boardsQuery = useScreenQuery(boardCatalogQuery);
   const editorHref = `/jobs/${jobId}/edit` as const;

@@ -13,12 +13,11 @@ import { Screen } from '@/components/ui/screen';
 import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
 import { useJobSyncState } from '@/hooks/use-job-sync-state';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 
 export default function CheckoutRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const { isOwner } = useMembership();
-  const { job, query, isDeleted } = useJob(jobId, { refetchInterval: POLL_INTERVAL_MS });
+  const { job, query, isDeleted } = useJob(jobId);
   const syncState = useJobSyncState(jobId);
 
   // The job's status decides, not the response to Confirm, which may be lost or go to another device.

@@ -18,12 +18,11 @@ import { useJob } from '@/hooks/use-job';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createResultsQuery } from '@/lib/api/live-window';
-import { POLL_INTERVAL_MS } from '@/lib/api/query-client';
 
 export default function ResultsRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const { job, query: jobQuery } = useJob(jobId);
-  const resultsQuery = useScreenQuery({ ...createResultsQuery(jobId), refetchInterval: POLL_INTERVAL_MS });
+  const resultsQuery = useScreenQuery(createResultsQuery(jobId));
   const refresh = useRefresh(resultsQuery.refetch);
   const [isSharing, setIsSharing] = useState(false);
 

@@ -1,0 +1,43 @@
+import { revisionSchema } from '@hirebell/contracts/changes';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Context } from '../../platform/context';
+import { getActor } from '../../platform/http/access';
+import type { ServerModule } from '../../platform/server-module';
+import type { Actor } from '../../platform/sessions/sessions';
+import { changesMigrations } from './migrations';
+
+export { addTaskSignals, registerRequestSignals, signalChange } from './change-signals';
+export { RevisionWriter } from './revision-writer';
+
+/** Covers what changes without a signal: days left, page views, and signed URLs, which last at least 10 minutes. */
+const REFRESH_PERIOD_MS = 9 * millisecondsInMinute;
+
+async function getRevision({ database, clock }: Context, { companyId, tokenHash }: Actor): Promise<string> {
+  // Each session has its own phase, so that the apps do not all refetch at once.
+  const periodIndex = Math.floor((clock.now().getTime() + tokenHash.readUInt32BE()) / REFRESH_PERIOD_MS);
+  if (!companyId) return String(periodIndex);
+  const row = await database
+    .selectFrom('company_revisions')
+    .select('revision')
+    .where('companyId', '=', companyId)
+    .executeTakeFirst();
+  return `${periodIndex}.${row?.revision ?? 0}`;
+}
+
+export const changesModule: ServerModule = {
+  migrations: changesMigrations,
+  eventHandlers: {
+    async companyClosing({ database }, { companyId }) {
+      await database.deleteFrom('company_revisions').where('companyId', '=', companyId).execute();
+    },
+  },
+  registerRoutes(app, context) {
+    app.get(
+      '/me/revision',
+      // Every open app repeats this request, which would fill the log.
+      { config: { access: 'user' }, logLevel: 'warn', schema: { response: { 200: revisionSchema } } },
+      async (request) => ({ revision: await getRevision(context, getActor(request)) }),
+    );
+  },
+};

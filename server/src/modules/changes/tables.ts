@@ -1,0 +1,7 @@
+export {};
+
+declare module '../../platform/database/schema' {
+  interface DatabaseSchema {
+    company_revisions: { companyId: string; revision: number };
+  }
+}
