@@ -1,5 +1,6 @@
 import type { ApplicantSummary, OtherApplication } from '@hirebell/contracts/applicants';
 import { formatDate } from '@hirebell/contracts/dates';
+import { hasSameFirstName } from '@hirebell/contracts/names';
 
 import { AppText } from '@/components/ui/app-text';
 import { ClockCounterClockwiseIcon } from '@/components/ui/icons';
@@ -7,6 +8,8 @@ import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { useMembership } from '@/context/session-provider';
+
+import { SpamPill } from './spam-pill';
 
 interface ApplicantHeadingProps {
   applicant: ApplicantSummary;
@@ -27,7 +30,8 @@ export function ApplicantHeading({ applicant, otherApplications = [] }: Applican
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
           {`Applied ${formatDate(appliedAt, timeZone)} · ${sourceName}`}
         </AppText>
-        {otherApplications.some((application) => application.appliedAt < appliedAt) && (
+        {applicant.possibleSpam && <SpamPill />}
+        {otherApplications.some((other) => other.appliedAt < appliedAt && hasSameFirstName(other.name, name)) && (
           <Row>
             <StatusPill tone="info" icon={ClockCounterClockwiseIcon} label="Applied before" />
           </Row>

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
+import { POSSIBLE_SPAM_LABEL, SpamPill } from './spam-pill';
 import { StagePill } from './stage-pill';
 
 const AVATAR_SIZE = 44;
@@ -26,7 +27,7 @@ interface ApplicantRowProps {
 
 export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onToggle }: ApplicantRowProps) {
   const styles = useStyles();
-  const { id, name, unread, stage, sourceName, averageRating } = applicant;
+  const { id, name, unread, stage, sourceName, averageRating, possibleSpam } = applicant;
   const isSelecting = isSelected !== undefined;
   const ratingText = averageRating !== null && formatAverageRating(averageRating);
   const labelParts = [
@@ -36,6 +37,7 @@ export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onTog
     appliedText,
     sourceName,
     ratingText && `rated ${ratingText}`,
+    possibleSpam && POSSIBLE_SPAM_LABEL,
   ];
 
   return (
@@ -75,6 +77,7 @@ export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onTog
             </Row>
           )}
         </Row>
+        {possibleSpam && <SpamPill />}
       </Column>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import type { Applicant } from '@hirebell/contracts/applicants';
 import { formatDate } from '@hirebell/contracts/dates';
+import { hasSameFirstName } from '@hirebell/contracts/names';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -19,16 +20,15 @@ import {
 import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
-import { formatDateTime } from '@/lib/time-text';
 
 import { AnswerList } from './answer-list';
 import { DeleteApplicantButton } from './delete-applicant-button';
 import { EarlierSubmissions } from './earlier-submissions';
 import { StagePill } from './stage-pill';
+import { SubmissionNotices } from './submission-notices';
 
 function CopyableRow({ icon, text }: { icon: IconComponent; text: string }) {
   async function copyText(): Promise<void> {
@@ -55,12 +55,7 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
 
   return (
     <Column gap="xl">
-      {earlierSubmissions.length > 0 && (
-        <Notice
-          tone="info"
-          text={`This application was updated on ${formatDateTime(applicant.submittedAt, timeZone)}. Earlier submissions are kept below.`}
-        />
-      )}
+      <SubmissionNotices applicant={applicant} />
       <ListGroup caption="Contact">
         <CopyableRow icon={EnvelopeSimpleIcon} text={email} />
         {formattedPhone && <CopyableRow icon={PhoneIcon} text={formattedPhone} />}
@@ -93,13 +88,13 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
       )}
       {otherApplications.length > 0 && (
         <ListGroup caption="Other applications">
-          {otherApplications.map(({ applicantId, jobTitle, appliedAt, stage }) => (
+          {otherApplications.map(({ applicantId, name, jobTitle, appliedAt, stage }) => (
             <ListRow
               key={applicantId}
               icon={BriefcaseIcon}
               tone="info"
               label={jobTitle}
-              description={`Applied ${formatDate(appliedAt, timeZone)}`}
+              description={`${hasSameFirstName(name, applicant.name) ? 'Applied' : `${name} applied`} ${formatDate(appliedAt, timeZone)}`}
               trailing={<StagePill stage={stage} />}
               onPress={() => router.push(`/applicants/${applicantId}`)}
             />

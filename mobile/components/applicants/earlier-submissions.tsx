@@ -13,11 +13,12 @@ import { spacing } from '@/lib/theme/metrics';
 import { formatDateTime } from '@/lib/time-text';
 
 import { AnswerList, LabeledText } from './answer-list';
+import { POSSIBLE_SPAM_LABEL } from './spam-pill';
 
 function SubmissionRow({ submission }: { submission: Submission }) {
   const { timeZone } = useMembership().company;
   const [isExpanded, setIsExpanded] = useState(false);
-  const { name, formattedPhone, answers, coverLetter, resume, submittedAt } = submission;
+  const { name, formattedPhone, answers, coverLetter, resume, submittedAt, possibleSpam } = submission;
 
   return (
     <>
@@ -25,6 +26,7 @@ function SubmissionRow({ submission }: { submission: Submission }) {
         icon={ClockCounterClockwiseIcon}
         tone="neutral"
         label={`Sent ${formatDateTime(submittedAt, timeZone)}`}
+        description={possibleSpam ? `${name} · ${POSSIBLE_SPAM_LABEL}` : name}
         aria-expanded={isExpanded}
         trailing={<AppIcon icon={isExpanded ? CaretUpIcon : CaretDownIcon} size={16} />}
         onPress={() => setIsExpanded(!isExpanded)}

@@ -17,7 +17,7 @@ import { showToast } from '@/components/ui/toast';
 import { useSheetItem } from '@/hooks/use-sheet-item';
 import { exportApplicants } from '@/lib/api/applicants';
 import { getErrorText } from '@/lib/api/error-text';
-import { markAllApplicantsRead } from '@/lib/applicants/queued-changes';
+import { useMarkAllRead } from '@/lib/applicants/queued-changes';
 
 interface ApplicantListMenuProps {
   jobId: string;
@@ -36,6 +36,7 @@ export function ApplicantListMenu({
 }: ApplicantListMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { item: declineOpenCount = 0, ...declineSheet } = useSheetItem<number>();
+  const markAllRead = useMarkAllRead(jobId, { enabled: false });
   const exportMutation = useMutation({
     mutationFn: () => exportApplicants(jobId, jobTitle),
     onError: (error) => showToast(getErrorText(error)),
@@ -65,7 +66,7 @@ export function ApplicantListMenu({
             icon: ChecksIcon,
             label: 'Mark all as read',
             description: 'Just for you, not for your team',
-            onPress: () => void markAllApplicantsRead(jobId, unreadCount),
+            onPress: () => void markAllRead(),
           },
           {
             icon: UserPlusIcon,

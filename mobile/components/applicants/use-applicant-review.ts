@@ -57,9 +57,11 @@ export function useApplicantReview(applicantId: string, listJobId: string | unde
   const summary: ApplicantSummary | undefined = isDeleted ? undefined : (detail ?? current);
 
   const unreadName = summary?.unread ? summary.name : undefined;
+  const appliedUntil = summary?.submittedAt;
   useEffect(() => {
-    if (unreadName) void enqueueWrite(applicantReadWrite, { jobId, applicantId, applicantName: unreadName });
-  }, [unreadName, jobId, applicantId]);
+    if (unreadName)
+      void enqueueWrite(applicantReadWrite, { jobId, applicantId, applicantName: unreadName, appliedUntil });
+  }, [unreadName, jobId, applicantId, appliedUntil]);
 
   const nextId = next?.id;
   useEffect(() => {

@@ -2,11 +2,10 @@ import type { Recipient } from '@hirebell/contracts/messages';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useJob } from '@/hooks/use-job';
 import { stageWrite } from '@/lib/api/applicant-writes';
 import { bulkMessageWrite } from '@/lib/api/message-writes';
 import { createWaitingApplicantsQuery } from '@/lib/api/messages';
-import { markAllApplicantsRead, useQueuedReadCount } from '@/lib/applicants/queued-changes';
+import { useMarkAllRead } from '@/lib/applicants/queued-changes';
 import { enqueueWrite, listQueuedWrites, useQueuedWrites } from '@/lib/offline/write-queue';
 
 function listQueuedDecisions(): string[] {
@@ -18,7 +17,7 @@ function listQueuedDecisions(): string[] {
 /** Loads the next batch of applicants who await a decision. `totalCount` is undefined until a current list arrives. */
 export function useWaitingApplicants(jobId: string, options: { enabled?: boolean; hiredApplicantId?: string }) {
   const { enabled = true, hiredApplicantId } = options;
-  const unreadCount = (useJob(jobId).job?.newApplicantCount ?? 0) - useQueuedReadCount(jobId);
+  const markAllRead = useMarkAllRead(jobId, { enabled });
   // Until the server has an earlier decline, it would list that decline's recipients again.
   const hasPendingWrites = [...useQueuedWrites(stageWrite), ...useQueuedWrites(bulkMessageWrite)].some(
     ({ failure }) => !failure,
@@ -36,7 +35,7 @@ export function useWaitingApplicants(jobId: string, options: { enabled?: boolean
     const applicantIds = recipients.map(({ id }) => id);
     await enqueueWrite(stageWrite, { jobId, applicantIds, stage: 'rejected' });
     // The round is over, so unopened applicants would only leave a badge behind.
-    await markAllApplicantsRead(jobId, Math.max(unreadCount, 0));
+    await markAllRead();
     setDecidedIds([...decidedIds, ...applicantIds]);
   }
 

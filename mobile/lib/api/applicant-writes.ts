@@ -11,6 +11,7 @@ import { formatCount } from '@hirebell/contracts/text';
 import { z } from 'zod';
 
 import { replaceOwnRating } from '@/lib/applicants/rating';
+import { isCoveredByReadMark } from '@/lib/applicants/read-marks';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
 
 import { createApplicantCountsQuery } from './applicants';
@@ -88,12 +89,20 @@ function invalidateUnreadCounts(jobId: string): void {
 
 export const applicantReadWrite = defineWrite({
   type: 'applicant.read',
-  payloadSchema: z.object({ jobId: z.string(), applicantId: z.string(), applicantName: z.string() }),
+  payloadSchema: z.object({
+    jobId: z.string(),
+    applicantId: z.string(),
+    applicantName: z.string(),
+    /** Absent from a write that release 1.1.0 queued. */
+    appliedUntil: z.string().optional(),
+  }),
   getOrderingKey: ({ applicantId }) => `applicant-read:${applicantId}`,
   mergePayloads: (_previous, next) => next,
-  async send({ jobId, applicantId }) {
-    await sendRequest({ method: 'PUT', url: `/applicants/${applicantId}/read` });
-    await updateCachedApplicants(jobId, [applicantId], () => ({ unread: false }));
+  async send({ jobId, applicantId, appliedUntil }) {
+    await sendRequest({ method: 'PUT', url: `/applicants/${applicantId}/read`, data: { appliedUntil } });
+    await updateCachedApplicants(jobId, [applicantId], (applicant) =>
+      isCoveredByReadMark(applicant, { appliedUntil }) ? { unread: false } : {},
+    );
     invalidateUnreadCounts(jobId);
   },
   describeFailure: ({ applicantName }) => ({ title: `Mark ${applicantName} as read` }),
@@ -108,11 +117,11 @@ export const allApplicantsReadWrite = defineWrite({
     unreadCount: z.number(),
   }),
   getOrderingKey: ({ jobId }) => `applicants-read:${jobId}`,
-  mergePayloads: (_previous, next) => next,
+  mergePayloads: (previous, next) => ({ ...next, unreadCount: previous.unreadCount + next.unreadCount }),
   async send({ jobId, appliedUntil }) {
     await sendRequest({ method: 'PUT', url: `/jobs/${jobId}/applicants/read`, data: { appliedUntil } });
     await updateCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId), (items) =>
-      items.map((item) => (item.appliedAt <= appliedUntil ? { ...item, unread: false } : item)),
+      items.map((item) => (isCoveredByReadMark(item, { appliedUntil }) ? { ...item, unread: false } : item)),
     );
     invalidateUnreadCounts(jobId);
   },

@@ -1,10 +1,10 @@
+import { searchApplicants } from '@hirebell/contracts/applicant-search';
 import {
   applicantCriteriaSchema,
   type ApplicantCriteria,
   type ApplicantSort,
   type ApplicantSummary,
 } from '@hirebell/contracts/applicants';
-import { normalizeSearchText } from '@hirebell/contracts/text';
 
 export const DEFAULT_CRITERIA: ApplicantCriteria = { sort: 'newest' };
 
@@ -49,8 +49,5 @@ const COMPARATORS: Record<ApplicantSort, typeof compareByDate> = {
 
 /** Searches and sorts cached applicants while the server is unreachable. */
 export function searchAndSortLocally(applicants: ApplicantSummary[], criteria: ApplicantCriteria): ApplicantSummary[] {
-  const words = normalizeSearchText(criteria.search ?? '').split(' ');
-  return applicants
-    .filter(({ name, email }) => words.every((word) => normalizeSearchText(`${name} ${email}`).includes(word)))
-    .sort(COMPARATORS[criteria.sort]);
+  return searchApplicants(applicants, criteria.search ?? '').sort(COMPARATORS[criteria.sort]);
 }

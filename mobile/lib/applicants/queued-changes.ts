@@ -1,20 +1,19 @@
 import type { ApplicantCounts, ApplicantSummary } from '@hirebell/contracts/applicants';
+import { useQuery } from '@tanstack/react-query';
 
 import { allApplicantsReadWrite, applicantReadWrite, ratingWrite, stageWrite } from '@/lib/api/applicant-writes';
-import { getServerTime } from '@/lib/api/server-time';
+import { createApplicantCountsQuery } from '@/lib/api/applicants';
+import { cacheKeys } from '@/lib/api/cache-keys';
+import { listCachedItems } from '@/lib/api/query-client';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { enqueueWrite, useQueuedWrites } from '@/lib/offline/write-queue';
 
 import { replaceOwnRating } from './rating';
+import { isCoveredByReadMark } from './read-marks';
 
 /** A failed write is left out, so that the screen shows what the team sees. */
 function usePendingPayloads<Payload>(definition: WriteDefinition<Payload>): Payload[] {
   return useQueuedWrites(definition).flatMap(({ payload, failure }) => (failure ? [] : [payload]));
-}
-
-/** `unreadCount` is the job's count as shown, without the read marks that are already queued. */
-export async function markAllApplicantsRead(jobId: string, unreadCount: number): Promise<void> {
-  await enqueueWrite(allApplicantsReadWrite, { jobId, unreadCount, appliedUntil: getServerTime().toISOString() });
 }
 
 /** Counts the applicants that the user has read but that the server still counts as unread. */
@@ -23,6 +22,23 @@ export function useQueuedReadCount(jobId?: string): number {
   return [...singleMarks, ...usePendingPayloads(allApplicantsReadWrite)]
     .filter((mark) => !jobId || mark.jobId === jobId)
     .reduce((readCount, mark) => readCount + mark.unreadCount, 0);
+}
+
+/**
+ * Returns the function that marks a job's applicants as read. It covers only those that this device has loaded or
+ * counted, so anyone who applied while it was offline stays unread. `enabled` also loads the counts.
+ */
+export function useMarkAllRead(jobId: string, { enabled }: { enabled: boolean }): () => Promise<void> {
+  const counts = useQuery({ ...createApplicantCountsQuery(jobId), enabled }).data;
+  const unreadCount = Math.max((counts?.unread ?? 0) - useQueuedReadCount(jobId), 0);
+
+  return async () => {
+    const listedTimes = listCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId)).map(
+      (row) => row.submittedAt,
+    );
+    const appliedUntil = [counts?.lastSubmittedAt ?? '', ...listedTimes].sort().at(-1);
+    if (appliedUntil) await enqueueWrite(allApplicantsReadWrite, { jobId, unreadCount, appliedUntil });
+  };
 }
 
 /** Returns functions that apply this device's queued stages, ratings and read marks to the server's data. */
@@ -37,8 +53,8 @@ export function useQueuedApplicantChanges(jobId: string) {
     const stageChange = stageChanges.findLast(({ applicantIds }) => applicantIds.includes(applicant.id));
     const rating = ratings.findLast(({ applicantId }) => applicantId === applicant.id);
     const isMarkedRead =
-      applicant.appliedAt <= (allReadMark?.appliedUntil ?? '') ||
-      readMarks.some(({ applicantId }) => applicantId === applicant.id);
+      (allReadMark && isCoveredByReadMark(applicant, allReadMark)) ||
+      readMarks.some((mark) => mark.applicantId === applicant.id && isCoveredByReadMark(applicant, mark));
     if (!stageChange && !rating && !isMarkedRead) return applicant;
     return {
       ...applicant,

@@ -1,8 +1,15 @@
-import { RESUME_TOO_LARGE_MESSAGE, walkInSchema, type ResumeUpload } from '@hirebell/contracts/applications';
+import {
+  existingApplicantSchema,
+  RESUME_TOO_LARGE_MESSAGE,
+  walkInSchema,
+  type ExistingApplicant,
+  type ResumeUpload,
+} from '@hirebell/contracts/applications';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { ExistingApplicantSheet } from '@/components/applicants/existing-applicant-sheet';
 import { ResumeField } from '@/components/applicants/resume-field';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppText } from '@/components/ui/app-text';
@@ -13,7 +20,9 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { addWalkIn } from '@/lib/api/applicants';
+import { hasErrorCode } from '@/lib/api/http-error';
 
 const WALK_IN_ERROR_TEXTS = {
   job_not_published: 'Publish this job before adding applicants.',
@@ -24,17 +33,32 @@ export default function AddApplicantRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const [resume, setResume] = useState<ResumeUpload | null>(null);
   const [savedApplicantId, setSavedApplicantId] = useState<string>();
+  const { item: conflict, openSheet, sheetProps } = useSheetItem<ExistingApplicant & { enteredName: string }>();
   const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: walkInSchema,
     defaultValues: { name: '', email: '', phone: '' },
     errorTexts: WALK_IN_ERROR_TEXTS,
     async onSubmit(values) {
-      const { id, isNew } = await addWalkIn(jobId, { ...values, resume });
-      showToast(isNew ? 'Applicant added.' : 'That email had already applied, so we updated the application.');
-      setSavedApplicantId(id);
+      try {
+        const { id, isNew } = await addWalkIn(jobId, { ...values, resume });
+        if (isNew) showToast('Applicant added.');
+        else
+          showToast(
+            id === values.updateApplicantId ? 'Application updated.' : `${values.name} is already in your list.`,
+          );
+        setSavedApplicantId(id);
+      } catch (error) {
+        if (!hasErrorCode(error, 'applicant_exists')) throw error;
+        openSheet({ ...existingApplicantSchema.parse(error.details), enteredName: values.name });
+      }
     },
   });
   const { isDirty } = useFormState({ control });
+
+  function confirmUpdate(applicantId: string): void {
+    form.setValue('updateApplicantId', applicantId);
+    submitForm();
+  }
 
   const footer = (
     <SubmitButton
@@ -83,6 +107,14 @@ export default function AddApplicantRoute() {
         onSubmitEditing={submitForm}
       />
       <ResumeField value={resume} onChange={setResume} />
+      {conflict && (
+        <ExistingApplicantSheet
+          {...sheetProps}
+          existingName={conflict.name}
+          enteredName={conflict.enteredName}
+          onConfirm={() => confirmUpdate(conflict.id)}
+        />
+      )}
       <DiscardChangesSheet
         hasChanges={isDirty || resume !== null}
         isSaved={savedApplicantId !== undefined}
