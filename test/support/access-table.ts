@@ -35,6 +35,7 @@ export const ROUTES_BY_AUDIENCE = {
     'POST /auth/login': {},
     'POST /auth/reset': {},
     'POST /auth/reset/confirm': {},
+    'POST /request-outcomes': {},
     'GET /invites/:id/preview': invite,
     'GET /careers': {},
     'GET /careers/:companySlug': jobPage,

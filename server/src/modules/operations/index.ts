@@ -12,6 +12,7 @@ export { listStuckPayments } from './operator-queries';
 export const operationsModule: ServerModule = {
   scheduledJobs: [
     createExpiredRowsJob('rate_limits'),
+    createExpiredRowsJob('request_outcomes'),
     createExpiredRowsJob('sessions'),
     { name: 'tasks.delete_failed_mail', cronPattern: '37 * * * *', run: deleteFailedMailTasks },
   ],

@@ -41,4 +41,12 @@ export const platformMigrations = {
 
   // The 1500 migrations do the work of these tasks.
   '1510_delete_purge_tasks': `DELETE FROM tasks WHERE type = 'companies.purge_deleted_jobs'`,
+
+  '1850_create_request_outcomes': `CREATE TABLE IF NOT EXISTS request_outcomes (
+    keyHash BINARY(32) NOT NULL PRIMARY KEY,
+    state ENUM('pending', 'succeeded', 'not_applied', 'unknown') NOT NULL,
+    status SMALLINT NOT NULL DEFAULT 0,
+    body MEDIUMBLOB NULL,
+    expiresAt DATETIME(3) NOT NULL
+  ) ${TABLE_OPTIONS}`,
 };

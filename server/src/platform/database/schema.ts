@@ -1,3 +1,4 @@
+import type { RequestOutcome } from '@hirebell/contracts/request-outcomes';
 import type { Generated, Selectable } from 'kysely';
 
 /** Each module adds the tables that it owns, in its tables.ts. Only the owner writes a table. */
@@ -27,6 +28,14 @@ export interface DatabaseSchema {
     createdAt: Date;
   };
   rate_limits: { keyHash: Buffer; hitCount: number; expiresAt: Date };
+  request_outcomes: {
+    keyHash: Buffer;
+    state: RequestOutcome['state'];
+    status: Generated<number>;
+    /** The encrypted response of a write that succeeded. */
+    body: Buffer | null;
+    expiresAt: Date;
+  };
 }
 
 export type TableRow<Table extends keyof DatabaseSchema> = Selectable<DatabaseSchema[Table]>;

@@ -14,6 +14,7 @@ import { registerAccessControl } from './access';
 import { handleRequestError } from './error-handler';
 import { HttpError } from './http-error';
 import { registerOpenApi } from './openapi';
+import { registerRequestOutcomes } from './request-outcomes';
 import { compileResponseSerializer } from './response-serializer';
 import { helmetOptions } from './security-headers';
 
@@ -87,6 +88,7 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
   });
   registerAccessControl(app, context);
   await registerOpenApi(app);
+  registerRequestOutcomes(app, context);
 
   for (const module of modules) {
     await app.register(async (scope: HttpApp) => module.registerRoutes?.(scope, context));
