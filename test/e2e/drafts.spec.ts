@@ -195,6 +195,7 @@ test('text typed into a draft that was meanwhile published can be saved to the a
   expect((await owner.api.get(`/jobs/${job.id}`)).title).toBe(job.title);
   await getButton(page, 'Save changes').click();
   await waitForServerJob(owner, job.id, { title: 'Offline Barista', location: 'Denver, CO' });
+  await expect(getVisibleText(page, 'Title and description saved')).toBeVisible();
   await getButton(page, 'Keep as a new draft').click();
   await expect
     .poll(() => listServerDrafts(owner))
@@ -250,4 +251,17 @@ test('a cached list of drafts shrinks after a restart without an error', async (
 
   await expect(getVisibleText(page, 'Shift Lead')).toBeVisible();
   await expect(getVisibleText(page, /Line Cook|Dishwasher/)).toHaveCount(0);
+});
+
+test('Discard keeps an earlier offline save of a live ad', async ({ page, environment }) => {
+  const { owner, job } = await editTitleOffline(page, environment, publishTestJob);
+  await getButton(page, 'Save changes').click();
+  await expect(getVisibleText(page, 'We’ll send it as soon as we can')).toBeVisible();
+  await page.goto(`/jobs/${job.id}/edit`);
+  await getField(page, 'Job title').fill('Discarded Barista');
+
+  for (const name of ['Back', 'Discard changes']) await getButton(page, name).click();
+  await reconnectBackend(page);
+
+  await waitForServerJob(owner, job.id, { title: 'Offline Barista' });
 });

@@ -14,8 +14,8 @@ import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { useStableCallback } from '@/hooks/use-stable-callback';
-import { discardJobEdits, enqueueJobEdit } from '@/lib/api/job-writes';
-import { resolveConflict, submitPublishedEdit } from '@/lib/jobs/edit-actions';
+import { enqueueJobEdit } from '@/lib/api/job-writes';
+import { discardUnconfirmedEdits, resolveConflict, submitPublishedEdit } from '@/lib/jobs/edit-actions';
 import { navigateToDrafts } from '@/lib/jobs/job-navigation';
 import { navigateBack } from '@/lib/navigation';
 
@@ -73,8 +73,10 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     savePublishedAd(undefined, {
       onSuccess(syncState) {
         if (syncState === 'failed') return;
-        showToast(syncState === 'synced' ? 'Changes saved' : 'Saved on this device. We’ll send it as soon as we can.');
-        navigateBack(detailHref);
+        const savedText = isUnsavable ? 'Title and description saved. The other details are locked.' : 'Changes saved';
+        showToast(syncState === 'synced' ? savedText : 'Saved on this device. We’ll send it as soon as we can.');
+        // The notice still offers a new draft for the input of the locked fields.
+        if (!isUnsavable) navigateBack(detailHref);
       },
     });
   }
@@ -114,7 +116,7 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
 
   async function discardChanges(): Promise<void> {
     setSheetName(undefined);
-    await discardJobEdits(jobId);
+    await discardUnconfirmedEdits(jobId);
     if (isDraft) navigateToDrafts();
     else navigateBack(detailHref);
   }
