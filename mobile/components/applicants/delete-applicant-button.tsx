@@ -10,12 +10,13 @@ import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { deleteApplicant, removeApplicantFromCache } from '@/lib/api/applicants';
 import { getErrorText } from '@/lib/api/error-text';
 import { navigateBack } from '@/lib/navigation';
+import { deleteUnsentApplicantData } from '@/lib/offline/applicant-data';
 
 export function DeleteApplicantButton({ applicant: { id, jobId, name } }: { applicant: Applicant }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setIsConfirming(false));
   const deletion = useMutation({
-    mutationFn: () => deleteApplicant(id),
+    mutationFn: () => deleteApplicant(id).then(() => deleteUnsentApplicantData(id)),
     onSuccess: () =>
       runAfterDismissal(() => {
         navigateBack(`/jobs/${jobId}/applicants`);

@@ -3,6 +3,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { writeDefinitions } from '@/lib/api/write-definitions';
+import { isUnreadableWrite } from '@/lib/offline/stored-write';
 import { discardWrite, retryWrite } from '@/lib/offline/write-queue';
 import { writeStore } from '@/lib/offline/write-store';
 import { useStore } from '@/lib/store';
@@ -12,14 +13,18 @@ interface FailedWrite {
   title: string;
   text?: string;
   reason: string;
+  isRetryable: boolean;
 }
 
 /** Returns the failed writes that no screen of their own shows. */
 export function useFailedWrites(): FailedWrite[] {
-  return useStore(writeStore).flatMap(({ id, type, payload, failure }) => {
-    const description =
-      failure && writeDefinitions.find((definition) => definition.type === type)?.describeFailure?.(payload);
-    return description ? [{ ...description, id, reason: failure.text }] : [];
+  return useStore(writeStore).flatMap((write) => {
+    const { id, type, payload, failure } = write;
+    if (!failure) return [];
+    const description = isUnreadableWrite(write)
+      ? { title: 'An unsent change couldn’t be read', text: write.payload }
+      : writeDefinitions.find((definition) => definition.type === type)?.describeFailure?.(payload);
+    return description ? [{ ...description, id, reason: failure.text, isRetryable: !isUnreadableWrite(write) }] : [];
   });
 }
 
@@ -31,12 +36,13 @@ export function FailedWritesSheet({
   visible: boolean;
   onClose(): void;
 }) {
-  const footer = failedWrites.length > 1 && (
-    <AppButton label="Retry all" onPress={() => failedWrites.forEach(({ id }) => void retryWrite(id))} />
+  const retryableWrites = failedWrites.filter(({ isRetryable }) => isRetryable);
+  const footer = retryableWrites.length > 1 && (
+    <AppButton label="Retry all" onPress={() => retryableWrites.forEach(({ id }) => void retryWrite(id))} />
   );
   return (
     <Sheet {...sheetProps} title="Not saved" footer={footer}>
-      {failedWrites.map(({ id, title, text, reason }) => (
+      {failedWrites.map(({ id, title, text, reason, isRetryable }) => (
         <Column key={id} gap="sm">
           <AppText variant="cardTitle">{title}</AppText>
           {Boolean(text) && <AppText selectable>{text}</AppText>}
@@ -44,13 +50,15 @@ export function FailedWritesSheet({
             {reason}
           </AppText>
           <Row>
-            <AppButton
-              compact
-              variant="secondary"
-              label="Retry"
-              onPress={() => void retryWrite(id)}
-              style={flexStyles.fill}
-            />
+            {isRetryable && (
+              <AppButton
+                compact
+                variant="secondary"
+                label="Retry"
+                onPress={() => void retryWrite(id)}
+                style={flexStyles.fill}
+              />
+            )}
             <AppButton
               compact
               variant="destructive"

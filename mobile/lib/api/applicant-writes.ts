@@ -18,6 +18,7 @@ import { createApplicantCountsQuery } from './applicants';
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries, updateCachedItems, updateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
+import { hasErrorCode } from './http-error';
 
 async function updateCachedApplicants(
   jobId: string,
@@ -99,7 +100,11 @@ export const applicantReadWrite = defineWrite({
   getOrderingKey: ({ applicantId }) => `applicant-read:${applicantId}`,
   mergePayloads: (_previous, next) => next,
   async send({ jobId, applicantId, appliedUntil }) {
-    await sendRequest({ method: 'PUT', url: `/applicants/${applicantId}/read`, data: { appliedUntil } });
+    const url = `/applicants/${applicantId}/read`;
+    await sendRequest({ method: 'PUT', url, data: { appliedUntil } }).catch((error: unknown) => {
+      // A deleted applicant has no unread state.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    });
     await updateCachedApplicants(jobId, [applicantId], (applicant) =>
       isCoveredByReadMark(applicant, { appliedUntil }) ? { unread: false } : {},
     );

@@ -85,7 +85,7 @@ export const publishRequestWrite = defineWrite<{ jobId: string; title: string }>
       // The owner has already published it.
       if (!hasErrorCode(error, 'job_not_draft')) throw error;
     }
-    invalidateCachedQueries(cacheKeys.jobLists);
+    invalidateCachedQueries(cacheKeys.jobLists, cacheKeys.job(jobId));
   },
   describeFailure: ({ title }) => ({ title: `Your request to publish “${title}”` }),
 });

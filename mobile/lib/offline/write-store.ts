@@ -1,9 +1,9 @@
-import { parseJson } from '@/lib/json';
 import { createStore } from '@/lib/store';
 
 import { deviceStorage, retryUnstoredChanges } from './device-storage';
+import { parseStoredWrite } from './stored-write';
 import { getCacheStorageKey, getUserStorageKey, listUserStorageKeys } from './user-storage';
-import { queuedWriteSchema, type QueuedWrite } from './write-definition';
+import type { QueuedWrite, WriteDefinition } from './write-definition';
 
 const KEY_PREFIX = 'write:';
 
@@ -11,8 +11,9 @@ const KEY_PREFIX = 'write:';
 export const writeStore = createStore<QueuedWrite[]>([]);
 
 let queueUserId: string | null = null;
+let queueDefinitions: WriteDefinition[] = [];
 
-function getQueueUserId(): string {
+export function getQueueUserId(): string {
   if (!queueUserId) throw new Error('The write queue is not loaded');
   return queueUserId;
 }
@@ -21,15 +22,20 @@ export function getEntryKey({ entryId }: QueuedWrite): string {
   return getUserStorageKey(getQueueUserId(), `${KEY_PREFIX}${entryId}`);
 }
 
-/** An entry that cannot be parsed is left out, so that it blocks neither start-up nor the other entries. */
 async function readStoredWrites(userId: string): Promise<QueuedWrite[]> {
-  const entries = await Promise.all((await listUserStorageKeys(userId, KEY_PREFIX)).map(deviceStorage.getItem));
-  return entries
-    .flatMap((json) => parseJson(queuedWriteSchema, json) ?? [])
-    .sort((first, second) => first.sequence - second.sequence);
+  const prefixLength = getUserStorageKey(userId, KEY_PREFIX).length;
+  const writes = await Promise.all(
+    (await listUserStorageKeys(userId, KEY_PREFIX)).map(async (key) => {
+      // Android refuses to read a value of over about 2 MB.
+      const json = await deviceStorage.getItem(key).catch(() => '');
+      return json === null ? [] : parseStoredWrite(key.slice(prefixLength), json, queueDefinitions);
+    }),
+  );
+  return writes.flat().sort((first, second) => first.sequence - second.sequence);
 }
 
-export async function loadWrites(userId: string): Promise<void> {
+export async function loadWrites(userId: string, definitions: WriteDefinition[]): Promise<void> {
+  queueDefinitions = definitions;
   const writes = await readStoredWrites(userId);
   queueUserId = userId;
   writeStore.setState(writes);
@@ -68,7 +74,7 @@ export async function saveWrite(write: QueuedWrite): Promise<void> {
     isNew ? [...writes, write] : writes.map((entry) => (entry.entryId === write.entryId ? write : entry)),
   );
   if (await storing) return;
-  // The query cache can be fetched again, so it gives up its space to the user's input.
+  // The query cache can be fetched again, so it is deleted to free storage for the entry.
   await deviceStorage.removeItem(getCacheStorageKey(userId));
   await retryUnstoredChanges();
 }

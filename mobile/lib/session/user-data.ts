@@ -25,7 +25,7 @@ export async function openUserData(user: User, writeDefinitions: WriteDefinition
   if (storedCompanyId && storedCompanyId !== user.company?.id) await clearUserStorage(user.id);
   if (user.company) await deviceStorage.setItem(companyKey, user.company.id);
 
-  await loadWrites(user.id);
+  await loadWrites(user.id, writeDefinitions);
   const stopCachePersistence = await startCachePersistence(user.id);
   const stopWriteSender = startWriteSender(writeDefinitions);
   stopOfflineServices = async () => {

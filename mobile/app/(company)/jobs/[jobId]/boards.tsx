@@ -30,8 +30,14 @@ function PublishButton({ job }: { job: Job }) {
   const isOnline = useIsOnline();
 
   async function requestPublication(): Promise<void> {
+    // The server notifies the owner of a repeated request only after an hour.
+    const isRepeated = job.publishRequestedAt !== null;
     await enqueueWrite(publishRequestWrite, { jobId: job.id, title: job.title });
-    showToast(isOnline ? 'We’re letting the owner know it’s ready.' : 'We’ll tell the owner when you’re back online.');
+    if (isRepeated) showToast('The owner has already been asked. It’s waiting in Drafts.');
+    else
+      showToast(
+        isOnline ? 'We’re letting the owner know it’s ready.' : 'We’ll tell the owner when you’re back online.',
+      );
     navigateToDrafts();
   }
 
