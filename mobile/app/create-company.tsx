@@ -21,7 +21,7 @@ import { getErrorText } from '@/lib/api/error-text';
 import { hasErrorCode } from '@/lib/api/http-error';
 import { inferLocale } from '@/lib/company-locale';
 import type { PickedLogo } from '@/lib/platform/logo-picker';
-import { refreshSessionUser } from '@/lib/session/session';
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 const LOGO_FAILURE_TOAST_MS = 10_000;
 
@@ -48,7 +48,7 @@ async function submitCompany(fields: CompanyFields, logo: PickedLogo | null): Pr
       ),
     );
   }
-  await refreshSessionUser();
+  await refreshUserAfterWrite();
 }
 
 function CreateCompanyForm({ email }: { email: string }) {

@@ -13,6 +13,7 @@ import {
   reconnectBackend,
   test,
 } from './support/fixtures';
+import { dropNextResponse } from './support/lost-response';
 
 const PREMIUM_DRAFT_FIELDS = { premiumBoardIds: ['apron-ladle'] };
 
@@ -186,10 +187,7 @@ test('a pending payment that is declined returns to Checkout with the reason', a
 
 test('a lost response to Confirm still ends on Published with one charge', async ({ page, environment }) => {
   const { owner, job } = await openPremiumCheckout(page, environment);
-  await page.route(`**/jobs/${job.id}/checkout`, async (route) => {
-    await owner.api.post(`/jobs/${job.id}/checkout`, route.request().postDataJSON());
-    await route.abort('connectionreset');
-  });
+  await dropNextResponse(page, environment, `/jobs/${job.id}/checkout`);
 
   await getButton(page, 'Confirm and pay $15.00').click();
 

@@ -184,3 +184,20 @@ test('an owner exports the data, closes the company and then deletes the account
   expect((await environment.api.sendRequest('POST', '/auth/login', { email, password })).status).toBe(401);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.user.id);
 });
+
+test('a logo that is saved before the other details fail is reported as saved', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  await openApp(page, owner, '/company/details');
+  await chooseLogo(page, 'Choose a file', await createTestImage().png().toBuffer());
+  await expect(getVisibleText(page, 'Change logo')).toBeVisible();
+  await getField(page, 'City').fill('Boulder');
+  const json = { error: { code: 'internal_error', message: 'Internal error' } };
+  await page.route('**/company', (route) =>
+    route.fulfill({ status: 500, json, headers: { 'access-control-allow-origin': '*' } }),
+  );
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('Your logo change is saved, but the other details aren’t.');
+  expect(await owner.api.get('/company')).toMatchObject({ city: 'Denver', logoUrl: expect.any(String) });
+});

@@ -1,14 +1,12 @@
 import { createTestCompany, createTestEmail } from '../support/factories';
 import { extractCode, waitForMail } from '../support/wait';
 import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
+import { dropNextResponse } from './support/lost-response';
 
 test('the owner changes a mistyped email, even when the response is lost', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { card: null });
   const email = createTestEmail();
-  await page.route('**/me/email/confirm', async (route) => {
-    await owner.api.post('/me/email/confirm', route.request().postDataJSON());
-    await route.abort('connectionreset');
-  });
+  await dropNextResponse(page, environment, '/me/email/confirm');
   await openApp(page, owner, '/settings');
   await getButton(page, 'Change email').click();
   await getField(page, 'New email').fill(createTestEmail('mistyped'));

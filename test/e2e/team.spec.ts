@@ -8,6 +8,7 @@ import {
 import { captureInvite, createTestInvite, createTestMember } from '../support/team-factories';
 import { waitForIdleTasks, waitUntil } from '../support/wait';
 import { expect, getButton, getField, getVisibleText, openApp, test, waitForPersistedText } from './support/fixtures';
+import { dropNextResponse } from './support/lost-response';
 
 async function createOwnerWithDraft(environment, companyFields = { card: null }) {
   const owner = await createTestCompany(environment, companyFields);
@@ -87,10 +88,7 @@ test('a member who opens the used link again is led to Jobs', async ({ page, env
 test('a typed code joins the team, even when the response is lost', async ({ page, environment }) => {
   const [owner, user] = await Promise.all([createOwnerWithDraft(environment), createTestUser(environment)]);
   const { code } = await createTestInvite(environment, owner, user.email);
-  await page.route('**/invites/accept', async (route) => {
-    await user.api.post('/invites/accept', route.request().postDataJSON());
-    await route.abort('connectionreset');
-  });
+  await dropNextResponse(page, environment, '/invites/accept');
   await openApp(page, user);
   await getButton(page, 'I have an invite code').click();
   await getField(page, 'Invite code').fill(code.toLowerCase().replace('-', ' '));
@@ -171,10 +169,7 @@ test('a transfer whose response is lost still leaves the form', async ({ page, e
   const member = await createTestMember(environment, owner);
   await openApp(page, owner, `/company/transfer?userId=${member.user.id}`);
   await getField(page, 'Your password').fill(owner.password);
-  await page.route('**/company/transfer', async (route) => {
-    await owner.api.post('/company/transfer', route.request().postDataJSON());
-    await route.abort('connectionreset');
-  });
+  await dropNextResponse(page, environment, '/company/transfer');
 
   await getButton(page, 'Transfer ownership').click();
 

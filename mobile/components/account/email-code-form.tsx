@@ -5,14 +5,14 @@ import { EMAILED_CODE_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { confirmEmailChange, requestEmailChange } from '@/lib/api/account';
-import { refreshSessionUser } from '@/lib/session/session';
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 export function EmailCodeForm({ request, onBack }: { request: ChangeEmailRequest; onBack(): void }) {
   const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: confirmEmailChangeSchema,
     defaultValues: { code: '' },
     // Refreshes after a failure too: the code is single-use, and an earlier response may have been lost.
-    onSubmit: ({ code }) => confirmEmailChange(code).finally(refreshSessionUser),
+    onSubmit: ({ code }) => confirmEmailChange(code).finally(refreshUserAfterWrite),
   });
 
   return (

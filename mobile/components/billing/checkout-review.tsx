@@ -10,7 +10,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { StepHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
-import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { EmptyState } from '@/components/ui/empty-state';
 import { CreditCardIcon, WifiSlashIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
@@ -116,17 +115,13 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
   const footer = isCardMissing ? (
     <AppButton label="Add a card" onPress={() => openCardForm(jobId)} />
   ) : (
-    <>
-      <AppButton
-        label={getConfirmLabel(quote)}
-        offlineLabel="Confirm needs a connection"
-        disabled={!quote}
-        loading={isConfirming}
-        onPress={confirmQuote}
-      />
-      {/* Confirm takes the position of Publish and of Save card. */}
-      {quote && <DoubleTapGuard />}
-    </>
+    <AppButton
+      label={getConfirmLabel(quote)}
+      offlineLabel="Confirm needs a connection"
+      disabled={!quote}
+      loading={isConfirming}
+      onPress={confirmQuote}
+    />
   );
   const fallback = isOnline ? (
     <QueryFallback query={quoteQuery} />

@@ -57,6 +57,7 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
             <AppIconButton
               icon={MagnifyingGlassMinusIcon}
               label="Zoom out"
+              repeatable
               color="onSurface"
               disabled={zoom === 1}
               onPress={() => setSettings({ isTextMode, zoom: zoom - ZOOM_STEP })}
@@ -67,6 +68,7 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
             <AppIconButton
               icon={MagnifyingGlassPlusIcon}
               label="Zoom in"
+              repeatable
               color="onSurface"
               disabled={zoom === MAX_ZOOM}
               onPress={() => setSettings({ isTextMode, zoom: zoom + ZOOM_STEP })}

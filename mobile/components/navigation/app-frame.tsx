@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH } from '@/lib/theme/metrics';
 
@@ -9,6 +10,7 @@ export function AppFrame(props: Omit<ViewProps, 'style'>) {
   return (
     <View style={styles.window}>
       <View {...props} style={styles.column} />
+      <DoubleTapGuard />
     </View>
   );
 }

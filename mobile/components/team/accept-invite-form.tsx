@@ -19,7 +19,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { getErrorText, type ErrorTexts } from '@/lib/api/error-text';
 import { hasErrorCode } from '@/lib/api/http-error';
 import { acceptInvite, createInvitePreviewQuery } from '@/lib/api/team';
-import { refreshSessionUser } from '@/lib/session/session';
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 import { InviteCard } from './invite-card';
 
@@ -47,7 +47,7 @@ export function AcceptInviteForm({ user, code }: { user: User; code: string }) {
     errorTexts: ERROR_TEXTS,
     // Refreshes after a failure too: the code is single-use, and an earlier response may have been lost.
     onSubmit: (values) =>
-      acceptInvite({ ...values, leaveCurrentCompany: user.company !== null }).finally(refreshSessionUser),
+      acceptInvite({ ...values, leaveCurrentCompany: user.company !== null }).finally(refreshUserAfterWrite),
   });
   const { isSubmitted, isDirty, errors } = useFormState({ control });
   const isCodeShown = isDirty || Boolean(errors.code) || !(preview.isLoading || preview.data);

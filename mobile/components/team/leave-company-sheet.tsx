@@ -4,12 +4,12 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useMembership } from '@/context/session-provider';
 import { getErrorText } from '@/lib/api/error-text';
 import { leaveCompany } from '@/lib/api/team';
-import { refreshSessionUser } from '@/lib/session/session';
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 export function LeaveCompanySheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
   const { company } = useMembership();
   const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: () => leaveCompany().then(refreshSessionUser),
+    mutationFn: () => leaveCompany().then(refreshUserAfterWrite),
   });
 
   return (

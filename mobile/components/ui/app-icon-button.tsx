@@ -6,6 +6,7 @@ import { useColors } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, radii } from '@/lib/theme/metrics';
 
 import { AppIcon } from './app-icon';
+import { handleGuardedPress } from './double-tap-guard';
 import type { IconComponent } from './icons';
 import { LoadingIndicator } from './loading-indicator';
 
@@ -17,9 +18,20 @@ interface AppIconButtonProps {
   background?: ColorName;
   loading?: boolean;
   disabled?: boolean;
+  /** Accepts every tap of a quick series, as a stepper does. */
+  repeatable?: boolean;
 }
 
-export function AppIconButton({ icon, label, onPress, color, background, loading, disabled }: AppIconButtonProps) {
+export function AppIconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  background,
+  loading,
+  disabled,
+  repeatable,
+}: AppIconButtonProps) {
   const colors = useColors();
   return (
     <IconButton
@@ -27,7 +39,7 @@ export function AppIconButton({ icon, label, onPress, color, background, loading
       icon={() => (loading ? <LoadingIndicator /> : <AppIcon icon={icon} color={color} size={22} />)}
       containerColor={background && colors[background]}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => (repeatable ? onPress() : handleGuardedPress(event, onPress))}
       style={[styles.button, disabled && styles.disabled]}
     />
   );

@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { createStore, useStore } from '@/lib/store';
 
+import { DoubleTapGuard, restartDoubleTapGuard } from './double-tap-guard';
+
 export interface AppModalProps {
   visible: boolean;
   /** The accessible name. */
@@ -40,6 +42,7 @@ function ModalLifecycle({ id, onBlur, onDismiss }: ModalLifecycleProps) {
 
   useEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
+    restartDoubleTapGuard();
     presentedModalIdsStore.setState([...presentedModalIdsStore.getState(), id]);
     reportPresence?.(true);
     return () => {
@@ -73,6 +76,7 @@ export function AppModal({ visible, title, onClose, onDismiss, exclusive, fullSc
     >
       <NestedModalContext value={setHasNestedModal}>{children}</NestedModalContext>
       <ModalLifecycle id={id} onBlur={onClose} onDismiss={handleDismissal} />
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -1,3 +1,6 @@
+import { unconfirmedWriteCountStore } from '@/lib/api/request-outcome';
+import { useStore } from '@/lib/store';
+
 import { AppButton, type AppButtonProps } from './app-button';
 import { AppText } from './app-text';
 import { Notice } from './notice';
@@ -18,10 +21,12 @@ export function ConfirmSheet({
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
+  // Closing the sheet does not cancel a write that has been sent.
+  const isUnconfirmed = useStore(unconfirmedWriteCountStore) > 0 && confirmButton.loading;
   const footer = (
     <>
       <AppButton {...confirmButton} />
-      <AppButton variant="secondary" label={cancelLabel} onPress={sheetProps.onClose} />
+      <AppButton variant="secondary" label={isUnconfirmed ? 'Go back' : cancelLabel} onPress={sheetProps.onClose} />
     </>
   );
   return (

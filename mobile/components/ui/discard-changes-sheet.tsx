@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
@@ -6,6 +7,21 @@ import { useStableCallback } from '@/hooks/use-stable-callback';
 import { restoreBrowserAddress, useUnloadPrompt } from '@/lib/platform/browser-navigation';
 
 import { ConfirmSheet } from './confirm-sheet';
+
+const UNSAVED_PROMPT = {
+  title: 'Discard your changes?',
+  text: 'What you typed here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+/** Leaving cannot undo a write that has been sent. */
+const SAVING_PROMPT = {
+  title: 'Leave before it’s confirmed?',
+  text: 'Your changes may already be saved. Leaving doesn’t undo them.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay here',
+};
 
 interface DiscardChangesSheetProps {
   hasChanges: boolean;
@@ -19,6 +35,7 @@ export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardCha
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setBlockedAction(undefined));
+  const prompt = useIsMutating() > 0 ? SAVING_PROMPT : UNSAVED_PROMPT;
   const isBlocking = hasChanges && !isSaved;
   useUnloadPrompt(isBlocking);
   usePreventRemove(isBlocking, ({ data: { action } }) => {
@@ -33,12 +50,12 @@ export function DiscardChangesSheet({ hasChanges, isSaved, onSaved }: DiscardCha
 
   return (
     <ConfirmSheet
-      visible={Boolean(blockedAction)}
-      title="Discard your changes?"
-      text="What you typed here hasn’t been saved."
-      cancelLabel="Keep editing"
+      visible={Boolean(blockedAction) && !isSaved}
+      title={prompt.title}
+      text={prompt.text}
+      cancelLabel={prompt.cancelLabel}
       confirmButton={{
-        label: 'Discard',
+        label: prompt.confirmLabel,
         variant: 'destructive',
         onPress: () => runAfterDismissal(() => blockedAction && navigation.dispatch(blockedAction)),
       }}

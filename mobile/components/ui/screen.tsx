@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, RefreshControl, View } from 'react-native';
 import {
@@ -12,7 +13,9 @@ import { createStylesHook } from '@/lib/theme/colors';
 import { getScrollBottomPadding, spacing } from '@/lib/theme/metrics';
 
 import { BottomBar } from './bottom-bar';
+import { restartDoubleTapGuard } from './double-tap-guard';
 import { Column } from './layout';
+import { UnconfirmedWriteNotice } from './unconfirmed-write-notice';
 
 interface ScreenProps {
   /** One of the components in navigation/headers, which cover the top safe area. */
@@ -31,11 +34,13 @@ export function Screen({ header, footer, scrollable = true, scrollRef, gap = 'lg
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useFocusEffect(restartDoubleTapGuard);
 
   return (
     <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
       {header}
       <SyncBanner />
+      <UnconfirmedWriteNotice style={styles.notice} />
       {scrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -70,5 +75,6 @@ export function Screen({ header, footer, scrollable = true, scrollRef, gap = 'lg
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   content: { flexGrow: 1, padding: spacing.lg },
 }));

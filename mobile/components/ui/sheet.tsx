@@ -12,10 +12,10 @@ import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 import { AppIconButton } from './app-icon-button';
 import { AppModal, type AppModalProps } from './app-modal';
 import { AppText } from './app-text';
-import { DoubleTapGuard } from './double-tap-guard';
 import { XIcon } from './icons';
 import { Column, flexStyles, Row } from './layout';
 import { ToastHost } from './toast';
+import { UnconfirmedWriteNotice } from './unconfirmed-write-notice';
 
 // Narrower than the gutter, so that a floating sheet covers the screen's pinned buttons completely.
 const FLOATING_MARGIN = spacing.sm;
@@ -92,7 +92,10 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
           contentContainerStyle={styles.content}
         >
           {/* A sheet that opens from a header or a bottom bar would inherit that bar's limit. */}
-          <MaxFontScaleContext value={MAX_FONT_SCALES.content}>{children}</MaxFontScaleContext>
+          <MaxFontScaleContext value={MAX_FONT_SCALES.content}>
+            {children}
+            <UnconfirmedWriteNotice />
+          </MaxFontScaleContext>
         </ScrollView>
         {footer && (
           <Column gap="sm" style={styles.footer}>
@@ -122,7 +125,6 @@ export function Sheet(props: SheetProps) {
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>
-        <DoubleTapGuard />
       </GestureHandlerRootView>
     </AppModal>
   );

@@ -15,11 +15,16 @@ export function signUp(data: SignUpRequest) {
 }
 
 export function signIn(data: SignInRequest) {
-  return requestJson(sessionSchema, { method: 'POST', url: '/auth/login', data });
+  return requestJson(sessionSchema, { method: 'POST', url: '/auth/login', data, skipOutcomeLookup: true });
 }
 
 export async function revokeToken(token: string): Promise<void> {
-  await sendRequest({ method: 'POST', url: `${apiUrl}/auth/logout`, headers: { Authorization: `Bearer ${token}` } });
+  await sendRequest({
+    method: 'POST',
+    url: `${apiUrl}/auth/logout`,
+    headers: { Authorization: `Bearer ${token}` },
+    skipOutcomeLookup: true,
+  });
 }
 
 export async function requestPasswordReset(email: string): Promise<void> {

@@ -26,7 +26,7 @@ export function deleteLogo(): Promise<Company> {
 }
 
 export function createCompanyExport() {
-  return requestJson(companyExportSchema, { method: 'POST', url: '/company/export' });
+  return requestJson(companyExportSchema, { method: 'POST', url: '/company/export', skipOutcomeLookup: true });
 }
 
 export async function closeCompany(data: PasswordConfirmation): Promise<void> {

@@ -8,6 +8,8 @@ export type ErrorTexts = Record<string, string>;
 const COMMON_ERROR_TEXTS: ErrorTexts = {
   network_error: 'We can’t reach Hirebell. Check your connection and try again.',
   timeout: 'That took too long. Please try again.',
+  not_applied: 'That didn’t go through. Please try again.',
+  outcome_unknown: 'We couldn’t find out if that went through. Please check before you try again.',
   rate_limited: 'That’s too many in a short time. Please wait a while and try again.',
   not_found: 'This isn’t available any more. It may have been deleted.',
   owner_required: 'Only the owner of the company can do this.',

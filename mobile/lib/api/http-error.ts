@@ -3,7 +3,10 @@ import { AxiosError, type AxiosResponse } from 'axios';
 
 import { parseJson } from '@/lib/json';
 
-/** A failed request. `status` is 0 when no response arrived; `code` is then `network_error` or `timeout`. */
+/**
+ * A failed request. `status` is 0 when no response arrived. `code` is then `network_error` or `timeout`, or, for a
+ * write whose outcome was looked up, `not_applied` or `outcome_unknown`.
+ */
 export class HttpRequestError extends Error {
   constructor(
     readonly status: number,
@@ -19,6 +22,13 @@ export class HttpRequestError extends Error {
   get isTransient(): boolean {
     return this.status === 0 || this.status === 408 || this.status >= 500;
   }
+
+  /** Whether the backend's response never arrived. A proxy may answer instead, or the network stack may resend. */
+  get isResponseLost(): boolean {
+    return (
+      this.status === 0 || this.code === 'request_key_used' || (this.isTransient && this.code === 'unexpected_response')
+    );
+  }
 }
 
 /** The JSON error of a download arrives as bytes. */
@@ -28,8 +38,15 @@ function parseErrorBody({ config, data }: AxiosResponse) {
     : errorResponseSchema.safeParse(data).data;
 }
 
-export function convertAxiosError({ response, code, message }: AxiosError): HttpRequestError {
-  if (!response) return new HttpRequestError(0, code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error', message);
+export function convertAxiosError(
+  { response, code, message, config }: AxiosError,
+  elapsedMs: number,
+): HttpRequestError {
+  if (!response) {
+    // Android reports a timeout as a network error.
+    const isTimeout = code === AxiosError.ETIMEDOUT || elapsedMs >= (config?.timeout || Infinity);
+    return new HttpRequestError(0, isTimeout ? 'timeout' : 'network_error', message);
+  }
   const error = parseErrorBody(response)?.error;
   return new HttpRequestError(
     response.status,

@@ -17,7 +17,7 @@ export function clearResponseCache(): void {
 /** Returns the body of a GET request, which the server omits when it equals the last one for `url`. */
 export async function fetchConditionally(
   url: string,
-  sendRequest: (condition?: AxiosRequestConfig) => Promise<AxiosResponse<unknown>>,
+  sendRequest: (condition?: AxiosRequestConfig) => Promise<Pick<AxiosResponse<unknown>, 'status' | 'headers' | 'data'>>,
 ): Promise<unknown> {
   const cachedResponse = cachedResponses.get(url);
   const { status, headers, data } = await sendRequest(

@@ -38,6 +38,16 @@ export async function verifyConnection(): Promise<boolean> {
   return isReachable;
 }
 
+export function waitForConnection(): Promise<void> {
+  return new Promise((resolve) => {
+    if (onlineManager.isOnline()) return resolve();
+    const unsubscribe = onlineManager.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 /** Tracks the network and the app's foreground state. Returns the function that stops tracking. */
 export function monitorConnectivity(): () => void {
   const probeTimer = setInterval(probeBackend, PROBE_INTERVAL_MS);

@@ -2,6 +2,8 @@ import type { Session, User } from '@hirebell/contracts/accounts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { fetchCurrentUser } from '@/lib/api/auth';
+import { cacheKeys } from '@/lib/api/cache-keys';
+import { invalidateCachedQueries } from '@/lib/api/cache-updates';
 import { setCredentials } from '@/lib/api/http-client';
 import type { HttpRequestError } from '@/lib/api/http-error';
 import { clearUserStorage } from '@/lib/offline/user-storage';
@@ -111,4 +113,9 @@ export function setSessionUser(nextUser: User): Promise<void> {
 /** Fetches the profile, role and company. Calls run in sequence, so an older response never replaces a newer one. */
 export function refreshSessionUser(): Promise<void> {
   return runRefresh(async () => setSessionUser(await fetchCurrentUser()));
+}
+
+/** Never rejects, so that a failed refresh is not reported as the failure of the write before it. */
+export function refreshUserAfterWrite(): Promise<void> {
+  return refreshSessionUser().catch(() => invalidateCachedQueries(cacheKeys.currentUser));
 }

@@ -20,8 +20,8 @@ export default function ChangePasswordRoute() {
     async onSubmit(values) {
       await replacePassword(values);
       showToast('Password changed');
-      navigateBack('/settings');
     },
+    onSaved: () => navigateBack('/settings'),
   });
 
   return (

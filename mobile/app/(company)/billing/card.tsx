@@ -39,7 +39,7 @@ export default function CardRoute() {
     if (!checkoutJobId) showToast('Card saved');
   }
 
-  const { form, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
+  const { form, submitForm, isSubmitting, isSaved, error, errorText } = useSchemaForm({
     schema: createCardFormSchema(useServerTime()),
     defaultValues: EMPTY_CARD_FORM,
     onSubmit: submitCard,
@@ -50,6 +50,7 @@ export default function CardRoute() {
     },
   });
   const { isDirty } = useFormState({ control: form.control });
+  const isOutcomeUnknown = hasErrorCode(error, 'outcome_unknown');
 
   if (!isOwner) return <Redirect href="/billing" />;
   return (
@@ -72,7 +73,8 @@ export default function CardRoute() {
       ) : (
         <PageHeading title="Add a card" subtitle="We need a card on file before you publish, even for a free post." />
       )}
-      {errorText && (
+      {errorText && isOutcomeUnknown && <Notice tone="warning" text={errorText} />}
+      {errorText && !isOutcomeUnknown && (
         <Notice
           tone="error"
           title="This card wasn’t saved"

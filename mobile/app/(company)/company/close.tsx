@@ -14,7 +14,7 @@ import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { closeCompany } from '@/lib/api/company';
-import { refreshSessionUser } from '@/lib/session/session';
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 export default function CloseCompanyRoute() {
   const { company, isOwner } = useMembership();
@@ -27,7 +27,7 @@ export default function CloseCompanyRoute() {
     async onSubmit(values) {
       await closeCompany(values);
       showToast(`${company.name} is closed.`);
-      await refreshSessionUser();
+      await refreshUserAfterWrite();
     },
   });
   if (!isOwner) return <Redirect href="/settings" />;

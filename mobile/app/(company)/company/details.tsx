@@ -16,38 +16,46 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { deleteLogo, updateCompany, uploadLogo } from '@/lib/api/company';
 import { navigateBack } from '@/lib/navigation';
 import type { PickedLogo } from '@/lib/platform/logo-picker';
-import { refreshSessionUser } from '@/lib/session/session';
-
-/** `logo` is undefined when it is unchanged, and null when it is removed. */
-async function saveDetails(fields: CompanyFields, logo: PickedLogo | null | undefined): Promise<void> {
-  if (logo !== undefined) await (logo ? uploadLogo(logo.content) : deleteLogo());
-  await updateCompany(fields);
-  await refreshSessionUser();
-  showToast('Company details saved.');
-}
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 export default function CompanyDetailsRoute() {
   const { company, isOwner } = useMembership();
   const { name, city, region, postcode, country, timeZone, currency } = company;
   const savedValues = { name, city, region: region ?? '', postcode, country, timeZone, currency };
+  // Undefined when the logo is unchanged, and null when it is removed.
   const [logo, setLogo] = useState<PickedLogo | null>();
+  const [savedLogo, setSavedLogo] = useState<PickedLogo | null>();
+  const isLogoChanged = logo !== savedLogo;
+
+  async function saveDetails(fields: CompanyFields): Promise<void> {
+    if (isLogoChanged) {
+      await (logo ? uploadLogo(logo.content) : deleteLogo());
+      setSavedLogo(logo);
+    }
+    await updateCompany(fields);
+    showToast('Company details saved.');
+  }
+
   const { form, control, submitForm, isSubmitting, isSaved, errorText } = useSchemaForm({
     schema: companyFieldsSchema,
     defaultValues: savedValues,
     savedValues,
     errorTexts: LOGO_ERROR_TEXTS,
-    onSubmit: (fields) => saveDetails(fields, logo),
+    onSubmit: (fields) => saveDetails(fields).finally(refreshUserAfterWrite),
   });
   const { isDirty } = useFormState({ control });
 
   if (!isOwner) return <Redirect href="/settings" />;
 
+  const isLogoSaved = savedLogo !== undefined && !isLogoChanged;
   const footer = (
     <SubmitButton
       label="Save"
       offlineLabel="Connect to save"
       loading={isSubmitting}
-      errorText={errorText}
+      errorText={
+        errorText && isLogoSaved ? `Your logo change is saved, but the other details aren’t. ${errorText}` : errorText
+      }
       onPress={submitForm}
     />
   );
@@ -61,7 +69,7 @@ export default function CompanyDetailsRoute() {
         text="A new name or logo also updates your live ads. Each job keeps its own location and pay."
       />
       <DiscardChangesSheet
-        hasChanges={isDirty || logo !== undefined}
+        hasChanges={isDirty || isLogoChanged}
         isSaved={isSaved}
         onSaved={() => navigateBack('/settings')}
       />

@@ -23,7 +23,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { teamQuery, transferOwnership } from '@/lib/api/team';
 import { navigateBack } from '@/lib/navigation';
-import { refreshSessionUser } from '@/lib/session/session';
+import { refreshUserAfterWrite } from '@/lib/session/session';
 
 const header = <NavigationHeader title="Transfer ownership" fallbackHref="/settings" />;
 
@@ -33,7 +33,7 @@ function TransferForm({ members }: { members: Member[] }) {
     schema: transferOwnershipSchema,
     defaultValues: { userId: members.find((member) => member.userId === userId)?.userId ?? '', password: '' },
     errorTexts: { not_found: 'That person is no longer on the team. Choose someone else.' },
-    onSubmit: (values) => transferOwnership(values).finally(refreshSessionUser),
+    onSubmit: (values) => transferOwnership(values).finally(refreshUserAfterWrite),
   });
   const { field, fieldState } = useController({ control, name: 'userId' });
 

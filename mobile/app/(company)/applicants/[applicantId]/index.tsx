@@ -45,6 +45,7 @@ export default function ApplicantDetailRoute() {
       actions={
         <>
           <AppIconButton
+            repeatable
             icon={CaretUpIcon}
             label="Previous applicant"
             color="onSurface"
@@ -52,6 +53,7 @@ export default function ApplicantDetailRoute() {
             onPress={() => showApplicant(previousId)}
           />
           <AppIconButton
+            repeatable
             icon={CaretDownIcon}
             label="Next applicant"
             color="onSurface"
