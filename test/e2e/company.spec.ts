@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { MAX_LOGO_BYTES } from '@hirebell/contracts/companies';
 import { unzipSync } from 'fflate';
+import sharp from 'sharp';
 
 import { createTestCompany, createTestDraft, createTestEmail, createTestUser } from '../support/factories';
 import { createTestImage } from '../support/logo-factories';
@@ -115,13 +116,20 @@ test('company details keep their edits through refused logos and Back, and then 
   await chooseLogo(page, 'Choose a file', Buffer.alloc(MAX_LOGO_BYTES + 1));
   await expect(page.getByRole('alert')).toContainText('over 10 MB');
   await chooseLogo(page, 'Choose a file', Buffer.from('not an image'));
-  await expect(getVisibleText(page, 'Change logo')).toBeVisible();
-  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('can’t read that image');
 
-  await chooseLogo(page, 'Choose a file', await createTestImage().png().toBuffer());
-  await page.waitForFunction(() => [...document.images].some((image) => image.naturalWidth === 64));
+  await chooseLogo(
+    page,
+    'Choose a file',
+    await createTestImage({ width: 2000, height: 1000 }).jpeg().withMetadata({ orientation: 6 }).toBuffer(),
+  );
+  await expect(getVisibleText(page, 'Change logo')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  const logoRequest = page.waitForRequest(
+    (request) => request.method() === 'PUT' && request.url().endsWith('/company/logo'),
+  );
   await getButton(page, 'Save').click();
+  expect(await sharp((await logoRequest).postDataBuffer()).metadata()).toMatchObject({ width: 256, height: 512 });
   await expect(page).toHaveURL('/settings');
   expect(await owner.api.get('/company')).toMatchObject({ name: 'Juniper Coffee', logoUrl: expect.any(String) });
 
