@@ -12,7 +12,7 @@ export const documentLinksSchema = z.object({
 });
 export type DocumentLinks = z.output<typeof documentLinksSchema>;
 
-export type DocumentFormat = 'pdf' | 'docx' | 'doc' | 'image';
+export type DocumentFormat = 'pdf' | 'docx' | 'doc' | 'text' | 'image';
 
 export const DOCX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 
@@ -21,6 +21,7 @@ const FORMATS_BY_MIME_TYPE: Record<string, DocumentFormat> = {
   [DOCX_MIME_TYPE]: 'docx',
   'application/vnd.openxmlformats-officedocument.wordprocessingml.template': 'docx',
   'application/msword': 'doc',
+  'text/plain': 'text',
   'image/jpeg': 'image',
   'image/png': 'image',
   'image/webp': 'image',

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-import { Document, Header, Packer, Paragraph } from 'docx';
+import { Document, Header, Packer, Paragraph, Table, TableCell, TableRow } from 'docx';
 import { unzipSync, zipSync } from 'fflate';
 import PdfDocument from 'pdfkit';
 import sharp from 'sharp';
@@ -15,6 +15,33 @@ export function createPdf(drawContent = (pdf) => pdf.text('Sam Rivera, barista')
 export function createDocx(children = [new Paragraph('Sam Rivera, barista')], headerText = '') {
   const headers = { default: new Header({ children: [new Paragraph(headerText)] }) };
   return Packer.toBuffer(new Document({ sections: [{ headers, children }] }));
+}
+
+/** Each cell is a list of paragraph texts. */
+export function createDocxTable(rows) {
+  const createCell = (lines) => new TableCell({ children: lines.map((line) => new Paragraph(line)) });
+  return new Table({ rows: rows.map((cells) => new TableRow({ children: cells.map(createCell) })) });
+}
+
+/** A résumé template's two columns: contact details with a 35-character email address, beside the work history. */
+export function createLayoutTableDocx() {
+  const contactLines = ['Contact', 'alexandria.villanueva94@example.com', 'Denver, CO'];
+  const historyLines = [
+    'Experience',
+    'Shift lead, Larkspur Coffee',
+    'Responsibilities included opening, ordering stock and training six new baristas.',
+  ];
+  return createDocx([createDocxTable([[contactLines, historyLines]])]);
+}
+
+/** Returns `text` in each Unicode encoding that Notepad saves. */
+export function encodeTextFiles(text) {
+  return {
+    'UTF-8': Buffer.from(text),
+    'UTF-8 with BOM': Buffer.from(`\ufeff${text}`),
+    'UTF-16 LE': Buffer.from(`\ufeff${text}`, 'utf16le'),
+    'UTF-16 BE': Buffer.from(`\ufeff${text}`, 'utf16le').swap16(),
+  };
 }
 
 /** Rewrites parts of a DOCX file. Each function receives the part's text. */

@@ -10,6 +10,7 @@ const FORMAT_LABELS = {
   pdf: { name: 'PDF', icon: FilePdfIcon },
   docx: { name: 'Word', icon: FileTextIcon },
   doc: { name: 'Word', icon: FileTextIcon },
+  text: { name: 'Text', icon: FileTextIcon },
   image: { name: 'Photo', icon: ImageIcon },
   other: { name: 'File', icon: FileIcon },
 };

@@ -2,6 +2,9 @@ import DOMPurify from '../dompurify/purify.es.mjs';
 import { appendSheet, createParagraphs } from './sheet.js';
 
 const CONVERSION_TIMEOUT_MS = 20_000;
+// A cell with more than either of these leaves its neighbors no room at phone width.
+const MAX_GRID_CELL_LENGTH = 80;
+const LONG_WORD_PATTERN = /\S{25}/;
 
 const SANITIZER_OPTIONS = {
   ALLOWED_TAGS: 'h1 h2 h3 h4 h5 h6 p br strong em u s sub sup a img ul ol li table thead tbody tr th td'.split(' '),
@@ -39,10 +42,24 @@ function createMarginParagraphs(xmlParts) {
   return createParagraphs([...new Set(lines)].join('\n'));
 }
 
+/**
+ * Résumé templates use a table to put whole sections side by side.
+ * @param {HTMLTableElement} table
+ */
+function isLayoutTable(table) {
+  /** @param {string} selector */
+  const listTexts = (selector) => [...table.querySelectorAll(selector)].map((element) => element.textContent ?? '');
+  return (
+    listTexts('td, th').some((text) => text.length > MAX_GRID_CELL_LENGTH) ||
+    listTexts('p').some((text) => LONG_WORD_PATTERN.test(text))
+  );
+}
+
 /** @param {ArrayBuffer} content */
 export async function renderDocx(content) {
   const { html, headerParts, footerParts } = await convertInWorker(content);
   const body = DOMPurify.sanitize(html, { ...SANITIZER_OPTIONS, RETURN_DOM_FRAGMENT: true });
+  for (const table of body?.querySelectorAll('table') ?? []) table.classList.toggle('layout', isLayoutTable(table));
   const fragment = createMarginParagraphs(headerParts);
   fragment.append(body ?? '', createMarginParagraphs(footerParts));
   appendSheet(fragment);

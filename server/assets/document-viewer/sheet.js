@@ -1,7 +1,7 @@
 /** @param {string} text */
 export function createParagraphs(text) {
   const fragment = document.createDocumentFragment();
-  for (const line of text.split('\n')) {
+  for (const line of text.split(/[\r\n]/)) {
     if (line.trim()) fragment.append(Object.assign(document.createElement('p'), { textContent: line.trim() }));
   }
   return fragment;

@@ -75,7 +75,7 @@ body {
 }
 
 :root.text-mode,
-:root:has([data-format^='doc']) {
+:root:has([data-format^='doc'], [data-format='text']) {
   background: var(--surface);
 }
 
@@ -149,4 +149,26 @@ body {
   border: 1px solid var(--outlineVariant);
   text-align: start;
   vertical-align: top;
+}
+
+/* Cells share a line only where each fits without wrapping. */
+.sheet .layout > * {
+  display: block;
+}
+
+.sheet .layout > * > tr {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 1.5em;
+}
+
+.sheet .layout > * > tr + tr {
+  border-top: 1px solid var(--outlineVariant);
+}
+
+.sheet .layout > * > tr > * {
+  min-width: 0;
+  padding: 0;
+  border: 0;
 }

@@ -8,6 +8,13 @@ const RENDERERS = {
   pdf: async (response) => (await import('./pdf.js')).renderPdf(await response.arrayBuffer()),
   docx: async (response) => (await import('./docx.js')).renderDocx(await response.arrayBuffer()),
   doc: async (response) => void appendSheet(createParagraphs(await response.text())),
+  async text(response) {
+    const blob = await response.blob();
+    const reader = new FileReader();
+    // Unlike response.text(), this follows a UTF-16 byte order mark.
+    await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }).readAsText(blob));
+    appendSheet(createParagraphs(String(reader.result)));
+  },
   async image(response) {
     const image = Object.assign(new Image(), { className: 'photo', alt: document.title });
     const imageUrl = URL.createObjectURL(await response.blob());

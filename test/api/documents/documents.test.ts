@@ -10,7 +10,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createTestApplicant } from '../../support/applicant-factories';
-import { createDocx, createLegacyDoc, createPdf, createPhoto } from '../../support/document-fixtures';
+import { createDocx, createLegacyDoc, createPdf, createPhoto, encodeTextFiles } from '../../support/document-fixtures';
 import { createTestCompany, createTestDraft } from '../../support/factories';
 import { createTestMember } from '../../support/team-factories';
 import { startTestEnvironment } from '../../support/test-environment';
@@ -47,6 +47,7 @@ describe('storage', () => {
     ['HTML named .pdf', 'cv.pdf', Buffer.from('<script>alert(1)</script>'), false],
     ['SVG', 'cv.svg', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), false],
     ['a truncated archive', 'Resume.pages', docx.subarray(0, 20), false],
+    ['a text over 256 KB', 'cv.txt', Buffer.alloc(256 * 1024 + 1, 'a\n'), false],
     ['an empty file', 'cv.pdf', Buffer.alloc(0), false],
   ])('the bytes decide whether %s has a viewer', async (_label, fileName, content, expectedHasViewer) => {
     const document = await storeFile(fileName, content);
@@ -57,6 +58,16 @@ describe('storage', () => {
     expect(response.headers.get('content-disposition')).toMatch(/^attachment/);
     expect(response.headers.get('content-security-policy')).toContain('sandbox');
     expect(response.headers.get('x-content-type-options')).toBe('nosniff');
+  });
+
+  test.each([
+    ...Object.entries(encodeTextFiles('José Núñez\r\nBarista')),
+    ['UTF-8 that starts like a bitmap', Buffer.from('BMW technician, six years')],
+    ['UTF-8 that starts like a GIF', Buffer.from('GIFT MWANGI\nCashier')],
+  ])('a text in %s has a viewer, and downloads unchanged', async (_label, content) => {
+    const document = await storeFile('cv', content);
+    expect(document).toMatchObject({ mimeType: 'text/plain', viewerUrl: expect.any(String) });
+    expect(Buffer.from(await (await fetch(document.fileUrl)).arrayBuffer())).toEqual(content);
   });
 
   test.each([

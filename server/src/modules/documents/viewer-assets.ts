@@ -1,13 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { dirname } from 'node:path';
 
-import { negotiate } from '@fastify/accept-negotiator';
 import fastifyStatic from '@fastify/static';
-import type { FastifyReply } from 'fastify';
-import { LRUCache } from 'lru-cache';
 
 import { resolveAssetPath, resolvePackagePath } from '../../platform/assets/asset-files';
 import type { HttpApp } from '../../platform/server-module';
@@ -36,36 +29,12 @@ const ASSET_DIRECTORIES = [
   { name: 'dompurify', root: dirname(resolvePackagePath('dompurify')), pathPattern: /^purify\.es\.mjs$/ },
 ];
 
-const compressedAssets = new LRUCache<string, Buffer, string>({
-  maxSize: 8 * 1024 * 1024,
-  sizeCalculation: (content) => content.length,
-  fetchMethod: async (_key, _staleContent, { context: filePath }) => promisify(gzip)(await readFile(filePath)),
-});
-
-/** Replaces the stream of a whole file with its gzip encoding, which is computed once per version of the file. */
-async function compressPayload(reply: FastifyReply, filePath: string, payload: unknown): Promise<unknown> {
-  void reply.header('vary', 'accept-encoding');
-  const encoding = negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip']);
-  if (!encoding || reply.statusCode !== 200 || !(payload instanceof Readable)) return payload;
-
-  payload.destroy();
-  const content = await compressedAssets.forceFetch(`${String(reply.getHeader('etag'))} ${filePath}`, {
-    context: filePath,
-  });
-  void reply.header('content-encoding', encoding).header('content-length', content.length);
-  return content;
-}
-
 export async function registerViewerAssets(app: HttpApp): Promise<void> {
   await app.register(fastifyStatic, { serve: false, acceptRanges: false });
   for (const { name, root, pathPattern } of ASSET_DIRECTORIES) {
     app.get<{ Params: { '*': string } }>(
       `${VIEWER_ASSET_PATH}${name}/*`,
-      {
-        config: { access: 'public' },
-        schema: { hide: true },
-        onSend: (request, reply, payload) => compressPayload(reply, join(root, request.params['*']), payload),
-      },
+      { config: { access: 'public' }, schema: { hide: true } },
       ({ params: { '*': filePath } }, reply) => {
         if (!pathPattern.test(filePath)) return reply.callNotFound();
         // A worker takes its policy from its own script's response.
