@@ -16,7 +16,7 @@ function createProject(platform) {
       [SOURCE_PATTERN]: [transformer, { ...babelOptions, configFile: join(rootDir, 'mobile/babel.config.js') }],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(phosphor-react-native|'),
+      pattern.replace('(?!(', '(?!(phosphor-react-native|p-limit|yocto-queue|'),
     ),
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/$1',

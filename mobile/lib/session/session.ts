@@ -1,5 +1,6 @@
 import type { Session, User } from '@hirebell/contracts/accounts';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 
 import { fetchCurrentUser } from '@/lib/api/auth';
 import { cacheKeys } from '@/lib/api/cache-keys';
@@ -8,7 +9,6 @@ import { setCredentials } from '@/lib/api/http-client';
 import type { HttpRequestError } from '@/lib/api/http-error';
 import { clearUserStorage } from '@/lib/offline/user-storage';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
-import { createSerialRunner } from '@/lib/serial-runner';
 import { createStore } from '@/lib/store';
 
 import { deleteStoredSession, readStoredSession, storeSession, storeUser } from './stored-session';
@@ -22,8 +22,8 @@ export const sessionStore = createStore<Session | null | undefined>(undefined);
 export const isTokenRejectedStore = createStore(false);
 
 // A transition awaits storage between its steps, so an overlapping one could restore a session that has ended.
-const runTransition = createSerialRunner();
-const runRefresh = createSerialRunner();
+const runTransition = pLimit(1);
+const runRefresh = pLimit(1);
 
 let writeDefinitions: WriteDefinition[] = [];
 
