@@ -1,6 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
@@ -73,6 +75,35 @@ test.each([pickLogo, pickResume])('%p asks the photo library to convert HEIC', a
   const [options] = ImagePicker.launchImageLibraryAsync.mock.lastCall;
   expect(options.preferredAssetRepresentationMode).toBe('compatible');
   expect(options.quality).toBeLessThan(1);
+});
+
+test.each([
+  [
+    { width: 3024, height: 4032 },
+    { width: 384, height: 512 },
+  ],
+  [
+    { width: 5000, height: 2 },
+    { width: 512, height: 1 },
+  ],
+  [
+    { width: 200, height: 80 },
+    { width: 200, height: 80 },
+  ],
+])('a logo of %j is read from a PNG of %j', async (size, expectedSize) => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///photo.jpg', ...size }] });
+  const image = {
+    ...size,
+    release: jest.fn(),
+    saveAsync: async ({ format }) => ({ uri: `file:///resized.${format}` }),
+  };
+  const context = { renderAsync: async () => image, resize: jest.fn().mockReturnThis(), release: jest.fn() };
+  jest.spyOn(ImageManipulator, 'manipulate').mockReturnValueOnce(context);
+  const content = new ArrayBuffer(1);
+  jest.spyOn(File.prototype, 'arrayBuffer').mockResolvedValueOnce(content);
+
+  expect(await pickLogo('photos')).toEqual({ logo: { uri: 'file:///resized.png', content } });
+  expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
 
 test('a time has a no-break space before AM or PM', () => {

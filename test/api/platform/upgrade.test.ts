@@ -1,19 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-
-import { createConnection } from 'mysql2/promise';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
-import { prepareDatabase } from '../../../dev/database-admin';
 import { waitForIdleTasks, waitForMail } from '../../../dev/wait';
-import { createTestDatabaseUrl, startTestEnvironment } from '../../support/test-environment';
-
-const DOCUMENT_HEADER_BYTES = 4096;
-
-const snapshotDirectory = join(import.meta.dirname, '../../releases');
-const snapshotFileNames = readdirSync(snapshotDirectory).filter((fileName) => fileName.endsWith('.json.gz'));
+import {
+  getSnapshotContents,
+  readSnapshot,
+  restoreSnapshotDatabase,
+  restoreSnapshotFiles,
+  snapshotFileNames,
+} from '../../support/release-snapshots';
+import { startTestEnvironment } from '../../support/test-environment';
 
 /** Replaces each URL with a matcher, because its origin and signature depend on the server. */
 function createResponseMatcher(response) {
@@ -23,16 +19,12 @@ function createResponseMatcher(response) {
 }
 
 describe.each(snapshotFileNames)('the data in %s', (fileName) => {
-  const snapshot = JSON.parse(gunzipSync(readFileSync(join(snapshotDirectory, fileName))));
+  const snapshot = readSnapshot(fileName);
   let environment;
   let owner;
 
   beforeAll(async () => {
-    const databaseUrl = createTestDatabaseUrl();
-    await prepareDatabase(databaseUrl, snapshot.lastMigrationName);
-    const connection = await createConnection({ uri: databaseUrl, multipleStatements: true });
-    await connection.query(['SET foreign_key_checks = 0', ...snapshot.insertStatements].join(';'));
-    await connection.end();
+    const databaseUrl = await restoreSnapshotDatabase(snapshot);
 
     // The first start has a fixed clock, so that its scheduled jobs do not expire the snapshot's ads and sessions.
     const snapshotTime = new Date(snapshot.time);
@@ -41,8 +33,7 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
     for (const { id, delivery } of environment.boards.catalog.values())
       if (delivery === 'feed') environment.boards.setResponseMode(id, 'unreachable');
     environment.clock.freezeTime(snapshotTime);
-    for (const [key, base64] of Object.entries(snapshot.files))
-      await environment.server.context.fileStore.writeFile(key, Buffer.from(base64, 'base64'));
+    await restoreSnapshotFiles(snapshot, environment.server.context.fileStore);
     await environment.restartBackend({ dependencies: {} });
     owner = new ApiClient(environment.backendUrl, snapshot.owner.token);
   });
@@ -78,9 +69,7 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
       if (resumeFileUrl) fileUrls.push((await owner.get(path)).resumeFileUrl);
     expect(fileUrls.length).toBeGreaterThan(1);
 
-    const storedContents = Object.entries(snapshot.files).map(([key, base64]) =>
-      Buffer.from(base64, 'base64').subarray(key.endsWith('.document') ? DOCUMENT_HEADER_BYTES : 0),
-    );
+    const storedContents = Object.values(getSnapshotContents(snapshot));
     for (const fileUrl of fileUrls) {
       const content = Buffer.from(await (await fetch(fileUrl)).arrayBuffer());
       expect(

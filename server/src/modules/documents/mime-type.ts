@@ -12,6 +12,7 @@ const ZIP_END_RECORD = { signature: 'PK\x05\x06', byteCount: 22, directoryOffset
 // The viewer creates an element per line, so a longer text is a download.
 const MAX_TEXT_BYTES = 256 * 1024;
 const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
+const NON_WHITESPACE_CONTROL = /[^\P{Cc}\s]/u;
 // HTML, XML, RTF, PostScript, iCalendar and vCard are text that is written for a program.
 const MARKUP_START = /^\s*(<[!?a-z]|\{\\rtf|%!|BEGIN:V)/i;
 
@@ -30,7 +31,9 @@ function hasPdfHeader(content: Buffer): boolean {
 function isPlainText(content: Buffer): boolean {
   if (content.length === 0 || content.length > MAX_TEXT_BYTES) return false;
   if (UTF16_BYTE_ORDER_MARKS.includes(content.toString('hex', 0, 2))) return true;
-  return isUtf8(content) && !content.includes(0) && !hasPdfHeader(content) && !MARKUP_START.test(content.toString());
+  if (!isUtf8(content) || hasPdfHeader(content)) return false;
+  const text = content.toString();
+  return !NON_WHITESPACE_CONTROL.test(text) && !MARKUP_START.test(text);
 }
 
 /** Returns the type that the bytes have, whatever the file's name or declared type. */
