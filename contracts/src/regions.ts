@@ -48,13 +48,19 @@ const REGIONS: Region[] = Object.entries(REGION_LISTS).flatMap(([country, list])
   }),
 );
 
-/** Returns the regions with this abbreviation or name. "WA" matches one in the US and one in Australia. */
-export function findRegions(text: string): Region[] {
-  const input = normalizeSearchText(text).replaceAll('.', '');
-  const key = US_REGION_ALIASES.get(input) ?? input;
-  return REGIONS.filter(({ code, name }) => code.toLowerCase() === key || name.toLowerCase() === key);
+const REGIONS_BY_KEY = new Map<string, Region[]>();
+for (const region of REGIONS) {
+  for (const key of [region.code, region.code.toLowerCase(), region.name.toLowerCase()])
+    REGIONS_BY_KEY.set(key, [...(REGIONS_BY_KEY.get(key) ?? []), region]);
 }
 
-export function hasRegionList(country: string): boolean {
-  return country in REGION_LISTS;
+/** Returns the regions with this abbreviation or name. "WA" matches one in the US and one in Australia. */
+export function findRegions(text: string): Region[] {
+  const key = REGIONS_BY_KEY.has(text) ? text : normalizeSearchText(text).replaceAll('.', '');
+  return REGIONS_BY_KEY.get(US_REGION_ALIASES.get(key) ?? key) ?? [];
+}
+
+/** Looks up a region that may be stored as "CO" or as "Colorado". */
+export function findRegion({ region, country }: { region: string | null; country: string }): Region | undefined {
+  return region ? findRegions(region).find((match) => match.country === country) : undefined;
 }

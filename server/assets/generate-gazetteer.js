@@ -31,7 +31,7 @@ const ALIASES = new Map(
     'New York,NY,US': ['NYC', 'New York City'],
     'Los Angeles,CA,US': ['LA'],
     'San Francisco,CA,US': ['SF'],
-    'Washington,DC,US': ['DC'],
+    'Washington,DC,US': ['DC', 'District of Columbia'],
     'Philadelphia,PA,US': ['Philly'],
     'Las Vegas,NV,US': ['Vegas'],
     'Salt Lake City,UT,US': ['SLC'],

@@ -27,3 +27,12 @@ export function parseJsonLd(html) {
   const json = /<script type="application\/ld\+json">(.*?)<\/script>/s.exec(html)?.[1];
   return json && JSON.parse(json);
 }
+
+/** Returns the job titles of every page of a listing. */
+export async function listJobTitles(url) {
+  const { status, html } = await fetchPage(url);
+  if (status !== 200) throw new Error(`GET ${url} answered ${status}`);
+  const titles = [...html.matchAll(/<h3><a [^>]+>([^<]+)/g)].map((match) => match[1]);
+  const nextPath = /rel="next" href="([^"]+)/.exec(html)?.[1].replaceAll('&amp;', '&');
+  return nextPath ? [...titles, ...(await listJobTitles(new URL(nextPath, url)))] : titles;
+}

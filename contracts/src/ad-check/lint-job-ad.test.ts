@@ -8,7 +8,11 @@ const BODY = `${'You will make coffee for our regulars. '.repeat(20)}\n`;
 
 function lintAd(fields, options = {}) {
   const ad = { ...createDefaultJobFields(company), title: 'Barista', description: BODY, payMin: 1800, ...fields };
-  return lintJobAd(ad, { company, now: new Date('2027-03-01'), liveJobs: [], ...options });
+  const [city, region, country = 'US'] = ad.location.split(', ');
+  return lintJobAd(
+    { ...ad, city, region, country },
+    { company, now: new Date('2027-03-01'), liveJobs: [], ...options },
+  );
 }
 
 describe('title', () => {
@@ -118,10 +122,10 @@ test('the fix for a question about past pay removes only that question', () => {
 
 describe('pay', () => {
   test.each([
-    ['Denver', '2027-03-01', /^Colorado requires pay in job ads\.$/],
+    ['Denver, CO', '2027-03-01', /^Colorado requires pay in job ads\.$/],
     ['Austin, TX', '2027-03-01', /^Many job seekers/],
-    ['brooklyn ny', '2027-03-01', /^New York .* 4 or more/],
-    ['Perth, WA, Australia', '2027-03-01', /^Many job seekers/],
+    ['Brooklyn, NY', '2027-03-01', /^New York .* 4 or more/],
+    ['Perth, WA, AU', '2027-03-01', /^Many job seekers/],
     ['Dover, DE', '2027-09-25', /^Many job seekers/],
     ['Dover, DE', '2027-09-26', /^Delaware .* 26 or more/],
   ])('missing pay in %s on %s', (location, date, expectedReason) => {

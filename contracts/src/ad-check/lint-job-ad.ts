@@ -1,6 +1,6 @@
 import type { JobContent } from '../job-input';
 import type { JobSummary } from '../jobs';
-import { parseLocation, type Locality } from '../location';
+import type { Locality } from '../location';
 import { countCodePoints, formatCount, normalizeSearchText } from '../text';
 import type { AdFinding } from './finding';
 import { lintPay } from './pay-rules';
@@ -10,7 +10,7 @@ import { lintWording } from './wording-rules';
 export const RECOMMENDED_DESCRIPTION_LENGTH = 700;
 
 interface LintOptions {
-  company: Locality & { name: string };
+  company: { name: string };
   now: Date;
   /** The company's live ads, without this one. */
   liveJobs: Pick<JobSummary, 'title' | 'location'>[];
@@ -29,10 +29,15 @@ function lintDescriptionLength(description: string): AdFinding[] {
   ];
 }
 
-function lintDuplicate(title: string, { city }: Locality, { company, liveJobs }: LintOptions): AdFinding[] {
-  const key = normalizeSearchText(`${title}|${city}`);
-  if (!liveJobs.some((job) => normalizeSearchText(`${job.title}|${parseLocation(job.location, company).city}`) === key))
-    return [];
+function lintDuplicate(ad: JobContent & Locality, { liveJobs }: LintOptions): AdFinding[] {
+  const isSameLocation = (location: string) =>
+    location === normalizeSearchText(ad.location) ||
+    (ad.city !== '' && location.includes(normalizeSearchText(ad.city)));
+  const isDuplicate = liveJobs.some(
+    ({ title, location }) =>
+      normalizeSearchText(title) === normalizeSearchText(ad.title) && isSameLocation(normalizeSearchText(location)),
+  );
+  if (!isDuplicate) return [];
   return [
     {
       ruleId: 'duplicate',
@@ -45,13 +50,12 @@ function lintDuplicate(title: string, { city }: Locality, { company, liveJobs }:
 }
 
 /** Returns advice about an ad, legal risks first. No finding blocks publishing. */
-export function lintJobAd(ad: JobContent, options: LintOptions): AdFinding[] {
-  const locality = parseLocation(ad.location, options.company);
+export function lintJobAd(ad: JobContent & Locality, options: LintOptions): AdFinding[] {
   return [
     ...lintWording(ad, options.company.name),
-    ...lintPay(ad, locality, options.now),
-    ...lintDuplicate(ad.title, locality, options),
-    ...lintTitle(ad.title, locality),
+    ...lintPay(ad, options.now),
+    ...lintDuplicate(ad, options),
+    ...lintTitle(ad.title, ad),
     ...lintDescriptionLength(ad.description),
   ];
 }

@@ -1,6 +1,7 @@
 import type { JobContent } from '../job-input';
-import { findRegion, type Locality } from '../location';
+import type { Locality } from '../location';
 import { convertToMajorUnits, formatPayRange } from '../money';
+import { findRegion } from '../regions';
 import type { AdFinding } from './finding';
 
 /** When PAY_DISCLOSURE_LAWS and the wording rules were compiled. The app shows it with the findings. */
@@ -34,10 +35,10 @@ function describePayLaw(locality: Locality, now: Date): string | undefined {
   return `${region.code === 'DC' ? 'Washington, DC' : region.name} requires pay in job ads${scope}.`;
 }
 
-export function lintPay(ad: JobContent, locality: Locality, now: Date): AdFinding[] {
+export function lintPay(ad: JobContent & Locality, now: Date): AdFinding[] {
   const amount = ad.payMin ?? ad.payMax;
   if (amount === null) {
-    const lawText = describePayLaw(locality, now);
+    const lawText = describePayLaw(ad, now);
     const summary = lawText ? 'Add the pay: the law may require it' : 'Add the pay';
     const reason = lawText ?? 'Many job seekers filter by pay and never see an ad without it.';
     return [{ ruleId: 'missing_pay', field: 'payMin', summary, reason }];

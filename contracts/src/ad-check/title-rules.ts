@@ -1,5 +1,6 @@
 import { TITLE_LENGTH } from '../jobs';
-import { findRegion, type Locality } from '../location';
+import type { Locality } from '../location';
+import { findRegion } from '../regions';
 import { countCodePoints } from '../text';
 import type { AdFinding } from './finding';
 

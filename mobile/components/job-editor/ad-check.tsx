@@ -16,6 +16,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { flexStyles } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
 import { useListedJobs } from '@/hooks/use-listed-jobs';
+import { useResolvedLocation } from '@/hooks/use-resolved-location';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { isEditableAfterPublishing } from '@/lib/jobs/edit-actions';
@@ -35,10 +36,14 @@ interface AdCheckProps {
 function useFindings(job: Job, { title, description, screeningQuestions }: JobInput): AdFinding[] {
   const { company } = useMembership();
   const now = useServerTime();
+  const locality = useResolvedLocation(job.location);
   const activeJobs = useListedJobs('active');
   const liveJobs = job.status === 'draft' || job.status === 'live' ? activeJobs.filter(({ id }) => id !== job.id) : [];
   // A fix rewrites the text as typed, which may be longer than the saved text.
-  const findings = lintJobAd({ ...job, title, description, screeningQuestions }, { company, now, liveJobs });
+  const findings = lintJobAd(
+    { ...job, ...locality, title, description, screeningQuestions },
+    { company, now, liveJobs },
+  );
   return findings.filter(({ field }) => job.status === 'draft' || isEditableAfterPublishing(field));
 }
 

@@ -1,6 +1,5 @@
 import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import { EMPLOYMENT_TYPE_LABELS, employmentTypeSchema } from '@hirebell/contracts/jobs';
-import { parseLocation } from '@hirebell/contracts/location';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/ui/app-chip';
@@ -10,16 +9,24 @@ import { ListGroup } from '@/components/ui/list-group';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useMembership } from '@/context/session-provider';
+import { useResolvedLocation } from '@/hooks/use-resolved-location';
 
 import { JobTextField } from './auto-height-field';
 import type { JobFormControl } from './use-job-form';
 
 const TYPE_OPTIONS = employmentTypeSchema.options.map((value) => ({ value, label: EMPLOYMENT_TYPE_LABELS[value] }));
 
-export function WorkplaceFields({ control }: { control: JobFormControl }) {
+function useLocationHint(location: string): string {
   const { company } = useMembership();
-  const locality = parseLocation(useWatch({ control, name: 'location' }), company);
+  const locality = useResolvedLocation(location);
+  if (!locality) return 'Boards will list it in the city you name.';
+  if (!locality.city) return 'Add a city, so that people nearby find it.';
   const countrySuffix = locality.country === company.country ? '' : `, ${locality.country}`;
+  return `Boards will list it in ${formatCompanyLocation(locality)}${countrySuffix}.`;
+}
+
+export function WorkplaceFields({ control }: { control: JobFormControl }) {
+  const locationHint = useLocationHint(useWatch({ control, name: 'location' }));
   const { value: isRemote, onChange: setRemote } = useController({ control, name: 'remote' }).field;
   const { value: employmentType, onChange: setEmploymentType } = useController({
     control,
@@ -36,11 +43,7 @@ export function WorkplaceFields({ control }: { control: JobFormControl }) {
         name="location"
         label="Location"
         autoCapitalize="words"
-        helperText={
-          locality.city
-            ? `Boards will list it in ${formatCompanyLocation(locality)}${countrySuffix}.`
-            : 'Add a city, so that people nearby find it.'
-        }
+        helperText={locationHint}
       />
       <ListGroup>
         <SwitchRow

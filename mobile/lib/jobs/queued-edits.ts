@@ -2,7 +2,6 @@ import type { Company } from '@hirebell/contracts/companies';
 import { listConflictingFields, mergeJobEdits, type JobEdit } from '@hirebell/contracts/job-edits';
 import { applyJobInput, type JobContent, type JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
-import { parseLocation } from '@hirebell/contracts/location';
 
 import { publishedEditWrite } from '@/lib/api/job-writes';
 import type { QueuedWrite } from '@/lib/offline/write-definition';
@@ -32,7 +31,10 @@ export function listQueuedConflicts(writes: EditWrite[], serverJob: Job): JobInp
 export function createLocalDraft(jobId: string, content: JobContent, company: Company, updatedAt: string): Job {
   return {
     ...content,
-    ...parseLocation(content.location, company),
+    // The server resolves the location when it stores the draft.
+    city: company.city,
+    region: company.region,
+    country: company.country,
     id: jobId,
     companyId: company.id,
     status: 'draft',

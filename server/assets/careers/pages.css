@@ -331,6 +331,10 @@ li::marker {
 #status {
   outline: none;
 }
+.other-places a {
+  display: inline-block;
+  padding: 11px 6px;
+}
 .footnote {
   text-align: center;
   text-wrap: balance;

@@ -11,6 +11,7 @@ import { exportsModule } from './exports';
 import { jobSearchModule } from './job-search';
 import { jobsModule } from './jobs';
 import { liveWindowModule } from './live-window';
+import { locationsModule } from './locations';
 import { messagesModule } from './messages';
 import { notificationsModule } from './notifications';
 import { operationsModule } from './operations';
@@ -23,6 +24,7 @@ export const serverModules: ServerModule[] = [
   companiesModule,
   jobsModule,
   jobSearchModule,
+  locationsModule,
   boardsModule,
   liveWindowModule,
   billingModule,

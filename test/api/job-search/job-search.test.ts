@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createTestCompany, createTestDraft, publishTestJob } from '../../support/factories';
+import { listJobTitles } from '../../support/public-pages';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitForIdleTasks } from '../../support/wait';
 
@@ -29,12 +30,8 @@ beforeAll(async () => {
 });
 afterAll(() => environment.stop());
 
-/** Returns the job titles of every page of a listing. */
-async function listTitles(path) {
-  const html = await environment.api.get(path);
-  const titles = [...html.matchAll(/<h3><a [^>]+>([^<]+)/g)].map((match) => match[1]);
-  const nextPath = /rel="next" href="([^"]+)/.exec(html)?.[1].replaceAll('&amp;', '&');
-  return nextPath ? [...titles, ...(await listTitles(nextPath))] : titles;
+function listTitles(path) {
+  return listJobTitles(new URL(path, environment.backendUrl));
 }
 
 function searchTitles(query) {

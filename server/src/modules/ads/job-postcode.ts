@@ -1,5 +1,8 @@
-import { findPostcode, findRegion, type Locality } from '@hirebell/contracts/location';
+import type { Locality } from '@hirebell/contracts/location';
+import { findRegion } from '@hirebell/contracts/regions';
 import { normalizeSearchText } from '@hirebell/contracts/text';
+
+import { findPostcode } from '../locations';
 
 /** The columns that getJobPostcode() reads, in a query that joins `jobs` with `companies`. */
 export const COMPANY_ADDRESS_COLUMNS = [
@@ -21,7 +24,7 @@ interface JobAddressRow extends Locality {
 function hasConflictingRegions({ region, companyRegion, country }: JobAddressRow): boolean {
   if (!region || !companyRegion || region === companyRegion) return false;
   const [jobKey, companyKey] = [region, companyRegion].map(
-    (name) => findRegion({ city: '', region: name, country })?.code ?? normalizeSearchText(name),
+    (name) => findRegion({ region: name, country })?.code ?? normalizeSearchText(name),
   );
   return jobKey !== companyKey;
 }

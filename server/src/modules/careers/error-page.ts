@@ -22,9 +22,12 @@ const SERVER_ERROR_TEXT = {
   link: { url: '', label: 'Try again' },
 };
 
+const BUSY_TEXT = { ...SERVER_ERROR_TEXT, heading: 'We’re very busy right now' };
+
 function getErrorPageText(statusCode: number) {
   if (statusCode === 404) return NOT_FOUND_TEXT;
   if (statusCode === 413) return TOO_LARGE_TEXT;
+  if (statusCode === 503) return BUSY_TEXT;
   return statusCode < 500 ? BAD_REQUEST_TEXT : SERVER_ERROR_TEXT;
 }
 

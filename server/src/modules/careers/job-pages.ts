@@ -9,8 +9,8 @@ import { parseJsonColumn } from '../../platform/database/columns';
 import { renderDescriptionHtml } from '../ads';
 import type { FormValues } from './application-request';
 import { createJobCard, formatJobFacts, type JobCard } from './job-cards';
+import { listLiveJobs } from './job-lists';
 import { serializeJobPosting } from './job-posting';
-import { listCompanyJobs } from './job-search';
 import { renderPage } from './page-response';
 import type { PendingResume } from './pending-resumes';
 import type { PublicJob } from './public-jobs';
@@ -102,7 +102,7 @@ export function renderRejectedFormPage(settings: ServerSettings, job: PublicJob,
 }
 
 async function listOtherCompanyJobs(context: Context, job: PublicJob): Promise<JobCard[]> {
-  const { items } = await listCompanyJobs(context, job.companyId);
+  const { items } = await listLiveJobs(context, { companyId: job.companyId });
   return items.filter(({ id }) => id !== job.id).slice(0, SUGGESTED_JOB_COUNT);
 }
 

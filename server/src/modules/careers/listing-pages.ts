@@ -3,16 +3,29 @@ import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 
 import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
+import { SEARCH_RADIUS_MILES } from '../job-search';
+import { formatPlaceLabel } from '../locations';
 import { createCompanyCard } from './job-cards';
-import { listCompanyJobs, searchJobs, type JobSearch } from './job-search';
+import { listLiveJobs, listMatchingJobs } from './job-lists';
 import { renderPage } from './page-response';
+import type { JobSearch } from './route-schemas';
 
-export async function renderListingPage(context: Context, search: JobSearch): Promise<string> {
-  const { items, nextCursor } = await searchJobs(context, search);
-  const { cursor, ...filters } = search;
-  const activeFilters = Object.entries(filters).flatMap<[string, string]>(([name, value]) =>
+const MAX_OTHER_PLACE_COUNT = 3;
+
+function getListingPath(search: JobSearch): string {
+  const entries = Object.entries(search).flatMap<[string, string]>(([name, value]) =>
     value ? [[name, String(value)]] : [],
   );
+  return `/careers?${new URLSearchParams(entries)}`;
+}
+
+export async function renderListingPage(context: Context, search: JobSearch): Promise<string> {
+  const { cursor, ...filters } = search;
+  const isFiltered = Object.values(filters).some(Boolean);
+  const { items, nextCursor, places } = isFiltered
+    ? await listMatchingJobs(context, search)
+    : { ...(await listLiveJobs(context, { cursor })), places: [] };
+  const [placeLabel, ...otherLabels] = new Set(places.map(formatPlaceLabel));
   const preview = {
     path: '/careers',
     description: 'Find work at cafés, shops and other small businesses. Apply in a minute, with no account.',
@@ -24,9 +37,14 @@ export async function renderListingPage(context: Context, search: JobSearch): Pr
     {
       search,
       employmentTypes: EMPLOYMENT_TYPE_LABELS,
-      isFiltered: activeFilters.length > 0,
+      isFiltered,
+      placeLabel,
+      radiusMiles: SEARCH_RADIUS_MILES,
+      otherPlaces: otherLabels
+        .slice(0, MAX_OTHER_PLACE_COUNT)
+        .map((label) => ({ label, url: getListingPath({ ...filters, location: label }) })),
       jobs: items,
-      nextPageUrl: nextCursor && `/careers?${new URLSearchParams([...activeFilters, ['cursor', nextCursor]])}`,
+      nextPageUrl: nextCursor && getListingPath({ ...filters, cursor: nextCursor }),
     },
   );
 }
@@ -38,7 +56,7 @@ export async function renderCompanyPage(context: Context, slug: string, cursor?:
     .where('slug', '=', slug)
     .executeTakeFirstOrThrow(() => createNotFoundError('Company with slug', slug));
 
-  const { items, nextCursor } = await listCompanyJobs(context, row.companyId, cursor);
+  const { items, nextCursor } = await listLiveJobs(context, { companyId: row.companyId, cursor });
   const company = createCompanyCard(context.settings, row);
   const location = formatCompanyLocation(row);
   const preview = {

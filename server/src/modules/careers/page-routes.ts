@@ -6,12 +6,17 @@ import type { HttpApp } from '../../platform/server-module';
 import { getJobPageUrl } from '../ads';
 import { sendErrorPage } from './error-page';
 import { renderEndedPage, renderJobPage } from './job-pages';
-import { jobSearchSchema } from './job-search';
 import { renderCompanyPage, renderListingPage } from './listing-pages';
 import { sendPage } from './page-response';
 import { isVisitorRequest, PageViewCounter, resolveSourceId } from './page-views';
 import { getCurrentRound, getPublicJob, getPublicJobByShortCode, isJobLive } from './public-jobs';
-import { companyParamsSchema, JOB_PAGE_ROUTE, jobPageRouteSchema, sourceQuerySchema } from './route-schemas';
+import {
+  companyParamsSchema,
+  JOB_PAGE_ROUTE,
+  jobPageRouteSchema,
+  jobSearchSchema,
+  sourceQuerySchema,
+} from './route-schemas';
 
 const config = { access: 'public' } as const;
 

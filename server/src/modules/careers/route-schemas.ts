@@ -1,5 +1,9 @@
 import { idSchema } from '@hirebell/contracts/common';
+import { employmentTypeSchema } from '@hirebell/contracts/jobs';
+import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 import { z } from 'zod';
+
+const MAX_SEARCH_TEXT_LENGTH = 100;
 
 export const JOB_PAGE_ROUTE = '/careers/:companySlug/:jobId';
 
@@ -16,3 +20,19 @@ export const jobPageRouteSchema = {
   params: companyParamsSchema.extend({ jobId: idSchema }),
   querystring: sourceQuerySchema,
 };
+
+const searchTextSchema = z
+  .string()
+  .overwrite((text) => truncateText(normalizeSingleLineText(text), MAX_SEARCH_TEXT_LENGTH))
+  .default('')
+  .catch('');
+
+/** An invalid filter is ignored, so that an edited or outdated link still lists jobs. */
+export const jobSearchSchema = z.object({
+  q: searchTextSchema,
+  location: searchTextSchema,
+  type: employmentTypeSchema.optional().catch(undefined),
+  remote: z.stringbool().optional().catch(undefined),
+  cursor: z.string().max(200).optional(),
+});
+export type JobSearch = z.output<typeof jobSearchSchema>;

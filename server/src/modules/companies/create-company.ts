@@ -4,6 +4,7 @@ import { DEFAULT_LOCALE_FIELDS, type CreateCompanyRequest } from '@hirebell/cont
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
+import { resolveCompanyAddress } from '../locations';
 import { deleteClosureNotice } from './former-company';
 import { createMembershipConflictError, lockActorUser } from './memberships';
 import { reserveSlug } from './slugs';
@@ -17,9 +18,10 @@ export function createCompany(context: Context, userId: string, fields: CreateCo
     if (user.membership) throw createMembershipConflictError(userId, user.membership.companyId);
 
     const createdAt = clock.now();
+    const typedFields = { ...DEFAULT_LOCALE_FIELDS, region: null, ...fields };
     const company = {
-      ...DEFAULT_LOCALE_FIELDS,
-      ...fields,
+      ...typedFields,
+      ...resolveCompanyAddress(typedFields),
       id: randomUUID(),
       slug: await reserveSlug(database, fields.name),
       ownerId: userId,

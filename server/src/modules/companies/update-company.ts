@@ -5,6 +5,7 @@ import { runTransaction } from '../../platform/database/transaction';
 import { publishEvent } from '../../platform/events';
 import { enqueueFileDeletions } from '../../platform/files/file-deletion';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { resolveCompanyAddress } from '../locations';
 import { getCompany } from './company-queries';
 import { lockOwnedCompany } from './company-rows';
 import { getLogoKey } from './logo-key';
@@ -15,9 +16,10 @@ const AD_COLUMNS = ['name', 'city', 'region', 'country', 'postcode', 'logoId'] a
 type CompanyChanges = UpdateCompanyRequest & { logoId?: string | null };
 
 /** The slug never changes, so shared links and printed flyers survive a new name. */
-export function updateCompany(context: Context, owner: MemberActor, changes: CompanyChanges): Promise<Company> {
+export function updateCompany(context: Context, owner: MemberActor, request: CompanyChanges): Promise<Company> {
   return runTransaction(context, async (transaction) => {
     const previous = await lockOwnedCompany(transaction, owner);
+    const changes = { ...request, ...resolveCompanyAddress({ ...previous, ...request }, previous) };
     await transaction.database
       .updateTable('companies')
       .set({ ...changes, updatedAt: transaction.clock.now() })

@@ -4,6 +4,7 @@ import { jobSearchMigrations } from './migrations';
 
 export { createSearchCopy, updateSearchCopies } from './conversation-copies';
 export { indexJob } from './job-index';
+export { SEARCH_RADIUS_MILES, searchJobs } from './search-jobs';
 export { extractTerms } from './terms';
 
 export const jobSearchModule: ServerModule = {

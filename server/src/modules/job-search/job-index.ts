@@ -1,12 +1,20 @@
 // The inverted index behind the public job search. A FULLTEXT index cannot return matches in date order.
 
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
-import { findRegion } from '@hirebell/contracts/location';
+import { findRegion } from '@hirebell/contracts/regions';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { COMPANY_ADDRESS_COLUMNS, getJobPostcode } from '../ads';
-import { extractTerms, extractTermsWithPrefixes } from './terms';
+import {
+  ANY_JOB_TERM,
+  extractCompoundTerms,
+  extractTerms,
+  extractTermsWithPrefixes,
+  getLocationTerm,
+  getTypeTerm,
+  REMOTE_TERM,
+} from './terms';
 
 /** Replaces the job's terms, or deletes them unless it is live. Call it after a change to the job or its company. */
 export function indexJob(context: Context, jobId: string): Promise<void> {
@@ -26,20 +34,23 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
     const locationTerms = extractTermsWithPrefixes(
       [job.location, ...addressParts, job.remote ? 'remote' : ''].join(' '),
     );
-    const keywordTerms = [
+    const typeLabel = EMPLOYMENT_TYPE_LABELS[job.employmentType];
+    const terms = new Set([
+      ANY_JOB_TERM,
+      getTypeTerm(job.employmentType),
+      ...(job.remote ? [REMOTE_TERM] : []),
       ...extractTermsWithPrefixes(`${job.title} ${company.name}`),
-      ...extractTerms(`${EMPLOYMENT_TYPE_LABELS[job.employmentType]} ${job.description}`),
+      ...[job.title, typeLabel].flatMap(extractCompoundTerms),
+      ...extractTerms(`${typeLabel} ${job.description}`),
       ...locationTerms,
-    ];
-    const sortKey = { expiresAt: job.expiresAt, jobId };
+      ...locationTerms.map(getLocationTerm),
+    ]);
+    const { expiresAt, latitude, longitude } = job;
     await database
       .insertInto('job_search_terms')
       // The collation equates more spellings than extractTerms() does, such as "ł" and "l".
       .ignore()
-      .values([
-        ...[...new Set(keywordTerms)].map((term) => ({ field: 'keyword' as const, term, ...sortKey })),
-        ...[...new Set(locationTerms)].map((term) => ({ field: 'location' as const, term, ...sortKey })),
-      ])
+      .values([...terms].map((term) => ({ term, expiresAt, jobId, latitude, longitude })))
       .execute();
   });
 }

@@ -13,4 +13,19 @@ export const jobSearchMigrations = {
   ) ${TABLE_OPTIONS}`,
 
   '1500_delete_orphaned_job_search_terms': `DELETE FROM job_search_terms WHERE jobId NOT IN (SELECT id FROM jobs)`,
+
+  // reconcileJobIndex() fills the new table at start-up.
+  '1760_drop_job_search_terms': `DROP TABLE IF EXISTS job_search_terms`,
+
+  '1761_create_job_search_terms': `CREATE TABLE IF NOT EXISTS job_search_terms (
+    term VARCHAR(35) NOT NULL,
+    expiresAt DATETIME(3) NOT NULL,
+    jobId ${ID} NOT NULL,
+    latitude DECIMAL(6, 3) NULL,
+    longitude DECIMAL(6, 3) NULL,
+    PRIMARY KEY (term, expiresAt, jobId),
+    KEY byCity (term, latitude, longitude, expiresAt, jobId),
+    KEY byJob (jobId),
+    FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
 };

@@ -2,6 +2,12 @@ export {};
 
 declare module '../../platform/database/schema' {
   interface DatabaseSchema {
-    job_search_terms: { field: 'keyword' | 'location'; term: string; expiresAt: Date; jobId: string };
+    job_search_terms: {
+      term: string;
+      expiresAt: Date;
+      jobId: string;
+      latitude: number | null;
+      longitude: number | null;
+    };
   }
 }

@@ -1,21 +1,54 @@
+import type { EmploymentType } from '@hirebell/contracts/jobs';
 import { normalizeSearchText } from '@hirebell/contracts/text';
+import { stemmer } from 'stemmer';
 
-const MIN_PREFIX_LENGTH = 3;
+const MIN_PART_LENGTH = 3;
+const MAX_WORD_LENGTH = 32;
 const UNSPACED_SCRIPTS = '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Thai}]';
-// A script without spaces gives one term per character. 32 is the length of the `term` column.
-const TERM_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}|(?:(?!${UNSPACED_SCRIPTS})[\\p{L}\\p{N}\\p{M}]){1,32}`, 'gu');
+// A script without spaces gives one word per character.
+const WORD_PATTERN = new RegExp(
+  `${UNSPACED_SCRIPTS}|(?:(?!${UNSPACED_SCRIPTS})[\\p{L}\\p{N}\\p{M}]){1,${MAX_WORD_LENGTH}}`,
+  'gu',
+);
 
-/** Returns the distinct words of `text`, without case, accents, apostrophes or a plural "s". */
-export function extractTerms(text: string): string[] {
-  const words = normalizeSearchText(text).normalize('NFKC').replaceAll("'", '').match(TERM_PATTERN) ?? [];
-  return [...new Set(words.map((word) => word.replace(/(?<=\w{2}[^s])s$/, '')))];
+// A filter is a term too, with a character that no word has.
+export const ANY_JOB_TERM = 'is:live';
+export const REMOTE_TERM = 'is:remote';
+export const getTypeTerm = (type: EmploymentType) => `is:${type}`;
+export const getLocationTerm = (term: string) => `in:${term}`;
+
+/** Returns the words of `text` without case, accents or apostrophes. */
+function extractWords(text: string): string[] {
+  return normalizeSearchText(text).normalize('NFKC').replaceAll("'", '').match(WORD_PATTERN) ?? [];
 }
+
+function stemWords(words: string[]): string[] {
+  return [...new Set([...new Set(words)].map((word) => stemmer(word)))];
+}
+
+/** Returns the distinct stems of `text`, so that "nannies" matches "Nanny". */
+export function extractTerms(text: string): string[] {
+  return stemWords(extractWords(text));
+}
+
+function listSplits(word: string): [prefix: string, suffix: string][] {
+  const characters = [...word];
+  return characters.map((_character, index) => [characters.slice(0, index).join(''), characters.slice(index).join('')]);
+}
+
+const isLongEnough = (part: string) => part.length >= MIN_PART_LENGTH;
 
 /** Also returns each word's prefixes, so that "clean" matches "Cleaner". */
 export function extractTermsWithPrefixes(text: string): string[] {
-  return extractTerms(text).flatMap((term) => {
-    const characters = [...term];
-    const prefixes = characters.map((_character, index) => characters.slice(0, index).join(''));
-    return [...prefixes.slice(MIN_PREFIX_LENGTH), term];
-  });
+  const words = extractWords(text);
+  const prefixes = words.flatMap(listSplits).map(([prefix]) => prefix);
+  return stemWords([...words, ...prefixes.filter(isLongEnough)]);
+}
+
+/** Returns the terms by which "dish washer" matches "Dishwasher", and "parttime" matches "Part-time". */
+export function extractCompoundTerms(text: string): string[] {
+  const words = extractWords(text);
+  const parts = words.flatMap(listSplits).filter((split) => split.every(isLongEnough));
+  const pairs = words.slice(1).map((word, index) => words[index] + word);
+  return stemWords([...parts.flat(), ...pairs.filter((pair) => pair.length <= MAX_WORD_LENGTH)]);
 }

@@ -3,12 +3,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { pickFields } from '@hirebell/contracts/job-input';
 import { createDefaultJobFields, type JobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
 import { knownLocaleSchema } from '@hirebell/contracts/known-locale';
-import { parseLocation } from '@hirebell/contracts/location';
 
 import type { Context } from '../../platform/context';
+import type { TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
 import { lockCompanyRow } from '../companies';
+import { resolveLocation } from '../locations';
 import { assertDraftStatus, assertJobVersion, recordMutation } from './job-mutations';
 import { isDeletedDraft, parseJobFields, serializeJobFields } from './job-rows';
 import { insertDraft } from './life-cycle';
@@ -44,6 +45,11 @@ function assertKnownLocale(changes: Partial<JobFields>, currentFields: JobFields
   parseInput(knownLocaleSchema, pickFields(changes, changedNames));
 }
 
+function deriveLocationFields(location: string, company: TableRow<'companies'>): Partial<JobFields> {
+  const { city, region, country, isRemote } = resolveLocation(location, company);
+  return { city, region, country, ...(isRemote && { remote: true }) };
+}
+
 /** Creates the draft or updates the given fields. Repeating a `mutationId` changes nothing. */
 export function saveDraft(
   context: Context,
@@ -58,7 +64,8 @@ export function saveDraft(
     const { location = currentFields.location } = changes;
     const fields = {
       ...currentFields,
-      ...(location !== currentFields.location && parseLocation(location, company)),
+      ...(location !== currentFields.location && deriveLocationFields(location, company)),
+      // A stated city is confirmed as typed.
       ...changes,
     };
 
@@ -75,7 +82,7 @@ export function saveDraft(
     if (isDeepStrictEqual(fields, currentFields)) return;
     await transaction.database
       .updateTable('jobs')
-      .set({ ...serializeJobFields(fields), version: job.version + 1, updatedAt: transaction.clock.now() })
+      .set({ ...serializeJobFields(fields, company), version: job.version + 1, updatedAt: transaction.clock.now() })
       .where('id', '=', jobId)
       .execute();
   });

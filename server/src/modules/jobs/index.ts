@@ -13,6 +13,7 @@ import type { ServerModule } from '../../platform/server-module';
 import { enqueueAdRefreshes, refreshJobAdTask } from './ad-refresh';
 import { deleteDraft, saveDraft } from './drafts';
 import { editJobText } from './edit-job-text';
+import { fillMissingCoordinates } from './job-coordinates';
 import { countJobsByTab, getJob, listJobs } from './job-queries';
 import { withdrawCompanyJobs } from './life-cycle';
 import { jobsMigrations } from './migrations';
@@ -27,6 +28,7 @@ export const jobsModule: ServerModule = {
   migrations: jobsMigrations,
   eventHandlers: { companyProfileChanged: enqueueAdRefreshes, companyClosing: withdrawCompanyJobs },
   tasks: [refreshJobAdTask],
+  scheduledJobs: [{ name: 'jobs.fill_coordinates', cronPattern: '40 4 * * 0', run: fillMissingCoordinates }],
   registerRoutes(app, context) {
     const config = { access: 'member' } as const;
     const jobRouteSchema = { params: idParamsSchema, response: { 200: jobSchema } };

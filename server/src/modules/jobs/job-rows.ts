@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { getJobCoordinates } from './job-coordinates';
 
 export type JobRow = TableRow<'jobs'>;
 
@@ -29,9 +30,10 @@ export function parseJobFields(row: JobRow): JobFields {
   };
 }
 
-export function serializeJobFields(fields: JobFields) {
+export function serializeJobFields(fields: JobFields, company: TableRow<'companies'>) {
   return {
     ...fields,
+    ...getJobCoordinates(fields, company),
     premiumBoardIds: serializeJsonColumn(fields.premiumBoardIds),
     screeningQuestions: serializeJsonColumn(fields.screeningQuestions),
   };

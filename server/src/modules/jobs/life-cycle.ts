@@ -15,6 +15,7 @@ import { serializeJsonColumn } from '../../platform/database/columns';
 import type { DatabaseSchema } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { createDistributions, enqueueDeletedJobRemovals, removeDistributions } from '../boards';
+import { getCompanyRow } from '../companies';
 import { indexJob } from '../job-search';
 import { assertJobLive, lockJobRow, serializeJobFields, type JobRow } from './job-rows';
 
@@ -30,7 +31,7 @@ export async function insertDraft(transaction: Context, identity: DraftIdentity,
     .insertInto('jobs')
     .values({
       ...identity,
-      ...serializeJobFields(fields),
+      ...serializeJobFields(fields, await getCompanyRow(transaction, identity.companyId)),
       shortCode: generateCode().toLowerCase(),
       status: 'draft',
       version: 1,

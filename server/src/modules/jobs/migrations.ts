@@ -86,6 +86,9 @@ export const jobsMigrations = {
 
   '1603_drop_job_applicant_count': `ALTER TABLE jobs DROP COLUMN applicantCount`,
 
+  '1750_add_job_coordinates': `ALTER TABLE jobs
+    ADD COLUMN latitude DECIMAL(6, 3) NULL, ADD COLUMN longitude DECIMAL(6, 3) NULL`,
+
   '1900_drop_job_counts': `DROP TABLE IF EXISTS job_counts`,
 
   '1901_drop_job_tab': `ALTER TABLE jobs DROP KEY byTab, DROP KEY byTabExpiry, DROP COLUMN storedTab`,

@@ -21,6 +21,9 @@ declare module '../../platform/database/schema' {
       city: string;
       region: string | null;
       country: string;
+      /** Of the city's center. Null when neither the city nor a ZIP code is in the gazetteer. */
+      latitude: number | null;
+      longitude: number | null;
       remote: BooleanColumn;
       employmentType: EmploymentType;
       payMin: number | null;

@@ -1,0 +1,72 @@
+import { idSchema, type Page } from '@hirebell/contracts/common';
+import type { NotNull } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import { searchJobs } from '../job-search';
+import { createJobCard, type JobCard } from './job-cards';
+import type { JobSearch } from './route-schemas';
+
+const PAGE_SIZE = 20;
+
+const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
+
+/** Leaves out a job that was deleted after `page` was read. */
+async function loadJobCards<Item extends { jobId: string }>(
+  { database, settings }: Context,
+  { items, nextCursor }: Page<Item>,
+): Promise<Page<JobCard & Item>> {
+  if (items.length === 0) return { items: [], nextCursor };
+  const jobIds = items.map(({ jobId }) => jobId);
+  const rows = await database
+    .selectFrom('jobs')
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .select(['jobs.id', 'title', 'location', 'remote', 'employmentType', 'postedAt'])
+    .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency'])
+    .select(['companyId', 'name as companyName', 'slug as companySlug', 'logoId', 'timeZone'])
+    .where('jobs.id', 'in', jobIds)
+    .$narrowType<{ postedAt: NotNull }>()
+    .execute();
+  const cards = items.flatMap((item) => {
+    const row = rows.find(({ id }) => id === item.jobId);
+    return row ? [{ ...createJobCard(settings, row), ...item }] : [];
+  });
+  return { items: cards, nextCursor };
+}
+
+/** Lists the live jobs of one company or of all, newest first. */
+export async function listLiveJobs(
+  context: Context,
+  { companyId, cursor }: { companyId?: string; cursor?: string },
+): Promise<Page<JobCard>> {
+  let query = context.database
+    .selectFrom('jobs')
+    .select(['id', 'expiresAt'])
+    .where('status', '=', 'live')
+    .where('expiresAt', '>', context.clock.now());
+  if (companyId) query = query.where('companyId', '=', companyId);
+  if (cursor) {
+    const [expiresAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where((eb) => eb('expiresAt', '<', expiresAt).or(eb('expiresAt', '=', expiresAt).and('id', '<', id)));
+  }
+  const rows = await query
+    .orderBy('expiresAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return loadJobCards(
+    context,
+    createPage(
+      rows,
+      PAGE_SIZE,
+      ({ expiresAt, id }) => [expiresAt, id],
+      ({ id }) => ({ jobId: id }),
+    ),
+  );
+}
+
+export async function listMatchingJobs(context: Context, search: JobSearch) {
+  const { places, ...page } = await searchJobs(context, search, PAGE_SIZE);
+  return { ...(await loadJobCards(context, page)), places };
+}

@@ -1,0 +1,102 @@
+import { idSchema, type Page } from '@hirebell/contracts/common';
+import type { EmploymentType } from '@hirebell/contracts/jobs';
+import type { Coordinates } from '@hirebell/contracts/location';
+import { z } from 'zod';
+
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
+import { findSearchPlaces, measureMiles, type Place } from '../locations';
+import { runLimitedSearch, type QueryRunner } from './search-limits';
+import { selectCitiesNear, selectCitiesWithJobs, selectMatches, type Match } from './term-queries';
+import { extractTerms, getLocationTerm, getTypeTerm, REMOTE_TERM } from './terms';
+
+export const SEARCH_RADIUS_MILES = 50;
+const MAX_WORD_COUNT = 6;
+/** Of the cities that have a job with the first term. Each takes one query. */
+const MAX_CITY_COUNT = 100;
+/** Words that people type around a search, as in "cook jobs near me" or "Colorado, USA". */
+const STOP_WORDS = new Set(
+  extractTerms(`a an and at for hiring in jobs me near of openings or positions roles the vacancies wanted
+    us usa united states`),
+);
+
+interface JobQuery {
+  q: string;
+  location: string;
+  type?: EmploymentType;
+  remote?: boolean;
+  cursor?: string;
+}
+
+interface SearchResult extends Page<{ jobId: string; miles: number }> {
+  /** The place that `miles` are measured from, then the other places of that name that have jobs. */
+  places: Place[];
+}
+
+/** One city, or without `coordinates` all of them. */
+interface SearchArea {
+  coordinates?: Coordinates;
+  miles: number;
+}
+
+const sortKeySchema = z
+  .tuple([z.number(), z.coerce.date(), idSchema])
+  .transform(([miles, expiresAt, jobId]) => ({ miles, expiresAt, jobId }));
+
+/** The longest term comes first, because it is likely the rarest. */
+function parseTerms(text: string): string[] {
+  return extractTerms(text)
+    .filter((term) => !STOP_WORDS.has(term))
+    .slice(0, MAX_WORD_COUNT)
+    .sort((first, second) => second.length - first.length);
+}
+
+/** Of several places with one name, keeps those that have jobs, or else the largest. */
+async function choosePlaces(context: Context, runQuery: QueryRunner, location: string): Promise<Place[]> {
+  const places = findSearchPlaces(location);
+  if (places.length < 2) return places;
+  const candidates = places.map(({ coordinates }) => coordinates);
+  const cities = await runQuery(selectCitiesWithJobs(context, candidates));
+  const placesWithJobs = places.filter((place) => cities.some((city) => measureMiles(city, place.coordinates) === 0));
+  return placesWithJobs.length > 0 ? placesWithJobs : places.slice(0, 1);
+}
+
+async function listAreasNear(context: Context, runQuery: QueryRunner, center: Coordinates, term?: string) {
+  const cities = await runQuery(selectCitiesNear(context, center, SEARCH_RADIUS_MILES, term));
+  return cities
+    .map((coordinates) => ({ coordinates, miles: measureMiles(center, coordinates) }))
+    .filter(({ miles }) => miles <= SEARCH_RADIUS_MILES)
+    .sort((first, second) => first.miles - second.miles)
+    .slice(0, MAX_CITY_COUNT);
+}
+
+/** Lists the live jobs that match `query`: the nearest city first, and in each city the newest job first. */
+export function searchJobs(context: Context, query: JobQuery, pageSize: number): Promise<SearchResult> {
+  const { q, location, type, remote, cursor } = query;
+  const terms = [...parseTerms(q), ...(remote ? [REMOTE_TERM] : []), ...(type ? [getTypeTerm(type)] : [])];
+  const sortKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
+
+  return runLimitedSearch(context, async (runQuery) => {
+    const places = await choosePlaces(context, runQuery, location);
+    const nearbyAreas = places[0] ? await listAreasNear(context, runQuery, places[0].coordinates, terms[0]) : [];
+    // A state, a foreign postcode and a town that the gazetteer lacks are matched as words.
+    const isTextMatch = nearbyAreas.length === 0;
+    if (isTextMatch) terms.unshift(...parseTerms(location).map(getLocationTerm));
+    const areas: SearchArea[] = isTextMatch ? [{ miles: 0 }] : nearbyAreas;
+
+    const matches: (Match & SearchArea)[] = [];
+    for (const { coordinates, miles } of areas.filter((area) => area.miles >= (sortKey?.miles ?? 0))) {
+      const selection = selectMatches(context, terms, coordinates, miles === sortKey?.miles ? sortKey : undefined);
+      const rows = await runQuery(selection.limit(pageSize + 1 - matches.length));
+      matches.push(...rows.map((row) => ({ ...row, miles })));
+      if (matches.length > pageSize) break;
+    }
+    const page = createPage(
+      matches,
+      pageSize,
+      ({ miles, expiresAt, jobId }) => [miles, expiresAt, jobId],
+      ({ jobId, miles }) => ({ jobId, miles }),
+    );
+    return { ...page, places: isTextMatch && matches.length > 0 ? [] : places };
+  });
+}

@@ -1,0 +1,75 @@
+// Reads the file that server/assets/generate-gazetteer.js writes: one line per name or ZIP code, sorted by key.
+// It is searched as bytes, because parsed objects would take ten times its 10 MB.
+
+import { readFileSync } from 'node:fs';
+
+import type { Coordinates, Locality } from '@hirebell/contracts/location';
+import { findRegion } from '@hirebell/contracts/regions';
+import { normalizeParserInput } from '@hirebell/contracts/text';
+
+import { resolveAssetPath } from '../../platform/assets/asset-files';
+import { createNameKey } from './name-key.js';
+
+export interface Place extends Locality {
+  coordinates: Coordinates;
+  /** The number of ZIP codes, which stands for the population that the data lacks. 0 outside the US. */
+  zipCount: number;
+  /** For a neighborhood, the city that it is part of. */
+  postalCity?: string;
+}
+
+const content = readFileSync(resolveAssetPath('gazetteer/places.tsv'));
+
+function readLine(offset: number) {
+  const start = offset === 0 ? 0 : content.lastIndexOf('\n', offset - 1) + 1;
+  const end = content.indexOf('\n', start);
+  return { start, nextStart: end + 1, text: content.toString('utf8', start, end) };
+}
+
+/** Returns the offset of the first line that does not sort before `prefix`. */
+function findLowerBound(prefix: string): number {
+  let [low, high] = [0, content.length];
+  while (low < high) {
+    const line = readLine((low + high) >> 1);
+    if (line.text < prefix) low = line.nextStart;
+    else high = line.start;
+  }
+  return low;
+}
+
+function parsePlace(line: string): Place {
+  const [, city = '', region = '', country = '', latitude, longitude, zipCount, postalCity] = line.split('\t');
+  return {
+    city,
+    region: country === 'US' ? region : (findRegion({ region, country })?.code ?? null),
+    country,
+    coordinates: { latitude: Number(latitude), longitude: Number(longitude) },
+    zipCount: Number(zipCount),
+    postalCity: postalCity || undefined,
+  };
+}
+
+function readPlaces(linePrefix: string): Place[] {
+  const text = content.toString('utf8', findLowerBound(linePrefix), findLowerBound(`${linePrefix}\uffff`));
+  return text.split('\n').slice(0, -1).map(parsePlace);
+}
+
+/** A key without a letter is a ZIP code's. */
+function readNamedPlaces(name: string, keySuffix: string): Place[] {
+  const key = createNameKey(name);
+  return /\D/.test(key) ? readPlaces(key + keySuffix) : [];
+}
+
+export function findPlaces(name: string): Place[] {
+  return readNamedPlaces(name, '\t');
+}
+
+export function findPlacesByPrefix(namePrefix: string): Place[] {
+  return readNamedPlaces(namePrefix, '');
+}
+
+/** Returns the postal city of a ZIP or ZIP+4 code, with the coordinates of the code's own area. */
+export function findZipCode(postcode: string): Place | undefined {
+  const zipCode = /^(\d{5})(?:[- ]?\d{4})?$/.exec(normalizeParserInput(postcode).trim())?.[1];
+  return zipCode ? readPlaces(`${zipCode}\t`)[0] : undefined;
+}

@@ -1,0 +1,69 @@
+import { findCountryName } from '@hirebell/contracts/countries';
+import type { Locality, LocationSuggestion } from '@hirebell/contracts/location';
+import { findRegion } from '@hirebell/contracts/regions';
+
+import type { Context } from '../../platform/context';
+import { findPlaces, findPlacesByPrefix, findZipCode, type Place } from './gazetteer';
+import { createNameKey } from './name-key.js';
+import { createOrigin, rankPlaces, type Address } from './proximity';
+
+const MAX_SUGGESTION_COUNT = 6;
+const MAX_EARLIER_LOCATION_COUNT = 3;
+const RECENT_JOB_COUNT = 200;
+const MIN_PREFIX_LENGTH = 2;
+
+/** Returns text that resolves to the same place: "Boulder, CO", "Perth, WA, Australia", "Lyon, France". */
+export function formatPlaceLabel({ city, region, country }: Locality): string {
+  return [city, region, country !== 'US' && findCountryName(country)].filter(Boolean).join(', ');
+}
+
+/** Returns the places whose name starts with `text`, or that `text` names with the start of their state or country. */
+function findCompletions(text: string): Place[] {
+  if (createNameKey(text).length < MIN_PREFIX_LENGTH) return [];
+  const words = text.split(/[ ,]+/);
+  const qualifiedPlaces = words.flatMap((_word, index) => {
+    const areaKey = createNameKey(words.slice(index).join(' '));
+    return findPlaces(words.slice(0, index).join(' ')).filter((place) =>
+      [place.region, findRegion(place)?.name, findCountryName(place.country)].some(
+        (name) => name && createNameKey(name).startsWith(areaKey),
+      ),
+    );
+  });
+  return [...findPlacesByPrefix(text), ...qualifiedPlaces];
+}
+
+async function listEarlierLocations({ database }: Context, companyId: string, text: string) {
+  const jobs = await database
+    .selectFrom('jobs')
+    .select(['location as label', 'city', 'region', 'country'])
+    .where('companyId', '=', companyId)
+    .where('status', '!=', 'draft')
+    .orderBy('listedAt', 'desc')
+    .limit(RECENT_JOB_COUNT)
+    .execute();
+  const textKey = createNameKey(text);
+  return jobs.filter(({ label }) => createNameKey(label).includes(textKey));
+}
+
+/** Lists the company's earlier locations that contain `text`, then cities, near and large ones first. */
+export async function suggestLocations(
+  context: Context,
+  text: string,
+  company: Address & { id?: string },
+): Promise<LocationSuggestion[]> {
+  const suggestionsByKey = new Map<string, LocationSuggestion>();
+  const addSuggestion = (suggestion: LocationSuggestion, maxCount: number) => {
+    const key = createNameKey(suggestion.label);
+    if (suggestionsByKey.size < maxCount && !suggestionsByKey.has(key)) suggestionsByKey.set(key, suggestion);
+  };
+  for (const location of company.id ? await listEarlierLocations(context, company.id, text) : [])
+    addSuggestion({ ...location, isEarlierLocation: true }, MAX_EARLIER_LOCATION_COUNT);
+
+  const zipCode = company.country === 'US' ? findZipCode(text) : undefined;
+  const places = zipCode ? [zipCode] : rankPlaces(findCompletions(text), createOrigin(company));
+  for (const { city, region, country } of places.slice(0, 2 * MAX_SUGGESTION_COUNT)) {
+    const locality = { city, region, country };
+    addSuggestion({ ...locality, label: formatPlaceLabel(locality), isEarlierLocation: false }, MAX_SUGGESTION_COUNT);
+  }
+  return [...suggestionsByKey.values()];
+}
