@@ -2,15 +2,13 @@ import { z } from 'zod';
 
 import { personNameSchema } from './accounts';
 import { contactEmailSchema, idSchema } from './common';
-import type { ScreeningQuestion } from './jobs';
+import { getAnswerOptions, type ScreeningQuestion } from './jobs';
 import { createTextSchema } from './text';
 
 const MAX_PHONE_LENGTH = 40;
 const MAX_COVER_LETTER_LENGTH = 10_000;
 const MAX_ANSWER_LENGTH = 500;
 export const RESUME_TOO_LARGE_MESSAGE = 'That file is over 10 MB. Choose a smaller one.';
-
-const YES_NO_OPTIONS = ['Yes', 'No'];
 
 const contactSchema = z.object({
   name: personNameSchema,
@@ -22,12 +20,6 @@ const coverLetterSchema = createTextSchema({ maxLength: MAX_COVER_LETTER_LENGTH,
 
 const resumeUploadSchema = z.object({ fileName: z.string().max(1000), base64: z.string() });
 export type ResumeUpload = z.output<typeof resumeUploadSchema>;
-
-/** Returns the answers that a question allows, or an empty array when the answer is free text. */
-export function getAnswerOptions({ type, options }: ScreeningQuestion): string[] {
-  if (type === 'short_text') return [];
-  return type === 'yes_no' ? YES_NO_OPTIONS : options;
-}
 
 function createAnswerSchema(question: ScreeningQuestion) {
   const options = getAnswerOptions(question);

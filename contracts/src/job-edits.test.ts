@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { getFieldErrors } from './common';
-import { listConflictingFields, mergeJobEdits } from './job-edits';
+import { jobEditSchema, listConflictingFields, mergeJobEdits } from './job-edits';
 import { createJobFormSchema, formatJobInput, parseJobInput } from './job-input';
 import { createDefaultJobFields } from './jobs';
 
@@ -20,6 +20,12 @@ test.each([
   ['a different change to the field', { title: 'Head Barista' }, ['title']],
 ])('listConflictingFields handles %s', (_name, serverChanges, expected) => {
   expect(listConflictingFields(edit, { ...base, ...serverChanges })).toEqual(expected);
+});
+
+test('jobEditSchema reads an edit that release 1.1.0 queued without terms', () => {
+  const termNames = ['extraPay', 'schedule', 'benefits', 'openingCount'];
+  const releasedBase = Object.fromEntries(Object.entries(base).filter(([name]) => !termNames.includes(name)));
+  expect(jobEditSchema.parse({ ...edit, base: releasedBase })).toEqual(jobEditSchema.parse(edit));
 });
 
 test('mergeJobEdits keeps the earliest base and the latest input of each field', () => {

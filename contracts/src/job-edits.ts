@@ -10,9 +10,13 @@ import {
   type JobContent,
   type JobInputName,
 } from './job-input';
+import { DEFAULT_JOB_TERMS } from './job-terms';
+
+/** An edit that release 1.1.0 queued has no terms in its base. */
+const baseContentSchema = z.preprocess((base: object) => ({ ...DEFAULT_JOB_TERMS, ...base }), jobContentSchema);
 
 /** What a user typed, and the content that it was typed over. This is enough for a three-way merge. */
-export const jobEditSchema = z.object({ jobId: z.string(), base: jobContentSchema, input: jobInputSchema.partial() });
+export const jobEditSchema = z.object({ jobId: z.string(), base: baseContentSchema, input: jobInputSchema.partial() });
 export type JobEdit = z.output<typeof jobEditSchema>;
 
 /** Each field keeps its latest input and the base of its earliest input. */

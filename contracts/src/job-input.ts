@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { jobFieldsSchema, payRangeCheck, publishableShape, screeningQuestionSchema } from './jobs';
+import {
+  getAnswerOptions,
+  jobFieldsSchema,
+  payRangeCheck,
+  publishableShape,
+  screeningQuestionSchema,
+  type ScreeningQuestion,
+} from './jobs';
 import { formatMoneyInput, parseMoney } from './money-input';
 
 /** The fields that the editor saves. The server derives the city, region and country from `location`. */
@@ -24,9 +31,20 @@ export type JobInputName = keyof JobInput;
 export const JOB_INPUT_NAMES = jobInputSchema.keyof().options;
 
 /** The editor keeps the choices of a question whose type was changed, but they are not saved. */
-export const questionsInputSchema = jobInputSchema.shape.screeningQuestions.transform(
-  (questions): z.input<typeof screeningQuestionSchema>[] =>
-    questions.map((question) => (question.type === 'single_choice' ? question : { ...question, options: [] })),
+function removeUnusedChoices({
+  preferredAnswers = [],
+  ...question
+}: ScreeningQuestion): z.input<typeof screeningQuestionSchema> {
+  const answers = getAnswerOptions(question).filter((answer) => preferredAnswers.includes(answer));
+  return {
+    ...question,
+    options: question.type === 'single_choice' ? question.options : [],
+    ...(answers.length > 0 && { preferredAnswers: answers }),
+  };
+}
+
+export const questionsInputSchema = jobInputSchema.shape.screeningQuestions.transform((questions) =>
+  questions.map(removeUnusedChoices),
 );
 
 function createPayInputShape(currency: string) {

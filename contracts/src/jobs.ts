@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { boardDistributionSchema, boardIdSchema } from './boards';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { countryCodeSchema, currencyCodeSchema, formatCompanyLocation, regionSchema, type Company } from './companies';
+import { DEFAULT_JOB_TERMS, jobTermsSchema } from './job-terms';
 import { createTextSchema } from './text';
 
 export const TITLE_LENGTH = { minLength: 5, maxLength: 100 };
@@ -10,6 +11,9 @@ export const DESCRIPTION_LENGTH = { minLength: 100, maxLength: 10_000 };
 const MAX_LOCATION_LENGTH = 200;
 export const MAX_SCREENING_QUESTIONS = 5;
 export const MAX_PROMPT_LENGTH = 200;
+const MAX_CHOICE_COUNT = 8;
+const MAX_CHOICE_LENGTH = 80;
+const YES_NO_OPTIONS = ['Yes', 'No'];
 
 const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
 export type JobStatus = z.output<typeof jobStatusSchema>;
@@ -35,19 +39,35 @@ export const EMPLOYMENT_TYPE_LABELS: Record<EmploymentType, string> = {
 export const payPeriodSchema = z.enum(['hour', 'day', 'week', 'month', 'year']);
 export type PayPeriod = z.output<typeof payPeriodSchema>;
 
+const choicesSchema = z
+  .array(createTextSchema({ maxLength: MAX_CHOICE_LENGTH }))
+  .overwrite((choices) => [...new Set(choices)].filter(Boolean))
+  .max(MAX_CHOICE_COUNT, `Offer at most ${MAX_CHOICE_COUNT} choices.`);
+
 export const screeningQuestionSchema = z.object({
   id: idSchema,
   type: z.enum(['yes_no', 'single_choice', 'short_text']),
   prompt: createTextSchema({ maxLength: MAX_PROMPT_LENGTH }),
   /** The choices of a `single_choice` question; empty for the other types. */
-  options: z
-    .array(createTextSchema({ maxLength: 80 }))
-    .overwrite((options) => [...new Set(options)].filter(Boolean))
-    .max(8, 'Offer at most 8 choices.')
-    .default([]),
+  options: choicesSchema.default([]),
   required: z.boolean().default(false),
+  /** The answers that meet the job's requirements, from getAnswerOptions(). Absent or empty when any answer does. */
+  preferredAnswers: choicesSchema.optional(),
 });
 export type ScreeningQuestion = z.output<typeof screeningQuestionSchema>;
+/** What candidates and boards see of a question. */
+export type PublicQuestion = Omit<ScreeningQuestion, 'preferredAnswers'>;
+
+/** Returns the answers that a question allows, or an empty array when the answer is free text. */
+export function getAnswerOptions({ type, options }: Pick<ScreeningQuestion, 'type' | 'options'>): string[] {
+  if (type === 'short_text') return [];
+  return type === 'yes_no' ? YES_NO_OPTIONS : options;
+}
+
+const preferredAnswersCheck = z.refine<ScreeningQuestion>(
+  (question) => (question.preferredAnswers ?? []).every((answer) => getAnswerOptions(question).includes(answer)),
+  { path: ['preferredAnswers'], error: 'Choose from the question’s own answers, such as “Yes” or “No”.' },
+);
 
 const payAmountSchema = z
   .int('Enter a valid amount.')
@@ -69,12 +89,13 @@ export const jobFieldsSchema = z.object({
   payMax: payAmountSchema,
   payPeriod: payPeriodSchema,
   currency: currencyCodeSchema,
+  ...jobTermsSchema.shape,
   premiumBoardIds: z
     .array(boardIdSchema)
     .max(50)
     .overwrite((boardIds) => [...new Set(boardIds)]),
   screeningQuestions: z
-    .array(screeningQuestionSchema)
+    .array(screeningQuestionSchema.check(preferredAnswersCheck))
     .max(MAX_SCREENING_QUESTIONS, `Ask at most ${MAX_SCREENING_QUESTIONS} questions.`),
 });
 export type JobFields = z.output<typeof jobFieldsSchema>;
@@ -128,6 +149,7 @@ export function createDefaultJobFields(company: Pick<Company, 'city' | 'region' 
     payMax: null,
     payPeriod: 'hour',
     currency: company.currency,
+    ...DEFAULT_JOB_TERMS,
     premiumBoardIds: [],
     screeningQuestions: [],
   };
@@ -198,6 +220,7 @@ export const jobSchema = jobSummarySchema.extend({
   payMax: z.number().nullable(),
   payPeriod: payPeriodSchema,
   currency: z.string(),
+  ...jobTermsSchema.shape,
   premiumBoardIds: z.array(z.string()),
   screeningQuestions: z.array(screeningQuestionSchema),
   version: z.number(),

@@ -1,5 +1,3 @@
-import type { PayPeriod } from './jobs';
-
 // A stored format: changing an entry rescales the amounts in that currency. The values are CLDR 48's. Intl cannot
 // supply them, because runtimes disagree: HUF has 0 decimals in CLDR 48, and 2 in older versions and in Hermes on iOS.
 const CURRENCIES_BY_EXPONENT = {
@@ -56,11 +54,11 @@ export function formatCompactMoney(minorUnits: number, currency: string): string
 export interface PayRange {
   payMin: number | null;
   payMax: number | null;
-  payPeriod: PayPeriod;
+  payPeriod: keyof typeof PAY_PERIOD_SUFFIXES;
   currency: string;
 }
 
-const PAY_PERIOD_SUFFIXES: Record<PayPeriod, string> = {
+const PAY_PERIOD_SUFFIXES = {
   hour: 'an hour',
   day: 'a day',
   week: 'a week',

@@ -1,5 +1,5 @@
-import { getAnswerOptions, type GatewayApplication } from '@hirebell/contracts/applications';
-import type { ScreeningQuestion } from '@hirebell/contracts/jobs';
+import type { GatewayApplication } from '@hirebell/contracts/applications';
+import { getAnswerOptions, type ScreeningQuestion } from '@hirebell/contracts/jobs';
 import { formatCount, normalizeSearchText } from '@hirebell/contracts/text';
 
 import { CANDIDATE_PROFILES, type CandidateProfile } from './candidate-profiles';

@@ -1,5 +1,6 @@
 import type { Board } from '@hirebell/contracts/boards';
 import { JOB_INPUT_NAMES, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
+import { formatJobTerms, JOB_TERM_LABELS } from '@hirebell/contracts/job-terms';
 import {
   EMPLOYMENT_TYPE_LABELS,
   publishableJobSchema,
@@ -17,6 +18,7 @@ export const FIELD_LABELS: Record<JobInputName, string> = {
   payMin: 'Minimum pay',
   payMax: 'Maximum pay',
   payPeriod: 'Pay period',
+  ...JOB_TERM_LABELS,
   premiumBoardIds: 'Premium boards',
   screeningQuestions: 'Screening questions',
 };
@@ -57,6 +59,12 @@ export function formatFieldValue(name: JobInputName, input: JobInput, boards: Bo
       return EMPLOYMENT_TYPE_LABELS[input.employmentType];
     case 'payPeriod':
       return `Per ${input.payPeriod}`;
+    case 'extraPay':
+    case 'schedule':
+    case 'benefits':
+      return formatJobTerms(input)[name] ?? '';
+    case 'openingCount':
+      return String(input.openingCount);
     case 'premiumBoardIds':
       return input.premiumBoardIds
         .map((boardId) => boards.find(({ id }) => id === boardId)?.name ?? boardId)

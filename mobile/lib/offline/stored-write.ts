@@ -25,7 +25,9 @@ function extractPayloadText(json: string): string {
 export function parseStoredWrite(entryId: string, json: string, definitions: WriteDefinition[]): QueuedWrite {
   const write = parseJson(queuedWriteSchema, json);
   const definition = definitions.find(({ type }) => type === write?.type);
-  if (write && definition?.payloadSchema.safeParse(write.payload).success) return write;
+  // Parsing fills in the fields that a payload of an earlier release lacks.
+  const payloadResult = definition?.payloadSchema.safeParse(write?.payload);
+  if (write && payloadResult?.success) return { ...write, payload: payloadResult.data };
   return {
     id: entryId,
     entryId,

@@ -1,5 +1,5 @@
 import type { FailureType } from '@hirebell/contracts/boards';
-import type { JobFields } from '@hirebell/contracts/jobs';
+import type { JobFields, PublicQuestion } from '@hirebell/contracts/jobs';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 import { Agent, request } from 'undici';
 import { z } from 'zod';
@@ -19,7 +19,9 @@ const REJECTION_STATUS_CODES = [400, 422];
 
 /** The public content of a job, as one board receives it. */
 export interface BoardAd extends Omit<JobFields, 'premiumBoardIds'> {
+  /** The description, followed by the job's terms. */
   descriptionHtml: string;
+  screeningQuestions: PublicQuestion[];
   postcode: string | null;
   company: { name: string; url: string; logoUrl: string | null };
   /** The public page, with the board as its source. */

@@ -1,6 +1,5 @@
 import type { BoardAd } from '../../adapters/board-client';
 import type { ServerSettings } from '../../platform/context';
-import { parseJsonColumn } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connection';
 import {
   COMPANY_ADDRESS_COLUMNS,
@@ -8,7 +7,11 @@ import {
   getJobPageUrl,
   getJobPostcode,
   getLogoUrl,
+  JOB_TERM_COLUMNS,
+  parseJobTerms,
+  parsePublicQuestions,
   renderDescriptionHtml,
+  renderTermsHtml,
 } from '../ads';
 
 /** Selects the ads that a board should show at `now`. One statement reads each text together with its revision. */
@@ -20,6 +23,7 @@ export function selectBoardAds(database: Database, boardId: string, now: Date) {
     .select(['jobId', 'revision', 'distributions.status', 'shortCode', 'title', 'description', 'postedAt', 'expiresAt'])
     .select(['location', 'jobs.city', 'jobs.region', 'jobs.country', 'remote', 'employmentType'])
     .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency', 'screeningQuestions'])
+    .select(JOB_TERM_COLUMNS)
     .select(['companyId', 'companies.name as companyName', 'slug', 'logoId'])
     .select(COMPANY_ADDRESS_COLUMNS)
     .$narrowType<{ postedAt: Date; expiresAt: Date }>()
@@ -32,10 +36,11 @@ export function selectBoardAds(database: Database, boardId: string, now: Date) {
 export type BoardAdRow = Awaited<ReturnType<ReturnType<typeof selectBoardAds>['executeTakeFirstOrThrow']>>;
 
 export function mapBoardAd(settings: ServerSettings, boardId: string, row: BoardAdRow): BoardAd {
+  const terms = parseJobTerms(row);
   return {
     title: row.title,
     description: row.description,
-    descriptionHtml: renderDescriptionHtml(row.description),
+    descriptionHtml: renderDescriptionHtml(row.description) + renderTermsHtml(terms),
     location: row.location,
     city: row.city,
     region: row.region,
@@ -47,7 +52,8 @@ export function mapBoardAd(settings: ServerSettings, boardId: string, row: Board
     payMax: row.payMax,
     payPeriod: row.payPeriod,
     currency: row.currency,
-    screeningQuestions: parseJsonColumn(row.screeningQuestions),
+    ...terms,
+    screeningQuestions: parsePublicQuestions(row),
     company: {
       name: row.companyName,
       url: getCompanyPageUrl(settings, row.slug),

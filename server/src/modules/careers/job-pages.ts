@@ -1,7 +1,7 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
-import { getAnswerOptions, RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/applications';
+import { RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/applications';
 import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
-import { formatJobLocation } from '@hirebell/contracts/jobs';
+import { formatJobLocation, getAnswerOptions } from '@hirebell/contracts/jobs';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
 import type { Context, ServerSettings } from '../../platform/context';

@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { parseJobTerms } from '../ads';
 import { getJobCoordinates } from './job-coordinates';
 
 export type JobRow = TableRow<'jobs'>;
@@ -25,6 +26,7 @@ export function parseJobFields(row: JobRow): JobFields {
     payPeriod,
     currency,
     remote: row.remote === 1,
+    ...parseJobTerms(row),
     premiumBoardIds: parseJsonColumn(row.premiumBoardIds),
     screeningQuestions: parseJsonColumn(row.screeningQuestions),
   };
@@ -36,6 +38,9 @@ export function serializeJobFields(fields: JobFields, company: TableRow<'compani
     ...getJobCoordinates(fields, company),
     premiumBoardIds: serializeJsonColumn(fields.premiumBoardIds),
     screeningQuestions: serializeJsonColumn(fields.screeningQuestions),
+    extraPay: serializeJsonColumn(fields.extraPay),
+    schedule: serializeJsonColumn(fields.schedule),
+    benefits: serializeJsonColumn(fields.benefits),
   };
 }
 

@@ -92,4 +92,10 @@ export const jobsMigrations = {
   '1900_drop_job_counts': `DROP TABLE IF EXISTS job_counts`,
 
   '1901_drop_job_tab': `ALTER TABLE jobs DROP KEY byTab, DROP KEY byTabExpiry, DROP COLUMN storedTab`,
+
+  '2000_add_job_terms': `ALTER TABLE jobs
+    ADD COLUMN extraPay VARCHAR(200) ${ASCII} NOT NULL DEFAULT '[]',
+    ADD COLUMN schedule VARCHAR(200) ${ASCII} NOT NULL DEFAULT '[]',
+    ADD COLUMN benefits VARCHAR(500) ${ASCII} NOT NULL DEFAULT '[]',
+    ADD COLUMN openingCount SMALLINT NOT NULL DEFAULT 1`,
 };

@@ -1,3 +1,4 @@
+import type { Benefit, ExtraPay, Schedule } from '@hirebell/contracts/job-terms';
 import type { EmploymentType, JobStatus, PayPeriod, ScreeningQuestion } from '@hirebell/contracts/jobs';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { BooleanColumn, JsonText } from '../../platform/database/columns';
@@ -30,6 +31,10 @@ declare module '../../platform/database/schema' {
       payMax: number | null;
       payPeriod: PayPeriod;
       currency: string;
+      extraPay: JsonText<ExtraPay[]>;
+      schedule: JsonText<Schedule[]>;
+      benefits: JsonText<Benefit[]>;
+      openingCount: number;
       premiumBoardIds: JsonText<string[]>;
       screeningQuestions: JsonText<ScreeningQuestion[]>;
       /** The stored status. Readers derive the current one with getEffectiveStatus(). */
