@@ -45,7 +45,7 @@ export async function startWebKit() {
   let service;
   let driver;
 
-  async function stop() {
+  async function stopWebKit() {
     try {
       await driver?.quit();
     } finally {
@@ -57,9 +57,9 @@ export async function startWebKit() {
   try {
     service = await startDriverService();
     driver = await createSession(service.url, environment);
-    return { driver, environment, appUrl: environment.server.context.settings.appUrl, stop };
+    return { driver, environment, appUrl: environment.server.context.settings.appUrl, stop: stopWebKit };
   } catch (error) {
-    await stop();
+    await stopWebKit();
     throw error;
   }
 }
