@@ -12,6 +12,7 @@ import { TEST_CARD_NUMBERS } from '../../test/fake-payment-gateway';
 import { ApiClient } from '../api-client';
 import type { Environment } from '../environment';
 import { extractCode, waitForIdleTasks, waitForMail } from '../wait';
+import { CAFE_JOB_FIELDS } from './cafe-job-fields';
 import { insertPageViews, reviewApplicants, sendApplicants } from './seed-applicants';
 import type { CafeLogins } from './test-logins';
 
@@ -47,7 +48,7 @@ async function publishJob(owner: ApiClient, title: string, fields: Partial<JobFi
 /** Publishes with a card that times out, and postpones the reconciler so that the state can be seen. */
 async function createPendingJob({ server, clock }: Environment, owner: ApiClient): Promise<string> {
   await saveCard(owner, TEST_CARD_NUMBERS.timeout);
-  const jobId = await publishJob(owner, 'Restaurant Server', { payMin: 1900, employmentType: 'part_time' });
+  const jobId = await publishJob(owner, 'Restaurant Server', CAFE_JOB_FIELDS.server);
   await server.context.database
     .updateTable('tasks')
     .set({ runAt: addHours(clock.now(), 1) })
@@ -78,12 +79,12 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   await owner.post('/invites', { email: logins.member.email });
   await member.post('/invites/accept', { code: extractCode(await waitForMail(environment, logins.member.email)) });
 
-  const expired = await publishJob(owner, 'Baker', { payMin: 2200, payMax: 2600 });
+  const expired = await publishJob(owner, 'Baker', CAFE_JOB_FIELDS.baker);
   await advanceToDay(2);
   for (const id of await sendApplicants(environment, expired, 4)) await owner.put(`/applicants/${id}/read`);
 
   await advanceToDay(14);
-  const endingSoon = await publishJob(owner, 'Line Cook', { payMin: 2100, payMax: 2450 });
+  const endingSoon = await publishJob(owner, 'Line Cook', CAFE_JOB_FIELDS.lineCook);
   const closed = await publishJob(owner, 'Dishwasher', { payMin: 1950, payMax: 1950, employmentType: 'part_time' });
   await advanceToDay(17);
   await sendApplicants(environment, endingSoon, 3);
@@ -93,7 +94,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   await owner.post(`/jobs/${closed}/close`);
 
   await advanceToDay(32);
-  const live = await publishJob(owner, 'Barista', { payMin: 1950, payMax: 2300, premiumBoardIds: ['apron-ladle'] });
+  const live = await publishJob(owner, 'Barista', CAFE_JOB_FIELDS.barista);
   const applicantIds: string[] = [];
   for (const [dayIndex, applicantCount] of [2, 3, 1, 2, 0, 1, 2].entries()) {
     await advanceToDay(33.75 + dayIndex);

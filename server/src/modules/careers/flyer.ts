@@ -74,7 +74,10 @@ function drawBanner(document: PdfDocument): void {
 
 function drawJobSummary(document: PdfDocument, card: JobCard, bottom: number): void {
   const titleStyle = { size: 46, weight: 'bold', lineHeight: 1.15, width: getContentWidth(document) } as const;
-  const paragraphs: CenteredText[] = [{ text: card.title, ...fitFontSize(document, card.title, titleStyle, 92) }];
+  const termsText = [card.openings, card.schedule, card.benefits].filter(Boolean).join(' · ');
+  const paragraphs: CenteredText[] = [
+    { text: card.title, ...fitFontSize(document, card.title, titleStyle, termsText ? 66 : 92) },
+  ];
   if (card.pay) {
     const payStyle = { size: 26, weight: 'semibold', lineHeight: 1.5, width: titleStyle.width } as const;
     paragraphs.push({ text: card.pay, color: lightColors.primary, ...fitFontSize(document, card.pay, payStyle, 40) });
@@ -86,6 +89,10 @@ function drawJobSummary(document: PdfDocument, card: JobCard, bottom: number): v
     maxLines: 1,
     color: lightColors.onSurfaceVariant,
   });
+  if (termsText) {
+    const termsStyle = { size: 18, weight: 'medium', lineHeight: 1.3, width: titleStyle.width } as const;
+    paragraphs.push({ text: termsText, ...fitFontSize(document, termsText, termsStyle, 40) });
+  }
   drawCenteredBlock(document, paragraphs, BANNER_TOP + BANNER_HEIGHT, bottom);
 }
 

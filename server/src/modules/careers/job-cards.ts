@@ -1,16 +1,18 @@
 import { formatDate } from '@hirebell/contracts/dates';
+import { formatJobPay, formatJobTerms } from '@hirebell/contracts/job-terms';
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
-import { formatPayRange, type PayRange } from '@hirebell/contracts/money';
+import type { PayRange } from '@hirebell/contracts/money';
 import { getInitials } from '@hirebell/contracts/text';
 
 import type { ServerSettings } from '../../platform/context';
-import { getCompanyPageUrl, getJobPageUrl, getLogoUrl } from '../ads';
+import { getCompanyPageUrl, getJobPageUrl, getLogoUrl, parseJobTerms, type JobTermsRow } from '../ads';
 import type { PublicJob } from './public-jobs';
 
 type CompanyCardRow = Pick<PublicJob, 'companyId' | 'companyName' | 'companySlug' | 'logoId'>;
 
 export type JobCardRow = CompanyCardRow &
   PayRange &
+  JobTermsRow &
   Pick<PublicJob, 'id' | 'title' | 'location' | 'remote' | 'employmentType' | 'postedAt' | 'timeZone'>;
 
 /** Links and form actions are paths, so that `form-action 'self'` holds under any host name of the server. */
@@ -33,6 +35,8 @@ export function createCompanyCard(settings: ServerSettings, row: CompanyCardRow)
 
 /** Returns the job's facts as candidates read them. */
 export function createJobCard(settings: ServerSettings, row: JobCardRow) {
+  const terms = parseJobTerms(row);
+  const { schedule, benefits, openingCount } = formatJobTerms(terms);
   return {
     id: row.id,
     title: row.title,
@@ -41,7 +45,10 @@ export function createJobCard(settings: ServerSettings, row: JobCardRow) {
     location: row.location,
     isRemote: row.remote === 1,
     employmentType: EMPLOYMENT_TYPE_LABELS[row.employmentType],
-    pay: formatPayRange(row),
+    pay: formatJobPay({ ...row, ...terms }),
+    schedule,
+    benefits,
+    openings: openingCount,
     postedDate: formatDate(row.postedAt, row.timeZone, 'day'),
   };
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
+import { JOB_TERM_COLUMNS } from '../ads';
 import { searchJobs } from '../job-search';
 import { createJobCard, type JobCard } from './job-cards';
 import type { JobSearch } from './route-schemas';
@@ -23,7 +24,7 @@ async function loadJobCards<Item extends { jobId: string }>(
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select(['jobs.id', 'title', 'location', 'remote', 'employmentType', 'postedAt'])
-    .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency'])
+    .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency', ...JOB_TERM_COLUMNS])
     .select(['companyId', 'name as companyName', 'slug as companySlug', 'logoId', 'timeZone'])
     .where('jobs.id', 'in', jobIds)
     .$narrowType<{ postedAt: NotNull }>()

@@ -78,6 +78,8 @@ function listTerms(card: JobCard): Record<string, string> {
     Title: card.title,
     Pay: card.pay ?? 'not stated',
     'Job type': card.employmentType,
+    Schedule: card.schedule ?? 'not stated',
+    Benefits: card.benefits ?? 'not stated',
     Location: formatJobLocation({ location: card.location, remote: card.isRemote }),
   };
 }

@@ -1,8 +1,9 @@
+import { formatJobTerms } from '@hirebell/contracts/job-terms';
 import type { EmploymentType } from '@hirebell/contracts/jobs';
 import { convertToMajorUnits, type PayRange } from '@hirebell/contracts/money';
 
 import type { ServerSettings } from '../../platform/context';
-import { getCompanyPageUrl, getJobPageUrl, getJobPostcode, getLogoUrl } from '../ads';
+import { getCompanyPageUrl, getJobPageUrl, getJobPostcode, getLogoUrl, parseJobTerms, renderTermsHtml } from '../ads';
 import type { PublicJob } from './public-jobs';
 
 const SCHEMA_EMPLOYMENT_TYPES: Record<EmploymentType, string> = {
@@ -30,11 +31,13 @@ function createBaseSalary({ payMin, payMax, payPeriod, currency }: PayRange) {
 
 /** Returns the job's schema.org JobPosting as JSON that is safe inside a script element. */
 export function serializeJobPosting(settings: ServerSettings, job: PublicJob, descriptionHtml: string): string {
+  const terms = parseJobTerms(job);
+  const termTexts = formatJobTerms(terms);
   const jobPosting = {
     '@context': 'https://schema.org',
     '@type': 'JobPosting',
     title: job.title,
-    description: descriptionHtml,
+    description: descriptionHtml + renderTermsHtml(terms),
     url: getJobPageUrl(settings, job.companySlug, job.id),
     identifier: { '@type': 'PropertyValue', name: job.companyName, value: job.id },
     datePosted: job.postedAt,
@@ -62,6 +65,10 @@ export function serializeJobPosting(settings: ServerSettings, job: PublicJob, de
       applicantLocationRequirements: { '@type': 'Country', name: job.country },
     }),
     baseSalary: createBaseSalary(job),
+    incentiveCompensation: termTexts.extraPay ?? undefined,
+    workHours: termTexts.schedule ?? undefined,
+    jobBenefits: termTexts.benefits ?? undefined,
+    totalJobOpenings: termTexts.openingCount ? terms.openingCount : undefined,
   };
   return JSON.stringify(jobPosting).replaceAll('<', '\\u003c');
 }

@@ -1,12 +1,12 @@
+import { formatJobPay } from '@hirebell/contracts/job-terms';
 import { JOB_STATUS_LABELS } from '@hirebell/contracts/jobs';
 import { getEffectiveStatus } from '@hirebell/contracts/live-window';
-import { formatPayRange } from '@hirebell/contracts/money';
 import { SUPPORT_TOPIC_LABELS, type SupportRequest } from '@hirebell/contracts/support';
 
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
 import { getUserContact } from '../../platform/sessions/user-rows';
-import { getJobPageUrl } from '../ads';
+import { getJobPageUrl, parseJobTerms } from '../ads';
 import { enqueueNoticeMail } from '../notifications';
 
 interface SupportMailSource {
@@ -49,7 +49,7 @@ export async function enqueueSupportMails(
       'Job ID': job?.id,
       Status: job && JOB_STATUS_LABELS[getEffectiveStatus(job, clock.now())],
       Location: job?.location,
-      Pay: job && formatPayRange(job),
+      Pay: job && formatJobPay({ ...job, ...parseJobTerms(job) }),
     }),
     action: job?.postedAt ? { label: 'View the ad', url: getJobPageUrl(settings, company.slug, job.id) } : undefined,
   });

@@ -1,5 +1,5 @@
+import { formatJobPay } from '@hirebell/contracts/job-terms';
 import { formatJobLocation, formatJobTitle, publishableJobSchema, type Job } from '@hirebell/contracts/jobs';
-import { formatPayRange } from '@hirebell/contracts/money';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { BoardPicker } from '@/components/job-editor/board-picker';
@@ -59,7 +59,7 @@ function RepostedAdRow({ job }: { job: Job }) {
       <ListRow
         icon={NotePencilIcon}
         label={formatJobTitle(job)}
-        description={formatPayRange(job) ?? formatJobLocation(job)}
+        description={formatJobPay(job) ?? formatJobLocation(job)}
         actionLabel="Edit"
         onPress={() => router.dismissTo(`/jobs/${job.id}/edit`)}
       />

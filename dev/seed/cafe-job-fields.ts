@@ -1,0 +1,18 @@
+import type { JobFields } from '@hirebell/contracts/jobs';
+
+const benefits: JobFields['benefits'] = ['paid_sick_leave', 'free_meals'];
+
+export const CAFE_JOB_FIELDS = {
+  baker: { payMin: 2200, payMax: 2600, schedule: ['mornings'], benefits },
+  lineCook: { payMin: 2100, payMax: 2450, schedule: ['days', 'weekends'], benefits },
+  server: { payMin: 1900, payMax: 1900, extraPay: ['tips'], employmentType: 'part_time', benefits },
+  barista: {
+    payMin: 1950,
+    payMax: 2300,
+    extraPay: ['tips'],
+    schedule: ['mornings', 'weekends'],
+    benefits,
+    openingCount: 2,
+    premiumBoardIds: ['apron-ladle'],
+  },
+} satisfies Record<string, Partial<JobFields>>;
