@@ -95,6 +95,7 @@ export const ROUTES_BY_AUDIENCE = {
     'PATCH /boards/distribute': distribution,
     'GET /jobs': {},
     'GET /jobs/counts': {},
+    'GET /nearby-pay': { query: () => '?title=Barista&location=Denver&payPeriod=hour&currency=USD' },
     'GET /jobs/:id': job,
     'PUT /jobs/:id': { ...draft, body: ({ draftJob }) => ({ ...VALID_JOB_FIELDS, version: draftJob.version }) },
     'PATCH /jobs/:id': { ...job, body: () => ({ title: 'Evening Barista' }) },

@@ -13,6 +13,7 @@ import { jobsModule } from './jobs';
 import { liveWindowModule } from './live-window';
 import { locationsModule } from './locations';
 import { messagesModule } from './messages';
+import { nearbyPayModule } from './nearby-pay';
 import { notificationsModule } from './notifications';
 import { operationsModule } from './operations';
 import { supportModule } from './support';
@@ -25,6 +26,7 @@ export const serverModules: ServerModule[] = [
   jobsModule,
   jobSearchModule,
   locationsModule,
+  nearbyPayModule,
   boardsModule,
   liveWindowModule,
   billingModule,
