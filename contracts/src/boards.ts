@@ -12,6 +12,8 @@ const boardSchema = z.object({
   price: z.number(),
   currency: z.string(),
   audience: z.string().nullable(),
+  /** The template categories, such as "Food", that the board specializes in. */
+  categories: z.array(z.string()),
 });
 export type Board = z.output<typeof boardSchema>;
 

@@ -9,13 +9,23 @@ const NAME_PREFIXES =
   Umberfield Vellacott Wrenhaven Yarrowgate`.split(/\s+/);
 const NAME_SUFFIXES = ['Jobs', 'Careers', 'Classifieds', 'Shift Board', 'Help Wanted'];
 
-const PREMIUM_BOARDS = [
-  { name: 'Apron & Ladle', price: 1500, audience: 'Baristas, cooks and servers' },
+const PREMIUM_BOARDS: Pick<CatalogBoard, 'name' | 'price' | 'audience' | 'categories'>[] = [
+  { name: 'Apron & Ladle', price: 1500, audience: 'Baristas, cooks and servers', categories: ['Food'] },
   { name: 'Shiftlark', price: 2500, audience: 'Hourly and part-time workers near you' },
-  { name: 'Tillpoint Retail', price: 1900, audience: 'Cashiers, sales associates and store managers' },
-  { name: 'Plumbline Trades', price: 3500, audience: 'Skilled trades, drivers and warehouse crews' },
-  { name: 'Kindwell Care', price: 2900, audience: 'Caregivers, nursing aides and clinic staff' },
-  { name: 'Deskfinch', price: 4500, audience: 'Office, bookkeeping and remote roles' },
+  {
+    name: 'Tillpoint Retail',
+    price: 1900,
+    audience: 'Cashiers, sales associates and store managers',
+    categories: ['Retail'],
+  },
+  {
+    name: 'Plumbline Trades',
+    price: 3500,
+    audience: 'Skilled trades, drivers and warehouse crews',
+    categories: ['Trades', 'Driving'],
+  },
+  { name: 'Kindwell Care', price: 2900, audience: 'Caregivers, nursing aides and clinic staff', categories: ['Care'] },
+  { name: 'Deskfinch', price: 4500, audience: 'Office, bookkeeping and remote roles', categories: ['Office'] },
 ];
 
 const FEED_BOARD_NAMES = ['Gatherwick Search', 'Trawlpost'];

@@ -1,10 +1,13 @@
+import { rankBoards } from '@hirebell/contracts/board-fit';
 import type { Board } from '@hirebell/contracts/boards';
 import type { Job } from '@hirebell/contracts/jobs';
 import { formatCompactMoney } from '@hirebell/contracts/money';
 
 import { usePreviousRoundResults } from '@/components/live-window/use-previous-round-results';
 import { ChoiceRow } from '@/components/ui/choice-row';
+import { StarIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
+import { StatusPill } from '@/components/ui/status-pill';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 
 import { IncludedBoards } from './included-boards';
@@ -25,17 +28,28 @@ export function BoardPicker({ job, boards }: { job: Job; boards: Board[] }) {
       <IncludedBoards boards={boards.filter(({ premium }) => !premium)} />
       {premiumBoards.length > 0 && (
         <ListGroup caption="Premium boards (optional)">
-          {premiumBoards.map(({ id, name, audience, price, currency }) => (
-            <ChoiceRow
-              key={id}
-              role="checkbox"
-              label={name}
-              description={[audience, previousResults.get(id)].filter(Boolean).join('\n')}
-              value={`+${formatCompactMoney(price, currency)}`}
-              checked={job.premiumBoardIds.includes(id)}
-              onPress={() => toggleBoard(id)}
-            />
-          ))}
+          {rankBoards(premiumBoards, job.title).map(
+            ({ board: { id, name, audience, price, currency }, matchedCategory }) => (
+              <ChoiceRow
+                key={id}
+                role="checkbox"
+                label={name}
+                badge={
+                  matchedCategory && (
+                    <StatusPill
+                      tone="primary"
+                      icon={StarIcon}
+                      label={`Made for ${matchedCategory.toLowerCase()} jobs`}
+                    />
+                  )
+                }
+                description={[audience, previousResults.get(id)].filter(Boolean).join('\n')}
+                value={`+${formatCompactMoney(price, currency)}`}
+                checked={job.premiumBoardIds.includes(id)}
+                onPress={() => toggleBoard(id)}
+              />
+            ),
+          )}
         </ListGroup>
       )}
     </>

@@ -9,7 +9,7 @@ import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import { IconTile } from './icon-tile';
 import { CaretRightIcon, type IconComponent } from './icons';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Touchable } from './touchable';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -17,6 +17,8 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   description?: string;
   /** Limits the description to one line, for text without spaces such as an email address. */
   truncateDescription?: boolean;
+  /** Shown below the description, such as a StatusPill. */
+  badge?: ReactNode;
   /** Shown at the right, before the chevron. */
   value?: string;
   icon?: IconComponent;
@@ -36,6 +38,7 @@ export function ListRow({
   label,
   description,
   truncateDescription,
+  badge,
   value,
   icon,
   tone,
@@ -70,6 +73,7 @@ export function ListRow({
             {description}
           </AppText>
         )}
+        {Boolean(badge) && <Row style={styles.badge}>{badge}</Row>}
       </Column>
       {Boolean(value) && (
         <AppText
@@ -102,5 +106,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  badge: { marginTop: spacing.xs },
   value: { maxWidth: '45%' },
 });

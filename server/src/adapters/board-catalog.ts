@@ -1,6 +1,7 @@
 import { boardIdSchema } from '@hirebell/contracts/boards';
 import { secureUrlSchema } from '@hirebell/contracts/secure-url';
 import { BUILT_IN_SOURCE_NAMES, isBuiltInSourceId } from '@hirebell/contracts/sources';
+import { TEMPLATE_CATEGORIES } from '@hirebell/contracts/templates/catalog';
 import { z } from 'zod';
 
 import { readUtf8File } from '../platform/startup/settings-files';
@@ -15,6 +16,8 @@ const commonBoardShape = {
   /** In minor units of the billing currency. */
   price: z.int().min(0).max(10_000_000).default(0),
   audience: z.string().trim().min(1).max(120).nullable().default(null),
+  /** A premium board is offered first for a role in one of these categories. */
+  categories: z.array(z.enum(TEMPLATE_CATEGORIES.map(({ name }) => name))).optional(),
   /** Signs requests in both directions. */
   secret: z.string().min(32),
 };

@@ -60,6 +60,7 @@ describe('with the whole catalog', () => {
       price: 1500,
       currency: 'USD',
       audience: 'Baristas, cooks and servers',
+      categories: ['Food'],
     });
   });
 

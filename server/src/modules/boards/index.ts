@@ -29,12 +29,13 @@ export const boardsModule: ServerModule = {
     app.get('/boards', { config, schema: { response: { 200: boardPageSchema } } }, () => {
       const currency = context.settings.billingCurrency;
       const boards = [...context.boardCatalog.values()];
-      const items = boards.map(({ id, name, premium, price, audience }) => ({
+      const items = boards.map(({ id, name, premium, price, audience, categories = [] }) => ({
         id,
         name,
         premium,
         price,
         audience,
+        categories,
         currency,
       }));
       return { items, nextCursor: null };
