@@ -23,8 +23,8 @@ test.each([
 });
 
 test('jobEditSchema reads an edit that release 1.1.0 queued without terms', () => {
-  const termNames = ['extraPay', 'schedule', 'benefits', 'openingCount'];
-  const releasedBase = Object.fromEntries(Object.entries(base).filter(([name]) => !termNames.includes(name)));
+  const addedNames = ['extraPay', 'schedule', 'benefits', 'openingCount', 'isTownConfirmed'];
+  const releasedBase = Object.fromEntries(Object.entries(base).filter(([name]) => !addedNames.includes(name)));
   expect(jobEditSchema.parse({ ...edit, base: releasedBase })).toEqual(jobEditSchema.parse(edit));
 });
 

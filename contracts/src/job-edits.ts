@@ -12,8 +12,11 @@ import {
 } from './job-input';
 import { DEFAULT_JOB_TERMS } from './job-terms';
 
-/** An edit that release 1.1.0 queued has no terms in its base. */
-const baseContentSchema = z.preprocess((base: object) => ({ ...DEFAULT_JOB_TERMS, ...base }), jobContentSchema);
+/** An edit that release 1.1.0 queued lacks these fields. */
+const baseContentSchema = z.preprocess(
+  (base: object) => ({ ...DEFAULT_JOB_TERMS, isTownConfirmed: false, ...base }),
+  jobContentSchema,
+);
 
 /** What a user typed, and the content that it was typed over. This is enough for a three-way merge. */
 export const jobEditSchema = z.object({ jobId: z.string(), base: baseContentSchema, input: jobInputSchema.partial() });

@@ -25,16 +25,30 @@ export const resolvedLocationSchema = localitySchema.extend({
   isRemote: z.boolean(),
   /** False when the text names no known city. */
   isFound: z.boolean(),
-  /** The text read as a town that the gazetteer lacks. Saving these fields with the job confirms it as typed. */
+  /** The text read as a town that the gazetteer lacks. A job's `isTownConfirmed` makes it the city. */
   unlistedTown: localitySchema.nullable(),
 });
 export type ResolvedLocation = z.output<typeof resolvedLocationSchema>;
+
+export function isRemoteLocation(location: string): boolean {
+  return (
+    /\b(remote(ly)?|work from home|wfh)\b|^anywhere$/i.test(location) &&
+    !/\b(hybrid|no[nt]?|partly|partial(ly)?|some)\b/i.test(location)
+  );
+}
+
+export function getBoardLocality(resolved: ResolvedLocation, isTownConfirmed: boolean): Locality {
+  const { city, region, country } = (isTownConfirmed && resolved.unlistedTown) || resolved;
+  return { city, region, country };
+}
 
 const locationSuggestionSchema = localitySchema.extend({
   /** The text for the Location field. */
   label: z.string(),
   /** Whether one of the company's published jobs has this location. */
   isEarlierLocation: z.boolean(),
+  /** True for an earlier location whose town was confirmed as typed. */
+  isTownConfirmed: z.boolean().optional(),
 });
 export type LocationSuggestion = z.output<typeof locationSuggestionSchema>;
 

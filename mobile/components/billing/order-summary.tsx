@@ -7,6 +7,7 @@ import { formatCount } from '@hirebell/contracts/text';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { BoardCity } from '@/components/jobs/board-city';
 import { JobFacts } from '@/components/jobs/job-facts';
 import { InlineIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
@@ -39,6 +40,7 @@ export function OrderSummary({ job, quote, timeZone }: QuoteProps & { job: Job }
     <SurfaceCard>
       <AppText variant="cardTitle">{quote.jobTitle}</AppText>
       <JobFacts job={job} missingPayText="Pay not stated" />
+      <BoardCity locality={job} />
       <Divider style={styles.divider} />
       <AppText variant="caption" color="onSurfaceVariant">
         {`${LIVE_WINDOW_DAYS} days on ${formatCount(boardCount, 'job board')}`}
@@ -81,7 +83,7 @@ export function OrderTerms({ quote, timeZone }: QuoteProps) {
       <OrderTerm icon={CalendarBlankIcon} text={`Ends ${formatDateTime(quote.expiresAt, timeZone)}. Nothing renews.`} />
       <OrderTerm
         icon={LockSimpleIcon}
-        text="Once you confirm, the location, employment type, pay, questions and boards are locked. You can always edit the title and description."
+        text="Once you confirm, the location, employment type, pay, schedule, benefits, openings, questions and boards are locked. You can always edit the title and description."
       />
       {quote.premiumAmount > 0 && (
         <OrderTerm

@@ -13,6 +13,7 @@ export const FIELD_LABELS: Record<JobInputName, string> = {
   title: 'Job title',
   description: 'Description',
   location: 'Location',
+  isTownConfirmed: 'Town as typed',
   remote: 'Remote',
   employmentType: 'Employment type',
   payMin: 'Minimum pay',
@@ -53,8 +54,9 @@ function formatQuestion(question: ScreeningQuestion): string {
 /** Returns one field's value as text; empty when the field has no value. */
 export function formatFieldValue(name: JobInputName, input: JobInput, boards: Board[] = []): string {
   switch (name) {
+    case 'isTownConfirmed':
     case 'remote':
-      return input.remote ? 'Yes' : 'No';
+      return input[name] ? 'Yes' : 'No';
     case 'employmentType':
       return EMPLOYMENT_TYPE_LABELS[input.employmentType];
     case 'payPeriod':

@@ -7,11 +7,13 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import {
   ArrowSquareOutIcon,
   LifebuoyIcon,
+  MapPinIcon,
   PencilSimpleIcon,
   ShareNetworkIcon,
   XCircleIcon,
 } from '@/components/ui/icons';
 import { useMembership } from '@/context/session-provider';
+import { postAtAnotherLocation } from '@/lib/jobs/job-navigation';
 
 import { CloseJobSheet } from './close-job-sheet';
 
@@ -46,6 +48,7 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
             icon: ArrowSquareOutIcon,
             onPress: () => openLink(job.publicUrl),
           },
+          { label: 'Post at another location', icon: MapPinIcon, onPress: () => void postAtAnotherLocation(job) },
           {
             label: 'Get help with my listing',
             icon: LifebuoyIcon,

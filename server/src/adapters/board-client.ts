@@ -18,7 +18,7 @@ const DEFERRAL_INTERVAL_MS = 40;
 const REJECTION_STATUS_CODES = [400, 422];
 
 /** The public content of a job, as one board receives it. */
-export interface BoardAd extends Omit<JobFields, 'premiumBoardIds'> {
+export interface BoardAd extends Omit<JobFields, 'premiumBoardIds' | 'isTownConfirmed'> {
   /** The description, followed by the job's terms. */
   descriptionHtml: string;
   screeningQuestions: PublicQuestion[];

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { benefitSchema, extraPaySchema, scheduleSchema } from '@hirebell/contracts/job-terms';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { PREMIUM_BOARD_IDS, restrictCatalog } from '../../support/board-support';
 import { createTestCompany, createTestDraft, publishTestJob } from '../../support/factories';
+import { readFlyer } from '../../support/pdf-page';
+import { fetchPage, parseJsonLd } from '../../support/public-pages';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitForIdleTasks } from '../../support/wait';
 
@@ -61,4 +64,50 @@ test('a board receives the terms as fields and in the description, and no prefer
   expect(ad.descriptionHtml).toContain(
     '<p>Extra pay: Tips and bonus<br>Schedule: Evenings and weekends<br>Benefits: Paid sick leave and free meals<br>3 openings</p>',
   );
+});
+
+async function fetchFlyer(job) {
+  const headers = { authorization: `Bearer ${owner.token}` };
+  const response = await fetch(`${environment.backendUrl}/jobs/${job.id}/flyer.pdf`, { headers });
+  return readFlyer(await response.arrayBuffer());
+}
+
+test('the public page, listing card, flyer and JSON-LD state the terms', async () => {
+  const job = await publishTestJob(owner, { ...TERMS, title: 'Sommelier', payMin: 1627, payMax: 1627 });
+  const { html } = await fetchPage(job.publicUrl);
+  const listing = await fetchPage(`${environment.backendUrl}/careers?q=sommelier`);
+
+  for (const text of [html.replace(/<(script|head)\b.*?<\/\1>/gs, ''), listing.html, (await fetchFlyer(job)).text]) {
+    expect(text).toContain('$16.27 an hour plus tips and bonus');
+    expect(text).toContain('Evenings and weekends');
+    expect(text).toContain('Paid sick leave and free meals');
+    expect(text).toContain('3 openings');
+  }
+  expect(parseJsonLd(html)).toMatchObject({
+    baseSalary: { value: { value: 16.27 } },
+    incentiveCompensation: 'Tips and bonus',
+    workHours: 'Evenings and weekends',
+    jobBenefits: 'Paid sick leave and free meals',
+    totalJobOpenings: 3,
+  });
+});
+
+test('a flyer with every term fits on one page with a readable QR code', async () => {
+  const terms = { extraPay: extraPaySchema.options, schedule: scheduleSchema.options, benefits: benefitSchema.options };
+  const job = await publishTestJob(owner, { ...terms, title: 'W'.repeat(100), payMin: 1800, openingCount: 99 });
+  expect(await fetchFlyer(job)).toMatchObject({ pageCount: 1, qrText: expect.stringContaining(job.shortUrl) });
+});
+
+test('isTownConfirmed makes an unlisted town the city, until the location changes', async () => {
+  const draft = await createTestDraft(owner, { location: 'Quillby Flats' });
+  const saveDraft = (fields) => owner.api.put(`/jobs/${draft.id}`, fields);
+  expect(draft.city).toBe('Denver');
+  expect(await saveDraft({ isTownConfirmed: true })).toMatchObject({ city: 'Quillby Flats', region: 'CO' });
+  expect(await saveDraft({ title: 'Server' })).toMatchObject({ city: 'Quillby Flats' });
+  expect(await saveDraft({ location: 'Financial District' })).toMatchObject({ city: 'Denver', isTownConfirmed: false });
+
+  await publishTestJob(owner, { location: 'Quillby Flats, TX', isTownConfirmed: true });
+  expect((await owner.api.get('/locations/suggestions?text=quillby')).items).toMatchObject([
+    { label: 'Quillby Flats, TX', city: 'Quillby Flats', region: 'TX', isTownConfirmed: true },
+  ]);
 });

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { pickFields } from '@hirebell/contracts/job-input';
 import { createDefaultJobFields, type JobFields, type SaveDraftRequest } from '@hirebell/contracts/jobs';
 import { knownLocaleSchema } from '@hirebell/contracts/known-locale';
+import { getBoardLocality } from '@hirebell/contracts/location';
 
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
@@ -45,9 +46,23 @@ function assertKnownLocale(changes: Partial<JobFields>, currentFields: JobFields
   parseInput(knownLocaleSchema, pickFields(changes, changedNames));
 }
 
-function deriveLocationFields(location: string, company: TableRow<'companies'>): Partial<JobFields> {
-  const { city, region, country, isRemote } = resolveLocation(location, company);
-  return { city, region, country, ...(isRemote && { remote: true }) };
+/** A town's confirmation does not carry over to a new location. */
+function deriveLocationFields(
+  changes: Partial<JobFields>,
+  currentFields: JobFields,
+  company: TableRow<'companies'>,
+): Partial<JobFields> {
+  const { location = currentFields.location } = changes;
+  const isNewLocation = location !== currentFields.location;
+  const { isTownConfirmed = currentFields.isTownConfirmed && !isNewLocation } = changes;
+  if (!isNewLocation && isTownConfirmed === currentFields.isTownConfirmed) return {};
+
+  const resolved = resolveLocation(location, company);
+  return {
+    ...getBoardLocality(resolved, isTownConfirmed),
+    isTownConfirmed,
+    ...(isNewLocation && resolved.isRemote && { remote: true }),
+  };
 }
 
 /** Creates the draft or updates the given fields. Repeating a `mutationId` changes nothing. */
@@ -61,10 +76,9 @@ export function saveDraft(
     const { company, job } = await lockDraftRows(transaction, companyId, jobId);
     const currentFields = job ? parseJobFields(job) : createDefaultJobFields(company);
     assertKnownLocale(changes, currentFields);
-    const { location = currentFields.location } = changes;
     const fields = {
       ...currentFields,
-      ...(location !== currentFields.location && deriveLocationFields(location, company)),
+      ...deriveLocationFields(changes, currentFields, company),
       // A stated city is confirmed as typed.
       ...changes,
     };

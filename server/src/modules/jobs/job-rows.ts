@@ -25,6 +25,7 @@ export function parseJobFields(row: JobRow): JobFields {
     payMax,
     payPeriod,
     currency,
+    isTownConfirmed: row.isTownConfirmed === 1,
     remote: row.remote === 1,
     ...parseJobTerms(row),
     premiumBoardIds: parseJsonColumn(row.premiumBoardIds),

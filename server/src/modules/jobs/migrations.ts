@@ -98,4 +98,6 @@ export const jobsMigrations = {
     ADD COLUMN schedule VARCHAR(200) ${ASCII} NOT NULL DEFAULT '[]',
     ADD COLUMN benefits VARCHAR(500) ${ASCII} NOT NULL DEFAULT '[]',
     ADD COLUMN openingCount SMALLINT NOT NULL DEFAULT 1`,
+
+  '2001_add_job_town_confirmation': `ALTER TABLE jobs ADD COLUMN isTownConfirmed BOOLEAN NOT NULL DEFAULT FALSE`,
 };

@@ -25,6 +25,7 @@ declare module '../../platform/database/schema' {
       /** Of the city's center. Null when neither the city nor a ZIP code is in the gazetteer. */
       latitude: number | null;
       longitude: number | null;
+      isTownConfirmed: BooleanColumn;
       remote: BooleanColumn;
       employmentType: EmploymentType;
       payMin: number | null;

@@ -139,10 +139,3 @@ export class LocationText {
 export function findPostcode(location: string): string | undefined {
   return new LocationText(location).findPostcode();
 }
-
-export function isRemoteLocation(location: string): boolean {
-  return (
-    /\b(remote(ly)?|work from home|wfh)\b|^anywhere$/i.test(location) &&
-    !/\b(hybrid|no[nt]?|partly|partial(ly)?|some)\b/i.test(location)
-  );
-}

@@ -1,8 +1,8 @@
-import type { Locality, ResolvedLocation } from '@hirebell/contracts/location';
+import { isRemoteLocation, type Locality, type ResolvedLocation } from '@hirebell/contracts/location';
 import { truncateText } from '@hirebell/contracts/text';
 
 import { findZipCode, type Place } from './gazetteer';
-import { isRemoteLocation, LocationText } from './location-text';
+import { LocationText } from './location-text';
 import { createNameKey } from './name-key.js';
 import { getMentionedCity, listPlaceMentions, MAJOR_CITY_ZIP_COUNT, type PlaceMention } from './place-mentions';
 import { createOrigin, findAddressCity, isInArea, type Address, type Origin } from './proximity';

@@ -35,14 +35,16 @@ function findCompletions(text: string): Place[] {
 async function listEarlierLocations({ database }: Context, companyId: string, text: string) {
   const jobs = await database
     .selectFrom('jobs')
-    .select(['location as label', 'city', 'region', 'country'])
+    .select(['location as label', 'city', 'region', 'country', 'isTownConfirmed'])
     .where('companyId', '=', companyId)
     .where('status', '!=', 'draft')
     .orderBy('listedAt', 'desc')
     .limit(RECENT_JOB_COUNT)
     .execute();
   const textKey = createNameKey(text);
-  return jobs.filter(({ label }) => createNameKey(label).includes(textKey));
+  return jobs
+    .filter(({ label }) => createNameKey(label).includes(textKey))
+    .map((job) => ({ ...job, isTownConfirmed: job.isTownConfirmed === 1 || undefined }));
 }
 
 /** Lists the company's earlier locations that contain `text`, then cities, near and large ones first. */
