@@ -1,4 +1,5 @@
 import { BOARD_ID, EMAIL, ID, TABLE_OPTIONS } from '../../platform/database/ddl';
+import { createTaskMigration } from '../../platform/tasks/task-migration';
 
 const SUBMISSION_COLUMNS = `
     name VARCHAR(120) NOT NULL,
@@ -146,10 +147,11 @@ export const applicantsMigrations = {
     DROP KEY byName, DROP KEY byRating, DROP KEY byStage, DROP KEY bySource, DROP COLUMN hasEarlierSubmissions,
     MODIFY searchText TEXT COLLATE utf8mb4_bin NOT NULL`,
 
-  '1602_queue_search_text_rebuild': `INSERT IGNORE INTO tasks (queue, type, payload, uniqueKey, runAt, createdAt)
-    SELECT 'maintenance', 'applicants.rebuild_search_text', '{"afterId":""}', 'applicants.rebuild_search_text',
-      '1970-01-01', '1970-01-01'
-    FROM applicants LIMIT 1`,
+  '1602_queue_search_text_rebuild': createTaskMigration(
+    'applicants.rebuild_search_text',
+    { afterId: '' },
+    'applicants',
+  ),
 
   '1610_add_applicant_possible_spam': `ALTER TABLE applicants ADD COLUMN possibleSpam BOOLEAN NOT NULL DEFAULT FALSE`,
 
