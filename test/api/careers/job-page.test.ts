@@ -5,7 +5,6 @@ import { JOBS_PER_SITEMAP } from '@hirebell/server/modules/careers/sitemap';
 import { SaxesParser } from 'saxes';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { insertJobCopies } from '../../bench/job-copies';
 import {
   createTestCompany,
   createTestDraft,
@@ -13,6 +12,7 @@ import {
   publishTestJob,
   VALID_JOB_FIELDS,
 } from '../../support/factories';
+import { insertJobCopies } from '../../support/job-copies';
 import { fetchPage, parseJsonLd, submitApplyForm } from '../../support/public-pages';
 import { startAdditionalBackend, startTestEnvironment } from '../../support/test-environment';
 
@@ -186,8 +186,7 @@ describe('links', () => {
 test('a sitemap of several pages has an index, and lists each live job once', async () => {
   const sitemapOwner = await createTestCompany(environment);
   const job = await publishTestJob(sitemapOwner);
-  const variants = Array.from({ length: JOBS_PER_SITEMAP }, () => ({ status: 'live', ageDays: 0 }));
-  const copies = await insertJobCopies(environment.server.context.database, job.id, variants);
+  const copies = await insertJobCopies(environment.server.context.database, job.id, JOBS_PER_SITEMAP);
   const listLocations = async (url) =>
     [...(await environment.api.get(url)).matchAll(/<loc>(.+?)<\/loc>/g)].map(([, location]) => location);
 
