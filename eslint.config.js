@@ -41,7 +41,7 @@ export default defineConfig(
     ),
   },
   {
-    files: ['mobile/**/*.tsx'],
+    files: ['mobile/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -55,12 +55,18 @@ export default defineConfig(
   },
   {
     files: ['mobile/**', 'contracts/**'],
+    ignores: ['mobile/lib/platform/native-interaction.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
         ...['expo-symbols', 'expo-router/unstable-native-tabs'].map((name) => ({
           name,
           message: REMOVED_EXPORT_MESSAGE,
+        })),
+        ...['gesture-handler', 'keyboard-controller', 'reanimated'].map((name) => ({
+          name: `react-native-${name}`,
+          allowTypeImports: true,
+          message: 'Use @/lib/platform/interaction, which keeps this package out of the web bundle.',
         })),
         { name: '@hirebell/contracts/dates', importNames: ['formatDateTime'], message: 'Use @/lib/time-text.' },
       ],

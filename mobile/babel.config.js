@@ -9,4 +9,5 @@ const UNUSED_EXPORTS = {
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [['./babel-plugin-remove-reexports.cjs', UNUSED_EXPORTS]],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

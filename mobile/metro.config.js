@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // react-native-paper bundles this optional dependency's 1.3 MB icon font whenever it resolves. The app passes its own icons.
 config.resolver.blockList = [config.resolver.blockList, /[\\/]@expo[\\/]vector-icons[\\/]/].flat();
 
+// A module is evaluated on its first use, so start-up runs only what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 if (process.env.NODE_ENV === 'production') {
   const { secureUrlSchema } = requireTypeScript('@hirebell/contracts/secure-url', __filename);
   const { data: apiUrl, error } = secureUrlSchema.safeParse(process.env.EXPO_PUBLIC_API_URL);

@@ -1,11 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { AppFrame } from '@/components/navigation/app-frame';
@@ -16,11 +13,14 @@ import { SessionProvider } from '@/context/session-provider';
 import { AppThemeProvider } from '@/context/theme-provider';
 import { recordInteraction } from '@/lib/api/change-check';
 import { queryClient } from '@/lib/api/query-client';
-import { fontAssets } from '@/lib/theme/typography';
+import { GestureRoot, KeyboardProvider } from '@/lib/platform/interaction';
+import { hideSplash } from '@/lib/platform/splash';
+import { useAppFonts } from '@/lib/platform/use-app-fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  useEffect(() => hideSplash(), []);
   return (
     <AppThemeProvider>
       <AppFrame role="main">
@@ -37,25 +37,25 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 
 /** Mounts once the fonts and the session have loaded. */
 function RootStack() {
-  useEffect(() => void SplashScreen.hideAsync(), []);
+  useEffect(() => hideSplash(), []);
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
 export default function AppLayout() {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const canRenderText = useAppFonts();
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
             <StatusBar style="auto" />
             <AppFrame role="main" onTouchStart={recordInteraction} onPointerMove={recordInteraction}>
-              <SessionProvider>{(areFontsLoaded || fontError) && <RootStack />}</SessionProvider>
+              <SessionProvider>{canRenderText && <RootStack />}</SessionProvider>
               <FloatingToastHost />
             </AppFrame>
           </AppThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

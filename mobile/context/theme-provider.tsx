@@ -2,7 +2,7 @@ import { darkColors, lightColors, type ColorTokens } from '@hirebell/contracts/d
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as paperDefaults, PaperProvider } from 'react-native-paper';
 
 import { ColorsContext } from '@/lib/theme/colors';
 import { radii } from '@/lib/theme/metrics';
@@ -10,26 +10,38 @@ import { FONT_FAMILIES } from '@/lib/theme/typography';
 
 const fonts = configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } });
 
-function createThemes(baseTheme: MD3Theme, colors: ColorTokens) {
+// Both schemes extend Paper's DefaultTheme, because importing MD3DarkTheme makes its Babel plugin bundle every component.
+function createThemes(colors: ColorTokens, inverseColors: ColorTokens) {
+  const dark = colors === darkColors;
   const { primary, background, surface: card, onSurface: text, outlineVariant: border, badge: notification } = colors;
   return {
     colors,
     paperTheme: {
-      ...baseTheme,
+      ...paperDefaults,
+      dark,
       fonts,
       roundness: radii.input,
-      colors: { ...baseTheme.colors, ...colors, inverseSurface: text, inverseOnSurface: card },
+      colors: {
+        ...paperDefaults.colors,
+        ...colors,
+        onError: card,
+        onSurfaceDisabled: `${text}61`,
+        surfaceDisabled: `${text}1f`,
+        inverseSurface: text,
+        inverseOnSurface: card,
+        inversePrimary: inverseColors.primary,
+      },
     },
     navigationTheme: {
       ...DefaultTheme,
-      dark: baseTheme.dark,
+      dark,
       colors: { primary, background, card, text, border, notification },
     },
   };
 }
 
-const lightThemes = createThemes(MD3LightTheme, lightColors);
-const darkThemes = createThemes(MD3DarkTheme, darkColors);
+const lightThemes = createThemes(lightColors, darkColors);
+const darkThemes = createThemes(darkColors, lightColors);
 
 export function AppThemeProvider({ children }: { children: ReactNode }) {
   const { colors, paperTheme, navigationTheme } = useColorScheme() === 'dark' ? darkThemes : lightThemes;

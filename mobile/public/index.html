@@ -21,6 +21,15 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-items: center;
+        background: #5b3df5;
+        color: #fff;
+        font-family: system-ui, sans-serif;
+      }
       input {
         text-overflow: ellipsis;
       }
@@ -33,7 +42,17 @@
     </style>
   </head>
   <body>
-    <noscript>Turn on JavaScript to use Hirebell.</noscript>
     <div id="root"></div>
+    <div id="splash">
+      <svg role="img" aria-label="Loading Hirebell" width="180" viewBox="-4 -4 72 72" fill="#fff">
+        <path
+          d="M27.5 16h9a2 2 0 0 1 0 4H34v3.1A18 18 0 0 1 50 41a1.5 1.5 0 0 1-1.5 1.5h-33A1.5 1.5 0 0 1 14 41a18 18 0 0 1 16-17.9V20h-2.5a2 2 0 0 1 0-4ZM12.5 45h39a2.5 2.5 0 0 1 0 5h-39a2.5 2.5 0 0 1 0-5Z"
+        />
+        <path d="M20.5 37a12.5 12.5 0 0 1 7-8" fill="none" stroke="#5b3df5" stroke-width="2.5" stroke-linecap="round" />
+        <circle cx="49" cy="17" r="4" fill="#fbbf24" />
+        <text x="32" y="65" text-anchor="middle" font-size="10" font-weight="600">Hirebell</text>
+      </svg>
+      <noscript>Turn on JavaScript to use Hirebell.</noscript>
+    </div>
   </body>
 </html>

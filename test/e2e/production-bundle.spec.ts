@@ -18,3 +18,8 @@ test('the web build holds no unused font and no translation', () => {
   expect(listFontNames(webAppDirectory)).toEqual(APP_FONT_NAMES);
   expect(findLocaleMarkers(webAppDirectory)).toEqual([]);
 });
+
+test('the web build holds no library that only a phone needs, and no unused Paper component', () => {
+  const markers = ['[Reanimated]', 'Hammer', 'useKeyboardHandler', 'scheduleNotification', 'bottom-navigation-bar'];
+  expect(findTextsInDirectory(webAppDirectory, markers)).toEqual([]);
+});

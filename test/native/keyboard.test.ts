@@ -6,7 +6,7 @@ import { findButton, findText, renderApp, screenData } from './support/render-ap
 
 test('the bulk message sheet shows only its field while the keyboard is open', async () => {
   await renderApp(`/jobs/${screenData.applicant.jobId}/applicants`);
-  fireEvent(await findText(screenData.applicant.name), 'longPress');
+  fireEvent(await findText('Marcus Bell'), 'longPress');
   fireEvent.press(await findButton('Message'));
   await findText(/Each person gets their own email/);
 

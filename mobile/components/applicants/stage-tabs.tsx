@@ -2,13 +2,13 @@ import { STAGE_LABELS, stageSchema, type ApplicantCounts, type Stage } from '@hi
 import { formatInteger } from '@hirebell/contracts/text';
 import { useEffect, useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { ScrollingRow } from '@/components/ui/scrolling-row';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Touchable } from '@/components/ui/touchable';
 import { useStableCallback } from '@/hooks/use-stable-callback';
+import { useReducedMotion } from '@/lib/platform/interaction';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
 

@@ -4,7 +4,6 @@ import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
@@ -12,6 +11,7 @@ import { CaretRightIcon } from '@/components/ui/icons';
 import { flexStyles, Row } from '@/components/ui/layout';
 import { ProgressTrack } from '@/components/ui/progress-track';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { useReducedMotion } from '@/lib/platform/interaction';
 
 const ANIMATION_STEP_MS = 40;
 const ANIMATION_STEP_FRACTION = 0.15;

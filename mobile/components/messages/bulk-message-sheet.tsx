@@ -9,7 +9,6 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -23,6 +22,7 @@ import { bulkMessageWrite } from '@/lib/api/message-writes';
 import { composeDecline } from '@/lib/messages/reply-templates';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite } from '@/lib/offline/write-queue';
+import { useKeyboardHeight } from '@/lib/platform/interaction';
 
 import { BulkMessageReview } from './bulk-message-review';
 import { ReplyChips } from './reply-chips';
@@ -58,7 +58,7 @@ export function BulkMessageSheet({
   const isOnline = useIsOnline();
   const { height: windowHeight } = useWindowDimensions();
   // Above the keyboard there is room for the field alone, and iOS does not scroll a sheet to the cursor.
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
   const [text, setText] = useStoredText(

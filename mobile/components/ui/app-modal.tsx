@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStableCallback } from '@/hooks/use-stable-callback';
+import { useReducedMotion } from '@/lib/platform/interaction';
 import { createStore, useStore } from '@/lib/store';
 
 import { DoubleTapGuard, restartDoubleTapGuard } from './double-tap-guard';

@@ -1,14 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, RefreshControl, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBanner } from '@/components/navigation/sync-banner';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/platform/interaction';
 import { createStylesHook } from '@/lib/theme/colors';
 import { getScrollBottomPadding, spacing } from '@/lib/theme/metrics';
 

@@ -1,10 +1,8 @@
-import type { ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DragArea, GestureRoot, KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
@@ -22,6 +20,7 @@ const FLOATING_MARGIN = spacing.sm;
 const CLOSE_DISTANCE = 100;
 const CLOSE_VELOCITY = 800;
 const FADE_DURATION_MS = 350;
+const RETURN_DURATION_MS = 300;
 
 export interface SheetProps extends Omit<AppModalProps, 'fullScreen'> {
   /** A card with a margin, for actions and confirmations. Otherwise the sheet is attached to the bottom edge. */
@@ -34,19 +33,23 @@ export interface SheetProps extends Omit<AppModalProps, 'fullScreen'> {
 
 /** Dragging down moves the sheet, and releasing it far or fast enough closes it. */
 function useDragToClose(onClose: () => void) {
-  const offset = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(spacing.sm)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }, isCompleted) => {
-      const shouldClose = isCompleted && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY);
+  const [offset] = useState(() => new Animated.Value(0));
+  return {
+    style: { transform: [{ translateY: offset }] },
+    onDrag: (distance: number) => offset.setValue(Math.max(0, distance)),
+    onDragEnd(distance: number, velocity: number) {
+      const shouldClose = distance > CLOSE_DISTANCE || velocity > CLOSE_VELOCITY;
       if (shouldClose) onClose();
       // `onClose` may keep the sheet open, so it returns once a closing sheet would have faded.
-      offset.set(withDelay(shouldClose ? FADE_DURATION_MS : 0, withTiming(0)));
-    });
-  return { gesture, style };
+      const delay = shouldClose ? FADE_DURATION_MS : 0;
+      Animated.timing(offset, {
+        toValue: 0,
+        duration: RETURN_DURATION_MS,
+        delay,
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+    },
+  };
 }
 
 function SheetPanel({ title, onClose, floating, header, footer, children }: SheetProps) {
@@ -67,22 +70,20 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
       ]}
     >
       <View style={[styles.sheet, heightStyle, floating ? styles.floatingSheet : { paddingBottom: bottomInset }]}>
-        <GestureDetector gesture={drag.gesture}>
-          <View>
-            {!floating && <View style={styles.handle} />}
-            <Row style={styles.titleRow}>
-              <AppText
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
-                style={flexStyles.fill}
-              >
-                {title}
-              </AppText>
-              <AppIconButton icon={XIcon} label="Dismiss" onPress={onClose} />
-            </Row>
-          </View>
-        </GestureDetector>
+        <DragArea onDrag={drag.onDrag} onDragEnd={drag.onDragEnd}>
+          {!floating && <View style={styles.handle} />}
+          <Row style={styles.titleRow}>
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+              style={flexStyles.fill}
+            >
+              {title}
+            </AppText>
+            <AppIconButton icon={XIcon} label="Dismiss" onPress={onClose} />
+          </Row>
+        </DragArea>
         {header && <View style={styles.header}>{header}</View>}
         <ScrollView
           // Lets a keyboard user scroll content that has no control.
@@ -113,7 +114,7 @@ export function Sheet(props: SheetProps) {
   return (
     <AppModal {...props}>
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>
+      <GestureRoot>
         <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
           {props.visible && <ToastHost />}
           <SheetPanel {...props} />
@@ -125,7 +126,7 @@ export function Sheet(props: SheetProps) {
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </AppModal>
   );
 }

@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useId, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardStickyView } from '@/lib/platform/interaction';
 import { createStore, useStore } from '@/lib/store';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';

@@ -26,8 +26,9 @@ export const pushPermissionStore = createStore<PushPermission | undefined>(isPus
 
 function loadNotifications(): NotificationsModule {
   // Evaluating the module throws in Expo Go on Android, so it is loaded only where `isPushSupported`.
+  // The condition lets the web build drop it.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('expo-notifications') as NotificationsModule;
+  return (Platform.OS === 'web' ? undefined : require('expo-notifications')) as NotificationsModule;
 }
 
 export async function refreshPushPermission(): Promise<void> {

@@ -3,15 +3,20 @@ import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
 import { createContext } from 'react';
+import { Platform } from 'react-native';
 
 export const fontAssets = { Geist_400Regular, Geist_500Medium, Geist_600SemiBold, Geist_700Bold };
 
+function getFontFamily(name: keyof typeof fontAssets): string {
+  return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+}
+
 export const FONT_FAMILIES = {
-  regular: 'Geist_400Regular',
-  medium: 'Geist_500Medium',
-  semibold: 'Geist_600SemiBold',
-  bold: 'Geist_700Bold',
-} as const satisfies Record<string, keyof typeof fontAssets>;
+  regular: getFontFamily('Geist_400Regular'),
+  medium: getFontFamily('Geist_500Medium'),
+  semibold: getFontFamily('Geist_600SemiBold'),
+  bold: getFontFamily('Geist_700Bold'),
+};
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 

@@ -11,9 +11,13 @@ export const TEST_API_HOST = 'api.localhost';
 
 export const webAppDirectory = join(projectDirectory, '.test-output/web-app');
 
+/** Sends the precompressed files and the cache headers that the operator's guide asks of a web server. */
 export async function serveWebApp(port) {
   const app = fastify({ forceCloseConnections: true });
-  await app.register(fastifyStatic, { root: webAppDirectory });
+  await app.register(fastifyStatic, { root: webAppDirectory, preCompressed: true, cacheControl: false });
+  app.addHook('onSend', async ({ url }, reply) => {
+    reply.header('cache-control', /^\/(_expo|assets)\//.test(url) ? 'max-age=31536000' : 'no-cache');
+  });
   app.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
   await app.listen({ host: LOOPBACK_HOST, port });
   return app;

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, type FlatList } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
@@ -20,6 +19,7 @@ import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createApplicantQuery, findCachedApplicant } from '@/lib/api/applicants';
 import { findCachedConversation } from '@/lib/api/messages';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
+import { KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { spacing } from '@/lib/theme/metrics';
 
 /** Offline, an applicant whose details were never opened is known only from the Inbox, the write queue or a job's list. */
