@@ -6,6 +6,8 @@ import { SMTPServer } from 'smtp-server';
 
 import { LOOPBACK_HOST } from './ports';
 
+const UNKNOWN_USER_RESPONSE = { responseCode: 550, text: '5.1.1 User unknown' };
+
 export interface CapturedMail {
   id: string;
   /** The envelope recipient. */
@@ -21,6 +23,8 @@ export class SmtpSink {
   readonly mails: CapturedMail[] = [];
   /** Recipients that RCPT TO refuses as unknown users. */
   readonly refusedAddresses = new Set<string>();
+  /** While set, every RCPT TO gets this response, as from a server with a fault of its own. */
+  failureResponse: { responseCode: number; text: string } | undefined;
   readonly url: string;
   private server: SMTPServer | undefined;
 
@@ -33,8 +37,10 @@ export class SmtpSink {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onRcptTo: ({ address }, _session, callback) =>
-        callback(this.refusedAddresses.has(address) ? new Error('5.1.1 User unknown') : null),
+      onRcptTo: ({ address }, _session, callback) => {
+        const response = this.failureResponse ?? (this.refusedAddresses.has(address) && UNKNOWN_USER_RESPONSE);
+        callback(response ? Object.assign(new Error(response.text), { responseCode: response.responseCode }) : null);
+      },
       onData: (stream, { envelope }, callback) => {
         simpleParser(stream).then((parsed) => {
           const envelopeSender = envelope.mailFrom ? envelope.mailFrom.address : '';

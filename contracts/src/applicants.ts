@@ -137,8 +137,15 @@ export const bulkChangeStageSchema = changeStageSchema.extend({
     .array(idSchema)
     .min(1, 'Select at least one applicant.')
     .max(MAX_BULK_APPLICANTS, `Select at most ${MAX_BULK_APPLICANTS} applicants.`),
+  /** When given, an applicant at any other stage is left there. */
+  fromStages: z.array(stageSchema).max(stageSchema.options.length).optional(),
 });
 export type BulkChangeStageRequest = z.output<typeof bulkChangeStageSchema>;
+
+export const stageChangeResultSchema = applicantCountsSchema.extend({
+  skippedApplicants: z.array(applicantSummarySchema.pick({ id: true, name: true, stage: true })),
+});
+export type StageChangeResult = z.output<typeof stageChangeResultSchema>;
 
 /** `appliedUntil` is the latest `submittedAt` that the user has seen. */
 export const markReadSchema = z.object({ appliedUntil: z.iso.datetime() });

@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { MAX_BULK_APPLICANTS, MAX_SEARCH_LENGTH } from './applicants';
+import { MAX_BULK_APPLICANTS, MAX_SEARCH_LENGTH, type ApplicantSummary } from './applicants';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { formatDate } from './dates';
+import { declineTypeSchema } from './declines';
 import { documentLinksSchema } from './documents';
 import { getGreetingName } from './names';
 import { createTextSchema } from './text';
@@ -18,7 +19,11 @@ export const messageBodySchema = createTextSchema({
   multiline: true,
 });
 
-export const createMessageSchema = z.object({ id: idSchema, body: messageBodySchema });
+/** A decline moves its recipient to the stage `rejected`, and is sent to each applicant at most once. */
+const isDeclineSchema = z.boolean().optional();
+
+export const createMessageSchema = z.object({ id: idSchema, body: messageBodySchema, isDecline: isDeclineSchema });
+export type CreateMessageRequest = z.output<typeof createMessageSchema>;
 
 export const FIRST_NAME_PLACEHOLDER = '{first name}';
 const FIRST_NAME_PLACEHOLDERS = /[{[]{1,2} ?first[ _-]?name ?[}\]]{1,2}/gi;
@@ -37,6 +42,7 @@ const bulkMessageBodySchema = messageBodySchema.superRefine((template, context) 
 
 export const bulkMessageSchema = z.object({
   body: bulkMessageBodySchema,
+  isDecline: isDeclineSchema,
   recipients: z
     .array(z.object({ messageId: idSchema, applicantId: idSchema }))
     .min(1, 'Choose at least one applicant.')
@@ -49,6 +55,16 @@ export const bulkMessageSchema = z.object({
     ),
 });
 export type BulkMessageRequest = z.output<typeof bulkMessageSchema>;
+
+export const skipReasonSchema = z.enum(['offered_or_hired', 'already_declined', 'not_found']);
+export type SkipReason = z.output<typeof skipReasonSchema>;
+
+const skippedRecipientSchema = z.object({ applicantId: z.string(), reason: skipReasonSchema });
+export type SkippedRecipient = z.output<typeof skippedRecipientSchema>;
+
+export const bulkMessageResultSchema = z.object({ skippedRecipients: z.array(skippedRecipientSchema) });
+
+export const retryAllResultSchema = z.object({ retriedCount: z.number() });
 
 /** `position` is that of the newest message that the user has seen. */
 export const readMarkSchema = z.object({ position: z.int32().min(1) });
@@ -73,6 +89,7 @@ export const messageSchema = z.object({
   body: z.string(),
   status: messageStatusSchema,
   failureReason: z.string().nullable(),
+  declineType: declineTypeSchema.nullable(),
   isAutoReply: z.boolean(),
   /** Whether the email has text beyond `body`, such as quoted history. */
   hasFullText: z.boolean(),
@@ -112,17 +129,13 @@ const conversationSummarySchema = z.object({
 });
 export type ConversationSummary = z.output<typeof conversationSummarySchema>;
 
-export const conversationPageSchema = createPageSchema(conversationSummarySchema);
+export const conversationPageSchema = createPageSchema(conversationSummarySchema).extend({
+  /** The number of messages that POST /messages/retry would queue. */
+  retryableMessageCount: z.number(),
+});
+export type ConversationPage = z.output<typeof conversationPageSchema>;
 
-const recipientSchema = z.object({ id: z.string(), name: z.string() });
-export type Recipient = z.output<typeof recipientSchema>;
-
-/** The hire is named because its stage change may still be in the app's write queue. */
-export const waitingApplicantsQuerySchema = z.object({ hiredApplicantId: idSchema.optional() });
-
-/** `items` holds one bulk message's worth of the `totalCount` applicants. */
-export const waitingApplicantsSchema = z.object({ items: z.array(recipientSchema), totalCount: z.number() });
-export type WaitingApplicants = z.output<typeof waitingApplicantsSchema>;
+export type Recipient = Pick<ApplicantSummary, 'id' | 'name'>;
 
 const WEEKDAY_PREFIXES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 

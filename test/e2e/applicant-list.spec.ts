@@ -222,7 +222,7 @@ test('a long list loads pages as it scrolls and keeps few rows mounted', async (
   await getButton(page, 'More actions').click();
   await page.getByRole('button', { name: 'Select applicants' }).click();
   await getButton(page, 'Select all').click();
-  await expect(page.getByRole('heading', { name: '200 selected' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '230 selected' })).toBeVisible();
 
   await page.getByRole('tab', { name: /^New/ }).click();
   await expect(getButton(page, 'Name A–Z')).toBeInViewport();

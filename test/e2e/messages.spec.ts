@@ -133,7 +133,9 @@ test('three failed requests fail a message, which blocks nothing and can be retr
 
   await submitMessage(page, 'First');
   await submitMessage(page, 'Second');
-  await expect(getMessageItem(page, 'First')).toContainText(/Failed.*Something went wrong on our side/);
+  await expect(getMessageItem(page, 'First')).toContainText(/Failed.*Something went wrong on our side/, {
+    timeout: 40_000,
+  });
   await expect(getMessageItem(page, 'Second')).toContainText('Sent');
   expect(failureCount).toBe(3);
 

@@ -134,6 +134,7 @@ export const ROUTES_BY_AUDIENCE = {
         recipients: [{ messageId: randomUUID(), applicantId: tenant.applicant.id }],
       }),
     },
+    'POST /messages/retry': {},
     'POST /messages/:id/retry': message,
     'GET /messages/:id/full-text': message,
     'GET /support-requests': {},

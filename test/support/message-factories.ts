@@ -8,6 +8,10 @@ export function postTestMessage(member, applicant, body, id = randomUUID()) {
   return member.api.post(`/applicants/${applicant.id}/messages`, { id, body });
 }
 
+export function createBulkRequest(applicants, body = 'Hi {first name}, thanks for applying.') {
+  return { body, recipients: applicants.map(({ id }) => ({ messageId: randomUUID(), applicantId: id })) };
+}
+
 /** Returns the newest page of a conversation, oldest first. */
 export async function listThread(member, applicant) {
   return (await member.api.get(`/applicants/${applicant.id}/messages`)).items.reverse();

@@ -9,6 +9,14 @@ const HISTORIES = [
   `On January 4, 2027, Maya wrote:\n${QUOTE}`,
   `---- On Mon, 04 Jan 2027 09:12:03 -0700 ${SENDER} wrote ----\n\nCan you come in?`,
   `${ATTRIBUTION}\n\n${QUOTE}`,
+  `${ATTRIBUTION} Can you come in?\n\nMaya`,
+  `${ATTRIBUTION}Can you come in?Maya`,
+  `${ATTRIBUTION} ${QUOTE}`,
+  `${ATTRIBUTION.replace(' wrote', '\nwrote')} Can you come in?`,
+  `> On Jan 4, 2027, at 09:12, ${SENDER} wrote: Can you come in?\n> Maya`,
+  `On Jan 4, 2027, at 9:12 AM, Maya at Larkspur wrote: Can you come in?`,
+  `On 1/4/27 9:12 AM, Maya wrote: ${QUOTE}`,
+  `El lun, 4 ene 2027 a las 9:12, Maya (<larkspur@mail.example.com>) escribió: Can you come in?`,
   `${ATTRIBUTION.replace('<', '<\n')}\n\n${QUOTE}`,
   `${ATTRIBUTION.replace(' wrote', '\nwrote')}\n${QUOTE}`,
   `${ATTRIBUTION.replace('> wrote', '\n> wrote')}\n${QUOTE}`,
@@ -45,6 +53,8 @@ const OWN_TEXTS = [
   'My experience:\n> 5 years behind a bar\n> 2 years as a shift lead',
   'I wrote to larkspur+a1b2c3d4e5f6g7h8j9k0m1n2@mail.example.com as you asked.',
   'My manager wrote:\n\nSam is always on time.',
+  'On Jan 4, 2027 at 9:12 you wrote: come at 3. That works.',
+  'My manager <lee@example.com> wrote: Sam is always on time.',
   'Thanks!\n\n-- \nSam\n303 555 0142',
 ];
 
@@ -78,4 +88,13 @@ test('keeps a forwarded email', () => {
   const text =
     'My reference:\n\n---------- Forwarded message ---------\nFrom: a@example.com\nDate: Monday\nSubject: Sam\n\nHire Sam.';
   expect(removeQuotedHistory(text)).toBe(text);
+});
+
+test('hides the history of a reply that has lost all of its line breaks', () => {
+  expect(removeQuotedHistory(`Yes.Sent from my iPhone${ATTRIBUTION}Can you come in?`)).toBe('Yes.Sent from my iPhone');
+  expect(removeQuotedHistory(`Yes. ${ATTRIBUTION} Can you come in?`)).toBe('Yes.');
+});
+
+test('keeps text below a quote that starts on the line of its attribution', () => {
+  expect(removeQuotedHistory(`Hi,\n\n${ATTRIBUTION} Hi Sam,\n${QUOTE}\nYes.`)).toBe('Hi,\n\nYes.');
 });

@@ -6,11 +6,12 @@ import { BulkMessageSheet } from '@/components/messages/bulk-message-sheet';
 import { AppButton } from '@/components/ui/app-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { flexStyles, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 
 import { StageSheet } from './stage-sheet';
 import type { ApplicantSelection } from './use-applicant-selection';
+
+const UNDO_DURATION_MS = 10_000;
 
 /** The bottom bar of selection mode. It stays mounted afterwards, because the sheet for a hire opens then. */
 export function SelectionActions({ jobId, selection }: { jobId: string; selection: ApplicantSelection }) {
@@ -18,11 +19,6 @@ export function SelectionActions({ jobId, selection }: { jobId: string; selectio
   const { applicants, endSelection } = selection;
   const sheetProps = { jobId, applicants, onClose: () => setOpenSheet(undefined) };
   const buttonProps = { disabled: applicants.length === 0, style: flexStyles.fill };
-  // A teammate can move the selected applicants out of the filter while the sheet is open.
-  const messageFallback =
-    selection.isActive && applicants.length === 0 ? (
-      <Notice tone="info" text="The people you selected are no longer in this list. We’ve kept your message." />
-    ) : undefined;
 
   return (
     <>
@@ -37,17 +33,13 @@ export function SelectionActions({ jobId, selection }: { jobId: string; selectio
       <StageSheet
         {...sheetProps}
         visible={openSheet === 'stage'}
-        onChanged={(stage) => {
-          showToast(`Moved ${formatCount(applicants.length, 'applicant')} to ${STAGE_LABELS[stage]}.`);
+        onChanged={(change, undoChange) => {
+          const text = `Moved ${formatCount(change.applicants.length, 'applicant')} to ${STAGE_LABELS[change.stage]}.`;
+          showToast(text, UNDO_DURATION_MS, { label: 'Undo', onPress: undoChange });
           endSelection();
         }}
       />
-      <BulkMessageSheet
-        {...sheetProps}
-        visible={openSheet === 'message'}
-        fallback={messageFallback}
-        onSent={endSelection}
-      />
+      <BulkMessageSheet {...sheetProps} visible={openSheet === 'message'} onSent={endSelection} />
     </>
   );
 }

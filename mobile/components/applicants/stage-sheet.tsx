@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { HiredSheet } from '@/components/messages/hired-sheet';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
-import { stageWrite } from '@/lib/api/applicant-writes';
-import { enqueueWrite } from '@/lib/offline/write-queue';
+import { useSheetItem } from '@/hooks/use-sheet-item';
+import { moveApplicants } from '@/lib/api/stage-write';
+
+import { HireWarningSheet, listReversedApplicants, type StageChange } from './hire-warning-sheet';
 
 const STAGE_OPTIONS = stageSchema.options.map((value) => ({
   value,
@@ -18,27 +20,28 @@ interface StageSheetProps {
   applicants: ApplicantSummary[];
   visible: boolean;
   onClose(): void;
-  onChanged?(stage: Stage): void;
+  onChanged?(change: StageChange, undoChange: () => void): void;
 }
 
 /** Moves applicants to a stage, and offers the next steps after a hire. */
 export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: StageSheetProps) {
   const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
   const [hire, setHire] = useState<{ applicant: ApplicantSummary; isSheetOpen: boolean }>();
+  const warningSheet = useSheetItem<StageChange>();
   const sharedStage = stageSchema.options.find((stage) => applicants.every((applicant) => applicant.stage === stage));
 
+  function applyChange(change: StageChange): void {
+    const undoChange = moveApplicants(jobId, change.applicants, change.stage);
+    onChanged?.(change, undoChange);
+  }
+
   function changeStage(stage: Stage): void {
-    const movedApplicants = applicants.filter((applicant) => applicant.stage !== stage);
-    const [applicant] = movedApplicants;
+    const change = { applicants: applicants.filter((applicant) => applicant.stage !== stage), stage };
+    const [applicant] = change.applicants;
     if (!applicant) return;
-    void enqueueWrite(stageWrite, {
-      jobId,
-      stage,
-      applicantIds: movedApplicants.map(({ id }) => id),
-      previousStages: movedApplicants.map((movedApplicant) => movedApplicant.stage),
-      applicantName: movedApplicants.length === 1 ? applicant.name : undefined,
-    });
-    onChanged?.(stage);
+    if (applicants.length > 1 && listReversedApplicants(change).length > 0)
+      return runAfterDismissal(() => warningSheet.openSheet(change));
+    applyChange(change);
     if (stage === 'hired') runAfterDismissal(() => setHire({ applicant, isSheetOpen: true }));
   }
 
@@ -51,6 +54,9 @@ export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: S
         value={sharedStage}
         onChange={(stage) => stage && changeStage(stage)}
       />
+      {warningSheet.item && (
+        <HireWarningSheet {...warningSheet.sheetProps} change={warningSheet.item} onConfirm={applyChange} />
+      )}
       {hire && (
         <HiredSheet
           key={hire.applicant.id}

@@ -1,11 +1,15 @@
 import { personalizeBody, type Recipient } from '@hirebell/contracts/messages';
+import { useState } from 'react';
 
+import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column } from '@/components/ui/layout';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
+
+const ROWS_PER_PAGE = 100;
 
 interface BulkMessageReviewProps {
   body: string;
@@ -17,6 +21,7 @@ interface BulkMessageReviewProps {
 /** Shows the message as its first recipient will read it, and lets the user leave applicants out. */
 export function BulkMessageReview({ body, applicants, excludedIds, onChange }: BulkMessageReviewProps) {
   const styles = useStyles();
+  const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const sampleName = (applicants.find(({ id }) => !excludedIds.includes(id)) ?? applicants[0])?.name ?? '';
 
   return (
@@ -30,7 +35,7 @@ export function BulkMessageReview({ body, applicants, excludedIds, onChange }: B
           Who gets it
         </AppText>
         <Column style={styles.recipients}>
-          {applicants.map(({ id, name }) => {
+          {applicants.slice(0, rowCount).map(({ id, name }) => {
             const isExcluded = excludedIds.includes(id);
             return (
               <ChoiceRow
@@ -46,6 +51,9 @@ export function BulkMessageReview({ body, applicants, excludedIds, onChange }: B
             );
           })}
         </Column>
+        {applicants.length > rowCount && (
+          <AppButton variant="text" label="Show more" onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)} />
+        )}
       </Column>
     </>
   );

@@ -12,13 +12,14 @@ import { useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
+import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
-import { useStoredText } from '@/hooks/use-stored-text';
 import { bulkMessageWrite } from '@/lib/api/message-writes';
+import { splitIntoBatches } from '@/lib/applicants/batches';
 import { composeDecline } from '@/lib/messages/reply-templates';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -26,6 +27,7 @@ import { useKeyboardHeight } from '@/lib/platform/interaction';
 
 import { BulkMessageReview } from './bulk-message-review';
 import { ReplyChips } from './reply-chips';
+import { useMessageDraft } from './use-message-draft';
 import { useTemplateNames } from './use-template-names';
 
 const MAX_FIELD_HEIGHT = 248;
@@ -36,20 +38,23 @@ interface BulkMessageSheetProps {
   jobId: string;
   applicants: Recipient[];
   /** Starts from the decline text, and offers no other. */
-  isDecline?: boolean;
+  isDeclineOnly?: boolean;
+  /** Shown above the form, when `applicants` is not everyone that the user asked for. */
+  noticeText?: string;
   /** Replaces the form while there is no one to write to. */
   fallback?: ReactNode;
   visible: boolean;
   onClose(): void;
-  /** Called once the message is queued, with those who will receive it. */
-  onSent?(recipients: Recipient[]): void | Promise<void>;
+  /** Called once the message is queued. */
+  onSent?(): void | Promise<void>;
 }
 
 /** Writes one message, shows it for review, and sends it to each applicant separately. */
 export function BulkMessageSheet({
   jobId,
   applicants,
-  isDecline,
+  isDeclineOnly = false,
+  noticeText,
   fallback,
   visible,
   onClose,
@@ -61,17 +66,18 @@ export function BulkMessageSheet({
   const keyboardHeight = useKeyboardHeight();
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
-  const [text, setText] = useStoredText(
-    `${isDecline ? 'decline' : 'bulk'}:${jobId}`,
-    isDecline ? composeDecline(names) : '',
+  const draft = useMessageDraft(
+    `${isDeclineOnly ? 'decline' : 'bulk'}:${jobId}`,
+    isDeclineOnly ? composeDecline(names) : '',
   );
+  const isDecline = isDeclineOnly || draft.isDecline;
   const [step, setStep] = useState<'writing' | 'correcting' | 'reviewing'>('writing');
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   // A refetch of `applicants` may remove someone during the review, but never adds anyone.
   const [reviewedIds, setReviewedIds] = useState<string[]>([]);
   const reviewedApplicants = applicants.filter(({ id }) => reviewedIds.includes(id));
   const recipients = reviewedApplicants.filter(({ id }) => !excludedIds.includes(id));
-  const { data: body = '', error } = bulkMessageSchema.shape.body.safeParse(text);
+  const { data: body = '', error } = bulkMessageSchema.shape.body.safeParse(draft.text);
 
   function startReview(): void {
     setReviewedIds(applicants.map(({ id }) => id));
@@ -86,19 +92,19 @@ export function BulkMessageSheet({
 
   const sendMutation = useMutation({
     async mutationFn() {
-      await enqueueWrite(bulkMessageWrite, {
-        body,
-        jobTitle: names.jobTitle,
-        recipients: recipients.map(({ id, name }) => ({
-          messageId: randomUUID(),
-          applicantId: id,
-          applicantName: name,
-        })),
-      });
-      await onSent?.(recipients);
+      const content = { body, isDecline, jobTitle: names.jobTitle };
+      const addressees = recipients.map(({ id, name }) => ({
+        messageId: randomUUID(),
+        applicantId: id,
+        applicantName: name,
+      }));
+      await Promise.all(
+        splitIntoBatches(addressees).map((batch) => enqueueWrite(bulkMessageWrite, { ...content, recipients: batch })),
+      );
+      await onSent?.();
       const audience = formatCount(recipients.length, 'applicant');
       showToast(isOnline ? `Sending to ${audience}.` : `We’ll send it to ${audience} when you’re back online.`);
-      setText(null);
+      draft.replaceText(null);
       closeSheet();
     },
   });
@@ -131,7 +137,7 @@ export function BulkMessageSheet({
   return (
     <Sheet
       visible={visible}
-      title={isDecline ? 'Tell the others' : `Message ${formatCount(applicants.length, 'applicant')}`}
+      title={isDeclineOnly ? 'Tell the others' : `Message ${formatCount(applicants.length, 'applicant')}`}
       footer={isFormShown && <AppButton label="Review" onPress={startReview} />}
       onClose={closeSheet}
     >
@@ -142,7 +148,8 @@ export function BulkMessageSheet({
               {`Each person gets their own email and can’t see the others.${isDecline ? ' They’ll move to Rejected.' : ''}`}
             </AppText>
           )}
-          {keyboardHeight === 0 && !isDecline && <ReplyChips names={names} text={text} onSelect={setText} />}
+          {keyboardHeight === 0 && !isDeclineOnly && <ReplyChips names={names} draft={draft} />}
+          {keyboardHeight === 0 && noticeText !== undefined && <Notice tone="info" text={noticeText} />}
           <TextField
             multiline
             label="Message"
@@ -150,8 +157,8 @@ export function BulkMessageSheet({
             maxLength={MAX_MESSAGE_LENGTH}
             helperText={`${FIRST_NAME_PLACEHOLDER} becomes each person’s name.`}
             errorText={step === 'correcting' ? error?.issues[0]?.message : undefined}
-            value={text}
-            onChangeText={setText}
+            value={draft.text}
+            onChangeText={draft.editText}
           />
         </>
       ) : (

@@ -1,13 +1,14 @@
 import { formatCount, formatInteger } from '@hirebell/contracts/text';
 import { useState } from 'react';
 
-import { ChatTextIcon, CheckCircleIcon } from '@/components/ui/icons';
+import { ChatTextIcon, CheckCircleIcon, WarningCircleIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { getErrorText } from '@/lib/api/error-text';
 import { useIsOnline } from '@/lib/offline/connectivity';
+import { retryWrite } from '@/lib/offline/write-queue';
 
 import { BulkMessageSheet } from './bulk-message-sheet';
 import { useWaitingApplicants, type WaitingApplicantList } from './use-waiting-applicants';
@@ -21,19 +22,29 @@ interface DeclineSheetProps {
 }
 
 function DeclineMessageSheet({ list, ...sheetProps }: DeclineSheetProps & { list: WaitingApplicantList }) {
+  const remainingCount = (list.totalCount ?? 0) - list.applicants.length;
   const fallback =
     list.totalCount === 0 ? (
-      <Notice tone="success" title={NO_ONE_LEFT_TEXT} text="Everyone is hired, has an offer or has heard from you." />
+      <Notice
+        tone="success"
+        title={NO_ONE_LEFT_TEXT}
+        text="Everyone is hired, has an offer or has been sent a decline."
+      />
     ) : (
       <QueryFallback query={list.query} />
     );
   return (
     <BulkMessageSheet
       {...sheetProps}
-      isDecline
+      isDeclineOnly
+      noticeText={
+        remainingCount > 0
+          ? `This goes to the first ${formatInteger(list.applicants.length)}. Send it again for the other ${formatInteger(remainingCount)}.`
+          : undefined
+      }
       applicants={list.applicants}
       fallback={list.applicants.length === 0 ? fallback : undefined}
-      onSent={list.rejectApplicants}
+      onSent={list.finishRound}
     />
   );
 }
@@ -48,7 +59,7 @@ export function DeclineOthersRow({ jobId, hiredApplicantId }: { jobId: string; h
   const isOnline = useIsOnline();
   const list = useWaitingApplicants(jobId, { hiredApplicantId });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { query, applicants, totalCount } = list;
+  const { query, applicants, totalCount, failedWriteIds } = list;
 
   function renderRow() {
     const rowProps = { icon: ChatTextIcon, label: 'Tell the others' };
@@ -64,6 +75,17 @@ export function DeclineOthersRow({ jobId, hiredApplicantId }: { jobId: string; h
         />
       );
     if (!totalCount || applicants.length === 0) return <ListRow {...rowProps} trailing={<LoadingIndicator />} />;
+    if (failedWriteIds.length > 0)
+      return (
+        <ListRow
+          icon={WarningCircleIcon}
+          tone="error"
+          label="Your note didn’t go out"
+          description={`${formatCount(totalCount, 'applicant')} still waiting`}
+          actionLabel="Retry"
+          onPress={() => failedWriteIds.forEach((writeId) => void retryWrite(writeId))}
+        />
+      );
 
     const batchText = totalCount > applicants.length ? `, ${formatInteger(applicants.length)} at a time` : '';
     return (

@@ -9,7 +9,6 @@ import { BottomBar } from '@/components/ui/bottom-bar';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
-import { useStoredText } from '@/hooks/use-stored-text';
 import { messageWrite } from '@/lib/api/message-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
@@ -17,6 +16,7 @@ import { MIN_TOUCH_SIZE, radii } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES, textStyles } from '@/lib/theme/typography';
 
 import { ReplyChips } from './reply-chips';
+import { useMessageDraft } from './use-message-draft';
 import { useTemplateNames } from './use-template-names';
 
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
@@ -35,11 +35,12 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
   const colors = useColors();
   const { height: windowHeight } = useWindowDimensions();
   const names = useTemplateNames(getGreetingName(applicantName), jobTitle);
-  const [text, setText] = useStoredText(applicantId);
+  const draft = useMessageDraft(applicantId);
+  const { text, isDecline } = draft;
   const queueMutation = useMutation({
-    mutationFn: (body: string) => enqueueWrite(messageWrite, { applicantId, applicantName, jobTitle, body }),
+    mutationFn: (body: string) => enqueueWrite(messageWrite, { applicantId, applicantName, jobTitle, body, isDecline }),
     onSuccess() {
-      setText(null);
+      draft.replaceText(null);
       onQueued();
     },
   });
@@ -47,12 +48,13 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
   const { data: body, error } = messageBodySchema.safeParse(text);
   const length = countCodePoints(text.trim());
   const count = length >= MIN_COUNTED_LENGTH ? { length, maxLength: MAX_MESSAGE_LENGTH } : undefined;
+  const helperText = isDecline ? 'Sending this moves them to Rejected.' : undefined;
   const errorText = count && error?.issues[0]?.message;
 
   return (
     <BottomBar>
-      <ReplyChips names={names} text={text} onSelect={setText} />
-      <FieldFrame hideLabel label="Message" count={count} errorText={errorText}>
+      <ReplyChips names={names} draft={draft} />
+      <FieldFrame hideLabel label="Message" count={count} helperText={helperText} errorText={errorText}>
         <Row align="flex-end">
           <TextInput
             multiline
@@ -61,7 +63,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
             placeholderTextColor={colors.placeholder}
             maxFontSizeMultiplier={MAX_FONT_SCALES.control}
             value={text}
-            onChangeText={setText}
+            onChangeText={draft.editText}
             style={[styles.input, { maxHeight: windowHeight * MAX_WINDOW_FRACTION }]}
           />
           <AppIconButton

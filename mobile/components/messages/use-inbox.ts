@@ -33,12 +33,15 @@ function applyQueuedWrites(
     entries.set(conversation.applicantId, isRead ? { ...conversation, unreadCount: 0 } : conversation);
   }
   for (const { applicantId, applicantName, jobTitle, body, status, createdAt } of unsentMessages) {
+    const { unreadCount = 0, lastMessage } = entries.get(applicantId) ?? {};
+    const hasLaterMessage = lastMessage && lastMessage.createdAt > createdAt;
     entries.set(applicantId, {
       applicantId,
       applicantName,
       jobTitle,
-      unreadCount: entries.get(applicantId)?.unreadCount ?? 0,
-      lastMessage: { direction: 'out', body, status, isAutoReply: false, createdAt },
+      // The server too marks a conversation as unread for the sender of a failed message.
+      unreadCount: Math.max(unreadCount, status === 'failed' ? 1 : 0),
+      lastMessage: hasLaterMessage ? lastMessage : { direction: 'out', body, status, isAutoReply: false, createdAt },
     });
   }
   return [...entries.values()].sort(compareEntries);

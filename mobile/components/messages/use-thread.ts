@@ -11,7 +11,7 @@ import { flattenPages } from '@/lib/api/query-client';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
 import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
 
-export interface ThreadMessage extends Omit<Message, 'position'> {
+export interface ThreadMessage extends Omit<Message, 'position' | 'declineType'> {
   /** Set while the message is only in this device's write queue. */
   isUnsent?: boolean;
 }

@@ -18,6 +18,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { unreadCountsQuery } from '@/lib/api/unread-counts';
 import { useQueuedReadCount } from '@/lib/applicants/queued-changes';
+import { useFailedConversationCount } from '@/lib/messages/unsent-messages';
 import { createStylesHook } from '@/lib/theme/colors';
 import { POST_BUTTON_SIZE, radii, spacing } from '@/lib/theme/metrics';
 
@@ -28,6 +29,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const updateToastClearance = useToastClearance();
   const { data: unreadCounts } = useScreenQuery(unreadCountsQuery);
   const unreadApplicantCount = (unreadCounts?.unreadApplicantCount ?? 0) - useQueuedReadCount();
+  const unreadConversationCount = (unreadCounts?.unreadConversationCount ?? 0) + useFailedConversationCount();
 
   function renderTab(routeName: string, label: string, icon: IconComponent, unreadCount = 0) {
     const isSelected = state.routes[state.index]?.name === routeName;
@@ -58,7 +60,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
         style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
       >
         {renderTab('index', 'Jobs', BriefcaseIcon, unreadApplicantCount)}
-        {renderTab('inbox', 'Inbox', ChatCircleIcon, unreadCounts?.unreadConversationCount)}
+        {renderTab('inbox', 'Inbox', ChatCircleIcon, unreadConversationCount)}
         <View aria-hidden style={styles.tab}>
           <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             Post

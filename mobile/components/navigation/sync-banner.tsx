@@ -12,6 +12,7 @@ import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
 
 import { FailedWritesSheet, useFailedWrites } from './failed-writes-sheet';
+import { WriteNoticeBanner } from './write-notice-banner';
 
 /** Tells the user that the app is offline, or that a queued change has failed or is only in memory. */
 export function SyncBanner() {
@@ -29,6 +30,7 @@ export function SyncBanner() {
           <IconLabel icon={WifiSlashIcon} color="warning" label="Offline" />
         </Row>
       )}
+      <WriteNoticeBanner />
       {hasUnstoredWrites && (
         <Row role="alert" style={styles.failure}>
           <IconLabel

@@ -15,15 +15,27 @@ import { XIcon } from './icons';
 
 const DEFAULT_DURATION_MS = 4000;
 
+interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 /** In mount order. A modal covers the app's host, so it mounts its own. */
 const mountedHostIds = new Set<string>();
 
 /** The last of `hostIds` shows the toast, so it outlasts its modal and does not cover a later one. */
-const toastStore = createStore({ id: 0, text: '', durationMs: 0, visible: false, hostIds: [] as string[] });
+const toastStore = createStore({
+  id: 0,
+  text: '',
+  durationMs: 0,
+  visible: false,
+  hostIds: [] as string[],
+  action: undefined as ToastAction | undefined,
+});
 
-export function showToast(text: string, durationMs = DEFAULT_DURATION_MS): void {
+export function showToast(text: string, durationMs = DEFAULT_DURATION_MS, action?: ToastAction): void {
   const id = toastStore.getState().id + 1;
-  toastStore.setState({ id, text, durationMs, visible: true, hostIds: [...mountedHostIds] });
+  toastStore.setState({ id, text, durationMs, action, visible: true, hostIds: [...mountedHostIds] });
   // Snackbar is a live region, which VoiceOver does not support.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
 }
@@ -68,6 +80,7 @@ export function ToastHost() {
       elevation={0}
       visible={toast.visible}
       duration={toast.durationMs}
+      action={toast.action}
       onDismiss={hideToast}
       icon={() => <AppIcon icon={XIcon} color="surface" />}
       iconAccessibilityLabel="Hide message"

@@ -1,13 +1,4 @@
-import {
-  applicantCountsSchema,
-  noteSchema,
-  STAGE_LABELS,
-  stageSchema,
-  type Applicant,
-  type ApplicantSummary,
-  type Note,
-} from '@hirebell/contracts/applicants';
-import { formatCount } from '@hirebell/contracts/text';
+import { noteSchema, type Applicant, type ApplicantSummary, type Note } from '@hirebell/contracts/applicants';
 import { z } from 'zod';
 
 import { replaceOwnRating } from '@/lib/applicants/rating';
@@ -20,7 +11,7 @@ import { invalidateCachedQueries, updateCachedItems, updateCachedQueries } from 
 import { requestJson, sendRequest } from './http-client';
 import { hasErrorCode } from './http-error';
 
-async function updateCachedApplicants(
+export async function updateCachedApplicants(
   jobId: string,
   applicantIds: string[],
   getChanges: (applicant: ApplicantSummary) => Partial<ApplicantSummary>,
@@ -42,29 +33,6 @@ function replaceCachedNote(applicantId: string, noteId: string, replacements: No
     notes: [...applicant.notes.filter(({ id }) => id !== noteId), ...replacements],
   }));
 }
-
-export const stageWrite = defineWrite({
-  type: 'applicant.stage',
-  payloadSchema: z.object({
-    jobId: z.string(),
-    applicantIds: z.array(z.string()),
-    stage: stageSchema,
-    /** The stages that the applicants leave, which keeps the stage counts right while the write is queued. */
-    previousStages: z.array(stageSchema).optional(),
-    /** Set when one applicant is moved. */
-    applicantName: z.string().optional(),
-  }),
-  getOrderingKey: ({ jobId }) => `applicant-stages:${jobId}`,
-  async send({ jobId, applicantIds, stage }) {
-    const url = `/jobs/${jobId}/applicants`;
-    const counts = await requestJson(applicantCountsSchema, { method: 'PATCH', url, data: { applicantIds, stage } });
-    await updateCachedApplicants(jobId, applicantIds, () => ({ stage }));
-    await updateCachedQueries(createApplicantCountsQuery(jobId).queryKey, () => counts);
-  },
-  describeFailure: ({ applicantIds, applicantName, stage }) => ({
-    title: `Move ${applicantName ?? formatCount(applicantIds.length, 'applicant')} to ${STAGE_LABELS[stage]}`,
-  }),
-});
 
 export const ratingWrite = defineWrite({
   type: 'applicant.rating',
@@ -163,7 +131,6 @@ export const noteDeletionWrite = defineWrite({
 });
 
 export const applicantWrites: WriteDefinition[] = [
-  stageWrite,
   ratingWrite,
   applicantReadWrite,
   allApplicantsReadWrite,

@@ -1,8 +1,17 @@
-import { MAX_SEND_ATTEMPTS, messageSchema } from '@hirebell/contracts/messages';
+import {
+  bulkMessageResultSchema,
+  MAX_SEND_ATTEMPTS,
+  messageSchema,
+  skipReasonSchema,
+  type SkippedRecipient,
+  type SkipReason,
+} from '@hirebell/contracts/messages';
 import { formatCount } from '@hirebell/contracts/text';
 import { z } from 'zod';
 
+import { formatNameList } from '@/lib/applicants/name-list';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
+import { addWriteNotice } from '@/lib/offline/write-notices';
 
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries } from './cache-updates';
@@ -12,38 +21,66 @@ import { addMessageToCache, clearCachedUnreadCount, MESSAGE_ERROR_TEXTS } from '
 
 // The names let the Inbox list a conversation that the server does not have yet.
 const addresseeSchema = z.object({ applicantId: z.string(), applicantName: z.string() });
-const contentSchema = z.object({ jobTitle: z.string(), body: z.string() });
+const contentSchema = z.object({ jobTitle: z.string(), body: z.string(), isDecline: z.boolean().optional() });
+
+/** The attempts span 15 seconds, which outlasts a restart of the server. */
+const SEND_OPTIONS = { maxAttempts: MAX_SEND_ATTEMPTS, firstRetryDelayMs: 5000, errorTexts: MESSAGE_ERROR_TEXTS };
+
+const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
+  offered_or_hired: 'they have an offer or are hired',
+  already_declined: 'they’ve already had a decline',
+  not_found: 'their application was deleted',
+};
+
+function reportSkippedRecipients(
+  addressees: z.output<typeof addresseeSchema>[],
+  skippedRecipients: SkippedRecipient[],
+): void {
+  const reasonsById = new Map(skippedRecipients.map(({ applicantId, reason }) => [applicantId, reason]));
+  for (const reason of skipReasonSchema.options) {
+    const names = addressees
+      .filter(({ applicantId }) => reasonsById.get(applicantId) === reason)
+      .map(({ applicantName }) => applicantName);
+    if (names.length > 0)
+      addWriteNotice(`We didn’t send your message to ${formatNameList(names)}, because ${SKIP_REASON_TEXTS[reason]}.`);
+  }
+}
 
 export const messageWrite = defineWrite({
+  ...SEND_OPTIONS,
   type: 'messages.send',
   payloadSchema: contentSchema.extend(addresseeSchema.shape),
   getOrderingKey: ({ applicantId }) => `messages:${applicantId}`,
-  maxAttempts: MAX_SEND_ATTEMPTS,
-  errorTexts: MESSAGE_ERROR_TEXTS,
-  async send({ applicantId, body }, writeId) {
+  describeFailure: ({ applicantName, body }) => ({ title: `Message to ${applicantName}`, text: body }),
+  async send({ applicantId, body, isDecline }, id) {
     const url = `/applicants/${applicantId}/messages`;
-    await addMessageToCache(await requestJson(messageSchema, { method: 'POST', url, data: { id: writeId, body } }));
+    const message = await requestJson(messageSchema, { method: 'POST', url, data: { id, body, isDecline } });
+    await addMessageToCache(message);
+    if (message.declineType) invalidateCachedQueries(cacheKeys.applicants);
   },
 });
 
 export const bulkMessageWrite = defineWrite({
+  ...SEND_OPTIONS,
   type: 'messages.send_bulk',
   payloadSchema: contentSchema.extend({ recipients: z.array(addresseeSchema.extend({ messageId: z.string() })) }),
   getOrderingKey: () => 'bulk-messages',
-  maxAttempts: MAX_SEND_ATTEMPTS,
-  errorTexts: MESSAGE_ERROR_TEXTS,
   describeFailure: ({ recipients, body }) => ({
     title: `Message to ${formatCount(recipients.length, 'applicant')}`,
     text: body,
   }),
-  async send({ recipients, body }) {
-    await sendRequest({
+  async send({ recipients: addressees, body, isDecline }) {
+    const recipients = addressees.map(({ messageId, applicantId }) => ({ messageId, applicantId }));
+    const response = await sendRequest({
       method: 'POST',
       url: '/messages/bulk',
-      data: { body, recipients: recipients.map(({ messageId, applicantId }) => ({ messageId, applicantId })) },
+      data: { body, isDecline, recipients },
     });
+    if (response.status !== 204)
+      reportSkippedRecipients(addressees, bulkMessageResultSchema.parse(response.data).skippedRecipients);
     invalidateCachedQueries(
       cacheKeys.conversations,
+      cacheKeys.applicants,
       ...recipients.map(({ applicantId }) => cacheKeys.messages(applicantId)),
     );
   },

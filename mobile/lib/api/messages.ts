@@ -3,7 +3,6 @@ import {
   fullEmailSchema,
   messagePageSchema,
   messageSchema,
-  waitingApplicantsSchema,
   type ConversationSummary,
   type Message,
   type MessagePage,
@@ -12,12 +11,14 @@ import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/
 
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries, updateCachedItems, updateCachedPages } from './cache-updates';
-import { requestJson } from './http-client';
+import { requestJson, sendRequest } from './http-client';
 import { cursorPaging, listCachedItems } from './query-client';
 
 export const MESSAGE_ERROR_TEXTS = {
   rate_limited: 'You’ve reached today’s limit for messages. Try again tomorrow.',
   not_found: 'This applicant is no longer available.',
+  offered_or_hired: 'They have an offer or are hired. To decline them anyway, change their stage and retry.',
+  already_declined: 'They’ve already had a decline, so we didn’t send another.',
 };
 
 export function createInboxQuery(search: string) {
@@ -58,17 +59,6 @@ export function createFullEmailQuery(messageId: string) {
   });
 }
 
-export function createWaitingApplicantsQuery(jobId: string, hiredApplicantId?: string) {
-  return queryOptions({
-    queryKey: ['waiting-applicants', jobId, hiredApplicantId],
-    queryFn: () =>
-      requestJson(waitingApplicantsSchema, { url: `/jobs/${jobId}/waiting-applicants`, params: { hiredApplicantId } }),
-    // An outdated list could send a rejection to someone who has since been hired.
-    gcTime: 0,
-    meta: { isPersisted: false },
-  });
-}
-
 function updateCachedConversation(applicantId: string, changes: Partial<ConversationSummary>): Promise<void> {
   return updateCachedItems<ConversationSummary>(cacheKeys.conversations, (items) =>
     items.map((item) => (item.applicantId === applicantId ? { ...item, ...changes } : item)),
@@ -96,5 +86,11 @@ export async function retryDelivery(messageId: string): Promise<void> {
   await updateCachedItems<Message>(cacheKeys.messages(message.applicantId), (items) =>
     items.map((item) => (item.id === messageId ? message : item)),
   );
+  invalidateCachedQueries(cacheKeys.conversations);
+}
+
+/** Asks the server to email every message that failed through an outage of its mail server. */
+export async function retryAllDeliveries(): Promise<void> {
+  await sendRequest({ method: 'POST', url: '/messages/retry' });
   invalidateCachedQueries(cacheKeys.conversations);
 }

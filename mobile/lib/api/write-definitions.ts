@@ -1,7 +1,16 @@
+import type { WriteDefinition } from '@/lib/offline/write-definition';
+
 import { accountWrites } from './account-writes';
 import { applicantWrites } from './applicant-writes';
 import { jobWrites } from './job-writes';
 import { messageWrites } from './message-writes';
+import { stageWrite } from './stage-write';
 
 /** Every kind of write that the queue can send after a restart. */
-export const writeDefinitions = [...jobWrites, ...applicantWrites, ...messageWrites, ...accountWrites];
+export const writeDefinitions: WriteDefinition[] = [
+  ...jobWrites,
+  ...applicantWrites,
+  stageWrite,
+  ...messageWrites,
+  ...accountWrites,
+];

@@ -1,10 +1,11 @@
 import type { ApplicantCounts, ApplicantSummary } from '@hirebell/contracts/applicants';
 import { useQuery } from '@tanstack/react-query';
 
-import { allApplicantsReadWrite, applicantReadWrite, ratingWrite, stageWrite } from '@/lib/api/applicant-writes';
+import { allApplicantsReadWrite, applicantReadWrite, ratingWrite } from '@/lib/api/applicant-writes';
 import { createApplicantCountsQuery } from '@/lib/api/applicants';
 import { cacheKeys } from '@/lib/api/cache-keys';
 import { listCachedItems } from '@/lib/api/query-client';
+import { stageWrite } from '@/lib/api/stage-write';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { enqueueWrite, useQueuedWrites } from '@/lib/offline/write-queue';
 

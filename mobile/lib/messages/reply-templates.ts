@@ -1,3 +1,5 @@
+import { DECLINE_SENTENCE } from '@hirebell/contracts/declines';
+
 export interface TemplateNames {
   greetingName: string;
   jobTitle: string;
@@ -21,7 +23,7 @@ function composeThanks({ jobTitle, companyName }: TemplateNames): string {
 export function composeDecline(names: TemplateNames): string {
   return composeLetter(
     names,
-    `${composeThanks(names)} We’ve decided to move forward with someone else this time. We appreciate the time you took, and wish you the best in your search.`,
+    `${composeThanks(names)} ${DECLINE_SENTENCE} We appreciate the time you took, and wish you the best in your search.`,
     'Kind regards',
   );
 }

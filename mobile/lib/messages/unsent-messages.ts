@@ -1,6 +1,9 @@
 import { personalizeBody } from '@hirebell/contracts/messages';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { bulkMessageWrite, messageWrite } from '@/lib/api/message-writes';
+import { createInboxQuery } from '@/lib/api/messages';
+import { flattenPages } from '@/lib/api/query-client';
 import { useQueuedWrites } from '@/lib/offline/write-queue';
 
 /** A message that is still in this device's write queue. */
@@ -44,4 +47,14 @@ export function useUnsentMessages(): UnsentMessage[] {
       })),
     );
   return [...singleMessages, ...bulkMessages].sort((first, second) => first.sequence - second.sequence);
+}
+
+/** Counts the conversations that have a failed message on this device, and that the server does not count as unread. */
+export function useFailedConversationCount(): number {
+  const applicantIds = useQueuedWrites(messageWrite).flatMap(({ payload, failure }) =>
+    failure ? [payload.applicantId] : [],
+  );
+  const conversations = flattenPages(useInfiniteQuery({ ...createInboxQuery(''), enabled: false }).data);
+  const unreadIds = conversations.filter(({ unreadCount }) => unreadCount > 0).map(({ applicantId }) => applicantId);
+  return new Set(applicantIds.filter((applicantId) => !unreadIds.includes(applicantId))).size;
 }

@@ -20,6 +20,8 @@ export interface WriteDefinition<Payload = unknown> {
   send(payload: Payload, writeId: string): Promise<void>;
   /** Attempts that may end in a timeout or a 5xx. Unlimited by default; time offline uses none. */
   maxAttempts?: number;
+  /** Doubles after each attempt. Defaults to one second. */
+  firstRetryDelayMs?: number;
   errorTexts?: ErrorTexts;
   /**
    * Names a failed write in the app-wide "couldn’t be saved" sheet, with the text that the user typed.

@@ -17,13 +17,13 @@ export function startWriteSender(definitions: WriteDefinition[]): () => void {
   let isSending = false;
   let isStopped = false;
 
-  function delayOrderingKey(orderingKey: string, attemptCount: number): void {
+  function delayOrderingKey(orderingKey: string, attemptCount: number, firstDelayMs = FIRST_RETRY_DELAY_MS): void {
     const timer = setTimeout(
       () => {
         retryTimersByOrderingKey.delete(orderingKey);
         void sendDueWrites();
       },
-      Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS),
+      Math.min(firstDelayMs * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS),
     );
     retryTimersByOrderingKey.set(orderingKey, timer);
   }
@@ -42,7 +42,7 @@ export function startWriteSender(definitions: WriteDefinition[]): () => void {
     const attemptCount = write.attemptCount + 1;
     const requestError = error instanceof HttpRequestError ? error : undefined;
     if (requestError?.isTransient && attemptCount < (definition?.maxAttempts ?? Infinity)) {
-      delayOrderingKey(write.orderingKey, attemptCount);
+      delayOrderingKey(write.orderingKey, attemptCount, definition?.firstRetryDelayMs);
       return updateWrite(write.id, { attemptCount });
     }
     const failure = { code: requestError?.code ?? 'internal_error', text: getErrorText(error, definition?.errorTexts) };

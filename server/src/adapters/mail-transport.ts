@@ -1,5 +1,4 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
-import * as quotedPrintable from 'nodemailer/lib/qp';
 import { z } from 'zod';
 
 import { QUEUE_CONCURRENCY } from '../platform/tasks/queues';
@@ -30,20 +29,6 @@ const DEFAULT_OPTIONS = {
   maxRequeues: 0,
 };
 
-const MAX_ENCODED_LINE_LENGTH = 76;
-
-/** nodemailer builds a stream pipeline to encode each part, which costs several times as much as the encoding. */
-function encodeTextPart(mimeType: string, content: SendMailOptions['text']): SendMailOptions['text'] {
-  if (typeof content !== 'string') return content;
-  const body = quotedPrintable.wrap(
-    quotedPrintable.encode(content.replace(/\r\n?|\n/g, '\r\n')),
-    MAX_ENCODED_LINE_LENGTH,
-  );
-  return {
-    raw: `Content-Type: ${mimeType}; charset=utf-8\r\nContent-Transfer-Encoding: quoted-printable\r\n\r\n${body}`,
-  };
-}
-
 export function createSmtpTransport(smtpUrl: string): MailTransport {
   // nodemailer reads transport options from the URL's query string; the operator's own values take precedence.
   const url = new URL(smtpUrl);
@@ -52,14 +37,7 @@ export function createSmtpTransport(smtpUrl: string): MailTransport {
   }
   const transport = createTransport(url.href, { disableFileAccess: true, disableUrlAccess: true });
   return {
-    sendMail: ({ text, html, ...message }) =>
-      transport.sendMail({
-        ...message,
-        // A raw part that is the only part would replace the whole message, including its headers.
-        ...(text && html
-          ? { text: encodeTextPart('text/plain', text), html: encodeTextPart('text/html', html) }
-          : { text, html }),
-      }),
+    sendMail: (message) => transport.sendMail(message),
     close: () => transport.close(),
   };
 }

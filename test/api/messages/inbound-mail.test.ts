@@ -315,3 +315,40 @@ test('an HTML reply that quotes our HTML without an attribution shows only the a
   await deliverReply(mail, { html: `<body><p>Thursday works.</p><blockquote>${mail.parsed.html}</blockquote></body>` });
   expect((await listThread(owner, applicant)).at(-1).body).toBe('Thursday works.');
 });
+
+const QUESTIONS = 'Hi Sam,\n\nWhich days can you work?\nWhen could you start?\nSee larkspur.example/menu\n\nMaya';
+const IPHONE_ATTRIBUTION = '> On Jan 4, 2027, at 9:12 AM, Maya <maya@example.com> wrote:\n>';
+const OUTLOOK_HEADERS = 'From: Maya <maya@example.com>\nSent: Monday\nTo: Sam\nSubject: Your application\n';
+
+async function replyWithEditedQuote(textAboveQuote, linePrefix, editQuote) {
+  const { owner, applicant } = await createTestConversation(environment);
+  const { mail } = await sendTestMessage(environment, owner, applicant, QUESTIONS);
+  await deliverReply(mail, { text: `${textAboveQuote}\n${editQuote(mail.text).replace(/^/gm, linePrefix)}` });
+  return (await listThread(owner, applicant)).at(-1).body;
+}
+
+test.each([
+  ['Sent from my iPhone', IPHONE_ATTRIBUTION, '> '],
+  ['My answers are below.', IPHONE_ATTRIBUTION, '> '],
+  ['See below, in red.', OUTLOOK_HEADERS, ''],
+])('answers typed inside the quote under %j are shown with their questions', async (ownText, header, linePrefix) => {
+  const body = await replyWithEditedQuote(`${ownText}\n\n${header}`, linePrefix, (quote) =>
+    quote.replace('work?', 'work? Weekends').replace('start?', 'start?\nMay'),
+  );
+  expect(body).toBe(`${ownText}\n\n> Hi Sam,\nWhich days can you work? Weekends\n> When could you start?\nMay`);
+});
+
+test('a quote that a mail client has only wrapped and linked stays hidden', async () => {
+  const body = await replyWithEditedQuote(`Weekends.\n\n${OUTLOOK_HEADERS}`, '', (quote) =>
+    `${quote}\nThis email is confidential.`
+      .replace('days can', 'days\ncan')
+      .replace('this email', 'this\nemail')
+      .replace('/menu', '/menu<https://links.example.com/?id=7>'),
+  );
+  expect(body).toBe('Weekends.');
+});
+
+test('an unrecognized quote under only a device signature is shown whole', async () => {
+  const body = await replyWithEditedQuote(`Sent from my iPhone\n\n${IPHONE_ATTRIBUTION}`, '> ', () => 'Weekends');
+  expect(body).toContain('Weekends');
+});

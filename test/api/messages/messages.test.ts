@@ -24,7 +24,7 @@ environment.clock.freezeTime();
 afterAll(() => environment.stop());
 
 async function runNextAttempt() {
-  await environment.advanceClock(1 / 60);
+  await environment.advanceClock(1);
   await waitForIdleTasks(environment);
 }
 
@@ -125,7 +125,7 @@ test('the third failed attempt fails a message and makes it unread for its sende
     return queuedMessage;
   });
   expect(await listThread(owner, applicant)).toMatchObject([
-    { status: 'failed', failureReason: 'We couldn’t reach our mail server.' },
+    { status: 'failed', failureReason: 'Our mail server couldn’t send it. Please try again.' },
   ]);
   expect(await owner.api.get('/me/unread-counts')).toMatchObject({ unreadConversationCount: 1 });
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { InboxRow } from '@/components/messages/inbox-row';
+import { RetryAllNotice } from '@/components/messages/retry-all-notice';
 import { useInbox } from '@/components/messages/use-inbox';
 import { TabHeader } from '@/components/navigation/headers';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -50,6 +51,7 @@ export default function InboxRoute() {
         data={entries}
         keyExtractor={(entry) => entry.applicantId}
         renderItem={({ item }) => <InboxRow entry={item} now={now} />}
+        ListHeaderComponent={<RetryAllNotice messageCount={query.data?.pages[0]?.retryableMessageCount ?? 0} />}
         emptyState={emptyState}
       />
     </Screen>

@@ -3,6 +3,7 @@ import {
   applicantListQuerySchema,
   applicantPageSchema,
   bulkChangeStageSchema,
+  stageChangeResultSchema,
   markReadSchema,
 } from '@hirebell/contracts/applicants';
 import { idParamsSchema } from '@hirebell/contracts/common';
@@ -56,11 +57,11 @@ export function registerListRoutes(app: HttpApp, context: Context): void {
 
   app.patch(
     '/jobs/:id/applicants',
-    { config, schema: { params, body: bulkChangeStageSchema, response: { 200: applicantCountsSchema } } },
+    { config, schema: { params, body: bulkChangeStageSchema, response: { 200: stageChangeResultSchema } } },
     async (request) => {
       const member = getMember(request);
-      await changeStage(context, member.companyId, request.params.id, request.body);
-      return getApplicantCounts(context, member, request.params.id);
+      const skippedApplicants = await changeStage(context, member.companyId, request.params.id, request.body);
+      return { ...(await getApplicantCounts(context, member, request.params.id)), skippedApplicants };
     },
   );
 }

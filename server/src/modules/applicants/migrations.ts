@@ -159,4 +159,16 @@ export const applicantsMigrations = {
     ADD COLUMN possibleSpam BOOLEAN NOT NULL DEFAULT FALSE`,
 
   '1650_add_applicant_declined_at': `ALTER TABLE applicants ADD COLUMN declinedAt DATETIME(3) NULL`,
+
+  // A rejected applicant's earlier message in the sender's own words may be a decline, so it counts as one.
+  // The app's two other templates are not.
+  '1655_fill_applicant_declined_at': `UPDATE applicants
+    JOIN (
+      SELECT applicantId, MAX(createdAt) AS lastSentAt, MAX(declineType IS NOT NULL) AS hasDecline FROM messages
+      WHERE direction = 'out' AND body NOT LIKE '%like to invite you to an interview%'
+        AND body NOT LIKE '%Which days and hours can you work%'
+      GROUP BY applicantId
+    ) AS sent ON sent.applicantId = applicants.id
+    SET declinedAt = lastSentAt
+    WHERE declinedAt IS NULL AND (hasDecline OR stage = 'rejected')`,
 };

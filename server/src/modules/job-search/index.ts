@@ -2,7 +2,6 @@ import type { ServerModule } from '../../platform/server-module';
 import { reconcileJobIndex } from './job-index';
 import { jobSearchMigrations } from './migrations';
 
-export { createSearchCopy, updateSearchCopies } from './conversation-copies';
 export { indexJob } from './job-index';
 export { SEARCH_RADIUS_MILES, searchJobs } from './search-jobs';
 export { extractTerms } from './terms';

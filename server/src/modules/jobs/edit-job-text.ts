@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { parseInput } from '../../platform/http/http-error';
 import { reviseDistributions } from '../boards';
-import { indexJob, updateSearchCopies } from '../job-search';
+import { indexJob } from '../job-search';
 import { recordJobEvent } from './job-events';
 import { assertJobVersion, recordMutation } from './job-mutations';
 import { lockJobRow } from './job-rows';
@@ -32,7 +32,6 @@ export function editJobText(
       .set({ title, description, version: job.version + 1, updatedAt: now })
       .where('id', '=', jobId)
       .execute();
-    if (title !== job.title) await updateSearchCopies(transaction, 'jobTitle', jobId, title);
     if (getEffectiveStatus(job, now) === 'live') {
       await reviseDistributions(transaction, jobId);
       await indexJob(transaction, jobId);

@@ -7,8 +7,37 @@ import type { DatabaseSchema } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { SUBJECT_PREFIX } from './quoted-history';
+import { generateRelayToken } from './relay-addresses';
 
 type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
+
+/** The caller holds the applicants' row locks. */
+export async function createMissingConversations({ database, clock }: Context, applicantIds: string[]): Promise<void> {
+  const rows = await database
+    .selectFrom('applicants')
+    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
+    .innerJoin('companies', 'companies.id', 'applicants.companyId')
+    .leftJoin('conversations', 'conversations.applicantId', 'applicants.id')
+    .select(['applicants.id', 'applicants.companyId', 'jobs.title', 'companies.name as companyName'])
+    .where('applicants.id', 'in', applicantIds)
+    .where('conversations.applicantId', 'is', null)
+    .execute();
+  if (rows.length === 0) return;
+  await database
+    .insertInto('conversations')
+    .values(
+      rows.map(({ id, companyId, title, companyName }) => ({
+        applicantId: id,
+        companyId,
+        replyToken: generateRelayToken(),
+        subject: `${SUBJECT_PREFIX}: ${title} at ${companyName}`,
+        lastPosition: 0,
+        lastMessageAt: clock.now(),
+      })),
+    )
+    .execute();
+}
 
 /** Returns the `lastPosition` of each conversation that exists, by applicantId. */
 export async function lockConversations({ database }: Context, applicantIds: string[]): Promise<Map<string, number>> {
@@ -45,11 +74,6 @@ export async function appendMessages(
     .set({ lastPosition: sql`lastPosition + 1`, lastMessageAt: createdAt })
     .where('applicantId', 'in', applicantIds)
     .execute();
-  await database
-    .updateTable('unread_conversations')
-    .set({ lastMessageAt: createdAt })
-    .where('applicantId', 'in', applicantIds)
-    .execute();
 }
 
 /** Adds one to the unread count of each of `userIds`, in a locked conversation. */
@@ -59,14 +83,9 @@ export async function incrementUnreadCounts(
   userIds: string[],
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const conversation = await database
-    .selectFrom('conversations')
-    .select(['jobId', 'lastMessageAt', 'applicantName', 'jobTitle'])
-    .where('applicantId', '=', applicantId)
-    .executeTakeFirstOrThrow();
   await database
     .insertInto('unread_conversations')
-    .values(userIds.map((userId) => ({ ...conversation, userId, applicantId, unreadCount: 1 })))
+    .values(userIds.map((userId) => ({ userId, applicantId, unreadCount: 1 })))
     .onDuplicateKeyUpdate({ unreadCount: sql`unreadCount + 1` })
     .execute();
 }

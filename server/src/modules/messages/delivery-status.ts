@@ -1,4 +1,5 @@
 import type { MessageStatus } from '@hirebell/contracts/messages';
+import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
@@ -6,21 +7,42 @@ import { lockActiveMemberIds } from '../notifications';
 import { incrementUnreadCounts, lockConversations } from './conversations';
 
 // RFC 3463 status codes, and the wording of servers that send none.
-const REFUSAL_REASONS: [RegExp, string][] = [
+const MAILBOX_REASONS: [RegExp, string][] = [
   [/\b[45]\.2\.2\b|mailbox (?:is )?full|over quota|quota exceeded/i, 'Their mailbox is full.'],
   [
     /\b5\.1\.(?:[1236]|10)\b|user unknown|unknown user|no such (?:user|mailbox|domain)|does not exist|(?:address|host|domain|mailbox) (?:was )?not found/i,
     'That email address doesn’t exist.',
   ],
   [/\b5\.2\.1\b|(?:account|mailbox) (?:is |has been )?disabled/i, 'Their mailbox is closed.'],
+];
+const BOUNCE_REASONS: [RegExp, string][] = [
+  ...MAILBOX_REASONS,
   [/\b5\.7\.\d+\b|\bspam\b/i, 'A mail server blocked it.'],
   [/\b[45]\.4\.\d\b/, 'Their mail server couldn’t be reached.'],
 ];
 
-/** Converts a mail server's diagnostic text to the user's words. */
-export function describeRefusal(diagnostic: string): string {
+/** Some relays report a refused sender only at RCPT TO. */
+const RELAY_FAULT = /\bsender\b|\brelay(?:ing)? (?:access )?(?:denied|not)/i;
+
+const recipientErrorSchema = z.object({ command: z.literal('RCPT TO'), response: z.string() });
+
+function findReason(reasons: [RegExp, string][], diagnostic: string): string | undefined {
   const text = diagnostic.replace(/\s+/g, ' ');
-  return REFUSAL_REASONS.find(([pattern]) => pattern.test(text))?.[1] ?? 'Their mail server didn’t accept it.';
+  return reasons.find(([pattern]) => pattern.test(text))?.[1];
+}
+
+/** Converts the diagnostic text of a bounce to the user's words. */
+export function describeBounce(diagnostic: string): string {
+  return findReason(BOUNCE_REASONS, diagnostic) ?? 'Their mail server didn’t accept it.';
+}
+
+/**
+ * Returns the user's words for an error of sendMail() that names a fault of the recipient's mailbox. sendMail() talks
+ * only to our own relay, so any other error says nothing about the recipient.
+ */
+export function findMailboxFault(error: unknown): string | undefined {
+  const response = recipientErrorSchema.safeParse(error).data?.response;
+  return response && !RELAY_FAULT.test(response) ? findReason(MAILBOX_REASONS, response) : undefined;
 }
 
 interface MessageFailure {
@@ -30,12 +52,13 @@ interface MessageFailure {
   /** The message is left unchanged in any other status. */
   expectedStatuses: MessageStatus[];
   failureReason: string;
+  relayFailedAt?: Date;
 }
 
 /** Also makes the conversation unread for the sender, who would otherwise not learn of the failure. */
 export function failMessage(
   context: Context,
-  { companyId, applicantId, messageId, expectedStatuses, failureReason }: MessageFailure,
+  { companyId, applicantId, messageId, expectedStatuses, failureReason, relayFailedAt }: MessageFailure,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const { database } = transaction;
@@ -50,7 +73,7 @@ export function failMessage(
 
     await database
       .updateTable('messages')
-      .set({ status: 'failed', failureReason })
+      .set({ status: 'failed', failureReason, relayFailedAt: relayFailedAt ?? null })
       .where('id', '=', messageId)
       .execute();
     const memberIds = await lockActiveMemberIds(transaction, companyId);

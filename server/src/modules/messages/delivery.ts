@@ -1,23 +1,30 @@
+import { DECLINABLE_STAGES } from '@hirebell/contracts/declines';
 import { MAX_SEND_ATTEMPTS } from '@hirebell/contracts/messages';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { prepareQuery } from '../../platform/database/prepared-query';
-import { getErrorCode, getErrorMessage } from '../../platform/errors';
+import { getErrorCode } from '../../platform/errors';
 import { renderMailHtml } from '../../platform/mail/mail-html';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { MAX_MAIL_ATTEMPTS } from '../notifications';
-import { describeRefusal, failMessage } from './delivery-status';
-import { FOOTER_SUFFIX } from './quoted-history';
+import { failMessage, findMailboxFault } from './delivery-status';
+import { FOOTER_PREFIX, FOOTER_SUFFIX } from './quoted-history';
 import { getBounceAddress, getReplyAddress } from './relay-addresses';
 
-const FIRST_RETRY_DELAY_MS = 10_000;
-const RETRY_DELAY_FACTOR = 5;
+/** The attempts span 18 minutes, which outlasts a restart of the relay. */
+const RELAY_FAULT_RETRY_DELAY_MS = 2 * millisecondsInMinute;
+/** Waiting does not correct an address, so the sender learns of it within a minute. */
+const MAILBOX_FAULT_RETRY_DELAY_MS = 5000;
+const RETRY_DELAY_FACTOR = 8;
 const MAX_REFERENCE_COUNT = 10;
 
-const selectQueuedMessages = prepareQuery((database, { applicantId }: { applicantId: string }) =>
-  database
+const RELAY_FAULT_REASON = 'Our mail server couldn’t send it. Please try again.';
+const WITHDRAWN_DECLINE_REASON = 'We held this decline back, because they’re no longer rejected.';
+
+function listQueuedMessages({ database }: Context, applicantId: string) {
+  return database
     .selectFrom('conversations')
     .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
     .innerJoin('companies', 'companies.id', 'conversations.companyId')
@@ -28,6 +35,7 @@ const selectQueuedMessages = prepareQuery((database, { applicantId }: { applican
       'messages.applicantId',
       'messages.position',
       'body',
+      'declineType',
       'mailMessageId',
       'bounceToken',
       'attemptCount',
@@ -37,6 +45,8 @@ const selectQueuedMessages = prepareQuery((database, { applicantId }: { applican
       'subject',
       'applicants.name as applicantName',
       'applicants.email as applicantEmail',
+      'applicants.stage',
+      'applicants.declinedAt',
       'companies.name as companyName',
       'companies.slug as companySlug',
       'users.name as senderName',
@@ -45,10 +55,11 @@ const selectQueuedMessages = prepareQuery((database, { applicantId }: { applican
     .where('conversations.applicantId', '=', applicantId)
     .where('messages.status', '=', 'queued')
     .orderBy('messages.position')
-    .limit(2),
-);
+    .limit(2)
+    .execute();
+}
 
-type QueuedMessage = Awaited<ReturnType<typeof selectQueuedMessages>>[number];
+type QueuedMessage = Awaited<ReturnType<typeof listQueuedMessages>>[number];
 
 /** Returns the Message-IDs of the thread before `position`, oldest first. */
 async function listReferences({ database }: Context, { applicantId, position }: QueuedMessage): Promise<string[]> {
@@ -71,7 +82,7 @@ function composeMail({ settings, clock }: Context, message: QueuedMessage, refer
   // From carries the token too, because some clients and address books ignore Reply-To.
   const address = getReplyAddress(settings, message.companySlug, message.replyToken);
   const to = { name: message.applicantName, address: message.applicantEmail };
-  const footer = `Reply to this email to answer. ${companyName} ${FOOTER_SUFFIX}`;
+  const footer = `${FOOTER_PREFIX} ${companyName} ${FOOTER_SUFFIX}`;
   return {
     envelope: { from: getBounceAddress(settings, message.bounceToken), to: to.address },
     dsn: { return: 'headers', notify: ['success', 'failure'] },
@@ -89,19 +100,31 @@ function composeMail({ settings, clock }: Context, message: QueuedMessage, refer
   };
 }
 
-async function recordFailedAttempt(context: Context, message: QueuedMessage, error: unknown): Promise<void> {
-  const { id: messageId, applicantId, companyId } = message;
-  const attemptCount = message.attemptCount + 1;
-  const errorCode = getErrorCode(error);
-  context.logger.warn({ messageId, attemptCount, errorCode }, 'Message delivery attempt failed');
+function failQueuedMessage(
+  context: Context,
+  { id: messageId, applicantId, companyId }: QueuedMessage,
+  failure: { failureReason: string; relayFailedAt?: Date },
+): Promise<void> {
+  return failMessage(context, { ...failure, companyId, applicantId, messageId, expectedStatuses: ['queued'] });
+}
 
+/** The team can change its mind while a decline waits for the relay or for a retry. */
+function isWithdrawnDecline({ declineType, stage, declinedAt }: QueuedMessage): boolean {
+  return declineType !== null && (declinedAt === null || !DECLINABLE_STAGES.includes(stage));
+}
+
+async function recordFailedAttempt(context: Context, message: QueuedMessage, error: unknown): Promise<void> {
+  const messageId = message.id;
+  const attemptCount = message.attemptCount + 1;
+  context.logger.warn({ messageId, attemptCount, errorCode: getErrorCode(error) }, 'Message delivery attempt failed');
+
+  const mailboxFault = findMailboxFault(error);
   if (attemptCount >= MAX_SEND_ATTEMPTS) {
-    const isRefusal = errorCode === 'EENVELOPE' || errorCode === 'EMESSAGE';
-    const failureReason = isRefusal ? describeRefusal(getErrorMessage(error)) : 'We couldn’t reach our mail server.';
-    await failMessage(context, { companyId, applicantId, messageId, expectedStatuses: ['queued'], failureReason });
-    return;
+    const relayFailure = { failureReason: RELAY_FAULT_REASON, relayFailedAt: context.clock.now() };
+    return failQueuedMessage(context, message, mailboxFault ? { failureReason: mailboxFault } : relayFailure);
   }
-  const delayMs = FIRST_RETRY_DELAY_MS * RETRY_DELAY_FACTOR ** (attemptCount - 1);
+  const firstDelayMs = mailboxFault ? MAILBOX_FAULT_RETRY_DELAY_MS : RELAY_FAULT_RETRY_DELAY_MS;
+  const delayMs = firstDelayMs * RETRY_DELAY_FACTOR ** (attemptCount - 1);
   await context.database
     .updateTable('messages')
     .set({ attemptCount, nextAttemptAt: new Date(context.clock.now().getTime() + delayMs) })
@@ -121,10 +144,15 @@ export const deliverMessagesTask = defineTask({
   getUniqueKey: ({ applicantId }) => applicantId,
   async run(context, { applicantId }) {
     const { database, clock, mailTransport } = context;
-    const [message, nextMessage] = await selectQueuedMessages(database, { applicantId });
+    const [message, nextMessage] = await listQueuedMessages(context, applicantId);
     if (!message) return;
     const remainingDelayMs = (message.nextAttemptAt?.getTime() ?? 0) - clock.now().getTime();
     if (remainingDelayMs > 0) return { deferMs: remainingDelayMs };
+
+    if (isWithdrawnDecline(message)) {
+      await failQueuedMessage(context, message, { failureReason: WITHDRAWN_DECLINE_REASON });
+      return { deferMs: 0 };
+    }
 
     const mail = composeMail(context, message, await listReferences(context, message));
     try {

@@ -10,12 +10,13 @@ import { getErrorCode, isDuplicateKeyError } from '../../platform/errors';
 import { deleteDocument, storeDocument } from '../documents';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { appendMessages, incrementUnreadCounts, lockConversations } from './conversations';
-import { describeRefusal, failMessage } from './delivery-status';
+import { describeBounce, failMessage } from './delivery-status';
 import type { InboundMail } from './mail-parsing';
-import { removeQuotedHistory } from './quoted-history';
 import { parseRelayAddress } from './relay-addresses';
+import { extractReplyText } from './reply-text';
 
 const MAX_BODY_LENGTH = 10_000;
+const MAX_COMPARED_MESSAGES = 20;
 const PUSH_PREVIEW_LENGTH = 140;
 
 export interface MailDestination {
@@ -38,13 +39,13 @@ export async function findMailDestination(
     .selectFrom('conversations')
     .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
     // A closed company's conversations outlive its jobs until they are purged.
-    .innerJoin('jobs', 'jobs.id', 'conversations.jobId')
+    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .select([
       'conversations.applicantId',
       'applicants.name as applicantName',
       'applicants.email as applicantEmail',
       'conversations.companyId',
-      'conversations.jobId',
+      'applicants.jobId',
     ]);
   if (relayAddress.type === 'reply')
     return destinations.where('replyToken', '=', relayAddress.token).executeTakeFirst();
@@ -107,11 +108,22 @@ async function recordReply(transaction: Context, destination: MailDestination, m
   });
 }
 
+async function listSentBodies({ database }: Context, applicantId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('messages')
+    .select('body')
+    .where('applicantId', '=', applicantId)
+    .where('direction', '=', 'out')
+    .orderBy('position', 'desc')
+    .limit(MAX_COMPARED_MESSAGES)
+    .execute();
+  return rows.map((row) => row.body);
+}
+
 async function storeInboundMessage(context: Context, destination: MailDestination, mail: InboundMail): Promise<void> {
   const { applicantId, applicantEmail, companyId } = destination;
-  // With neither text nor a file of their own, the candidate has probably written inside the quote.
-  const ownText = removeQuotedHistory(mail.text) || (mail.attachments.length > 0 ? '' : mail.text);
-  const body = truncateText(ownText, MAX_BODY_LENGTH);
+  const sentBodies = await listSentBodies(context, applicantId);
+  const body = truncateText(extractReplyText(mail.text, sentBodies, mail.attachments.length > 0), MAX_BODY_LENGTH);
   const documents = await Promise.all(mail.attachments.map((file) => storeDocument(context, companyId, file)));
 
   try {
@@ -155,7 +167,7 @@ export async function receiveMail(context: Context, destination: MailDestination
       ...destination,
       messageId: originalMessage.id,
       expectedStatuses: ['queued', 'sent', 'delivered'],
-      failureReason: describeRefusal(classification.diagnostic),
+      failureReason: describeBounce(classification.diagnostic),
     });
   } else {
     await createDeliveredUpdate(context).where('id', '=', originalMessage.id).execute();

@@ -1,5 +1,7 @@
 import { idParamsSchema, pageQuerySchema } from '@hirebell/contracts/common';
+import { waitingApplicantsQuerySchema, waitingApplicantsSchema } from '@hirebell/contracts/declines';
 import {
+  bulkMessageResultSchema,
   bulkMessageSchema,
   conversationListQuerySchema,
   conversationPageSchema,
@@ -8,8 +10,7 @@ import {
   messagePageSchema,
   messageSchema,
   readMarkSchema,
-  waitingApplicantsQuerySchema,
-  waitingApplicantsSchema,
+  retryAllResultSchema,
 } from '@hirebell/contracts/messages';
 import { z } from 'zod';
 
@@ -20,7 +21,8 @@ import { deliverMessagesTask } from './delivery';
 import { listConversations } from './inbox';
 import { getFullEmailText, getMessage, listMessages } from './message-queries';
 import { messagesMigrations } from './migrations';
-import { createBulkMessages, createOutboundMessage, retryMessage } from './outbound-messages';
+import { createBulkMessages, createOutboundMessage } from './outbound-messages';
+import { retryAllMessages, retryMessage } from './retries';
 import { startSmtpListener } from './smtp-listener';
 import { listWaitingApplicants } from './waiting-applicants';
 
@@ -70,12 +72,17 @@ export const messagesModule: ServerModule = {
 
     app.post(
       '/messages/bulk',
-      { config, schema: { body: bulkMessageSchema, response: { 204: z.undefined() } } },
+      { config, schema: { body: bulkMessageSchema, response: { 200: bulkMessageResultSchema, 204: z.undefined() } } },
       async (request, reply) => {
-        await createBulkMessages(context, { ...getMember(request), ipAddress: request.ip }, request.body);
-        return reply.code(204).send();
+        const sender = { ...getMember(request), ipAddress: request.ip };
+        const skippedRecipients = await createBulkMessages(context, sender, request.body);
+        return skippedRecipients.length > 0 ? { skippedRecipients } : reply.code(204).send();
       },
     );
+
+    app.post('/messages/retry', { config, schema: { response: { 200: retryAllResultSchema } } }, async (request) => ({
+      retriedCount: await retryAllMessages(context, getMember(request).companyId),
+    }));
 
     app.post(
       '/messages/:id/retry',
@@ -99,8 +106,7 @@ export const messagesModule: ServerModule = {
         config,
         schema: { params, querystring: waitingApplicantsQuerySchema, response: { 200: waitingApplicantsSchema } },
       },
-      (request) =>
-        listWaitingApplicants(context, getMember(request).companyId, request.params.id, request.query.hiredApplicantId),
+      (request) => listWaitingApplicants(context, getMember(request).companyId, request.params.id, request.query),
     );
   },
 };

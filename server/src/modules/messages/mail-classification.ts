@@ -1,4 +1,4 @@
-import type { MimeMessage } from './mime-reader';
+import type { ParsedMail } from 'mailparser';
 
 export type MailClassification =
   | { type: 'reply' | 'auto_reply' | 'delivery_report' }
@@ -21,7 +21,7 @@ const RETURNED_COPY_START = /^(?:-{2,}.{0,80}(?:copy of|original|returned)|Recei
 const AUTO_REPLY_SUBJECT =
   /^(?:auto(?:matic|mated)?[ -]?(?:reply|respons)|auto: |out of (?:the )?office|réponse automatique|respuesta automática|resposta automática|risposta automatica|automatische antwort)/i;
 
-function getHeaderText({ headers }: MimeMessage, name: string): string {
+function getHeaderText({ headers }: ParsedMail, name: string): string {
   const [value] = [headers.get(name)].flat();
   return typeof value === 'string' ? value : '';
 }
@@ -37,7 +37,7 @@ function classifyDeliveryStatus(report: string): MailClassification | undefined 
 }
 
 /** RFC 3834, and the headers and subjects of responders that do not follow it. */
-function isAutoReply(mail: MimeMessage): boolean {
+function isAutoReply(mail: ParsedMail): boolean {
   return (
     /^auto-/i.test(getHeaderText(mail, 'auto-submitted')) ||
     /^auto[_-]?reply/i.test(getHeaderText(mail, 'precedence')) ||
@@ -48,19 +48,11 @@ function isAutoReply(mail: MimeMessage): boolean {
 }
 
 /** Reports are recognized first, because many of them also carry the headers of an auto-reply. */
-export async function classifyMail(
-  mail: MimeMessage,
-  text: string,
-  hasNullSender: boolean,
-): Promise<MailClassification> {
-  const statusPart = mail.attachments.find(({ part }) => DELIVERY_STATUS_TYPE.test(part.contentType));
-  const report =
-    statusPart &&
-    (await statusPart.content.useContent((content) =>
-      classifyDeliveryStatus(content.toString('utf8', 0, MAX_REPORT_LENGTH)),
-    ));
+export function classifyMail(mail: ParsedMail, text: string, hasNullSender: boolean): MailClassification {
+  const statusPart = mail.attachments.find((part) => DELIVERY_STATUS_TYPE.test(part.contentType));
+  const report = statusPart && classifyDeliveryStatus(statusPart.content.toString('utf8', 0, MAX_REPORT_LENGTH));
   if (report) return report;
-  if (mail.attachments.some(({ part }) => READ_RECEIPT_TYPE.test(part.contentType))) return { type: 'delivery_report' };
+  if (mail.attachments.some((part) => READ_RECEIPT_TYPE.test(part.contentType))) return { type: 'delivery_report' };
 
   const subject = mail.subject ?? '';
   const isFromMailSystem = MAIL_SYSTEM_SENDER.test(mail.from?.text ?? '');

@@ -1,24 +1,23 @@
 import { emailSchema } from '@hirebell/contracts/common';
 import { normalizeMultilineText } from '@hirebell/contracts/text';
 import { compile as compileHtmlConverter } from 'html-to-text';
+import { simpleParser, type ParsedMail } from 'mailparser';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
-import { Upload, UploadScope } from '../../platform/uploads/upload';
 import type { NamedFile } from '../documents';
-import { extractTerms } from '../job-search';
 import { classifyMail, type MailClassification } from './mail-classification';
-import { readMimeMessage, type MimeMessage } from './mime-reader';
 import { isQuotedSubject } from './quoted-history';
+import { extractWords } from './reply-text';
 
 // Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
 const MAX_TEXT_LENGTH = 100_000;
 const MAX_HTML_LENGTH = 500_000;
+/** Beyond this, the email itself is attached, and no decoded copy of its text. */
+const MAX_DECODED_COPY_LENGTH = 4 * 1024 * 1024;
 // The HTML parser's time is quadratic in the number of unclosed tags.
 const MAX_HTML_TAG_COUNT = 5000;
 const COMPARED_WORD_COUNT = 20;
 const MIN_SHARED_WORD_FRACTION = 0.75;
-// The HTML converter writes a link's target in brackets, and a plain-text part may omit it.
-const LINK_TARGETS = /\[[^\s[\]]*\]/g;
 const MAX_REFERENCE_COUNT = 50;
 const MESSAGE_ID_PATTERN = /^<[\x21-\x7e]{1,253}>$/;
 
@@ -51,32 +50,36 @@ const convertHtmlToText = compileHtmlConverter({
   ],
 });
 
-function getIdentity({ messageId, headerLines, from, text, html, attachments }: MimeMessage): string {
+function getIdentity({ messageId, headerLines, from, text, html, attachments }: ParsedMail): string {
   const dateLine = headerLines.find(({ key }) => key === 'date')?.line;
-  return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map(({ part }) => part.checksum)]);
+  return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map((part) => part.checksum)]);
 }
 
 /** The parser does not report whether the two are alternatives: the plain text may be only a gateway's disclaimer. */
 function isPlainTextVersion(plainText: string, htmlText: string): boolean {
-  const plainWords = new Set(extractTerms(plainText.slice(0, MAX_TEXT_LENGTH)));
-  const visibleText = htmlText.slice(0, MAX_TEXT_LENGTH).replace(LINK_TARGETS, ' ');
-  const firstHtmlWords = extractTerms(visibleText).slice(0, COMPARED_WORD_COUNT);
+  const plainWords = new Set(extractWords(plainText.slice(0, MAX_TEXT_LENGTH)));
+  const firstHtmlWords = extractWords(htmlText.slice(0, MAX_TEXT_LENGTH)).slice(0, COMPARED_WORD_COUNT);
   const sharedWordCount = firstHtmlWords.filter((word) => plainWords.has(word)).length;
   return plainText.trim() !== '' && sharedWordCount >= firstHtmlWords.length * MIN_SHARED_WORD_FRACTION;
 }
 
 /** Rejects when `source` is not a MIME message within the parser's limits. */
-export async function parseInboundMail(
-  source: Upload,
-  uploads: UploadScope,
-  hasNullSender: boolean,
-): Promise<InboundMail> {
-  const mail = await readMimeMessage(source, uploads);
-  const attachments: NamedFile[] = mail.attachments.map(({ part, content }, index) => ({
-    fileName: part.filename ?? `Attachment ${index + 1}.${detectExtension(part.contentType)}`,
+export async function parseInboundMail(source: Buffer, hasNullSender: boolean): Promise<InboundMail> {
+  const mail = await simpleParser(source, {
+    // mailparser's own conversion skips HTML that has an attachment beside it, and wraps lines.
+    skipHtmlToText: true,
+    skipTextToHtml: true,
+    keepCidLinks: true,
+    keepDeliveryStatus: true,
+    ignoreEmbedded: true,
+    maxChildNodes: 200,
+  });
+  const attachments: NamedFile[] = mail.attachments.map(({ filename, contentType, content }, index) => ({
+    fileName: filename ?? `Attachment ${index + 1}.${detectExtension(contentType)}`,
     content,
   }));
-  if (mail.isTruncated) attachments.push({ fileName: 'Full email.eml', content: source });
+  const isSourceAttached = (mail.text ?? '').length + (mail.html || '').length > MAX_DECODED_COPY_LENGTH;
+  if (isSourceAttached) attachments.push({ fileName: 'Full email.eml', content: source });
 
   let wholeText = mail.text ?? '';
   if (mail.html) {
@@ -84,18 +87,18 @@ export async function parseInboundMail(
     const htmlText = convertHtmlToText(html);
     if (!isPlainTextVersion(wholeText, htmlText)) {
       wholeText = `${htmlText}\n\n${wholeText.trim()}`;
-      if (html.length < mail.html.length && !mail.isTruncated)
+      if (html.length < mail.html.length && !isSourceAttached)
         attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
     }
   }
-  if (wholeText.length > MAX_TEXT_LENGTH && !mail.isTruncated)
+  if (wholeText.length > MAX_TEXT_LENGTH && !isSourceAttached)
     attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });
   const text = normalizeMultilineText(wholeText.slice(0, MAX_TEXT_LENGTH));
 
   const subject = normalizeMultilineText(mail.subject ?? '');
 
   return {
-    classification: await classifyMail(mail, text, hasNullSender),
+    classification: classifyMail(mail, text, hasNullSender),
     senderEmail: emailSchema.safeParse(mail.from?.value[0]?.address).data ?? null,
     messageId: mail.messageId && MESSAGE_ID_PATTERN.test(mail.messageId) ? mail.messageId : null,
     identity: getIdentity(mail),

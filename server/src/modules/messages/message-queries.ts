@@ -6,7 +6,6 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connection';
-import { prepareQuery } from '../../platform/database/prepared-query';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
@@ -36,6 +35,7 @@ function selectMessages(database: Database, companyId: string) {
       'body',
       'messages.status',
       'failureReason',
+      'declineType',
       'isAutoReply',
       sql<0 | 1>`fullEmailText IS NOT NULL`.as('hasFullText'),
       'attachments',
@@ -59,45 +59,16 @@ function mapMessage(
   };
 }
 
-const selectMessage = prepareQuery((database, { companyId, messageId }: { companyId: string; messageId: string }) =>
-  selectMessages(database, companyId).where('messages.id', '=', messageId),
-);
-
 export async function getMessage(
   context: Context,
   { companyId, userId }: MemberActor,
   messageId: string,
 ): Promise<Message> {
-  const [row] = await selectMessage(context.database, { companyId, messageId });
-  if (!row) throw createNotFoundError('Message', messageId);
+  const row = await selectMessages(context.database, companyId)
+    .where('messages.id', '=', messageId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Message', messageId));
   return mapMessage(context, userId, row);
 }
-
-interface MessagePageParameters {
-  companyId: string;
-  userId: string;
-  applicantId: string;
-  beforePosition: number;
-  rowLimit: number;
-}
-
-const selectUnreadCount = prepareQuery((database, { companyId, userId, applicantId }: MessagePageParameters) =>
-  database
-    .selectFrom('applicants')
-    .leftJoin('unread_conversations', (join) => join.onRef('applicantId', '=', 'id').on('userId', '=', userId))
-    .select('unreadCount')
-    .where('id', '=', applicantId)
-    .where('companyId', '=', companyId),
-);
-
-const selectMessagePage = prepareQuery(
-  (database, { companyId, applicantId, beforePosition, rowLimit }: MessagePageParameters) =>
-    selectMessages(database, companyId)
-      .where('conversations.applicantId', '=', applicantId)
-      .where('messages.position', '<', beforePosition)
-      .orderBy('messages.position', 'desc')
-      .limit(rowLimit),
-);
 
 export async function listMessages(
   context: Context,
@@ -106,12 +77,22 @@ export async function listMessages(
   { cursor, limit }: PageQuery,
 ): Promise<MessagePage> {
   const [beforePosition] = cursor ? decodeCursor(cursor, sortKeySchema) : [Number.MAX_SAFE_INTEGER];
-  const parameters = { companyId, userId, applicantId, beforePosition, rowLimit: limit + 1 };
-  const [applicant] = await selectUnreadCount(context.database, parameters);
-  if (!applicant) throw createNotFoundError('Applicant', applicantId);
+  const applicant = await context.database
+    .selectFrom('applicants')
+    .leftJoin('unread_conversations', (join) => join.onRef('applicantId', '=', 'id').on('userId', '=', userId))
+    .select('unreadCount')
+    .where('id', '=', applicantId)
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Applicant', applicantId));
+  const rows = await selectMessages(context.database, companyId)
+    .where('conversations.applicantId', '=', applicantId)
+    .where('messages.position', '<', beforePosition)
+    .orderBy('messages.position', 'desc')
+    .limit(limit + 1)
+    .execute();
 
   const page = createPage(
-    await selectMessagePage(context.database, parameters),
+    rows,
     limit,
     (row) => [row.position],
     (row) => mapMessage(context, userId, row),

@@ -75,4 +75,24 @@ export const messagesMigrations = {
   '1143_fill_unread_conversation_search_columns': `UPDATE unread_conversations AS unread
     JOIN conversations USING (applicantId)
     SET unread.applicantName = conversations.applicantName, unread.jobTitle = conversations.jobTitle`,
+
+  '1651_drop_conversation_copies': `ALTER TABLE conversations
+    DROP KEY byActivity, DROP KEY byJob, DROP COLUMN jobId, DROP COLUMN applicantName, DROP COLUMN jobTitle,
+    ADD KEY byActivity (companyId, lastMessageAt)`,
+
+  '1652_drop_unread_conversation_copies': `ALTER TABLE unread_conversations
+    DROP KEY byActivity, DROP COLUMN jobId, DROP COLUMN lastMessageAt, DROP COLUMN applicantName, DROP COLUMN jobTitle`,
+
+  '1653_add_message_decline_and_failure_columns': `ALTER TABLE messages
+    ADD COLUMN declineType ENUM('single', 'bulk') NULL,
+    ADD COLUMN relayFailedAt DATETIME(3) NULL,
+    ADD KEY byRelayFailure (relayFailedAt)`,
+
+  // Earlier declines are known only by the template's wording. The messages of one bulk request share a timestamp.
+  '1654_fill_message_decline_type': `UPDATE messages
+    JOIN (
+      SELECT id, COUNT(*) OVER (PARTITION BY senderUserId, createdAt) AS recipientCount FROM messages
+      WHERE direction = 'out' AND body LIKE '%decided to move forward with someone else%'
+    ) AS declines USING (id)
+    SET declineType = IF(recipientCount > 1, 'bulk', 'single')`,
 };

@@ -1,185 +1,155 @@
-import { messageBodySchema, personalizeBody, type BulkMessageRequest } from '@hirebell/contracts/messages';
+import { DECLINABLE_STAGES, DECLINE_SENTENCE, type DeclineType } from '@hirebell/contracts/declines';
+import {
+  messageBodySchema,
+  personalizeBody,
+  type BulkMessageRequest,
+  type CreateMessageRequest,
+  type SkippedRecipient,
+  type SkipReason,
+} from '@hirebell/contracts/messages';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
 import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
-import type { MemberActor } from '../../platform/sessions/sessions';
-import { createSearchCopy } from '../job-search';
-import { lockJobRow } from '../jobs';
-import { appendMessages, lockConversations } from './conversations';
+import { clearDeclines, recordDeclines } from '../applicants';
+import { appendMessages, createMissingConversations, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
-import { getMessage } from './message-queries';
-import { SUBJECT_PREFIX } from './quoted-history';
 import { generateRelayToken } from './relay-addresses';
-import { enforceRetryLimits, enforceSendingLimits, type MessageSender } from './sending-limits';
+import { enforceSendingLimits, type MessageSender } from './sending-limits';
 
-type MessageRecipients = BulkMessageRequest['recipients'];
+interface OutboundContent {
+  declineType: DeclineType | null;
+  getBody(applicantName: string): string;
+}
+
+type LockedApplicant = Awaited<ReturnType<typeof lockApplicants>>[number];
 
 const personalizedMessageSchema = z.object({ body: messageBodySchema });
 
-/** Throws a 404 error unless every recipient is an applicant of the company. */
-async function resolveRecipients({ database }: Context, companyId: string, recipients: MessageRecipients) {
+/** The locks keep `stage` and `declinedAt` unchanged until the messages are committed. */
+async function lockApplicants({ database }: Context, companyId: string, applicantIds: string[]) {
   const rows = await database
     .selectFrom('applicants')
-    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
-    .innerJoin('companies', 'companies.id', 'applicants.companyId')
-    .leftJoin('conversations', 'conversations.applicantId', 'applicants.id')
-    .select([
-      'applicants.id',
-      'applicants.name',
-      'applicants.jobId',
-      'sourceBoardId',
-      'title',
-      'companies.name as companyName',
-    ])
-    .select((builder) => builder('conversations.applicantId', 'is not', null).as('hasConversation'))
-    .where(
-      'applicants.id',
-      'in',
-      recipients.map(({ applicantId }) => applicantId),
-    )
-    .where('applicants.companyId', '=', companyId)
+    .select(['id as applicantId', 'name', 'sourceBoardId', 'stage', 'declinedAt'])
+    .where('id', 'in', applicantIds)
+    .where('companyId', '=', companyId)
+    .orderBy('id')
+    .forUpdate()
     .execute();
-  const rowsById = new Map(rows.map(({ id, ...row }) => [id, row]));
-  return recipients
-    .map((recipient) => {
-      const row = rowsById.get(recipient.applicantId);
-      if (!row) throw createNotFoundError('Applicant', recipient.applicantId);
-      return { ...recipient, ...row };
-    })
-    .sort((first, second) => (first.applicantId < second.applicantId ? -1 : 1));
+  if (rows.length === 0) throw createNotFoundError('Applicant', applicantIds.join(', '));
+  return rows;
 }
 
-/** Returns the resolved recipients, each of whom then has a conversation. */
-async function createMissingConversations(
+/** Returns the applicantId of each of `messageIds` that is a stored outbound message. */
+async function findStoredMessages({ database }: Context, messageIds: string[]): Promise<Map<string, string>> {
+  const rows = await database
+    .selectFrom('messages')
+    .select(['id', 'applicantId'])
+    .where('id', 'in', messageIds)
+    .where('direction', '=', 'out')
+    .execute();
+  return new Map(rows.map((row) => [row.id, row.applicantId]));
+}
+
+function findDeclineSkipReason({ stage, declinedAt }: LockedApplicant): SkipReason | null {
+  if (!DECLINABLE_STAGES.includes(stage)) return 'offered_or_hired';
+  return declinedAt && 'already_declined';
+}
+
+async function storeMessages(
   transaction: Context,
-  companyId: string,
-  requestedRecipients: MessageRecipients,
-) {
-  const { database, clock } = transaction;
-  const unlockedRecipients = await resolveRecipients(transaction, companyId, requestedRecipients);
-  const jobIds = new Set(
-    unlockedRecipients.flatMap(({ jobId, hasConversation }) => (hasConversation ? [] : [jobId])).sort(),
+  sender: MessageSender,
+  recipients: (LockedApplicant & { messageId: string })[],
+  { declineType, getBody }: OutboundContent,
+): Promise<void> {
+  const applicantIds = recipients.map(({ applicantId }) => applicantId);
+  await createMissingConversations(transaction, applicantIds);
+  const lastPositions = await lockConversations(transaction, applicantIds);
+  await enforceSendingLimits(
+    transaction,
+    sender,
+    recipients.map((recipient) => ({ ...recipient, isFirstMessage: lastPositions.get(recipient.applicantId) === 0 })),
   );
-  if (jobIds.size === 0) return unlockedRecipients;
-
-  // The job's lock keeps the name, the title and the stage unchanged until their copies are committed.
-  for (const jobId of jobIds) await lockJobRow(transaction, companyId, jobId);
-  const recipients = await resolveRecipients(transaction, companyId, requestedRecipients);
-  const newRecipients = recipients.filter(({ hasConversation }) => !hasConversation);
-  if (newRecipients.length === 0) return recipients;
-
-  await database
-    .insertInto('conversations')
-    .values(
-      newRecipients.map(({ applicantId, jobId, name, title, companyName }) => ({
-        applicantId,
-        companyId,
-        jobId,
-        applicantName: createSearchCopy(name),
-        jobTitle: createSearchCopy(title),
-        replyToken: generateRelayToken(),
-        subject: `${SUBJECT_PREFIX}: ${title} at ${companyName}`,
-        lastPosition: 0,
-        lastMessageAt: clock.now(),
-      })),
-    )
-    .execute();
-  return recipients;
+  await appendMessages(
+    transaction,
+    lastPositions,
+    recipients.map(({ messageId, applicantId, name }) => ({
+      id: messageId,
+      applicantId,
+      direction: 'out',
+      senderUserId: sender.userId,
+      body: getBody(name),
+      declineType,
+      status: 'queued',
+      mailMessageId: `<${messageId}@${transaction.settings.mailDomain}>`,
+      bounceToken: generateRelayToken(),
+    })),
+  ).catch((error: unknown) => {
+    throw isDuplicateKeyError(error) ? new HttpError(409, 'id_conflict', 'Another message has this id') : error;
+  });
+  await (declineType ? recordDeclines : clearDeclines)(transaction, applicantIds);
+  await enqueueDeliveries(transaction, applicantIds);
 }
 
-/** Stores one queued message per recipient, or none. A messageId that its conversation already has is skipped. */
+/**
+ * Stores one queued message for each recipient who may get it, and returns the others. A messageId that its
+ * conversation already has is a replay, and is neither stored nor returned.
+ */
 function queueMessages(
   context: Context,
   sender: MessageSender,
-  requestedRecipients: MessageRecipients,
-  getBody: (applicantName: string) => string,
-): Promise<void> {
+  requestedRecipients: BulkMessageRequest['recipients'],
+  content: OutboundContent,
+): Promise<SkippedRecipient[]> {
+  const applicantIds = requestedRecipients.map(({ applicantId }) => applicantId);
+  const messageIds = requestedRecipients.map(({ messageId }) => messageId);
   return runTransaction(context, async (transaction) => {
-    const { companyId, userId } = sender;
-    const { database, settings } = transaction;
-    const recipients = await createMissingConversations(transaction, companyId, requestedRecipients);
-    const applicantIds = recipients.map(({ applicantId }) => applicantId);
-    const messageIds = recipients.map(({ messageId }) => messageId);
-    const lastPositions = await lockConversations(transaction, applicantIds);
+    const applicants = await lockApplicants(transaction, sender.companyId, applicantIds);
+    const applicantsById = new Map(applicants.map((applicant) => [applicant.applicantId, applicant]));
+    const storedApplicantIds = await findStoredMessages(transaction, messageIds);
 
-    const storedRows = await database
-      .selectFrom('messages')
-      .select(['id', 'applicantId'])
-      .where('id', 'in', messageIds)
-      .where('direction', '=', 'out')
-      .execute();
-    const storedApplicantIds = new Map(storedRows.map((row) => [row.id, row.applicantId]));
-    const newRecipients = recipients
-      .filter(({ messageId, applicantId }) => storedApplicantIds.get(messageId) !== applicantId)
-      .map((recipient) => ({ ...recipient, isFirstMessage: lastPositions.get(recipient.applicantId) === 0 }));
-    if (newRecipients.length === 0) return;
-
-    await enforceSendingLimits(transaction, sender, newRecipients);
-    await appendMessages(
-      transaction,
-      lastPositions,
-      newRecipients.map(({ messageId, applicantId, name }) => ({
-        id: messageId,
-        applicantId,
-        direction: 'out',
-        senderUserId: userId,
-        body: getBody(name),
-        status: 'queued',
-        mailMessageId: `<${messageId}@${settings.mailDomain}>`,
-        bounceToken: generateRelayToken(),
-      })),
-    ).catch((error: unknown) => {
-      throw isDuplicateKeyError(error) ? new HttpError(409, 'id_conflict', 'Another message has this id') : error;
-    });
-    await enqueueDeliveries(transaction, applicantIds);
+    const recipients = [];
+    const skippedRecipients: SkippedRecipient[] = [];
+    for (const { messageId, applicantId } of requestedRecipients) {
+      if (storedApplicantIds.get(messageId) === applicantId) continue;
+      const applicant = applicantsById.get(applicantId);
+      const reason = applicant && content.declineType && findDeclineSkipReason(applicant);
+      if (applicant && !reason) recipients.push({ ...applicant, messageId });
+      else skippedRecipients.push({ applicantId, reason: reason ?? 'not_found' });
+    }
+    if (recipients.length > 0) await storeMessages(transaction, sender, recipients, content);
+    return skippedRecipients;
   });
 }
 
-export function createOutboundMessage(
+function isDeclineRequest({ isDecline, body }: Pick<CreateMessageRequest, 'isDecline' | 'body'>): boolean {
+  return isDecline ?? body.includes(DECLINE_SENTENCE);
+}
+
+/** Throws a 409 error, whose code is the SkipReason, for a decline that the applicant must not get. */
+export async function createOutboundMessage(
   context: Context,
   sender: MessageSender,
   applicantId: string,
-  { id, body }: { id: string; body: string },
+  request: CreateMessageRequest,
 ): Promise<void> {
-  return queueMessages(context, sender, [{ messageId: id, applicantId }], () => body);
+  const [skipped] = await queueMessages(context, sender, [{ messageId: request.id, applicantId }], {
+    declineType: isDeclineRequest(request) ? 'single' : null,
+    getBody: () => request.body,
+  });
+  if (skipped)
+    throw new HttpError(409, skipped.reason, `applicantId ${applicantId} cannot be declined: ${skipped.reason}`);
 }
 
 export function createBulkMessages(
   context: Context,
   sender: MessageSender,
-  { recipients, body }: BulkMessageRequest,
-): Promise<void> {
-  return queueMessages(
-    context,
-    sender,
-    recipients,
-    (name) => parseInput(personalizedMessageSchema, { body: personalizeBody(body, name) }).body,
-  );
-}
-
-/** Queues a failed message again. In any other status it changes nothing, so a repeated request is harmless. */
-export function retryMessage(context: Context, member: MemberActor, messageId: string): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const { applicantId } = await getMessage(transaction, member, messageId);
-    await lockConversations(transaction, [applicantId]);
-    // A new bounceToken keeps a late report about an earlier attempt from failing this one.
-    const { numUpdatedRows } = await transaction.database
-      .updateTable('messages')
-      .set({
-        status: 'queued',
-        failureReason: null,
-        attemptCount: 0,
-        nextAttemptAt: null,
-        bounceToken: generateRelayToken(),
-      })
-      .where('id', '=', messageId)
-      .where('status', '=', 'failed')
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) return;
-    await enforceRetryLimits(transaction, member.companyId, messageId);
-    await enqueueDeliveries(transaction, [applicantId]);
+  request: BulkMessageRequest,
+): Promise<SkippedRecipient[]> {
+  return queueMessages(context, sender, request.recipients, {
+    declineType: isDeclineRequest(request) ? 'bulk' : null,
+    getBody: (name) => parseInput(personalizedMessageSchema, { body: personalizeBody(request.body, name) }).body,
   });
 }

@@ -3,7 +3,8 @@
 
 import { REPLY_ADDRESS_PATTERN } from './relay-addresses';
 
-/** Ends every outbound message. */
+/** The footer of every outbound message has the company's name between these two. */
+export const FOOTER_PREFIX = 'Reply to this email to answer.';
 export const FOOTER_SUFFIX = 'sent it with Hirebell.';
 export const SUBJECT_PREFIX = 'Your application';
 
@@ -22,7 +23,10 @@ const DATED_OPENING =
 const SENDER_OPENING = /^[^<>]{1,220}<[^<>@ ]+@[^<> ]+> (?:schrieb am |于|escreveu )/;
 /** A converted HTML reply can have the attribution at the end of its last line. */
 const TRAILING_ATTRIBUTION =
-  /(?<=[^\s>]) {1,8}(?=On [A-Z][a-z]{2,8},? (?:(?! On )[^\n]){1,16}20\d\d(?:(?! On )[^\n]){1,300}> wrote: *$)/gm;
+  /(?<=[^\s>]) {0,8}(?=On [A-Z][a-z]{2,8},? (?:(?! On )[^\n]){1,16}20\d\d(?:(?! On )[^\n]){1,300}> wrote: *$)/gm;
+/** It can also continue with the quote. The sender is then an address or "Name at Company", or a `>` follows. */
+const ATTRIBUTION_BEFORE_QUOTE =
+  /(@[\w.-]{1,253}\s?>\)?\s(?:wrote|a écrit ?|escribió|escreveu|ha scritto):|\d:\d\d(?:\s[AP]M)?,? [^\n:]{1,120} at [^\n:]{1,120} wrote:| wrote:(?= ?>))[^\S\n]{0,8}(?=\S)/g;
 /** Wrapping can move the bracket that closes the address to the next line. */
 const WRAPPED_ATTRIBUTION_END = /^>(?: wrote)?:$/;
 const ATTRIBUTION_VERB =
@@ -119,9 +123,21 @@ interface Section {
   text: string;
 }
 
+/** Puts an attribution that shares its line with the reply or the quote on a line of its own. */
+function isolateAttributions(text: string): string {
+  return text
+    .replace(ATTRIBUTION_BEFORE_QUOTE, (match, ending: string, index: number) => {
+      const attribution = text.slice(Math.max(index - MAX_HEADER_LENGTH, 0), index) + ending;
+      if (!TIME_OF_DAY.test(attribution) && !YEAR.test(attribution)) return match;
+      const isQuoted = QUOTED_LINE.test(attribution.slice(attribution.lastIndexOf('\n') + 1));
+      return `${ending}\n${isQuoted ? '> ' : ''}`;
+    })
+    .replace(TRAILING_ATTRIBUTION, '\n');
+}
+
 /** Omits attributions, and stops where history without a `>` prefix begins. */
 function splitSections(text: string): Section[] {
-  const originalLines = text.replace(TRAILING_ATTRIBUTION, '\n').split('\n');
+  const originalLines = isolateAttributions(text).split('\n');
   const lines = originalLines.map((line) => line.trim().slice(0, MAX_HEADER_LENGTH));
   const sections: Section[] = [];
   let hasSeenQuote = false;
@@ -132,6 +148,8 @@ function splitSections(text: string): Section[] {
     const attributionLineCount = measureAttribution(lines, index) || measureRelayAttribution(lines, index);
     if (attributionLineCount > 0) {
       index = skipLines(lines, index + attributionLineCount, /^$/);
+      // The part of a quote that shared the attribution's line has no prefix.
+      if (QUOTED_LINE.test(lines[index + 1] ?? '') && !QUOTED_LINE.test(lines[index] ?? '')) index += 1;
       if (!QUOTED_LINE.test(lines[index] ?? '')) break;
       hasSeenQuote = true;
       continue;

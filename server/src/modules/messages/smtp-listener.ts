@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import pLimit from 'p-limit';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 
 import type { Context } from '../../platform/context';
 import { getErrorMessage } from '../../platform/errors';
 import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit';
-import { createMutex } from '../../platform/mutex';
-import { Upload, UploadScope } from '../../platform/uploads/upload';
+import { processUpload } from '../../platform/uploads/process-upload';
 import { signalChange } from '../changes';
 import { findMailDestination, receiveMail, type MailDestination } from './inbound-mail';
 import { parseInboundMail } from './mail-parsing';
@@ -27,9 +27,18 @@ class SmtpRefusal extends Error {
   }
 }
 
+/** SMTP allows no response before the end of the data, so an oversized email is read and discarded. */
+async function* readMailChunks(stream: SMTPServerDataStream): AsyncIterable<Buffer> {
+  for await (const chunk of stream as AsyncIterable<Buffer>) {
+    if (!stream.sizeExceeded) yield chunk;
+  }
+  if (stream.sizeExceeded) throw new SmtpRefusal(552, `Message exceeds the limit of ${MAX_MAIL_BYTES} bytes`);
+}
+
 class MailReceiver {
   private readonly destinations = new WeakMap<SMTPServerAddress, MailDestination>();
-  private readonly storeExclusively = createMutex();
+  /** The parser holds several copies of an email, so parsing one large email at a time bounds the memory. */
+  private readonly largeMailLimit = pLimit(1);
 
   constructor(private readonly context: Context) {}
 
@@ -39,25 +48,11 @@ class MailReceiver {
     this.destinations.set(recipient, destination);
   }
 
-  async acceptData(stream: SMTPServerDataStream, envelope: SMTPServerEnvelope): Promise<void> {
-    const uploads = new UploadScope(this.context.fileStore);
-    const source = uploads.createUpload();
-    try {
-      // SMTP allows no response before the end of the data, so a refused email is read and discarded.
-      for await (const chunk of stream as AsyncIterable<Buffer>) {
-        if (!stream.sizeExceeded) await source.appendChunk(chunk);
-      }
-      if (stream.sizeExceeded) throw new SmtpRefusal(552, `Message exceeds the limit of ${MAX_MAIL_BYTES} bytes`);
-      source.assertWritten();
-      const storeSource = () => this.storeMail(source, uploads, envelope);
-      // Parsing one large email at a time bounds the memory.
-      await (source.isLarge ? this.storeExclusively(storeSource) : storeSource());
-    } finally {
-      await uploads.dispose();
-    }
+  acceptData(stream: SMTPServerDataStream, envelope: SMTPServerEnvelope): Promise<void> {
+    return processUpload(readMailChunks(stream), (source) => this.storeMail(source, envelope), this.largeMailLimit);
   }
 
-  private async storeMail(source: Upload, uploads: UploadScope, { mailFrom, rcptTo }: SMTPServerEnvelope) {
+  private async storeMail(source: Buffer, { mailFrom, rcptTo }: SMTPServerEnvelope) {
     const destinations = rcptTo.flatMap((recipient) => this.destinations.get(recipient) ?? []);
     for (const { applicantId } of destinations) {
       const isWithinLimits =
@@ -67,7 +62,7 @@ class MailReceiver {
     }
 
     const hasNullSender = !mailFrom || mailFrom.address === '';
-    const mail = await parseInboundMail(source, uploads, hasNullSender).catch((error: unknown) => {
+    const mail = await parseInboundMail(source, hasNullSender).catch((error: unknown) => {
       throw new SmtpRefusal(554, `Message could not be parsed: ${getErrorMessage(error)}`);
     });
     for (const destination of destinations) {

@@ -1,3 +1,4 @@
+import type { DeclineType } from '@hirebell/contracts/declines';
 import type { MessageDirection, MessageStatus } from '@hirebell/contracts/messages';
 import type { Generated } from 'kysely';
 import type { BooleanColumn, JsonText } from '../../platform/database/columns';
@@ -8,15 +9,11 @@ declare module '../../platform/database/schema' {
     conversations: {
       applicantId: string;
       companyId: string;
-      jobId: string;
       replyToken: string;
       /** Fixed by the first message: mail clients start a new thread when the subject changes. */
       subject: string;
       lastPosition: number;
       lastMessageAt: Date;
-      /** Copies for the Inbox search, guarded by the job's row lock. */
-      applicantName: string;
-      jobTitle: string;
     };
     messages: {
       applicantId: string;
@@ -32,6 +29,9 @@ declare module '../../platform/database/schema' {
       attachments: JsonText<StoredDocument[]> | null;
       status: MessageStatus;
       failureReason: string | null;
+      /** When the message failed through a fault of our SMTP relay, and not of the recipient's address. */
+      relayFailedAt: Date | null;
+      declineType: DeclineType | null;
       isAutoReply: BooleanColumn;
       /** The Message-ID header, with its angle brackets. */
       mailMessageId: string | null;
@@ -41,14 +41,6 @@ declare module '../../platform/database/schema' {
       nextAttemptAt: Date | null;
       createdAt: Date;
     };
-    unread_conversations: {
-      userId: string;
-      applicantId: string;
-      unreadCount: number;
-      jobId: string;
-      lastMessageAt: Date;
-      applicantName: string;
-      jobTitle: string;
-    };
+    unread_conversations: { userId: string; applicantId: string; unreadCount: number };
   }
 }

@@ -1,36 +1,45 @@
-import { MAX_BULK_APPLICANTS, type Stage } from '@hirebell/contracts/applicants';
-import type { WaitingApplicants } from '@hirebell/contracts/messages';
-import { sql } from 'kysely';
+import { MAX_BULK_APPLICANTS } from '@hirebell/contracts/applicants';
+import { idSchema } from '@hirebell/contracts/common';
+import { DECLINABLE_STAGES, type WaitingApplicants, type WaitingApplicantsQuery } from '@hirebell/contracts/declines';
+import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
+import { createPage, decodeCursor } from '../../platform/http/pagination';
 import { getJobRow } from '../jobs';
 
-const UNDECIDED_STAGES: Stage[] = ['new', 'reviewing', 'interview'];
+const sortKeySchema = z.tuple([z.string(), idSchema]);
 
-const IS_WAITING = sql`(stage IN (${sql.val(UNDECIDED_STAGES)}) OR (stage = 'rejected' AND id NOT IN (SELECT applicantId FROM conversations)))`;
-
-async function countWaitingApplicants({ database }: Context, jobId: string, hiredApplicantId: string): Promise<number> {
-  const { rows } = await sql<{ totalCount: number | null }>`
-    SELECT COUNT(*) AS totalCount FROM applicants
-    WHERE jobId = ${jobId} AND id != ${hiredApplicantId} AND ${IS_WAITING}`.execute(database);
-  return rows[0]?.totalCount ?? 0;
-}
-
-/** Lists those who await a decision: applicants before the offer stage, and rejected ones who were never messaged. */
+/** Lists, by name, those who have had no offer and no decline. */
 export async function listWaitingApplicants(
   context: Context,
   companyId: string,
   jobId: string,
-  hiredApplicantId = '',
+  { hiredApplicantId = '', cursor }: WaitingApplicantsQuery,
 ): Promise<WaitingApplicants> {
   await getJobRow(context, companyId, jobId);
-  const { rows: items } = await sql<WaitingApplicants['items'][number]>`
-    SELECT id, name FROM applicants
-    WHERE jobId = ${jobId} AND id != ${hiredApplicantId} AND ${IS_WAITING}
-    ORDER BY name LIMIT ${MAX_BULK_APPLICANTS}`.execute(context.database);
-  const isComplete = items.length < MAX_BULK_APPLICANTS;
-  return {
-    items,
-    totalCount: isComplete ? items.length : await countWaitingApplicants(context, jobId, hiredApplicantId),
-  };
+  const [afterName, afterId] = cursor ? decodeCursor(cursor, sortKeySchema) : ['', ''];
+  const waitingApplicants = context.database
+    .selectFrom('applicants')
+    .where('jobId', '=', jobId)
+    .where('id', '!=', hiredApplicantId)
+    .where('stage', 'in', DECLINABLE_STAGES)
+    .where('declinedAt', 'is', null);
+
+  const rows = await waitingApplicants
+    .select(['id', 'name'])
+    .where((builder) => builder('name', '>', afterName).or(builder('name', '=', afterName).and('id', '>', afterId)))
+    .orderBy('name')
+    .orderBy('id')
+    .limit(MAX_BULK_APPLICANTS + 1)
+    .execute();
+  const { totalCount } = await waitingApplicants
+    .select(({ fn }) => fn.countAll<number>().as('totalCount'))
+    .executeTakeFirstOrThrow();
+  const page = createPage(
+    rows,
+    MAX_BULK_APPLICANTS,
+    ({ name, id }) => [name, id],
+    (row) => row,
+  );
+  return { ...page, totalCount };
 }

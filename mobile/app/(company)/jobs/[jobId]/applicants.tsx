@@ -49,7 +49,7 @@ export default function ApplicantListRoute() {
   const refresh = useRefresh(list.refetchList);
   const hasApplicants = Boolean(list.counts?.total ?? job?.applicantCount) || list.applicants.length > 0;
   const selectedCount = selection.applicants.length;
-  const isAllSelected = selectedCount > 0 && selectedCount === list.applicants.length;
+  const { isAllSelected } = selection;
 
   // The other criteria are changed from the top of the list.
   const listRef = useRef<FlatList<ApplicantSummary>>(null);

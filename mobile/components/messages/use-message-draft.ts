@@ -1,0 +1,26 @@
+import { DECLINE_SENTENCE } from '@hirebell/contracts/declines';
+
+import { useStoredText } from '@/hooks/use-stored-text';
+
+/** A message's stored text. A decline stays one while it is reworded, until its text is emptied or replaced. */
+export function useMessageDraft(fieldId: string, defaultText = '') {
+  const [text, setText] = useStoredText(fieldId, defaultText);
+  const [declineFlag, setDeclineFlag] = useStoredText(`is-decline:${fieldId}`);
+  const hasDeclineSentence = text.includes(DECLINE_SENTENCE);
+  const isDecline = hasDeclineSentence || declineFlag === 'true';
+
+  function editText(nextText: string): void {
+    setText(nextText);
+    if (isDecline) setDeclineFlag(nextText.trim() === '' ? null : 'true');
+  }
+
+  /** Null restores `defaultText`. */
+  function replaceText(nextText: string | null): void {
+    setText(nextText);
+    setDeclineFlag(null);
+  }
+
+  return { text, isDecline, isRewordedDecline: isDecline && !hasDeclineSentence, editText, replaceText };
+}
+
+export type MessageDraft = ReturnType<typeof useMessageDraft>;

@@ -1,0 +1,75 @@
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+
+import { createTestApplicant } from '../../support/applicant-factories';
+import { createTestRecipient, listReceivedLines, listThread, postTestMessage } from '../../support/message-factories';
+import { startTestEnvironment } from '../../support/test-environment';
+import { waitForIdleTasks } from '../../support/wait';
+
+const environment = await startTestEnvironment();
+const { smtpSink } = environment;
+// A retry becomes due only when a test moves the clock.
+environment.clock.freezeTime();
+afterEach(() => (smtpSink.failureResponse = undefined));
+afterAll(() => environment.stop());
+
+const LOCAL_ERROR = { responseCode: 451, text: '4.3.0 Temporary local problem' };
+
+async function advanceMinutes(...durations) {
+  await waitForIdleTasks(environment);
+  for (const minuteCount of durations) {
+    await environment.advanceClock(minuteCount / 60);
+    await waitForIdleTasks(environment);
+  }
+}
+
+test('a message goes out after an outage of 70 seconds', async () => {
+  const { owner, applicant } = await createTestRecipient(environment);
+  smtpSink.failureResponse = LOCAL_ERROR;
+  await postTestMessage(owner, applicant, 'Hello');
+  await advanceMinutes(0.25, 1);
+  smtpSink.failureResponse = undefined;
+  await advanceMinutes(1);
+  expect(listReceivedLines(environment, applicant)).toEqual(['Hello']);
+});
+
+test.each([
+  LOCAL_ERROR,
+  { responseCode: 554, text: '5.7.1 Relay access denied' },
+  { responseCode: 450, text: '4.1.8 Sender address rejected: Domain not found' },
+])('three attempts answered with $text span 15 minutes, and the reason names our server', async (response) => {
+  const { owner, applicant } = await createTestRecipient(environment);
+  const sendMail = vi.spyOn(environment.server.context.mailTransport, 'sendMail');
+  smtpSink.failureResponse = response;
+  await postTestMessage(owner, applicant, 'Hello');
+  await advanceMinutes(1, 1, 1, 11.9);
+  expect(await listThread(owner, applicant)).toMatchObject([{ status: 'queued' }]);
+  await advanceMinutes(5);
+  expect(await listThread(owner, applicant)).toMatchObject([
+    { status: 'failed', failureReason: expect.stringMatching(/^Our mail server/) },
+  ]);
+  expect(sendMail.mock.calls.filter(([{ to }]) => to.address === applicant.email)).toHaveLength(3);
+});
+
+test('Retry all sends the company’s messages that failed on our side, once, and no refused address', async () => {
+  const { owner, job, applicant } = await createTestRecipient(environment);
+  const applicants = [applicant, await createTestApplicant(environment, job)];
+  const refusedApplicant = await createTestApplicant(environment, job);
+  const other = await createTestRecipient(environment);
+  smtpSink.refusedAddresses.add(refusedApplicant.email);
+  await postTestMessage(owner, refusedApplicant, 'Hello');
+  await advanceMinutes(1, 1);
+  smtpSink.failureResponse = LOCAL_ERROR;
+  for (const recipient of applicants) await postTestMessage(owner, recipient, 'Hello');
+  await postTestMessage(other.owner, other.applicant, 'Hello');
+  await advanceMinutes(20, 20);
+  smtpSink.failureResponse = undefined;
+  expect((await owner.api.get('/conversations')).retryableMessageCount).toBe(2);
+
+  const results = await Promise.all([1, 2].map(() => owner.api.post('/messages/retry')));
+  await waitForIdleTasks(environment);
+  expect(results.map(({ retriedCount }) => retriedCount).sort()).toEqual([0, 2]);
+  expect(applicants.map((recipient) => listReceivedLines(environment, recipient))).toEqual([['Hello'], ['Hello']]);
+  expect(await listThread(owner, refusedApplicant)).toMatchObject([{ status: 'failed' }]);
+  expect((await owner.api.get('/conversations')).retryableMessageCount).toBe(0);
+  expect((await other.owner.api.get('/conversations')).retryableMessageCount).toBe(1);
+});
