@@ -6,7 +6,6 @@ import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text'
 
 import type { Context } from '../../platform/context';
 import { createSignedUrl } from '../../platform/http/signed-url';
-import type { FileContent } from '../../platform/uploads/upload';
 import { writeDocument } from './document-files';
 import { detectMimeType } from './mime-type';
 import type { DocumentKey, StoredDocument } from './stored-document';
@@ -19,7 +18,7 @@ const DATE_SLASHES = /(?<=\d)\/(?=\d)/g;
 
 export interface NamedFile {
   fileName: string;
-  content: FileContent;
+  content: Buffer;
 }
 
 function normalizeFileName(fileName: string): string {
@@ -35,9 +34,6 @@ export async function storeDocument(
   companyId: string,
   { fileName, content }: NamedFile,
 ): Promise<StoredDocument> {
-  if (!Buffer.isBuffer(content))
-    return content.useContent((buffer) => storeDocument(context, companyId, { fileName, content: buffer }));
-
   const document = {
     id: randomUUID(),
     companyId,

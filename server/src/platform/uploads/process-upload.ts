@@ -12,7 +12,7 @@ const MAX_BUFFERED_CHUNK_COUNT = 512;
 const largeUploadLimit = pLimit(2);
 
 /** The file is unlinked, so its space is freed when it is closed or the process ends. */
-export async function openTemporaryFile(): Promise<FileHandle> {
+async function openTemporaryFile(): Promise<FileHandle> {
   const filePath = join(tmpdir(), `hirebell-upload-${randomUUID()}`);
   const file = await open(filePath, 'wx+', 0o600);
   await unlink(filePath);
