@@ -24,7 +24,7 @@ declare module '../../platform/database/schema' {
       email: string;
       sourceBoardId: string;
       stage: Generated<Stage>;
-      /** When a decline was last queued for this person. Written only by stages.ts and by a repeated application. */
+      /** When a decline was queued. Null while the applicant awaits a decision, also after being reconsidered. */
       declinedAt: Date | null;
       appliedAt: Date;
       ratingSum: Generated<number>;
