@@ -33,8 +33,6 @@ async function* generateFeed(context: Context, boardId: string, pendingBatches: 
       .orderBy('expiresAt')
       .orderBy('jobs.id')
       .limit(FEED_BATCH_SIZE)
-      // Starting from another table would sort every live job for each batch.
-      .modifyFront(sql`STRAIGHT_JOIN`)
       .execute();
     const pendingRows = rows.filter((row) => row.status === 'pending');
     if (pendingRows.length > 0)
