@@ -29,3 +29,35 @@ test.each(['o\t', '\uf0d8\t', '\uf0fc ', '➢ ', '\u200b• '])(
     expect(parseDescription(`${prefix}open\n${prefix}close`)).toEqual([{ type: 'list', items: ['open', 'close'] }]);
   },
 );
+
+test('parseDescription reads bullets without a space, and check marks', () => {
+  expect(parseDescription('-Open the shop\n*Lift 40 lb\n✓ Free meals\n✔️ Tips')).toEqual([
+    { type: 'list', items: ['Open the shop', 'Lift 40 lb', 'Free meals', 'Tips'] },
+  ]);
+});
+
+test('parseDescription keeps the numbers of a numbered list', () => {
+  expect(parseDescription('1. Open\n2) Serve\n- Coffee\n3. Close\n1.5 hours of training')).toEqual([
+    { type: 'list', items: ['Open', 'Serve'], start: 1 },
+    { type: 'list', items: ['Coffee'] },
+    { type: 'list', items: ['Close'], start: 3 },
+    { type: 'paragraph', lines: ['1.5 hours of training'] },
+  ]);
+});
+
+test.each([
+  ['**Duties:**\nYou will open.', 'Duties:'],
+  ['**Duties**:\nYou will open.', 'Duties:'],
+  ['## About us\nWe roast coffee.', 'About us'],
+  ['Duties\n- Open', 'Duties'],
+  ['Duties\n\n1. Open', 'Duties'],
+])('parseDescription starts %j with the heading %j', (description, text) => {
+  expect(parseDescription(description)[0]).toEqual({ type: 'heading', text });
+});
+
+test.each(['Come and join us!\n- Open', '#1 bakery in town'])(
+  'parseDescription starts %j with a paragraph',
+  (description) => {
+    expect(parseDescription(description)[0].type).toBe('paragraph');
+  },
+);

@@ -10,8 +10,8 @@ function BlockText({ block }: { block: DescriptionBlock }) {
     <Column role="list" gap="xs">
       {block.items.map((item, index) => (
         <Row key={index} role="listitem" align="flex-start">
-          <AppText aria-hidden color="primary">
-            •
+          <AppText aria-hidden={block.start === undefined} color="primary">
+            {block.start === undefined ? '•' : `${block.start + index}.`}
           </AppText>
           <AppText style={flexStyles.fill}>{item}</AppText>
         </Row>

@@ -295,7 +295,7 @@ dd {
 .description * + h2 {
   margin: 8px 0 -4px;
 }
-.description ul {
+.description :is(ul, ol) {
   padding-inline-start: 20px;
 }
 .description li + li {
