@@ -11,3 +11,11 @@ export interface AdFinding {
   reason: string;
   fix?: { label: string; changes: AdChanges };
 }
+
+/** UTF-16 offsets into the text as typed. */
+export interface TextSelection {
+  start: number;
+  end: number;
+  /** Set when the text is a screening question's prompt. */
+  questionIndex?: number;
+}
