@@ -200,16 +200,13 @@ test('a sitemap of several pages has an index, and lists each live job once', as
 
 test('page views are counted per source, without crawlers, link previews and prefetches', async () => {
   const job = await publishTestJob(owner);
-  const instance = await startAdditionalBackend(environment, backendOptions);
-  const url = instance.url + new URL(job.publicUrl).pathname;
+  const url = job.publicUrl;
   const sources = ['', 'flyer', 'flyer', 'share', 'link', FEED_BOARD.id, 'unknown-é', 'walk-in'];
   await Promise.all(sources.map((source) => fetchPage(`${url}?source=${source}`)));
   for (const userAgent of ['Mozilla/5.0 (compatible; Googlebot/2.1)', 'facebookexternalhit/1.1', 'WhatsApp/2.24.1 A'])
     await fetchPage(url, { headers: { 'user-agent': userAgent } });
   await fetchPage(url, { headers: { 'sec-purpose': 'prefetch' } });
   await fetchPage(url, { method: 'HEAD' });
-  // Stopping writes the pending batch.
-  await instance.stop();
 
   const { database } = environment.server.context;
   const rows = await database.selectFrom('page_views').selectAll().where('jobId', '=', job.id).execute();

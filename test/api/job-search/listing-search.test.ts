@@ -44,6 +44,7 @@ test.each([
   ['Lakewood, Ohio', ['Roofer']],
   ['New Jersey', ['Florist']],
   ['Miami', []],
+  ['OR', []],
 ])('the location %j lists %j', async (location, expectedTitles) => {
   expect(await searchTitles({ location })).toEqual(expectedTitles);
 });

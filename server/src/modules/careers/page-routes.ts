@@ -8,7 +8,7 @@ import { sendErrorPage } from './error-page';
 import { renderEndedPage, renderJobPage } from './job-pages';
 import { renderCompanyPage, renderListingPage } from './listing-pages';
 import { sendPage } from './page-response';
-import { isVisitorRequest, PageViewCounter, resolveSourceId } from './page-views';
+import { isVisitorRequest, recordPageView, resolveSourceId } from './page-views';
 import { getCurrentRound, getPublicJob, getPublicJobByShortCode, isJobLive } from './public-jobs';
 import {
   companyParamsSchema,
@@ -25,8 +25,6 @@ const shortLinkParamsSchema = z.object({ shortCode: oneTimeCodeSchema.toLowerCas
 
 function registerJobPageRoute(app: HttpApp, context: Context): void {
   const { settings } = context;
-  const viewCounter = new PageViewCounter(context);
-  app.addHook('onClose', () => viewCounter.flushViews());
 
   // A lower level misses the JSON-LD's repetition of a long description.
   const compress = { zlibOptions: { level: 6 } };
@@ -39,7 +37,7 @@ function registerJobPageRoute(app: HttpApp, context: Context): void {
     if (!isJobLive(context, job)) return sendPage(settings, reply.code(410), await renderEndedPage(context, job));
     if (job.id !== jobId || job.companySlug !== companySlug)
       return reply.redirect(getJobPageUrl(settings, job.companySlug, job.id, source && sourceId));
-    if (isVisitorRequest(request)) viewCounter.recordView(jobId, sourceId);
+    if (isVisitorRequest(request)) await recordPageView(context, jobId, sourceId);
     return sendPage(settings, reply, renderJobPage(settings, job));
   });
 }

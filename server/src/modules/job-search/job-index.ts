@@ -46,6 +46,8 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
       ...locationTerms.map(getLocationTerm),
     ]);
     const { expiresAt, latitude, longitude } = job;
+    if (latitude !== null && longitude !== null)
+      await database.insertInto('job_search_cities').ignore().values({ latitude, longitude }).execute();
     await database
       .insertInto('job_search_terms')
       // The collation equates more spellings than extractTerms() does, such as "ł" and "l".

@@ -28,4 +28,10 @@ export const jobSearchMigrations = {
     KEY byJob (jobId),
     FOREIGN KEY (jobId) REFERENCES jobs (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '1762_create_job_search_cities': `CREATE TABLE IF NOT EXISTS job_search_cities (
+    latitude DECIMAL(6, 3) NOT NULL,
+    longitude DECIMAL(6, 3) NOT NULL,
+    PRIMARY KEY (latitude, longitude)
+  ) ${TABLE_OPTIONS}`,
 };

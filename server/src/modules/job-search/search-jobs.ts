@@ -7,18 +7,19 @@ import type { Context } from '../../platform/context';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import { findSearchPlaces, measureMiles, type Place } from '../locations';
 import { runLimitedSearch, type QueryRunner } from './search-limits';
-import { selectCitiesNear, selectCitiesWithJobs, selectMatches, type Match } from './term-queries';
+import { selectCitiesNear, selectCitiesWithJobs, selectMatches, selectSampleExpiry, type Match } from './term-queries';
 import { extractTerms, getLocationTerm, getTypeTerm, REMOTE_TERM } from './terms';
 
 export const SEARCH_RADIUS_MILES = 50;
 const MAX_WORD_COUNT = 6;
 /** Of the cities that have a job with the first term. Each takes one query. */
 const MAX_CITY_COUNT = 100;
-/** Words that people type around a search, as in "cook jobs near me" or "Colorado, USA". */
+/** Words that people type around a search, as in "cook jobs near me". */
 const STOP_WORDS = new Set(
-  extractTerms(`a an and at for hiring in jobs me near of openings or positions roles the vacancies wanted
-    us usa united states`),
+  extractTerms('a an and at for hiring in jobs me near of openings or positions roles the vacancies wanted'),
 );
+/** In a location, "IN", "ME" and "OR" are states. */
+const LOCATION_STOP_WORDS = new Set(extractTerms('us usa united states'));
 
 interface JobQuery {
   q: string;
@@ -43,12 +44,21 @@ const sortKeySchema = z
   .tuple([z.number(), z.coerce.date(), idSchema])
   .transform(([miles, expiresAt, jobId]) => ({ miles, expiresAt, jobId }));
 
-/** The longest term comes first, because it is likely the rarest. */
-function parseTerms(text: string): string[] {
+function parseTerms(text: string, stopWords: Set<string>): string[] {
   return extractTerms(text)
-    .filter((term) => !STOP_WORDS.has(term))
-    .slice(0, MAX_WORD_COUNT)
-    .sort((first, second) => second.length - first.length);
+    .filter((term) => !stopWords.has(term))
+    .slice(0, MAX_WORD_COUNT);
+}
+
+/** Puts the rarest term first, because the search scans that term's jobs. */
+async function sortTerms(context: Context, runQuery: QueryRunner, terms: string[]): Promise<string[]> {
+  if (terms.length < 2) return terms;
+  const samples = [];
+  for (const term of terms) {
+    const [row] = await runQuery(selectSampleExpiry(context, term));
+    samples.push({ term, time: row?.expiresAt.getTime() ?? 0 });
+  }
+  return samples.sort((first, second) => first.time - second.time).map(({ term }) => term);
 }
 
 /** Of several places with one name, keeps those that have jobs, or else the largest. */
@@ -73,15 +83,21 @@ async function listAreasNear(context: Context, runQuery: QueryRunner, center: Co
 /** Lists the live jobs that match `query`: the nearest city first, and in each city the newest job first. */
 export function searchJobs(context: Context, query: JobQuery, pageSize: number): Promise<SearchResult> {
   const { q, location, type, remote, cursor } = query;
-  const terms = [...parseTerms(q), ...(remote ? [REMOTE_TERM] : []), ...(type ? [getTypeTerm(type)] : [])];
+  const filterTerms = [
+    ...parseTerms(q, STOP_WORDS),
+    ...(remote ? [REMOTE_TERM] : []),
+    ...(type ? [getTypeTerm(type)] : []),
+  ];
+  const locationTerms = parseTerms(location, LOCATION_STOP_WORDS).map(getLocationTerm);
   const sortKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
 
   return runLimitedSearch(context, async (runQuery) => {
+    let terms = await sortTerms(context, runQuery, filterTerms);
     const places = await choosePlaces(context, runQuery, location);
     const nearbyAreas = places[0] ? await listAreasNear(context, runQuery, places[0].coordinates, terms[0]) : [];
     // A state, a foreign postcode and a town that the gazetteer lacks are matched as words.
     const isTextMatch = nearbyAreas.length === 0;
-    if (isTextMatch) terms.unshift(...parseTerms(location).map(getLocationTerm));
+    if (isTextMatch && location) terms = await sortTerms(context, runQuery, [...locationTerms, ...terms]);
     const areas: SearchArea[] = isTextMatch ? [{ miles: 0 }] : nearbyAreas;
 
     const matches: (Match & SearchArea)[] = [];
