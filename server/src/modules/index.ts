@@ -1,6 +1,7 @@
 import type { ServerModule } from '../platform/server-module';
 import { accountsModule } from './accounts';
 import { applicantsModule } from './applicants';
+import { applicationLinksModule } from './application-links';
 import { billingModule } from './billing';
 import { boardsModule } from './boards';
 import { careersModule } from './careers';
@@ -30,6 +31,7 @@ export const serverModules: ServerModule[] = [
   boardsModule,
   liveWindowModule,
   billingModule,
+  applicationLinksModule,
   documentsModule,
   applicantsModule,
   careersModule,

@@ -1,0 +1,9 @@
+import { ID, TABLE_OPTIONS } from '../../platform/database/ddl';
+
+export const applicationLinksMigrations = {
+  '2350_create_application_links': `CREATE TABLE IF NOT EXISTS application_links (
+    applicantId ${ID} NOT NULL PRIMARY KEY,
+    generation INT NOT NULL,
+    FOREIGN KEY (applicantId) REFERENCES applicants (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+};
