@@ -46,7 +46,7 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
           isLive && {
             label: 'View public page',
             icon: ArrowSquareOutIcon,
-            onPress: () => openLink(job.publicUrl),
+            onPress: () => openLink(`${job.publicUrl}?preview=1`),
           },
           { label: 'Post at another location', icon: MapPinIcon, onPress: () => void postAtAnotherLocation(job) },
           {

@@ -198,7 +198,7 @@ test('a sitemap of several pages has an index, and lists each live job once', as
   await sitemapOwner.api.delete('/company', { password: sitemapOwner.password });
 });
 
-test('page views are counted per source, without crawlers, link previews and prefetches', async () => {
+test('page views are counted per source, without crawlers, link previews, prefetches and the company’s own', async () => {
   const job = await publishTestJob(owner);
   const url = job.publicUrl;
   const sources = ['', 'flyer', 'flyer', 'share', 'link', FEED_BOARD.id, 'unknown-é', 'walk-in'];
@@ -207,6 +207,7 @@ test('page views are counted per source, without crawlers, link previews and pre
     await fetchPage(url, { headers: { 'user-agent': userAgent } });
   await fetchPage(url, { headers: { 'sec-purpose': 'prefetch' } });
   await fetchPage(url, { method: 'HEAD' });
+  await fetchPage(`${url}?preview=1`);
 
   const { database } = environment.server.context;
   const rows = await database.selectFrom('page_views').selectAll().where('jobId', '=', job.id).execute();

@@ -4,7 +4,7 @@ import { createTestApplicant } from '../../support/applicant-factories';
 import { PREMIUM_BOARD_IDS, resetResponseModes, restrictCatalog } from '../../support/board-support';
 import { createTestCompany, createTestDraft, publishDraft, publishTestJob } from '../../support/factories';
 import { startTestEnvironment } from '../../support/test-environment';
-import { waitForIdleTasks } from '../../support/wait';
+import { waitForIdleTasks, waitForMail } from '../../support/wait';
 
 let environment;
 let owner;
@@ -95,6 +95,23 @@ test('days follow a time zone with a 45-minute offset, and include applicants wh
   await createApplicantsAt(job, ['2027-03-13T18:14:00Z', '2027-03-13T18:15:00Z']);
   environment.clock.freezeTime(new Date('2027-03-25T00:00:00Z'));
   expect(await getDailyCounts(kathmanduOwner, job)).toEqual(['2027-03-13 1', '2027-03-14 1']);
+});
+
+test('the days between the end and a late applicant are listed too', async () => {
+  const job = await publishTestJob(owner);
+  await owner.api.post(`/jobs/${job.id}/close`);
+  await createApplicantsAt(job, ['2027-03-15T18:00:00Z']);
+  expect(await getDailyCounts(owner, job)).toEqual(['2027-03-12 0', '2027-03-13 0', '2027-03-14 0', '2027-03-15 1']);
+});
+
+test('the expiry email names no top source when the largest sources tie', async () => {
+  const job = await publishTestJob(owner);
+  for (const sourceBoardId of ['hirebell', 'link', 'share', 'flyer', 'walk-in', ...PREMIUM_BOARD_IDS])
+    await createTestApplicant(environment, job, { sourceBoardId });
+  await environment.advanceClock(720);
+  const { text } = await waitForMail(environment, owner.email, /has expired/);
+  expect(text).toContain('Applicants: 7');
+  expect(text).not.toContain('Top source');
 });
 
 test('the timeline lists a whole round in order', async () => {

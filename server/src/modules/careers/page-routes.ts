@@ -30,14 +30,14 @@ function registerJobPageRoute(app: HttpApp, context: Context): void {
   const compress = { zlibOptions: { level: 6 } };
   app.get(JOB_PAGE_ROUTE, { config, compress, schema: jobPageRouteSchema }, async (request, reply) => {
     const { companySlug, jobId } = request.params;
-    const { source } = request.query;
+    const { source, preview } = request.query;
     const sourceId = resolveSourceId(context, source);
 
     const job = await getCurrentRound(context, await getPublicJob(context, jobId));
     if (!isJobLive(context, job)) return sendPage(settings, reply.code(410), await renderEndedPage(context, job));
     if (job.id !== jobId || job.companySlug !== companySlug)
       return reply.redirect(getJobPageUrl(settings, job.companySlug, job.id, source && sourceId));
-    if (isVisitorRequest(request)) await recordPageView(context, jobId, sourceId);
+    if (!preview && isVisitorRequest(request)) await recordPageView(context, jobId, sourceId);
     return sendPage(settings, reply, renderJobPage(settings, job));
   });
 }

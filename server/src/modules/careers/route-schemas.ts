@@ -18,7 +18,10 @@ export const sourceQuerySchema = z.object({ source: z.string().toLowerCase().opt
 
 export const jobPageRouteSchema = {
   params: companyParamsSchema.extend({ jobId: idSchema }),
-  querystring: sourceQuerySchema,
+  querystring: sourceQuerySchema.extend({
+    /** Marks the company's own visit from the app, which is not a page view. */
+    preview: z.stringbool().optional().catch(undefined),
+  }),
 };
 
 const searchTextSchema = z

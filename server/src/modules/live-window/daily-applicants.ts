@@ -34,7 +34,9 @@ export async function countDailyApplicants(
     .execute();
 
   const formatLocalDate = createLocalDateFormatter(timeZone);
-  const lastDayMs = Date.parse(formatLocalDate(Math.min((closedAt ?? expiresAt).getTime(), clock.now().getTime())));
+  const endMs = Math.min((closedAt ?? expiresAt).getTime(), clock.now().getTime());
+  const lastAppliedMs = intervals.at(-1)?.firstAppliedAt.getTime() ?? endMs;
+  const lastDayMs = Date.parse(formatLocalDate(Math.max(endMs, lastAppliedMs)));
   const countByDate = new Map<string, number>();
   for (let dayMs = Date.parse(formatLocalDate(postedAt)); dayMs <= lastDayMs; dayMs += millisecondsInDay)
     countByDate.set(new Date(dayMs).toISOString().slice(0, 10), 0);

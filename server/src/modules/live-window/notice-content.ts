@@ -30,7 +30,9 @@ function listResultRows({
     { label: 'Page views', value: formatInteger(pageViewCount) },
   ];
   if (hiredCount > 0) rows.push({ label: 'Hired', value: formatInteger(hiredCount) });
-  if (sources[0]?.applicantCount) rows.push({ label: 'Top source', value: sources[0].name });
+  const [firstSource, secondSource] = sources;
+  if (firstSource && firstSource.applicantCount > (secondSource?.applicantCount ?? 0))
+    rows.push({ label: 'Top source', value: firstSource.name });
   if (costPerApplicant) rows.push({ label: 'Cost per applicant', value: formatMoney(costPerApplicant, currency) });
   return rows;
 }
