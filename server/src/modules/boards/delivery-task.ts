@@ -70,6 +70,17 @@ async function publishCurrentAd(context: Context, key: DistributionKey): Promise
   return result;
 }
 
+async function removeAd(context: Context, { jobId, boardId }: DistributionKey, revision: number): Promise<BoardResult> {
+  const result = await sendToBoard(context, boardId, { action: 'remove', jobId, revision });
+  if (result.outcome === 'deferred') return result;
+  await context.database
+    .updateTable('distributions')
+    .set({ failureType: result.outcome === 'accepted' ? null : result.outcome })
+    .where((eb) => eb.and({ jobId, boardId, revision }))
+    .execute();
+  return result;
+}
+
 /** Brings one `api` board to the current state of one job. Enqueueing a removal replaces a queued publication. */
 export const deliverDistributionTask = defineTask({
   type: 'boards.deliver',
@@ -80,7 +91,7 @@ export const deliverDistributionTask = defineTask({
   getUniqueKey: ({ jobId, boardId }) => `${jobId}:${boardId}`,
   async run(context, { jobId, boardId, removalRevision }, attemptCount) {
     const result = removalRevision
-      ? await sendToBoard(context, boardId, { action: 'remove', jobId, revision: removalRevision })
+      ? await removeAd(context, { jobId, boardId }, removalRevision)
       : await publishCurrentAd(context, { jobId, boardId });
 
     if (!result || result.outcome === 'accepted') return undefined;

@@ -16,6 +16,7 @@ declare module '../../platform/database/schema' {
       revision: Generated<number>;
       externalRef: string | null;
       error: string | null;
+      /** On a removed row, set from a failed removal request until the board accepts one. */
       failureType: FailureType | null;
       /** Null while the board has never shown the ad. */
       firstLiveAt: Date | null;
