@@ -29,6 +29,7 @@ function createDevServerSettings({ ports, backendUrl }: Pick<StandIns, 'ports' |
     trustedProxies: [],
     billingCurrency: 'USD',
     basePrice: 4900,
+    seller: { name: 'Hirebell, Inc.', address: '100 Example Street, Denver, CO 80202' },
     mailDomain: 'mail.hirebell.test',
     supportEmail: 'support@hirebell.test',
     inboundSmtp: { host: LOOPBACK_HOST, port: ports.inboundSmtp },

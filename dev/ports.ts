@@ -3,7 +3,7 @@ import { createServer, type AddressInfo } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-const PORT_NAMES = ['backend', 'console', 'app', 'boards', 'smtpSink', 'inboundSmtp'] as const;
+const PORT_NAMES = ['backend', 'console', 'app', 'boards', 'smtpSink', 'inboundSmtp', 'bank'] as const;
 
 export type Ports = Record<(typeof PORT_NAMES)[number], number>;
 

@@ -1,3 +1,4 @@
+import { startFakeBank } from '../test/fake-payment-bank';
 import { FakePaymentGateway } from '../test/fake-payment-gateway';
 import { AdjustableClock } from './adjustable-clock';
 import { startFakeBoards, type FakeBoards } from './boards/fake-boards';
@@ -25,15 +26,17 @@ export async function startStandIns(ports: Ports, stateDirectory: string): Promi
   const smtpSink = new SmtpSink(ports.smtpSink);
   await smtpSink.start();
   const boards = await startFakeBoards(options);
+  const paymentGateway = new FakePaymentGateway(options);
+  const bank = await startFakeBank(paymentGateway, ports.bank);
 
   return {
     ...options,
-    paymentGateway: new FakePaymentGateway(options),
+    paymentGateway,
     pushService: new FakePush(),
     boards,
     smtpSink,
     async stop() {
-      await Promise.all([boards.stop(), smtpSink.stop()]);
+      await Promise.all([boards.stop(), bank.stop(), smtpSink.stop()]);
     },
   };
 }

@@ -2,12 +2,15 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Board } from './boards';
-import { savedCardSchema } from './cards';
+import { cardDetailsSchema, cardIdentitySchema, savedCardSchema } from './cards';
 import { idSchema, timestampSchema } from './common';
+import { secureUrlSchema } from './secure-url';
 
 export const TRIAL_DAYS = 10;
 /** A premium board that has not gone live this long after publishing is withdrawn and refunded. */
 export const PREMIUM_DEADLINE_HOURS = 72;
+/** A bank challenge that is still open after this long is cancelled. */
+export const CHALLENGE_TIMEOUT_MINUTES = 30;
 export const STANDARD_POST_LABEL = 'Standard post';
 export const TRIAL_PRICE_LABEL = 'Free – trial';
 
@@ -88,7 +91,7 @@ export const FAILURE_REASON_TEXTS: Record<FailureReason, string> = {
   insufficient_funds: 'Your card was declined because it doesn’t have enough funds.',
   expired_card: 'Your card was declined because it has expired.',
   incorrect_cvc: 'Your card was declined because its security code is incorrect.',
-  authentication_required: 'Your card was declined because your bank needs to verify this payment with you.',
+  authentication_required: 'Your bank needed a confirmation from you, and didn’t get it.',
   other: 'Your card was declined. Your bank can tell you why.',
   not_charged: 'The payment never reached your bank.',
 };
@@ -114,11 +117,38 @@ export const checkoutQuoteSchema = quoteSchema.extend({
 });
 export type CheckoutQuote = z.output<typeof checkoutQuoteSchema>;
 
+/** The bank's 3-D Secure page. */
+export const challengeUrlSchema = secureUrlSchema.max(8192);
+
+/** The kind of client that can open a bank's page. Without one, a challenge is cancelled and counts as a decline. */
+const challengeReturnSchema = z.enum(['app', 'web']);
+export type ChallengeReturn = z.output<typeof challengeReturnSchema>;
+
+export function getChallengeReturnUrl(challengeReturn: ChallengeReturn, appUrl: string): string {
+  return challengeReturn === 'app' ? 'hirebell://bank-return' : `${appUrl}/bank-return`;
+}
+
+export const saveCardRequestSchema = cardDetailsSchema.safeExtend({
+  challengeReturn: challengeReturnSchema.optional(),
+});
+export type SaveCardRequest = z.output<typeof saveCardRequestSchema>;
+
+/** An attempt to save a card that the bank has challenged. */
+export const cardSetupSchema = z.object({
+  id: z.string(),
+  status: z.enum(['pending', 'saved', 'failed', 'cancelled']),
+  challengeUrl: challengeUrlSchema.nullable(),
+  failureReason: declineReasonSchema.nullable(),
+});
+export type CardSetup = z.output<typeof cardSetupSchema>;
+
 export const checkoutRequestSchema = z.object({
   postingId: idSchema,
   expectedTotal: z.int().min(0),
   expectedCurrency: z.string().length(3).optional(),
   expectedVersion: z.int().min(0).optional(),
+  expectedCard: cardIdentitySchema.optional(),
+  challengeReturn: challengeReturnSchema.optional(),
 });
 export type CheckoutRequest = z.output<typeof checkoutRequestSchema>;
 
@@ -127,6 +157,10 @@ export const postingSchema = amountsSchema.extend({
   jobId: z.string(),
   paymentRef: z.string().nullable(),
   status: z.enum(['pending', 'succeeded', 'failed']),
+  /** What a pending Posting waits for. */
+  pendingReason: z.enum(['processor', 'challenge', 'cancellation', 'support']).nullable(),
+  /** Set for the payer while `pendingReason` is `challenge`. */
+  challengeUrl: challengeUrlSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type Posting = z.output<typeof postingSchema>;

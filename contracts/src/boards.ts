@@ -42,6 +42,8 @@ export const boardDistributionSchema = z.object({
   failureType: failureTypeSchema.nullable(),
   /** Whether the board has accepted any revision. Such a board may show older text while pending or failed. */
   hasBeenLive: z.boolean(),
+  /** Present for a withdrawn premium board until the processor has confirmed its refund. */
+  refundPending: z.boolean().optional(),
 });
 export type BoardDistribution = z.output<typeof boardDistributionSchema>;
 

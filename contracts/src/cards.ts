@@ -136,11 +136,18 @@ export function createCardFormSchema(now: Date) {
     .transform(({ expiry, ...card }) => cardDetailsSchema.parse({ ...card, ...parseExpiryInput(expiry)?.data }));
 }
 
-export const savedCardSchema = z.object({
+/** What a screen shows of a saved card. */
+export const cardIdentitySchema = z.object({
   brand: z.string(),
   last4: z.string(),
   expiryMonth: z.number(),
   expiryYear: z.number(),
-  expiryStatus: cardExpiryStatusSchema,
 });
+type CardIdentity = z.output<typeof cardIdentitySchema>;
+
+export function isSameCard(left: CardIdentity | null, right: CardIdentity | null): boolean {
+  return cardIdentitySchema.keyof().options.every((key) => left?.[key] === right?.[key]);
+}
+
+export const savedCardSchema = cardIdentitySchema.extend({ expiryStatus: cardExpiryStatusSchema });
 export type SavedCard = z.output<typeof savedCardSchema>;

@@ -11,6 +11,8 @@ const DATE_PATTERNS = {
   day: 'MMM d',
   /** Aug 13, 2027 */
   date: 'MMM d, yyyy',
+  /** 2027-08-13 */
+  isoDate: 'yyyy-MM-dd',
   /** Friday, Aug 13 */
   weekday: 'EEEE, MMM d',
   /** 8:30 PM */

@@ -1,5 +1,6 @@
 import { PREMIUM_DEADLINE_HOURS } from './billing';
 import type { BoardDistribution, DistributionStatus } from './boards';
+import { REFUND_STATUS_LABELS } from './refunds';
 import { formatCount, formatInteger } from './text';
 
 /** Problems first. */
@@ -22,19 +23,24 @@ export function sortDistributions(distributions: BoardDistribution[]): BoardDist
   );
 }
 
-/** Formats as "Live on 118 of 121 boards". A board that is receiving an edit still shows the ad, so it counts. */
-export function formatDistributionSummary(distributions: BoardDistribution[]): string {
+/** A board that is receiving an edit still shows the ad, so it is live. A withdrawn board is not counted at all. */
+export function countLiveBoards(distributions: BoardDistribution[]): { liveCount: number; boardCount: number } {
   const { live, removed } = countDistributions(distributions);
   const updatingCount = distributions.filter(({ status, hasBeenLive }) => status === 'pending' && hasBeenLive).length;
-  const boardCount = formatCount(distributions.length, 'board');
-  return removed > 0 && removed === distributions.length
-    ? `Removed from ${boardCount}`
-    : `Live on ${formatInteger(live + updatingCount)} of ${boardCount}`;
+  return { liveCount: live + updatingCount, boardCount: distributions.length - removed };
+}
+
+/** Formats as "Live on 118 of 121 boards". */
+export function formatDistributionSummary(distributions: BoardDistribution[]): string {
+  const { liveCount, boardCount } = countLiveBoards(distributions);
+  return boardCount === 0 && distributions.length > 0
+    ? `Removed from ${formatCount(distributions.length, 'board')}`
+    : `Live on ${formatInteger(liveCount)} of ${formatCount(boardCount, 'board')}`;
 }
 
 /** Returns what a board's status means for the owner, or null when the status says it all. */
 export function explainDistribution(
-  { status, delivery, failureType, hasBeenLive, premium }: BoardDistribution,
+  { status, delivery, failureType, hasBeenLive, premium, refundPending }: BoardDistribution,
   isJobLive: boolean,
 ): string | null {
   switch (status) {
@@ -53,6 +59,7 @@ export function explainDistribution(
       // A feed fetch proves pickup, not publication.
       return delivery === 'feed' ? 'Picked up by the board' : null;
     case 'removed':
+      if (refundPending) return `It never went live. ${REFUND_STATUS_LABELS.pending}`;
       return isJobLive ? 'It never went live, so its fee is refunded' : null;
   }
 }

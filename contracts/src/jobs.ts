@@ -200,6 +200,8 @@ export const jobSummarySchema = z.object({
   closedAt: timestampSchema.nullable(),
   /** When a member last asked the owner to publish this draft. Null for any other job. */
   publishRequestedAt: timestampSchema.nullable(),
+  /** Whether this is a draft whose last payment failed, other than at the owner's request. */
+  paymentFailed: z.boolean().optional(),
   updatedAt: timestampSchema,
   applicantCount: z.number(),
   /** Applicants that the caller has not opened. */

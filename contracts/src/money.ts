@@ -40,15 +40,22 @@ export function convertToMajorUnits(minorUnits: number, currency: string): numbe
   return minorUnits / 10 ** getCurrencyExponent(currency);
 }
 
-/** Formats a price with all of its decimals: "$49.00". */
-export function formatMoney(minorUnits: number, currency: string): string {
-  return getCurrencyFormat(currency).format(convertToMajorUnits(minorUnits, currency));
+/** Outside the United States, a bare dollar sign reads as the local dollar or peso. Other dollars have a prefix already. */
+function qualifyDollarSign(text: string, currency: string, country = 'US'): string {
+  return currency === 'USD' && country !== 'US' ? text.replace('$', 'US$$') : text;
+}
+
+/** Formats a price with all of its decimals: "$49.00", or "US$49.00" for a reader in another `country`. */
+export function formatMoney(minorUnits: number, currency: string, country?: string): string {
+  const text = getCurrencyFormat(currency).format(convertToMajorUnits(minorUnits, currency));
+  return qualifyDollarSign(text, currency, country);
 }
 
 /** Formats an amount without decimals when it is whole: "$45,000", "$25.50". */
-export function formatCompactMoney(minorUnits: number, currency: string): string {
+export function formatCompactMoney(minorUnits: number, currency: string, country?: string): string {
   const majorUnits = convertToMajorUnits(minorUnits, currency);
-  return getCurrencyFormat(currency, Number.isInteger(majorUnits) ? 0 : undefined).format(majorUnits);
+  const text = getCurrencyFormat(currency, Number.isInteger(majorUnits) ? 0 : undefined).format(majorUnits);
+  return qualifyDollarSign(text, currency, country);
 }
 
 export interface PayRange {

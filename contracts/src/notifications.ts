@@ -15,6 +15,7 @@ export const pushDataSchema = z.object({
     'new_message',
     'publish_request',
     'payment_succeeded',
+    'payment_pending',
     'payment_failed',
     'refund',
     'expiry_reminder',

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { amountsSchema, lineItemSchema, sumAmounts, TRIAL_PRICE_LABEL, type LineItem, type Quote } from './billing';
+import { amountsSchema, lineItemSchema, TRIAL_PRICE_LABEL, type LineItem, type Quote } from './billing';
 import { formatCardLabel } from './cards';
 import { createPageSchema, timestampSchema } from './common';
 import { formatDate } from './dates';
 import { calculateExpiresAt } from './live-window';
 import { formatMoney } from './money';
+import { getRefundLabel, refundSchema, type Refund } from './refunds';
 
 /** A snapshot taken when the payment settled. Only a refund changes it. */
 export const receiptSchema = amountsSchema.extend({
@@ -14,6 +15,9 @@ export const receiptSchema = amountsSchema.extend({
   number: z.string(),
   jobId: z.string(),
   jobTitle: z.string(),
+  /** Null on an early receipt whose job no longer exists. */
+  jobLocation: z.string().nullable(),
+  seller: z.string(),
   companyName: z.string(),
   companyAddress: z.string(),
   companyCountry: z.string(),
@@ -21,6 +25,9 @@ export const receiptSchema = amountsSchema.extend({
   issuedAt: timestampSchema,
   card: z.object({ brand: z.string(), last4: z.string() }),
   lineItems: z.array(lineItemSchema.extend({ refundStatus: z.enum(['pending', 'refunded']).nullable() })),
+  /** Oldest first. */
+  refunds: z.array(refundSchema),
+  /** The sum of the completed refunds, chargebacks included. */
   refundedAmount: z.number(),
   refundedAt: timestampSchema.nullable(),
 });
@@ -38,8 +45,12 @@ export interface ReceiptRow {
   isTotal?: boolean;
 }
 
-export function formatLineItemAmount(item: LineItem, { trial, currency }: Pick<Quote, 'trial' | 'currency'>): string {
-  return trial && item.boardId === null ? TRIAL_PRICE_LABEL : formatMoney(item.amount, currency);
+export function formatLineItemAmount(
+  item: LineItem,
+  { trial, currency }: Pick<Quote, 'trial' | 'currency'>,
+  country: string,
+): string {
+  return trial && item.boardId === null ? TRIAL_PRICE_LABEL : formatMoney(item.amount, currency, country);
 }
 
 /** Writes the year once, unless the period spans two. */
@@ -55,38 +66,55 @@ export function formatAdPeriod({ issuedAt, timeZone }: Pick<Receipt, 'issuedAt' 
 export function listReceiptDetailRows(receipt: Receipt): ReceiptRow[] {
   return [
     { label: 'Job', value: receipt.jobTitle },
+    ...(receipt.jobLocation ? [{ label: 'Location', value: receipt.jobLocation }] : []),
     { label: 'Ad period', value: formatAdPeriod(receipt) },
+    { label: 'Sold by', value: receipt.seller },
     { label: 'Billed to', value: `${receipt.companyName}, ${receipt.companyAddress}` },
     { label: 'Paid with', value: receipt.total > 0 ? formatCardLabel(receipt.card) : 'No charge' },
   ];
 }
 
-/** The itemized rows of a receipt, shared by the screen, the PDF and the email. */
-export function listReceiptAmountRows(receipt: Receipt): ReceiptRow[] {
-  const { lineItems, total, refundedAmount, currency } = receipt;
-  const rows: ReceiptRow[] = lineItems.map((item) => ({
-    label: item.label,
-    value: formatLineItemAmount(item, receipt),
-  }));
-  rows.push({ label: 'Total paid', value: formatMoney(total, currency), isTotal: true });
-
-  for (const { label, amount, refundStatus } of lineItems) {
-    if (!refundStatus) continue;
-    const prefix = refundStatus === 'pending' ? 'Refund on its way' : 'Refund';
-    rows.push({ label: `${prefix} for ${label}`, value: formatMoney(-amount, currency) });
-  }
-  if (refundedAmount > 0)
-    rows.push({ label: 'Total after refund', value: formatMoney(total - refundedAmount, currency), isTotal: true });
-  return rows;
+function listWithdrawnItems({ lineItems }: Receipt): LineItem[] {
+  return lineItems.filter((item) => item.refundStatus);
 }
 
-/** Explains the receipt's refund to the owner, or returns null when it has none. */
-export function describeRefund({ lineItems, card, currency, refundedAt, timeZone }: Receipt): string | null {
-  const items = lineItems.filter((item) => item.refundStatus);
-  if (items.length === 0) return null;
-  const cause = `Your ad never went live on ${items.map((item) => item.label).join(' or ')}`;
-  const refund = `${formatMoney(sumAmounts(items), currency)} to your ${formatCardLabel(card)}`;
-  return refundedAt
-    ? `${cause}, so we refunded ${refund} on ${formatDate(refundedAt, timeZone)}. Your bank can take several days to show it.`
-    : `${cause}, so we’re refunding ${refund}.`;
+/** The itemized rows of a receipt, shared by the screen, the PDF and the email. */
+export function listReceiptAmountRows(receipt: Receipt): ReceiptRow[] {
+  const { total, refundedAmount, currency, companyCountry } = receipt;
+  const formatAmount = (amount: number) => formatMoney(amount, currency, companyCountry);
+  const refundRows = receipt.refunds.flatMap((refund) => {
+    const label = getRefundLabel(refund);
+    if (refund.type !== 'undelivered_boards') return { label, value: formatAmount(-refund.amount) };
+    return listWithdrawnItems(receipt).map((item) => ({
+      label: `${label} for ${item.label}`,
+      value: formatAmount(-item.amount),
+    }));
+  });
+  const netRow = { label: 'Total after refund', value: formatAmount(total - refundedAmount), isTotal: true };
+  return [
+    ...receipt.lineItems.map((item) => ({
+      label: item.label,
+      value: formatLineItemAmount(item, receipt, companyCountry),
+    })),
+    { label: 'Total paid', value: formatAmount(total), isTotal: true },
+    ...refundRows,
+    ...(refundedAmount > 0 ? [netRow] : []),
+  ];
+}
+
+/** Explains a refund. The card is never called "your", because the reader may have taken the company over since. */
+export function describeRefund(receipt: Receipt, { type, amount, status, completedAt }: Refund): string {
+  const amountText = formatMoney(Math.abs(amount), receipt.currency, receipt.companyCountry);
+  const transfer = `${amountText} to the ${formatCardLabel(receipt.card)}`;
+  const date = completedAt && formatDate(completedAt, receipt.timeZone);
+  if (type === 'chargeback')
+    return amount > 0
+      ? `This payment was disputed, and the bank returned ${transfer} on ${date}.`
+      : `The dispute is closed, and the bank restored the charge of ${transfer} on ${date}.`;
+
+  const boardNames = listWithdrawnItems(receipt).map((item) => item.label);
+  const subject = type === 'undelivered_boards' ? `The ad never went live on ${boardNames.join(' or ')}, so we` : 'We';
+  if (date) return `${subject} refunded ${transfer} on ${date}. The bank can take several days to show it.`;
+  const delayText = status === 'failed' ? ' It didn’t go through at first, and our support team is on it.' : '';
+  return `${subject}’re refunding ${transfer}.${delayText}`;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatMoney } from './money';
+import { REFUND_STATUS_LABELS, refundSchema } from './refunds';
 import { formatCount } from './text';
 
 const premiumBoardResultSchema = z.object({
@@ -9,6 +10,7 @@ const premiumBoardResultSchema = z.object({
   /** The surcharge at checkout. */
   amount: z.number(),
   refunded: z.boolean(),
+  refundPending: z.boolean(),
   applicantCount: z.number(),
   costPerApplicant: z.number().nullable(),
 });
@@ -23,6 +25,7 @@ export const jobResultsSchema = z.object({
   baseAmount: z.number(),
   /** The amount paid, less refunds. */
   totalCost: z.number(),
+  refunds: z.array(refundSchema),
   costPerApplicant: z.number().nullable(),
   /** Each day of the round so far, then any later day with an applicant. `date` is in the company's time zone. */
   dailyApplicants: z.array(z.object({ date: z.string().meta({ format: 'date' }), applicantCount: z.number() })),
@@ -41,11 +44,13 @@ export function calculateCostPerApplicant(cost: number, applicantCount: number):
 
 /** Formats as "3 applicants, $5.00 each". */
 export function formatPremiumBoardResult(
-  { refunded, applicantCount, costPerApplicant }: PremiumBoardResult,
+  { refunded, refundPending, applicantCount, costPerApplicant }: PremiumBoardResult,
   currency: string,
+  country?: string,
 ): string {
+  if (refundPending) return `Never went live. ${REFUND_STATUS_LABELS.pending}`;
   if (refunded) return 'Never went live, refunded';
   if (costPerApplicant === null) return 'No applicants';
-  const cost = formatMoney(costPerApplicant, currency);
+  const cost = formatMoney(costPerApplicant, currency, country);
   return applicantCount === 1 ? `1 applicant for ${cost}` : `${formatCount(applicantCount, 'applicant')}, ${cost} each`;
 }

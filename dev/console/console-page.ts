@@ -47,6 +47,7 @@ export function registerConsolePage(app: HttpApp, environment: Environment): voi
         responseModes: responseModeSchema.options,
         mails: listNewestFirst(smtpSink.mails),
         pushes: listNewestFirst(pushService.sentPushes),
+        challenges: listNewestFirst(paymentGateway.listChallenges()),
         charges: listNewestFirst(paymentGateway.listCharges()),
       }),
     );

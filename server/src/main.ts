@@ -6,6 +6,7 @@ import { createHttpBoardClient } from './adapters/board-client';
 import { systemClock } from './adapters/clock';
 import { createDirectoryFileStore } from './adapters/file-store';
 import { createHttpPaymentGateway } from './adapters/http-payment-gateway';
+import { createHyperswitchGateway } from './adapters/hyperswitch-gateway';
 import { createSmtpTransport } from './adapters/mail-transport';
 import { createPushRelayService } from './adapters/push-relay';
 import { buildServer } from './app';
@@ -20,6 +21,7 @@ import { loadSettingsFile } from './platform/startup/settings-files';
 import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const PAYMENT_GATEWAY_FACTORIES = { hyperswitch: createHyperswitchGateway, custom: createHttpPaymentGateway };
 
 /** Reports a failure of `load` as an error of the named setting. */
 function loadSetting<Value>(settingName: string, load: () => Value): Value {
@@ -56,6 +58,7 @@ function createDependencies(config: Config): ServerDependencies {
       trustedProxies: config.TRUSTED_PROXIES,
       billingCurrency: config.BILLING_CURRENCY,
       basePrice: config.BASE_PRICE,
+      seller: { name: config.SELLER_NAME, address: config.SELLER_ADDRESS, taxId: config.SELLER_TAX_ID },
       mailDomain: config.MAIL_DOMAIN,
       supportEmail: config.SUPPORT_EMAIL,
       inboundSmtp: { host: config.INBOUND_SMTP_HOST, port: config.INBOUND_SMTP_PORT, tls },
@@ -63,7 +66,7 @@ function createDependencies(config: Config): ServerDependencies {
     logger: createLogger(config.LOG_LEVEL, createBufferedDestination()),
     database,
     clock: systemClock,
-    paymentGateway: createHttpPaymentGateway({
+    paymentGateway: PAYMENT_GATEWAY_FACTORIES[config.PAYMENT_GATEWAY_TYPE]({
       url: config.PAYMENT_GATEWAY_URL,
       apiKey: config.PAYMENT_GATEWAY_API_KEY,
     }),

@@ -2,7 +2,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { TEST_CARD_NUMBERS } from '../fake-payment-gateway';
 import { createTestCompany, createTestDraft, publishTestJob, VALID_CARD } from '../support/factories';
-import { getSummaryRow, submitCardForm } from './support/billing-actions';
+import {
+  getHeading,
+  getSummaryRow,
+  listChargedAmounts,
+  openPremiumCheckout,
+  PREMIUM_DRAFT_FIELDS,
+  submitCardForm,
+} from './support/billing-actions';
 import {
   disconnectBackend,
   expect,
@@ -14,24 +21,6 @@ import {
   test,
 } from './support/fixtures';
 import { dropNextResponse } from './support/lost-response';
-
-const PREMIUM_DRAFT_FIELDS = { premiumBoardIds: ['apron-ladle'] };
-
-function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-async function openPremiumCheckout(page, environment, number = TEST_CARD_NUMBERS.approved) {
-  const owner = await createTestCompany(environment, { card: { ...VALID_CARD, number } });
-  const job = await createTestDraft(owner, PREMIUM_DRAFT_FIELDS);
-  await openApp(page, owner, `/jobs/${job.id}/checkout`);
-  await getButton(page, 'Confirm and pay $15.00').waitFor();
-  return { owner, job };
-}
-
-function listChargedAmounts(environment, owner) {
-  return environment.paymentGateway.listCharges(owner.company.id).map(({ amount }) => amount);
-}
 
 test('Acceptance check 2: with no card, Billing opens first and Checkout then shows "Free – trial"', async ({
   page,
@@ -91,7 +80,7 @@ test('Acceptance check 4: 11 days after the first post the base fee is charged a
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Billing/ }).click();
 
-  await expect(getVisibleText(page, /^Free trial ended/)).toBeVisible();
+  await expect(getSummaryRow(page, 'Spent this year')).toContainText('$49.00');
   await page.getByRole('button', { name: /Weekend Baker.*\$49\.00/ }).click();
   await expect(getSummaryRow(page, 'Standard post')).toContainText('$49.00');
   await expect(getSummaryRow(page, 'Paid with')).toContainText('Visa ending in 4242');
@@ -104,7 +93,7 @@ test('Acceptance check 5: a decline shows its reason and leaves a draft with no 
 }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   const { owner, job } = await openPremiumCheckout(page, environment, TEST_CARD_NUMBERS.declined);
-  await getVisibleText(page, /we refund that board/).scrollIntoViewIfNeeded();
+  await getVisibleText(page, /hours are refunded/).scrollIntoViewIfNeeded();
 
   await getButton(page, 'Confirm and pay $15.00').click();
 
@@ -289,4 +278,24 @@ test('a board price that changes before Confirm also changes in step 3', async (
   } finally {
     boardCatalog.set(board.id, board);
   }
+});
+
+test('Checkout writes US$ for a Canadian owner, and follows a card replaced on another device', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment, {
+    country: 'CA',
+    city: 'Toronto',
+    region: 'ON',
+    postcode: 'M5V 2T6',
+  });
+  await openApp(page, owner, `/jobs/${(await createTestDraft(owner, PREMIUM_DRAFT_FIELDS)).id}/checkout`);
+  await expect(getSummaryRow(page, 'Total')).toContainText('US$15.00');
+
+  await owner.api.put('/billing/card', { ...VALID_CARD, number: '5555555555554444' });
+
+  await expect(page.getByRole('button', { name: /^Mastercard ending in 4444/ })).toBeVisible();
+  await getButton(page, 'Confirm and pay US$15.00').click();
+  await expect(getHeading(page, 'Your job is live')).toBeVisible();
 });

@@ -8,6 +8,7 @@ const applicant = { params: (tenant) => [tenant.applicant.id] };
 const message = { params: (tenant) => [tenant.message.id] };
 const invite = { params: (tenant) => [tenant.invite.id] };
 const receipt = { params: (tenant) => [tenant.receipt.id] };
+const cardSetup = { params: (tenant) => [tenant.cardSetup.id] };
 const document = { params: (tenant) => [tenant.company.id, tenant.documentId] };
 const jobPage = { params: ({ companySlug, liveJob }) => [companySlug, liveJob.id] };
 const distribution = { hasTenantIdInBody: true, body: ({ liveJob }) => ({ jobId: liveJob.id }) };
@@ -102,6 +103,7 @@ export const ROUTES_BY_AUDIENCE = {
     'DELETE /jobs/:id': draft,
     'POST /jobs/:id/publish-request': draft,
     'GET /jobs/:id/quote': draft,
+    'GET /jobs/:id/payment': job,
     'POST /jobs/:id/repost': { params: ({ closedJob }) => [closedJob.id] },
     'GET /jobs/:id/timeline': job,
     'GET /jobs/:id/results': job,
@@ -162,6 +164,15 @@ export const ROUTES_BY_AUDIENCE = {
     'POST /jobs/:id/close': job,
     'GET /billing': {},
     'PUT /billing/card': { body: () => ({ ...VALID_CARD, number: '5555555555554444' }) },
+    'GET /billing/card-setups/:id': cardSetup,
+    'POST /billing/card-setups/:id/refresh': cardSetup,
+    'POST /billing/card-setups/:id/cancel': cardSetup,
+    'POST /jobs/:id/payment/refresh': job,
+    'POST /jobs/:id/payment/cancel': job,
+    'GET /billing/bookkeeping': {},
+    'PATCH /billing/bookkeeping': { body: () => ({ receiptEmail: 'books@example.com' }) },
+    'GET /billing/statement.csv': {},
+    'GET /billing/statement.pdf': {},
     'GET /billing/receipts': {},
     'GET /billing/receipts/:id': receipt,
     'GET /billing/receipts/:id/pdf': receipt,

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { parse as parseCsv } from 'csv-parse/sync';
 import { expect } from 'vitest';
 
+import { TEST_CARD_NUMBERS } from '../fake-payment-gateway';
 import { createTestCompany, createTestDraft, VALID_CARD } from './factories';
+import { createTestMember } from './team-factories';
 import { startTestEnvironment } from './test-environment';
 import { waitForIdleTasks } from './wait';
 
@@ -38,6 +41,22 @@ export async function createPayableDraft(environment, card = VALID_CARD) {
 export function sendCheckout(account, job, fields = {}) {
   const body = { postingId: randomUUID(), expectedTotal: PREMIUM_BOARD.price, ...fields };
   return account.api.sendRequest('POST', `/jobs/${job.id}/checkout`, body);
+}
+
+export async function startChallengedCheckout(environment) {
+  const { owner, job } = await createPayableDraft(environment, createCard(TEST_CARD_NUMBERS.chargeChallenge));
+  return { owner, job, posting: (await sendCheckout(owner, job, { challengeReturn: 'app' })).body };
+}
+
+/** Returns the new owner. */
+export async function transferCompany(environment, owner) {
+  const member = await createTestMember(environment, owner);
+  await owner.api.post('/company/transfer', { userId: member.user.id, password: owner.password });
+  return member;
+}
+
+export async function readStatementRows(owner, year) {
+  return parseCsv(await owner.api.get(`/billing/statement.csv?year=${year}`), { columns: true, bom: true });
 }
 
 export async function listReceipts(owner) {

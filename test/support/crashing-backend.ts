@@ -37,11 +37,7 @@ const { context } = await startBackend(
   {
     ...standInOptions,
     clock: new AdjustableClock(standInOptions.stateDirectory),
-    paymentGateway: {
-      ...httpGateway,
-      charge: instrumentGatewayMethod('charge'),
-      refundCharge: instrumentGatewayMethod('refundCharge'),
-    },
+    paymentGateway: Object.fromEntries(Object.keys(httpGateway).map((name) => [name, instrumentGatewayMethod(name)])),
     pushService: new FakePush(),
     boards: { catalog: new Map(catalogEntries) },
     smtpSink: { url: smtpUrl },

@@ -16,6 +16,7 @@ import { startFakePushRelay } from '../../dev/fake-push-relay';
 import { allocatePorts, LOOPBACK_HOST, probePorts } from '../../dev/ports';
 import { projectDirectory } from '../../dev/settings';
 import { startStandIns } from '../../dev/stand-ins';
+import { startFakeHyperswitch } from '../fake-payment-hyperswitch';
 import { startFakePaymentServer } from '../fake-payment-server';
 import { createTestDatabaseUrl } from './test-environment';
 import { waitUntil } from './wait';
@@ -59,7 +60,9 @@ export async function startProductionEnvironment(variableOverrides = {}) {
   const standIns = await startStandIns(await allocatePorts(), stateDirectory);
   const { ports, backendUrl } = standIns;
   const apiKey = randomBytes(16).toString('hex');
-  const paymentServer = await startFakePaymentServer(standIns.paymentGateway, { apiKey });
+  const startPaymentServer =
+    variableOverrides.PAYMENT_GATEWAY_TYPE === 'hyperswitch' ? startFakeHyperswitch : startFakePaymentServer;
+  const paymentServer = await startPaymentServer(standIns.paymentGateway, { apiKey });
   const pushRelay = await startFakePushRelay();
   const catalogPath = join(stateDirectory, 'board-catalog.json');
   await writeFile(catalogPath, JSON.stringify({ boards: [...standIns.boards.catalog.values()] }));

@@ -19,6 +19,7 @@ export const SCREENS = [
   defineScreen('(auth)/reset-password', '/reset-password', /Reset your password/, null),
   defineScreen('(auth)/new-password', '/new-password?email=sam@example.com', /Check your email/, null),
   defineScreen('+not-found', '/unknown/path', /can’t find that page/, null),
+  defineScreen('bank-return', '/bank-return', /back from your bank/, null),
   defineScreen('create-company', '/create-company', /Company name/, 'newUser'),
   defineScreen('invite/index', '/invite', /Invite code/, 'newUser'),
   defineScreen('invite/[inviteId]', ({ inviteId }) => `/invite/${inviteId}`, /Larkspur Coffee/, null),

@@ -15,16 +15,19 @@ import { useServerTime } from '@/hooks/use-server-time';
 import { createStylesHook } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
 
+import { BookkeepingGroup } from './bookkeeping-group';
 import { CardExpiryNotice } from './card-expiry-notice';
+import { SpendingSummary } from './spending-summary';
 import { describeTrial } from './trial-status';
 
 export function BillingOverview({ summary }: { summary: BillingSummary }) {
   const styles = useStyles();
   const { card } = summary;
-  const trial = describeTrial(summary, useServerTime(), useMembership().company.timeZone);
+  const trial = describeTrial(summary, useServerTime(), useMembership().company);
 
   return (
     <Column gap="md">
+      {!trial && <SpendingSummary pricing={summary} />}
       <SurfaceCard style={styles.accentCard}>
         <Row align="flex-start">
           <Column fill gap="xs">
@@ -55,16 +58,19 @@ export function BillingOverview({ summary }: { summary: BillingSummary }) {
         />
       </SurfaceCard>
       {card && <CardExpiryNotice card={card} />}
-      <SurfaceCard style={styles.trialCard}>
-        <Row gap="md" align="flex-start">
-          <IconTile icon={GiftIcon} size={40} tone={trial.daysLeft === 0 ? 'neutral' : 'success'} />
-          <Column fill gap="xs">
-            <AppText variant="cardTitle">{trial.title}</AppText>
-            <AppText color="onSurfaceVariant">{trial.text}</AppText>
-          </Column>
-        </Row>
-        {trial.daysLeft ? <ProgressTrack color="success" fraction={trial.daysLeft / TRIAL_DAYS} /> : null}
-      </SurfaceCard>
+      {trial && (
+        <SurfaceCard style={styles.trialCard}>
+          <Row gap="md" align="flex-start">
+            <IconTile icon={GiftIcon} size={40} tone="success" />
+            <Column fill gap="xs">
+              <AppText variant="cardTitle">{trial.title}</AppText>
+              <AppText color="onSurfaceVariant">{trial.text}</AppText>
+            </Column>
+          </Row>
+          {trial.daysLeft ? <ProgressTrack color="success" fraction={trial.daysLeft / TRIAL_DAYS} /> : null}
+        </SurfaceCard>
+      )}
+      <BookkeepingGroup />
     </Column>
   );
 }

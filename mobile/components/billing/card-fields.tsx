@@ -39,9 +39,12 @@ function CardField({ form, name, isComplete, formatText, ...fieldProps }: CardFi
       {...fieldProps}
       control={control}
       name={name}
-      // Regrouping after a deletion would move the cursor away from the digit that is being corrected.
-      formatText={(nextText) => (formatText && nextText.length !== text.length - 1 ? formatText(nextText) : nextText)}
-      onBlur={() => text !== '' && void trigger(name)}
+      // Rewriting the text moves the cursor to its end, so only typing at the end is formatted.
+      formatText={(nextText) => (formatText && nextText.startsWith(text) ? formatText(nextText) : nextText)}
+      onBlur={(event) => {
+        fieldProps.onBlur?.(event);
+        if (text !== '') void trigger(name);
+      }}
     />
   );
 }
@@ -64,6 +67,7 @@ export function CardFields({ form, onSubmit }: { form: CardForm; onSubmit(): voi
         }
         isComplete={!isPotentiallyValid || COMPLETE_NUMBER_PATTERN.test(number)}
         formatText={formatCardNumber}
+        onBlur={() => isValid && form.setValue('number', formatCardNumber(number))}
         onSubmitEditing={() => form.setFocus('expiry')}
       />
       <Row gap="md" align="flex-start">

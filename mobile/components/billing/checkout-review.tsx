@@ -29,10 +29,10 @@ function openCardForm(jobId: string): void {
   router.push({ pathname: '/billing/card', params: { checkoutJobId: jobId } });
 }
 
-function getConfirmLabel(quote: CheckoutQuote | undefined): string {
+function getConfirmLabel(quote: CheckoutQuote | undefined, country: string): string {
   if (!quote) return 'Confirm';
   return quote.total > 0
-    ? `Confirm and pay ${formatMoney(quote.total, quote.currency)}`
+    ? `Confirm and pay ${formatMoney(quote.total, quote.currency, country)}`
     : 'Confirm and publish for free';
 }
 
@@ -83,7 +83,7 @@ function PaymentMethodRow({ jobId, quote: { card, total } }: { jobId: string; qu
 /** Step 4 of posting, for the owner and a complete draft. The quote waits until the draft `isSynced`. */
 export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean }) {
   const jobId = job.id;
-  const { timeZone } = useMembership().company;
+  const { company } = useMembership();
   const isOnline = useIsOnline();
   const { quote, quoteQuery, isConfirming, errorText, confirmQuote } = useCheckout(jobId, { enabled: isSynced });
 
@@ -116,7 +116,7 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
     <AppButton label="Add a card" onPress={() => openCardForm(jobId)} />
   ) : (
     <AppButton
-      label={getConfirmLabel(quote)}
+      label={getConfirmLabel(quote, company.country)}
       offlineLabel="Confirm needs a connection"
       disabled={!quote}
       loading={isConfirming}
@@ -140,14 +140,14 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
       header={<StepHeader step={4} fallbackHref={`/jobs/${jobId}/boards`} actions={editButton} />}
       footer={footer}
     >
-      <PageHeading title="Checkout" subtitle="One last look before it goes live." />
+      <PageHeading title="Checkout" />
       {quote ? (
         <>
           {errorText && <Notice tone="error" text={errorText} />}
           <QuoteNotices jobId={jobId} quote={quote} />
-          <OrderSummary job={job} quote={quote} timeZone={timeZone} />
+          <OrderSummary job={job} quote={quote} company={company} />
           <PaymentMethodRow jobId={jobId} quote={quote} />
-          <OrderTerms quote={quote} timeZone={timeZone} />
+          <OrderTerms quote={quote} company={company} />
         </>
       ) : (
         fallback

@@ -1,4 +1,4 @@
-import { countDistributions } from '@hirebell/contracts/distribution-summary';
+import { countDistributions, countLiveBoards } from '@hirebell/contracts/distribution-summary';
 import type { Job } from '@hirebell/contracts/jobs';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
@@ -36,8 +36,8 @@ function describeRemainingBoards(pendingCount: number, failedCount: number): str
 
 export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
   const counts = countDistributions(distributions);
-  const boardCount = distributions.length - counts.removed;
-  const liveCount = useAnimatedCount(counts.live);
+  const { liveCount: targetCount, boardCount } = countLiveBoards(distributions);
+  const liveCount = useAnimatedCount(targetCount);
 
   return (
     <SurfaceCard onPress={() => router.push(`/jobs/${id}/distribution`)}>

@@ -13,6 +13,7 @@ import { InlineIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import {
   CalendarBlankIcon,
+  CreditCardIcon,
   GiftIcon,
   LockSimpleIcon,
   ShieldCheckIcon,
@@ -27,14 +28,14 @@ import { formatDateTime } from '@/lib/time-text';
 
 interface QuoteProps {
   quote: CheckoutQuote;
-  timeZone: string;
+  company: { timeZone: string; country: string };
 }
 
-export function OrderSummary({ job, quote, timeZone }: QuoteProps & { job: Job }) {
+export function OrderSummary({ job, quote, company: { timeZone, country } }: QuoteProps & { job: Job }) {
   const boardCount = quote.standardBoardCount + quote.lineItems.filter((item) => item.boardId).length;
   const trialText = quote.trialEndsAt
-    ? `Your free trial ends ${formatDateTime(quote.trialEndsAt, timeZone)}.`
-    : `This starts your ${TRIAL_DAYS}-day free trial.`;
+    ? `Free trial until ${formatDateTime(quote.trialEndsAt, timeZone)}`
+    : `Starts your ${TRIAL_DAYS}-day trial`;
 
   return (
     <SurfaceCard>
@@ -49,17 +50,22 @@ export function OrderSummary({ job, quote, timeZone }: QuoteProps & { job: Job }
         <SummaryRow
           key={item.boardId ?? ''}
           label={item.label}
-          value={formatLineItemAmount(item, quote)}
+          value={formatLineItemAmount(item, quote, country)}
           valueColor={item.amount === 0 ? 'success' : undefined}
         />
       ))}
       <Divider style={styles.divider} />
-      <SummaryRow emphasized label="Total" value={formatMoney(quote.total, quote.currency)} valueColor="primary" />
+      <SummaryRow
+        emphasized
+        label="Total"
+        value={formatMoney(quote.total, quote.currency, country)}
+        valueColor="primary"
+      />
       {quote.trial && (
         <Notice
           tone="success"
           icon={GiftIcon}
-          text={`${trialText} After that, a standard post is ${formatCompactMoney(quote.basePrice, quote.currency)}. This ad still runs its full ${LIVE_WINDOW_DAYS} days.`}
+          text={`${trialText}, then ${formatCompactMoney(quote.basePrice, quote.currency, country)} a post.`}
         />
       )}
     </SurfaceCard>
@@ -77,18 +83,19 @@ function OrderTerm({ icon, text }: { icon: IconComponent; text: string }) {
   );
 }
 
-export function OrderTerms({ quote, timeZone }: QuoteProps) {
+export function OrderTerms({ quote, company: { timeZone } }: QuoteProps) {
   return (
     <Column gap="sm">
-      <OrderTerm icon={CalendarBlankIcon} text={`Ends ${formatDateTime(quote.expiresAt, timeZone)}. Nothing renews.`} />
       <OrderTerm
-        icon={LockSimpleIcon}
-        text="Once you confirm, the location, employment type, pay, schedule, benefits, openings, questions and boards are locked. You can always edit the title and description."
+        icon={CalendarBlankIcon}
+        text={`Runs its full ${LIVE_WINDOW_DAYS} days, until ${formatDateTime(quote.expiresAt, timeZone)}.`}
       />
+      <OrderTerm icon={CreditCardIcon} text="Nothing renews." />
+      <OrderTerm icon={LockSimpleIcon} text="Everything locks except the title and description." />
       {quote.premiumAmount > 0 && (
         <OrderTerm
           icon={ShieldCheckIcon}
-          text={`If a premium board hasn’t shown your live ad after ${PREMIUM_DEADLINE_HOURS} hours, we refund that board.`}
+          text={`Premium boards not live in ${PREMIUM_DEADLINE_HOURS} hours are refunded.`}
         />
       )}
     </Column>

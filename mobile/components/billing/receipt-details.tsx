@@ -34,17 +34,18 @@ function ReceiptTable({ rows }: { rows: ReceiptRow[] }) {
 }
 
 export function ReceiptDetails({ receipt }: { receipt: Receipt }) {
-  const refundText = describeRefund(receipt);
   return (
     <>
       <Column align="center" gap="sm" style={styles.heading}>
         <StatusPill tone="success" icon={CheckIcon} label={receipt.total > 0 ? 'Paid' : 'Nothing to pay'} />
-        <AppText variant="amount">{formatMoney(receipt.total, receipt.currency)}</AppText>
+        <AppText variant="amount">{formatMoney(receipt.total, receipt.currency, receipt.companyCountry)}</AppText>
         <AppText selectable color="onSurfaceVariant" align="center">
           {`${formatDate(receipt.issuedAt, receipt.timeZone)} · ${receipt.number}`}
         </AppText>
       </Column>
-      {refundText && <Notice tone="info" icon={ArrowCounterClockwiseIcon} text={refundText} />}
+      {receipt.refunds.map((refund, index) => (
+        <Notice key={index} tone="info" icon={ArrowCounterClockwiseIcon} text={describeRefund(receipt, refund)} />
+      ))}
       <ReceiptTable rows={listReceiptAmountRows(receipt)} />
       <ReceiptTable rows={listReceiptDetailRows(receipt)} />
     </>

@@ -1,5 +1,4 @@
 import { isTrialApplicable, TRIAL_DAYS, type Pricing } from '@hirebell/contracts/billing';
-import { formatDate } from '@hirebell/contracts/dates';
 import { getDaysLeft } from '@hirebell/contracts/live-window';
 import { formatCompactMoney } from '@hirebell/contracts/money';
 import { formatCount } from '@hirebell/contracts/text';
@@ -13,12 +12,13 @@ interface TrialStatus {
   daysLeft: number | null;
 }
 
+/** Returns null once the trial has ended. */
 export function describeTrial(
   { trial, trialEndsAt, basePrice, currency }: Pricing,
   now: Date,
-  timeZone: string,
-): TrialStatus {
-  const price = formatCompactMoney(basePrice, currency);
+  { timeZone, country }: { timeZone: string; country: string },
+): TrialStatus | null {
+  const price = formatCompactMoney(basePrice, currency, country);
   if (!trialEndsAt) {
     return {
       title: 'Free trial not started',
@@ -26,13 +26,7 @@ export function describeTrial(
       daysLeft: null,
     };
   }
-  if (!trial || !isTrialApplicable(new Date(trialEndsAt), now)) {
-    return {
-      title: `Free trial ended ${formatDate(trialEndsAt, timeZone)}`,
-      text: `A standard post is ${price}. You only pay when you publish, and nothing renews.`,
-      daysLeft: 0,
-    };
-  }
+  if (!trial || !isTrialApplicable(new Date(trialEndsAt), now)) return null;
   // `now` can trail the server's clock by seconds, which would round up to an extra day.
   const daysLeft = Math.min(TRIAL_DAYS, getDaysLeft(new Date(trialEndsAt), now));
   return {

@@ -21,10 +21,10 @@ export function TrialStrip({ style }: { style?: StyleProp<ViewStyle> }) {
   const { company } = useMembership();
   const now = useServerTime();
   const { data: pricing } = useScreenQuery(pricingQuery);
-  const trial = pricing && describeTrial(pricing, now, company.timeZone);
+  const trial = pricing && describeTrial(pricing, now, company);
   // Offline, the cached pricing can be older than the first post.
   const hasPosted = usePastJobs().some(({ expiresAt }) => expiresAt !== null);
-  if (!trial || trial.daysLeft === 0 || (trial.daysLeft === null && hasPosted)) return null;
+  if (!trial || (trial.daysLeft === null && hasPosted)) return null;
 
   return (
     <Row style={[styles.strip, style]}>

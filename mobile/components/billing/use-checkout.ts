@@ -1,18 +1,19 @@
-import type { CheckoutQuote } from '@hirebell/contracts/billing';
+import type { BillingSummary, CheckoutQuote } from '@hirebell/contracts/billing';
+import { isSameCard } from '@hirebell/contracts/cards';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { confirmCheckout, createQuoteQuery } from '@/lib/api/billing';
-import { cacheKeys } from '@/lib/api/cache-keys';
-import { invalidateCachedQueries } from '@/lib/api/cache-updates';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { billingSummaryQuery, confirmCheckout, createQuoteQuery, refreshAfterPayment } from '@/lib/api/billing';
 import { getErrorText } from '@/lib/api/error-text';
 import { hasErrorCode, HttpRequestError } from '@/lib/api/http-error';
-import { queryClient } from '@/lib/api/query-client';
 
 const CHECKOUT_ERROR_TEXTS = {
   price_changed: 'The price has changed. You weren’t charged. Please check the new total.',
+  card_changed:
+    'Your card was just replaced on another device. You weren’t charged. Please check it and confirm again.',
   version_conflict:
     'This ad was just edited on another device. You weren’t charged. Please check it and confirm again.',
   rate_limited: 'That’s too many tries for this job. Please wait an hour and try again.',
@@ -32,11 +33,17 @@ function isIndeterminate(error: Error): boolean {
   return !(error instanceof HttpRequestError) || error.isTransient;
 }
 
+/** The prices stay as quoted, but the card follows a replacement on another device. */
+function applyCurrentCard(quote: CheckoutQuote, { card }: BillingSummary = quote): CheckoutQuote {
+  return isSameCard(quote.card, card) ? quote : { ...quote, card, failureReason: null };
+}
+
 /** Loads a new quote each time that the screen gains focus, and confirms exactly that quote. */
 export function useCheckout(jobId: string, { enabled }: { enabled: boolean }) {
   const [postingId, setPostingId] = useState<string>();
   const quoteQuery = useQuery({ ...createQuoteQuery(jobId, postingId), enabled: enabled && postingId !== undefined });
-  const quote = enabled ? quoteQuery.data : undefined;
+  const { data: summary } = useScreenQuery({ ...billingSummaryQuery, enabled: quoteQuery.isSuccess });
+  const quote = enabled && quoteQuery.data ? applyCurrentCard(quoteQuery.data, summary) : undefined;
 
   const { mutate, reset, isPending, error, variables } = useMutation({
     mutationFn: (attempt: { postingId: string; quote: CheckoutQuote }) =>
@@ -45,10 +52,10 @@ export function useCheckout(jobId: string, { enabled }: { enabled: boolean }) {
         expectedTotal: attempt.quote.total,
         expectedCurrency: attempt.quote.currency,
         expectedVersion: attempt.quote.jobVersion,
+        expectedCard: attempt.quote.card ?? undefined,
       }),
-    async onSettled(_posting, checkoutError) {
-      invalidateCachedQueries(cacheKeys.jobLists, cacheKeys.billing, cacheKeys.boards, cacheKeys.currentUser);
-      await queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
+    async onSettled(_result, checkoutError) {
+      await refreshAfterPayment(jobId);
       // After an indeterminate failure, the next attempt repeats the same postingId.
       if (checkoutError && !isIndeterminate(checkoutError)) setPostingId(randomUUID());
     },

@@ -8,11 +8,13 @@ import { ChoiceRow } from '@/components/ui/choice-row';
 import { StarIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { StatusPill } from '@/components/ui/status-pill';
+import { useMembership } from '@/context/session-provider';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 
 import { IncludedBoards } from './included-boards';
 
 export function BoardPicker({ job, boards }: { job: Job; boards: Board[] }) {
+  const { country } = useMembership().company;
   const previousResults = usePreviousRoundResults(job.repostOfJobId);
   const premiumBoards = boards.filter(({ premium }) => premium);
 
@@ -44,7 +46,7 @@ export function BoardPicker({ job, boards }: { job: Job; boards: Board[] }) {
                   )
                 }
                 description={[audience, previousResults.get(id)].filter(Boolean).join('\n')}
-                value={`+${formatCompactMoney(price, currency)}`}
+                value={`+${formatCompactMoney(price, currency, country)}`}
                 checked={job.premiumBoardIds.includes(id)}
                 onPress={() => toggleBoard(id)}
               />

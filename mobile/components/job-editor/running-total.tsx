@@ -5,10 +5,12 @@ import { formatCount } from '@hirebell/contracts/text';
 
 import { Column } from '@/components/ui/layout';
 import { SummaryRow } from '@/components/ui/summary-row';
+import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { pricingQuery } from '@/lib/api/billing';
 
 export function RunningTotal({ premiumBoards }: { premiumBoards: Board[] | undefined }) {
+  const { country } = useMembership().company;
   const { data: pricing } = useScreenQuery(pricingQuery);
   if (!pricing || !premiumBoards) return <SummaryRow label="Total" value="Shown at checkout" />;
 
@@ -17,16 +19,16 @@ export function RunningTotal({ premiumBoards }: { premiumBoards: Board[] | undef
     <Column role="status" aria-label="Running total">
       <SummaryRow
         label={STANDARD_POST_LABEL}
-        value={trial ? TRIAL_PRICE_LABEL : formatMoney(baseAmount, currency)}
+        value={trial ? TRIAL_PRICE_LABEL : formatMoney(baseAmount, currency, country)}
         valueColor={trial ? 'success' : undefined}
       />
       {premiumBoards.length > 0 && (
         <SummaryRow
           label={formatCount(premiumBoards.length, 'premium board')}
-          value={formatMoney(premiumAmount, currency)}
+          value={formatMoney(premiumAmount, currency, country)}
         />
       )}
-      <SummaryRow emphasized label="Total" value={formatMoney(total, currency)} valueColor="primary" />
+      <SummaryRow emphasized label="Total" value={formatMoney(total, currency, country)} valueColor="primary" />
     </Column>
   );
 }

@@ -36,6 +36,7 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
     <SurfaceCard onPress={() => router.push(isDraft ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
       <Row wrap justify="space-between">
         <JobStatusPill status={status} />
+        {job.paymentFailed && <StatusPill tone="error" icon={WarningIcon} label="Payment failed" />}
         {isDraft && <PublishRequestPill job={job} />}
         {job.syncState === 'pending' && <StatusPill tone="info" icon={ClockIcon} label="Waiting to sync" />}
         {job.syncState === 'failed' && <StatusPill tone="warning" icon={WarningIcon} label="Unsaved changes" />}

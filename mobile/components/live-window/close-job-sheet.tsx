@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { ForfeitedRefundNotice } from '@/components/billing/forfeited-refund-notice';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showToast } from '@/components/ui/toast';
 import { getErrorText } from '@/lib/api/error-text';
@@ -42,6 +43,8 @@ export function CloseJobSheet({ jobId, visible, onClose }: CloseJobSheetProps) {
       }}
       cancelLabel="Keep it live"
       onClose={dismissSheet}
-    />
+    >
+      <ForfeitedRefundNotice jobId={jobId} />
+    </ConfirmSheet>
   );
 }

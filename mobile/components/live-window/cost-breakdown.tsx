@@ -1,26 +1,31 @@
 import { formatMoney } from '@hirebell/contracts/money';
+import { getRefundLabel } from '@hirebell/contracts/refunds';
 import { formatPremiumBoardResult, type JobResults } from '@hirebell/contracts/results';
 import { StyleSheet } from 'react-native';
 
-import { BroadcastIcon, CrownIcon } from '@/components/ui/icons';
+import { ArrowCounterClockwiseIcon, BroadcastIcon, CrownIcon } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SummaryRow } from '@/components/ui/summary-row';
+import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
 
 export function CostBreakdown({
-  results: { baseAmount, premiumBoards, totalCost, currency },
+  results: { baseAmount, premiumBoards, refunds, totalCost, currency },
 }: {
   results: JobResults;
 }) {
+  const { country } = useMembership().company;
+  const formatAmount = (amount: number) => formatMoney(amount, currency, country);
+  const otherRefunds = refunds.filter(({ type }) => type !== 'undelivered_boards');
   return (
     <ListGroup>
       <ListRow
         icon={BroadcastIcon}
         label="Standard post"
         description="Hirebell and the standard boards"
-        value={baseAmount === 0 ? 'Free' : formatMoney(baseAmount, currency)}
+        value={baseAmount === 0 ? 'Free' : formatAmount(baseAmount)}
       />
       {premiumBoards.map((board) => (
         <ListRow
@@ -28,12 +33,21 @@ export function CostBreakdown({
           icon={CrownIcon}
           tone="warning"
           label={board.boardName}
-          description={formatPremiumBoardResult(board, currency)}
-          value={formatMoney(board.refunded ? 0 : board.amount, currency)}
+          description={formatPremiumBoardResult(board, currency, country)}
+          value={formatAmount(board.refunded ? 0 : board.amount)}
+        />
+      ))}
+      {otherRefunds.map((refund, index) => (
+        <ListRow
+          key={index}
+          icon={ArrowCounterClockwiseIcon}
+          tone="info"
+          label={getRefundLabel(refund)}
+          value={formatAmount(-refund.amount)}
         />
       ))}
       <Column style={styles.total}>
-        <SummaryRow emphasized label="Total" value={formatMoney(totalCost, currency)} />
+        <SummaryRow emphasized label="Total" value={formatAmount(totalCost)} />
       </Column>
     </ListGroup>
   );

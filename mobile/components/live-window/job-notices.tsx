@@ -1,7 +1,8 @@
 import type { Job } from '@hirebell/contracts/jobs';
 
+import { PendingPaymentNotice } from '@/components/billing/pending-payment-notice';
 import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
-import { ClockIcon, CreditCardIcon } from '@/components/ui/icons';
+import { ClockIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { useJobSyncState } from '@/hooks/use-job-sync-state';
 import { useIsOnline } from '@/lib/offline/connectivity';
@@ -11,14 +12,7 @@ export function JobNotices({ job }: { job: Job }) {
   const isOnline = useIsOnline();
   return (
     <>
-      {job.status === 'pending_payment' && (
-        <Notice
-          tone="warning"
-          icon={CreditCardIcon}
-          title="Waiting for the bank"
-          text="There’s no need to pay again. The job goes live by itself once the payment is confirmed, and its 30 days start then."
-        />
-      )}
+      {job.status === 'pending_payment' && <PendingPaymentNotice jobId={job.id} />}
       {syncState === 'pending' && !isOnline && (
         <Notice
           tone="info"

@@ -5,14 +5,19 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
+import { useMembership } from '@/context/session-provider';
 
-function formatCostPerApplicant({ costPerApplicant, totalCost, currency }: JobResults): string | undefined {
+function formatCostPerApplicant(
+  { costPerApplicant, totalCost, currency }: JobResults,
+  country: string,
+): string | undefined {
   if (costPerApplicant === null) return undefined;
-  return totalCost === 0 ? 'Free' : formatMoney(costPerApplicant, currency);
+  return totalCost === 0 ? 'Free' : formatMoney(costPerApplicant, currency, country);
 }
 
 /** Shows dashes until `results` has loaded, so the layout does not shift. */
 export function ResultFigures({ results }: { results: JobResults | undefined }) {
+  const { country } = useMembership().company;
   const figures = [
     {
       label: results?.pageViewCount === 1 ? 'Page view' : 'Page views',
@@ -22,7 +27,7 @@ export function ResultFigures({ results }: { results: JobResults | undefined }) 
       label: results?.applicantCount === 1 ? 'Applicant' : 'Applicants',
       value: results && formatInteger(results.applicantCount),
     },
-    { label: 'Per applicant', value: results && formatCostPerApplicant(results) },
+    { label: 'Per applicant', value: results && formatCostPerApplicant(results, country) },
   ];
   return (
     <Row wrap align="flex-start">

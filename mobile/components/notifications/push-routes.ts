@@ -10,6 +10,8 @@ export function getPushHref({ type, jobId, applicantId }: PushData): Href {
       return applicantId ? `/applicants/${applicantId}/conversation` : '/inbox';
     case 'publish_request':
       return `/jobs/${jobId}/edit`;
+    case 'payment_pending':
+      return `/jobs/${jobId}/published`;
     case 'payment_failed':
       return `/jobs/${jobId}/checkout`;
     case 'refund':

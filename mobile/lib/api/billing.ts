@@ -1,20 +1,31 @@
 import {
   billingSummarySchema,
+  cardSetupSchema,
   checkoutQuoteSchema,
   postingSchema,
   pricingSchema,
+  type CardSetup,
   type CheckoutRequest,
-  type Posting,
 } from '@hirebell/contracts/billing';
+import {
+  bookkeepingSchema,
+  getStatementFileName,
+  STATEMENT_MIME_TYPES,
+  type StatementFormat,
+} from '@hirebell/contracts/bookkeeping';
 import type { CardDetails } from '@hirebell/contracts/cards';
 import { getReceiptFileName, receiptPageSchema, receiptSchema, type Receipt } from '@hirebell/contracts/receipts';
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, skipToken } from '@tanstack/react-query';
 
+import { CHALLENGE_RETURN } from '@/lib/platform/bank-page';
 import { downloadFile } from '@/lib/platform/download';
 
 import { cacheKeys } from './cache-keys';
+import { invalidateCachedQueries } from './cache-updates';
 import { requestJson } from './http-client';
 import { cursorPaging, listCachedItems, queryClient } from './query-client';
+
+export type ChallengeAction = 'refresh' | 'cancel';
 
 export const pricingQuery = queryOptions({
   queryKey: [...cacheKeys.billing, 'pricing'],
@@ -22,12 +33,17 @@ export const pricingQuery = queryOptions({
 });
 
 export const billingSummaryQuery = queryOptions({
-  queryKey: [...cacheKeys.billing, 'summary'],
+  queryKey: [...cacheKeys.ownerBilling, 'summary'],
   queryFn: () => requestJson(billingSummarySchema, { url: '/billing' }),
 });
 
+export const bookkeepingQuery = queryOptions({
+  queryKey: [...cacheKeys.ownerBilling, 'bookkeeping'],
+  queryFn: () => requestJson(bookkeepingSchema, { url: '/billing/bookkeeping' }),
+});
+
 export const receiptListQuery = infiniteQueryOptions({
-  queryKey: [...cacheKeys.billing, 'receipts'],
+  queryKey: [...cacheKeys.ownerBilling, 'receipts'],
   queryFn: ({ pageParam }) =>
     requestJson(receiptPageSchema, { url: '/billing/receipts', params: { cursor: pageParam } }),
   ...cursorPaging,
@@ -36,7 +52,7 @@ export const receiptListQuery = infiniteQueryOptions({
 /** Starts from the list's copy, so that every listed receipt opens at once and offline. */
 export function createReceiptQuery(receiptId: string) {
   return queryOptions({
-    queryKey: [...cacheKeys.billing, 'receipt', receiptId],
+    queryKey: [...cacheKeys.ownerBilling, 'receipt', receiptId],
     queryFn: () => requestJson(receiptSchema, { url: `/billing/receipts/${receiptId}` }),
     initialData: () => listCachedItems<Receipt>(receiptListQuery.queryKey).find(({ id }) => id === receiptId),
     initialDataUpdatedAt: 0,
@@ -59,13 +75,76 @@ export function createQuoteQuery(jobId: string, postingId: string | undefined) {
   });
 }
 
-export async function saveCard(card: CardDetails): Promise<void> {
-  const summary = await requestJson(billingSummarySchema, { method: 'PUT', url: '/billing/card', data: card });
-  queryClient.setQueryData(billingSummaryQuery.queryKey, summary);
+export function createCardSetupQuery(setupId: string | undefined) {
+  return queryOptions({
+    queryKey: ['card-setup', setupId],
+    queryFn: setupId ? () => requestJson(cardSetupSchema, { url: `/billing/card-setups/${setupId}` }) : skipToken,
+    meta: { isPersisted: false },
+  });
 }
 
-export function confirmCheckout(jobId: string, request: CheckoutRequest): Promise<Posting> {
-  return requestJson(postingSchema, { method: 'POST', url: `/jobs/${jobId}/checkout`, data: request });
+/** The job's latest Posting. It is not stored, because it can hold the link to the bank's page. */
+export function createJobPaymentQuery(jobId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.billing, 'payment', jobId],
+    queryFn: () => requestJson(postingSchema, { url: `/jobs/${jobId}/payment` }),
+    meta: { isPersisted: false },
+  });
+}
+
+/** Returns the setup if the bank challenges the card, which is then not saved yet. */
+export async function saveCard(card: CardDetails): Promise<CardSetup | undefined> {
+  const data = { ...card, challengeReturn: CHALLENGE_RETURN };
+  const result = await requestJson(billingSummarySchema.or(cardSetupSchema), {
+    method: 'PUT',
+    url: '/billing/card',
+    data,
+  });
+  if ('id' in result) return queryClient.setQueryData(createCardSetupQuery(result.id).queryKey, result);
+  queryClient.setQueryData(billingSummaryQuery.queryKey, result);
+}
+
+export async function sendCardSetupAction(setupId: string, action: ChallengeAction): Promise<void> {
+  const setup = await requestJson(cardSetupSchema, {
+    method: 'POST',
+    url: `/billing/card-setups/${setupId}/${action}`,
+  });
+  invalidateCachedQueries(cacheKeys.billing);
+  queryClient.setQueryData(createCardSetupQuery(setupId).queryKey, setup);
+}
+
+export async function confirmCheckout(jobId: string, request: CheckoutRequest): Promise<void> {
+  const data = { ...request, challengeReturn: CHALLENGE_RETURN };
+  const posting = await requestJson(postingSchema, { method: 'POST', url: `/jobs/${jobId}/checkout`, data });
+  queryClient.setQueryData(createJobPaymentQuery(jobId).queryKey, posting);
+}
+
+/** Refetches what the outcome of a payment changes, and waits for the job. */
+export function refreshAfterPayment(jobId: string): Promise<void> {
+  invalidateCachedQueries(cacheKeys.jobLists, cacheKeys.billing, cacheKeys.boards, cacheKeys.currentUser);
+  return queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
+}
+
+export async function sendPaymentAction(jobId: string, action: ChallengeAction): Promise<void> {
+  await requestJson(postingSchema, { method: 'POST', url: `/jobs/${jobId}/payment/${action}` });
+  await refreshAfterPayment(jobId);
+}
+
+export async function saveReceiptEmail(receiptEmail: string | null): Promise<void> {
+  const bookkeeping = await requestJson(bookkeepingSchema, {
+    method: 'PATCH',
+    url: '/billing/bookkeeping',
+    data: { receiptEmail },
+  });
+  queryClient.setQueryData(bookkeepingQuery.queryKey, bookkeeping);
+}
+
+export function downloadStatement({ year, format }: { year: number; format: StatementFormat }): Promise<void> {
+  return downloadFile({
+    url: `/billing/statement.${format}?year=${year}`,
+    fileName: getStatementFileName(year, format),
+    mimeType: STATEMENT_MIME_TYPES[format],
+  });
 }
 
 export function downloadReceipt(receipt: Receipt): Promise<void> {

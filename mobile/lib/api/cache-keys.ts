@@ -7,6 +7,7 @@ export const cacheKeys = {
   boards: ['boards'],
   members: ['members'],
   billing: ['billing'],
+  ownerBilling: ['billing', 'owner'],
   resolvedLocation: (text: string) => ['locations', 'resolved', text],
 
   jobs: ['jobs'],

@@ -7,6 +7,7 @@ import { cacheKeys } from '@/lib/api/cache-keys';
 import { invalidateCachedQueries } from '@/lib/api/cache-updates';
 import { setCredentials } from '@/lib/api/http-client';
 import type { HttpRequestError } from '@/lib/api/http-error';
+import { queryClient } from '@/lib/api/query-client';
 import { clearUserStorage } from '@/lib/offline/user-storage';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { createStore } from '@/lib/store';
@@ -106,6 +107,7 @@ export function setSessionUser(nextUser: User): Promise<void> {
 
     if (user.company?.id !== session.user.company?.id) await openUserData(user, writeDefinitions);
     sessionStore.setState({ ...session, user });
+    if (user.role !== 'owner') queryClient.removeQueries({ queryKey: cacheKeys.ownerBilling });
     await storeUser(user);
   });
 }

@@ -1,20 +1,29 @@
-import { declineReasonSchema } from '@hirebell/contracts/billing';
+import { challengeUrlSchema, declineReasonSchema } from '@hirebell/contracts/billing';
+import { refundStatusSchema } from '@hirebell/contracts/refunds';
 import { z } from 'zod';
 
-import type { PaymentGateway } from './payment-gateway';
+import type { Challenge, Decline, OperationOptions, PaymentGateway } from './payment-gateway';
+import {
+  assertStatus,
+  createProcessorClient,
+  parseResponse,
+  type ProcessorOptions,
+  type ProcessorResponse,
+} from './processor-client';
 
-/** Below the app's 15 s timeout, so that the owner sees "Confirming payment" and not a network error. */
-const DEFAULT_TIMEOUT_MS = 10_000;
+/** The record does not exist, or the gateway lacks an optional endpoint. */
+const ABSENT_STATUSES = [404, 405, 501];
 
 const referenceSchema = z.string().min(1).max(200);
 const declineSchema = z.object({ status: z.literal('declined'), reason: declineReasonSchema.catch('other') });
-const saveCardResponseSchema = z
-  .object({ status: z.literal('saved'), paymentMethodRef: referenceSchema, brand: z.string().min(1).max(40) })
-  .or(declineSchema);
-const chargeResponseSchema = z
-  .object({ status: z.literal('succeeded'), paymentRef: referenceSchema })
-  .or(declineSchema);
-const refundResponseSchema = z.object({ status: z.literal('succeeded') });
+const challengeSchema = z.object({ status: z.literal('requires_action'), challengeUrl: challengeUrlSchema });
+const savedCardSchema = z.object({
+  status: z.literal('saved'),
+  paymentMethodRef: referenceSchema,
+  brand: z.string().min(1).max(40),
+});
+const succeededChargeSchema = z.object({ status: z.literal('succeeded'), paymentRef: referenceSchema });
+const refundResponseSchema = z.object({ status: refundStatusSchema });
 const receiptListResponseSchema = z.object({
   items: z.array(
     z.object({
@@ -22,62 +31,60 @@ const receiptListResponseSchema = z.object({
       idempotencyKey: z.string(),
       amount: z.int(),
       refundedAmount: z.int(),
+      chargebackAmount: z.int().optional(),
       currency: z.string(),
     }),
   ),
 });
 
-interface HttpPaymentGatewayOptions {
-  url: string;
-  apiKey: string;
-  timeoutMs?: number;
+function parseResult<Success>(
+  response: ProcessorResponse,
+  successSchema: z.ZodType<Success>,
+): Success | Decline | Challenge {
+  const decline = response.status === 402 && declineSchema.safeParse(response.body).data;
+  return decline || parseResponse(response, z.union([successSchema, declineSchema, challengeSchema]));
+}
+
+// The return URL is a header, which a gateway without challenges ignores even if it validates bodies strictly.
+function createOperationHeaders({ idempotencyKey, returnUrl }: OperationOptions): Record<string, string> {
+  return { 'idempotency-key': idempotencyKey, ...(returnUrl && { 'return-url': returnUrl }) };
 }
 
 /** Implements the HTTP contract in docs/payment-gateway.md. */
-export function createHttpPaymentGateway({
-  url,
-  apiKey,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
-}: HttpPaymentGatewayOptions): PaymentGateway {
-  const baseUrl = url.replace(/\/+$/, '');
-
-  async function sendRequest<Result>(
-    path: string,
-    responseSchema: z.ZodType<Result>,
-    { body, idempotencyKey }: { body?: object; idempotencyKey?: string } = {},
-  ): Promise<Result> {
-    const response = await fetch(`${baseUrl}${path}`, {
-      method: body ? 'POST' : 'GET',
-      headers: {
-        authorization: `Bearer ${apiKey}`,
-        ...(body && { 'content-type': 'application/json' }),
-        ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
-      },
-      body: JSON.stringify(body),
-      // Following a redirect would send card details to an address that the operator did not configure.
-      redirect: 'error',
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    // A JSON syntax error quotes the body, which may echo card details, so no error includes either.
-    const result = responseSchema.safeParse(await response.json().catch(() => undefined));
-    const isDecline = declineSchema.safeParse(result.data).success;
-    if (result.success && (response.ok || (isDecline && response.status === 402))) return result.data;
-    throw new Error(`Payment gateway answered ${path} with HTTP ${response.status} and no definite result`);
-  }
+export function createHttpPaymentGateway(processorOptions: ProcessorOptions): PaymentGateway {
+  const sendRequest = createProcessorClient(processorOptions, { authorization: `Bearer ${processorOptions.apiKey}` });
 
   return {
-    saveCard: (customerId, card) => sendRequest('/cards', saveCardResponseSchema, { body: { customerId, card } }),
-    charge: (amount, currency, { customerId, paymentMethodRef, idempotencyKey }) =>
-      sendRequest('/charges', chargeResponseSchema, {
-        body: { amount, currency, customerId, paymentMethodRef },
-        idempotencyKey,
-      }),
-    async listReceipts(customerId) {
-      const path = `/charges?${new URLSearchParams({ customerId })}`;
-      return (await sendRequest(path, receiptListResponseSchema)).items;
+    async saveCard(customerId, card, options) {
+      const response = await sendRequest('POST', '/cards', { customerId, card }, createOperationHeaders(options));
+      return parseResult(response, savedCardSchema);
     },
-    async refundCharge(paymentRef, amount, { idempotencyKey }) {
-      await sendRequest('/refunds', refundResponseSchema, { body: { paymentRef, amount }, idempotencyKey });
+    async getCardSetup(idempotencyKey) {
+      const response = await sendRequest('GET', `/card-setups/${idempotencyKey}`);
+      if (ABSENT_STATUSES.includes(response.status)) return { status: 'declined', reason: 'other' };
+      return parseResult(response, savedCardSchema);
+    },
+    async deleteCard(paymentMethodRef) {
+      assertStatus(await sendRequest('DELETE', `/cards/${encodeURIComponent(paymentMethodRef)}`), ABSENT_STATUSES);
+    },
+    async charge(amount, currency, { customerId, paymentMethodRef, ...options }) {
+      const body = { amount, currency, customerId, paymentMethodRef };
+      const response = await sendRequest('POST', '/charges', body, createOperationHeaders(options));
+      return parseResult(response, succeededChargeSchema);
+    },
+    async getCharge(idempotencyKey) {
+      return parseResult(await sendRequest('GET', `/charges/${idempotencyKey}`), succeededChargeSchema);
+    },
+    async cancelChallenge(idempotencyKey) {
+      assertStatus(await sendRequest('DELETE', `/challenges/${idempotencyKey}`));
+    },
+    async listReceipts(customerId) {
+      const response = await sendRequest('GET', `/charges?${new URLSearchParams({ customerId })}`);
+      return parseResponse(response, receiptListResponseSchema).items;
+    },
+    async refundCharge(paymentRef, amount, options) {
+      const response = await sendRequest('POST', '/refunds', { paymentRef, amount }, createOperationHeaders(options));
+      return parseResponse(response, refundResponseSchema);
     },
   };
 }

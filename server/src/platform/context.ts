@@ -21,6 +21,8 @@ export interface ServerSettings {
   billingCurrency: string;
   /** Price of a standard post in minor units of `billingCurrency`. */
   basePrice: number;
+  /** The business that runs this server, as receipts and statements name it. */
+  seller: { name: string; address?: string; taxId?: string };
   /** Domain of every sender and relay address. */
   mailDomain: string;
   supportEmail: string;

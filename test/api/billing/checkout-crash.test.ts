@@ -18,6 +18,7 @@ import {
   REJECTING_BOARD,
   sendCheckout,
   startBillingEnvironment,
+  startChallengedCheckout,
 } from '../../support/billing-environment';
 import { createTestCompany, createTestDraft, publishTestJob } from '../../support/factories';
 import { waitForMail, waitUntil } from '../../support/wait';
@@ -60,9 +61,13 @@ async function restartAfterCrash() {
   await startBackendProcess();
 }
 
-async function crashDuringCheckout(owner, job, fields) {
-  await expect(sendCheckout(owner, job, fields)).rejects.toThrow('fetch failed');
+async function crashDuringRequest(response) {
+  await expect(response).rejects.toThrow('fetch failed');
   await restartAfterCrash();
+}
+
+function crashDuringCheckout(owner, job, fields) {
+  return crashDuringRequest(sendCheckout(owner, job, fields));
 }
 
 async function expectRecoveredCheckout(owner, job, postingId) {
@@ -163,4 +168,66 @@ test('SIGKILL after refundCharge ends in one refund after a restart', async () =
   expect(refundSpy).toHaveBeenCalledTimes(2);
   expect(environment.paymentGateway.listCharges(owner.company.id)).toMatchObject([{ refundedAmount: 2500 }]);
   expect(await listReceipts(owner)).toMatchObject([{ total: 4000, refundedAmount: 2500 }]);
+});
+
+test('SIGKILL before a challenge is stored, and again after its approval is read, ends in one charge', async () => {
+  const { owner, job } = await createPayableDraft(environment, createCard(TEST_CARD_NUMBERS.chargeChallenge));
+  const postingId = randomUUID();
+  await setCrashStep('after charge');
+  await crashDuringCheckout(owner, job, { postingId, challengeReturn: 'app' });
+  await waitUntil(async () => (await owner.api.get(`/jobs/${job.id}/payment`)).challengeUrl);
+
+  await setCrashStep('after getCharge');
+  environment.paymentGateway.answerChallenge(postingId, true);
+  await crashDuringRequest(owner.api.post(`/jobs/${job.id}/payment/refresh`));
+
+  await expectRecoveredCheckout(owner, job, postingId);
+});
+
+test('SIGKILL before cancelChallenge ends in one charge if the bank approves meanwhile', async () => {
+  const { owner, job, posting } = await startChallengedCheckout(environment);
+  await setCrashStep('before cancelChallenge');
+
+  const cancellation = owner.api.post(`/jobs/${job.id}/payment/cancel`);
+  await crashDuringRequest(cancellation.finally(() => environment.paymentGateway.answerChallenge(posting.id, true)));
+
+  await expectRecoveredCheckout(owner, job, posting.id);
+});
+
+test('SIGKILL after cancelChallenge ends in a draft and no charge', async () => {
+  const { owner, job } = await startChallengedCheckout(environment);
+  await setCrashStep('after cancelChallenge');
+
+  await crashDuringRequest(owner.api.post(`/jobs/${job.id}/payment/cancel`));
+
+  await waitUntil(async () => (await owner.api.get(`/jobs/${job.id}`)).status === 'draft');
+  await expectNotCharged(environment, owner, job);
+});
+
+test.each(['after saveCard', 'before deleteCard'])(
+  'SIGKILL %s leaves only the new card, which is charged once',
+  async (step) => {
+    const { owner, job } = await createPayableDraft(environment);
+    await setCrashStep(step);
+
+    await owner.api.put('/billing/card', createCard('5555555555554444')).catch(() => undefined);
+    await restartAfterCrash();
+
+    await waitUntil(() => environment.paymentGateway.listCards(owner.company.id).length === 1);
+    await sendCheckout(owner, job);
+    await expectChargedOnce(environment, owner, job);
+    expect(await listReceipts(owner)).toMatchObject([{ card: { last4: '4444' } }]);
+  },
+);
+
+test('SIGKILL while a chargeback is recorded ends in one chargeback', async () => {
+  const { owner, job } = await createPayableDraft(environment);
+  const { body: posting } = await sendCheckout(owner, job);
+  environment.paymentGateway.setChargebackAmount(posting.paymentRef, 1500);
+
+  await setCrashStep('before the insert into job_events', millisecondsInHour);
+  await restartAfterCrash();
+
+  await waitForMail(environment, owner.email, /Chargeback/);
+  expect(await listReceipts(owner)).toMatchObject([{ refunds: [{ type: 'chargeback', amount: 1500 }] }]);
 });

@@ -155,6 +155,16 @@ describe('confirmCheckout', () => {
     await expectNotCharged(environment, owner, job);
   });
 
+  test('returns 409 when the card was replaced after the quote', async () => {
+    const { owner, job } = await createPayableDraft(environment);
+    const { card: quotedCard } = await owner.api.get(`/jobs/${job.id}/quote`);
+    const { card } = await owner.api.put('/billing/card', createCard('5555555555554444'));
+
+    expectError(await sendCheckout(owner, job, { expectedCard: quotedCard }), 409, 'card_changed');
+    await expectNotCharged(environment, owner, job);
+    expect((await sendCheckout(owner, job, { expectedCard: card })).status).toBe(200);
+  });
+
   test('refuses a postingId that was used for another job', async () => {
     const first = await createPayableDraft(environment);
     const second = await createPayableDraft(environment);
@@ -186,7 +196,7 @@ describe('confirmCheckout', () => {
     expectError(response, 402, 'card_declined');
     expect(response.body.error.details).toEqual({ reason: 'insufficient_funds' });
     await expectNotCharged(environment, owner, job);
-    expect(await owner.api.get(`/jobs/${job.id}`)).toEqual(job);
+    expect(await owner.api.get(`/jobs/${job.id}`)).toEqual({ ...job, paymentFailed: true });
     expect((await owner.api.get(`/jobs/${job.id}/quote`)).failureReason).toBe('insufficient_funds');
 
     await owner.api.put('/billing/card', VALID_CARD);

@@ -92,6 +92,17 @@ describe('a timeout', () => {
   });
 });
 
+test('a decline that answers the request itself is also emailed, pushed and marked on the draft, once', async () => {
+  const { owner, job } = await createPayableDraft(environment, createCard(TEST_CARD_NUMBERS.declined));
+
+  expect((await sendCheckout(owner, job)).status).toBe(402);
+  await advanceClockAndWait(environment, 0.1);
+
+  expect(listPushTypes(environment, owner)).toEqual(['payment_failed']);
+  expect(listMails(environment, owner.email, /didn’t go through/)).toHaveLength(1);
+  expect((await owner.api.get('/jobs?tab=drafts')).items).toMatchObject([{ id: job.id, paymentFailed: true }]);
+});
+
 test('the reconciler and a slow charge settle a Posting once between them', async () => {
   const { owner, job } = await createPayableDraft(environment);
   const { paymentGateway } = environment;
@@ -136,10 +147,11 @@ describe('a Posting whose idempotency key has expired', () => {
     const { owner, job } = await createPayableDraft(environment, createCard(TEST_CARD_NUMBERS.timeout));
     await sendCheckout(owner, job);
     const chargeSpy = vi.spyOn(environment.paymentGateway, 'charge');
-    vi.spyOn(environment.paymentGateway, 'listReceipts').mockResolvedValueOnce([]);
+    const listSpy = vi.spyOn(environment.paymentGateway, 'listReceipts').mockResolvedValue([]);
 
     await advanceClockAndWait(environment, 25);
     expect((await owner.api.get(`/jobs/${job.id}`)).status).toBe('pending_payment');
+    listSpy.mockRestore();
     await advanceClockAndWait(environment, 1);
 
     expect(chargeSpy).not.toHaveBeenCalled();
@@ -156,6 +168,8 @@ describe('a Posting whose idempotency key has expired', () => {
     await advanceClockAndWait(environment, 25);
 
     expect(listEscalations(posting.id)).toHaveLength(1);
+    expect(listMails(environment, owner.email, /support team is checking/)).toHaveLength(1);
+    expect((await owner.api.get(`/jobs/${job.id}/payment`)).pendingReason).toBe('support');
     await expectNotCharged(environment, owner, job, 'pending_payment');
 
     expect(await markPostingNotCharged(environment.server.context, posting.id)).toBe(true);
@@ -163,6 +177,6 @@ describe('a Posting whose idempotency key has expired', () => {
 
     expect(chargeSpy).toHaveBeenCalledOnce();
     await expectNotCharged(environment, owner, job);
-    expect(listPushTypes(environment, owner)).toEqual(['payment_failed']);
+    expect(listPushTypes(environment, owner)).toEqual(['payment_pending', 'payment_failed']);
   });
 });

@@ -1,3 +1,10 @@
+import {
+  countLiveBoards,
+  explainDistribution,
+  formatDistributionSummary,
+} from '@hirebell/contracts/distribution-summary';
+import { listReceiptAmountRows } from '@hirebell/contracts/receipts';
+import { formatPremiumBoardResult } from '@hirebell/contracts/results';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import {
@@ -135,4 +142,24 @@ test('a refund that is unconfirmed when its key expires goes to support, whose m
   await advanceClockAndWait(environment, 1);
 
   await expectRefundedAmount(owner, 2500);
+});
+
+test('while refunds answer 500, the refund is on its way everywhere, and the board is no longer counted', async () => {
+  const { owner, job } = await publishOnBothBoards();
+  vi.spyOn(environment.paymentGateway, 'refundCharge').mockRejectedValue(new Error('HTTP 500'));
+
+  await advanceClockAndWait(environment, 72);
+
+  const { distributions } = await owner.api.get(`/jobs/${job.id}`);
+  const { premiumBoards, totalCost } = await owner.api.get(`/jobs/${job.id}/results`);
+  const isWithdrawnBoard = ({ boardId }) => boardId === REJECTING_BOARD.id;
+  for (const text of [
+    explainDistribution(distributions.find(isWithdrawnBoard), true),
+    formatPremiumBoardResult(premiumBoards.find(isWithdrawnBoard), 'USD'),
+    listReceiptAmountRows((await listReceipts(owner))[0]).at(-1).label,
+  ])
+    expect(text).toContain('Refund on its way');
+  expect(totalCost).toBe(4000);
+  expect(countLiveBoards(distributions)).toEqual({ liveCount: 3, boardCount: 3 });
+  expect(formatDistributionSummary(distributions)).toBe('Live on 3 of 3 boards');
 });

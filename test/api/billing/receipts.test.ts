@@ -1,15 +1,18 @@
+import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 
 import {
   advanceClockAndWait,
+  listMails,
   listReceipts,
   PREMIUM_BOARD,
   startBillingEnvironment,
+  transferCompany,
 } from '../../support/billing-environment';
 import { createTestCompany, publishTestJob, VALID_CARD } from '../../support/factories';
 import { renderFirstPdfPage } from '../../support/pdf-page';
 import { createTestMember } from '../../support/team-factories';
-import { waitForMail } from '../../support/wait';
+import { waitForIdleTasks, waitForMail } from '../../support/wait';
 
 const JOB_FIELDS = { title: 'Barista & Cashier <b>Łódź</b>', premiumBoardIds: [PREMIUM_BOARD.id] };
 let environment;
@@ -29,8 +32,10 @@ async function createReceipt(companyFields) {
 test('a receipt is itemized, and no later edit or price change alters it', async () => {
   const { owner, job, receipt } = await createReceipt();
   expect(receipt).toMatchObject({
-    number: expect.stringMatching(/^HB-\d{6}$/),
+    number: expect.stringMatching(/^HB-\d{12}$/),
     jobTitle: JOB_FIELDS.title,
+    jobLocation: 'Denver, CO',
+    seller: 'Hirebell, Inc., 100 Example Street, Denver, CO 80202',
     companyName: 'Larkspur Coffee',
     companyAddress: 'Denver, CO 80202',
     card: { brand: 'Visa', last4: '4242' },
@@ -86,6 +91,8 @@ test('the emailed receipt and its PDF show the same text and dates in the compan
     JOB_FIELDS.title,
     'Nguyễn’s Café',
     `Jul 14 – Aug 13, ${nextYear}`,
+    receipt.seller,
+    'Location',
     'Free – trial',
     '$15.00',
     'Visa ending in 4242',
@@ -108,4 +115,52 @@ test('only the owner can read a receipt or download its PDF', async () => {
     const responses = await Promise.all(accounts.map(({ api }) => api.sendRequest('GET', path)));
     expect(responses.map(({ status }) => status)).toEqual([200, 403, 404, 401]);
   }
+});
+
+test('a Canadian company’s email and PDF write every amount as US$', async () => {
+  const { owner } = await createReceipt({
+    country: 'CA',
+    city: 'Toronto',
+    region: 'ON',
+    postcode: 'M5V 2T6',
+    currency: 'CAD',
+  });
+
+  const { text, parsed } = await waitForMail(environment, owner.email, /receipt/);
+
+  for (const content of [text, (await renderFirstPdfPage(parsed.attachments[0].content)).text]) {
+    expect(content).toContain('US$15.00');
+    expect(content).not.toMatch(/(?<!US)\$/);
+  }
+});
+
+test('the second address receives each receipt with its PDF, until a transfer removes it', async () => {
+  const owner = await createTestCompany(environment);
+  const sendAddress = (receiptEmail) => owner.api.sendRequest('PATCH', '/billing/bookkeeping', { receiptEmail });
+  expect((await sendAddress('books')).status).toBe(400);
+  await sendAddress(owner.email);
+  await publishTestJob(owner);
+  expect((await sendAddress(' Books@Example.com ')).body.receiptEmail).toBe('books@example.com');
+
+  await publishTestJob(owner, JOB_FIELDS);
+  await waitForIdleTasks(environment);
+
+  const copies = listMails(environment, 'books@example.com', /receipt .* for Larkspur Coffee/);
+  expect(copies.map(({ parsed }) => parsed.attachments[0].contentType)).toEqual(['application/pdf']);
+  expect(listMails(environment, owner.email, /receipt/)).toHaveLength(2);
+  const newOwner = await transferCompany(environment, owner);
+  expect((await newOwner.api.get('/billing/bookkeeping')).receiptEmail).toBeNull();
+});
+
+test('a receipt number is not issued again after a restore has rewound the sequence', async () => {
+  const { database } = environment.server.context;
+  const { receipt: lostReceipt } = await createReceipt();
+  await waitForIdleTasks(environment);
+  await database.deleteFrom('receipts').where('postingId', '=', lostReceipt.id).execute();
+  await sql`ALTER TABLE receipts AUTO_INCREMENT = 1`.execute(database);
+
+  const { receipt } = await createReceipt();
+
+  expect(receipt.number.slice(0, 9)).toBe(lostReceipt.number.slice(0, 9));
+  expect(receipt.number).not.toBe(lostReceipt.number);
 });

@@ -43,7 +43,11 @@ test('a number with separators and a two-digit year save the same card', async (
     expiryYear: MASTERCARD.expiryYear % 100,
   });
 
-  expect(saveCardSpy).toHaveBeenCalledExactlyOnceWith(owner.company.id, MASTERCARD);
+  expect(saveCardSpy).toHaveBeenCalledExactlyOnceWith(
+    owner.company.id,
+    MASTERCARD,
+    expect.objectContaining({ currency: 'USD' }),
+  );
   expect(body.card).toEqual({
     brand: 'Mastercard',
     last4: '4444',

@@ -3,7 +3,9 @@ import { subscribe } from 'node:diagnostics_channel';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { TEST_CARD_NUMBERS } from '../../fake-payment-gateway';
 import { ROUTES_BY_AUDIENCE } from '../../support/access-table';
+import { createCard } from '../../support/billing-environment';
 import { createTestApplicant } from '../../support/applicant-factories';
 import { createTestCompany, createTestDraft, publishTestJob } from '../../support/factories';
 import { createTestImage } from '../../support/logo-factories';
@@ -72,6 +74,10 @@ async function createTenant() {
     companySlug: liveJob.publicUrl.split('/').at(-2),
     documentId: new URL(resumeFileUrl).pathname.split('/').at(-2),
     receipt: receipts.items[0],
+    cardSetup: await owner.api.put('/billing/card', {
+      ...createCard(TEST_CARD_NUMBERS.setupChallenge),
+      challengeReturn: 'app',
+    }),
     feedBoardId: feedBoard.id,
     logoImage: await createTestImage().png().toBuffer(),
   };

@@ -1,11 +1,11 @@
-import { declineDetailsSchema, FAILURE_REASON_TEXTS } from '@hirebell/contracts/billing';
-import { createCardFormSchema, formatCardLabel, type CardDetails } from '@hirebell/contracts/cards';
+import { formatCardLabel } from '@hirebell/contracts/cards';
 import { idSchema } from '@hirebell/contracts/common';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { CardFields, EMPTY_CARD_FORM } from '@/components/billing/card-fields';
+import { CardChallengeSheet } from '@/components/billing/card-challenge-sheet';
+import { CardFields } from '@/components/billing/card-fields';
+import { useCardForm } from '@/components/billing/use-card-form';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
 import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
@@ -15,11 +15,8 @@ import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { useServerTime } from '@/hooks/use-server-time';
-import { billingSummaryQuery, saveCard } from '@/lib/api/billing';
-import { hasErrorCode } from '@/lib/api/http-error';
+import { billingSummaryQuery } from '@/lib/api/billing';
 import { navigateBack } from '@/lib/navigation';
 
 export default function CardRoute() {
@@ -27,30 +24,14 @@ export default function CardRoute() {
   const returnHref = checkoutJobId ? (`/jobs/${checkoutJobId}/checkout` as const) : '/billing';
   const { isOwner } = useMembership();
   const currentCard = useScreenQuery({ ...billingSummaryQuery, enabled: isOwner }).data?.card;
-  const [declineText, setDeclineText] = useState(FAILURE_REASON_TEXTS.other);
+  const { form, submitForm, isSubmitting, setup, isSaved, isOutcomeUnknown, errorText } = useCardForm();
+  const { isDirty } = useFormState({ control: form.control });
 
-  async function submitCard(card: CardDetails): Promise<void> {
-    await saveCard(card).catch((error: unknown) => {
-      if (hasErrorCode(error, 'card_declined'))
-        setDeclineText(FAILURE_REASON_TEXTS[declineDetailsSchema.parse(error.details).reason]);
-      throw error;
-    });
+  function leaveForm(): void {
     // Checkout shows the new card itself, and a toast would cover the top of the order.
     if (!checkoutJobId) showToast('Card saved');
+    navigateBack(returnHref);
   }
-
-  const { form, submitForm, isSubmitting, isSaved, error, errorText } = useSchemaForm({
-    schema: createCardFormSchema(useServerTime()),
-    defaultValues: EMPTY_CARD_FORM,
-    onSubmit: submitCard,
-    errorTexts: {
-      card_declined: declineText,
-      processor_unavailable: 'We couldn’t check this card just now. Please try again in a moment.',
-      rate_limited: 'That’s too many cards in a short time. Please try again in an hour.',
-    },
-  });
-  const { isDirty } = useFormState({ control: form.control });
-  const isOutcomeUnknown = hasErrorCode(error, 'outcome_unknown');
 
   if (!isOwner) return <Redirect href="/billing" />;
   return (
@@ -87,7 +68,8 @@ export default function CardRoute() {
         icon={ShieldCheckIcon}
         text="Saving a card is free. You only pay when you confirm a total, and Hirebell never stores your full card number."
       />
-      <DiscardChangesSheet hasChanges={isDirty} isSaved={isSaved} onSaved={() => navigateBack(returnHref)} />
+      {setup && <CardChallengeSheet key={setup.id} setup={setup} />}
+      <DiscardChangesSheet hasChanges={isDirty} isSaved={isSaved} onSaved={leaveForm} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { CheckoutRequest, Posting, Quote } from '@hirebell/contracts/billing';
+import { isSameCard } from '@hirebell/contracts/cards';
 import { publishableJobSchema } from '@hirebell/contracts/jobs';
 import { millisecondsInHour } from 'date-fns/constants';
 
@@ -11,18 +12,19 @@ import type { MemberActor } from '../../platform/sessions/sessions';
 import { lockOwnedCompany } from '../companies';
 import { lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
 import { createDeclineError } from './billing-errors';
+import { findReturnUrl } from './challenges';
 import { findPaymentMethod } from './payment-methods';
 import { findPostingRow, getPostingRow, mapPosting, type PostingRow } from './posting-rows';
 import { calculateJobQuote, calculatePricing } from './quotes';
 import { enqueueReconciliation } from './reconciliation';
-import { chargePosting, settlePosting } from './settlement';
+import { advancePosting, settlePosting } from './settlement';
 
 /** Card networks penalize repeated attempts on a declined card. */
 const CHECKOUT_LIMIT: RateLimit = { name: 'checkouts_per_job', maxCount: 20, windowMs: millisecondsInHour };
 
 async function insertPosting(
   { database, clock }: Context,
-  postingId: string,
+  { id: postingId, payerId, returnUrl }: Pick<PostingRow, 'id' | 'payerId' | 'returnUrl'>,
   job: JobRow,
   { baseAmount, premiumAmount, total, currency, trial, lineItems }: Quote,
   card: TableRow<'payment_methods'>,
@@ -41,6 +43,8 @@ async function insertPosting(
       paymentMethodRef: card.paymentMethodRef,
       cardBrand: card.brand,
       cardLast4: card.last4,
+      payerId,
+      returnUrl,
       status: 'pending',
       createdAt: clock.now(),
     })
@@ -68,7 +72,7 @@ async function beginCheckout(
   transaction: Context,
   owner: MemberActor,
   jobId: string,
-  { postingId, expectedTotal, expectedCurrency, expectedVersion }: CheckoutRequest,
+  { postingId, expectedTotal, expectedCurrency, expectedVersion, expectedCard, challengeReturn }: CheckoutRequest,
 ): Promise<{ posting: PostingRow; shouldCharge: boolean }> {
   const { companyId } = owner;
   const company = await lockOwnedCompany(transaction, owner);
@@ -91,9 +95,12 @@ async function beginCheckout(
   }
   if (expectedCurrency && quote.currency !== expectedCurrency)
     throw new HttpError(409, 'price_changed', `expectedCurrency ${expectedCurrency} does not match ${quote.currency}`);
+  if (expectedCard && quote.total > 0 && !isSameCard(expectedCard, card))
+    throw new HttpError(409, 'card_changed', `expectedCard is not the saved card of companyId ${companyId}`);
   await enforceRateLimit(transaction, CHECKOUT_LIMIT, jobId);
 
-  await insertPosting(transaction, postingId, job, quote, card);
+  const returnUrl = findReturnUrl(transaction, challengeReturn);
+  await insertPosting(transaction, { id: postingId, payerId: owner.userId, returnUrl }, job, quote, card);
   const posting = await getPostingRow(transaction, postingId);
   if (posting.total === 0) {
     await settlePosting(transaction, posting, { status: 'succeeded', paymentRef: null });
@@ -114,15 +121,9 @@ export async function confirmCheckout(
   const { posting, shouldCharge } = await runTransaction(context, (transaction) =>
     beginCheckout(transaction, owner, jobId, request),
   );
-  if (shouldCharge) {
-    try {
-      await settlePosting(context, posting, await chargePosting(context, posting));
-    } catch (error) {
-      context.logger.warn({ err: error, postingId: posting.id }, 'Charge is unresolved; the reconciler replays it');
-    }
-  }
+  if (shouldCharge) await advancePosting(context, posting);
 
   const currentPosting = await getPostingRow(context, posting.id);
   if (currentPosting.failureReason) throw createDeclineError(currentPosting.failureReason);
-  return mapPosting(currentPosting);
+  return mapPosting(context, currentPosting, owner);
 }

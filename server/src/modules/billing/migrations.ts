@@ -1,4 +1,4 @@
-import { ASCII, BOARD_ID, ID, TABLE_OPTIONS } from '../../platform/database/ddl';
+import { ASCII, BOARD_ID, EMAIL, ID, TABLE_OPTIONS } from '../../platform/database/ddl';
 
 export const billingMigrations = {
   '0500_create_payment_methods': `CREATE TABLE IF NOT EXISTS payment_methods (
@@ -60,5 +60,83 @@ export const billingMigrations = {
     UNIQUE KEY byPosting (postingId),
     KEY byCompany (companyId, number),
     FOREIGN KEY (postingId) REFERENCES postings (id)
+  ) ${TABLE_OPTIONS}`,
+
+  '2100_add_posting_challenges': `ALTER TABLE postings
+    ADD COLUMN payerId ${ID} NULL,
+    ADD COLUMN returnUrl VARCHAR(300) NULL,
+    ADD COLUMN challengeUrl TEXT NULL,
+    ADD COLUMN cancelRequestedAt DATETIME(3) NULL`,
+
+  // A transfer removes the card, so a Posting on the current card was paid by the current owner.
+  '2101_fill_posting_payers': `UPDATE postings
+    JOIN payment_methods ON payment_methods.companyId = postings.companyId
+      AND payment_methods.paymentMethodRef = postings.paymentMethodRef COLLATE utf8mb4_bin
+    JOIN companies ON companies.id = postings.companyId
+    SET payerId = ownerId
+    WHERE payerId IS NULL`,
+
+  // No foreign key: a card that the bank approves after the company has been closed must still be deleted.
+  '2110_create_card_setups': `CREATE TABLE IF NOT EXISTS card_setups (
+    id ${ID} NOT NULL PRIMARY KEY,
+    companyId ${ID} NOT NULL,
+    last4 CHAR(4) ${ASCII} NOT NULL,
+    expiryMonth TINYINT NOT NULL,
+    expiryYear SMALLINT NOT NULL,
+    status ENUM('pending', 'saved', 'failed', 'cancelled') NOT NULL,
+    failureReason VARCHAR(40) ${ASCII} NULL,
+    returnUrl VARCHAR(300) NULL,
+    challengeUrl TEXT NULL,
+    cancelRequestedAt DATETIME(3) NULL,
+    createdAt DATETIME(3) NOT NULL,
+    KEY byCompany (companyId)
+  ) ${TABLE_OPTIONS}`,
+
+  '2120_create_refunds': `CREATE TABLE IF NOT EXISTS refunds (
+    id VARCHAR(43) ${ASCII} NOT NULL PRIMARY KEY,
+    postingId ${ID} NOT NULL,
+    refundIndex SMALLINT NOT NULL,
+    type ENUM('undelivered_boards', 'operator', 'processor', 'chargeback') NOT NULL,
+    amount INT NOT NULL,
+    status ENUM('pending', 'succeeded', 'failed') NOT NULL,
+    escalatedAt DATETIME(3) NULL,
+    createdAt DATETIME(3) NOT NULL,
+    completedAt DATETIME(3) NULL,
+    UNIQUE KEY byPosting (postingId, refundIndex),
+    FOREIGN KEY (postingId) REFERENCES postings (id)
+  ) ${TABLE_OPTIONS}`,
+
+  '2121_fill_refunds': `INSERT IGNORE INTO refunds
+      (id, postingId, refundIndex, type, amount, status, escalatedAt, createdAt, completedAt)
+    SELECT CONCAT(postingId, ':refund'), postingId, 0, 'undelivered_boards', SUM(amount),
+      IF(MAX(refundedAt) IS NULL, 'pending', 'succeeded'), MAX(escalatedAt), MAX(withdrawnAt), MAX(refundedAt)
+    FROM posting_lines JOIN postings ON postings.id = postingId
+    WHERE withdrawnAt IS NOT NULL
+    GROUP BY postingId`,
+
+  // Spread over six hours, so that the first runs do not delay pending charges.
+  '2122_queue_charge_syncs': `INSERT IGNORE INTO tasks (queue, type, payload, uniqueKey, runAt, createdAt)
+    SELECT 'payments', 'billing.sync_charges', CONCAT('{"companyId":"', companyId, '"}'),
+      CONCAT('billing.sync_charges:', companyId),
+      (SELECT MAX(createdAt) FROM postings) + INTERVAL (CRC32(companyId) % 21600) SECOND, MAX(createdAt)
+    FROM postings
+    WHERE status = 'succeeded' AND total > 0
+    GROUP BY companyId`,
+
+  '2130_add_receipt_details': `ALTER TABLE receipts
+    ADD COLUMN numberSuffix INT NULL,
+    ADD COLUMN jobLocation VARCHAR(300) NULL,
+    ADD COLUMN seller VARCHAR(400) NULL`,
+
+  '2131_fill_receipt_locations': `UPDATE receipts
+    JOIN postings ON postings.id = receipts.postingId
+    JOIN jobs ON jobs.id = postings.jobId
+    SET jobLocation = CONCAT_WS(' · ', IF(remote AND location NOT LIKE '%remote%', 'Remote', NULL), NULLIF(location, ''))
+    WHERE jobLocation IS NULL`,
+
+  '2140_create_receipt_recipients': `CREATE TABLE IF NOT EXISTS receipt_recipients (
+    companyId ${ID} NOT NULL PRIMARY KEY,
+    email ${EMAIL} NOT NULL,
+    FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
 };

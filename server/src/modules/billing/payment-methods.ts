@@ -1,22 +1,14 @@
-import { getCardExpiryError, getCardExpiryStatus, type CardDetails, type SavedCard } from '@hirebell/contracts/cards';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { getCardExpiryStatus, type SavedCard } from '@hirebell/contracts/cards';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
-import { runTransaction } from '../../platform/database/transaction';
-import { createValidationError, HttpError } from '../../platform/http/http-error';
-import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
-import type { MemberActor } from '../../platform/sessions/sessions';
-import { lockOwnedCompany } from '../companies';
-import { createDeclineError } from './billing-errors';
+import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 
-// Both limits keep the route from being used to test stolen card numbers; one client can create many companies.
-const SAVE_CARD_LIMIT: RateLimit = { name: 'card_saves_per_company', maxCount: 20, windowMs: millisecondsInHour };
-const SAVE_CARD_ADDRESS_LIMIT: RateLimit = {
-  name: 'card_saves_per_address',
-  maxCount: 200,
-  windowMs: millisecondsInDay,
-};
+const DELETION_RECHECK_DELAY_MS = 5 * millisecondsInMinute;
+/** About a week of retries with the default backoff. */
+const MAX_DELETION_ATTEMPTS = 180;
 
 type PaymentMethodRow = TableRow<'payment_methods'>;
 
@@ -32,38 +24,54 @@ export function mapSavedCard(row: PaymentMethodRow, now: Date): SavedCard {
   return { brand, last4, expiryMonth, expiryYear, expiryStatus: getCardExpiryStatus(row, now) };
 }
 
-/** Replaces the company's card once the processor has accepted the new one. */
-export async function savePaymentMethod(
-  context: Context,
-  owner: MemberActor,
-  card: CardDetails,
-  ipAddress: string,
-): Promise<void> {
-  const { companyId } = owner;
-  const expiryError = getCardExpiryError(card, context.clock.now());
-  if (expiryError) throw createValidationError({ expiryYear: expiryError });
-  await enforceRateLimit(context, SAVE_CARD_LIMIT, companyId);
-  await enforceRateLimit(context, SAVE_CARD_ADDRESS_LIMIT, ipAddress);
+/** A pending charge is replayed with its card, and a pending setup may turn out to save the same card again. */
+async function hasPendingOperation(
+  { database }: Context,
+  companyId: string,
+  paymentMethodRef: string,
+): Promise<boolean> {
+  const setups = database
+    .selectFrom('card_setups')
+    .select('id')
+    .where((eb) => eb.and({ companyId, status: 'pending' }));
+  const operation = await database
+    .selectFrom('postings')
+    .select('id')
+    .where((eb) => eb.and({ companyId, status: 'pending', paymentMethodRef }))
+    .unionAll(setups)
+    .executeTakeFirst();
+  return operation !== undefined;
+}
 
-  const result = await context.paymentGateway.saveCard(companyId, card).catch((error: unknown) => {
-    context.logger.warn({ err: error, companyId }, 'saveCard failed');
-    throw new HttpError(424, 'processor_unavailable', 'The card processor did not answer saveCard');
-  });
-  if (result.status === 'declined') throw createDeclineError(result.reason);
+export const deleteCardTask = defineTask({
+  type: 'billing.delete_card',
+  queue: 'payments',
+  payloadSchema: z.object({ companyId: z.string(), paymentMethodRef: z.string() }),
+  maxAttempts: MAX_DELETION_ATTEMPTS,
+  async run(context, { companyId, paymentMethodRef }) {
+    if (await hasPendingOperation(context, companyId, paymentMethodRef)) return { deferMs: DELETION_RECHECK_DELAY_MS };
+    // A processor may give a card that is saved again its earlier reference.
+    if ((await findPaymentMethod(context, companyId))?.paymentMethodRef === paymentMethodRef) return;
+    await context.paymentGateway.deleteCard(paymentMethodRef);
+  },
+});
 
-  const columns = {
-    paymentMethodRef: result.paymentMethodRef,
-    brand: result.brand,
-    last4: card.number.slice(-4),
-    expiryMonth: card.expiryMonth,
-    expiryYear: card.expiryYear,
-  };
-  await runTransaction(context, async (transaction) => {
-    await lockOwnedCompany(transaction, owner);
-    await transaction.database
-      .insertInto('payment_methods')
-      .values({ companyId, ...columns })
-      .onDuplicateKeyUpdate(columns)
-      .execute();
-  });
+/** Forgets the card of a locked company, cancels its unfinished setups, and queues the deletion at the processor. */
+export async function removePaymentMethod(transaction: Context, { companyId }: { companyId: string }): Promise<void> {
+  const { database, clock } = transaction;
+  await database
+    .updateTable('card_setups')
+    .set({ cancelRequestedAt: clock.now() })
+    .where((eb) => eb.and({ companyId, status: 'pending' }))
+    .execute();
+
+  const card = await findPaymentMethod(transaction, companyId);
+  if (!card) return;
+  await database.deleteFrom('payment_methods').where('companyId', '=', companyId).execute();
+  await enqueueTasks(transaction, deleteCardTask, [{ companyId, paymentMethodRef: card.paymentMethodRef }]);
+}
+
+export async function replacePaymentMethod(transaction: Context, card: PaymentMethodRow): Promise<void> {
+  await removePaymentMethod(transaction, card);
+  await transaction.database.insertInto('payment_methods').values(card).execute();
 }

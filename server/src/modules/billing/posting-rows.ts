@@ -1,10 +1,13 @@
 import type { Posting } from '@hirebell/contracts/billing';
+import type { Refund } from '@hirebell/contracts/refunds';
 
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
+import { isChallengeAbandoned } from './challenges';
 
 export type PostingRow = TableRow<'postings'>;
-export type PostingLineRow = TableRow<'posting_lines'>;
+type PostingLineRow = TableRow<'posting_lines'>;
+export type RefundRow = TableRow<'refunds'>;
 
 export function findPostingRow({ database }: Context, postingId: string): Promise<PostingRow | undefined> {
   return database.selectFrom('postings').selectAll().where('id', '=', postingId).executeTakeFirst();
@@ -14,6 +17,26 @@ export async function getPostingRow(context: Context, postingId: string): Promis
   const posting = await findPostingRow(context, postingId);
   if (!posting) throw new Error(`postingId ${postingId} does not exist`);
   return posting;
+}
+
+/** A Posting that has not failed is always the job's last, even if a failed one has the same time. */
+export function findLatestPosting(
+  { database }: Context,
+  companyId: string,
+  jobId: string,
+): Promise<PostingRow | undefined> {
+  return database
+    .selectFrom('postings')
+    .selectAll()
+    .where((eb) => eb.and({ jobId, companyId }))
+    .orderBy((eb) => eb('status', '=', 'failed'))
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function updatePendingPosting({ database }: Pick<Context, 'database'>, postingId: string) {
+  return database.updateTable('postings').where('id', '=', postingId).where('status', '=', 'pending');
 }
 
 export async function listPostingLines({ database }: Context, postingIds: string[]): Promise<PostingLineRow[]> {
@@ -26,23 +49,56 @@ export async function listPostingLines({ database }: Context, postingIds: string
     .execute();
 }
 
-export function mapPosting(row: PostingRow): Posting {
-  return { ...row, trial: row.trial === 1, createdAt: row.createdAt.toISOString() };
+export async function listRefunds({ database }: Context, postingIds: string[]): Promise<RefundRow[]> {
+  if (postingIds.length === 0) return [];
+  return database
+    .selectFrom('refunds')
+    .selectAll()
+    .where('postingId', 'in', postingIds)
+    .orderBy('refundIndex')
+    .execute();
+}
+
+export function mapRefund({ type, amount, status, completedAt }: RefundRow): Refund {
+  return { type, amount, status, completedAt: completedAt?.toISOString() ?? null };
+}
+
+export async function listJobRefunds({ database }: Context, jobId: string): Promise<Refund[]> {
+  const rows = await database
+    .selectFrom('refunds')
+    .innerJoin('postings', 'postings.id', 'refunds.postingId')
+    .selectAll('refunds')
+    .where('jobId', '=', jobId)
+    .orderBy('refundIndex')
+    .execute();
+  return rows.map(mapRefund);
+}
+
+function getPendingReason(row: PostingRow, now: Date): Posting['pendingReason'] {
+  if (row.status !== 'pending') return null;
+  if (row.escalatedAt) return 'support';
+  if (!row.challengeUrl) return 'processor';
+  return isChallengeAbandoned(row, now) ? 'cancellation' : 'challenge';
+}
+
+export function mapPosting({ clock }: Context, row: PostingRow, reader: { userId: string }): Posting {
+  const pendingReason = getPendingReason(row, clock.now());
+  return {
+    ...row,
+    trial: row.trial === 1,
+    pendingReason,
+    challengeUrl: pendingReason === 'challenge' && reader.userId === row.payerId ? row.challengeUrl : null,
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 /**
  * Records an operator's finding that an escalated charge never reached the processor. The reconciler checks once
  * more, then fails the Posting. Returns false unless the Posting is pending and escalated.
  */
-export async function markPostingNotCharged(
-  { database }: Pick<Context, 'database'>,
-  postingId: string,
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('postings')
+export async function markPostingNotCharged(context: Pick<Context, 'database'>, postingId: string): Promise<boolean> {
+  const { numUpdatedRows } = await updatePendingPosting(context, postingId)
     .set({ confirmedNotCharged: true })
-    .where('id', '=', postingId)
-    .where('status', '=', 'pending')
     .where('escalatedAt', 'is not', null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;

@@ -13,6 +13,7 @@ import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import type { JobRow } from '../jobs';
 import { findPaymentMethod, mapSavedCard } from './payment-methods';
+import { findLatestPosting } from './posting-rows';
 
 export function calculatePricing({ settings, clock }: Context, trialEndsAt: Date | null): Pricing {
   return {
@@ -52,14 +53,15 @@ export async function getCheckoutQuote(
   const job = await context.database
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
-    .leftJoin('postings as lastPosting', 'lastPosting.jobId', 'jobs.id')
-    .select(['title', 'version', 'premiumBoardIds', 'trialEndsAt', 'failureReason', 'paymentMethodRef'])
+    .select(['title', 'version', 'premiumBoardIds', 'trialEndsAt'])
     .where('jobs.id', '=', jobId)
     .where('jobs.companyId', '=', companyId)
-    .orderBy('lastPosting.createdAt', 'desc')
-    .limit(1)
     .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
-  const card = role === 'owner' ? await findPaymentMethod(context, companyId) : null;
+  const [card, posting] = await Promise.all([
+    role === 'owner' ? findPaymentMethod(context, companyId) : null,
+    findLatestPosting(context, companyId, jobId),
+  ]);
+  const isFailureCurrent = posting && posting.paymentMethodRef === card?.paymentMethodRef && !posting.cancelRequestedAt;
 
   const now = context.clock.now();
   const pricing = calculatePricing(context, job.trialEndsAt);
@@ -71,6 +73,6 @@ export async function getCheckoutQuote(
     standardBoardCount: [...context.boardCatalog.values()].filter((board) => !board.premium).length,
     expiresAt: calculateExpiresAt(now).toISOString(),
     card: card && mapSavedCard(card, now),
-    failureReason: card?.paymentMethodRef === job.paymentMethodRef ? job.failureReason : null,
+    failureReason: isFailureCurrent ? posting.failureReason : null,
   };
 }

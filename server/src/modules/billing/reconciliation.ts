@@ -1,54 +1,55 @@
-import { FAILURE_REASON_TEXTS } from '@hirebell/contracts/billing';
 import { formatMoney } from '@hirebell/contracts/money';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { getAppUrl } from '../../platform/http/app-url';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { getJobRow } from '../jobs';
-import { notifyOwner } from '../notifications';
-import { getPostingRow, type PostingRow } from './posting-rows';
-import { chargePosting, settlePosting, type PostingOutcome } from './settlement';
+import { CHALLENGE_POLL_INTERVAL_MS, isChallengeAbandoned } from './challenges';
+import { notifyPaymentChallenged, notifyPaymentEscalated, notifyPaymentSucceeded } from './payment-notices';
+import { getPostingRow, updatePendingPosting, type PostingRow } from './posting-rows';
+import { applyPostingResult, fetchChargeResult, type PostingResult } from './settlement';
 import {
-  escalateToSupport,
+  ESCALATED_RECHECK_DELAY_MS,
   findProcessorReceipt,
   isWithinReplayWindow,
   PAYMENT_TASK_OPTIONS,
+  RECONCILIATION_DELAY_MS,
+  reportToSupport,
 } from './unresolved-payments';
 
-/** Longer than the gateway's timeout, so that the confirming request has normally finished its own attempt. */
-const RECONCILIATION_DELAY_MS = 12_000;
-
-async function findOutcome(context: Context, posting: PostingRow): Promise<PostingOutcome | undefined> {
+async function findResult(context: Context, posting: PostingRow): Promise<PostingResult | undefined> {
   // Replays charge() with the same idempotencyKey: a timeout does not imply a decline.
-  if (isWithinReplayWindow(context, posting.createdAt)) return chargePosting(context, posting);
+  if (isWithinReplayWindow(context, posting.createdAt)) return fetchChargeResult(context, posting);
 
+  // A challenged charge is read, not replayed, which is safe at any age.
+  const challengeResult = posting.challengeUrl && (await fetchChargeResult(context, posting).catch(() => undefined));
+  if (challengeResult && challengeResult.status !== 'requires_action') return challengeResult;
   const receipt = await findProcessorReceipt(context, posting);
   if (receipt) return { status: 'succeeded', paymentRef: receipt.paymentRef };
   return posting.confirmedNotCharged ? { status: 'declined', reason: 'not_charged' } : undefined;
 }
 
-async function notifyOwnerOfOutcome(transaction: Context, posting: PostingRow, outcome: PostingOutcome): Promise<void> {
-  const { companyId, jobId } = posting;
-  const { title } = await getJobRow(transaction, companyId, jobId);
-  if (outcome.status === 'succeeded') {
-    // The receipt is the email for this outcome.
-    return notifyOwner(transaction, companyId, {
-      push: { type: 'payment_succeeded', jobId, title: 'Payment confirmed', body: `${title} is now live.` },
-    });
-  }
+/** Tells support and the owner, once. */
+async function escalatePosting(transaction: Context, posting: PostingRow): Promise<void> {
+  const { numUpdatedRows } = await updatePendingPosting(transaction, posting.id)
+    .set({ escalatedAt: transaction.clock.now() })
+    .where('escalatedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) return;
 
-  const heading = 'Your payment didn’t go through';
-  const body = `You weren’t charged, and ${title} is saved as a draft.`;
-  await notifyOwner(transaction, companyId, {
-    push: { type: 'payment_failed', jobId, title: heading, body },
-    mail: {
-      subject: `${heading}: ${title}`,
-      heading,
-      paragraphs: [FAILURE_REASON_TEXTS[outcome.reason], body],
-      action: { label: 'Finish publishing', url: getAppUrl(transaction.settings, `/jobs/${jobId}/checkout`) },
-    },
-  });
+  await reportToSupport(transaction, posting, `Unresolved charge of ${formatMoney(posting.total, posting.currency)}`, [
+    'The card processor still hasn’t confirmed it. Hirebell has stopped resending it, because the money could now move twice. The owner has been told that support is checking it.',
+    'Search the processor for the Posting ID, which is the charge’s idempotency key. Then follow “Unresolved payments” in the billing documentation.',
+  ]);
+  await notifyPaymentEscalated(transaction, await getJobRow(transaction, posting.companyId, posting.jobId));
+}
+
+/** No request is waiting for this result, so the owner gets a push. A failure notifies her in any case. */
+async function applyLateResult(transaction: Context, posting: PostingRow, result: PostingResult): Promise<void> {
+  if (!(await applyPostingResult(transaction, posting, result)) || result.status === 'declined') return;
+  const job = await getJobRow(transaction, posting.companyId, posting.jobId);
+  if (result.status === 'succeeded') await notifyPaymentSucceeded(transaction, job);
+  else if (!isChallengeAbandoned(posting, transaction.clock.now())) await notifyPaymentChallenged(transaction, job);
 }
 
 export const reconcilePostingTask = defineTask({
@@ -58,17 +59,12 @@ export const reconcilePostingTask = defineTask({
     const posting = await getPostingRow(context, postingId);
     if (posting.status !== 'pending') return;
 
-    const outcome = await findOutcome(context, posting);
-    if (!outcome) {
-      return escalateToSupport(context, posting, {
-        heading: `Unresolved charge of ${formatMoney(posting.total, posting.currency)}`,
-        instructions:
-          'Search the processor for the Posting ID, which is the charge’s idempotency key. Then follow “Unresolved payments” in the billing documentation.',
-      });
-    }
-    await runTransaction(context, async (transaction) => {
-      if (await settlePosting(transaction, posting, outcome)) await notifyOwnerOfOutcome(transaction, posting, outcome);
-    });
+    const result = await findResult(context, posting);
+    await runTransaction(context, (transaction) =>
+      result ? applyLateResult(transaction, posting, result) : escalatePosting(transaction, posting),
+    );
+    if (!result) return { deferMs: ESCALATED_RECHECK_DELAY_MS };
+    if (result.status === 'requires_action') return { deferMs: CHALLENGE_POLL_INTERVAL_MS };
   },
 });
 

@@ -1,114 +1,106 @@
-import { PREMIUM_DEADLINE_HOURS, sumAmounts } from '@hirebell/contracts/billing';
+// Refunds that Hirebell asks the processor for.
+
+import { sumAmounts } from '@hirebell/contracts/billing';
 import { formatMoney } from '@hirebell/contracts/money';
-import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import { withdrawDistribution } from '../boards';
-import { recordJobEvent } from '../jobs';
-import { notifyOwner } from '../notifications';
-import { getPostingRow, listPostingLines, type PostingLineRow, type PostingRow } from './posting-rows';
-import { enqueueReceiptMail } from './receipt-mail';
+import { findPostingRow, getPostingRow, listRefunds, type PostingRow, type RefundRow } from './posting-rows';
+import { recordProcessorRefunds } from './processor-sync';
+import { completeRefund, insertRefund, isRefundInProgress, lockRefundLedger, type RefundLedger } from './refund-ledger';
 import {
-  escalateToSupport,
+  ESCALATED_RECHECK_DELAY_MS,
   findProcessorReceipt,
-  isWithinReplayWindow,
   PAYMENT_TASK_OPTIONS,
+  reportToSupport,
 } from './unresolved-payments';
 
-const PREMIUM_DEADLINE_MS = PREMIUM_DEADLINE_HOURS * millisecondsInHour;
-
-/** Returns undefined after the company has been closed, which deletes its jobs but not its Postings. */
-function lockJobIfPresent({ database }: Context, jobId: string) {
-  return database
-    .selectFrom('jobs')
-    .select(['title', 'postedAt', 'closedAt'])
-    .where('id', '=', jobId)
-    .forUpdate()
-    .executeTakeFirst();
-}
-
-async function recordRefund(transaction: Context, posting: PostingRow, lines: PostingLineRow[]): Promise<void> {
-  const { companyId, jobId, currency } = posting;
-  const job = await lockJobIfPresent(transaction, jobId);
+/** Reports the refund to support, once. */
+async function escalateRefund(transaction: Context, posting: PostingRow, refund: RefundRow): Promise<void> {
   const { numUpdatedRows } = await transaction.database
-    .updateTable('posting_lines')
-    .set({ refundedAt: transaction.clock.now() })
-    .where('postingId', '=', posting.id)
-    .where('withdrawnAt', 'is not', null)
-    .where('refundedAt', 'is', null)
+    .updateTable('refunds')
+    .set({ status: refund.status, escalatedAt: transaction.clock.now() })
+    .where('id', '=', refund.id)
+    .where('status', '=', 'pending')
+    .where('escalatedAt', 'is', null)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n || !job) return;
+  if (numUpdatedRows === 0n) return;
 
-  for (const { boardName, amount } of lines) {
-    const detail = `${formatMoney(amount, currency)} for ${boardName}, which never showed the ad`;
-    await recordJobEvent(transaction, jobId, 'refunded', detail);
-  }
-  const title = `${formatMoney(sumAmounts(lines), currency)} refunded`;
-  const body = `${job.title} never went live on ${lines.map((line) => line.boardName).join(' or ')}.`;
-  await notifyOwner(transaction, companyId, { push: { type: 'refund', jobId, title, body } });
-  await enqueueReceiptMail(transaction, posting, 'refund');
+  const hasFailed = refund.status === 'failed';
+  const heading = `${hasFailed ? 'Failed' : 'Unresolved'} refund of ${formatMoney(refund.amount, posting.currency)}`;
+  await reportToSupport(transaction, posting, heading, [
+    `The card processor ${hasFailed ? 'refused it' : 'still hasn’t confirmed it'}, and Hirebell has stopped resending it.`,
+    'Unless the processor shows this refund as pending or complete, issue it there. Hirebell then updates the receipt and tells the owner.',
+  ]);
 }
 
-/** A Posting has at most one refund, which covers all of its withdrawn boards. */
+/** Returns whether the refund is now complete. */
+async function sendRefund(context: Context, posting: PostingRow, refund: RefundRow): Promise<boolean> {
+  const { paymentRef, currency } = posting;
+  if (!paymentRef) throw new Error(`postingId ${posting.id} has a refund but no paymentRef`);
+  const options = { idempotencyKey: refund.id, currency };
+  const { status } = await context.paymentGateway.refundCharge(paymentRef, refund.amount, options);
+  if (status === 'pending') return false;
+
+  await runTransaction(context, async (transaction) => {
+    if (status === 'failed') await escalateRefund(transaction, posting, { ...refund, status });
+    else await completeRefund(transaction, await lockRefundLedger(transaction, posting), refund);
+  });
+  return status === 'succeeded';
+}
+
+/** Settles refunds that are no longer sent from the processor's list, and reports the rest. */
+async function recheckRefunds(context: Context, posting: PostingRow, refunds: RefundRow[]): Promise<void> {
+  const receipt = await findProcessorReceipt(context, posting);
+  await runTransaction(context, async (transaction) => {
+    if (receipt) await recordProcessorRefunds(transaction, await lockRefundLedger(transaction, posting), receipt);
+    for (const refund of refunds) await escalateRefund(transaction, posting, refund);
+  });
+}
+
+/** Runs until the Posting owes no refund. */
 export const refundPostingTask = defineTask({
   ...PAYMENT_TASK_OPTIONS,
   type: 'billing.refund_posting',
+  getUniqueKey: ({ postingId }) => postingId,
   async run(context, { postingId }) {
     const posting = await getPostingRow(context, postingId);
-    const lines = (await listPostingLines(context, [postingId])).filter((line) => line.withdrawnAt && !line.refundedAt);
-    const withdrawnAt = lines[0]?.withdrawnAt;
-    if (!withdrawnAt || !posting.paymentRef) return;
+    const owedRefunds = (await listRefunds(context, [postingId])).filter(({ status }) => status !== 'succeeded');
+    const stalledRefunds = owedRefunds.filter((refund) => !isRefundInProgress(context, refund));
+    if (stalledRefunds.length > 0) await recheckRefunds(context, posting, stalledRefunds);
 
-    const amount = sumAmounts(lines);
-    if (isWithinReplayWindow(context, withdrawnAt)) {
-      await context.paymentGateway.refundCharge(posting.paymentRef, amount, { idempotencyKey: `${postingId}:refund` });
-    } else if (((await findProcessorReceipt(context, posting))?.refundedAmount ?? 0) < amount) {
-      return escalateToSupport(context, posting, {
-        heading: `Unresolved refund of ${formatMoney(amount, posting.currency)}`,
-        instructions:
-          'If the processor shows no refund for this payment, issue it there. Hirebell then updates the receipt and tells the owner.',
-      });
-    }
-    await runTransaction(context, (transaction) => recordRefund(transaction, posting, lines));
+    let owedCount = owedRefunds.length;
+    for (const refund of owedRefunds)
+      if (isRefundInProgress(context, refund) && (await sendRefund(context, posting, refund))) owedCount -= 1;
+    if (owedCount > 0) return { deferMs: ESCALATED_RECHECK_DELAY_MS };
   },
 });
 
-async function withdrawUndeliveredBoards(transaction: Context, { id: postingId, jobId }: PostingRow): Promise<void> {
-  const { database, clock } = transaction;
-  const job = await lockJobIfPresent(transaction, jobId);
-  // The job's state at the deadline decides, so that a late run of this task costs the owner nothing.
-  if (!job?.postedAt || (job.closedAt && job.closedAt.getTime() - job.postedAt.getTime() < PREMIUM_DEADLINE_MS)) return;
-  const lines = await listPostingLines(transaction, [postingId]);
-  if (lines.some((line) => line.withdrawnAt)) return;
-
-  for (const { boardId } of lines) await withdrawDistribution(transaction, jobId, boardId);
-  const undeliveredBoardIds = database
-    .selectFrom('distributions')
-    .select('boardId')
-    .where('jobId', '=', jobId)
-    .where('firstLiveAt', 'is', null);
-  const { numUpdatedRows } = await database
-    .updateTable('posting_lines')
-    .set({ withdrawnAt: clock.now() })
-    .where('postingId', '=', postingId)
-    .where('amount', '>', 0)
-    .where('boardId', 'in', undeliveredBoardIds)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0n) await enqueueTasks(transaction, refundPostingTask, [{ postingId }]);
+/** The part of the total that is neither refunded, owed as a refund nor charged back. */
+export function getRefundableAmount({ posting, refunds }: RefundLedger): number {
+  return posting.status === 'succeeded' ? Math.max(0, posting.total - sumAmounts(refunds)) : 0;
 }
 
-export const auditPremiumBoardsTask = defineTask({
-  ...PAYMENT_TASK_OPTIONS,
-  type: 'billing.audit_premium_boards',
-  async run(context, { postingId }) {
-    const posting = await getPostingRow(context, postingId);
-    await runTransaction(context, (transaction) => withdrawUndeliveredBoards(transaction, posting));
-  },
-});
-
-/** Call it in the transaction that publishes the job. */
-export function enqueuePremiumBoardAudit(transaction: Context, postingId: string): Promise<void> {
-  return enqueueTasks(transaction, auditPremiumBoardsTask, [{ postingId }], { delayMs: PREMIUM_DEADLINE_MS });
+/** Queues a refund of `amount` minor units, or of all that is refundable. The job is not changed. */
+export function requestRefund(
+  context: Context,
+  postingId: string,
+  requestedAmount?: number,
+): Promise<{ postingId: string; amount: number; currency: string }> {
+  return runTransaction(context, async (transaction) => {
+    const posting = await findPostingRow(transaction, postingId);
+    if (!posting) throw createNotFoundError('Posting', postingId);
+    const ledger = await lockRefundLedger(transaction, posting);
+    const refundableAmount = getRefundableAmount(ledger);
+    const amount = requestedAmount ?? refundableAmount;
+    if (!Number.isInteger(amount) || amount < 1 || amount > refundableAmount) {
+      const message = `amount ${amount} is not refundable: postingId ${postingId} has ${refundableAmount} minor units of ${posting.currency} left`;
+      throw new HttpError(409, 'not_refundable', message);
+    }
+    await insertRefund(transaction, ledger, { type: 'operator', amount });
+    await enqueueTasks(transaction, refundPostingTask, [{ postingId }]);
+    return { postingId, amount, currency: posting.currency };
+  });
 }

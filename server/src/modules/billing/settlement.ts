@@ -1,28 +1,41 @@
+import { randomInt } from 'node:crypto';
+
 import type { FailureReason } from '@hirebell/contracts/billing';
-import { formatCompanyLocation } from '@hirebell/contracts/companies';
+import { formatJobLocation } from '@hirebell/contracts/jobs';
 import { formatMoney } from '@hirebell/contracts/money';
 
-import type { ChargeResult } from '../../adapters/payment-gateway';
+import type { Challenge, ChargeResult } from '../../adapters/payment-gateway';
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { recordUserTrial } from '../accounts';
 import { lockCompanyRow, startCompanyTrial } from '../companies';
 import { lockJobRow, publishJob, recordJobEvent, revertJobToDraft, type JobRow } from '../jobs';
-import { listPostingLines, type PostingRow } from './posting-rows';
+import { cancelAbandonedChallenge } from './challenges';
+import { notifyPaymentFailed } from './payment-notices';
+import { getPostingRow, listPostingLines, updatePendingPosting, type PostingRow } from './posting-rows';
+import { enqueuePremiumBoardAudit } from './premium-audit';
+import { enqueueChargeSync } from './processor-sync';
 import { enqueueReceiptMail } from './receipt-mail';
-import { enqueuePremiumBoardAudit } from './refunds';
+import { formatBillingAddress, formatSeller } from './receipt-queries';
 
-export type PostingOutcome =
+type PostingOutcome =
   { status: 'succeeded'; paymentRef: string | null } | { status: 'declined'; reason: FailureReason };
+export type PostingResult = PostingOutcome | Challenge;
 
 /** Every parameter comes from the Posting, so that a replay is identical. Never call it inside a transaction. */
-export function chargePosting({ paymentGateway }: Context, posting: PostingRow): Promise<ChargeResult> {
-  return paymentGateway.charge(posting.total, posting.currency, {
-    customerId: posting.companyId,
-    paymentMethodRef: posting.paymentMethodRef,
-    idempotencyKey: posting.id,
-  });
+export async function fetchChargeResult(context: Context, posting: PostingRow): Promise<ChargeResult> {
+  const { paymentGateway } = context;
+  const getCharge = () => paymentGateway.getCharge(posting.id);
+  const result = posting.challengeUrl
+    ? await getCharge()
+    : await paymentGateway.charge(posting.total, posting.currency, {
+        customerId: posting.companyId,
+        paymentMethodRef: posting.paymentMethodRef,
+        idempotencyKey: posting.id,
+        returnUrl: posting.returnUrl ?? undefined,
+      });
+  return cancelAbandonedChallenge(context, posting, result, getCharge);
 }
 
 async function fulfillPosting(
@@ -41,47 +54,77 @@ async function fulfillPosting(
   const paidBoardIds = (await listPostingLines(transaction, [posting.id])).map((line) => line.boardId);
   await publishJob(transaction, job, paidBoardIds, now);
   if (paidBoardIds.length > 0) await enqueuePremiumBoardAudit(transaction, posting.id);
-  const detail = posting.total > 0 ? `Paid ${formatMoney(posting.total, posting.currency)}` : 'No charge';
+  if (posting.total > 0) await enqueueChargeSync(transaction, company.id);
+  const detail =
+    posting.total > 0 ? `Paid ${formatMoney(posting.total, posting.currency, company.country)}` : 'No charge';
   await recordJobEvent(transaction, job.id, 'posted', detail);
 
   await database
     .insertInto('receipts')
     .values({
+      numberSuffix: randomInt(100_000, 1_000_000),
       postingId: posting.id,
       companyId: company.id,
       jobTitle: job.title,
+      jobLocation: formatJobLocation({ location: job.location, remote: job.remote === 1 }),
+      seller: formatSeller(transaction.settings),
       companyName: company.name,
-      companyAddress: `${formatCompanyLocation(company)} ${company.postcode}`,
+      companyAddress: formatBillingAddress(company),
       companyCountry: company.country,
       timeZone: company.timeZone,
       issuedAt: now,
     })
     .execute();
-  await enqueueReceiptMail(transaction, posting, 'payment');
+  await enqueueReceiptMail(transaction, posting);
+}
+
+async function failPosting(transaction: Context, job: JobRow, postingId: string, reason: FailureReason): Promise<void> {
+  await revertJobToDraft(transaction, job);
+  const { cancelRequestedAt } = await getPostingRow(transaction, postingId);
+  if (!cancelRequestedAt) await notifyPaymentFailed(transaction, job, reason);
 }
 
 /** Applies a definite outcome. Returns false if another request or the reconciler has already settled the Posting. */
 export function settlePosting(context: Context, posting: PostingRow, outcome: PostingOutcome): Promise<boolean> {
   return runTransaction(context, async (transaction) => {
-    const { database } = transaction;
     const company = await lockCompanyRow(transaction, posting.companyId);
     const job = await lockJobRow(transaction, posting.companyId, posting.jobId);
 
-    const { numUpdatedRows } = await database
-      .updateTable('postings')
+    const { numUpdatedRows } = await updatePendingPosting(transaction, posting.id)
       .set(
         outcome.status === 'succeeded'
           ? { status: 'succeeded', paymentRef: outcome.paymentRef }
           : { status: 'failed', failureReason: outcome.reason },
       )
       .set({ escalatedAt: null })
-      .where('id', '=', posting.id)
-      .where('status', '=', 'pending')
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) return false;
 
     if (outcome.status === 'succeeded') await fulfillPosting(transaction, company, job, posting);
-    else await revertJobToDraft(transaction, job);
+    else await failPosting(transaction, job, posting.id, outcome.reason);
     return true;
   });
+}
+
+/** Returns false if the result was already known. */
+export async function applyPostingResult(
+  context: Context,
+  posting: PostingRow,
+  result: PostingResult,
+): Promise<boolean> {
+  if (result.status !== 'requires_action') return settlePosting(context, posting, result);
+  const { numUpdatedRows } = await updatePendingPosting(context, posting.id)
+    .set({ challengeUrl: result.challengeUrl })
+    .where('challengeUrl', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}
+
+/** Makes one attempt within a request. If the processor gives no definite answer, the reconciler continues. */
+export async function advancePosting(context: Context, posting: PostingRow): Promise<void> {
+  try {
+    await applyPostingResult(context, posting, await fetchChargeResult(context, posting));
+  } catch (error) {
+    context.logger.warn({ err: error, postingId: posting.id }, 'Charge is unresolved; the reconciler replays it');
+  }
 }

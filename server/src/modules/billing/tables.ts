@@ -1,6 +1,8 @@
-import type { FailureReason, Posting } from '@hirebell/contracts/billing';
+import type { CardSetup, FailureReason, Posting } from '@hirebell/contracts/billing';
+import type { Refund } from '@hirebell/contracts/refunds';
 import type { Generated } from 'kysely';
 import type { BooleanColumn } from '../../platform/database/columns';
+import type { ChallengeColumns } from './challenges';
 
 declare module '../../platform/database/schema' {
   interface DatabaseSchema {
@@ -12,8 +14,15 @@ declare module '../../platform/database/schema' {
       expiryMonth: number;
       expiryYear: number;
     };
-    postings: {
-      id: string;
+    card_setups: ChallengeColumns & {
+      companyId: string;
+      last4: string;
+      expiryMonth: number;
+      expiryYear: number;
+      status: CardSetup['status'];
+      failureReason: CardSetup['failureReason'];
+    };
+    postings: ChallengeColumns & {
       companyId: string;
       jobId: string;
       baseAmount: number;
@@ -25,10 +34,12 @@ declare module '../../platform/database/schema' {
       paymentMethodRef: string;
       cardBrand: string;
       cardLast4: string;
+      /** The owner at confirmation. Null on an early Posting whose card had been replaced before this was recorded. */
+      payerId: string | null;
       paymentRef: string | null;
       status: Posting['status'];
       failureReason: FailureReason | null;
-      /** When the unresolved charge or refund was reported to support. */
+      /** When the unresolved charge was reported to support. */
       escalatedAt: Date | null;
       /** Set by an operator who has confirmed with the processor that an escalated charge does not exist. */
       confirmedNotCharged: BooleanColumn;
@@ -44,11 +55,26 @@ declare module '../../platform/database/schema' {
       withdrawnAt: Date | null;
       refundedAt: Date | null;
     };
+    refunds: Omit<Refund, 'completedAt'> & {
+      /** The idempotency key at the processor. */
+      id: string;
+      postingId: string;
+      refundIndex: number;
+      /** When the failed or unresolved refund was reported to support. */
+      escalatedAt: Date | null;
+      createdAt: Date;
+      completedAt: Date | null;
+    };
+    receipt_recipients: { companyId: string; email: string };
     receipts: {
       number: Generated<number>;
+      /** Six random digits, because restoring a backup rewinds `number`. Null on early receipts, as is `seller`. */
+      numberSuffix: number | null;
+      seller: string | null;
       postingId: string;
       companyId: string;
       jobTitle: string;
+      jobLocation: string | null;
       companyName: string;
       companyAddress: string;
       companyCountry: string;

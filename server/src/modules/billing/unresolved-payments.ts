@@ -6,13 +6,15 @@ import { z } from 'zod';
 
 import type { ProcessorReceipt } from '../../adapters/payment-gateway';
 import type { Context } from '../../platform/context';
-import { runTransaction } from '../../platform/database/transaction';
 import { enqueueNoticeMail } from '../notifications';
 import type { PostingRow } from './posting-rows';
 
 /** Processors may forget an idempotency key after 24 hours. The margin covers clock skew and a delayed request. */
 const REPLAY_WINDOW_MS = 23 * millisecondsInHour;
 const MAX_RETRY_DELAY_MS = 10 * millisecondsInMinute;
+export const ESCALATED_RECHECK_DELAY_MS = MAX_RETRY_DELAY_MS;
+/** Longer than the gateway's timeout, so that the owner's request has normally finished its own attempt. */
+export const RECONCILIATION_DELAY_MS = 12_000;
 
 /** A payment task has no last attempt: money may have moved, so it runs until the outcome is known. */
 export const PAYMENT_TASK_OPTIONS = {
@@ -38,37 +40,22 @@ export async function findProcessorReceipt(
   return receipts.find((receipt) => receipt.idempotencyKey === posting.id);
 }
 
-/** Emails support once per unresolved operation, and returns the task result that keeps checking it. */
-export async function escalateToSupport(
-  context: Context,
+export function reportToSupport(
+  transaction: Context,
   posting: PostingRow,
-  { heading, instructions }: { heading: string; instructions: string },
-): Promise<{ deferMs: number }> {
-  await runTransaction(context, async (transaction) => {
-    const { numUpdatedRows } = await transaction.database
-      .updateTable('postings')
-      .set({ escalatedAt: transaction.clock.now() })
-      .where('id', '=', posting.id)
-      .where('status', '=', posting.status)
-      .where('escalatedAt', 'is', null)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) return;
-
-    await enqueueNoticeMail(transaction, {
-      to: transaction.settings.supportEmail,
-      subject: `${heading}: Posting ${posting.id}`,
-      heading,
-      paragraphs: [
-        'The card processor still hasn’t confirmed it. Hirebell has stopped resending it, because the money could now move twice.',
-        instructions,
-      ],
-      rows: [
-        { label: 'Posting ID', value: posting.id },
-        { label: 'Customer ID', value: posting.companyId },
-        { label: 'Payment reference', value: posting.paymentRef ?? 'None' },
-        { label: 'Checkout', value: `${formatDateTime(posting.createdAt, 'UTC')} UTC` },
-      ],
-    });
+  heading: string,
+  paragraphs: string[],
+): Promise<void> {
+  return enqueueNoticeMail(transaction, {
+    to: transaction.settings.supportEmail,
+    subject: `${heading}: Posting ${posting.id}`,
+    heading,
+    paragraphs,
+    rows: [
+      { label: 'Posting ID', value: posting.id },
+      { label: 'Customer ID', value: posting.companyId },
+      { label: 'Payment reference', value: posting.paymentRef ?? 'None' },
+      { label: 'Checkout', value: `${formatDateTime(posting.createdAt, 'UTC')} UTC` },
+    ],
   });
-  return { deferMs: MAX_RETRY_DELAY_MS };
 }

@@ -1,5 +1,6 @@
 import type { BoardDistribution } from '@hirebell/contracts/boards';
 import { REMOVED_DISTRIBUTION_STATE } from '@hirebell/contracts/live-window';
+import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 
@@ -13,6 +14,12 @@ export async function listDistributions(
     .selectFrom('distributions')
     .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error', 'failureType'])
     .select((eb) => eb('firstLiveAt', 'is not', null).as('hasBeenLive'))
+    .select(
+      sql<number>`premium AND EXISTS (
+        SELECT 1 FROM postings JOIN posting_lines ON postingId = postings.id
+        WHERE postings.jobId = ${jobId} AND posting_lines.boardId = distributions.boardId
+          AND withdrawnAt IS NOT NULL AND refundedAt IS NULL)`.as('refundPending'),
+    )
     .where('jobId', '=', jobId)
     .orderBy('boardId')
     .execute();
@@ -21,6 +28,7 @@ export async function listDistributions(
     jobId,
     premium: row.premium === 1,
     hasBeenLive: row.hasBeenLive === 1,
+    refundPending: row.refundPending === 1 || undefined,
     ...(hasEnded && REMOVED_DISTRIBUTION_STATE),
   }));
 }

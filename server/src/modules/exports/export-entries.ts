@@ -9,7 +9,7 @@ import { FileNotFoundError } from '../../adapters/file-store';
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
 import { createApplicantCsvStream } from '../applicants';
-import { listReceipts, renderReceiptPdf } from '../billing';
+import { findReceiptEmail, listReceipts, renderReceiptPdf } from '../billing';
 import { getCompany, getCompanyRow, getLogoKey } from '../companies';
 import { openDocument, readDocument } from '../documents';
 import { parseJobFields } from '../jobs';
@@ -128,6 +128,7 @@ export async function* generateExportEntries(context: Context, company: CompanyR
   yield createJsonEntry('company.json', {
     exportedAt: clock.now(),
     ...companySchema.parse(await getCompany(context, company.id)),
+    receiptEmail: await findReceiptEmail(context, company.id),
     members,
   });
   if (company.logoId)

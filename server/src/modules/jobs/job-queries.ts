@@ -35,6 +35,9 @@ function selectJobSummaries({ database }: Context, { companyId, userId }: Member
       'jobs.closedAt',
       'jobs.publishRequestedAt',
       'jobs.updatedAt',
+      sql<number | null>`IF(jobs.status = 'draft', (
+        SELECT cancelRequestedAt IS NULL FROM postings WHERE jobId = jobs.id ORDER BY postings.createdAt DESC LIMIT 1
+      ), 0)`.as('paymentFailed'),
       sql<number>`(SELECT COUNT(*) FROM applicants WHERE jobId = jobs.id)`.as('applicantCount'),
       sql<number>`(SELECT COUNT(*) FROM unread_applicants WHERE userId = ${userId} AND jobId = jobs.id)`.as(
         'newApplicantCount',
@@ -55,6 +58,7 @@ function mapJobSummary(row: InferResult<ReturnType<typeof selectJobSummaries>>[n
     expiresAt: row.expiresAt?.toISOString() ?? null,
     closedAt: row.closedAt?.toISOString() ?? null,
     publishRequestedAt: status === 'draft' ? (row.publishRequestedAt?.toISOString() ?? null) : null,
+    paymentFailed: row.paymentFailed === 1,
     updatedAt: row.updatedAt.toISOString(),
     applicantCount: row.applicantCount,
     newApplicantCount: row.newApplicantCount,

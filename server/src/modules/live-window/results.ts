@@ -1,8 +1,10 @@
+import { sumCompletedRefunds } from '@hirebell/contracts/refunds';
 import { calculateCostPerApplicant, type JobResults } from '@hirebell/contracts/results';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
+import { listJobRefunds } from '../billing';
 import { countDailyApplicants, type JobDates } from './daily-applicants';
 
 type SourceResult = JobResults['sources'][number];
@@ -24,7 +26,7 @@ function listPaidLines({ database }: Context, jobId: string) {
   return database
     .selectFrom('postings')
     .leftJoin('posting_lines', 'posting_lines.postingId', 'postings.id')
-    .select(['baseAmount', 'total', 'currency', 'boardId', 'boardName', 'amount', 'posting_lines.refundedAt'])
+    .select(['baseAmount', 'total', 'currency', 'boardId', 'boardName', 'amount', 'withdrawnAt', 'refundedAt'])
     .where('jobId', '=', jobId)
     .where('postings.status', '=', 'succeeded')
     .orderBy('boardName')
@@ -45,10 +47,11 @@ function compareSources(left: SourceResult, right: SourceResult): number {
 
 export async function calculateJobResults(context: Context, job: JobDates, timeZone: string): Promise<JobResults> {
   const { database, boardCatalog, settings } = context;
-  const [sourceRows, viewRows, postingRows, dailyApplicants] = await Promise.all([
+  const [sourceRows, viewRows, postingRows, refunds, dailyApplicants] = await Promise.all([
     countApplicantsBySource(context, job.id),
     database.selectFrom('page_views').select(['sourceId', 'viewCount']).where('jobId', '=', job.id).execute(),
     listPaidLines(context, job.id),
+    listJobRefunds(context, job.id),
     countDailyApplicants(context, job, timeZone),
   ]);
 
@@ -61,16 +64,16 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
     pageViewCount: viewCounts.get(sourceId) ?? 0,
   }));
 
-  const premiumBoards = postingRows.flatMap(({ boardId, boardName, amount, refundedAt }) => {
+  const premiumBoards = postingRows.flatMap(({ boardId, boardName, amount, withdrawnAt, refundedAt }) => {
     if (boardId === null || boardName === null || amount === null) return [];
     const applicantCount = applicantCounts.get(boardId) ?? 0;
     const costPerApplicant = calculateCostPerApplicant(refundedAt ? 0 : amount, applicantCount);
-    return [{ boardId, boardName, amount, refunded: refundedAt !== null, applicantCount, costPerApplicant }];
+    const refundState = { refunded: refundedAt !== null, refundPending: withdrawnAt !== null && refundedAt === null };
+    return [{ boardId, boardName, amount, ...refundState, applicantCount, costPerApplicant }];
   });
 
   const [posting] = postingRows;
-  const totalCost =
-    (posting?.total ?? 0) - sumValues(premiumBoards.map((board) => (board.refunded ? board.amount : 0)));
+  const totalCost = (posting?.total ?? 0) - sumCompletedRefunds(refunds);
   const applicantCount = sumValues([...applicantCounts.values()]);
   return {
     pageViewCount: sumValues([...viewCounts.values()]),
@@ -79,6 +82,7 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
     currency: posting?.currency ?? settings.billingCurrency,
     baseAmount: posting?.baseAmount ?? 0,
     totalCost,
+    refunds,
     costPerApplicant: calculateCostPerApplicant(totalCost, applicantCount),
     dailyApplicants,
     sources: sources.sort(compareSources),

@@ -83,6 +83,14 @@ export const configSchema = z
       .regex(/^\d{1,9}$/, 'must be an integer in minor units, such as 4900')
       .transform(Number)
       .default(4900),
+    SELLER_NAME: z.string().max(100, 'must have at most 100 characters').default('Hirebell'),
+    SELLER_ADDRESS: z.string().max(200, 'must have at most 200 characters').optional(),
+    SELLER_TAX_ID: z.string().max(50, 'must have at most 50 characters').optional(),
+    PAYMENT_GATEWAY_TYPE: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['hyperswitch', 'custom'], 'must be hyperswitch or custom'))
+      .default('custom'),
     PAYMENT_GATEWAY_URL: secureUrlSchema,
     PAYMENT_GATEWAY_API_KEY: z.string(),
     PUSH_RELAY_URL: createUrlSchema(/^https?$/, 'http://host:8088'),

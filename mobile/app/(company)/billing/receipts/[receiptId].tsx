@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { ReceiptDetails } from '@/components/billing/receipt-details';
@@ -9,6 +9,7 @@ import { DownloadSimpleIcon, ExportIcon } from '@/components/ui/icons';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
+import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createReceiptQuery, downloadReceipt } from '@/lib/api/billing';
 import { getErrorText } from '@/lib/api/error-text';
@@ -20,9 +21,11 @@ const PDF_BUTTON =
 
 export default function ReceiptRoute() {
   const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
-  const query = useScreenQuery(createReceiptQuery(receiptId));
+  const { isOwner } = useMembership();
+  const query = useScreenQuery({ ...createReceiptQuery(receiptId), enabled: isOwner });
   const download = useMutation({ mutationFn: downloadReceipt, onError: (error) => showToast(getErrorText(error)) });
   const receipt = query.data;
+  if (!isOwner) return <Redirect href="/settings" />;
 
   const footer = receipt && (
     <>

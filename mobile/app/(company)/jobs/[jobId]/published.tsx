@@ -19,7 +19,7 @@ export default function PublishedRoute() {
       </Screen>
     );
   }
-  if (job.status === 'pending_payment') return <PendingPayment />;
+  if (job.status === 'pending_payment') return <PendingPayment jobId={jobId} />;
   if (job.status === 'live') return <PublishedSummary job={job} />;
   return <Redirect href={job.status === 'draft' ? `/jobs/${jobId}/checkout` : `/jobs/${jobId}`} />;
 }
