@@ -68,6 +68,6 @@ export async function listLiveJobs(
 }
 
 export async function listMatchingJobs(context: Context, search: JobSearch) {
-  const { places, ...page } = await searchJobs(context, search, PAGE_SIZE);
-  return { ...(await loadJobCards(context, page)), places };
+  const { toponyms, ...page } = await searchJobs(context, search, PAGE_SIZE);
+  return { ...(await loadJobCards(context, page)), toponyms };
 }

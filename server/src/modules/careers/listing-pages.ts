@@ -4,13 +4,13 @@ import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { SEARCH_RADIUS_MILES } from '../job-search';
-import { formatPlaceLabel } from '../locations';
+import { formatToponymLabel } from '../locations';
 import { createCompanyCard } from './job-cards';
 import { listLiveJobs, listMatchingJobs } from './job-lists';
 import { renderPage } from './page-response';
 import type { JobSearch } from './route-schemas';
 
-const MAX_OTHER_PLACE_COUNT = 3;
+const MAX_OTHER_TOPONYM_COUNT = 3;
 
 function getListingPath(search: JobSearch): string {
   const entries = Object.entries(search).flatMap<[string, string]>(([name, value]) =>
@@ -22,10 +22,10 @@ function getListingPath(search: JobSearch): string {
 export async function renderListingPage(context: Context, search: JobSearch): Promise<string> {
   const { cursor, ...filters } = search;
   const isFiltered = Object.values(filters).some(Boolean);
-  const { items, nextCursor, places } = isFiltered
+  const { items, nextCursor, toponyms } = isFiltered
     ? await listMatchingJobs(context, search)
-    : { ...(await listLiveJobs(context, { cursor })), places: [] };
-  const [placeLabel, ...otherLabels] = new Set(places.map(formatPlaceLabel));
+    : { ...(await listLiveJobs(context, { cursor })), toponyms: [] };
+  const [toponymLabel, ...otherLabels] = new Set(toponyms.map(formatToponymLabel));
   const preview = {
     path: '/careers',
     description: 'Find work at cafés, shops and other small businesses. Apply in a minute, with no account.',
@@ -38,10 +38,10 @@ export async function renderListingPage(context: Context, search: JobSearch): Pr
       search,
       employmentTypes: EMPLOYMENT_TYPE_LABELS,
       isFiltered,
-      placeLabel,
+      toponymLabel,
       radiusMiles: SEARCH_RADIUS_MILES,
-      otherPlaces: otherLabels
-        .slice(0, MAX_OTHER_PLACE_COUNT)
+      otherToponyms: otherLabels
+        .slice(0, MAX_OTHER_TOPONYM_COUNT)
         .map((label) => ({ label, url: getListingPath({ ...filters, location: label }) })),
       jobs: items,
       nextPageUrl: nextCursor && getListingPath({ ...filters, cursor: nextCursor }),

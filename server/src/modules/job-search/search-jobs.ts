@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
-import { findSearchPlaces, measureMiles, type Place } from '../locations';
+import { findSearchToponyms, measureMiles, type Toponym } from '../locations';
 import { runLimitedSearch, type QueryRunner } from './search-limits';
 import { selectCitiesNear, selectCitiesWithJobs, selectMatches, selectSampleExpiry, type Match } from './term-queries';
 import { extractTerms, getLocationTerm, getTypeTerm, REMOTE_TERM } from './terms';
@@ -30,8 +30,8 @@ interface JobQuery {
 }
 
 interface SearchResult extends Page<{ jobId: string; miles: number }> {
-  /** The place that `miles` are measured from, then the other places of that name that have jobs. */
-  places: Place[];
+  /** The toponym that `miles` are measured from, then the other toponyms of that name that have jobs. */
+  toponyms: Toponym[];
 }
 
 /** One city, or without `coordinates` all of them. */
@@ -61,14 +61,16 @@ async function sortTerms(context: Context, runQuery: QueryRunner, terms: string[
   return samples.sort((first, second) => first.time - second.time).map(({ term }) => term);
 }
 
-/** Of several places with one name, keeps those that have jobs, or else the largest. */
-async function choosePlaces(context: Context, runQuery: QueryRunner, location: string): Promise<Place[]> {
-  const places = findSearchPlaces(location);
-  if (places.length < 2) return places;
-  const candidates = places.map(({ coordinates }) => coordinates);
+/** Of several toponyms with one name, keeps those that have jobs, or else the largest. */
+async function chooseToponyms(context: Context, runQuery: QueryRunner, location: string): Promise<Toponym[]> {
+  const toponyms = findSearchToponyms(location);
+  if (toponyms.length < 2) return toponyms;
+  const candidates = toponyms.map(({ coordinates }) => coordinates);
   const cities = await runQuery(selectCitiesWithJobs(context, candidates));
-  const placesWithJobs = places.filter((place) => cities.some((city) => measureMiles(city, place.coordinates) === 0));
-  return placesWithJobs.length > 0 ? placesWithJobs : places.slice(0, 1);
+  const toponymsWithJobs = toponyms.filter((toponym) =>
+    cities.some((city) => measureMiles(city, toponym.coordinates) === 0),
+  );
+  return toponymsWithJobs.length > 0 ? toponymsWithJobs : toponyms.slice(0, 1);
 }
 
 async function listAreasNear(context: Context, runQuery: QueryRunner, center: Coordinates, term?: string) {
@@ -93,8 +95,8 @@ export function searchJobs(context: Context, query: JobQuery, pageSize: number):
 
   return runLimitedSearch(context, async (runQuery) => {
     let terms = await sortTerms(context, runQuery, filterTerms);
-    const places = await choosePlaces(context, runQuery, location);
-    const nearbyAreas = places[0] ? await listAreasNear(context, runQuery, places[0].coordinates, terms[0]) : [];
+    const toponyms = await chooseToponyms(context, runQuery, location);
+    const nearbyAreas = toponyms[0] ? await listAreasNear(context, runQuery, toponyms[0].coordinates, terms[0]) : [];
     // A state, a foreign postcode and a town that the gazetteer lacks are matched as words.
     const isTextMatch = nearbyAreas.length === 0;
     if (isTextMatch && location) terms = await sortTerms(context, runQuery, [...locationTerms, ...terms]);
@@ -113,6 +115,6 @@ export function searchJobs(context: Context, query: JobQuery, pageSize: number):
       ({ miles, expiresAt, jobId }) => [miles, expiresAt, jobId],
       ({ jobId, miles }) => ({ jobId, miles }),
     );
-    return { ...page, places: isTextMatch && matches.length > 0 ? [] : places };
+    return { ...page, toponyms: isTextMatch && matches.length > 0 ? [] : toponyms };
   });
 }

@@ -1,6 +1,6 @@
 import type { Locality } from '@hirebell/contracts/location';
 
-import { findPlaces, findZipCode, type Place } from './gazetteer';
+import { findToponyms, findZipCode, type Toponym } from './gazetteer';
 import { LocationText } from './location-text';
 import { createNameKey } from './name-key.js';
 import { findAddressCity, isInArea, measureMiles, type Address } from './proximity';
@@ -10,7 +10,7 @@ const MAX_TOWN_RADIUS_MILES = 6;
 
 /** Splits "Denver, CO" or "Denver Colorado", but not "Port Washington". */
 function splitCityField({ city, country }: Address): { city: string; region?: string | null } {
-  if (findPlaces(city).some((place) => place.country === country) && !city.includes(',')) return { city };
+  if (findToponyms(city).some((toponym) => toponym.country === country) && !city.includes(',')) return { city };
   const text = new LocationText(city);
   for (let index = 1; index < text.tokens.length; index += 1) {
     const area = text.readAreas(index).find((match) => match.country === country);
@@ -20,7 +20,7 @@ function splitCityField({ city, country }: Address): { city: string; region?: st
   return { city };
 }
 
-function isCityZipCode(address: Address, zipCode: Place): boolean {
+function isCityZipCode(address: Address, zipCode: Toponym): boolean {
   if (!isInArea(zipCode, address)) return false;
   const city = findAddressCity(address, zipCode.coordinates);
   return (

@@ -10,7 +10,7 @@ import { normalizeParserInput } from '@hirebell/contracts/text';
 import { resolveAssetPath } from '../../platform/assets/asset-files';
 import { createNameKey } from './name-key.js';
 
-export interface Place extends Locality {
+export interface Toponym extends Locality {
   coordinates: Coordinates;
   /** The number of ZIP codes, which stands for the population that the data lacks. 0 outside the US. */
   zipCount: number;
@@ -37,7 +37,7 @@ function findLowerBound(prefix: string): number {
   return low;
 }
 
-function parsePlace(line: string): Place {
+function parseToponym(line: string): Toponym {
   const [, city = '', region = '', country = '', latitude, longitude, zipCount, postalCity] = line.split('\t');
   return {
     city,
@@ -49,27 +49,27 @@ function parsePlace(line: string): Place {
   };
 }
 
-function readPlaces(linePrefix: string): Place[] {
+function readToponyms(linePrefix: string): Toponym[] {
   const text = content.toString('utf8', findLowerBound(linePrefix), findLowerBound(`${linePrefix}\uffff`));
-  return text.split('\n').slice(0, -1).map(parsePlace);
+  return text.split('\n').slice(0, -1).map(parseToponym);
 }
 
 /** A key without a letter is a ZIP code's. */
-function readNamedPlaces(name: string, keySuffix: string): Place[] {
+function readNamedToponyms(name: string, keySuffix: string): Toponym[] {
   const key = createNameKey(name);
-  return /\D/.test(key) ? readPlaces(key + keySuffix) : [];
+  return /\D/.test(key) ? readToponyms(key + keySuffix) : [];
 }
 
-export function findPlaces(name: string): Place[] {
-  return readNamedPlaces(name, '\t');
+export function findToponyms(name: string): Toponym[] {
+  return readNamedToponyms(name, '\t');
 }
 
-export function findPlacesByPrefix(namePrefix: string): Place[] {
-  return readNamedPlaces(namePrefix, '');
+export function findToponymsByPrefix(namePrefix: string): Toponym[] {
+  return readNamedToponyms(namePrefix, '');
 }
 
 /** Returns the postal city of a ZIP or ZIP+4 code, with the coordinates of the code's own area. */
-export function findZipCode(postcode: string): Place | undefined {
+export function findZipCode(postcode: string): Toponym | undefined {
   const zipCode = /^(\d{5})(?:[- ]?\d{4})?$/.exec(normalizeParserInput(postcode).trim())?.[1];
-  return zipCode ? readPlaces(`${zipCode}\t`)[0] : undefined;
+  return zipCode ? readToponyms(`${zipCode}\t`)[0] : undefined;
 }

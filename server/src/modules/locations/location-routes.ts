@@ -53,9 +53,9 @@ export function registerLocationRoutes(app: HttpApp, context: Context): void {
     '/locations/postcode',
     { config, schema: { querystring: postcodeQuerySchema, response: { 200: postcodeLocationSchema } } },
     ({ query: { postcode } }) => {
-      const place = findZipCode(postcode);
-      if (!place) throw createNotFoundError('US ZIP code', postcode);
-      return { city: place.city, region: place.region, country: place.country, coordinates: place.coordinates };
+      const toponym = findZipCode(postcode);
+      if (!toponym) throw createNotFoundError('US ZIP code', postcode);
+      return { city: toponym.city, region: toponym.region, country: toponym.country, coordinates: toponym.coordinates };
     },
   );
 }

@@ -1,7 +1,7 @@
 import type { Coordinates, Locality } from '@hirebell/contracts/location';
 import { findRegion } from '@hirebell/contracts/regions';
 
-import { findPlaces, findZipCode, type Place } from './gazetteer';
+import { findToponyms, findZipCode, type Toponym } from './gazetteer';
 
 const MILES_PER_DEGREE = 69.09;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -42,36 +42,36 @@ export function getBoundingBox({ latitude, longitude }: Coordinates, radiusMiles
 }
 
 /** A region that is not a listed one, such as "West Yorkshire", does not narrow its country. */
-export function isInArea(place: Area, area: Area): boolean {
-  if (place.country !== area.country) return false;
-  const [placeRegion, areaRegion] = [findRegion(place), findRegion(area)];
-  return !placeRegion || !areaRegion || placeRegion === areaRegion;
+export function isInArea(toponym: Area, area: Area): boolean {
+  if (toponym.country !== area.country) return false;
+  const [toponymRegion, areaRegion] = [findRegion(toponym), findRegion(area)];
+  return !toponymRegion || !areaRegion || toponymRegion === areaRegion;
 }
 
-export function estimateMiles(place: Place, origin: Origin): number {
-  if (origin.coordinates) return measureMiles(place.coordinates, origin.coordinates);
-  return isInArea(place, origin) ? 100 : place.country === origin.country ? 1000 : 10_000;
+export function estimateMiles(toponym: Toponym, origin: Origin): number {
+  if (origin.coordinates) return measureMiles(toponym.coordinates, origin.coordinates);
+  return isInArea(toponym, origin) ? 100 : toponym.country === origin.country ? 1000 : 10_000;
 }
 
 /** Sorts by size over squared distance: in Denver, Louisville is the suburb, but Austin is the one in Texas. */
-export function rankPlaces(places: Place[], origin?: Origin): Place[] {
-  const getScore = (place: Place) =>
-    (place.zipCount + (place.postalCity ? 0.1 : 1)) / (origin ? (estimateMiles(place, origin) + 20) ** 2 : 1);
-  return places
-    .map((place) => ({ place, score: getScore(place) }))
+export function rankToponyms(toponyms: Toponym[], origin?: Origin): Toponym[] {
+  const getScore = (toponym: Toponym) =>
+    (toponym.zipCount + (toponym.postalCity ? 0.1 : 1)) / (origin ? (estimateMiles(toponym, origin) + 20) ** 2 : 1);
+  return toponyms
+    .map((toponym) => ({ toponym, score: getScore(toponym) }))
     .sort((first, second) => second.score - first.score)
-    .map(({ place }) => place);
+    .map(({ toponym }) => toponym);
 }
 
-export function findAddressZipCode(address: Address): Place | undefined {
+export function findAddressZipCode(address: Address): Toponym | undefined {
   const zipCode = findZipCode(address.postcode ?? '');
   return zipCode && isInArea(zipCode, address) ? zipCode : undefined;
 }
 
 /** Of several towns of one name, returns the one nearest to the ZIP code, or else to `nearCoordinates`. */
-export function findAddressCity(address: Address, nearCoordinates: Coordinates | null = null): Place | undefined {
-  const places = findPlaces(address.city).filter((place) => isInArea(place, address));
-  return rankPlaces(places, {
+export function findAddressCity(address: Address, nearCoordinates: Coordinates | null = null): Toponym | undefined {
+  const toponyms = findToponyms(address.city).filter((toponym) => isInArea(toponym, address));
+  return rankToponyms(toponyms, {
     ...address,
     coordinates: findAddressZipCode(address)?.coordinates ?? nearCoordinates,
   })[0];

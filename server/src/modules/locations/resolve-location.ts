@@ -1,10 +1,10 @@
 import { isRemoteLocation, type Locality, type ResolvedLocation } from '@hirebell/contracts/location';
 import { truncateText } from '@hirebell/contracts/text';
 
-import { findZipCode, type Place } from './gazetteer';
+import { findZipCode, type Toponym } from './gazetteer';
 import { LocationText } from './location-text';
 import { createNameKey } from './name-key.js';
-import { getMentionedCity, listPlaceMentions, MAJOR_CITY_ZIP_COUNT, type PlaceMention } from './place-mentions';
+import { getMentionedCity, listToponymMentions, MAJOR_CITY_ZIP_COUNT, type ToponymMention } from './toponym-mentions';
 import { createOrigin, findAddressCity, isInArea, type Address, type Origin } from './proximity';
 
 const MAX_CITY_LENGTH = 80;
@@ -14,7 +14,7 @@ function isOriginCity(locality: Locality, origin: Origin): boolean {
 }
 
 /** Five digits are a ZIP code only in a US address. */
-function readZipCode(text: LocationText, defaultCountry: string): Place | undefined {
+function readZipCode(text: LocationText, defaultCountry: string): Toponym | undefined {
   const statedAreas = text.listStatedAreas();
   const zipCode = findZipCode(text.findPostcode() ?? '');
   const areas = statedAreas.length > 0 ? statedAreas : [{ region: null, country: defaultCountry }];
@@ -22,8 +22,8 @@ function readZipCode(text: LocationText, defaultCountry: string): Place | undefi
 }
 
 /** A ZIP code limits the names to those around it. */
-function listMentionsNear(text: LocationText, zipCode: Place): PlaceMention[] {
-  return listPlaceMentions(text, zipCode).filter(({ place }) => isInArea(place, zipCode));
+function listMentionsNear(text: LocationText, zipCode: Toponym): ToponymMention[] {
+  return listToponymMentions(text, zipCode).filter(({ toponym }) => isInArea(toponym, zipCode));
 }
 
 function findNamedCity(text: LocationText, company: Address, origin: Origin): Origin | undefined {
@@ -33,9 +33,9 @@ function findNamedCity(text: LocationText, company: Address, origin: Origin): Or
     return getMentionedCity(listMentionsNear(text, zipCode)) ?? (isCompanyZipCode ? origin : findAddressCity(zipCode));
   }
   // In Seattle, "Washington" alone is the state.
-  const isOriginState = ({ place, start, evidence }: PlaceMention) =>
-    !evidence && !isInArea(place, origin) && text.readAreas(start).some((area) => isInArea(origin, area));
-  return getMentionedCity(listPlaceMentions(text, origin).filter((mention) => !isOriginState(mention)));
+  const isOriginState = ({ toponym, start, evidence }: ToponymMention) =>
+    !evidence && !isInArea(toponym, origin) && text.readAreas(start).some((area) => isInArea(origin, area));
+  return getMentionedCity(listToponymMentions(text, origin).filter((mention) => !isOriginState(mention)));
 }
 
 function formatTownName(name: string): string {
@@ -78,19 +78,19 @@ export function resolveLocation(location: string, company: Address): ResolvedLoc
   return createResult(isElsewhere ? { city: '', region, country, coordinates: null } : origin, false, town);
 }
 
-/** Returns the places that a job seeker's `location` can mean, largest first. A state or country is not a place. */
-export function findSearchPlaces(location: string): Place[] {
+/** Returns the toponyms that a job seeker's `location` can mean, largest first. A state or country is not a toponym. */
+export function findSearchToponyms(location: string): Toponym[] {
   const text = new LocationText(location);
   const zipCode = readZipCode(text, 'US');
-  if (zipCode) return [{ ...zipCode, city: listMentionsNear(text, zipCode)[0]?.place.city ?? zipCode.city }];
+  if (zipCode) return [{ ...zipCode, city: listMentionsNear(text, zipCode)[0]?.toponym.city ?? zipCode.city }];
 
-  const isAreaName = ({ start, end }: PlaceMention) =>
+  const isAreaName = ({ start, end }: ToponymMention) =>
     text.readAreas(start).length > 0 && text.readAreasAfter(end).every(({ region }) => !region);
-  const mentions = listPlaceMentions(text).filter(
-    (mention) => !isAreaName(mention) || mention.place.zipCount >= MAJOR_CITY_ZIP_COUNT,
+  const mentions = listToponymMentions(text).filter(
+    (mention) => !isAreaName(mention) || mention.toponym.zipCount >= MAJOR_CITY_ZIP_COUNT,
   );
   const [best] = mentions;
   return mentions
     .filter(({ start, end, evidence }) => start === best?.start && end === best.end && evidence === best.evidence)
-    .map(({ place }) => place);
+    .map(({ toponym }) => toponym);
 }

@@ -3,33 +3,33 @@ import type { Locality, LocationSuggestion } from '@hirebell/contracts/location'
 import { findRegion } from '@hirebell/contracts/regions';
 
 import type { Context } from '../../platform/context';
-import { findPlaces, findPlacesByPrefix, findZipCode, type Place } from './gazetteer';
+import { findToponyms, findToponymsByPrefix, findZipCode, type Toponym } from './gazetteer';
 import { createNameKey } from './name-key.js';
-import { createOrigin, rankPlaces, type Address } from './proximity';
+import { createOrigin, rankToponyms, type Address } from './proximity';
 
 const MAX_SUGGESTION_COUNT = 6;
 const MAX_EARLIER_LOCATION_COUNT = 3;
 const RECENT_JOB_COUNT = 200;
 const MIN_PREFIX_LENGTH = 2;
 
-/** Returns text that resolves to the same place: "Boulder, CO", "Perth, WA, Australia", "Lyon, France". */
-export function formatPlaceLabel({ city, region, country }: Locality): string {
+/** Returns text that resolves to the same toponym: "Boulder, CO", "Perth, WA, Australia", "Lyon, France". */
+export function formatToponymLabel({ city, region, country }: Locality): string {
   return [city, region, country !== 'US' && findCountryName(country)].filter(Boolean).join(', ');
 }
 
-/** Returns the places whose name starts with `text`, or that `text` names with the start of their state or country. */
-function findCompletions(text: string): Place[] {
+/** Returns the toponyms whose name starts with `text`, or that `text` names with the start of their state or country. */
+function findCompletions(text: string): Toponym[] {
   if (createNameKey(text).length < MIN_PREFIX_LENGTH) return [];
   const words = text.split(/[ ,]+/);
-  const qualifiedPlaces = words.flatMap((_word, index) => {
+  const qualifiedToponyms = words.flatMap((_word, index) => {
     const areaKey = createNameKey(words.slice(index).join(' '));
-    return findPlaces(words.slice(0, index).join(' ')).filter((place) =>
-      [place.region, findRegion(place)?.name, findCountryName(place.country)].some(
+    return findToponyms(words.slice(0, index).join(' ')).filter((toponym) =>
+      [toponym.region, findRegion(toponym)?.name, findCountryName(toponym.country)].some(
         (name) => name && createNameKey(name).startsWith(areaKey),
       ),
     );
   });
-  return [...findPlacesByPrefix(text), ...qualifiedPlaces];
+  return [...findToponymsByPrefix(text), ...qualifiedToponyms];
 }
 
 async function listEarlierLocations({ database }: Context, companyId: string, text: string) {
@@ -62,10 +62,10 @@ export async function suggestLocations(
     addSuggestion({ ...location, isEarlierLocation: true }, MAX_EARLIER_LOCATION_COUNT);
 
   const zipCode = company.country === 'US' ? findZipCode(text) : undefined;
-  const places = zipCode ? [zipCode] : rankPlaces(findCompletions(text), createOrigin(company));
-  for (const { city, region, country } of places.slice(0, 2 * MAX_SUGGESTION_COUNT)) {
+  const toponyms = zipCode ? [zipCode] : rankToponyms(findCompletions(text), createOrigin(company));
+  for (const { city, region, country } of toponyms.slice(0, 2 * MAX_SUGGESTION_COUNT)) {
     const locality = { city, region, country };
-    addSuggestion({ ...locality, label: formatPlaceLabel(locality), isEarlierLocation: false }, MAX_SUGGESTION_COUNT);
+    addSuggestion({ ...locality, label: formatToponymLabel(locality), isEarlierLocation: false }, MAX_SUGGESTION_COUNT);
   }
   return [...suggestionsByKey.values()];
 }
