@@ -5,7 +5,7 @@ import { normalizeSearchText } from './text';
 
 interface SearchableFields {
   name: string;
-  email: string;
+  email: string | null;
   phone: string | null;
   formattedPhone: string | null;
 }
@@ -48,7 +48,7 @@ function listTerms(token: string): string[] {
 
 /** Returns an applicant's terms, each preceded by a space. Changing it needs a rebuild of applicants.searchText. */
 export function createSearchText({ name, email, phone, formattedPhone }: SearchableFields): string {
-  const address = normalizeText(email);
+  const address = normalizeText(email ?? '');
   const tokens = [...normalizeText(name).split(' '), address.replace(/@.*/, '')];
   const phoneDigits = [phone, formattedPhone].map((number) => number?.replace(/\D/g, '') ?? '');
   return [...new Set(['', ...tokens.flatMap(listTerms), address, ...phoneDigits])].join(' ');

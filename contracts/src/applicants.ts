@@ -44,7 +44,8 @@ export type ApplicantListQuery = z.output<typeof applicantListQuerySchema>;
 const applicantSummarySchema = z.object({
   id: z.string(),
   name: z.string(),
-  email: z.string(),
+  /** Null only for a walk-in, who then has a phone number. */
+  email: z.string().nullable(),
   /** E.164, or as typed when it does not parse. */
   phone: z.string().nullable(),
   formattedPhone: z.string().nullable(),
@@ -125,7 +126,7 @@ export const applicantSchema = applicantSummarySchema.extend({
   notes: z.array(noteSchema),
   /** The record before each repeated application, and any possible spam that did not replace it. Newest first. */
   earlierSubmissions: z.array(submissionSchema),
-  /** Applications from the same email address to the company's other jobs, newest first. */
+  /** Applications to the company's other jobs with the same email address or, without one, phone. Newest first. */
   otherApplications: z.array(otherApplicationSchema),
 });
 export type Applicant = z.output<typeof applicantSchema>;

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import { personNameSchema } from './accounts';
+import { changeStageSchema } from './applicants';
 import { contactEmailSchema, idSchema } from './common';
 import { getAnswerOptions, type ScreeningQuestion } from './jobs';
-import { createTextSchema } from './text';
+import { createTextSchema, removeInvisibleCharacters } from './text';
 
 const MAX_PHONE_LENGTH = 40;
+const MIN_PHONE_DIGITS = 7;
 const MAX_COVER_LETTER_LENGTH = 10_000;
 const MAX_ANSWER_LENGTH = 500;
 export const RESUME_TOO_LARGE_MESSAGE = 'That file is over 10 MB. Choose a smaller one.';
@@ -44,7 +46,43 @@ export const gatewayApplicationSchema = contactSchema.extend({
 });
 export type GatewayApplication = z.output<typeof gatewayApplicationSchema>;
 
-export const walkInSchema = contactSchema.extend({
+const optionalEmailSchema = z
+  .string()
+  .transform((text) => (removeInvisibleCharacters(text).trim() === '' ? null : text))
+  .pipe(contactEmailSchema.nullable())
+  .nullish();
+
+const enteredContactSchema = contactSchema.extend({ email: optionalEmailSchema });
+
+/** A walk-in needs an email address or a phone number. */
+const walkInContactSchema = enteredContactSchema.superRefine(({ email, phone }, context) => {
+  if (email || (phone?.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_PHONE_DIGITS) return;
+  const message = phone ? 'Enter the whole phone number, or add an email.' : 'Enter a phone number or an email.';
+  context.addIssue({ code: 'custom', path: ['phone'], message });
+});
+
+const applicantContactSchema = enteredContactSchema.refine(({ email }) => email, {
+  path: ['email'],
+  error: 'Enter an email address.',
+});
+
+/** Returns the rules for the corrected name, email address and phone number of an applicant from this source. */
+export function getContactSchema(sourceBoardId: string) {
+  return sourceBoardId === 'walk-in' ? walkInContactSchema : applicantContactSchema;
+}
+
+/** An absent field stays as it is. */
+export const contactChangesSchema = enteredContactSchema.partial();
+export type ContactChanges = z.output<typeof contactChangesSchema>;
+
+export const updateApplicantSchema = contactChangesSchema
+  .extend(changeStageSchema.partial().shape)
+  .refine((changes) => Object.keys(changes).length > 0, {
+    path: ['stage'],
+    error: 'Send at least one of stage, name, email and phone',
+  });
+
+export const walkInSchema = walkInContactSchema.safeExtend({
   resume: resumeUploadSchema.nullish(),
   /** Confirms the update of the applicant that an `applicant_exists` error named. */
   updateApplicantId: idSchema.optional(),
@@ -58,7 +96,7 @@ export type ExistingApplicant = z.output<typeof existingApplicantSchema>;
 export const applicationReceiptSchema = z.object({
   /** The applicant's id. */
   id: z.string(),
-  /** False when the email address had already applied to the job. */
+  /** False when the person had already applied to the job. */
   isNew: z.boolean(),
 });
 export type ApplicationReceipt = z.output<typeof applicationReceiptSchema>;

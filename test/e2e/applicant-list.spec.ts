@@ -183,7 +183,7 @@ test('a walk-in is added with a résumé, listed and exported', async ({ page, e
   });
   await expect(getButton(page, 'Remove résumé')).toBeVisible();
   await getButton(page, 'Add applicant').click();
-  await expect(getVisibleText(page, 'Enter an email address.')).toBeVisible();
+  await expect(getVisibleText(page, 'Enter a phone number or an email.')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
   await getField(page, 'Email').fill('li.na@example.com');

@@ -57,7 +57,7 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
     <Column gap="xl">
       <SubmissionNotices applicant={applicant} />
       <ListGroup caption="Contact">
-        <CopyableRow icon={EnvelopeSimpleIcon} text={email} />
+        {email && <CopyableRow icon={EnvelopeSimpleIcon} text={email} />}
         {formattedPhone && <CopyableRow icon={PhoneIcon} text={formattedPhone} />}
       </ListGroup>
       {answers.length > 0 && (

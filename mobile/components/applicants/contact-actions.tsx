@@ -1,14 +1,18 @@
 import type { Applicant, ApplicantSummary } from '@hirebell/contracts/applicants';
+import { getGreetingName } from '@hirebell/contracts/names';
+import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '@/components/ui/app-button';
-import { ChatCircleIcon, EnvelopeSimpleIcon, PhoneIcon } from '@/components/ui/icons';
+import { useTemplateNames } from '@/components/messages/use-template-names';
+import { AppButton, type AppButtonProps } from '@/components/ui/app-button';
+import { ChatCircleIcon, ChatTextIcon, EnvelopeSimpleIcon, PhoneIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { showToast } from '@/components/ui/toast';
-import { useMembership } from '@/context/session-provider';
-import { openDialer, openMailApp } from '@/lib/platform/contact';
-import { CONTROL_HEIGHT, spacing } from '@/lib/theme/metrics';
+import { useJob } from '@/hooks/use-job';
+import { composeTextMessage } from '@/lib/messages/text-message';
+import { openDialer, openMailApp, openMessagingApp } from '@/lib/platform/contact';
+import { spacing } from '@/lib/theme/metrics';
 
 /** Long enough to dial the number on another phone. */
 const CONTACT_TOAST_MS = 12_000;
@@ -19,51 +23,61 @@ interface ContactActionsProps {
   detail: Applicant | undefined;
 }
 
+function ContactButton(props: AppButtonProps) {
+  return <AppButton compact variant="secondary" {...props} style={styles.button} />;
+}
+
 export function ContactActions({ jobId, applicant, detail }: ContactActionsProps) {
-  const { company } = useMembership();
-  const phone = detail?.phone;
+  const { id, name, email, phone, formattedPhone } = applicant;
+  const { job } = useJob(jobId, { enabled: false });
+  const names = useTemplateNames(getGreetingName(name), detail?.jobTitle ?? job?.title ?? '');
 
   async function callApplicant(number: string): Promise<void> {
     if (!(await openDialer(number)))
-      showToast(`Can’t call from here.\nThe number is ${detail?.formattedPhone}`, CONTACT_TOAST_MS);
+      showToast(`Can’t call from here.\nThe number is ${formattedPhone}`, CONTACT_TOAST_MS);
   }
 
-  async function emailApplicant(): Promise<void> {
-    if (!(await openMailApp(applicant.email, `Your application to ${company.name}`)))
-      showToast(`There’s no mail app on this device.\nThe address is ${applicant.email}`, CONTACT_TOAST_MS);
+  async function textApplicant(number: string): Promise<void> {
+    const body = composeTextMessage(names);
+    if (await openMessagingApp(number, body)) return;
+    const copyText = (await setStringAsync(body)) ? ', so we copied the message' : '';
+    showToast(`Can’t text from here${copyText}.\nThe number is ${formattedPhone}`, CONTACT_TOAST_MS);
+  }
+
+  async function emailApplicant(address: string): Promise<void> {
+    if (!(await openMailApp(address, `Your application to ${names.companyName}`)))
+      showToast(`There’s no mail app on this device.\nThe address is ${address}`, CONTACT_TOAST_MS);
   }
 
   return (
-    <Row wrap>
+    <Row wrap align="stretch">
       {phone && (
-        <AppButton
-          compact
-          variant="secondary"
-          icon={PhoneIcon}
-          label="Call"
-          onPress={() => void callApplicant(phone)}
-          style={styles.button}
-        />
+        <>
+          <ContactButton icon={PhoneIcon} label="Call" onPress={() => void callApplicant(phone)} />
+          <ContactButton
+            variant={email ? 'secondary' : 'primary'}
+            icon={ChatTextIcon}
+            label="Text"
+            onPress={() => void textApplicant(phone)}
+          />
+        </>
       )}
-      <AppButton
-        compact
-        variant="secondary"
-        icon={EnvelopeSimpleIcon}
-        label="Email"
-        onPress={() => void emailApplicant()}
-        style={styles.button}
-      />
-      <AppButton
-        compact
-        icon={ChatCircleIcon}
-        label="Message"
-        onPress={() => router.push(`/applicants/${applicant.id}/conversation${detail ? '' : `?jobId=${jobId}`}`)}
-        style={styles.button}
-      />
+      {email && (
+        <>
+          <ContactButton icon={EnvelopeSimpleIcon} label="Email" onPress={() => void emailApplicant(email)} />
+          <ContactButton
+            variant="primary"
+            icon={ChatCircleIcon}
+            label="Message"
+            onPress={() => router.push(`/applicants/${id}/conversation${detail ? '' : `?jobId=${jobId}`}`)}
+          />
+        </>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: CONTROL_HEIGHT, paddingHorizontal: spacing.sm },
+  // With the icon above the label, four buttons fit one row of the smallest phone.
+  button: { flexGrow: 1, flexDirection: 'column', gap: 0, paddingHorizontal: spacing.sm, paddingVertical: 6 },
 });

@@ -21,7 +21,7 @@ export function ExistingApplicantSheet({
   const { label, ...texts } = hasSameFirstName(existingName, enteredName)
     ? {
         title: `Update ${existingName}’s application?`,
-        text: `${existingName} already applied with this email. What you entered replaces those details, and the earlier ones stay readable.`,
+        text: `${existingName} already applied with this email or phone. What you entered replaces those details, and the earlier ones stay readable.`,
         label: 'Update application',
       }
     : {

@@ -17,6 +17,7 @@ import { cursorPaging, listCachedItems } from './query-client';
 export const MESSAGE_ERROR_TEXTS = {
   rate_limited: 'You’ve reached today’s limit for messages. Try again tomorrow.',
   not_found: 'This applicant is no longer available.',
+  no_email: 'They have no email address. Add one and retry, or text them.',
   offered_or_hired: 'They have an offer or are hired. To decline them anyway, change their stage and retry.',
   already_declined: 'They’ve already had a decline, so we didn’t send another.',
 };

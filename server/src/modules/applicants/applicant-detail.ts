@@ -25,7 +25,7 @@ function getDetailRow(context: Context, member: MemberActor, applicantId: string
       ),
       sql<0 | 1>`EXISTS (
         SELECT 1 FROM applicants AS other
-        WHERE other.companyId = applicants.companyId AND other.email = applicants.email AND other.jobId <> jobs.id
+        WHERE other.companyId = applicants.companyId AND other.email <=> applicants.email AND other.jobId <> jobs.id
       )`.as('hasOtherApplications'),
     ])
     .where('applicants.id', '=', applicantId)
@@ -46,14 +46,14 @@ async function listEarlierSubmissions(context: Context, userId: string, applican
 async function listOtherApplications(
   { database }: Context,
   companyId: string,
-  { email, jobId }: Pick<ApplicantRow, 'email' | 'jobId'>,
+  { email, phone, jobId }: Pick<ApplicantRow, 'email' | 'phone' | 'jobId'>,
 ): Promise<OtherApplication[]> {
   const rows = await database
     .selectFrom('applicants')
     .innerJoin('jobs', 'jobs.id', 'jobId')
     .select(['applicants.id as applicantId', 'name', 'jobId', 'title as jobTitle', 'stage', 'appliedAt'])
     .where('applicants.companyId', '=', companyId)
-    .where('email', '=', email)
+    .where(({ and }) => and(email ? { email } : { email, phone }))
     .where('jobId', '!=', jobId)
     .orderBy('appliedAt', 'desc')
     .execute();

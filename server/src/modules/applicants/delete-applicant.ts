@@ -1,10 +1,9 @@
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import { runTransaction } from '../../platform/database/transaction';
-import { createNotFoundError } from '../../platform/http/http-error';
 import { enqueueDocumentDeletions, type StoredDocument } from '../documents';
 import { lockJobRow } from '../jobs';
-import { getApplicantJobId, type ApplicantRow } from './applicant-rows';
+import { getApplicantJobId, lockApplicantRow, type ApplicantRow } from './applicant-rows';
 
 async function listDocuments({ database }: Context, applicant: ApplicantRow): Promise<StoredDocument[]> {
   const submissions = await database
@@ -32,12 +31,7 @@ export async function deleteApplicant(context: Context, companyId: string, appli
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
     await lockJobRow(transaction, companyId, jobId);
-    const applicant = await database
-      .selectFrom('applicants')
-      .selectAll()
-      .where('id', '=', applicantId)
-      .forUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError('Applicant', applicantId));
+    const applicant = await lockApplicantRow(transaction, applicantId);
 
     await enqueueDocumentDeletions(transaction, await listDocuments(transaction, applicant));
     await database.deleteFrom('applicants').where('id', '=', applicantId).execute();

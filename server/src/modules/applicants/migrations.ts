@@ -171,4 +171,6 @@ export const applicantsMigrations = {
     ) AS sent ON sent.applicantId = applicants.id
     SET declinedAt = lastSentAt
     WHERE declinedAt IS NULL AND (hasDecline OR stage = 'rejected')`,
+
+  '2300_allow_applicant_without_email': `ALTER TABLE applicants MODIFY email ${EMAIL} NULL`,
 };

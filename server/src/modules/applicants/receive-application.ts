@@ -1,5 +1,4 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
-import { normalizePhone } from '@hirebell/contracts/phone';
 
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
@@ -7,6 +6,7 @@ import type { TableRow } from '../../platform/database/schema';
 import { HttpError } from '../../platform/http/http-error';
 import { deleteDocument, storeDocument, type NamedFile } from '../documents';
 import { storeApplication, type Application } from './store-application';
+import { createPhoneFields } from './submissions';
 
 export type ReceivingJob = Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title' | 'country' | 'screeningQuestions'>;
 
@@ -32,7 +32,7 @@ async function createContent(
   const resumeTooLarge = resumeByteCount > MAX_RESUME_BYTES;
   return {
     name,
-    ...(phone ? normalizePhone(phone, job.country) : { phone: null, formattedPhone: null }),
+    ...createPhoneFields(phone, job.country),
     coverLetter: coverLetter || null,
     answers: parseJsonColumn(job.screeningQuestions).map(({ id, prompt }) => ({
       questionId: id,

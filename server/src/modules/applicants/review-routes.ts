@@ -1,18 +1,20 @@
 import {
   applicantSchema,
-  changeStageSchema,
   createNoteSchema,
   markReadSchema,
   noteSchema,
   rateApplicantSchema,
 } from '@hirebell/contracts/applicants';
+import { updateApplicantSchema } from '@hirebell/contracts/applications';
 import { idParamsSchema, idSchema } from '@hirebell/contracts/common';
 
 import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
 import { getMember } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
 import { getApplicant } from './applicant-detail';
 import { getApplicantJobId } from './applicant-rows';
+import { correctContact } from './correct-contact';
 import { deleteApplicant } from './delete-applicant';
 import { createNote, deleteNote } from './notes';
 import { rateApplicant } from './ratings';
@@ -28,11 +30,16 @@ export function registerReviewRoutes(app: HttpApp, context: Context): void {
     getApplicant(context, getMember(request), request.params.id),
   );
 
-  app.patch('/applicants/:id', { config, schema: { ...schema, body: changeStageSchema } }, async (request) => {
+  app.patch('/applicants/:id', { config, schema: { ...schema, body: updateApplicantSchema } }, async (request) => {
     const member = getMember(request);
     const { id } = request.params;
-    const jobId = await getApplicantJobId(context, member.companyId, id);
-    await changeStage(context, member.companyId, jobId, { applicantIds: [id], stage: request.body.stage });
+    const { companyId } = member;
+    const { stage, ...changes } = request.body;
+    const jobId = await getApplicantJobId(context, companyId, id);
+    await runTransaction(context, async (transaction) => {
+      if (Object.keys(changes).length > 0) await correctContact(transaction, { companyId, jobId, id }, changes);
+      if (stage) await changeStage(transaction, companyId, jobId, { applicantIds: [id], stage });
+    });
     return getApplicant(context, member, id);
   });
 

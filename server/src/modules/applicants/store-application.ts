@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSearchText } from '@hirebell/contracts/applicant-search';
-import type { ExistingApplicant } from '@hirebell/contracts/applications';
 import { hasSameFirstName } from '@hirebell/contracts/names';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
-import { HttpError } from '../../platform/http/http-error';
+import { publishEvent } from '../../platform/events';
 import { lockJobRow } from '../jobs';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
+import { createApplicantExistsError, lockApplicantByEmail, lockApplicantByPhone } from './applicant-matching';
 import type { ApplicantRow } from './applicant-rows';
 import { enqueueConfirmation, type Confirmation } from './confirmations';
 import { insertUnreadMarks } from './read-marks';
@@ -24,7 +24,7 @@ import {
 
 export interface Application {
   job: Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title'>;
-  email: string;
+  email: string | null;
   sourceBoardId: string;
   content: Omit<SubmissionRecord, 'submittedAt'>;
   /** The member who entered the application, and so is not notified of it. */
@@ -67,7 +67,13 @@ async function insertApplicant(
  * Anyone can type another person's email address, so the replaced values are kept. Possible spam never replaces a
  * genuine record, and is kept beside it.
  */
-async function updateApplicant({ database }: Context, row: ApplicantRow, record: SubmissionRecord): Promise<void> {
+async function updateApplicant(
+  transaction: Context,
+  row: ApplicantRow,
+  email: string | null,
+  record: SubmissionRecord,
+): Promise<void> {
+  const { database } = transaction;
   const currentRecord = parseSubmission(row);
   const isReplacing = currentRecord.possibleSpam || !record.possibleSpam;
   await database
@@ -77,21 +83,35 @@ async function updateApplicant({ database }: Context, row: ApplicantRow, record:
   if (!isReplacing) return;
 
   const nextRecord = combineRecords(currentRecord, record);
+  const isAnotherPerson = !hasSameFirstName(row.name, record.name);
   await database
     .updateTable('applicants')
-    .set({ ...serializeSubmission(nextRecord), searchText: createSearchText({ ...nextRecord, email: row.email }) })
-    .$if(!hasSameFirstName(row.name, record.name), (query) =>
+    .set({ ...serializeSubmission(nextRecord), email, searchText: createSearchText({ ...nextRecord, email }) })
+    .$if(isAnotherPerson, (query) =>
       query.set({ stage: row.stage === 'rejected' ? 'new' : row.stage, declinedAt: null }),
     )
     .where('id', '=', row.id)
     .execute();
+  if (isAnotherPerson)
+    await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: row.id, reason: 'person_changed' });
 }
 
-function assertUpdateAllowed({ enteredByUserId, updateApplicantId }: Application, { id, name }: ApplicantRow): void {
-  if (!enteredByUserId || updateApplicantId === id) return;
-  throw new HttpError(409, 'applicant_exists', `email belongs to applicant ${id}; send that id as updateApplicantId`, {
-    details: { id, name } satisfies ExistingApplicant,
-  });
+/** Only a member's entry is matched by phone, or a stranger could attach their own email address to a walk-in. */
+async function lockExistingApplicant(
+  transaction: Context,
+  { job, email, content, enteredByUserId }: Application,
+): Promise<ApplicantRow | undefined> {
+  const contact = { ...content, companyId: job.companyId, jobId: job.id, email };
+  const row = await lockApplicantByEmail(transaction, contact);
+  return !row && enteredByUserId ? lockApplicantByPhone(transaction, contact) : row;
+}
+
+function assertUpdateAllowed({ enteredByUserId, updateApplicantId }: Application, row: ApplicantRow): void {
+  if (!enteredByUserId || updateApplicantId === row.id) return;
+  throw createApplicantExistsError(
+    row,
+    `email or phone belongs to applicant ${row.id}; send that id as updateApplicantId`,
+  );
 }
 
 async function announceApplicant(
@@ -117,20 +137,19 @@ export function storeApplication(context: Context, application: Application): Pr
     // The lock serializes a job's applications, so that submittedAt follows the commit order, as read marks assume.
     await lockJobRow(transaction, job.companyId, job.id);
     const record = { ...content, submittedAt: transaction.clock.now() };
-    const row = await transaction.database
-      .selectFrom('applicants')
-      .selectAll()
-      .where(({ and }) => and({ companyId: job.companyId, email, jobId: job.id }))
-      .forUpdate()
-      .executeTakeFirst();
+    const row = await lockExistingApplicant(transaction, application);
     const applicantId = row?.id ?? randomUUID();
 
     if (row) {
       const currentRecord = parseSubmission(row);
-      if (await hasEqualContent(transaction, currentRecord, combineRecords(currentRecord, record)))
+      const nextEmail = email ?? row.email;
+      if (
+        nextEmail === row.email &&
+        (await hasEqualContent(transaction, currentRecord, combineRecords(currentRecord, record)))
+      )
         return { applicantId, isNew: false, isStored: false };
       assertUpdateAllowed(application, row);
-      await updateApplicant(transaction, row, record);
+      await updateApplicant(transaction, row, nextEmail, record);
     } else {
       await insertApplicant(transaction, applicantId, application, record);
     }

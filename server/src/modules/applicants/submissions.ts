@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Submission } from '@hirebell/contracts/applicants';
 import { hasSameFirstName } from '@hirebell/contracts/names';
+import { normalizePhone } from '@hirebell/contracts/phone';
 import type { Selectable } from 'kysely';
 
 import type { Context } from '../../platform/context';
@@ -13,6 +14,10 @@ import type { SubmissionColumns } from './tables';
 export interface SubmissionRecord extends Omit<Submission, 'resume' | 'submittedAt'> {
   resume: StoredDocument | null;
   submittedAt: Date;
+}
+
+export function createPhoneFields(text: string | null | undefined, country: string) {
+  return text ? normalizePhone(text, country) : { phone: null, formattedPhone: null };
 }
 
 export function serializeSubmission(record: SubmissionRecord) {

@@ -21,7 +21,8 @@ declare module '../../platform/database/schema' {
       jobId: string;
       id: string;
       companyId: string;
-      email: string;
+      /** Null only for a walk-in, who then has a phone number. */
+      email: string | null;
       sourceBoardId: string;
       stage: Generated<Stage>;
       /** When a decline was queued. Null while the applicant awaits a decision, also after being reconsidered. */

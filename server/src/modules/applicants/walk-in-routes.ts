@@ -35,6 +35,7 @@ export function registerWalkInRoute(app: HttpApp, context: Context): void {
 
       const { applicantId, isNew } = await receiveApplication(context, job, {
         ...request.body,
+        email: request.body.email ?? null,
         resume,
         sourceBoardId: 'walk-in' satisfies BuiltInSourceId,
         enteredByUserId: userId,

@@ -21,6 +21,7 @@ const RETRY_DELAY_FACTOR = 8;
 const MAX_REFERENCE_COUNT = 10;
 
 const RELAY_FAULT_REASON = 'Our mail server couldn’t send it. Please try again.';
+const NO_EMAIL_REASON = 'They have no email address.';
 const WITHDRAWN_DECLINE_REASON = 'We held this decline back, because they’re no longer rejected.';
 
 function listQueuedMessages({ database }: Context, applicantId: string) {
@@ -77,11 +78,16 @@ async function listReferences({ database }: Context, { applicantId, position }: 
   return rows.flatMap((row) => row.mailMessageId ?? []).reverse();
 }
 
-function composeMail({ settings, clock }: Context, message: QueuedMessage, references: string[]): SendMailOptions {
+function composeMail(
+  { settings, clock }: Context,
+  message: QueuedMessage,
+  toAddress: string,
+  references: string[],
+): SendMailOptions {
   const { body, subject, companyName, senderName } = message;
   // From carries the token too, because some clients and address books ignore Reply-To.
   const address = getReplyAddress(settings, message.companySlug, message.replyToken);
-  const to = { name: message.applicantName, address: message.applicantEmail };
+  const to = { name: message.applicantName, address: toAddress };
   const footer = `${FOOTER_PREFIX} ${companyName} ${FOOTER_SUFFIX}`;
   return {
     envelope: { from: getBounceAddress(settings, message.bounceToken), to: to.address },
@@ -149,12 +155,15 @@ export const deliverMessagesTask = defineTask({
     const remainingDelayMs = (message.nextAttemptAt?.getTime() ?? 0) - clock.now().getTime();
     if (remainingDelayMs > 0) return { deferMs: remainingDelayMs };
 
-    if (isWithdrawnDecline(message)) {
-      await failQueuedMessage(context, message, { failureReason: WITHDRAWN_DECLINE_REASON });
+    const { applicantEmail } = message;
+    if (!applicantEmail || isWithdrawnDecline(message)) {
+      await failQueuedMessage(context, message, {
+        failureReason: applicantEmail ? WITHDRAWN_DECLINE_REASON : NO_EMAIL_REASON,
+      });
       return { deferMs: 0 };
     }
 
-    const mail = composeMail(context, message, await listReferences(context, message));
+    const mail = composeMail(context, message, applicantEmail, await listReferences(context, message));
     try {
       await mailTransport.sendMail(mail);
     } catch (error) {

@@ -22,7 +22,7 @@ const PUSH_PREVIEW_LENGTH = 140;
 export interface MailDestination {
   applicantId: string;
   applicantName: string;
-  applicantEmail: string;
+  applicantEmail: string | null;
   companyId: string;
   jobId: string;
   /** The message whose bounce address the email was sent to. */

@@ -32,7 +32,7 @@ const personalizedMessageSchema = z.object({ body: messageBodySchema });
 async function lockApplicants({ database }: Context, companyId: string, applicantIds: string[]) {
   const rows = await database
     .selectFrom('applicants')
-    .select(['id as applicantId', 'name', 'sourceBoardId', 'stage', 'declinedAt'])
+    .select(['id as applicantId', 'name', 'email', 'sourceBoardId', 'stage', 'declinedAt'])
     .where('id', 'in', applicantIds)
     .where('companyId', '=', companyId)
     .orderBy('id')
@@ -53,7 +53,12 @@ async function findStoredMessages({ database }: Context, messageIds: string[]): 
   return new Map(rows.map((row) => [row.id, row.applicantId]));
 }
 
-function findDeclineSkipReason({ stage, declinedAt }: LockedApplicant): SkipReason | null {
+function findSkipReason(
+  { email, stage, declinedAt }: LockedApplicant,
+  { declineType }: OutboundContent,
+): SkipReason | null {
+  if (!email) return 'no_email';
+  if (!declineType) return null;
   if (!DECLINABLE_STAGES.includes(stage)) return 'offered_or_hired';
   return declinedAt && 'already_declined';
 }
@@ -115,7 +120,7 @@ function queueMessages(
     for (const { messageId, applicantId } of requestedRecipients) {
       if (storedApplicantIds.get(messageId) === applicantId) continue;
       const applicant = applicantsById.get(applicantId);
-      const reason = applicant && content.declineType && findDeclineSkipReason(applicant);
+      const reason = applicant && findSkipReason(applicant, content);
       if (applicant && !reason) recipients.push({ ...applicant, messageId });
       else skippedRecipients.push({ applicantId, reason: reason ?? 'not_found' });
     }
@@ -128,7 +133,7 @@ function isDeclineRequest({ isDecline, body }: Pick<CreateMessageRequest, 'isDec
   return isDecline ?? body.includes(DECLINE_SENTENCE);
 }
 
-/** Throws a 409 error, whose code is the SkipReason, for a decline that the applicant must not get. */
+/** Throws a 409 error, whose code is the SkipReason, for a message that the applicant cannot or must not get. */
 export async function createOutboundMessage(
   context: Context,
   sender: MessageSender,
@@ -140,7 +145,7 @@ export async function createOutboundMessage(
     getBody: () => request.body,
   });
   if (skipped)
-    throw new HttpError(409, skipped.reason, `applicantId ${applicantId} cannot be declined: ${skipped.reason}`);
+    throw new HttpError(409, skipped.reason, `applicantId ${applicantId} cannot get this message: ${skipped.reason}`);
 }
 
 export function createBulkMessages(

@@ -9,7 +9,7 @@ import { getJobRow } from '../jobs';
 
 const sortKeySchema = z.tuple([z.string(), idSchema]);
 
-/** Lists, by name, those who have had no offer and no decline. */
+/** Lists, by name, those with an email address who have had no offer and no decline. */
 export async function listWaitingApplicants(
   context: Context,
   companyId: string,
@@ -23,6 +23,7 @@ export async function listWaitingApplicants(
     .where('jobId', '=', jobId)
     .where('id', '!=', hiredApplicantId)
     .where('stage', 'in', DECLINABLE_STAGES)
+    .where('email', 'is not', null)
     .where('declinedAt', 'is', null);
 
   const rows = await waitingApplicants

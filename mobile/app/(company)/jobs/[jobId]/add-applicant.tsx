@@ -7,17 +7,16 @@ import {
 } from '@hirebell/contracts/applications';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 
+import { ContactFields } from '@/components/applicants/contact-fields';
 import { ExistingApplicantSheet } from '@/components/applicants/existing-applicant-sheet';
 import { ResumeField } from '@/components/applicants/resume-field';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppText } from '@/components/ui/app-text';
 import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
-import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSheetItem } from '@/hooks/use-sheet-item';
@@ -76,36 +75,11 @@ export default function AddApplicantRoute() {
       footer={footer}
     >
       <AppText color="onSurfaceVariant">
-        For someone who applied in person or by phone. Adding them sends no email.
+        For someone who applied in person or by phone. An email or a phone number is enough. Adding them sends nothing.
       </AppText>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={control}
-        name="email"
-        label="Email"
-        autoComplete="off"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
-      <FormTextField
-        optional
-        control={control}
-        name="phone"
-        label="Phone"
-        inputMode="tel"
-        autoComplete="off"
-        onSubmitEditing={submitForm}
-      />
+      <FormProvider {...form}>
+        <ContactFields onSubmit={submitForm} />
+      </FormProvider>
       <ResumeField value={resume} onChange={setResume} />
       {conflict && (
         <ExistingApplicantSheet
