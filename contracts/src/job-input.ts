@@ -1,14 +1,9 @@
 import { z } from 'zod';
 
-import {
-  getAnswerOptions,
-  jobFieldsSchema,
-  payRangeCheck,
-  publishableShape,
-  screeningQuestionSchema,
-  type ScreeningQuestion,
-} from './jobs';
-import { formatMoneyInput, parseMoney } from './money-input';
+import { jobFieldsSchema, payRangeCheck, publishableShape } from './jobs';
+import { formatMoneyInput } from './money-input';
+import { parsePay } from './pay-input';
+import { questionsInputSchema, truncateQuestion, typedQuestionsSchema } from './question-input';
 
 /** The fields that the editor saves. The server derives the city, region and country from `location`. */
 export const jobContentSchema = jobFieldsSchema.omit({ city: true, region: true, country: true });
@@ -21,44 +16,34 @@ export const jobInputSchema = jobContentSchema.omit({ currency: true }).extend({
   location: z.string(),
   payMin: z.string(),
   payMax: z.string(),
-  screeningQuestions: z.array(
-    screeningQuestionSchema.extend({ prompt: z.string(), options: z.array(z.string()), required: z.boolean() }),
-  ),
+  screeningQuestions: typedQuestionsSchema,
 });
 export type JobInput = z.output<typeof jobInputSchema>;
 export type JobInputName = keyof JobInput;
 
 export const JOB_INPUT_NAMES = jobInputSchema.keyof().options;
 
-/** The editor keeps the choices of a question whose type was changed, but they are not saved. */
-function removeUnusedChoices({
-  preferredAnswers = [],
-  ...question
-}: ScreeningQuestion): z.input<typeof screeningQuestionSchema> {
-  const answers = getAnswerOptions(question).filter((answer) => preferredAnswers.includes(answer));
-  return {
-    ...question,
-    options: question.type === 'single_choice' ? question.options : [],
-    ...(answers.length > 0 && { preferredAnswers: answers }),
-  };
+const PAY_NAMES: JobInputName[] = ['payMin', 'payMax'];
+
+/** The two amounts are saved together, because a single amount stands for both. */
+export function includeLinkedNames(names: JobInputName[]): JobInputName[] {
+  return names.some((name) => PAY_NAMES.includes(name)) ? [...new Set([...names, ...PAY_NAMES])] : names;
 }
 
-export const questionsInputSchema = jobInputSchema.shape.screeningQuestions.transform((questions) =>
-  questions.map(removeUnusedChoices),
-);
-
 function createPayInputShape(currency: string) {
-  const payInputSchema = z
-    .string()
-    .transform((text, context) => {
-      if (text.trim() === '') return null;
-      const result = parseMoney(text, currency);
-      if ('minorUnits' in result) return result.minorUnits;
-      context.addIssue(result.errorText);
-      return z.NEVER;
-    })
-    .pipe(jobFieldsSchema.shape.payMin);
-  return { payMin: payInputSchema, payMax: payInputSchema };
+  // Either field can hold a whole range.
+  const createAmountSchema = (amountIndex: number) =>
+    z
+      .string()
+      .transform((text, context) => {
+        if (text.trim() === '') return null;
+        const result = parsePay(text, currency);
+        if ('amounts' in result) return result.amounts.at(amountIndex) ?? null;
+        context.addIssue(result.errorText);
+        return z.NEVER;
+      })
+      .pipe(jobFieldsSchema.shape.payMin);
+  return { payMin: createAmountSchema(0), payMax: createAmountSchema(-1) };
 }
 
 function createDraftInputShape(currency: string) {
@@ -90,21 +75,38 @@ export function createJobFormSchema(currency: string) {
 }
 
 export function formatJobInput(content: JobContent): JobInput {
-  const formatPay = (amount: number | null) => (amount === null ? '' : formatMoneyInput(amount, content.currency));
-  return jobInputSchema.parse({ ...content, payMin: formatPay(content.payMin), payMax: formatPay(content.payMax) });
+  const { payMin, payMax, currency } = content;
+  const formatPay = (amount: number | null) => (amount === null ? '' : formatMoneyInput(amount, currency));
+  return jobInputSchema.parse({
+    ...content,
+    payMin: formatPay(payMin),
+    payMax: payMax === payMin ? '' : formatPay(payMax),
+  });
 }
 
-/** Splits typed values into those that a draft can store, parsed, and those that it cannot, as typed. */
+function fillBlankAmount(input: Partial<JobInput>): Partial<JobInput> {
+  const { payMin, payMax } = input;
+  if (payMin === undefined || payMax === undefined) return input;
+  return { ...input, payMin: payMin.trim() || payMax, payMax: payMax.trim() || payMin };
+}
+
+/**
+ * Splits typed values into those that a draft can store, parsed, and those that it cannot, as typed.
+ * Questions that exceed a limit are in both, so that one of them does not keep the others from being stored.
+ */
 export function parseJobInput(input: Partial<JobInput>, currency: string) {
   const shape = getDraftInputShape(currency);
-  const changes: Partial<JobContent> = {};
-  const invalidInput: Partial<JobInput> = {};
-  for (const name of listInputNames(input)) {
-    const result = shape[name].safeParse(input[name]);
-    if (result.success) Object.assign(changes, { [name]: result.data });
-    else Object.assign(invalidInput, { [name]: input[name] });
-  }
-  return { changes, invalidInput };
+  const filledInput = fillBlankAmount(input);
+  const names = listInputNames(input);
+  const values: Partial<JobContent> = {};
+  for (const name of names) Object.assign(values, { [name]: shape[name].safeParse(filledInput[name]).data });
+
+  const invalidNames = includeLinkedNames(names.filter((name) => values[name] === undefined));
+  const validNames = names.filter((name) => !invalidNames.includes(name));
+  const changes = pickFields(values, validNames);
+  if (invalidNames.includes('screeningQuestions'))
+    changes.screeningQuestions = shape.screeningQuestions.parse(input.screeningQuestions?.map(truncateQuestion));
+  return { changes, invalidInput: pickFields(input, invalidNames) };
 }
 
 /** Returns `content` with the values of `input` that a draft can store. */
@@ -130,7 +132,6 @@ export function isSameValue(first: unknown, second: unknown): boolean {
 /** Whether two inputs mean the same in one field, such as "17.5" and "$17.50". */
 export function isEquivalentInput(name: JobInputName, first: JobInput, second: JobInput, currency: string): boolean {
   if (isSameValue(first[name], second[name])) return true;
-  const parseField = (input: JobInput) => parseJobInput(pickFields(input, [name]), currency).changes[name];
-  const firstValue = parseField(first);
-  return firstValue !== undefined && isSameValue(firstValue, parseField(second));
+  const parseField = (input: JobInput) => parseJobInput(pickFields(input, includeLinkedNames([name])), currency);
+  return isSameValue(parseField(first), parseField(second));
 }

@@ -11,8 +11,8 @@ export const DESCRIPTION_LENGTH = { minLength: 100, maxLength: 10_000 };
 const MAX_LOCATION_LENGTH = 200;
 export const MAX_SCREENING_QUESTIONS = 5;
 export const MAX_PROMPT_LENGTH = 200;
-const MAX_CHOICE_COUNT = 8;
-const MAX_CHOICE_LENGTH = 80;
+export const MAX_CHOICE_COUNT = 8;
+export const MAX_CHOICE_LENGTH = 80;
 const YES_NO_OPTIONS = ['Yes', 'No'];
 
 const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
@@ -125,11 +125,13 @@ export const publishableShape = {
   }),
 };
 
+export const REVERSED_PAY_MESSAGE = 'The maximum can’t be lower than the minimum.';
+
 export const payRangeCheck = z.refine<Pick<JobFields, 'payMin' | 'payMax'>>(
   ({ payMin, payMax }) => payMin === null || payMax === null || payMin <= payMax,
   {
     path: ['payMax'],
-    error: 'The maximum can’t be lower than the minimum.',
+    error: REVERSED_PAY_MESSAGE,
     // By default, an error in an unrelated field can skip this check.
     when: ({ issues }) => issues.every(({ path }) => path?.[0] && path[0] !== 'payMin' && path[0] !== 'payMax'),
   },

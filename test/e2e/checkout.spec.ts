@@ -119,7 +119,7 @@ test('Checkout shows the details that will lock, and leads back to them', async 
   for (const name of ['Next', 'Publish']) await getButton(page, name).click();
 
   await expect(getButton(page, 'Confirm and pay $15.00')).toBeVisible();
-  await expect(getVisibleText(page, /^From \$19 an hour$/)).toBeVisible();
+  await expect(getVisibleText(page, /^\$19 an hour$/)).toBeVisible();
 });
 
 test('a trial that ends before Confirm asks again at the new price', async ({ page, environment }) => {

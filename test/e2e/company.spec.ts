@@ -45,8 +45,8 @@ test('Acceptance check 1: a new user signs up, creates a company and sees the em
   await getButton(page, 'Create company').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Enter your company’s name.',
-    'Enter your city or town.',
     'Enter your postcode or ZIP code.',
+    'Enter your city or town.',
   ]);
   await fillCompanyFields(page);
   await chooseLogo(page, 'Choose a photo', await createTestImage().png().toBuffer());

@@ -12,6 +12,8 @@ import {
   waitForPersistedText,
 } from './support/fixtures';
 import {
+  closeDetailSheet,
+  fillLocation,
   listServerDrafts,
   openJobEditor,
   waitForQueuedText,
@@ -47,6 +49,8 @@ test('a draft written offline through steps 1 to 3 survives a reload and reaches
   await getButton(page, 'Post').click();
   await getButton(page, 'Baker').click();
   await getField(page, 'Job title').fill('Sourdough Baker');
+  await fillLocation(page, 'Boulder - Main Store');
+  await closeDetailSheet(page);
   await getButton(page, 'Next').click();
   await page.getByRole('checkbox').first().click();
   await expect(getButton(page, 'Connect to publish')).toBeDisabled();
@@ -66,6 +70,7 @@ test('a draft written offline through steps 1 to 3 survives a reload and reaches
   expect(drafts).toMatchObject([{ title: 'Sourdough Baker' }]);
   await waitForServerJob(owner, drafts[0].id, {
     description: expect.stringContaining('proof doughs'),
+    city: 'Boulder',
     premiumBoardIds: [expect.any(String)],
   });
 });
@@ -135,7 +140,7 @@ test('a conflicting save offers both texts of each field', async ({ page, enviro
   await expect(sheet).toContainText(/Offline Barista.*Head Barista.*Written offline.*Written by the owner/);
   await sheet
     .getByRole('radiogroup', { name: 'Description' })
-    .getByRole('radio', { name: /teammate/ })
+    .getByRole('radio', { name: /other device/ })
     .click();
   await getButton(sheet, 'Keep selected').click();
   await waitForServerJob(owner, job.id, { title: 'Offline Barista', description: 'Written by the owner' });
@@ -186,7 +191,7 @@ test('text typed into a draft that was meanwhile published can be saved to the a
   environment,
 }) => {
   const { owner, job } = await editTitleOffline(page, environment);
-  await getField(page, 'Location').fill('Boulder, CO');
+  await fillLocation(page, 'Boulder, CO');
   await waitForQueuedText(page, 'Boulder');
   await publishDraft(owner, job.id);
   await reconnectBackend(page);

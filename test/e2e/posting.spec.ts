@@ -3,7 +3,14 @@ import { createTestMember } from '../support/team-factories';
 import { waitForMail } from '../support/wait';
 import { expectNoAxeViolations } from './support/accessibility';
 import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
-import { listServerDrafts, openJobEditor, waitForQueuedText, waitForServerJob } from './support/job-editor';
+import {
+  closeDetailSheet,
+  fillLocation,
+  listServerDrafts,
+  openJobEditor,
+  waitForQueuedText,
+  waitForServerJob,
+} from './support/job-editor';
 
 test('an owner with a saved card publishes an ad in 5 taps and no keystroke', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
@@ -61,16 +68,17 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
   await getField(page, 'Job title').fill('Cook');
   await getField(page, 'Minimum pay').fill(' 17,15 ');
   await getField(page, 'Maximum pay').fill('$16');
+  await getButton(page, /^Screening questions/).click();
   await getButton(page, 'Add a question').click();
   await page.getByRole('radio', { name: 'Single choice' }).click();
+  await closeDetailSheet(page);
   await getButton(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Use at least 5 characters.',
     'The maximum can’t be lower than the minimum.',
     'Describe the job.',
-    'Write the question, or remove it.',
-    'Offer at least 2 different choices.',
   ]);
+  await expect(getButton(page, /^Screening questions/)).toContainText('Write the question, or remove it.');
   await expectNoAxeViolations(page);
 
   await getButton(page, 'Line Cook').click();
@@ -78,13 +86,25 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
     `${VALID_JOB_FIELDS.description}\n\nDuties:\r\n•\tOpen at 6\r\n\r\nPerks\v<b>Join us</b> 😂`,
   );
   await getField(page, 'Maximum pay').fill('20');
-  await getField(page, 'Location').fill('austin tx');
+  await fillLocation(page, 'austin tx');
   await expect(getVisibleText(page, 'Boards will list it in Austin, TX.')).toBeVisible();
-  await page.getByRole('radio', { name: 'Part-time' }).click();
   await page.getByRole('switch', { name: /^Remote/ }).click();
+  await expectNoAxeViolations(page);
+  await closeDetailSheet(page);
+  await getButton(page, /^Type and schedule/).click();
+  await page.getByRole('radio', { name: 'Part-time' }).click();
+  await closeDetailSheet(page);
+
+  await getButton(page, 'Next').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Write the question, or remove it.',
+    'Offer at least 2 different choices.',
+  ]);
   await getField(page, 'Question 1').fill('Which shift?');
   await getField(page, 'Choices').fill('Early\n\nLate\n');
   await page.getByRole('switch', { name: 'Answer required' }).click();
+  await page.getByRole('checkbox', { name: 'Late' }).click();
+  await closeDetailSheet(page);
 
   await getButton(page, 'Preview').click();
   const preview = page.getByRole('dialog', { name: 'Preview' });
@@ -115,7 +135,9 @@ test('steps 2 and 3 show errors at their fields and save every field', async ({ 
     region: 'TX',
     remote: true,
     employmentType: 'part_time',
-    screeningQuestions: [{ prompt: 'Which shift?', options: ['Early', 'Late'], required: true }],
+    screeningQuestions: [
+      { prompt: 'Which shift?', options: ['Early', 'Late'], required: true, preferredAnswers: ['Late'] },
+    ],
     premiumBoardIds: [premiumBoard.id],
   });
 });
@@ -140,6 +162,8 @@ test('the title and description grow to show all their text, and the title takes
   const owner = await createTestCompany(environment);
   const fields = { title: 'Barista '.repeat(12).trim(), description: 'Steam milk\n'.repeat(40) };
   await openJobEditor(page, owner, await createTestDraft(owner, fields));
+  await getButton(page, 'Show all').click();
+  await expect(getButton(page, /^Location/)).not.toBeInViewport();
   for (const label of ['Job title', 'Description'])
     expect(await getField(page, label).evaluate((input) => input.scrollHeight - input.clientHeight)).toBe(0);
 

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 
 import { AppChip } from '@/components/ui/app-chip';
 import { Column, Row } from '@/components/ui/layout';
-import { Section } from '@/components/ui/section';
+import type { TextSelection } from '@/lib/platform/long-text-input';
 
 import { JobTextField } from './auto-height-field';
 import type { JobFormControl } from './use-job-form';
@@ -28,11 +28,17 @@ function TitleSuggestions({ control }: { control: JobFormControl }) {
   );
 }
 
-export function TitleField({ control }: { control: JobFormControl }) {
+interface AdTextFieldProps {
+  control: JobFormControl;
+  selection?: TextSelection;
+}
+
+export function TitleField({ control, selection }: AdTextFieldProps) {
   return (
     <Column gap="sm">
       <JobTextField
         control={control}
+        selection={selection}
         name="title"
         label="Job title"
         placeholder="One role, such as Line Cook"
@@ -44,19 +50,18 @@ export function TitleField({ control }: { control: JobFormControl }) {
   );
 }
 
-export function DescriptionField({ control }: { control: JobFormControl }) {
+export function DescriptionField({ control, selection }: AdTextFieldProps) {
   return (
-    <Section title="Description">
-      <JobTextField
-        hideLabel
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What the work is, who you’re looking for and why it’s a good place to work"
-        helperText="Start a line with - for a bullet."
-        minLineCount={8}
-        maxLength={DESCRIPTION_LENGTH.maxLength}
-      />
-    </Section>
+    <JobTextField
+      control={control}
+      selection={selection}
+      name="description"
+      label="Description"
+      placeholder="What the work is, who you’re looking for and why it’s a good place to work"
+      helperText="Start a line with - for a bullet."
+      minLineCount={5}
+      collapsedLineCount={4}
+      maxLength={DESCRIPTION_LENGTH.maxLength}
+    />
   );
 }

@@ -4,11 +4,13 @@ import { useController } from 'react-hook-form';
 import { Keyboard, Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/field-frame';
-import { useLongTextValue } from '@/lib/platform/long-text-input';
+import { useLongTextValue, useTextSelection, type TextSelection } from '@/lib/platform/long-text-input';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
-import { CONTROL_HEIGHT, radii, spacing } from '@/lib/theme/metrics';
-import { FONT_FAMILIES, MAX_FONT_SCALES, textStyles } from '@/lib/theme/typography';
+import { CONTROL_HEIGHT, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, textStyles } from '@/lib/theme/typography';
 
+import { CollapsibleInput } from './collapsible-input';
+import { useInputStyles } from './input-styles';
 import type { JobFormControl } from './use-job-form';
 
 const { lineHeight } = textStyles.control;
@@ -29,6 +31,9 @@ interface AutoHeightFieldProps
   maxLength?: number;
   /** Above 1, the text may contain line breaks. */
   minLineCount?: number;
+  /** A much longer text starts collapsed to this many lines. */
+  collapsedLineCount?: number;
+  selection?: TextSelection;
 }
 
 /** Grows with its text. Not a TextField: Paper's input is always controlled, which is slow on the web at 10,000 characters. */
@@ -42,51 +47,66 @@ export function AutoHeightField({
   onChangeText,
   maxLength,
   minLineCount = 1,
+  collapsedLineCount,
+  selection,
   ...inputProps
 }: AutoHeightFieldProps) {
   const styles = useStyles();
+  const inputStyles = useInputStyles();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
   const inputValue = useLongTextValue(inputRef, value);
+  useTextSelection(inputRef, selection);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const isSingleParagraph = minLineCount === 1;
   const count = maxLength ? { length: countCodePoints(value), maxLength } : undefined;
 
+  const input = (
+    <TextInput
+      {...inputProps}
+      {...(isSingleParagraph && SINGLE_PARAGRAPH_PROPS)}
+      multiline
+      scrollEnabled={false}
+      numberOfLines={Platform.OS === 'web' ? minLineCount : undefined}
+      ref={inputRef}
+      aria-label={label}
+      aria-invalid={Boolean(errorText)}
+      placeholderTextColor={colors.placeholder}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+      value={inputValue}
+      onChangeText={(text) => onChangeText(isSingleParagraph ? text.replaceAll('\n', ' ') : text)}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[
+        inputStyles.box,
+        styles.input,
+        { minHeight: CONTROL_HEIGHT + (minLineCount - 1) * lineHeight },
+        isSingleParagraph && textStyles.control,
+        value === '' && inputStyles.placeholderText,
+        isFocused && inputStyles.focused,
+        Boolean(errorText) && inputStyles.invalid,
+      ]}
+    />
+  );
+
   return (
     <FieldFrame {...{ label, hideLabel, helperText, errorText, count }}>
-      <TextInput
-        {...inputProps}
-        {...(isSingleParagraph && SINGLE_PARAGRAPH_PROPS)}
-        multiline
-        scrollEnabled={false}
-        numberOfLines={Platform.OS === 'web' ? minLineCount : undefined}
-        ref={inputRef}
-        aria-label={label}
-        aria-invalid={Boolean(errorText)}
-        placeholderTextColor={colors.placeholder}
-        cursorColor={colors.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
-        value={inputValue}
-        onChangeText={(text) => onChangeText(isSingleParagraph ? text.replaceAll('\n', ' ') : text)}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          { minHeight: CONTROL_HEIGHT + (minLineCount - 1) * lineHeight },
-          isSingleParagraph && textStyles.control,
-          value === '' && styles.placeholderText,
-          isFocused && styles.focused,
-          Boolean(errorText) && styles.invalid,
-        ]}
-      />
+      {collapsedLineCount ? (
+        <CollapsibleInput text={value} lineCount={collapsedLineCount} isActive={isFocused || selection !== undefined}>
+          {input}
+        </CollapsibleInput>
+      ) : (
+        input
+      )}
     </FieldFrame>
   );
 }
 
 interface JobTextFieldProps extends Omit<AutoHeightFieldProps, 'value' | 'onChangeText' | 'errorText'> {
   control: JobFormControl;
-  name: 'title' | 'description' | 'location';
+  name: 'title' | 'description';
 }
 
 /** An AutoHeightField bound to the editor's form. A keystroke renders only this field. */
@@ -105,15 +125,8 @@ const useStyles = createStylesHook((colors) => ({
     lineHeight,
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.md,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
     color: colors.onSurface,
     textAlignVertical: 'top',
     ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
-  placeholderText: { fontFamily: FONT_FAMILIES.regular },
-  focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineStyle: 'solid', outlineWidth: 1 },
-  invalid: { borderColor: colors.error, outlineColor: colors.error },
 }));

@@ -1,4 +1,4 @@
-import { formatJobInput, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
+import { formatJobInput, includeLinkedNames, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -60,7 +60,7 @@ interface ConflictSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   names: JobInputName[];
   input: JobInput;
   serverJob: Job;
-  /** Receives the fields in which the user chose the teammate's version. */
+  /** Receives the fields in which the user chose the other version. */
   onResolve(discardedNames: JobInputName[]): void;
 }
 
@@ -68,35 +68,38 @@ export function ConflictSheet({ names, input, serverJob, onResolve, ...sheetProp
   const { data: boards } = useQuery(boardCatalogQuery);
   const [discardedNames, setDiscardedNames] = useState<JobInputName[]>([]);
   const serverInput = formatJobInput(serverJob);
+  // The two amounts are one choice.
+  const choiceNames = [...new Set(names.map((name) => (name === 'payMax' ? 'payMin' : name)))];
 
   return (
     <Sheet
       {...sheetProps}
       exclusive
       title="Choose what to keep"
-      footer={<AppButton label="Keep selected" onPress={() => onResolve(discardedNames)} />}
+      footer={<AppButton label="Keep selected" onPress={() => onResolve(includeLinkedNames(discardedNames))} />}
     >
       <AppText color="onSurfaceVariant">
-        A teammate saved this ad while you were editing it. The differences are in bold.
+        This ad was saved on another device while you were editing it here. The differences are in bold.
       </AppText>
-      {names.map((name) => {
+      {choiceNames.map((name) => {
+        const label = name === 'payMin' ? 'Pay' : FIELD_LABELS[name];
         const ownText = formatFieldValue(name, input, boards);
         const serverText = formatFieldValue(name, serverInput, boards);
         const otherNames = discardedNames.filter((discardedName) => discardedName !== name);
         return (
-          <Column key={name} role="radiogroup" aria-label={FIELD_LABELS[name]} gap="sm">
+          <Column key={name} role="radiogroup" aria-label={label} gap="sm">
             <AppText variant="caption" color="onSurfaceVariant">
-              {FIELD_LABELS[name]}
+              {label}
             </AppText>
             <VersionChoice
-              label="Your version"
+              label="From this device"
               text={ownText}
               otherText={serverText}
               checked={!discardedNames.includes(name)}
               onPress={() => setDiscardedNames(otherNames)}
             />
             <VersionChoice
-              label="Your teammate’s version"
+              label="From the other device"
               text={serverText}
               otherText={ownText}
               checked={discardedNames.includes(name)}

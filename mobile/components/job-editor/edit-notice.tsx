@@ -44,7 +44,11 @@ export function EditNotice({ job, state, flushChanges, onCompare, onDiscard }: E
   }
   if (noticeType === 'conflict') {
     return (
-      <Notice tone="warning" title="A teammate also changed this ad" text="Both versions are safe until you choose.">
+      <Notice
+        tone="warning"
+        title="This ad was also changed on another device"
+        text="Both versions are safe until you choose."
+      >
         <AppButton compact variant="inverse" label="Compare versions" onPress={onCompare} />
       </Notice>
     );

@@ -3,6 +3,7 @@ import { JOB_INPUT_NAMES, type JobInput, type JobInputName } from '@hirebell/con
 import { formatJobTerms, JOB_TERM_LABELS } from '@hirebell/contracts/job-terms';
 import {
   EMPLOYMENT_TYPE_LABELS,
+  getAnswerOptions,
   publishableJobSchema,
   screeningQuestionSchema,
   type Job,
@@ -30,13 +31,17 @@ const QUESTION_TYPE_LABELS: Record<ScreeningQuestion['type'], string> = {
   short_text: 'Short answer',
 };
 
-export const QUESTION_TYPE_OPTIONS = screeningQuestionSchema.shape.type.options.map((value) => ({
-  value,
-  label: QUESTION_TYPE_LABELS[value],
-}));
+export function createOptions<Value extends string>(values: Value[], labels: Record<Value, string>) {
+  return values.map((value) => ({ value, label: labels[value] }));
+}
 
-export function describeQuestion({ type, required }: ScreeningQuestion): string {
-  return `${QUESTION_TYPE_LABELS[type]} · ${required ? 'Required' : 'Optional'}`;
+export const QUESTION_TYPE_OPTIONS = createOptions(screeningQuestionSchema.shape.type.options, QUESTION_TYPE_LABELS);
+
+export function describeQuestion(question: ScreeningQuestion): string {
+  const { type, required, preferredAnswers = [] } = question;
+  const answers = getAnswerOptions(question).filter((answer) => preferredAnswers.includes(answer));
+  const preferenceText = answers.length > 0 ? ` · Prefers “${answers.join('” or “')}”` : '';
+  return `${QUESTION_TYPE_LABELS[type]} · ${required ? 'Required' : 'Optional'}${preferenceText}`;
 }
 
 /** Names the fields that keep a draft from being published. With none, the cause is an edit that failed to save. */
@@ -51,7 +56,7 @@ function formatQuestion(question: ScreeningQuestion): string {
   return [question.prompt, ...question.options.map((option) => `• ${option}`), describeQuestion(question)].join('\n');
 }
 
-/** Returns one field's value as text; empty when the field has no value. */
+/** Returns one field's value as text, or both amounts for either of them; empty when there is no value. */
 export function formatFieldValue(name: JobInputName, input: JobInput, boards: Board[] = []): string {
   switch (name) {
     case 'isTownConfirmed':
@@ -59,6 +64,9 @@ export function formatFieldValue(name: JobInputName, input: JobInput, boards: Bo
       return input[name] ? 'Yes' : 'No';
     case 'employmentType':
       return EMPLOYMENT_TYPE_LABELS[input.employmentType];
+    case 'payMin':
+    case 'payMax':
+      return [input.payMin, input.payMax].filter(Boolean).join(' – ');
     case 'payPeriod':
       return `Per ${input.payPeriod}`;
     case 'extraPay':

@@ -1,4 +1,4 @@
-import type { JobInputName } from '@hirebell/contracts/job-input';
+import { applyJobInput, JOB_INPUT_NAMES, type JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -9,14 +9,15 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { NavigationHeader, StepHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { flexStyles, Row } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
 import { PageHeading } from '@/components/ui/page-heading';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 import { discardUnconfirmedEdits, resolveConflict, submitPublishedEdit } from '@/lib/jobs/edit-actions';
-import { navigateToDrafts } from '@/lib/jobs/job-navigation';
+import { navigateToDrafts, postAtAnotherLocation } from '@/lib/jobs/job-navigation';
 import { navigateBack } from '@/lib/navigation';
 
 import { AdCheck } from './ad-check';
@@ -25,13 +26,15 @@ import { DescriptionField, TitleField } from './ad-text-fields';
 import { ConflictSheet } from './conflict-sheet';
 import { DeleteDraftButton } from './delete-draft-button';
 import { EditNotice } from './edit-notice';
+import { LocationRow } from './location-row';
 import { LockedFields } from './locked-fields';
 import { PayFields } from './pay-fields';
-import { QuestionFields } from './question-fields';
+import { QuestionsRow } from './questions-row';
 import { SaveStatus } from './save-status';
+import { BenefitsRow, OpeningsRow, ScheduleRow } from './term-rows';
 import { useEditState } from './use-edit-state';
+import { SHEETS_BY_FIELD, useEditorFocus, type EditorSheetName } from './use-editor-focus';
 import { useJobForm } from './use-job-form';
-import { WorkplaceFields } from './workplace-fields';
 
 interface JobEditorProps {
   /** The server's job with the queued edits applied. */
@@ -46,17 +49,21 @@ interface JobEditorProps {
  * callback that is not stable: the compiler then reuses the whole Screen.
  */
 export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
-  const { id: jobId, currency } = job;
+  const jobId = job.id;
   const isDraft = job.status === 'draft';
   const publishedJob = isDraft ? undefined : job;
   const isFocused = useIsFocused();
   const state = useEditState(job, serverJob, queryError);
   const { form, savedInput, snapshotStore, flushChanges, applyChanges } = useJobForm(job, state.queuedInput);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [sheetName, setSheetName] = useState<'preview' | 'discard'>();
+  // A copy for another location starts without one.
+  const { sheetName, selections, setSheetName, closeSheet, focusField } = useEditorFocus(
+    form,
+    job.location === '' ? 'location' : undefined,
+  );
   const [isConflictDeferred, setIsConflictDeferred] = useState(false);
   const hasConflict = state.conflictNames.length > 0;
-  const isDeletable = state.isStored && !state.isDeleted;
+  const isExistingDraft = state.isStored && !state.isDeleted;
   const detailHref = `/jobs/${jobId}` as const;
 
   // The notice is above the fields, and what the user types from here on may never reach the ad.
@@ -64,6 +71,11 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
   useEffect(() => {
     if (isUnsavable) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [isUnsavable]);
+
+  // Publishing on another device removes the rows, along with an open sheet of theirs.
+  useEffect(() => {
+    if (!isDraft) closeSheet();
+  }, [isDraft, closeSheet]);
 
   const { mutate: savePublishedAd, isPending: isSaving } = useMutation({
     mutationFn: () => submitPublishedEdit(jobId),
@@ -92,8 +104,9 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     setIsConflictDeferred(false);
     if (hasConflict || state.isDeleted) return scrollRef.current?.scrollTo({ y: 0 });
     await form.handleSubmit(isDraft ? () => saveAndNavigate(`/jobs/${jobId}/boards`) : submitChanges, (errors) => {
-      // The form focuses any other invalid field by itself.
-      if (Object.keys(errors).join() === 'screeningQuestions') scrollRef.current?.scrollToEnd();
+      // The form itself focuses an invalid field that is on the screen.
+      const sheetNames = JOB_INPUT_NAMES.filter((name) => errors[name]).map((name) => SHEETS_BY_FIELD[name]);
+      if (sheetNames.every(Boolean)) setSheetName(sheetNames[0]);
     })();
   });
 
@@ -103,10 +116,19 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     if (state.isSubmitted) submitChanges();
   }
 
-  function openSheet(name: typeof sheetName): void {
+  function openSheet(name: EditorSheetName): void {
     void flushChanges();
     setSheetName(name);
   }
+
+  function getRowProps(name: EditorSheetName) {
+    return { control: form.control, isOpen: sheetName === name, onOpen: () => openSheet(name), onClose: closeSheet };
+  }
+
+  const copyDraft = useStableCallback(() => {
+    closeSheet();
+    void postAtAnotherLocation(applyJobInput(job, form.getValues()));
+  });
 
   const leavePublishedAd = useStableCallback(() => {
     const { title, description } = form.getValues();
@@ -115,13 +137,13 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
   });
 
   async function discardChanges(): Promise<void> {
-    setSheetName(undefined);
+    closeSheet();
     await discardUnconfirmedEdits(jobId);
     if (isDraft) navigateToDrafts();
     else navigateBack(detailHref);
   }
 
-  const draftActions = isDeletable && (
+  const draftActions = isExistingDraft && (
     <>
       <SaveStatus jobId={jobId} />
       <DeleteDraftButton jobId={jobId} onOpen={flushChanges} />
@@ -145,45 +167,44 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
   );
 
   return (
-    <Screen header={header} footer={footer} scrollRef={scrollRef} gap="xl">
-      <Column gap="lg">
-        {isDraft && <PageHeading title="Job details" subtitle="Make it yours. We save as you type." />}
-        {state.noticeType && (
-          <EditNotice
-            {...{ job, state, flushChanges }}
-            onCompare={() => setIsConflictDeferred(false)}
-            onDiscard={() => openSheet('discard')}
-          />
-        )}
-        <AdCheck
-          snapshotStore={snapshotStore}
-          onOpen={flushChanges}
-          onApplyChanges={applyChanges}
-          onFocusField={form.setFocus}
-          onRequestHelp={() => void saveAndNavigate(`/support?jobId=${jobId}`)}
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      {isDraft && <PageHeading title="Job details" />}
+      {state.noticeType && (
+        <EditNotice
+          {...{ job, state, flushChanges }}
+          onCompare={() => setIsConflictDeferred(false)}
+          onDiscard={() => openSheet('discard')}
         />
-        <TitleField control={form.control} />
-      </Column>
-      {isDraft && (
-        <>
-          <PayFields control={form.control} currency={currency} />
-          <WorkplaceFields control={form.control} />
-        </>
       )}
-      <DescriptionField control={form.control} />
-      {publishedJob ? <LockedFields job={publishedJob} /> : <QuestionFields control={form.control} />}
-
-      <AdPreviewSheet
+      <AdCheck
         snapshotStore={snapshotStore}
-        visible={sheetName === 'preview'}
-        onClose={() => setSheetName(undefined)}
+        onOpen={flushChanges}
+        onApplyChanges={applyChanges}
+        onFocusField={focusField}
+        onRequestHelp={() => void saveAndNavigate(`/support?jobId=${jobId}`)}
       />
+      <TitleField control={form.control} selection={selections.title} />
+      {isDraft && <PayFields control={form.control} snapshotStore={snapshotStore} />}
+      <DescriptionField control={form.control} selection={selections.description} />
+      {publishedJob ? (
+        <LockedFields job={publishedJob} />
+      ) : (
+        <ListGroup>
+          <LocationRow {...getRowProps('location')} onCopy={isExistingDraft ? copyDraft : undefined} />
+          <ScheduleRow {...getRowProps('schedule')} />
+          <BenefitsRow {...getRowProps('benefits')} />
+          <OpeningsRow control={form.control} />
+          <QuestionsRow {...getRowProps('questions')} selection={selections.screeningQuestions} />
+        </ListGroup>
+      )}
+
+      <AdPreviewSheet snapshotStore={snapshotStore} visible={sheetName === 'preview'} onClose={closeSheet} />
       <ConfirmSheet
         title="Discard your changes?"
         text="What you typed hasn’t been saved to the ad."
         cancelLabel="Keep editing"
         visible={sheetName === 'discard'}
-        onClose={() => setSheetName(undefined)}
+        onClose={closeSheet}
         confirmButton={{ variant: 'destructive', label: 'Discard changes', onPress: discardChanges }}
       />
       {hasConflict && serverJob && (

@@ -1,5 +1,5 @@
+import { formatJobPay, formatJobTerms } from '@hirebell/contracts/job-terms';
 import { EMPLOYMENT_TYPE_LABELS, formatJobLocation, type Job, type JobStatus } from '@hirebell/contracts/jobs';
-import { formatPayRange } from '@hirebell/contracts/money';
 
 import { AppText } from '@/components/ui/app-text';
 import { LockSimpleIcon } from '@/components/ui/icons';
@@ -16,15 +16,19 @@ const LOCK_REASONS: Partial<Record<JobStatus, string>> = {
 };
 
 export function LockedFields({ job }: { job: Job }) {
+  const { schedule, benefits } = formatJobTerms(job);
   return (
     <Section title="Other details" action={<StatusPill tone="neutral" icon={LockSimpleIcon} label="Locked" />}>
       <AppText color="onSurfaceVariant">
         {LOCK_REASONS[job.status] ?? 'These stay as applicants saw them. Repost the job to change them.'}
       </AppText>
       <SurfaceCard>
-        <SummaryRow label="Pay" value={formatPayRange(job) ?? 'Not stated'} />
+        <SummaryRow label="Pay" value={formatJobPay(job) ?? 'Not stated'} />
         <SummaryRow label={FIELD_LABELS.employmentType} value={EMPLOYMENT_TYPE_LABELS[job.employmentType]} />
         <SummaryRow label={FIELD_LABELS.location} value={formatJobLocation(job)} />
+        {schedule && <SummaryRow label={FIELD_LABELS.schedule} value={schedule} />}
+        {benefits && <SummaryRow label={FIELD_LABELS.benefits} value={benefits} />}
+        <SummaryRow label={FIELD_LABELS.openingCount} value={String(job.openingCount)} />
         <SummaryRow label={FIELD_LABELS.screeningQuestions} value={String(job.screeningQuestions.length || 'None')} />
         <SummaryRow label={FIELD_LABELS.premiumBoardIds} value={String(job.premiumBoardIds.length || 'None')} />
       </SurfaceCard>

@@ -1,50 +1,91 @@
-import { parseJobInput } from '@hirebell/contracts/job-input';
+import { applyJobInput } from '@hirebell/contracts/job-input';
+import { EXTRA_PAY_LABELS, extraPaySchema, formatJobPay } from '@hirebell/contracts/job-terms';
 import { payPeriodSchema } from '@hirebell/contracts/jobs';
-import { formatPayRange } from '@hirebell/contracts/money';
-import { useController, useWatch } from 'react-hook-form';
+import { formatMoneyInput } from '@hirebell/contracts/money-input';
+import { parsePay } from '@hirebell/contracts/pay-input';
+import { useController } from 'react-hook-form';
 
-import { AppText } from '@/components/ui/app-text';
-import { FormTextField } from '@/components/ui/form-text-field';
+import { MultiChipGroup } from '@/components/ui/app-chip';
+import { FieldFrame } from '@/components/ui/field-frame';
 import { Column, Row } from '@/components/ui/layout';
-import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
+import { useStore } from '@/lib/store';
 
-import type { JobFormControl } from './use-job-form';
+import { AmountInput } from './amount-input';
+import { createOptions, FIELD_LABELS } from './field-text';
+import { NearbyPayHint } from './nearby-pay-hint';
+import type { AdSnapshotStore, JobFormControl } from './use-job-form';
 
 const PERIOD_OPTIONS = payPeriodSchema.options.map((value) => ({ value, label: `Per ${value}` }));
+const EXTRA_PAY_OPTIONS = createOptions(extraPaySchema.options, EXTRA_PAY_LABELS);
 
-export function PayFields({ control, currency }: { control: JobFormControl; currency: string }) {
-  const [payMin, payMax] = useWatch({ control, name: ['payMin', 'payMax'] });
-  const { value: payPeriod, onChange } = useController({ control, name: 'payPeriod' }).field;
-  const { changes } = parseJobInput({ payMin, payMax }, currency);
-  const payText = formatPayRange({ payMin: null, payMax: null, ...changes, payPeriod, currency });
-  const amountProps = {
-    control,
-    inputMode: 'decimal',
-    accessory: (
-      <AppText variant="pill" color="onSurfaceVariant">
-        {currency}
-      </AppText>
-    ),
-  } as const;
+export function PayFields({ control, snapshotStore }: { control: JobFormControl; snapshotStore: AdSnapshotStore }) {
+  const { job, input: savedInput } = useStore(snapshotStore);
+  const minimum = useController({ control, name: 'payMin' });
+  const maximum = useController({ control, name: 'payMax' });
+  const { value: payPeriod, onChange: setPayPeriod } = useController({ control, name: 'payPeriod' }).field;
+  const { value: extraPay, onChange: setExtraPay } = useController({ control, name: 'extraPay' }).field;
+  const { value: payMin, onChange: setPayMin } = minimum.field;
+  const { value: payMax, onChange: setPayMax } = maximum.field;
+
+  // A stored minimum without a maximum reads "From $18" until an amount is edited.
+  const isEdited = payMin !== savedInput.payMin || payMax !== savedInput.payMax;
+  const payText = formatJobPay(applyJobInput(job, { ...(isEdited && { payMin, payMax }), payPeriod, extraPay }));
+
+  /** Text such as "$18-22/hr + tips" also sets the other controls. It is tidied only once the user leaves the input. */
+  function createAmountProps(
+    { field, fieldState }: typeof minimum | typeof maximum,
+    setOtherAmount: (text: string) => void,
+  ) {
+    return {
+      ref: field.ref,
+      label: FIELD_LABELS[field.name],
+      currency: job.currency,
+      value: field.value,
+      isInvalid: fieldState.invalid,
+      onChangeText(text: string) {
+        field.onChange(text);
+        const pay = parsePay(text, job.currency);
+        if ('errorText' in pay) return;
+        if (pay.amounts.length > 1) setOtherAmount('');
+        if (pay.payPeriod) setPayPeriod(pay.payPeriod);
+        if (pay.extraPay.length > 0) setExtraPay([...new Set([...extraPay, ...pay.extraPay])]);
+      },
+      onBlur() {
+        const pay = parsePay(field.value, job.currency);
+        if ('errorText' in pay) return;
+        const [first, second] = pay.amounts.map((amount) => formatMoneyInput(amount, job.currency));
+        if (second !== undefined) {
+          setPayMin(first);
+          setPayMax(second);
+        } else if (pay.payPeriod || pay.extraPay.length > 0) field.onChange(first);
+      },
+    };
+  }
 
   return (
-    <Section title="Pay">
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <FormTextField {...amountProps} name="payMin" label="Minimum pay" />
+    <Column gap="xs">
+      <FieldFrame
+        label="Pay"
+        helperText={payText ? `Job seekers see “${payText}”.` : 'Enter one amount, or two for a range.'}
+        errorText={(minimum.fieldState.error ?? maximum.fieldState.error)?.message}
+      >
+        <Column gap="sm">
+          <Row wrap>
+            <AmountInput {...createAmountProps(minimum, setPayMax)} placeholder="Amount" />
+            <AmountInput {...createAmountProps(maximum, setPayMin)} placeholder="Up to" />
+            <SelectField
+              hideLabel
+              label="Pay period"
+              options={PERIOD_OPTIONS}
+              value={payPeriod}
+              onChange={setPayPeriod}
+            />
+          </Row>
+          <MultiChipGroup label="Extra pay" options={EXTRA_PAY_OPTIONS} values={extraPay} onChange={setExtraPay} />
         </Column>
-        <Column fill>
-          <FormTextField {...amountProps} name="payMax" label="Maximum pay" />
-        </Column>
-      </Row>
-      <SelectField
-        label="Pay period"
-        helperText={payText ? `Job seekers see “${payText}”.` : 'Pay is optional. Enter one amount or a range.'}
-        options={PERIOD_OPTIONS}
-        value={payPeriod}
-        onChange={onChange}
-      />
-    </Section>
+      </FieldFrame>
+      <NearbyPayHint title={job.title} location={job.location} payPeriod={payPeriod} currency={job.currency} />
+    </Column>
   );
 }

@@ -1,13 +1,21 @@
-import { MAX_PROMPT_LENGTH, type ScreeningQuestion } from '@hirebell/contracts/jobs';
+import {
+  getAnswerOptions,
+  MAX_CHOICE_COUNT,
+  MAX_PROMPT_LENGTH,
+  type ScreeningQuestion,
+} from '@hirebell/contracts/jobs';
+import { replaceChoices } from '@hirebell/contracts/question-input';
 import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
-import { ChipGroup } from '@/components/ui/app-chip';
+import { ChipGroup, MultiChipGroup } from '@/components/ui/app-chip';
 import { AppIcon } from '@/components/ui/app-icon';
+import { FieldFrame } from '@/components/ui/field-frame';
 import { PencilSimpleIcon } from '@/components/ui/icons';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
+import type { TextSelection } from '@/lib/platform/long-text-input';
 import { spacing } from '@/lib/theme/metrics';
 
 import { AutoHeightField } from './auto-height-field';
@@ -17,10 +25,11 @@ interface QuestionCardProps {
   question: ScreeningQuestion;
   label: string;
   isExpanded: boolean;
+  selection?: TextSelection;
   promptErrorText?: string;
   optionsErrorText?: string;
   onToggle(): void;
-  onChange(changes: Partial<ScreeningQuestion>): void;
+  onChange(question: ScreeningQuestion): void;
   onRemove(): void;
 }
 
@@ -28,6 +37,7 @@ export function QuestionCard({
   question,
   label,
   isExpanded,
+  selection,
   promptErrorText,
   optionsErrorText,
   onToggle,
@@ -45,6 +55,10 @@ export function QuestionCard({
     );
   }
 
+  const answerOptions = [...new Set(getAnswerOptions(question))]
+    .filter((answer) => answer.trim() !== '')
+    .map((answer) => ({ value: answer, label: answer }));
+
   return (
     <Column gap="md" style={styles.form}>
       <AutoHeightField
@@ -53,35 +67,51 @@ export function QuestionCard({
         autoFocus={question.prompt === '' || Boolean(promptErrorText)}
         maxLength={MAX_PROMPT_LENGTH}
         value={question.prompt}
+        selection={selection}
         errorText={promptErrorText}
-        onChangeText={(prompt) => onChange({ prompt })}
+        onChangeText={(prompt) => onChange({ ...question, prompt })}
       />
       <ChipGroup
         label="Answer type"
         options={QUESTION_TYPE_OPTIONS}
         value={question.type}
-        onChange={(type) => onChange({ type })}
+        onChange={(type) => onChange({ ...question, type })}
       />
       {question.type === 'single_choice' && (
         <AutoHeightField
           minLineCount={3}
           label="Choices"
-          helperText="One choice on each line."
+          helperText={`One choice on each line, up to ${MAX_CHOICE_COUNT}.`}
           autoFocus={Boolean(optionsErrorText)}
           value={question.options.join('\n')}
           errorText={optionsErrorText}
-          onChangeText={(text) => onChange({ options: text.split('\n') })}
+          onChangeText={(text) => onChange(replaceChoices(question, text.split('\n')))}
         />
+      )}
+      {answerOptions.length > 0 && (
+        <FieldFrame
+          optional
+          label="Preferred answers"
+          helperText="Only your team sees this. It helps you filter applicants, and turns nobody away."
+        >
+          <MultiChipGroup
+            label="Preferred answers"
+            columnCount={2}
+            options={answerOptions}
+            values={question.preferredAnswers ?? []}
+            onChange={(preferredAnswers) => onChange({ ...question, preferredAnswers })}
+          />
+        </FieldFrame>
       )}
       <SwitchRow
         label="Answer required"
         checked={question.required}
-        onChange={(required) => onChange({ required })}
+        onChange={(required) => onChange({ ...question, required })}
         style={styles.switchRow}
       />
       <Row>
         <AppButton compact variant="destructive" label="Remove" onPress={onRemove} style={flexStyles.fill} />
-        <AppButton compact variant="secondary" label="Done" onPress={onToggle} style={flexStyles.fill} />
+        <AppButton compact variant="secondary" label="Collapse" onPress={onToggle} style={flexStyles.fill} />
       </Row>
     </Column>
   );

@@ -3,6 +3,7 @@ import {
   applyJobInput,
   createJobFormSchema,
   formatJobInput,
+  includeLinkedNames,
   isEquivalentInput,
   isSameValue,
   JOB_INPUT_NAMES,
@@ -79,7 +80,7 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
     if (names.length === 0) return;
     lastValuesRef.current = values;
 
-    const edit = { jobId: job.id, base: savedContent, input: pickFields(values, names) };
+    const edit = { jobId: job.id, base: savedContent, input: pickFields(values, includeLinkedNames(names)) };
     const unsavedEdit = unsavedEditRef.current;
     unsavedEditRef.current = unsavedEdit ? mergeJobEdits(unsavedEdit, edit) : edit;
     if (!unsavedEdit) deadlineTimerRef.current = setTimeout(enqueueChanges, MAX_AUTOSAVE_DELAY_MS);
@@ -105,9 +106,11 @@ export function useJobForm(job: Job, queuedInput: Partial<JobInput> | undefined)
 
   const showSavedInput = useStableCallback(() => {
     const names = JOB_INPUT_NAMES.filter((name) => unsavedEditRef.current?.input[name] === undefined);
-    for (const name of names) {
-      // The server trims text and reformats pay, which must not move the cursor.
-      if (isEquivalentInput(name, lastValuesRef.current, savedInput, job.currency)) continue;
+    // The server trims text and reformats pay, which must not move the cursor.
+    const changedNames = names.filter(
+      (name) => !isEquivalentInput(name, lastValuesRef.current, savedInput, job.currency),
+    );
+    for (const name of changedNames) {
       lastValuesRef.current = { ...lastValuesRef.current, [name]: savedInput[name] };
       form.setValue(name, savedInput[name]);
     }

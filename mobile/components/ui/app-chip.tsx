@@ -74,6 +74,34 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
   );
 }
 
+interface MultiChipGroupProps<Value> extends Pick<ChipGroupProps<Value>, 'label' | 'options'> {
+  values: Value[];
+  /** Gives the chips equal widths. Otherwise each line holds as many as fit. */
+  columnCount?: number;
+  /** Receives the selected values in the order of `options`. */
+  onChange(values: Value[]): void;
+}
+
+/** Any number of choices among a few short options. */
+export function MultiChipGroup<Value>({ label, options, values, columnCount, onChange }: MultiChipGroupProps<Value>) {
+  const styles = useStyles();
+  const allValues = options.map(({ value }) => value);
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <AppChip
+          key={option.label}
+          role="checkbox"
+          label={option.label}
+          selected={values.includes(option.value)}
+          onPress={() => onChange(allValues.filter((value) => values.includes(value) !== (value === option.value)))}
+          style={[styles.option, columnCount !== undefined && { flexBasis: `${90 / columnCount}%` }]}
+        />
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   chip: {
     maxWidth: '100%',
@@ -89,7 +117,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, justifyContent: 'center' },
+  option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
   // Two to a line, so that no option is left alone on the last one.
   pairedOption: { flexBasis: '40%' },
 }));

@@ -57,6 +57,7 @@ export { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/Magnif
 export { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 export { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 export { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+export { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 export { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 export { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 export { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';

@@ -8,8 +8,15 @@ import { radii, spacing } from '@/lib/theme/metrics';
 import { AppText } from './app-text';
 import { Column } from './layout';
 
+interface ListGroupProps {
+  caption?: string;
+  /** Tints the card, because a sheet has a card's color. */
+  inSheet?: boolean;
+  children: ReactNode;
+}
+
 /** A caption over a card of rows with dividers between them. */
-export function ListGroup({ caption, children }: { caption?: string; children: ReactNode }) {
+export function ListGroup({ caption, inSheet, children }: ListGroupProps) {
   const styles = useStyles();
   return (
     <Column gap="sm">
@@ -18,7 +25,7 @@ export function ListGroup({ caption, children }: { caption?: string; children: R
           {caption}
         </AppText>
       )}
-      <View style={styles.card}>
+      <View style={[styles.card, inSheet && styles.tintedCard]}>
         {Children.toArray(children)
           .filter(isValidElement)
           .map((row, index) => (
@@ -34,5 +41,6 @@ export function ListGroup({ caption, children }: { caption?: string; children: R
 
 const useStyles = createStylesHook((colors) => ({
   card: { borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  tintedCard: { backgroundColor: colors.background },
   divider: { marginHorizontal: spacing.lg },
 }));

@@ -89,7 +89,7 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
           // Lets a keyboard user scroll content that has no control.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
+          style={[styles.scrollView, heightStyle]}
           contentContainerStyle={styles.content}
         >
           {/* A sheet that opens from a header or a bottom bar would inherit that bar's limit. */}

@@ -9,6 +9,8 @@ export const cacheKeys = {
   billing: ['billing'],
   ownerBilling: ['billing', 'owner'],
   resolvedLocation: (text: string) => ['locations', 'resolved', text],
+  locationSuggestions: (text: string) => ['locations', 'suggestions', text],
+  nearbyPay: ['nearby-pay'],
 
   jobs: ['jobs'],
   jobLists: ['jobs', 'list'],

@@ -55,10 +55,10 @@ export const autosaveWrite = defineWrite<JobEdit>({
     if (!findWrite(writeId)) return;
     void storeJobInCache(job);
 
-    const { invalidInput } = parseJobInput(edit.input, edit.base.currency);
+    const { changes, invalidInput } = parseJobInput(edit.input, edit.base.currency);
     const invalidNames = listInputNames(invalidInput);
     if (invalidNames.length === 0) return;
-    await updateWrite(writeId, { payload: { ...edit, input: invalidInput } });
+    await updateWrite(writeId, { payload: { ...edit, base: { ...edit.base, ...changes }, input: invalidInput } });
     throw new HttpRequestError(400, 'invalid_input', `A draft cannot store the input of ${invalidNames.join(', ')}`);
   },
 });

@@ -1,4 +1,8 @@
-import { resolvedLocationSchema } from '@hirebell/contracts/location';
+import {
+  locationSuggestionsSchema,
+  postcodeLocationSchema,
+  resolvedLocationSchema,
+} from '@hirebell/contracts/location';
 import { queryOptions } from '@tanstack/react-query';
 
 import { cacheKeys } from './cache-keys';
@@ -10,4 +14,17 @@ export function createResolvedLocationQuery(text: string) {
     queryFn: () => requestJson(resolvedLocationSchema, { url: '/locations/resolve', params: { text } }),
     meta: { isPersisted: false },
   });
+}
+
+export function createLocationSuggestionsQuery(text: string) {
+  return queryOptions({
+    queryKey: cacheKeys.locationSuggestions(text),
+    queryFn: () => requestJson(locationSuggestionsSchema, { url: '/locations/suggestions', params: { text } }),
+    meta: { isPersisted: false },
+  });
+}
+
+/** Rejects with a 404 error for an unknown ZIP code. */
+export function fetchZipCodeLocation(postcode: string) {
+  return requestJson(postcodeLocationSchema, { url: '/locations/postcode', params: { postcode } });
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, type RefObject } from 'react';
 import { Platform, type TextInput } from 'react-native';
 
 /**
@@ -12,4 +12,25 @@ export function useLongTextValue(inputRef: RefObject<TextInput | null>, value: s
 
 function setTextAreaValue(element: unknown, value: string): void {
   if (Platform.OS === 'web' && element instanceof HTMLTextAreaElement && element.value !== value) element.value = value;
+}
+
+/** Offsets in UTF-16 code units. */
+export interface TextSelection {
+  start: number;
+  end: number;
+}
+
+/** Focuses the input and selects each new `selection` once. TextInput's `selection` prop would pin the cursor. */
+export function useTextSelection(inputRef: RefObject<TextInput | null>, selection: TextSelection | undefined): void {
+  useEffect(() => {
+    if (!selection) return;
+    // An opening sheet takes the focus first.
+    const frameId = requestAnimationFrame(() => {
+      const input = inputRef.current;
+      input?.focus();
+      if (Platform.OS !== 'web') input?.setSelection(selection.start, selection.end);
+      else if (input instanceof HTMLTextAreaElement) input.setSelectionRange(selection.start, selection.end);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [inputRef, selection]);
 }

@@ -1,10 +1,20 @@
-import { expect, getField, getVisibleText, openApp, waitForPersistedText } from './fixtures';
+import { expect, getButton, getField, getVisibleText, openApp, waitForPersistedText } from './fixtures';
 
 /** Opens the editor and waits until the job is also available offline. */
 export async function openJobEditor(page, account, job) {
   await openApp(page, account, `/jobs/${job.id}/edit`);
   await expect(getField(page, 'Job title')).toHaveValue(job.title);
   await waitForPersistedText(page, job.shortUrl);
+}
+
+export async function fillLocation(page, location) {
+  await getButton(page, /^Location/).click();
+  await getField(page, 'City or address').fill(location);
+}
+
+export async function closeDetailSheet(page) {
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 export function waitForSaveStatus(page, status) {

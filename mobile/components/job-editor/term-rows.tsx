@@ -1,0 +1,114 @@
+import {
+  BENEFIT_LABELS,
+  benefitSchema,
+  formatSelection,
+  MAX_OPENING_COUNT,
+  SCHEDULE_LABELS,
+  scheduleSchema,
+} from '@hirebell/contracts/job-terms';
+import { EMPLOYMENT_TYPE_LABELS, employmentTypeSchema } from '@hirebell/contracts/jobs';
+import { formatCount } from '@hirebell/contracts/text';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { ChipGroup, MultiChipGroup } from '@/components/ui/app-chip';
+import { AppIconButton } from '@/components/ui/app-icon-button';
+import { AppText } from '@/components/ui/app-text';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { ClockIcon, GiftIcon, MinusIcon, PlusIcon, UsersIcon } from '@/components/ui/icons';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { spacing } from '@/lib/theme/metrics';
+
+import { DetailRow, type FormRowProps } from './detail-row';
+import { createOptions } from './field-text';
+import type { JobFormControl } from './use-job-form';
+
+const TYPE_OPTIONS = createOptions(employmentTypeSchema.options, EMPLOYMENT_TYPE_LABELS);
+const SCHEDULE_OPTIONS = createOptions(scheduleSchema.options, SCHEDULE_LABELS);
+const BENEFIT_OPTIONS = createOptions(benefitSchema.options, BENEFIT_LABELS);
+
+export function ScheduleRow({ control, ...sheetState }: FormRowProps) {
+  const { value: type, onChange: setType } = useController({ control, name: 'employmentType' }).field;
+  const { value: schedule, onChange: setSchedule } = useController({ control, name: 'schedule' }).field;
+  const summary = [EMPLOYMENT_TYPE_LABELS[type], formatSelection(schedule, SCHEDULE_LABELS)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <DetailRow {...sheetState} icon={ClockIcon} label="Type and schedule" summary={summary}>
+      <FieldFrame label="Employment type">
+        <ChipGroup label="Employment type" options={TYPE_OPTIONS} value={type} onChange={setType} />
+      </FieldFrame>
+      <FieldFrame optional label="Schedule" helperText="Choose every shift you’re hiring for.">
+        <MultiChipGroup
+          label="Schedule"
+          columnCount={3}
+          options={SCHEDULE_OPTIONS}
+          values={schedule}
+          onChange={setSchedule}
+        />
+      </FieldFrame>
+    </DetailRow>
+  );
+}
+
+export function BenefitsRow({ control, ...sheetState }: FormRowProps) {
+  const { value: benefits, onChange } = useController({ control, name: 'benefits' }).field;
+  return (
+    <DetailRow
+      {...sheetState}
+      icon={GiftIcon}
+      label="Benefits"
+      summary={formatSelection(benefits, BENEFIT_LABELS) ?? 'None listed'}
+      isEmpty={benefits.length === 0}
+    >
+      <AppText color="onSurfaceVariant">
+        Choose what comes with this job. Anything else can go in the description.
+      </AppText>
+      <MultiChipGroup
+        label="Benefits"
+        columnCount={2}
+        options={BENEFIT_OPTIONS}
+        values={benefits}
+        onChange={onChange}
+      />
+    </DetailRow>
+  );
+}
+
+export function OpeningsRow({ control }: { control: JobFormControl }) {
+  const { value: openingCount, onChange } = useController({ control, name: 'openingCount' }).field;
+  const buttonProps = { repeatable: true, background: 'surfaceVariant', color: 'onSurface' } as const;
+  const stepper = (
+    <Row gap="xs">
+      <AppIconButton
+        {...buttonProps}
+        icon={MinusIcon}
+        label="Fewer openings"
+        disabled={openingCount <= 1}
+        onPress={() => onChange(openingCount - 1)}
+      />
+      <AppText aria-live="polite" variant="cardTitle" align="center" style={styles.count}>
+        {openingCount}
+      </AppText>
+      <AppIconButton
+        {...buttonProps}
+        icon={PlusIcon}
+        label="More openings"
+        disabled={openingCount >= MAX_OPENING_COUNT}
+        onPress={() => onChange(openingCount + 1)}
+      />
+    </Row>
+  );
+  return (
+    <ListRow
+      icon={UsersIcon}
+      label="Openings"
+      description={`Hiring ${formatCount(openingCount, 'person', 'people')}`}
+      trailing={stepper}
+      style={styles.stepperRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ count: { minWidth: spacing.xl }, stepperRow: { paddingVertical: spacing.sm } });
