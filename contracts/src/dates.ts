@@ -3,6 +3,9 @@ import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { es } from 'date-fns/locale/es';
+
+import { DEFAULT_LANGUAGE, type Language } from './i18n/language';
 
 type DateInput = Date | string;
 
@@ -19,6 +22,23 @@ const DATE_PATTERNS = {
   time: 'h:mm a',
   /** Aug 13, 8:30 PM */
   dateTime: 'MMM d, h:mm a',
+};
+
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+const DATE_FORMATS: Record<Language, { locale?: typeof es; patterns: Record<DateStyle, string> }> = {
+  en: { patterns: DATE_PATTERNS },
+  es: {
+    locale: es,
+    patterns: {
+      ...DATE_PATTERNS,
+      day: "d 'de' MMM",
+      date: "d 'de' MMMM 'de' yyyy",
+      weekday: "EEEE d 'de' MMMM",
+      time: 'h:mm aaaa',
+      dateTime: "d 'de' MMM, h:mm aaaa",
+    },
+  },
 };
 
 /** Zone names that an old phone may lack, each with an older name that has the same clock today. */
@@ -51,12 +71,18 @@ function convertToTimeZone(timeMs: number, timeZone: string): Date {
   return fallbackZone ? convertToTimeZone(timeMs, fallbackZone) : new Date(timeMs);
 }
 
-export function formatDate(value: DateInput, timeZone: string, style: keyof typeof DATE_PATTERNS = 'date'): string {
+export function formatDate(
+  value: DateInput,
+  timeZone: string,
+  style: DateStyle = 'date',
+  language = DEFAULT_LANGUAGE,
+): string {
   const timeMs = new Date(value).getTime();
-  const cacheKey = `${timeMs} ${timeZone} ${style}`;
+  const cacheKey = `${timeMs} ${timeZone} ${style} ${language}`;
   let text = cachedTexts.get(cacheKey);
   if (text === undefined) {
-    text = format(convertToTimeZone(timeMs, timeZone), DATE_PATTERNS[style]);
+    const { patterns, locale } = DATE_FORMATS[language];
+    text = format(convertToTimeZone(timeMs, timeZone), patterns[style], { locale });
     if (cachedTexts.size >= MAX_CACHED_TEXT_COUNT) cachedTexts.clear();
     cachedTexts.set(cacheKey, text);
   }

@@ -173,4 +173,7 @@ export const applicantsMigrations = {
     WHERE declinedAt IS NULL AND (hasDecline OR stage = 'rejected')`,
 
   '2300_allow_applicant_without_email': `ALTER TABLE applicants MODIFY email ${EMAIL} NULL`,
+
+  '2400_add_applicant_language_and_withdrawal': `ALTER TABLE applicants
+    ADD COLUMN language VARCHAR(8) NOT NULL DEFAULT 'en', ADD COLUMN withdrawnAt DATETIME(3) NULL`,
 };

@@ -1,4 +1,5 @@
 import type { ScreeningAnswer, Stage } from '@hirebell/contracts/applicants';
+import type { Language } from '@hirebell/contracts/i18n/language';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { BooleanColumn, JsonText } from '../../platform/database/columns';
 import type { StoredDocument } from '../documents';
@@ -27,6 +28,10 @@ declare module '../../platform/database/schema' {
       stage: Generated<Stage>;
       /** When a decline was queued. Null while the applicant awaits a decision, also after being reconsidered. */
       declinedAt: Date | null;
+      /** When the candidate withdrew. Applying again clears it. */
+      withdrawnAt: Date | null;
+      /** Of the automatic emails: the language in which the candidate last sent a form. */
+      language: Generated<Language>;
       appliedAt: Date;
       ratingSum: Generated<number>;
       ratingCount: Generated<number>;

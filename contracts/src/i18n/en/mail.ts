@@ -1,0 +1,12 @@
+export const mail = {
+  job: 'Job',
+  location: 'Location',
+  viewApplication: 'View your application',
+  confirmation: {
+    formatSubject: (jobTitle: string, companyName: string) => `Your application for ${jobTitle} at ${companyName}`,
+    heading: 'Application received',
+    formatText: (companyName: string) =>
+      `${companyName} has your application. If the team would like to talk, they’ll email or call you.`,
+    footnote: 'If you didn’t apply, or want your details deleted, reply to this email to reach Hirebell support.',
+  },
+};

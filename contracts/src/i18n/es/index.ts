@@ -1,0 +1,3 @@
+// Neutral Latin American Spanish, which addresses the reader as "tú" and assumes no gender.
+
+export { mail } from './mail';

@@ -1,0 +1,15 @@
+import type * as english from '../en';
+
+export const mail: typeof english.mail = {
+  job: 'Puesto',
+  location: 'Lugar',
+  viewApplication: 'Ver tu solicitud',
+  confirmation: {
+    formatSubject: (jobTitle, companyName) => `Tu solicitud para ${jobTitle} en ${companyName}`,
+    heading: 'Solicitud recibida',
+    formatText: (companyName) =>
+      `${companyName} ya tiene tu solicitud. Si el equipo quiere hablar contigo, te escribirá o te llamará.`,
+    footnote:
+      'Si no enviaste esta solicitud o quieres que borremos tus datos, responde a este correo para comunicarte con el soporte de Hirebell.',
+  },
+};
