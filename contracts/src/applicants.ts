@@ -61,6 +61,8 @@ const applicantSummarySchema = z.object({
   unread: z.boolean(),
   /** The public form's honeypot field was filled, by a script or by a candidate's form filler. */
   possibleSpam: z.boolean(),
+  /** When a member chose "Keep for next time". */
+  shortlistedAt: timestampSchema.nullable(),
   appliedAt: timestampSchema,
   /** Later than `appliedAt` once a repeated application has changed the record. */
   submittedAt: timestampSchema,

@@ -1,7 +1,7 @@
 import type { Board } from './boards';
-import { searchTemplates, TEMPLATE_CATEGORIES } from './templates/catalog';
+import { searchTemplates, TEMPLATE_CATEGORIES, type TemplateCategoryName } from './templates/catalog';
 
-function findRoleCategory(title: string): string | undefined {
+export function findRoleCategory(title: string): TemplateCategoryName | undefined {
   const [template] = searchTemplates(title);
   return template && TEMPLATE_CATEGORIES.find(({ templates }) => templates.includes(template))?.name;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Stage } from './applicants';
-import { createPageSchema, idSchema, pageQuerySchema } from './common';
+import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 
 /** No one with an offer or the job is sent a decline. */
 export const DECLINABLE_STAGES: Stage[] = ['new', 'reviewing', 'interview', 'rejected'];
@@ -20,7 +20,9 @@ export const waitingApplicantsQuerySchema = pageQuerySchema
 export type WaitingApplicantsQuery = z.output<typeof waitingApplicantsQuerySchema>;
 
 /** A page holds one bulk message's worth of the `totalCount` applicants. */
-export const waitingApplicantsSchema = createPageSchema(z.object({ id: z.string(), name: z.string() })).extend({
+export const waitingApplicantsSchema = createPageSchema(
+  z.object({ id: z.string(), name: z.string(), shortlistedAt: timestampSchema.nullable() }),
+).extend({
   totalCount: z.number(),
 });
 export type WaitingApplicants = z.output<typeof waitingApplicantsSchema>;

@@ -23,6 +23,11 @@ export function getEffectiveStatus(job: { status: JobStatus; expiresAt: Date | n
   return job.status === 'live' && isPastExpiry ? 'expired' : job.status;
 }
 
+/** Boards can take this long to show an ad. It is also true of a job that is not live yet. */
+export function isFirstDay({ daysLeft }: Pick<Job, 'daysLeft'>): boolean {
+  return (daysLeft ?? LIVE_WINDOW_DAYS) === LIVE_WINDOW_DAYS;
+}
+
 export function isEndedStatus(status: JobStatus): boolean {
   return status === 'closed' || status === 'expired';
 }

@@ -135,7 +135,7 @@ export const conversationPageSchema = createPageSchema(conversationSummarySchema
 });
 export type ConversationPage = z.output<typeof conversationPageSchema>;
 
-export type Recipient = Pick<ApplicantSummary, 'id' | 'name'>;
+export type Recipient = Pick<ApplicantSummary, 'id' | 'name' | 'shortlistedAt'>;
 
 const WEEKDAY_PREFIXES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 

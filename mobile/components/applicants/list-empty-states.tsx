@@ -1,6 +1,7 @@
 import type { Stage } from '@hirebell/contracts/applicants';
 import type { Job } from '@hirebell/contracts/jobs';
-import { isEndedStatus } from '@hirebell/contracts/live-window';
+import { isEndedStatus, isFirstDay } from '@hirebell/contracts/live-window';
+import { getShareAdvice } from '@hirebell/contracts/share-advice';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -37,8 +38,8 @@ export function NoApplicantsState({ job }: { job: Job | undefined }) {
     <>
       <EmptyState
         illustration={illustration}
-        title="No applicants yet – boards can take up to a day"
-        text="Meanwhile, send the link to your regulars or put a flyer in the window."
+        title={job && isFirstDay(job) ? 'No applicants yet – boards can take up to a day' : 'No applicants yet'}
+        text={getShareAdvice(job?.title ?? '')}
         action={job?.status === 'live' ? shareAction : undefined}
       />
       {job && <ShareJobSheet job={job} visible={isSharing} onClose={() => setIsSharing(false)} />}

@@ -7,6 +7,7 @@ import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import { CaretDownIcon, StarIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { ratingWrite } from '@/lib/api/applicant-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -14,9 +15,10 @@ import { spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { RatingInput } from './rating-input';
+import { ShortlistSwitch } from './shortlist-controls';
 import { StageSheet } from './stage-sheet';
 
-/** The stage picker, the team's average and the user's own stars. */
+/** The stage picker, the team's average, the user's own stars and the shortlist switch. */
 export function ApplicantReviewCards({ jobId, applicant }: { jobId: string; applicant: ApplicantSummary }) {
   const [isStageSheetOpen, setIsStageSheetOpen] = useState(false);
   const { id: applicantId, name: applicantName, stage, averageRating, ratingCount, myRating } = applicant;
@@ -54,15 +56,18 @@ export function ApplicantReviewCards({ jobId, applicant }: { jobId: string; appl
           )}
         </SurfaceCard>
       </Row>
-      <SurfaceCard style={styles.ratingCard}>
-        <AppText variant="label" style={styles.ratingLabel}>
-          Your rating
-        </AppText>
-        <RatingInput
-          value={myRating}
-          onChange={(stars) => void enqueueWrite(ratingWrite, { jobId, applicantId, applicantName, stars })}
-        />
-      </SurfaceCard>
+      <ListGroup>
+        <Row wrap justify="space-between" style={styles.ratingRow}>
+          <AppText variant="label" style={styles.ratingLabel}>
+            Your rating
+          </AppText>
+          <RatingInput
+            value={myRating}
+            onChange={(stars) => void enqueueWrite(ratingWrite, { jobId, applicantId, applicantName, stars })}
+          />
+        </Row>
+        <ShortlistSwitch jobId={jobId} applicant={applicant} />
+      </ListGroup>
       <StageSheet
         jobId={jobId}
         applicants={[applicant]}
@@ -82,13 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
-  ratingCard: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 0,
-    padding: spacing.sm,
-  },
+  ratingRow: { gap: 0, padding: spacing.sm },
   ratingLabel: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });

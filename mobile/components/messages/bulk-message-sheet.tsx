@@ -20,7 +20,7 @@ import { showToast } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
 import { bulkMessageWrite } from '@/lib/api/message-writes';
 import { splitIntoBatches } from '@/lib/applicants/batches';
-import { composeDecline } from '@/lib/messages/reply-templates';
+import { composeDecline, composeNewRoundInvitation } from '@/lib/messages/reply-templates';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { useKeyboardHeight } from '@/lib/platform/interaction';
@@ -39,6 +39,8 @@ interface BulkMessageSheetProps {
   applicants: Recipient[];
   /** Starts from the decline text, and offers no other. */
   isDeclineOnly?: boolean;
+  /** Starts from an invitation to people who applied in earlier rounds, and offers no other text. */
+  isNewRound?: boolean;
   /** Shown above the form, when `applicants` is not everyone that the user asked for. */
   noticeText?: string;
   /** Replaces the form while there is no one to write to. */
@@ -54,6 +56,7 @@ export function BulkMessageSheet({
   jobId,
   applicants,
   isDeclineOnly = false,
+  isNewRound = false,
   noticeText,
   fallback,
   visible,
@@ -66,10 +69,9 @@ export function BulkMessageSheet({
   const keyboardHeight = useKeyboardHeight();
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
-  const draft = useMessageDraft(
-    `${isDeclineOnly ? 'decline' : 'bulk'}:${jobId}`,
-    isDeclineOnly ? composeDecline(names) : '',
-  );
+  const defaultTexts = { decline: composeDecline(names), 'new-round': composeNewRoundInvitation(names), bulk: '' };
+  const draftType = (isDeclineOnly && 'decline') || (isNewRound && 'new-round') || 'bulk';
+  const draft = useMessageDraft(`${draftType}:${jobId}`, defaultTexts[draftType]);
   const isDecline = isDeclineOnly || draft.isDecline;
   const [step, setStep] = useState<'writing' | 'correcting' | 'reviewing'>('writing');
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -124,7 +126,7 @@ export function BulkMessageSheet({
     return (
       <Sheet visible={visible} title="Review and send" footer={footer} onClose={closeSheet}>
         <BulkMessageReview
-          body={body}
+          {...{ jobId, body, isDecline }}
           applicants={reviewedApplicants}
           excludedIds={excludedIds}
           onChange={setExcludedIds}
@@ -148,7 +150,7 @@ export function BulkMessageSheet({
               {`Each person gets their own email and can’t see the others.${isDecline ? ' They’ll move to Rejected.' : ''}`}
             </AppText>
           )}
-          {keyboardHeight === 0 && !isDeclineOnly && <ReplyChips names={names} draft={draft} />}
+          {keyboardHeight === 0 && draftType === 'bulk' && <ReplyChips names={names} draft={draft} />}
           {keyboardHeight === 0 && noticeText !== undefined && <Notice tone="info" text={noticeText} />}
           <TextField
             multiline

@@ -1,14 +1,16 @@
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messages';
 import { getGreetingName } from '@hirebell/contracts/names';
 import { countCodePoints } from '@hirebell/contracts/text';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { Platform, TextInput, useWindowDimensions } from 'react-native';
 
+import { ShortlistChip } from '@/components/applicants/shortlist-controls';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { PaperPlaneTiltIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
+import { createApplicantQuery } from '@/lib/api/applicants';
 import { messageWrite } from '@/lib/api/message-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
@@ -37,6 +39,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
   const names = useTemplateNames(getGreetingName(applicantName), jobTitle);
   const draft = useMessageDraft(applicantId);
   const { text, isDecline } = draft;
+  const { jobId, shortlistedAt } = useQuery({ ...createApplicantQuery(applicantId), enabled: false }).data ?? {};
   const queueMutation = useMutation({
     mutationFn: (body: string) => enqueueWrite(messageWrite, { applicantId, applicantName, jobTitle, body, isDecline }),
     onSuccess() {
@@ -76,6 +79,11 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
           />
         </Row>
       </FieldFrame>
+      {isDecline && (
+        <Row>
+          <ShortlistChip jobId={jobId} applicant={{ id: applicantId, name: applicantName, shortlistedAt }} />
+        </Row>
+      )}
     </BottomBar>
   );
 }

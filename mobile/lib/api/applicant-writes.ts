@@ -52,6 +52,24 @@ export const ratingWrite = defineWrite({
   describeFailure: ({ applicantName }) => ({ title: `Your rating of ${applicantName}` }),
 });
 
+export const shortlistWrite = defineWrite({
+  type: 'applicant.shortlist',
+  payloadSchema: z.object({
+    /** Unknown offline, in a conversation whose applicant was never opened. */
+    jobId: z.string().optional(),
+    applicantId: z.string(),
+    applicantName: z.string(),
+    shortlistedAt: z.string().nullable(),
+  }),
+  getOrderingKey: ({ applicantId }) => `applicant-shortlist:${applicantId}`,
+  mergePayloads: (_previous, next) => next,
+  async send({ jobId, applicantId, shortlistedAt }) {
+    await sendRequest({ method: shortlistedAt ? 'PUT' : 'DELETE', url: `/applicants/${applicantId}/shortlist` });
+    if (jobId) await updateCachedApplicants(jobId, [applicantId], () => ({ shortlistedAt }));
+  },
+  describeFailure: ({ applicantName }) => ({ title: `“Keep for next time” for ${applicantName}` }),
+});
+
 function invalidateUnreadCounts(jobId: string): void {
   invalidateCachedQueries(createApplicantCountsQuery(jobId).queryKey, cacheKeys.unreadCounts, cacheKeys.jobs);
 }
@@ -132,6 +150,7 @@ export const noteDeletionWrite = defineWrite({
 
 export const applicantWrites: WriteDefinition[] = [
   ratingWrite,
+  shortlistWrite,
   applicantReadWrite,
   allApplicantsReadWrite,
   noteWrite,

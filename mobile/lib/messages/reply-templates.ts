@@ -28,6 +28,14 @@ export function composeDecline(names: TemplateNames): string {
   );
 }
 
+export function composeNewRoundInvitation(names: TemplateNames): string {
+  return composeLetter(
+    names,
+    `You applied to ${names.companyName} before, and we liked your application. We’re hiring for the ${names.jobTitle} job now. Are you still interested? Just reply to this email.`,
+    'Thanks',
+  );
+}
+
 export function listReplyTemplates(names: TemplateNames): ReplyTemplate[] {
   const invitation = 'We’d like to invite you to an interview. Which days and times work for you in the coming week?';
   const availabilityQuestion = 'Which days and hours can you work, and when could you start?';

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../platform/server-module';
 import { accountsModule } from './accounts';
+import { actionItemsModule } from './action-items';
 import { applicantsModule } from './applicants';
 import { applicationLinksModule } from './application-links';
 import { billingModule } from './billing';
@@ -17,6 +18,7 @@ import { messagesModule } from './messages';
 import { nearbyPayModule } from './nearby-pay';
 import { notificationsModule } from './notifications';
 import { operationsModule } from './operations';
+import { pastApplicantsModule } from './past-applicants';
 import { supportModule } from './support';
 
 export const serverModules: ServerModule[] = [
@@ -34,8 +36,10 @@ export const serverModules: ServerModule[] = [
   applicationLinksModule,
   documentsModule,
   applicantsModule,
+  pastApplicantsModule,
   careersModule,
   messagesModule,
+  actionItemsModule,
   exportsModule,
   supportModule,
   changesModule,

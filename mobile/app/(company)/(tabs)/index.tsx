@@ -2,6 +2,7 @@ import { jobTabSchema, type JobTab } from '@hirebell/contracts/jobs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionItemList } from '@/components/action-items/action-item-list';
 import { TrialStrip } from '@/components/billing/trial-strip';
 import { JobListEmptyState } from '@/components/jobs/job-list-empty-state';
 import { JobListItem } from '@/components/jobs/job-list-item';
@@ -48,6 +49,7 @@ export default function JobsRoute() {
   const notices = (
     <>
       <TrialStrip />
+      {tab === 'active' && <ActionItemList style={styles.notice} />}
       {tab === 'active' && <OtherTabLinks style={styles.notice} />}
       {failedJobs.map((job) => (
         <View key={job.id} style={styles.notice}>

@@ -35,6 +35,7 @@ export function selectApplicantSummaries({ database }: Context, { companyId, use
       'ratingScore',
       'hasCoverLetter',
       'possibleSpam',
+      'shortlistedAt',
       'appliedAt',
       'submittedAt',
       'ratings.stars as myRating',
@@ -65,6 +66,7 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     hasCoverLetter: row.hasCoverLetter === 1,
     unread: row.unread === 1,
     possibleSpam: row.possibleSpam === 1,
+    shortlistedAt: row.shortlistedAt?.toISOString() ?? null,
     appliedAt: row.appliedAt.toISOString(),
     submittedAt: row.submittedAt.toISOString(),
   };

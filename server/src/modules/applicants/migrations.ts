@@ -172,6 +172,8 @@ export const applicantsMigrations = {
     SET declinedAt = lastSentAt
     WHERE declinedAt IS NULL AND (hasDecline OR stage = 'rejected')`,
 
+  '2200_add_applicant_shortlisted_at': `ALTER TABLE applicants ADD COLUMN shortlistedAt DATETIME(3) NULL`,
+
   '2300_allow_applicant_without_email': `ALTER TABLE applicants MODIFY email ${EMAIL} NULL`,
 
   '2400_add_applicant_language_and_withdrawal': `ALTER TABLE applicants

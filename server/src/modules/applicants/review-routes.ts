@@ -19,6 +19,7 @@ import { deleteApplicant } from './delete-applicant';
 import { createNote, deleteNote } from './notes';
 import { rateApplicant } from './ratings';
 import { deleteUnreadMarks } from './read-marks';
+import { setShortlisted } from './shortlist';
 import { changeStage } from './stages';
 
 /** Registers the routes of one applicant. */
@@ -61,6 +62,14 @@ export function registerReviewRoutes(app: HttpApp, context: Context): void {
     await rateApplicant(context, getMember(request), request.params.id, null);
     return getApplicant(context, getMember(request), request.params.id);
   });
+
+  for (const method of ['put', 'delete'] as const) {
+    app[method]('/applicants/:id/shortlist', { config, schema }, async (request) => {
+      const member = getMember(request);
+      await setShortlisted(context, member.companyId, request.params.id, method === 'put');
+      return getApplicant(context, member, request.params.id);
+    });
+  }
 
   app.put(
     '/applicants/:id/read',

@@ -32,6 +32,7 @@ declare module '../../platform/database/schema' {
       withdrawnAt: Date | null;
       /** Of the automatic emails: the language in which the candidate last sent a form. */
       language: Generated<Language>;
+      shortlistedAt: Date | null;
       appliedAt: Date;
       ratingSum: Generated<number>;
       ratingCount: Generated<number>;

@@ -96,6 +96,7 @@ async function createRecords(
       appliedAt,
       source: getSourceName(boardCatalog, applicant.sourceBoardId),
       stage,
+      shortlistedAt: applicant.shortlistedAt,
       averageRating: calculateAverageRating(applicant),
       ratingCount,
       earlierSubmissions: listSubmissions(id).map(exportSubmission),

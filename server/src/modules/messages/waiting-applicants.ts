@@ -27,7 +27,7 @@ export async function listWaitingApplicants(
     .where('declinedAt', 'is', null);
 
   const rows = await waitingApplicants
-    .select(['id', 'name'])
+    .select(['id', 'name', 'shortlistedAt'])
     .where((builder) => builder('name', '>', afterName).or(builder('name', '=', afterName).and('id', '>', afterId)))
     .orderBy('name')
     .orderBy('id')
@@ -40,7 +40,7 @@ export async function listWaitingApplicants(
     rows,
     MAX_BULK_APPLICANTS,
     ({ name, id }) => [name, id],
-    (row) => row,
+    (row) => ({ ...row, shortlistedAt: row.shortlistedAt?.toISOString() ?? null }),
   );
   return { ...page, totalCount };
 }

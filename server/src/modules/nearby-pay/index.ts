@@ -7,6 +7,7 @@ import { resolveLocation } from '../locations';
 import { findNearbyPay } from './nearby-pay';
 
 export { findNearbyPay };
+export { getRoleKey } from './role-key';
 
 export const nearbyPayModule: ServerModule = {
   registerRoutes(app, context) {

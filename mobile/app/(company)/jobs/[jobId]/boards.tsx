@@ -6,6 +6,7 @@ import { BoardPicker } from '@/components/job-editor/board-picker';
 import { describeUnfinishedJob } from '@/components/job-editor/field-text';
 import { RunningTotal } from '@/components/job-editor/running-total';
 import { StepHeader } from '@/components/navigation/headers';
+import { PastApplicantList } from '@/components/repost/past-applicant-list';
 import { AppButton } from '@/components/ui/app-button';
 import { NotePencilIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
@@ -108,6 +109,7 @@ export default function BoardsStepRoute() {
     <Screen header={header} footer={footer}>
       <PageHeading title="Where it goes" subtitle="One post, live for 30 days. Nothing renews by itself." />
       {needsReview && <Notice tone="warning" text={describeUnfinishedJob(job)} />}
+      <PastApplicantList job={job} />
       {job.repostOfJobId !== null && <RepostedAdRow job={job} />}
       {boardsQuery.data ? <BoardPicker job={job} boards={boardsQuery.data} /> : <QueryFallback query={boardsQuery} />}
     </Screen>

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { createPageSchema, timestampSchema } from './common';
+
+const jobItemSchema = z.object({ jobId: z.string(), jobTitle: z.string() });
+
+/** A row of "Needs you". A new type also needs a source in the server's action-items module, and a row in the app. */
+const actionItemSchema = z.discriminatedUnion('type', [
+  jobItemSchema.extend({ type: z.literal('payment_failed') }),
+  jobItemSchema.extend({ type: z.literal('job_expiring'), expiresAt: timestampSchema }),
+]);
+export type ActionItem = z.output<typeof actionItemSchema>;
+
+export const actionItemPageSchema = createPageSchema(actionItemSchema);

@@ -1,0 +1,71 @@
+import type { ActionItem } from '@hirebell/contracts/action-items';
+import { getDaysLeft } from '@hirebell/contracts/live-window';
+import { formatCount } from '@hirebell/contracts/text';
+import { router, type Href } from 'expo-router';
+import { useState } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { CreditCardIcon, DotsThreeIcon, HourglassIcon } from '@/components/ui/icons';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { useServerTime } from '@/hooks/use-server-time';
+import { actionItemsQuery } from '@/lib/api/action-items';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+type ItemRow = Pick<ListRowProps, 'icon' | 'tone' | 'label' | 'description'> & { href: Href };
+
+/** Returns null for a cached item whose time has passed. */
+function createItemRow(item: ActionItem, now: Date): ItemRow | null {
+  switch (item.type) {
+    case 'payment_failed':
+      return {
+        icon: CreditCardIcon,
+        tone: 'error',
+        label: 'A payment didn’t go through',
+        description: `${item.jobTitle} isn’t live yet`,
+        href: `/jobs/${item.jobId}/checkout`,
+      };
+    case 'job_expiring': {
+      const daysLeft = getDaysLeft(new Date(item.expiresAt), now);
+      if (daysLeft === 0) return null;
+      return {
+        icon: HourglassIcon,
+        tone: 'warning',
+        label: `An ad ends ${daysLeft === 1 ? 'within a day' : `in ${formatCount(daysLeft, 'day')}`}`,
+        description: `${item.jobTitle} · Still hiring?`,
+        href: `/jobs/${item.jobId}`,
+      };
+    }
+  }
+}
+
+/** The "Needs you" section. Renders nothing without an item. */
+export function ActionItemList({ style }: { style?: StyleProp<ViewStyle> }) {
+  const now = useServerTime();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { data: items = [] } = useScreenQuery(actionItemsQuery);
+  const rows = items.flatMap((item) => createItemRow(item, now) ?? []);
+  if (rows.length === 0) return null;
+
+  const visibleRows = isExpanded || rows.length <= COLLAPSED_ROW_COUNT + 1 ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <View style={style}>
+      <ListGroup caption="Needs you">
+        {visibleRows.map(({ href, ...rowProps }, index) => (
+          <ListRow key={index} {...rowProps} onPress={() => router.push(href)} />
+        ))}
+        {visibleRows.length < rows.length && (
+          <ListRow
+            icon={DotsThreeIcon}
+            tone="neutral"
+            label={`${rows.length - visibleRows.length} more`}
+            actionLabel="Show"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ListGroup>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
+import { createTestApplicant } from '../../support/applicant-factories';
+import { listReceipts, startBillingEnvironment } from '../../support/billing-environment';
+import { createTestCompany, publishDraft, publishTestJob } from '../../support/factories';
+import { waitForMail } from '../../support/wait';
+
+let environment;
+let owner;
+
+beforeAll(async () => {
+  environment = await startBillingEnvironment();
+});
+beforeEach(async () => {
+  owner = await createTestCompany(environment);
+});
+afterAll(() => environment.stop());
+
+async function createReviewedApplicant(job, { stars, stage, isShortlisted, ...fields }) {
+  const applicant = await createTestApplicant(environment, job, fields);
+  if (stars) await owner.api.put(`/applicants/${applicant.id}/rating`, { stars });
+  if (stage) await owner.api.patch(`/applicants/${applicant.id}`, { stage });
+  if (isShortlisted) await owner.api.put(`/applicants/${applicant.id}/shortlist`);
+  return applicant;
+}
+
+async function listNames(query, member = owner) {
+  return (await member.api.get(`/past-applicants?${new URLSearchParams(query)}`)).items.map(({ name }) => name);
+}
+
+test('shortlistedAt keeps its first value, is listed, and can be cleared', async () => {
+  const job = await publishTestJob(owner);
+  const url = `/applicants/${(await createTestApplicant(environment, job)).id}/shortlist`;
+  const shortlistedAt = environment.clock.now().toISOString();
+  await owner.api.put(url);
+  environment.clock.advanceTime(1000);
+
+  expect(await owner.api.put(url)).toMatchObject({ shortlistedAt, stage: 'new' });
+  for (const path of ['applicants', 'waiting-applicants'])
+    expect((await owner.api.get(`/jobs/${job.id}/${path}`)).items).toMatchObject([{ shortlistedAt }]);
+  expect(await owner.api.delete(url)).toMatchObject({ shortlistedAt: null });
+});
+
+test('a title for the same role lists the shortlisted, then the highly rated, once each and without hires', async () => {
+  const job = await publishTestJob(owner);
+  const otherJob = await publishTestJob(owner, { title: 'Baristas - Downtown' });
+  const { email } = await createReviewedApplicant(job, { name: 'Rated Four', stars: 4 });
+  await createReviewedApplicant(otherJob, { name: 'Rated Four', email, stars: 4 });
+  await createReviewedApplicant(job, { name: 'Rated Five', stars: 5 });
+  await createReviewedApplicant(job, { name: 'Rated Three', stars: 3 });
+  await createReviewedApplicant(job, { name: 'Unrated' });
+  await createReviewedApplicant(job, { name: 'Shortlisted', stage: 'rejected', isShortlisted: true });
+  const hire = await createReviewedApplicant(job, { name: 'Hired Later', isShortlisted: true });
+  await createReviewedApplicant(otherJob, { name: 'Hired Later', email: hire.email, stars: 5, stage: 'hired' });
+
+  const query = { title: 'Part-time barista' };
+  expect(await listNames(query)).toEqual(['Shortlisted']);
+  for (const { id } of [job, otherJob]) await owner.api.post(`/jobs/${id}/close`);
+  expect(await listNames(query)).toEqual(['Shortlisted', 'Rated Five', 'Rated Four']);
+  expect(await listNames({ title: 'Dishwasher' })).toEqual([]);
+  expect(await listNames({ ...query, previousJobId: job.id }, await createTestCompany(environment))).toEqual([]);
+});
+
+test('previousJobId covers earlier rounds under any title, and messaging their applicants charges nothing', async () => {
+  const firstRound = await publishTestJob(owner);
+  const applicant = await createReviewedApplicant(firstRound, { name: 'Ada Brook', isShortlisted: true });
+  await owner.api.post(`/jobs/${firstRound.id}/close`);
+  const secondRound = await publishDraft(owner, (await owner.api.post(`/jobs/${firstRound.id}/repost`)).id);
+
+  const recipients = [{ messageId: crypto.randomUUID(), applicantId: applicant.id }];
+  await owner.api.post('/messages/bulk', { body: 'Are you still interested?', recipients });
+  expect((await waitForMail(environment, applicant.email)).text).toContain('Are you still interested?');
+  expect(
+    (await owner.api.get(`/past-applicants?title=Coffee+Maker&previousJobId=${secondRound.id}`)).items,
+  ).toMatchObject([{ id: applicant.id, jobId: firstRound.id, lastMessagedAt: environment.clock.now().toISOString() }]);
+  expect((await listReceipts(owner)).map(({ total }) => total)).toEqual([0, 0]);
+});
