@@ -1,9 +1,15 @@
-import { createExperienceQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  createYesNoQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const CARE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Caregiver',
-    keywords: 'home health aide hha senior elder companion carer pca',
+    keywords: 'home health care aide hha elder companion carer pca dsp',
     introduction:
       'You’ll help our clients live safely and with dignity, and give their families the comfort of knowing that someone kind is there.',
     duties: [
@@ -20,36 +26,13 @@ export const CARE_TEMPLATES: JobTemplate[] = [
       'Experience caring for someone, professionally or in your own family',
     ],
     questions: [
-      createExperienceQuestion('caregiving'),
+      createRequiredExperienceQuestion('caregiving'),
       createYesNoQuestion('Do you have current CPR and first aid certification?'),
     ],
   },
   {
-    title: 'Certified Nursing Assistant',
-    keywords: 'cna nurse aide patient',
-    introduction:
-      'You’ll give the hands-on daily care that matters most to the people we look after, and be the first to notice when something changes.',
-    duties: [
-      'Help with bathing, dressing, toileting and meals',
-      'Take and record vital signs, intake and output',
-      'Reposition and transfer people using safe techniques',
-      'Answer calls promptly and report concerns to the nurse',
-      'Follow infection control procedures and chart the care you give',
-    ],
-    requirements: [
-      'Current nursing assistant certification',
-      'A gentle, respectful manner with people and their families',
-      'Accurate observation and record keeping',
-      'The teamwork to hand over clearly and help a colleague who needs it',
-    ],
-    questions: [
-      createYesNoQuestion('Is your nursing assistant certification current?'),
-      createExperienceQuestion('patient care'),
-    ],
-  },
-  {
     title: 'Childcare Teacher',
-    keywords: 'daycare preschool nursery nanny early education',
+    keywords: 'daycare preschool nursery early education classroom aide infant toddler',
     introduction:
       'You’ll work with young children in a room where they feel safe, stay curious and learn through play.',
     duties: [
@@ -66,31 +49,136 @@ export const CARE_TEMPLATES: JobTemplate[] = [
       'The qualifications and clearances that local childcare licensing requires',
     ],
     questions: [
-      createExperienceQuestion('childcare'),
+      createRequiredExperienceQuestion('childcare'),
       createYesNoQuestion('Do you have current pediatric CPR and first aid certification?'),
     ],
   },
   {
-    title: 'Dental Assistant',
-    keywords: 'dentist clinic chairside medical',
+    title: 'Nanny',
+    keywords: 'nannies babysitter babysitting sitter au pair',
     introduction:
-      'You’ll keep appointments running smoothly and help every patient, including the nervous ones, feel at ease in the chair.',
+      'You’ll look after children in their own home, keeping their days safe, steady and full of things to talk about at dinner.',
     duties: [
-      'Prepare treatment rooms and set out instruments',
-      'Assist chairside during exams and procedures',
-      'Take X-rays and impressions as your credentials allow',
-      'Sterilize instruments and follow infection control procedures',
-      'Update charts, explain aftercare and keep supplies in stock',
+      'Plan play, reading and time outdoors to suit each child',
+      'Prepare children’s meals and snacks',
+      'Keep to the family’s routines for naps, baths and homework',
+      'Get children to school and activities',
+      'Tidy up together and tell parents how the day went',
     ],
     requirements: [
-      'Dental assisting training or experience',
-      'Any registration that the role requires locally',
-      'Steady hands and the ability to anticipate the next step',
-      'A reassuring manner and strict care with patients’ private information',
+      'Experience caring for children',
+      'Warmth, patience and consistent limits',
+      'A level head in an emergency',
+      'Respect for a family’s privacy and way of doing things',
     ],
     questions: [
-      createExperienceQuestion('dental assisting'),
-      createYesNoQuestion('Are you certified to take dental X-rays?'),
+      createYesNoQuestion('Do you have current pediatric CPR and first aid certification?'),
+      createRequiredExperienceQuestion('childcare'),
     ],
+  },
+  {
+    title: 'Tutor',
+    keywords: 'teach teacher instructor math reading english esl academic',
+    introduction:
+      'You’ll find the point where a student got lost, and work from there until they can do it without you.',
+    duties: [
+      'Assess what each student knows and set goals together',
+      'Prepare lessons and practice that fit those goals',
+      'Explain an idea another way when the first doesn’t land',
+      'Build study habits and test confidence',
+      'Share progress with families in plain words',
+    ],
+    requirements: [
+      'A thorough command of your subject',
+      'Patience with mistakes and long pauses',
+      'The skill of asking before telling',
+      'Reliability in keeping every session',
+    ],
+    questions: [
+      createTextQuestion('Which subjects and levels can you teach?'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Veterinary Assistant',
+    keywords: 'vet veterinarian animal hospital',
+    introduction:
+      'You’ll help our veterinarians treat patients who can’t say where it hurts, and reassure the people who love them.',
+    duties: [
+      'Hold and comfort animals during exams',
+      'Record weights, symptoms and histories',
+      'Set up for procedures and sterilize instruments',
+      'Watch over, feed and clean up after recovering patients',
+      'Go over home care instructions with owners',
+    ],
+    requirements: [
+      'Low-stress handling of dogs and cats',
+      'A strong stomach and a soft voice',
+      'Precision in following medical instructions',
+      'Compassion for owners facing hard decisions',
+    ],
+    questions: [createExperienceQuestion('animal care'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Pet Care Attendant',
+    keywords: 'dog walker sitter kennel boarding',
+    introduction: 'You’ll keep the animals in our care safe, exercised and content until their people come back.',
+    duties: [
+      'Walk dogs and supervise play',
+      'Feed each pet according to its owner’s instructions',
+      'Wash bowls, bedding and runs',
+      'Report limps, coughs or changes in appetite',
+      'Give owners an update on how their pet did',
+    ],
+    requirements: [
+      'The ability to read a dog’s body language',
+      'Unfailing care with gates, doors and leashes',
+      'Tolerance for noise, hair and wet weather',
+      'Calm, kind handling of excited animals',
+    ],
+    questions: [createExperienceQuestion('pet care'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Case Manager',
+    keywords: 'caseworker advocate outreach',
+    introduction:
+      'You’ll help people work out what they need, find it and stay with it, at a point when that is hard to do alone.',
+    duties: [
+      'Meet clients and assess their needs and strengths',
+      'Agree on a service plan with reachable steps',
+      'Connect people with housing, health and other services',
+      'Check in regularly and respond when a crisis comes',
+      'Keep timely, objective case notes',
+    ],
+    requirements: [
+      'Training or a background in human services',
+      'Knowledge of local resources',
+      'Respect for each client’s own choices',
+      'Healthy professional boundaries',
+    ],
+    questions: [
+      createExperienceQuestion('case management'),
+      createTextQuestion('Which communities have you worked with?'),
+    ],
+  },
+  {
+    title: 'Camp Counselor',
+    keywords: 'youth recreation afterschool activity activities',
+    introduction:
+      'You’ll lead a group of kids through days that they’ll want to tell someone about, and make sure nobody is left out.',
+    duties: [
+      'Run games, crafts and outdoor activities',
+      'Count heads at every transition',
+      'Help children settle disagreements',
+      'Treat scrapes and report every incident',
+      'Release each child only to an approved adult',
+    ],
+    requirements: [
+      'Enthusiasm that lasts until pickup',
+      'Constant attention to safety',
+      'A spare game for when the plan falls through',
+      'Conduct that you’d be glad to see children copy',
+    ],
+    questions: [createExperienceQuestion('youth program'), createTextQuestion('Which days and times can you work?')],
   },
 ];

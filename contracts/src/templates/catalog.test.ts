@@ -7,9 +7,9 @@ import { JOB_TEMPLATES, renderTemplateDescription, searchTemplates, suggestLonge
 // The shortest valid name gives the shortest descriptions.
 const company = { name: '$&', city: 'Ada', region: 'OK', country: 'US', currency: 'USD' };
 
-test('there are at least 30 templates, and no two share a title or a duty', () => {
+test('there are at least 100 templates, and no two share a title or a duty', () => {
   const texts = JOB_TEMPLATES.flatMap(({ title, introduction, duties }) => [title, introduction, ...duties]);
-  expect(JOB_TEMPLATES.length).toBeGreaterThanOrEqual(30);
+  expect(JOB_TEMPLATES.length).toBeGreaterThanOrEqual(100);
   expect(new Set(texts).size).toBe(texts.length);
 });
 
@@ -22,7 +22,8 @@ test.each(JOB_TEMPLATES)('$title is publishable and passes the ad check except f
     screeningQuestions: template.questions.map((question) => ({ ...question, id: crypto.randomUUID() })),
   });
 
-  expect(description).toContain('Join $& in Ada');
+  expect(description).toContain('Join $& and');
+  expect(description).not.toMatch(new RegExp(`\\b(?:Ada|${template.title})\\b`));
   expect(description.length).toBeGreaterThanOrEqual(RECOMMENDED_DESCRIPTION_LENGTH);
   expect(description).not.toMatch(
     /[\d[\]{}<>]|\b(?:salary|wage|tips|bonus|benefits|insurance|paid|weekends?|(?:full|part)-time|hours)\b/i,
@@ -40,10 +41,56 @@ test.each([
   ['driver cdl', 'Truck Driver'],
   ['elec', 'Electrician'],
   ['office', 'Office Manager'],
+  ['part time cashier', 'Cashier'],
+  ['lead line cook', 'Line Cook'],
+  ['warehouse worker', 'Warehouse Worker'],
+  ['dish washer', 'Dishwasher'],
+  ['hairstylist', 'Hair Stylist'],
+  ['busser', 'Busser'],
+  ['valet', 'Valet Attendant'],
+  ['barrista', 'Barista'],
+  ['cahsier', 'Cashier'],
+  ['host', 'Restaurant Host'],
+  ['food runner', 'Food Runner'],
+  ['sous chef', 'Sous Chef'],
+  ['shift lead', 'Shift Lead'],
+  ['laborer', 'General Laborer'],
+  ['installer', 'Installer'],
+  ['warehouse', 'Warehouse Worker'],
+  ['maintenance', 'Maintenance Technician'],
+  ['front desk', 'Front Desk Agent'],
+  ['dispatcher', 'Dispatcher'],
+  ['driver', 'Delivery Driver'],
+  ['nail tech', 'Nail Technician'],
+  ['Cook at Pool Club', 'Line Cook'],
+  ['Now hiring: Painters - $22/hr', 'Painter'],
+  ['radar technician', undefined],
+  ['help desk', 'IT Support Technician'],
+  ['landscaping help', 'Landscaper'],
+  ['kitchen helper', 'Prep Cook'],
+  ['resturant manager', 'Restaurant Manager'],
+  ['kitchen manger', 'Kitchen Manager'],
+  ['bar back', 'Barback'],
+  ['day care', 'Childcare Teacher'],
+  ['HR', 'Human Resources Coordinator'],
+  ['$20/hr cook', 'Line Cook'],
   ['astronaut', undefined],
   ['.*', undefined],
 ])('searchTemplates ranks for %j the template %j first', (query, expectedTitle) => {
   expect(searchTemplates(query)[0]?.title).toBe(expectedTitle);
+});
+
+test('searchTemplates ranks each template first for its own title', () => {
+  expect(JOB_TEMPLATES.map(({ title }) => searchTemplates(title)[0]?.title)).toEqual(
+    JOB_TEMPLATES.map(({ title }) => title),
+  );
+});
+
+test.each([
+  ['Electrician', [['Yes'], ['Less than a year', '1 to 3 years', 'More than 3 years']]],
+  ['Food Runner', [undefined, undefined]],
+])('%s presets the answers that meet its requirements', (title, expectedAnswers) => {
+  expect(searchTemplates(title)[0].questions.map(({ preferredAnswers }) => preferredAnswers)).toEqual(expectedAnswers);
 });
 
 test.each([

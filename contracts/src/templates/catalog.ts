@@ -1,26 +1,31 @@
 import type { Company } from '../companies';
-import { normalizeSearchText, normalizeSingleLineText } from '../text';
+import { normalizeSingleLineText } from '../text';
+import { BUSINESS_TEMPLATES } from './business';
 import { CARE_TEMPLATES } from './care';
 import { CLEANING_TEMPLATES } from './cleaning';
+import { CONSTRUCTION_TEMPLATES } from './construction';
 import { DRIVING_TEMPLATES } from './driving';
-import { FOOD_TEMPLATES } from './food';
+import { FOOD_SERVICE_TEMPLATES } from './food-service';
+import { HEALTH_TEMPLATES } from './health';
 import type { JobTemplate } from './job-template';
+import { KITCHEN_TEMPLATES } from './kitchen';
 import { OFFICE_TEMPLATES } from './office';
 import { RETAIL_TEMPLATES } from './retail';
+import { createRoleSearch } from './role-search';
 import { SALON_TEMPLATES } from './salon';
 import { TRADES_TEMPLATES } from './trades';
 
 const MAX_TITLE_SUGGESTIONS = 3;
 
 export const TEMPLATE_CATEGORIES = [
-  { name: 'Food', templates: FOOD_TEMPLATES },
+  { name: 'Food', templates: [...FOOD_SERVICE_TEMPLATES, ...KITCHEN_TEMPLATES] },
   { name: 'Retail', templates: RETAIL_TEMPLATES },
-  { name: 'Trades', templates: TRADES_TEMPLATES },
-  { name: 'Care', templates: CARE_TEMPLATES },
+  { name: 'Trades', templates: [...TRADES_TEMPLATES, ...CONSTRUCTION_TEMPLATES] },
+  { name: 'Care', templates: [...CARE_TEMPLATES, ...HEALTH_TEMPLATES] },
   { name: 'Cleaning', templates: CLEANING_TEMPLATES },
   { name: 'Driving', templates: DRIVING_TEMPLATES },
   { name: 'Salon', templates: SALON_TEMPLATES },
-  { name: 'Office', templates: OFFICE_TEMPLATES },
+  { name: 'Office', templates: [...OFFICE_TEMPLATES, ...BUSINESS_TEMPLATES] },
 ] as const;
 export type TemplateCategoryName = (typeof TEMPLATE_CATEGORIES)[number]['name'];
 
@@ -38,32 +43,19 @@ const TITLE_EXPANSIONS = new Map([
   ['vet', ['Veterinarian', 'Veterinary Technician']],
 ]);
 
-export function renderTemplateDescription(template: JobTemplate, company: Pick<Company, 'name' | 'city'>): string {
+/** The text repeats neither the title nor the location, so it stays true when either is edited. */
+export function renderTemplateDescription(template: JobTemplate, company: Pick<Company, 'name'>): string {
   const formatList = (heading: string, items: string[]) => [heading, ...items.map((item) => `• ${item}`)].join('\n');
   return [
-    `Join ${company.name} in ${company.city} as our next ${template.title}. ${template.introduction}`,
+    `Join ${company.name} and become part of our team. ${template.introduction}`,
     formatList('What you’ll do:', template.duties),
     formatList('What you’ll bring:', template.requirements),
-    'If this sounds like you, apply with a few lines about yourself and the work you’ve done. We look forward to hearing from you.',
+    'If this sounds like you, apply with a few lines about yourself, the work you’ve done and what draws you to this job. Anything you’re proud of is worth a mention. We look forward to hearing from you.',
   ].join('\n\n');
 }
 
-function splitWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
-/** Returns the templates with a word that starts with each word of `query`, matches in the title first. */
-export function searchTemplates(query: string): JobTemplate[] {
-  const prefixes = splitWords(query).map((word) => (word.length > 3 ? word.replace(/s$/, '') : word));
-  function matchesQuery(text: string): boolean {
-    const words = splitWords(text);
-    return prefixes.length > 0 && prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
-  }
-  const keywordMatches = TEMPLATE_CATEGORIES.flatMap(({ name, templates }) =>
-    templates.filter(({ title, keywords }) => matchesQuery(`${title} ${keywords} ${name}`)),
-  );
-  return [...new Set([...keywordMatches.filter(({ title }) => matchesQuery(title)), ...keywordMatches])];
-}
+/** Returns the templates that fit a role or a job title, best first. */
+export const searchTemplates = createRoleSearch(JOB_TEMPLATES);
 
 /** Offers replacements for a title that is too short to publish, such as "Line Cook" for "Cook". */
 export function suggestLongerTitles(shortTitle: string): string[] {

@@ -3,7 +3,7 @@ import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type
 export const CLEANING_TEMPLATES: JobTemplate[] = [
   {
     title: 'House Cleaner',
-    keywords: 'maid residential domestic home cleaning',
+    keywords: 'maid residential domestic home cleaning clean',
     introduction:
       'You’ll give our clients the pleasure of coming home to a clean house, and earn the trust that comes with holding their keys.',
     duties: [
@@ -26,7 +26,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Janitor',
-    keywords: 'custodian commercial office cleaner porter building',
+    keywords: 'janitorial custodian commercial cleaner cleaning porter',
     introduction: 'You’ll keep the buildings in our care clean, safe and ready for the people who use them every day.',
     duties: [
       'Sweep, mop and vacuum floors, and run floor machines when needed',
@@ -48,7 +48,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Housekeeper',
-    keywords: 'hotel room attendant maid inn laundry',
+    keywords: 'housekeeping hotel room attendant inn',
     introduction:
       'You’ll prepare the rooms that our guests walk into, and your attention to detail will shape their whole stay.',
     duties: [
@@ -68,7 +68,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Car Detailer',
-    keywords: 'auto wash valet vehicle detailing',
+    keywords: 'auto wash vehicle detailing',
     introduction:
       'You’ll hand customers back a vehicle that looks, feels and smells better than they thought it could.',
     duties: [
@@ -85,5 +85,66 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
       'A valid driver’s license',
     ],
     questions: [createExperienceQuestion('detailing'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
+    title: 'Laundry Attendant',
+    keywords: 'laundromat presser dry folder garment',
+    introduction: 'You’ll return every load clean, neatly folded and to the right owner, down to the last sock.',
+    duties: [
+      'Tag incoming orders and check pockets and care labels',
+      'Sort loads and treat stains',
+      'Choose the right cycle, heat and detergent',
+      'Press, fold, hang and package finished items',
+      'Clear lint traps and keep the machines clean',
+    ],
+    requirements: [
+      'Care with other people’s belongings',
+      'A system for keeping orders apart',
+      'Quick, tidy folding',
+      'Comfort in a warm room with several machines running at once',
+    ],
+    questions: [createExperienceQuestion('laundry'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Window Cleaner',
+    keywords: 'pressure power washing exterior',
+    introduction:
+      'You’ll leave glass without a streak and exteriors looking new, with results that customers can see from the street.',
+    duties: [
+      'Wash glass with a squeegee or water-fed pole',
+      'Clean screens, tracks and sills',
+      'Pressure wash siding, decks and walks',
+      'Protect plants, floors and furnishings from runoff',
+      'Check each pane from both sides before you pack up',
+    ],
+    requirements: [
+      'Comfort on ladders and care in setting them',
+      'Judgment about what a surface can take',
+      'Good manners inside a customer’s home',
+      'The pace to finish a route in changing weather',
+    ],
+    questions: [
+      createYesNoQuestion('Are you comfortable working on ladders?'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
+  },
+  {
+    title: 'Pool Technician',
+    keywords: 'swimming',
+    introduction: 'You’ll keep our customers’ pools clear, balanced and ready to jump into.',
+    duties: [
+      'Test the water and dose chemicals',
+      'Skim, brush and vacuum each pool',
+      'Empty baskets and backwash filters',
+      'Spot leaks and failing pumps or heaters',
+      'Leave a service note and latch the gate behind you',
+    ],
+    requirements: [
+      'Safe handling and transport of pool chemicals',
+      'Enough math to work out a dose',
+      'The self-discipline to run a route alone',
+      'A valid driver’s license for travel between pools',
+    ],
+    questions: [createExperienceQuestion('pool service'), createYesNoQuestion('Do you have a valid driver’s license?')],
   },
 ];

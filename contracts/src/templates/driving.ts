@@ -1,9 +1,15 @@
-import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  createYesNoQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const DRIVING_TEMPLATES: JobTemplate[] = [
   {
     title: 'Delivery Driver',
-    keywords: 'courier van route parcel food',
+    keywords: 'courier van route parcel drive',
     introduction:
       'You’ll get our orders to customers on time and in good condition, and be the face of our business at their door.',
     duties: [
@@ -23,7 +29,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Truck Driver',
-    keywords: 'cdl trucker freight commercial hgv hauling',
+    keywords: 'cdl trucker class otr hgv hauling',
     introduction: 'You’ll move our loads safely and on schedule, and be trusted to make good decisions on the road.',
     duties: [
       'Complete pre-trip and post-trip inspections',
@@ -67,7 +73,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Mover',
-    keywords: 'moving removals helper furniture loader crew',
+    keywords: 'moving removals junk loading unloading move load unload',
     introduction:
       'Moving day is stressful for our customers. You’ll be part of the crew that gets everything they own there in one piece.',
     duties: [
@@ -84,5 +90,116 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
       'Punctuality and good humor through to the last box',
     ],
     questions: [createExperienceQuestion('moving'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
+    title: 'Dispatcher',
+    keywords: 'dispatch scheduler routing fleet',
+    introduction:
+      'You’ll know where everyone is and where they need to be next, and reshuffle the day when it doesn’t go to plan.',
+    duties: [
+      'Take service requests and judge how urgent they are',
+      'Assign jobs by location, skill and availability',
+      'Reroute around traffic, breakdowns and cancellations',
+      'Keep customers informed of arrival times',
+      'Log each job from the first call to completion',
+    ],
+    requirements: [
+      'A calm voice with several lines ringing',
+      'A good sense of local roads and travel times',
+      'Fast, accurate typing',
+      'Fairness in sharing out the difficult jobs',
+    ],
+    questions: [
+      createExperienceQuestion('dispatch or scheduling'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Valet Attendant',
+    keywords: 'parking garage lot',
+    introduction: 'You’ll greet our guests at the curb and look after their cars as carefully as they would.',
+    duties: [
+      'Open doors, welcome guests and issue claim tickets',
+      'Note each vehicle’s condition on arrival',
+      'Park and retrieve cars in tight spaces',
+      'Keep keys secure and in order',
+      'Direct traffic so that the entrance stays clear',
+    ],
+    requirements: [
+      'A valid driver’s license and a safe driving record',
+      'Hustle on foot and patience behind the wheel',
+      'A gracious manner in any weather',
+      'Complete honesty around guests’ belongings',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+      createTextQuestion('Which transmissions can you drive?'),
+    ],
+  },
+  {
+    title: 'Forklift Operator',
+    keywords: 'reach lift',
+    introduction:
+      'You’ll move heavy loads through busy aisles without a scratch on the product, the racking or anyone nearby.',
+    duties: [
+      'Inspect your truck before each shift',
+      'Load and unload trailers with the wheels chocked',
+      'Put pallets away and bring them down from height',
+      'Rewrap or restack loads that aren’t stable',
+      'Record every move so that stock can be found',
+    ],
+    requirements: [
+      'Experience on a sit-down or stand-up forklift',
+      'An understanding of load limits and balance',
+      'Constant awareness of people on foot',
+      'The honesty to report even a small bump',
+    ],
+    questions: [
+      createYesNoQuestion('Have you completed forklift operator training?'),
+      createRequiredExperienceQuestion('forklift'),
+    ],
+  },
+  {
+    title: 'Heavy Equipment Operator',
+    keywords: 'excavator backhoe skid steer dozer crane',
+    introduction:
+      'You’ll dig, grade and load with precision, so that everything built afterward starts from the right place.',
+    duties: [
+      'Excavate trenches and foundations to the stakes',
+      'Cut and fill to finished grade',
+      'Confirm utility markings before breaking ground',
+      'Check fluids, tracks and pins every day',
+      'Load and chain down machines for transport',
+    ],
+    requirements: [
+      'Seat time on excavators, loaders or similar machines',
+      'The ability to read grade stakes and site plans',
+      'Close attention to spotters and ground crew',
+      'An ear for a machine that needs service',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('heavy equipment'),
+      createTextQuestion('Which machines have you operated?'),
+    ],
+  },
+  {
+    title: 'Tow Truck Operator',
+    keywords: 'towing wrecker roadside',
+    introduction:
+      'You’ll turn up when someone is having a bad day, and get them and their vehicle safely off the road.',
+    duties: [
+      'Respond to calls and make the scene safe',
+      'Winch, load and secure vehicles without damage',
+      'Help with jump starts, lockouts and flat tires',
+      'Document each vehicle before and after the tow',
+      'Inspect chains, straps and warning lights',
+    ],
+    requirements: [
+      'The license required for the truck you’ll drive',
+      'Alertness beside moving traffic',
+      'Basic mechanical know-how',
+      'An even temper with upset motorists',
+    ],
+    questions: [createYesNoQuestion('Do you have a valid driver’s license?'), createExperienceQuestion('towing')],
   },
 ];

@@ -1,12 +1,12 @@
 import type { ScreeningQuestion } from '../jobs';
 
-export type TemplateQuestion = Pick<ScreeningQuestion, 'type' | 'prompt' | 'options'>;
+export type TemplateQuestion = Pick<ScreeningQuestion, 'type' | 'prompt' | 'options' | 'preferredAnswers'>;
 
-/** A template states only what is true of the role anywhere: never pay, hours or benefits. */
+/** A template states only what is true of the role anywhere: never pay, hours, benefits or location. */
 export interface JobTemplate {
   /** Unique among the templates. */
   title: string;
-  /** Other words that owners use for the role, separated by spaces. */
+  /** Other words that owners use for the role, separated by spaces. A phrase is written as one word. */
   keywords: string;
   introduction: string;
   duties: string[];
@@ -14,8 +14,11 @@ export interface JobTemplate {
   questions: TemplateQuestion[];
 }
 
+const EXPERIENCE_LEVELS = ['Less than a year', '1 to 3 years', 'More than 3 years'];
+
+/** `prompt` must be worded so that "Yes" meets the requirement. */
 export function createYesNoQuestion(prompt: string): TemplateQuestion {
-  return { type: 'yes_no', prompt, options: [] };
+  return { type: 'yes_no', prompt, options: [], preferredAnswers: ['Yes'] };
 }
 
 export function createTextQuestion(prompt: string): TemplateQuestion {
@@ -26,6 +29,11 @@ export function createExperienceQuestion(field: string): TemplateQuestion {
   return {
     type: 'single_choice',
     prompt: `How much ${field} experience do you have?`,
-    options: ['None yet', 'Less than a year', '1 to 3 years', 'More than 3 years'],
+    options: ['None yet', ...EXPERIENCE_LEVELS],
   };
+}
+
+/** For a template whose requirements include experience. */
+export function createRequiredExperienceQuestion(field: string): TemplateQuestion {
+  return { ...createExperienceQuestion(field), preferredAnswers: EXPERIENCE_LEVELS };
 }

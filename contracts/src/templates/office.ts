@@ -1,9 +1,15 @@
-import { createExperienceQuestion, createTextQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  createYesNoQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Receptionist',
-    keywords: 'front desk phone greeter scheduler',
+    keywords: 'front office desk phone medical dental salon reception',
     introduction:
       'You’ll be the first voice and face of our business, and the person who keeps the day’s appointments on track.',
     duties: [
@@ -23,7 +29,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Administrative Assistant',
-    keywords: 'admin secretary clerk office data entry',
+    keywords: 'admin secretary clerk office executive personal virtual',
     introduction:
       'You’ll take care of the details that keep a small business running, so that nothing is late, lost or forgotten.',
     duties: [
@@ -43,7 +49,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Bookkeeper',
-    keywords: 'accounting accounts payroll finance accountant billing',
+    keywords: 'bookkeeping accounts payable receivable payroll finance billing',
     introduction: 'You’ll keep our books accurate and current, so that we always know where the business stands.',
     duties: [
       'Record and categorize income and expenses',
@@ -59,7 +65,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
       'Complete discretion with financial and employee information',
     ],
     questions: [
-      createExperienceQuestion('bookkeeping'),
+      createRequiredExperienceQuestion('bookkeeping'),
       createTextQuestion('Which accounting software have you used?'),
     ],
   },
@@ -88,7 +94,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Office Manager',
-    keywords: 'operations administrator coordinator admin',
+    keywords: 'administrator coordinator practice',
     introduction:
       'You’ll run the business side of our workplace, and leave the rest of the team free to concentrate on customers.',
     duties: [
@@ -104,6 +110,133 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
       'The confidence to make decisions without waiting to be asked',
       'An approachable manner and care with confidential matters',
     ],
-    questions: [createExperienceQuestion('office management'), createTextQuestion('When could you start?')],
+    questions: [createRequiredExperienceQuestion('office management'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Front Desk Agent',
+    keywords: 'hotel guest member services concierge night auditor',
+    introduction:
+      'You’ll welcome our guests, sort out whatever they need and make arriving and leaving the easiest parts of their visit.',
+    duties: [
+      'Check guests in and out and settle their accounts',
+      'Make and change bookings',
+      'Give directions and local recommendations',
+      'Pass requests to the right coworker and see that they’re done',
+      'Balance the desk and brief the next shift',
+    ],
+    requirements: [
+      'A welcoming manner with tired or hurried people',
+      'Quickness in learning a booking system',
+      'The initiative to solve a problem on your own',
+      'Care with keys, cards and guest information',
+    ],
+    questions: [
+      createExperienceQuestion('front desk or hospitality'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Accountant',
+    keywords: 'cpa tax preparer controller accounting',
+    introduction:
+      'You’ll make sure that the numbers are right, and explain what they mean to the people who have to act on them.',
+    duties: [
+      'Close the books each month and post adjusting entries',
+      'Prepare financial statements and explain variances',
+      'Prepare tax filings and meet their deadlines',
+      'Build budgets and cash forecasts',
+      'Keep workpapers that someone else could follow',
+    ],
+    requirements: [
+      'An accounting qualification or equivalent experience',
+      'Strong spreadsheet skills',
+      'Up-to-date knowledge of the tax rules for small businesses',
+      'The independence to question a figure',
+    ],
+    questions: [
+      createExperienceQuestion('accounting'),
+      createTextQuestion('Which accounting credentials do you hold, if any?'),
+    ],
+  },
+  {
+    title: 'Data Entry Clerk',
+    keywords: 'typist records filing clerical',
+    introduction: 'You’ll turn stacks of forms and files into records that the rest of us can rely on.',
+    duties: [
+      'Key in information from paper and digital sources',
+      'Compare entries with the originals',
+      'Chase missing or unreadable details',
+      'Merge duplicates and correct old records',
+      'Scan, name and file documents consistently',
+    ],
+    requirements: [
+      'Fast typing with very few errors',
+      'Familiarity with spreadsheets',
+      'Focus that lasts through a long batch',
+      'Discretion with personal information',
+    ],
+    questions: [createExperienceQuestion('data entry'), createTextQuestion('How many words a minute do you type?')],
+  },
+  {
+    title: 'Legal Assistant',
+    keywords: 'paralegal law',
+    introduction:
+      'You’ll keep our cases organized and our deadlines met, and be a steady point of contact for clients.',
+    duties: [
+      'Draft and format letters, pleadings and forms for attorney review',
+      'File documents with courts and agencies',
+      'Calendar hearings and filing deadlines',
+      'Gather records and organize exhibits',
+      'Handle client intake and conflict checks',
+    ],
+    requirements: [
+      'Meticulous proofreading',
+      'Familiarity with court rules and electronic filing',
+      'Absolute discretion about client matters',
+      'Composure as a deadline approaches',
+    ],
+    questions: [createExperienceQuestion('law office'), createTextQuestion('Which practice areas have you worked in?')],
+  },
+  {
+    title: 'IT Support Technician',
+    keywords: 'helpdesk computer desktop network system technical',
+    introduction:
+      'You’ll get people working again when their technology stops, without making them feel foolish for asking.',
+    duties: [
+      'Troubleshoot computers, printers, phones and wireless networks',
+      'Set up devices and accounts for new users',
+      'Apply updates and test that backups restore',
+      'Track each request until it’s resolved',
+      'Write short guides for the problems that recur',
+    ],
+    requirements: [
+      'A working knowledge of common operating systems and networking',
+      'A step-by-step approach to diagnosis',
+      'Good security habits',
+      'Patience with people of every skill level',
+    ],
+    questions: [createExperienceQuestion('IT support'), createTextQuestion('Which systems have you supported?')],
+  },
+  {
+    title: 'Security Guard',
+    keywords: 'officer patrol bouncer doorman loss prevention',
+    introduction: 'You’ll keep our people and property safe, mostly by being present, observant and easy to talk to.',
+    duties: [
+      'Patrol the premises and check doors and gates',
+      'Control entry and sign in visitors',
+      'Watch cameras and respond to alarms',
+      'Defuse conflicts and call emergency services when needed',
+      'Write factual incident reports',
+    ],
+    requirements: [
+      'A guard license, where one is required',
+      'Alertness through quiet stretches',
+      'The self-control to settle things with words',
+      'Equal courtesy toward everyone who comes in',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current security guard license?'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
   },
 ];

@@ -1,4 +1,9 @@
-import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const RETAIL_TEMPLATES: JobTemplate[] = [
   {
@@ -38,14 +43,11 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
       'An eye for a wrong price or a damaged item',
       'Willingness to learn our register and ask when you’re unsure',
     ],
-    questions: [
-      createYesNoQuestion('Have you handled cash in a previous job?'),
-      createTextQuestion('Which days and times can you work?'),
-    ],
+    questions: [createExperienceQuestion('cash handling'), createTextQuestion('Which days and times can you work?')],
   },
   {
     title: 'Store Manager',
-    keywords: 'retail shop supervisor lead assistant manager',
+    keywords: 'retail shop boutique',
     introduction:
       'You’ll take charge of the store from day to day: the team, the stock, the numbers and how it feels to walk in the door.',
     duties: [
@@ -61,11 +63,14 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
       'A fair, direct way of giving feedback',
       'The organization to keep small tasks from slipping on a busy day',
     ],
-    questions: [createExperienceQuestion('management'), createTextQuestion('What is the largest team you have led?')],
+    questions: [
+      createRequiredExperienceQuestion('management'),
+      createTextQuestion('What is the largest team you have led?'),
+    ],
   },
   {
     title: 'Stock Associate',
-    keywords: 'warehouse stocker inventory receiving picker packer',
+    keywords: 'stocker stocking inventory stockroom grocery',
     introduction:
       'You’ll keep products moving from the delivery door to the shelf, so that customers find what they need and our counts are right.',
     duties: [
@@ -82,5 +87,172 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
       'A liking for a tidy stockroom and a finished list',
     ],
     questions: [createExperienceQuestion('stockroom or warehouse'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Assistant Manager',
+    keywords: 'trainee department floor',
+    introduction:
+      'You’ll be the manager’s right hand, turning the week’s plan into what actually happens on the floor.',
+    duties: [
+      'Set the day’s priorities and follow up on them',
+      'Show new hires how we do things',
+      'Find cover when someone calls out',
+      'Handle returns and complaints that need a decision',
+      'Run the business when the manager is away',
+    ],
+    requirements: [
+      'Experience as a lead or supervisor',
+      'An instinct for what customers need',
+      'Comfort with schedules, cash reports and stock counts',
+      'The follow-through to finish what was started',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('supervisory'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Warehouse Worker',
+    keywords:
+      'associate material handler picker packer package shipping receiving freight loader dock fulfillment sorter',
+    introduction:
+      'You’ll make sure that what leaves our warehouse is what the customer ordered, and that it arrives in one piece.',
+    duties: [
+      'Receive inbound freight and note shortages or damage',
+      'Scan goods into the right bin locations',
+      'Pull orders from pick lists and double-check quantities',
+      'Box, label and palletize outgoing shipments',
+      'Keep aisles and the loading dock clear',
+    ],
+    requirements: [
+      'Accuracy that holds up at a steady pace',
+      'Comfort with a handheld scanner',
+      'Alertness around forklifts and dock edges',
+      'The ability to move freight, with or without accommodation',
+    ],
+    questions: [createExperienceQuestion('warehouse'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Warehouse Manager',
+    keywords: 'supervisor logistics distribution',
+    introduction:
+      'You’ll be responsible for orders going out on time, counts that match the shelves and a crew that goes home safe.',
+    duties: [
+      'Plan each day’s receiving, picking and shipping',
+      'Train and direct the warehouse crew',
+      'Run cycle counts and track down discrepancies',
+      'Book carriers and follow up on freight claims',
+      'Inspect racking and equipment and enforce safe practice',
+    ],
+    requirements: [
+      'Experience leading a warehouse team',
+      'Fluency with inventory software',
+      'Ideas for a layout that saves steps',
+      'A steady head when a truck is early and an order is late',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('warehouse leadership'),
+      createTextQuestion('Which inventory systems have you used?'),
+    ],
+  },
+  {
+    title: 'Merchandiser',
+    keywords: 'visual display signage merchandising',
+    introduction: 'You’ll arrange our products so that shoppers notice them, understand them and pick them up.',
+    duties: [
+      'Build window, table and end cap displays',
+      'Reset shelves to the layout plan',
+      'Put up signs and prices for each promotion',
+      'Move slow sellers and give space to what is selling',
+      'Record finished displays and report gaps in stock',
+    ],
+    requirements: [
+      'An eye for color, balance and sight lines',
+      'The ability to follow a planogram and adapt it',
+      'Safe use of step ladders and simple tools',
+      'The discipline to finish a reset on your own',
+    ],
+    questions: [createExperienceQuestion('merchandising'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Brand Ambassador',
+    keywords: 'promoter promotion promotional demonstrator demo sampling canvasser street sign waver',
+    introduction: 'You’ll introduce people to what we make, face to face, and give them a reason to remember it.',
+    duties: [
+      'Set up an inviting table at stores and events',
+      'Start conversations with people passing by',
+      'Demonstrate the product and hand out samples',
+      'Answer questions truthfully and point people to where they can buy',
+      'Send us a short recap of what you heard and sold',
+    ],
+    requirements: [
+      'Ease in approaching strangers',
+      'Good humor after a string of no thank yous',
+      'The ability to learn a product story and tell it your own way',
+      'A dependable way to get to each venue',
+    ],
+    questions: [
+      createExperienceQuestion('promotion or sales'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Florist',
+    keywords: 'floral designer flower',
+    introduction:
+      'You’ll arrange flowers for the happiest and hardest days of our customers’ lives, and for plenty of ordinary ones.',
+    duties: [
+      'Design bouquets and arrangements to a budget',
+      'Condition incoming stems and look after the cooler',
+      'Advise on flowers for weddings, sympathy and gifts',
+      'Write up orders with the right card and address',
+      'Wrap and secure arrangements for delivery',
+    ],
+    requirements: [
+      'Knowledge of flowers, their seasons and how long they last',
+      'A feel for color, shape and texture',
+      'Speed and neatness ahead of a holiday',
+      'Gentleness with customers who are grieving',
+    ],
+    questions: [createExperienceQuestion('floral design'), createTextQuestion('Where can we see photos of your work?')],
+  },
+  {
+    title: 'Teller',
+    keywords: 'bank banker credit union',
+    introduction: 'You’ll handle people’s money with care, and know many of them by name before long.',
+    duties: [
+      'Process deposits, withdrawals and loan payments',
+      'Verify identity before every transaction',
+      'Balance your drawer to the cent',
+      'Notice signs of fraud and raise them quietly',
+      'Introduce services that would be of real use to the customer',
+    ],
+    requirements: [
+      'Speed and accuracy in counting cash',
+      'The discipline to follow procedure with a line waiting',
+      'Discretion about people’s finances',
+      'A patient way of explaining a hold or a charge',
+    ],
+    questions: [createExperienceQuestion('cash handling'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Service Advisor',
+    keywords: 'writer dealership',
+    introduction:
+      'You’ll translate between our customers and our technicians, so that people understand what they’re paying for and why.',
+    duties: [
+      'Hear out each concern and write a clear repair order',
+      'Price parts and labor and get approval before work begins',
+      'Book appointments to match the shop’s capacity',
+      'Call with updates before the customer has to ask',
+      'Walk through the invoice at pickup',
+    ],
+    requirements: [
+      'Enough mechanical knowledge to ask the right questions',
+      'Honesty about which repairs are urgent',
+      'The ability to keep many open jobs straight',
+      'Calm when delivering an expensive estimate',
+    ],
+    questions: [createExperienceQuestion('service desk'), createTextQuestion('Which shop software have you used?')],
   },
 ];

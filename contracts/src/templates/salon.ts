@@ -111,4 +111,90 @@ export const SALON_TEMPLATES: JobTemplate[] = [
     ],
     questions: [createExperienceQuestion('grooming'), createTextQuestion('Which breeds are you most confident with?')],
   },
+  {
+    title: 'Esthetician',
+    keywords: 'aesthetician facial skin lash brow waxing makeup',
+    introduction: 'You’ll help clients understand their skin and feel good in it, with treatments chosen for them.',
+    duties: [
+      'Analyze skin and ask about sensitivities and medications',
+      'Give facials and exfoliating treatments',
+      'Wax, shape and tint within the scope of your license',
+      'Suggest a home routine that the client will really follow',
+      'Sanitize implements and record each treatment',
+    ],
+    requirements: [
+      'A current esthetics license, where one is required',
+      'Knowledge of ingredients and contraindications',
+      'A gentle touch and a discreet manner',
+      'Honesty about what a treatment can and can’t do',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current esthetics license?'),
+      createTextQuestion('Which treatments are you trained in?'),
+    ],
+  },
+  {
+    title: 'Salon Assistant',
+    keywords: 'shampoo',
+    introduction: 'You’ll keep our stylists on time and our clients comfortable, from the shampoo bowl to the door.',
+    duties: [
+      'Welcome clients and get them settled',
+      'Shampoo, rinse and towel dry, as local rules allow',
+      'Set out foils, bowls and tools for the next service',
+      'Sweep stations and keep towels washed and folded',
+      'Refill the back bar and retail shelves',
+    ],
+    requirements: [
+      'A real interest in hair and beauty',
+      'A sense of who will need a hand next',
+      'An easy, attentive way with clients',
+      'Any permit that shampooing requires locally',
+    ],
+    questions: [createExperienceQuestion('salon'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Personal Trainer',
+    keywords: 'fitness gym coach yoga pilates training',
+    introduction:
+      'You’ll help people get stronger than they thought they could, at a pace that keeps them coming back.',
+    duties: [
+      'Assess movement, health history and goals',
+      'Write programs and adjust them as clients progress',
+      'Demonstrate exercises and correct form',
+      'Lead individual and small group sessions',
+      'Rerack, wipe down and check the equipment',
+    ],
+    requirements: [
+      'A recognized training or teaching certification',
+      'Current CPR certification',
+      'The skill to adapt a workout around an injury',
+      'Encouragement for beginners as well as athletes',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current fitness certification?'),
+      createTextQuestion('Which kinds of training do you specialize in?'),
+    ],
+  },
+  {
+    title: 'Tailor',
+    keywords: 'seamstress alterations sewing dressmaker',
+    introduction: 'You’ll make our customers’ clothes fit as though they were made for them.',
+    duties: [
+      'Pin and mark garments at fittings',
+      'Hem, take in, let out and reline',
+      'Replace zippers and mend tears invisibly',
+      'Explain what an alteration can achieve and when it will be ready',
+      'Press each piece before it goes home',
+    ],
+    requirements: [
+      'Skill in both machine and hand sewing',
+      'An understanding of fabrics and garment construction',
+      'Exact measuring before any cut',
+      'Tact and discretion in the fitting room',
+    ],
+    questions: [
+      createExperienceQuestion('alterations'),
+      createTextQuestion('Which garments are you most experienced with?'),
+    ],
+  },
 ];

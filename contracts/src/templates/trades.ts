@@ -1,4 +1,10 @@
-import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  createYesNoQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const TRADES_TEMPLATES: JobTemplate[] = [
   {
@@ -21,7 +27,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     ],
     questions: [
       createYesNoQuestion('Do you hold a current electrical license?'),
-      createExperienceQuestion('electrical'),
+      createRequiredExperienceQuestion('electrical'),
     ],
   },
   {
@@ -42,11 +48,14 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
       'Patience for problems hidden behind walls and under floors',
       'A valid driver’s license for travel between jobs',
     ],
-    questions: [createYesNoQuestion('Do you hold a current plumbing license?'), createExperienceQuestion('plumbing')],
+    questions: [
+      createYesNoQuestion('Do you hold a current plumbing license?'),
+      createRequiredExperienceQuestion('plumbing'),
+    ],
   },
   {
     title: 'HVAC Technician',
-    keywords: 'heating cooling air conditioning furnace refrigeration',
+    keywords: 'heating cooling air conditioning furnace refrigeration ac duct',
     introduction:
       'You’ll keep our customers warm in winter and cool in summer by servicing, repairing and installing their equipment.',
     duties: [
@@ -65,31 +74,9 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     questions: [createYesNoQuestion('Are you certified to handle refrigerants?'), createExperienceQuestion('HVAC')],
   },
   {
-    title: 'Carpenter',
-    keywords: 'carpentry framing builder construction joiner remodel',
-    introduction:
-      'You’ll build things that are square, solid and meant to last, from the framing nobody sees to the trim everybody does.',
-    duties: [
-      'Measure, lay out and cut from drawings and site conditions',
-      'Frame walls, floors and roofs',
-      'Hang doors and fit windows, cabinets and trim',
-      'Work out material lists and flag problems before they cost time',
-      'Coordinate with other trades and keep the site safe and orderly',
-    ],
-    requirements: [
-      'Experience in rough or finish carpentry',
-      'Skill and care with hand and power tools',
-      'The ability to read plans and do jobsite math',
-      'High standards for your own work, whether or not anyone is checking it',
-    ],
-    questions: [
-      createExperienceQuestion('carpentry'),
-      createTextQuestion('What kinds of projects have you worked on?'),
-    ],
-  },
-  {
     title: 'Landscaper',
-    keywords: 'gardener lawn grounds yard laborer groundskeeper',
+    keywords:
+      'landscape landscaping gardener gardening lawn care grounds yard groundskeeper mowing grass tree irrigation yardwork weeding planting',
     introduction:
       'You’ll work outdoors with a crew to keep our customers’ lawns and gardens healthy, and see the difference at the end of every job.',
     duties: [
@@ -109,7 +96,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Auto Mechanic',
-    keywords: 'automotive car technician garage repair lube',
+    keywords: 'automotive car technician diesel lube tire',
     introduction:
       'You’ll find out what is really wrong with a vehicle, fix it right the first time and help us keep our customers’ trust.',
     duties: [
@@ -126,8 +113,135 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
       'A valid driver’s license and safe habits around lifts and fluids',
     ],
     questions: [
-      createExperienceQuestion('auto repair'),
+      createRequiredExperienceQuestion('auto repair'),
       createTextQuestion('Which certifications do you hold, if any?'),
+    ],
+  },
+  {
+    title: 'Maintenance Technician',
+    keywords: 'handyman handyperson repair facilities building apartment home improvement',
+    introduction:
+      'You’ll be the one who fixes the drip, the door and the light that won’t come on, often all in the same morning.',
+    duties: [
+      'Work through repair requests in order of urgency',
+      'Make minor plumbing, electrical and carpentry repairs',
+      'Change filters, test alarms and keep up with preventive checks',
+      'Patch, paint and ready spaces for their next occupant',
+      'Tell us when a job calls for a licensed specialist',
+    ],
+    requirements: [
+      'Practical skill across several trades',
+      'Persistence in finding the cause of a problem',
+      'Respect for the people whose space you’re working in',
+      'The habit of writing down what you did and what you used',
+    ],
+    questions: [createExperienceQuestion('maintenance'), createTextQuestion('Which kinds of repairs are you best at?')],
+  },
+  {
+    title: 'Field Service Technician',
+    keywords: 'appliance washer dryer equipment repair locksmith',
+    introduction:
+      'You’ll go to our customers when their equipment stops working, and aim to have it running before you leave.',
+    duties: [
+      'Listen to the symptoms and test to confirm the fault',
+      'Quote the repair before starting it',
+      'Replace motors, boards, pumps and seals',
+      'Keep track of the parts on your van',
+      'Close each call with notes that the next technician can use',
+    ],
+    requirements: [
+      'Electrical and mechanical troubleshooting skills',
+      'Confidence with a multimeter and a schematic',
+      'The ability to explain a fault without jargon',
+      'A valid driver’s license for the service route',
+    ],
+    questions: [
+      createExperienceQuestion('equipment repair'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
+  },
+  {
+    title: 'Production Worker',
+    keywords: 'assembler assembly manufacturing factory machine operator machinist cnc packaging',
+    introduction: 'You’ll make the products that carry our name, and catch the faulty one before a customer does.',
+    duties: [
+      'Load materials and run machines to the work order',
+      'Assemble parts in the specified sequence',
+      'Measure samples and set aside anything out of tolerance',
+      'Record output, scrap and downtime',
+      'Clean and change over your station between runs',
+    ],
+    requirements: [
+      'Concentration through repeated tasks',
+      'The ability to read gauges and written instructions',
+      'Respect for machine guards and lockout rules',
+      'Readiness to stop the line when something looks wrong',
+    ],
+    questions: [createExperienceQuestion('manufacturing'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Auto Body Technician',
+    keywords: 'collision dent refinisher',
+    introduction: 'You’ll take a damaged vehicle and return it with no sign that anything ever happened.',
+    duties: [
+      'Tear down damaged areas and document what is hidden',
+      'Straighten, repair or replace panels',
+      'Fill, block and prime for refinishing',
+      'Follow the manufacturer’s structural repair procedures',
+      'Reassemble and check gaps, lights and sensors',
+    ],
+    requirements: [
+      'Hands-on collision repair experience',
+      'An eye and a hand for a true body line',
+      'Skill with steel, aluminum and plastics',
+      'Careful use of respirators and shop chemicals',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('auto body'),
+      createTextQuestion('Which certifications do you hold, if any?'),
+    ],
+  },
+  {
+    title: 'Farm Worker',
+    keywords: 'farmhand ranch hand harvest greenhouse stable barn agricultural',
+    introduction:
+      'You’ll work with the seasons, doing the daily jobs that keep everything on our land growing and healthy.',
+    duties: [
+      'Sow, transplant, water and weed',
+      'Harvest, wash and pack for market',
+      'Feed and check on any animals in your care',
+      'Mend fences, hoses and shelters',
+      'Run and grease tractors and small equipment',
+    ],
+    requirements: [
+      'Willingness to work in mud, heat and cold',
+      'Gentle handling of plants and animals',
+      'Caution around machinery',
+      'The dependability that living things need every day',
+    ],
+    questions: [createExperienceQuestion('farm or ranch'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Pest Control Technician',
+    keywords: 'exterminator termite',
+    introduction:
+      'You’ll work out how pests are getting in, deal with them safely and help our customers keep them out.',
+    duties: [
+      'Inspect buildings and identify the pest',
+      'Apply treatments exactly as the label directs',
+      'Set and check traps and bait stations',
+      'Seal entry points and advise on prevention',
+      'Log every product and quantity that you use',
+    ],
+    requirements: [
+      'An applicator license, where one is required',
+      'Comfort in attics and crawl spaces',
+      'Care around children, pets and food',
+      'A reassuring, discreet manner with customers',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a pesticide applicator license?'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
     ],
   },
 ];

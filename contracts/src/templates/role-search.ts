@@ -1,0 +1,95 @@
+import MiniSearch from 'minisearch';
+
+import { normalizeSearchText } from '../text';
+import type { JobTemplate } from './job-template';
+
+const MAX_QUERY_LENGTH = 100;
+const MAX_RESULT_COUNT = 8;
+const MIN_FUZZY_TERM_LENGTH = 5;
+const TYPOS_PER_LETTER = 0.22;
+/** A result that scores below this share of the best result is dropped. */
+const MIN_RELATIVE_SCORE = 0.2;
+
+/** Words of a job title that say nothing about the role. */
+const STOP_WORDS = new Set(
+  `a an and at day earn entry evening experience experienced for full fulltime help hiring hour in job jr junior level
+  looking make morning need needed new night no now of on or overnight part parttime pay per position remote seasonal
+  seeking senior sr temporary the time to up wanted we weekend with work you your`.split(/\s+/),
+);
+/** These name a rank, not a role: "Radar Technician" has nothing in common with "Nail Technician". */
+const RANK_WORDS = new Set(
+  `advisor agent assistant associate attendant clerk commercial consultant coordinator crew executive general head helper
+  lead management manager member officer operator representative residential service staff supervisor support team tech
+  technical technician worker`.split(/\s+/),
+);
+/** Only after a number is "hr" not human resources. */
+const HOURLY_RATE = /\d[ /]*(?:per |an )?hrs?\b/g;
+const QUALIFIER_SEPARATOR = / [-–—|] |[(,:]| (?:at|for|in|with) /;
+
+function splitWords(text: string): string[] {
+  return (normalizeSearchText(text).match(/\p{L}[\p{L}\p{N}]*/gu) ?? []).map((word) =>
+    word.replace(/(?<=..[^s])s$/, ''),
+  );
+}
+
+function splitTerms(text: string): string[] {
+  return splitWords(text).filter((word) => !STOP_WORDS.has(word));
+}
+
+/** Joins each pair of adjacent words, so that "dish washer" and "hairstylist" match either spelling. */
+function listCompounds(text: string): string[] {
+  const words = splitWords(text);
+  return words.slice(1).map((word, index) => `${words[index]}${word}`);
+}
+
+function createIndex(templates: JobTemplate[]): MiniSearch {
+  const index = new MiniSearch({ fields: ['title', 'compounds', 'keywords'], tokenize: splitTerms });
+  index.addAll(
+    templates.map(({ title, keywords }) => ({
+      id: title,
+      title,
+      keywords,
+      compounds: listCompounds(title).join(' '),
+    })),
+  );
+  return index;
+}
+
+/** Returns the score of each matching template, by title. */
+function scoreTemplates(index: MiniSearch, text: string, allowsTypos: boolean): Map<unknown, number> {
+  const terms = splitTerms(text.replace(HOURLY_RATE, ''));
+  const isIndexed = (term: string) => index.search(term).length > 0;
+  const isRankOnly = (matchedTerms: string[]) => matchedTerms.every((term) => RANK_WORDS.has(term));
+  const compounds = listCompounds(text).filter(isIndexed);
+  const results = index.search([...terms, ...compounds].join(' '), {
+    boost: { title: 1.5, compounds: 2 },
+    boostDocument: (title: string) => (splitTerms(title).every((term) => terms.includes(term)) ? 1.3 : 1),
+    boostTerm: (term) => (RANK_WORDS.has(term) ? 0.5 : 1) * (compounds.includes(term) ? 2 : 1),
+    // A template with many keywords is not a worse match for each of them.
+    bm25: { k: 1.2, b: 0, d: 0.5 },
+    prefix: (term) => term === terms.at(-1) && (terms.length === 1 || term.length > 2),
+    fuzzy: (term) => allowsTypos && term.length >= MIN_FUZZY_TERM_LENGTH && !isIndexed(term) && TYPOS_PER_LETTER,
+    filter: ({ queryTerms }) => isRankOnly(terms) || !isRankOnly(queryTerms),
+  });
+  const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+  return new Map(results.filter(({ score }) => score >= minScore).map(({ id, score }) => [id, score]));
+}
+
+/** Returns a search function. Its index is built by the first search. */
+export function createRoleSearch(templates: JobTemplate[]): (query: string) => JobTemplate[] {
+  let index: MiniSearch | undefined;
+  return (query) => {
+    index ??= createIndex(templates);
+    // The first part that names a role decides: in "Cook at Pool Club", the rest is a qualifier.
+    const parts = query.slice(0, MAX_QUERY_LENGTH).toLowerCase().split(QUALIFIER_SEPARATOR);
+    for (const allowsTypos of [false, true]) {
+      for (const part of parts) {
+        const scores = scoreTemplates(index, part, allowsTypos);
+        const getScore = ({ title }: JobTemplate) => scores.get(title) ?? 0;
+        const matches = templates.filter(getScore).sort((left, right) => getScore(right) - getScore(left));
+        if (matches.length > 0) return matches.slice(0, MAX_RESULT_COUNT);
+      }
+    }
+    return [];
+  };
+}
