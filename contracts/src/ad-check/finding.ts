@@ -1,16 +1,4 @@
-import type { JobContent, JobInputName } from '../job-input';
-
-export type AdChanges = Partial<Pick<JobContent, 'title' | 'description' | 'payPeriod' | 'screeningQuestions'>>;
-
-export interface AdFinding {
-  /** Unique among the findings of one `field`. */
-  ruleId: string;
-  field: JobInputName;
-  summary: string;
-  /** Why it matters. */
-  reason: string;
-  fix?: { label: string; changes: AdChanges };
-}
+import type { JobInputName } from '../job-input';
 
 /** UTF-16 offsets into the text as typed. */
 export interface TextSelection {
@@ -18,4 +6,16 @@ export interface TextSelection {
   end: number;
   /** Set when the text is a screening question's prompt. */
   questionIndex?: number;
+}
+
+export interface AdFinding {
+  ruleId: string;
+  field: JobInputName;
+  /** Unique among the findings of one `ruleId`. */
+  summary: string;
+  /** Why it matters. */
+  reason: string;
+  selection?: TextSelection;
+  /** A publishable replacement for the title, set only when it has the same meaning. */
+  fixedTitle?: string;
 }

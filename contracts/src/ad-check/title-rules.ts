@@ -1,133 +1,170 @@
 import { TITLE_LENGTH } from '../jobs';
 import type { Locality } from '../location';
 import { findRegion } from '../regions';
-import { countCodePoints } from '../text';
+import { countCodePoints, normalizeSingleLineText } from '../text';
 import type { AdFinding } from './finding';
 
 const MAX_BOARD_TITLE_LENGTH = 80;
 
-const ACRONYMS = new Set(
-  'ASE CDL CEO CFO CNA CNC CPA CPR CSR DJ EMT ESL HHA HR HVAC ICU II III IT LMT LPN LVN PCA QA RBT RN SEO'.split(' '),
+/** A word in capitals of up to this length may be an acronym, and keeps its case unless SHORT_WORDS has it. */
+const MAX_ACRONYM_LENGTH = 4;
+const SHORT_WORDS = new Set(
+  `AIDE AN AND ARE AREA ART AS AT AUTO BACK BAR BASE BEER BEST BIG BIKE BODY BOX BUS BUSY BY CAFE CAFÉ CAKE CALL CAR CARE
+  CASH CHEF CLUB COOK CREW DATA DAY DAYS DELI DESK DISH DOG DOOR DRY EARN EASY FARM FAST FINE FOOD FOR FREE FROM FRY FULL
+  FUN GAS GET GOOD GYM HAIR HAND HEAD HELP HIGH HIRE HOME HOST HOT HOUR JOB JOBS JOIN LAB LAW LAWN LEAD LINE LIVE LOT LUBE
+  MAID MAKE MEAT MOVE NAIL NEED NEW NO NOW OF OFF OIL ON ONLY OPEN OUR OUT PAID PART PAY PER PEST PET POOL PREP REAL REP
+  ROOF ROOM SHOP SIGN SITE SOUS SPA TAX TEAM TECH THE THIS TILE TIME TIPS TIRE TO TOP TOW TREE UP VAN VET WAIT WASH WE
+  WEB WEEK WINE WITH WORK YARD YEAR YOGA YOU YOUR`.split(/\s+/),
 );
+const LONG_ACRONYMS = new Set('CISSP COBOL HIPAA HVACR SCADA TESOL'.split(' '));
 const ROLE_NOUN =
-  '(?:[a-z]{2,}(?:er|or|ist|ian|ant)|barista|cook|chef|host|nurse|aide|clerk|associate|mechanic|nanny|tech|agent|guard|representative)';
+  '(?:[a-z]{2,}(?:er|or|ist|ian|ant|man|person)|barista|cook|chef|host|nurse|aide|clerk|associate|mechanic|nanny|tech|agent|guard|representative)';
 const ENDS_WITH_ROLE = new RegExp(`\\b${ROLE_NOUN}$`, 'i');
-const ENDS_WITH_PLURAL_ROLE = new RegExp(`\\b${ROLE_NOUN}s$`, 'i');
 // These end like an agent noun but name a department or a product.
 const NON_ROLE_NOUN =
-  /\b(?:counter|floor|door|indoor|outdoor|interior|exterior|water|sewer|beer|liquor|summer|winter|dinner|senior|junior|infant|toddler|restaurant|plant|color|computer|gutter|power|motor|tractor|flower|customer|order)$/i;
+  /\b(?:counter|floor|door|indoor|outdoor|interior|exterior|water|sewer|beer|liquor|summer|winter|dinner|senior|junior|infant|toddler|restaurant|plant|color|computer|gutter|power|motor|tractor|flower|customer|order|labor|trailer|career|offer)$/i;
 const QUALIFIER_START = /\s+[-–—|]\s|\s*[(,:!]/;
-const PAY =
-  /(?:\b(?:up to|from|earn) )?(?:[$€£¥] ?\d[\d,.]*k?(?: ?(?:[-–]|to) ?[$€£¥]?\d[\d,.]*k?)?\+?(?: ?(?:\/|per |an? )(?:hour|hr|day|week|wk|month|mo|year|yr|h)\b)?|\b\d[\d,.]*k? ?(?:\/|per |an )(?:hour|hr|year|yr)\b)/gi;
-const PROMOTION =
-  /\b(?:hiring (?:now|immediately)|(?:now|urgently|we['’]re|we are) hiring|help wanted|apply (?:now|today)|immediate start|urgent(?:ly)?(?! care)|asap|wanted|needed)\b/gi;
+const SEPARATORS = String.raw`[-–—|,:!*\s]`;
+const PAY_PERIOD = String.raw`(?: ?(?:\/ ?|per |an? )?(?:hour|hr|day|week|wk|month|mo|year|yr|h)\b\.?)`;
+const PAY = String.raw`(?:\b(?:pays? |earn )?(?:up to |from |starting at )?)?(?:[$€£¥] ?\d[\d,.]*k?(?: ?(?:[-–]|to) ?[$€£¥]?\d[\d,.]*k?)?\+?${PAY_PERIOD}?|\b\d[\d,.]*k?(?: ?[-–] ?\d[\d,.]*k?)? ?(?:\/|per |an )(?:hour|hr|year|yr)\b)`;
+const PROMOTION = String.raw`\b(?:hiring (?:now|immediately)|(?:we['’]re |we are )?(?:now|urgently) hiring|(?:we['’]re|we are) hiring|^help wanted|apply (?:now|today))\b`;
+const VACANCY_SUFFIX = /(?: (?:is|are))? (?:wanted|needed)\b!*/i;
 
-/** Removes the matches of `pattern` and the punctuation that they leave behind. */
-function removeMatches(title: string, pattern: RegExp): string {
-  const remainder = title.replace(pattern, ' ');
-  if (remainder === title) return title;
-  return remainder
-    .replace(/\([\s,!]*\)/g, '')
-    .replace(/\s+/g, ' ')
-    .replace(/([-–—|,:])(?: [-–—|,:])+/g, '$1')
-    .replace(/^[-–—|,:! ]+|[-–—|,: ]+$/g, '');
+function endsWithRole(text: string): boolean {
+  return ENDS_WITH_ROLE.test(text) && !NON_ROLE_NOUN.test(text);
 }
 
-function removeLocality(title: string, locality: Locality): string {
-  if (locality.city === '') return title;
+function endsWithRoles(text: string): boolean {
+  return endsWithRole(text.replace(/s$/i, ''));
+}
+
+/**
+ * Removes a match of `source` that no other word depends on: one that fills a part of the title between separators or
+ * brackets, or that ends the title directly after the role.
+ */
+function removeSegment(title: string, source: string): string {
+  const remainder = title
+    .replace(
+      new RegExp(String.raw` ?\((?:${source})\)|(?: [-–—|]|[,:]) (?:${source})!*(?=$| [-–—|] (?![$€£¥\d])| \()`, 'i'),
+      '',
+    )
+    .replace(new RegExp(String.raw`^(?:${source})(?: [-–—|]|[:!]+) (?![$€£¥\d])`, 'i'), '');
+  const role = remainder.replace(new RegExp(` (?:${source})!*$`, 'i'), '');
+  return endsWithRoles(role) ? role : remainder;
+}
+
+function convertCapitals(title: string): string | undefined {
+  const isAcronym = (word: string) =>
+    word.length <= MAX_ACRONYM_LENGTH ? !SHORT_WORDS.has(word) : LONG_ACRONYMS.has(word);
+  if ((title.match(/\p{Lu}{4,}/gu) ?? []).every(isAcronym)) return undefined;
+  return title.replace(/\p{Lu}[\p{Lu}'’]+/gu, (word) =>
+    isAcronym(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+  );
+}
+
+function removePromotion(title: string): string | undefined {
+  // "Needed" is promotion only after a role: "No Experience Needed" and "as needed" state terms.
+  const [role = '', rest] = title.split(VACANCY_SUFFIX, 2);
+  const hasSuffix = rest !== undefined && endsWithRoles(role) && !/\b(?:no|own|with)\b/i.test(role);
+  if (!hasSuffix && !new RegExp(PROMOTION, 'i').test(title)) return undefined;
+  const remainder = hasSuffix && /^(?:$| [-–—|(]|[,:])/.test(rest) ? title.replace(VACANCY_SUFFIX, '') : title;
+  const prefix = new RegExp(`^${PROMOTION}${SEPARATORS}+(?:an? )?(?!${SEPARATORS}|(?:for|in|at|to|and)\\b)`, 'i');
+  return removeSegment(remainder, PROMOTION).replace(prefix, '');
+}
+
+function removeLocality(title: string, locality: Locality): string | undefined {
+  if (locality.city === '') return undefined;
   const escapePattern = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
   const region = findRegion(locality);
   const regionNames = region ? [region.name, region.code] : [locality.region ?? ''];
-  const localityPattern = `${escapePattern(locality.city)}(?:,? (?:${regionNames.map(escapePattern).join('|')}))?`;
-  // The city must end the title or follow a preposition or punctuation: "Mobile Mechanic" in Mobile, AL names a role.
-  return removeMatches(
-    title,
-    new RegExp(`(?:\\b(?:in|near) |(?<=[-–—|,:(] ?))${localityPattern}(?![a-z])| ${localityPattern}$`, 'gi'),
-  );
+  const source = `(?:in )?${escapePattern(locality.city)}(?:,? (?:${regionNames.map(escapePattern).join('|')}))?`;
+  // A city anywhere else may be part of the role, as in "Mobile Mechanic" in Mobile, AL.
+  const remainder = removeSegment(title, source);
+  return remainder === title ? undefined : remainder;
 }
 
-function convertCapitals(title: string): string {
-  const longWords = (title.match(/\p{Lu}{4,}/gu) ?? []).filter((word) => !ACRONYMS.has(word));
-  // In mixed-case text, one four-letter word in capitals is probably an acronym.
-  if (longWords.join('').length < (/\p{Ll}/u.test(title) ? 5 : 4)) return title;
-  return title.replace(/\p{Lu}[\p{Lu}'’]+/gu, (word) =>
-    ACRONYMS.has(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
-  );
+/** Returns the title without a qualifier such as " - Part-time", or '' when it goes on to name a client or an employer. */
+function extractRole(title: string): string {
+  const role = title.slice(0, QUALIFIER_START.exec(title)?.index);
+  return / (?:for|of|with|to|at|in) /i.test(role) ? '' : role;
 }
 
-/** Rewrites the role and keeps a qualifier such as " - Part-time". */
-function rewriteRole(title: string, rewrite: (role: string) => string): string {
-  const roleLength = QUALIFIER_START.exec(title)?.index ?? title.length;
-  return rewrite(title.slice(0, roleLength)) + title.slice(roleLength);
+function hasPluralRole(title: string): boolean {
+  const role = extractRole(title);
+  return /s$/i.test(role) && endsWithRoles(role);
 }
 
-function convertToSingular(role: string): string {
-  return ENDS_WITH_PLURAL_ROLE.test(role) && !/ (?:for|of|with|to) /i.test(role)
-    ? role.slice(0, -1).replace(/^\d+ /, '')
-    : role;
+function hasMultipleRoles(title: string): boolean {
+  const [firstRole = '', ...otherRoles] = extractRole(title).split(/ ?[/&+] ?| (?:and|or) /i);
+  // In "Washer & Dryer Technician", the single word modifies the last noun.
+  const sharesLastNoun = !firstRole.includes(' ') && otherRoles.at(-1)?.includes(' ');
+  return otherRoles.length > 0 && !sharesLastNoun && [firstRole, ...otherRoles].every(endsWithRole);
 }
 
-function selectFirstRole(role: string): string {
-  const roles = role.split(/ ?[/&+] ?| (?:and|or) /i);
-  return roles.every((name) => ENDS_WITH_ROLE.test(name) && !NON_ROLE_NOUN.test(name)) ? (roles[0] ?? role) : role;
+interface TitleRule extends Pick<AdFinding, 'ruleId' | 'summary' | 'reason'> {
+  /** Returns undefined when the title passes, the fixed title, or `title` itself when no fix is sure to keep the meaning. */
+  checkTitle(title: string, locality: Locality): string | undefined;
 }
 
-/** A rule applies when `rewriteTitle` changes the title, and the result is its fix. */
-const TITLE_RULES: (Pick<AdFinding, 'ruleId' | 'summary' | 'reason'> & {
-  rewriteTitle(title: string, locality: Locality): string;
-})[] = [
+const TITLE_RULES: TitleRule[] = [
   {
     ruleId: 'capitals',
     summary: 'Avoid capitals in the title',
     reason: 'Boards treat words in capitals as spam and may hide the ad.',
-    rewriteTitle: convertCapitals,
+    checkTitle: convertCapitals,
   },
   {
     ruleId: 'promotion',
     summary: 'Keep the title to the role',
     reason: 'Nobody searches for phrases like “hiring now”, and some boards reject them.',
-    rewriteTitle: (title) => removeMatches(title, PROMOTION),
+    checkTitle: removePromotion,
   },
   {
     ruleId: 'pay_in_title',
     summary: 'Take the pay out of the title',
     reason: 'Boards show pay from the pay fields, and may reject a title that includes it.',
-    rewriteTitle: (title) => removeMatches(title, PAY),
+    checkTitle: (title) => (new RegExp(PAY, 'i').test(title) ? removeSegment(title, PAY) : undefined),
   },
   {
     ruleId: 'location_in_title',
     summary: 'Take the location out of the title',
     reason: 'Boards already show the location beside the title, and may reject a title that repeats it.',
-    rewriteTitle: removeLocality,
+    checkTitle: removeLocality,
   },
   {
     ruleId: 'symbols',
     summary: 'Remove symbols from the title',
     reason: 'Boards may reject a title that contains $, !, ? or *.',
-    rewriteTitle: (title) => removeMatches(title, /[!?*]|\$(?! ?\d)/g),
+    checkTitle: (title) => (/[!?*]|\$(?! ?\d)/.test(title) ? title.replace(/^[!* ]+|(?<!\d)[!* ]+$/g, '') : undefined),
   },
   {
     ruleId: 'plural',
     summary: 'Make the title singular',
-    reason: 'Boards expect one position in a title. You can still hire several people from one ad.',
-    rewriteTitle: (title) => rewriteRole(title, convertToSingular),
+    reason: 'Boards expect one position in a title. To hire several people, set the number of openings.',
+    checkTitle: (title) => (hasPluralRole(title) ? title : undefined),
   },
   {
     ruleId: 'multiple_roles',
     summary: 'Name one role in the title',
     reason: 'Boards match an ad to one role. Mention the other duties in the description.',
-    rewriteTitle: (title) => rewriteRole(title, selectFirstRole),
+    checkTitle: (title) => (hasMultipleRoles(title) ? title : undefined),
   },
 ];
 
-export function lintTitle(title: string, locality: Locality): AdFinding[] {
-  // A fix's label quotes the title, so text pasted into the wrong field only gets the advice to shorten it.
+/** Lengthens a role such as "Cook" to the minimum title length without narrowing it. */
+function padTitle(title: string): string {
+  return countCodePoints(title) < TITLE_LENGTH.minLength ? `${title} Position` : title;
+}
+
+export function lintTitle(typedTitle: string, locality: Locality): AdFinding[] {
+  const title = normalizeSingleLineText(typedTitle);
+  // The length limit bounds the cost of the patterns. Text pasted into the wrong field only gets the advice to shorten it.
   const rules = countCodePoints(title) > TITLE_LENGTH.maxLength ? [] : TITLE_RULES;
-  const findings = rules.flatMap(({ rewriteTitle, ...rule }): AdFinding[] => {
-    const fixedTitle = rewriteTitle(title, locality);
-    if (fixedTitle === title) return [];
-    const fix = fixedTitle === '' ? undefined : { label: `Use “${fixedTitle}”`, changes: { title: fixedTitle } };
-    return [{ ...rule, field: 'title', fix }];
+  const findings = rules.flatMap(({ checkTitle, ...rule }): AdFinding[] => {
+    const fixedTitle = checkTitle(title, locality);
+    if (fixedTitle === undefined) return [];
+    const hasFix = fixedTitle !== title && fixedTitle !== '';
+    return [{ ...rule, field: 'title', ...(hasFix && { fixedTitle: padTitle(fixedTitle) }) }];
   });
   if (countCodePoints(title) > MAX_BOARD_TITLE_LENGTH) {
     findings.push({

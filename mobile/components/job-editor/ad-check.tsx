@@ -1,14 +1,15 @@
-import type { AdChanges, AdFinding } from '@hirebell/contracts/ad-check/finding';
+import type { AdFinding } from '@hirebell/contracts/ad-check/finding';
 import { lintJobAd } from '@hirebell/contracts/ad-check/lint-job-ad';
 import { AD_RULES_DATE } from '@hirebell/contracts/ad-check/pay-rules';
-import { listInputNames, pickFields, type JobInput, type JobInputName } from '@hirebell/contracts/job-input';
+import { SCAM_RULES } from '@hirebell/contracts/ad-check/scam-rules';
+import type { JobInput, JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
 import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { ArrowCounterClockwiseIcon, CheckCircleIcon, LifebuoyIcon, LightbulbIcon } from '@/components/ui/icons';
+import { ArrowCounterClockwiseIcon, LifebuoyIcon, LightbulbIcon, MagnifyingGlassIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -39,7 +40,7 @@ function useFindings(job: Job, { title, description, screeningQuestions }: JobIn
   const locality = useResolvedLocation(job.location);
   const activeJobs = useListedJobs('active');
   const liveJobs = job.status === 'draft' || job.status === 'live' ? activeJobs.filter(({ id }) => id !== job.id) : [];
-  // A fix rewrites the text as typed, which may be longer than the saved text.
+  // A selection refers to the text as typed, which may differ from the saved text.
   const findings = lintJobAd(
     { ...job, ...locality, title, description, screeningQuestions },
     { company, now, liveJobs },
@@ -47,49 +48,69 @@ function useFindings(job: Job, { title, description, screeningQuestions }: JobIn
   return findings.filter(({ field }) => job.status === 'draft' || isEditableAfterPublishing(field));
 }
 
+/** A fix can be undone for as long as the title is still its result, so an undo never discards later typing. */
+function useTitleFixes(title: string, onApplyChanges: AdCheckProps['onApplyChanges']) {
+  const [fixes, setFixes] = useState<{ previousTitle: string; fixedTitle: string }[]>([]);
+  const lastFix = fixes.at(-1);
+  return {
+    previousTitle: lastFix?.fixedTitle === title ? lastFix.previousTitle : undefined,
+    applyFix: (fixedTitle: string) => {
+      setFixes([...fixes, { previousTitle: title, fixedTitle }]);
+      onApplyChanges({ title: fixedTitle });
+    },
+    undoFix: () => {
+      setFixes(fixes.slice(0, -1));
+      if (lastFix) onApplyChanges({ title: lastFix.previousTitle });
+    },
+  };
+}
+
+function formatActionLabel({ field, fixedTitle, selection }: AdFinding): string {
+  if (fixedTitle) return `Use “${fixedTitle}”`;
+  return selection ? 'Edit these words' : `Go to ${FIELD_LABELS[field].toLowerCase()}`;
+}
+
 export function AdCheck({ snapshotStore, onOpen, onApplyChanges, onFocusField, onRequestHelp }: AdCheckProps) {
   const { job, input } = useStore(snapshotStore);
   const findings = useFindings(job, input);
   const [isOpen, setIsOpen] = useState(false);
-  const [undoStack, setUndoStack] = useState<Partial<JobInput>[]>([]);
-  const [fieldToFocus, setFieldToFocus] = useState<JobInputName>();
+  const { previousTitle, applyFix, undoFix } = useTitleFixes(input.title, onApplyChanges);
+  const [findingToEdit, setFindingToEdit] = useState<AdFinding>();
   const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setIsOpen(false));
   const [firstFinding] = findings;
-  const undoChanges = undoStack.at(-1);
+  const hasScamPhrase = findings.some(({ ruleId }) => SCAM_RULES.some((rule) => rule.ruleId === ruleId));
 
   function openSheet(): void {
     onOpen();
-    setUndoStack([]);
-    setFieldToFocus(undefined);
+    setFindingToEdit(undefined);
     setIsOpen(true);
   }
 
-  function applyFix(changes: AdChanges): void {
-    setUndoStack([...undoStack, pickFields(input, listInputNames(changes))]);
-    onApplyChanges(changes);
-  }
-
-  function undoFix(changes: Partial<JobInput>): void {
-    setUndoStack(undoStack.slice(0, -1));
-    onApplyChanges(changes);
-  }
-
-  function editField(name: JobInputName): void {
+  function editFinding(finding: AdFinding): void {
     setIsOpen(false);
     // A sheet holds the focus until it is dismissed.
-    setFieldToFocus(name);
+    setFindingToEdit(finding);
   }
 
   return (
     <>
       <ListGroup>
         <ListRow
-          icon={firstFinding ? LightbulbIcon : CheckCircleIcon}
-          tone={firstFinding ? 'warning' : 'success'}
-          label={`Ad check: ${firstFinding ? formatCount(findings.length, 'suggestion') : 'looks good'}`}
-          description={firstFinding?.summary ?? 'Nothing that boards usually reject'}
+          icon={firstFinding ? LightbulbIcon : MagnifyingGlassIcon}
+          tone={firstFinding ? 'warning' : 'neutral'}
+          label={`Ad check: ${firstFinding ? formatCount(findings.length, 'suggestion') : 'nothing found'}`}
+          description={firstFinding?.summary ?? 'We look for common problems only'}
           onPress={openSheet}
         />
+        {previousTitle && !isOpen && (
+          <ListRow
+            icon={ArrowCounterClockwiseIcon}
+            tone="neutral"
+            label="Undo last fix"
+            description={`Back to “${previousTitle}”`}
+            onPress={undoFix}
+          />
+        )}
       </ListGroup>
       <Sheet
         title="Ad check"
@@ -97,29 +118,34 @@ export function AdCheck({ snapshotStore, onOpen, onApplyChanges, onFocusField, o
         onClose={() => setIsOpen(false)}
         onDismiss={() => {
           onDismiss();
-          if (fieldToFocus) requestAnimationFrame(() => onFocusField(fieldToFocus));
+          if (findingToEdit) requestAnimationFrame(() => onFocusField(findingToEdit.field));
         }}
         footer={
-          undoChanges && (
-            <AppButton
-              variant="secondary"
-              icon={ArrowCounterClockwiseIcon}
-              label="Undo last fix"
-              onPress={() => undoFix(undoChanges)}
-            />
+          previousTitle !== undefined && (
+            <AppButton variant="secondary" icon={ArrowCounterClockwiseIcon} label="Undo last fix" onPress={undoFix} />
           )
         }
       >
         {!firstFinding && (
-          <Notice tone="success" title="Looks good" text="We found nothing that boards usually reject." />
+          <Notice
+            tone="info"
+            title="Nothing found"
+            text="We look for common problems with the title, pay and wording. We can miss things, so give your ad one more read."
+          />
         )}
-        {findings.map(({ ruleId, field, summary, reason, fix }) => (
-          <Notice key={`${ruleId} ${field}`} tone="warning" icon={LightbulbIcon} title={summary} text={reason}>
+        {findings.map((finding) => (
+          <Notice
+            key={`${finding.ruleId} ${finding.summary}`}
+            tone="warning"
+            icon={LightbulbIcon}
+            title={finding.summary}
+            text={finding.reason}
+          >
             <AppButton
               compact
               variant="inverse"
-              label={fix?.label ?? `Go to ${FIELD_LABELS[field].toLowerCase()}`}
-              onPress={() => (fix ? applyFix(fix.changes) : editField(field))}
+              label={formatActionLabel(finding)}
+              onPress={() => (finding.fixedTitle ? applyFix(finding.fixedTitle) : editFinding(finding))}
               style={flexStyles.shrink}
             />
           </Notice>
@@ -131,7 +157,7 @@ export function AdCheck({ snapshotStore, onOpen, onApplyChanges, onFocusField, o
           onPress={() => runAfterDismissal(onRequestHelp)}
         />
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-          {`You can publish either way. This is general guidance as of ${AD_RULES_DATE}, not legal advice.`}
+          {`${hasScamPhrase ? '' : 'You can publish either way. '}This is general guidance as of ${AD_RULES_DATE}, not legal advice.`}
         </AppText>
       </Sheet>
     </>
