@@ -130,6 +130,7 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
         source: `(?:${MUST_BE}|are you )(?:single(?![ -](?:minded|handed))|married|unmarried|divorced)|(?:single|married|unmarried)(?: ${SEX}| people)?${ONLY}|your marital status|no (?:single (?:mothers|moms|parents)|married (?:${SEX}|people))|(?:do you|must not) have (?:any )?(?:children|kids)(?!')`,
         unlessBefore: NEGATED,
       },
+      createQuestionPattern('marital status'),
     ],
   },
   {

@@ -9,11 +9,11 @@ const MAX_BOARD_TITLE_LENGTH = 80;
 /** A word in capitals of up to this length may be an acronym, and keeps its case unless SHORT_WORDS has it. */
 const MAX_ACRONYM_LENGTH = 4;
 const SHORT_WORDS = new Set(
-  `AIDE AN AND ARE AREA ART AS AT AUTO BACK BAR BASE BEER BEST BIG BIKE BODY BOX BUS BUSY BY CAFE CAFÉ CAKE CALL CAR CARE
+  `AIDE AN AND ARE AREA ART AS AT AUTO AWAY BACK BAR BASE BEER BEST BIG BIKE BODY BOX BUS BUSY BY CAFE CAFÉ CAKE CALL CAR CARE
   CASH CHEF CLUB COOK CREW DATA DAY DAYS DELI DESK DISH DOG DOOR DRY EARN EASY FARM FAST FINE FOOD FOR FREE FROM FRY FULL
   FUN GAS GET GOOD GYM HAIR HAND HEAD HELP HIGH HIRE HOME HOST HOT HOUR JOB JOBS JOIN LAB LAW LAWN LEAD LINE LIVE LOT LUBE
-  MAID MAKE MEAT MOVE NAIL NEED NEW NO NOW OF OFF OIL ON ONLY OPEN OUR OUT PAID PART PAY PER PEST PET POOL PREP REAL REP
-  ROOF ROOM SHOP SIGN SITE SOUS SPA TAX TEAM TECH THE THIS TILE TIME TIPS TIRE TO TOP TOW TREE UP VAN VET WAIT WASH WE
+  MAID MAKE MEAT MORE MOVE NAIL NEED NEW NO NOW OF OFF OIL ON ONLY OPEN OUR OUT OVER OWN PAID PART PAY PER PEST PET POOL PREP REAL REP
+  ROOF ROOM SAME SHOP SIGN SITE SOUS SPA TAX TEAM TECH THE THIS TILE TIME TIPS TIRE TO TOP TOW TREE UP VAN VET WAIT WASH WE
   WEB WEEK WINE WITH WORK YARD YEAR YOGA YOU YOUR`.split(/\s+/),
 );
 const LONG_ACRONYMS = new Set('CISSP COBOL HIPAA HVACR SCADA TESOL'.split(' '));
@@ -161,7 +161,7 @@ export function lintTitle(typedTitle: string, locality: Locality): AdFinding[] {
   // The length limit bounds the cost of the patterns. Text pasted into the wrong field only gets the advice to shorten it.
   const rules = countCodePoints(title) > TITLE_LENGTH.maxLength ? [] : TITLE_RULES;
   const findings = rules.flatMap(({ checkTitle, ...rule }): AdFinding[] => {
-    const fixedTitle = checkTitle(title, locality);
+    const fixedTitle = checkTitle(title, locality)?.trim();
     if (fixedTitle === undefined) return [];
     const hasFix = fixedTitle !== title && fixedTitle !== '';
     return [{ ...rule, field: 'title', ...(hasFix && { fixedTitle: padTitle(fixedTitle) }) }];

@@ -17,7 +17,7 @@ const NEUTRAL_TITLES = {
   'delivery boys?': 'delivery driver',
   'cleaning lad(?:y|ies)': 'cleaner',
 };
-const COUNTERPART = '(?:waiter|host|server)s?';
+const COUNTERPART = '(?:(?:waiter|host|server)s?|sales(?:wo)?m[ae]n)';
 const CONJUNCTION = '(?: ?[/&,] ?| or | and )';
 
 const WORDING_RULES = [

@@ -9,7 +9,7 @@ import {
 export const CARE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Caregiver',
-    keywords: 'home health care aide hha elder companion carer pca dsp',
+    keywords: 'home health care aide hha elder companion carer pca dsp ihss',
     introduction:
       'You’ll help our clients live safely and with dignity, and give their families the comfort of knowing that someone kind is there.',
     duties: [
@@ -32,7 +32,7 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Childcare Teacher',
-    keywords: 'daycare preschool nursery early education classroom aide infant toddler',
+    keywords: 'daycare preschool nursery early education teaching classroom aide infant toddler',
     introduction:
       'You’ll work with young children in a room where they feel safe, stay curious and learn through play.',
     duties: [
@@ -180,5 +180,47 @@ export const CARE_TEMPLATES: JobTemplate[] = [
       'Conduct that you’d be glad to see children copy',
     ],
     questions: [createExperienceQuestion('youth program'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Sports Instructor',
+    keywords: 'swim tennis dance gymnastics soccer ski sailing martial coach',
+    introduction: 'You’ll teach the sport that you love to people who are new to it, and keep the keen ones improving.',
+    duties: [
+      'Plan lessons that build one skill at a time',
+      'Demonstrate technique and give specific feedback',
+      'Group students by ability and track their progress',
+      'Check the space and equipment before each lesson',
+      'Tell students and families what comes next',
+    ],
+    requirements: [
+      'Solid skill in the activity that you’ll teach',
+      'Patience with nervous beginners',
+      'The presence to keep a group safe and focused',
+      'Any teaching or safety certificate that the activity calls for',
+    ],
+    questions: [createTextQuestion('Which activities and levels can you teach?'), createExperienceQuestion('coaching')],
+  },
+  {
+    title: 'Lifeguard',
+    keywords: 'aquatics',
+    introduction:
+      'You’ll watch the water so that everyone else can relax in it, and stop most accidents before they start.',
+    duties: [
+      'Scan your zone without a break in attention',
+      'Enforce the rules kindly and consistently',
+      'Perform rescues and give first aid',
+      'Check rescue equipment and the deck before opening',
+      'Take part in drills and write up incidents',
+    ],
+    requirements: [
+      'A current lifeguard certification with CPR',
+      'Strong, confident swimming',
+      'The ability to stay focused in heat and noise',
+      'Decisiveness when seconds count',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current lifeguard certification?'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
   },
 ];

@@ -3,7 +3,7 @@ import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type
 export const CLEANING_TEMPLATES: JobTemplate[] = [
   {
     title: 'House Cleaner',
-    keywords: 'maid residential domestic home cleaning clean',
+    keywords: 'maid residential domestic home cleaning clean household',
     introduction:
       'You’ll give our clients the pleasure of coming home to a clean house, and earn the trust that comes with holding their keys.',
     duties: [
@@ -26,7 +26,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Janitor',
-    keywords: 'janitorial custodian commercial cleaner cleaning porter',
+    keywords: 'janitorial custodian commercial cleaner cleaning porter sanitation',
     introduction: 'You’ll keep the buildings in our care clean, safe and ready for the people who use them every day.',
     duties: [
       'Sweep, mop and vacuum floors, and run floor machines when needed',

@@ -98,7 +98,7 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Flooring Installer',
-    keywords: 'tile setter carpet laminate vinyl hardwood lvp',
+    keywords: 'tile setter carpet laminate vinyl hardwood lvp tiler sander',
     introduction: 'You’ll lay floors that look right on the first day and still lie flat years later.',
     duties: [
       'Measure rooms and plan the layout and seams',
@@ -221,5 +221,25 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
       createRequiredExperienceQuestion('crew leadership'),
       createTextQuestion('What is the largest project you have run?'),
     ],
+  },
+  {
+    title: 'Estimator',
+    keywords: 'estimating takeoff appraiser',
+    introduction:
+      'You’ll work out what a job will really take, so that our quotes win the work and still cover the cost of doing it well.',
+    duties: [
+      'Inspect the job and pin down its scope',
+      'Work out quantities from plans and measurements',
+      'Gather prices from suppliers and subcontractors',
+      'Write quotes that say what is and isn’t included',
+      'Compare finished jobs with their estimates',
+    ],
+    requirements: [
+      'Firsthand knowledge of how the work gets done',
+      'Careful arithmetic and good spreadsheet habits',
+      'A nose for hidden costs',
+      'Confidence in walking a customer through a price',
+    ],
+    questions: [createExperienceQuestion('estimating'), createTextQuestion('What kinds of jobs have you priced?')],
   },
 ];

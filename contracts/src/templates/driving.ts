@@ -202,4 +202,69 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
     ],
     questions: [createYesNoQuestion('Do you have a valid driver’s license?'), createExperienceQuestion('towing')],
   },
+  {
+    title: 'Event Setup Crew',
+    keywords: 'stagehand av audio visual tent rental',
+    introduction:
+      'You’ll arrive at an empty room or field and leave it ready for a crowd, then make it all disappear again.',
+    duties: [
+      'Pull gear from the list and secure it in the truck',
+      'Put up tents, staging, tables and seating to the plan',
+      'Run and tape down cables for sound and lighting',
+      'Test everything before the doors open',
+      'Strike, count and return the equipment',
+    ],
+    requirements: [
+      'The ability to move bulky gear, with or without accommodation',
+      'Urgency when the start time can’t move',
+      'Care for the venue’s floors and doorways',
+      'Good humor about last-minute changes',
+    ],
+    questions: [createExperienceQuestion('event setup'), createTextQuestion('Which days and times can you work?')],
+  },
+  {
+    title: 'Flyer Distributor',
+    keywords: 'leaflet doorhanger signholder signwaver signwalker',
+    introduction: 'You’ll get our name in front of the neighborhood, one doorstep and one street corner at a time.',
+    duties: [
+      'Cover a mapped route with flyers and door hangers',
+      'Hand out leaflets or hold a sign at busy spots',
+      'Respect mailboxes and no soliciting notices',
+      'Answer quick questions about what we offer',
+      'Mark off the streets that you’ve finished',
+    ],
+    requirements: [
+      'A liking for being outdoors and on the move',
+      'The honesty to complete a route unsupervised',
+      'The ability to follow a map on a phone',
+      'Politeness toward everyone you meet',
+    ],
+    questions: [
+      createTextQuestion('Which neighborhoods can you get to?'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Tour Guide',
+    keywords: 'docent excursion',
+    introduction:
+      'You’ll show visitors a place that you know well, and tell the stories that they’ll repeat when they get home.',
+    duties: [
+      'Check in each group and give the safety briefing',
+      'Lead the route at a pace that suits everyone',
+      'Share accurate history and local color',
+      'Adapt to weather, closures and questions',
+      'Bring everyone back on time and check the gear in',
+    ],
+    requirements: [
+      'A voice that carries and a gift for storytelling',
+      'Curiosity about the area',
+      'An eye on the person at the back of the group',
+      'Fresh energy for a route that you’ve done many times',
+    ],
+    questions: [
+      createExperienceQuestion('guiding or public speaking'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
 ];

@@ -188,4 +188,49 @@ export const HEALTH_TEMPLATES: JobTemplate[] = [
     ],
     questions: [createExperienceQuestion('laboratory'), createTextQuestion('Which instruments have you worked with?')],
   },
+  {
+    title: 'Optician',
+    keywords: 'optical optometric eyewear',
+    introduction: 'You’ll turn a prescription into glasses that our patients see well in and enjoy wearing.',
+    duties: [
+      'Recommend frames and lenses for each prescription and budget',
+      'Take pupil distances and fitting heights',
+      'Place lab orders and verify them when they return',
+      'Fit, adjust and repair eyewear',
+      'Show patients how to care for glasses and contacts',
+    ],
+    requirements: [
+      'An optician’s license, where one is required',
+      'Knowledge of lens designs and coatings',
+      'Nimble hands with small tools',
+      'An honest opinion on what suits a face',
+    ],
+    questions: [
+      createExperienceQuestion('optical'),
+      createTextQuestion('Which optical certifications do you hold, if any?'),
+    ],
+  },
+  {
+    title: 'Pharmacist',
+    keywords: 'pharmd rph',
+    introduction:
+      'You’ll be the last check on every prescription, and the health professional whom our neighbors find easiest to ask.',
+    duties: [
+      'Verify prescriptions for dose, interactions and allergies',
+      'Counsel patients on new medicines',
+      'Resolve questions with prescribers',
+      'Oversee controlled substance records',
+      'Direct the technicians’ work through the day',
+    ],
+    requirements: [
+      'A current pharmacist license that is valid here',
+      'Concentration despite constant interruptions',
+      'Up-to-date clinical knowledge',
+      'The ability to explain a medicine in everyday words',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current pharmacist license?'),
+      createExperienceQuestion('community pharmacy'),
+    ],
+  },
 ];

@@ -49,7 +49,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Bookkeeper',
-    keywords: 'bookkeeping accounts payable receivable payroll finance billing',
+    keywords: 'bookkeeping accounts payable receivable payroll finance billing ar ap collections',
     introduction: 'You’ll keep our books accurate and current, so that we always know where the business stands.',
     duties: [
       'Record and categorize income and expenses',
@@ -71,7 +71,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Customer Service Representative',
-    keywords: 'csr support call center agent phone',
+    keywords: 'csr support call center agent phone client',
     introduction:
       'When customers have a question or a problem, you’ll be the person who listens, sorts it out and follows up.',
     duties: [

@@ -8,7 +8,7 @@ import {
 export const RETAIL_TEMPLATES: JobTemplate[] = [
   {
     title: 'Sales Associate',
-    keywords: 'retail shop store assistant floor salesperson',
+    keywords: 'retail shop store assistant floor salesperson bookseller',
     introduction: 'You’ll help people find what they came in for, and often something they didn’t know we had.',
     duties: [
       'Greet customers, ask what they need and suggest products that suit them',
@@ -114,7 +114,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   {
     title: 'Warehouse Worker',
     keywords:
-      'associate material handler picker packer package shipping receiving freight loader dock fulfillment sorter',
+      'warehousing associate material handler picker packer package shipping receiving freight loader dock fulfillment sorter',
     introduction:
       'You’ll make sure that what leaves our warehouse is what the customer ordered, and that it arrives in one piece.',
     duties: [
@@ -176,7 +176,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Brand Ambassador',
-    keywords: 'promoter promotion promotional demonstrator demo sampling canvasser street sign waver',
+    keywords: 'promoter promotion promotional demonstrator demo sampling canvasser street',
     introduction: 'You’ll introduce people to what we make, face to face, and give them a reason to remember it.',
     duties: [
       'Set up an inviting table at stores and events',

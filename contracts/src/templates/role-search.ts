@@ -18,8 +18,8 @@ const STOP_WORDS = new Set(
 );
 /** These name a rank, not a role: "Radar Technician" has nothing in common with "Nail Technician". */
 const RANK_WORDS = new Set(
-  `advisor agent assistant associate attendant clerk commercial consultant coordinator crew executive general head helper
-  lead management manager member officer operator representative residential service staff supervisor support team tech
+  `advisor agent assistant associate attendant care clerk commercial consultant coordinator crew executive general head helper
+  lead management manager member officer operator person representative residential service staff supervisor support team tech
   technical technician worker`.split(/\s+/),
 );
 /** Only after a number is "hr" not human resources. */
@@ -69,7 +69,10 @@ function scoreTemplates(index: MiniSearch, text: string, allowsTypos: boolean): 
     bm25: { k: 1.2, b: 0, d: 0.5 },
     prefix: (term) => term === terms.at(-1) && (terms.length === 1 || term.length > 2),
     fuzzy: (term) => allowsTypos && term.length >= MIN_FUZZY_TERM_LENGTH && !isIndexed(term) && TYPOS_PER_LETTER,
-    filter: ({ queryTerms }) => isRankOnly(terms) || !isRankOnly(queryTerms),
+    // A typo rarely changes the first letter, and "actress" is two edits from "waitress".
+    filter: ({ queryTerms, terms: indexTerms }) =>
+      (isRankOnly(terms) || !isRankOnly(queryTerms)) &&
+      queryTerms.some((term) => indexTerms.some((indexTerm) => indexTerm.startsWith(term.charAt(0)))),
   });
   const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
   return new Map(results.filter(({ score }) => score >= minScore).map(({ id, score }) => [id, score]));

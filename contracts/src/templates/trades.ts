@@ -119,7 +119,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Maintenance Technician',
-    keywords: 'handyman handyperson repair facilities building apartment home improvement',
+    keywords: 'handyman handyperson repair facilities building apartment home improvement handymen handy',
     introduction:
       'You’ll be the one who fixes the drip, the door and the light that won’t come on, often all in the same morning.',
     duties: [
@@ -243,5 +243,25 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
       createYesNoQuestion('Do you hold a pesticide applicator license?'),
       createYesNoQuestion('Do you have a valid driver’s license?'),
     ],
+  },
+  {
+    title: 'Screen Printer',
+    keywords: 'printing print press embroidery',
+    introduction:
+      'You’ll put our customers’ designs on shirts and signs, with the last piece of a run as sharp as the first.',
+    duties: [
+      'Coat, expose and reclaim screens',
+      'Mix inks to match the approved proof',
+      'Register each color and pull a test print',
+      'Run the press and check the cure',
+      'Count and pack orders by size and style',
+    ],
+    requirements: [
+      'An eye for slight shifts in color or alignment',
+      'A consistent rhythm over a long run',
+      'Safe handling of inks and solvents',
+      'The habit of reading the whole work order first',
+    ],
+    questions: [createExperienceQuestion('printing'), createTextQuestion('Which presses have you run?')],
   },
 ];
