@@ -20,6 +20,9 @@ test('the ad check applies a fix, undoes it after the sheet closes, and never bl
   await getButton(page, 'Edit these words').click();
   const descriptionField = getField(page, 'Description');
   await expect(descriptionField).toBeFocused();
+  await expect
+    .poll(() => descriptionField.evaluate((field) => field.value.slice(field.selectionStart, field.selectionEnd)))
+    .toBe('No pregnant women');
 
   await getButton(page, /^Undo last fix/).click();
   await waitForServerJob(owner, draft.id, { title: 'HEAD BARISTA', description });

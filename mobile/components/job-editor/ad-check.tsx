@@ -1,4 +1,4 @@
-import type { AdFinding } from '@hirebell/contracts/ad-check/finding';
+import type { AdFinding, TextSelection } from '@hirebell/contracts/ad-check/finding';
 import { lintJobAd } from '@hirebell/contracts/ad-check/lint-job-ad';
 import { AD_RULES_DATE } from '@hirebell/contracts/ad-check/pay-rules';
 import { SCAM_RULES } from '@hirebell/contracts/ad-check/scam-rules';
@@ -30,7 +30,7 @@ interface AdCheckProps {
   snapshotStore: AdSnapshotStore;
   onOpen(): void;
   onApplyChanges(changes: Partial<JobInput>): void;
-  onFocusField(name: JobInputName): void;
+  onFocusField(name: JobInputName, selection?: TextSelection): void;
   onRequestHelp(): void;
 }
 
@@ -118,7 +118,7 @@ export function AdCheck({ snapshotStore, onOpen, onApplyChanges, onFocusField, o
         onClose={() => setIsOpen(false)}
         onDismiss={() => {
           onDismiss();
-          if (findingToEdit) requestAnimationFrame(() => onFocusField(findingToEdit.field));
+          if (findingToEdit) requestAnimationFrame(() => onFocusField(findingToEdit.field, findingToEdit.selection));
         }}
         footer={
           previousTitle !== undefined && (
