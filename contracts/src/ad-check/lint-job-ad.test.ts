@@ -175,6 +175,14 @@ describe('description', () => {
     ).toEqual([]);
   });
 
+  test('the city in stored template text is flagged only when the job is elsewhere', () => {
+    const description = `Join Larkspur Coffee in Denver as our next Barista. ${BODY}`;
+    expect(lintAd({ description })).toEqual([]);
+    expect(lintAd({ description, location: 'Boulder, CO' })).toMatchObject([
+      { ruleId: 'stale_city', selection: { start: 24, end: 30 } },
+    ]);
+  });
+
   test('the recommended length counts code points', () => {
     expect(lintAd({ description: '😂'.repeat(699) })).toMatchObject([{ ruleId: 'short_description' }]);
     expect(lintAd({ description: '😂'.repeat(700) })).toEqual([]);

@@ -29,6 +29,21 @@ function lintDescriptionLength(description: string): AdFinding[] {
   ];
 }
 
+/** Stored ads from the templates of 1.1.0 and earlier name the company's city, and a copy may be for another one. */
+function lintTemplateCity({ description, city }: JobContent & Locality): AdFinding[] {
+  const [, prefix = '', statedCity] = /^(Join .{1,200} in )(.{1,80}?) as our next /.exec(description) ?? [];
+  if (!statedCity || normalizeSearchText(statedCity) === normalizeSearchText(city)) return [];
+  return [
+    {
+      ruleId: 'stale_city',
+      field: 'description',
+      summary: `Check “${statedCity}” in the description`,
+      reason: `Boards will list this job in ${city}.`,
+      selection: { start: prefix.length, end: prefix.length + statedCity.length },
+    },
+  ];
+}
+
 function lintDuplicate(ad: JobContent & Locality, { liveJobs }: LintOptions): AdFinding[] {
   const isSameLocation = (location: string) =>
     location === normalizeSearchText(ad.location) ||
@@ -55,6 +70,7 @@ export function lintJobAd(ad: JobContent & Locality, options: LintOptions): AdFi
     ...lintWording(ad, options.company.name),
     ...lintPay(ad, options.now),
     ...lintDuplicate(ad, options),
+    ...lintTemplateCity(ad),
     ...lintTitle(ad.title, ad),
     ...lintDescriptionLength(ad.description),
   ];
