@@ -44,6 +44,8 @@ export const boardDistributionSchema = z.object({
   hasBeenLive: z.boolean(),
   /** Present for a withdrawn premium board until the processor has confirmed its refund. */
   refundPending: z.boolean().optional(),
+  /** Present for an ended job while the board fails its removal requests, and so may still show the ad. */
+  removalFailed: z.boolean().optional(),
 });
 export type BoardDistribution = z.output<typeof boardDistributionSchema>;
 

@@ -3,24 +3,32 @@ import type { BoardDistribution, DistributionStatus } from './boards';
 import { REFUND_STATUS_LABELS } from './refunds';
 import { formatCount, formatInteger } from './text';
 
-/** Problems first. */
-export const DISTRIBUTION_STATUS_ORDER: readonly DistributionStatus[] = ['failed', 'pending', 'removed', 'live'];
-
 export function countDistributions(distributions: BoardDistribution[]): Record<DistributionStatus, number> {
   const counts = { failed: 0, pending: 0, removed: 0, live: 0 };
   for (const { status } of distributions) counts[status] += 1;
   return counts;
 }
 
-/** Orders by status, then premium boards first, then by name. */
-export function sortDistributions(distributions: BoardDistribution[]): BoardDistribution[] {
+export function hasProblem({ status, removalFailed = false }: BoardDistribution): boolean {
+  return status === 'failed' || removalFailed;
+}
+
+/** Each group has its premium boards first, and is then ordered by name. `retriedBoardIds` stay among the problems. */
+export function groupDistributions(distributions: BoardDistribution[], retriedBoardIds: string[] = []) {
   const { compare: compareNames } = new Intl.Collator('en-US');
-  return [...distributions].sort(
-    (left, right) =>
-      DISTRIBUTION_STATUS_ORDER.indexOf(left.status) - DISTRIBUTION_STATUS_ORDER.indexOf(right.status) ||
-      Number(right.premium) - Number(left.premium) ||
-      compareNames(left.boardName, right.boardName),
+  const sortedDistributions = [...distributions].sort(
+    (left, right) => Number(right.premium) - Number(left.premium) || compareNames(left.boardName, right.boardName),
   );
+  const groups: Record<'problems' | 'premium' | 'standard', BoardDistribution[]> = {
+    problems: [],
+    premium: [],
+    standard: [],
+  };
+  for (const distribution of sortedDistributions) {
+    if (hasProblem(distribution) || retriedBoardIds.includes(distribution.boardId)) groups.problems.push(distribution);
+    else groups[distribution.premium ? 'premium' : 'standard'].push(distribution);
+  }
+  return groups;
 }
 
 /** A board that is receiving an edit still shows the ad, so it is live. A withdrawn board is not counted at all. */
@@ -33,14 +41,16 @@ export function countLiveBoards(distributions: BoardDistribution[]): { liveCount
 /** Formats as "Live on 118 of 121 boards". */
 export function formatDistributionSummary(distributions: BoardDistribution[]): string {
   const { liveCount, boardCount } = countLiveBoards(distributions);
-  return boardCount === 0 && distributions.length > 0
-    ? `Removed from ${formatCount(distributions.length, 'board')}`
-    : `Live on ${formatInteger(liveCount)} of ${formatCount(boardCount, 'board')}`;
+  if (boardCount > 0 || distributions.length === 0)
+    return `Live on ${formatInteger(liveCount)} of ${formatCount(boardCount, 'board')}`;
+  const removedCount = distributions.filter(({ removalFailed }) => !removalFailed).length;
+  const fractionText = removedCount < distributions.length ? `${formatInteger(removedCount)} of ` : '';
+  return `Removed from ${fractionText}${formatCount(distributions.length, 'board')}`;
 }
 
 /** Returns what a board's status means for the owner, or null when the status says it all. */
 export function explainDistribution(
-  { status, delivery, failureType, hasBeenLive, premium, refundPending }: BoardDistribution,
+  { status, delivery, failureType, hasBeenLive, premium, refundPending, removalFailed }: BoardDistribution,
   isJobLive: boolean,
 ): string | null {
   switch (status) {
@@ -60,6 +70,7 @@ export function explainDistribution(
       return delivery === 'feed' ? 'Picked up by the board' : null;
     case 'removed':
       if (refundPending) return `It never went live. ${REFUND_STATUS_LABELS.pending}`;
+      if (removalFailed) return 'It may still show your ad. We’ll keep asking the board to take it down.';
       return isJobLive ? 'It never went live, so its fee is refunded' : null;
   }
 }

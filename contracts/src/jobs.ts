@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { boardDistributionSchema, boardIdSchema } from './boards';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { countryCodeSchema, currencyCodeSchema, formatCompanyLocation, regionSchema, type Company } from './companies';
+import { jobOutcomeSchema } from './job-outcome';
 import { DEFAULT_JOB_TERMS, jobTermsSchema } from './job-terms';
 import { createTextSchema } from './text';
 
@@ -13,6 +14,7 @@ export const MAX_SCREENING_QUESTIONS = 5;
 export const MAX_PROMPT_LENGTH = 200;
 export const MAX_CHOICE_COUNT = 8;
 export const MAX_CHOICE_LENGTH = 80;
+export const NEWEST_APPLICANT_COUNT = 3;
 const YES_NO_OPTIONS = ['Yes', 'No'];
 
 const jobStatusSchema = z.enum(['draft', 'pending_payment', 'live', 'closed', 'expired']);
@@ -195,6 +197,11 @@ export const jobSummarySchema = z.object({
   title: z.string(),
   location: z.string(),
   remote: z.boolean(),
+  payMin: z.number().nullable(),
+  payMax: z.number().nullable(),
+  payPeriod: payPeriodSchema,
+  currency: z.string(),
+  ...jobTermsSchema.pick({ extraPay: true, openingCount: true }).shape,
   status: jobStatusSchema,
   /** Null unless the job is live. */
   daysLeft: z.number().nullable(),
@@ -208,6 +215,10 @@ export const jobSummarySchema = z.object({
   applicantCount: z.number(),
   /** Applicants that the caller has not opened. */
   newApplicantCount: z.number(),
+  /** Newest first, at most NEWEST_APPLICANT_COUNT. */
+  newestApplicantNames: z.array(z.string()),
+  /** A single job has it once published. A list item has it once ended. */
+  outcome: jobOutcomeSchema.optional(),
 });
 export type JobSummary = z.output<typeof jobSummarySchema>;
 
@@ -224,10 +235,6 @@ export const jobSchema = jobSummarySchema.extend({
   country: z.string(),
   isTownConfirmed: z.boolean(),
   employmentType: employmentTypeSchema,
-  payMin: z.number().nullable(),
-  payMax: z.number().nullable(),
-  payPeriod: payPeriodSchema,
-  currency: z.string(),
   ...jobTermsSchema.shape,
   premiumBoardIds: z.array(z.string()),
   screeningQuestions: z.array(screeningQuestionSchema),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { explainDistribution, formatDistributionSummary, sortDistributions } from './distribution-summary';
+import { explainDistribution, formatDistributionSummary, groupDistributions } from './distribution-summary';
+import { formatHiringProgress } from './job-outcome';
 import { applyElapsedTime } from './live-window';
 import { formatPremiumBoardResult } from './results';
 
@@ -20,24 +21,31 @@ test.each([
   expect(applyElapsedTime(LIVE_JOB, new Date(now))).toMatchObject(expectedJob);
 });
 
-test('sortDistributions puts problems first, then premium boards, then names', () => {
+test('groupDistributions separates problems and premium boards, and keeps a retried board among the problems', () => {
   const distributions = [
-    { boardName: 'Zed', status: 'live', premium: false },
+    { boardId: 'zed', boardName: 'Zed', status: 'live', premium: false },
     { boardName: 'Émploi', status: 'live', premium: false },
     { boardName: 'Premium', status: 'live', premium: true },
     { boardName: 'Pending', status: 'pending', premium: false },
     { boardName: 'Failed', status: 'failed', premium: false },
   ];
-  expect(sortDistributions(distributions).map(({ boardName }) => boardName)).toEqual([
-    'Failed',
-    'Pending',
-    'Premium',
-    'Émploi',
-    'Zed',
-  ]);
+  expect(groupDistributions(distributions, ['zed'])).toMatchObject({
+    problems: [{ boardName: 'Failed' }, { boardName: 'Zed' }],
+    premium: [{ boardName: 'Premium' }],
+    standard: [{ boardName: 'Émploi' }, { boardName: 'Pending' }],
+  });
   expect(formatDistributionSummary(distributions)).toBe('Live on 3 of 5 boards');
   expect(formatDistributionSummary([{ status: 'pending', hasBeenLive: true }])).toBe('Live on 1 of 1 board');
   expect(formatDistributionSummary([{ status: 'removed' }])).toBe('Removed from 1 board');
+});
+
+test.each([
+  [1, 3, '1 of 3 hired'],
+  [3, 3, '3 of 3 hired'],
+  [1, 1, '1 hired'],
+  [4, 3, '4 hired'],
+])('formatHiringProgress formats %i hires for %i openings', (hiredCount, openingCount, expectedText) => {
+  expect(formatHiringProgress(hiredCount, openingCount)).toBe(expectedText);
 });
 
 test('explainDistribution mentions the earlier text only for a board that has shown the ad', () => {

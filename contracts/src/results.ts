@@ -20,6 +20,8 @@ export type PremiumBoardResult = z.output<typeof premiumBoardResultSchema>;
 export const jobResultsSchema = z.object({
   pageViewCount: z.number(),
   applicantCount: z.number(),
+  /** Applicants who reached Interview or a later stage, including those rejected since. */
+  interviewCount: z.number(),
   hiredCount: z.number(),
   currency: z.string(),
   baseAmount: z.number(),
@@ -27,19 +29,30 @@ export const jobResultsSchema = z.object({
   totalCost: z.number(),
   refunds: z.array(refundSchema),
   costPerApplicant: z.number().nullable(),
-  /** Each day of the round so far, then any later day with an applicant. `date` is in the company's time zone. */
+  costPerHire: z.number().nullable(),
+  /** Each day of the round so far, and up to its last applicant. `date` is in the company's time zone. */
   dailyApplicants: z.array(z.object({ date: z.string().meta({ format: 'date' }), applicantCount: z.number() })),
   /** Sources with an applicant or a page view, most applicants first. */
   sources: z.array(
-    z.object({ sourceId: z.string(), name: z.string(), applicantCount: z.number(), pageViewCount: z.number() }),
+    z.object({
+      sourceId: z.string(),
+      name: z.string(),
+      applicantCount: z.number(),
+      hiredCount: z.number(),
+      pageViewCount: z.number(),
+    }),
   ),
   premiumBoards: z.array(premiumBoardResultSchema),
 });
 export type JobResults = z.output<typeof jobResultsSchema>;
 
-/** Rounds to a minor unit. Returns null when there is no applicant. */
-export function calculateCostPerApplicant(cost: number, applicantCount: number): number | null {
-  return applicantCount === 0 ? null : Math.round(cost / applicantCount);
+/** Rounds to a minor unit. Returns null when `personCount` is 0. */
+export function calculateCostPerPerson(cost: number, personCount: number): number | null {
+  return personCount === 0 ? null : Math.round(cost / personCount);
+}
+
+export function formatCost(amount: number, currency: string, country: string): string {
+  return amount === 0 ? 'Free' : formatMoney(amount, currency, country);
 }
 
 /** Formats as "3 applicants, $5.00 each". */

@@ -123,7 +123,7 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
   });
 
   await test.step('both rate the applicant, and the owner reads the shift lead’s note', async () => {
-    await pressButtons(memberPage, /4 unread applicants/, 'View applicants');
+    await pressButtons(memberPage, /4 applicants 4 unread/, 'View applicants');
     await getApplicantRow(memberPage, flyerApplicant.name).click();
     await memberPage.getByRole('radio', { name: '5 stars' }).click();
     await getTab(memberPage, 'Notes').click();
@@ -131,7 +131,7 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
     await pressButtons(memberPage, 'Add note');
 
     await getTab(page, 'Jobs').click();
-    await pressButtons(page, /4 unread applicants/, 'View applicants');
+    await pressButtons(page, /4 applicants 4 unread/, 'View applicants');
     await expect(getApplicantRow(page, flyerApplicant.name)).toContainText('Flyer');
     await getApplicantRow(page, flyerApplicant.name).click();
     await page.getByRole('radio', { name: '4 stars' }).click();

@@ -68,9 +68,14 @@ test('Acceptance check 6: an edited title updates, and each board goes from pend
   for (const text of ['Failed', REJECTION_REASON, 'may still show your earlier text'])
     await expect(rejectingRow).toContainText(text);
   await expectNoAxeViolations(page);
+  await page.getByRole('searchbox', { name: 'Search boards' }).clear();
+  await expect(page.getByRole('group')).toHaveCount(1);
+  await getButton(page, 'Retry Alderway Careers').click();
+  await expect(rejectingRow).toContainText('We tried again, and it still failed');
   resetResponseModes(environment);
   await getButton(page, 'Retry Alderway Careers').click();
   await expect(page.getByRole('heading', { name: 'Live on 122 of 122 boards' })).toBeVisible();
+  await expect(rejectingRow).toContainText('The retry worked');
 });
 
 test('Acceptance check 7: on day 30 the job is expired, its boards are removed and Repost is available', async ({
@@ -91,6 +96,7 @@ test('Acceptance check 7: on day 30 the job is expired, its boards are removed a
   await expect(getButton(page, 'Repost')).toBeEnabled();
 
   await getButton(page, 'Removed from 122 boards').click();
+  await getButton(page, '122 boards All removed Show').click();
   await getBoardRow(page, 'Alderway Jobs').hover();
   await page.mouse.wheel(0, 4000);
   await expect(getBoardRow(page, 'Alderway Jobs')).not.toBeInViewport();
@@ -124,7 +130,7 @@ test('hiring again from the expiry email takes three taps', async ({ page, envir
   await page.getByRole('button', { name: /^Results/ }).click();
   await expect(page.getByRole('img', { name: /^Applicants per day/ })).toBeVisible();
   await expect(getVisibleText(page, /^2 applicants, \$7.50 each$/)).toBeVisible();
-  await expect(getVisibleText(page, /^\$5\.00$/)).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Totals' })).toContainText('Per applicant$5.00');
   await expectNoAxeViolations(page);
 });
 

@@ -178,7 +178,7 @@ test('a member copies a past job and asks the owner to publish it', async ({ pag
   await publishTestJob(owner, { payMin: 1900, premiumBoardIds: [premiumBoard.id] });
   await openApp(page, await createTestMember(environment, owner));
   await expect(getButton(page, /^Live/)).toContainText(
-    /Morning Barista.*Denver, CO.*0 applicants.*30 of 30 days left.*Ends /,
+    /Morning Barista.*Denver, CO.*No applicants yet.*30 of 30 days left.*Ends /,
   );
   await expectNoAxeViolations(page);
   for (const name of ['Post', /^Morning Barista/, 'Next', 'Ask the owner to publish'])

@@ -26,7 +26,7 @@ interface StageSheetProps {
 /** Moves applicants to a stage, and offers the next steps after a hire. */
 export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: StageSheetProps) {
   const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
-  const [hire, setHire] = useState<{ applicant: ApplicantSummary; isSheetOpen: boolean }>();
+  const [hire, setHire] = useState<{ applicants: [ApplicantSummary, ...ApplicantSummary[]]; isSheetOpen: boolean }>();
   const warningSheet = useSheetItem<StageChange>();
   const sharedStage = stageSchema.options.find((stage) => applicants.every((applicant) => applicant.stage === stage));
 
@@ -37,12 +37,13 @@ export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: S
 
   function changeStage(stage: Stage): void {
     const change = { applicants: applicants.filter((applicant) => applicant.stage !== stage), stage };
-    const [applicant] = change.applicants;
+    const [applicant, ...otherApplicants] = change.applicants;
     if (!applicant) return;
     if (applicants.length > 1 && listReversedApplicants(change).length > 0)
       return runAfterDismissal(() => warningSheet.openSheet(change));
     applyChange(change);
-    if (stage === 'hired') runAfterDismissal(() => setHire({ applicant, isSheetOpen: true }));
+    if (stage === 'hired')
+      runAfterDismissal(() => setHire({ applicants: [applicant, ...otherApplicants], isSheetOpen: true }));
   }
 
   return (
@@ -59,9 +60,9 @@ export function StageSheet({ jobId, applicants, visible, onClose, onChanged }: S
       )}
       {hire && (
         <HiredSheet
-          key={hire.applicant.id}
+          key={hire.applicants[0].id}
           jobId={jobId}
-          applicant={hire.applicant}
+          applicants={hire.applicants}
           visible={hire.isSheetOpen}
           onClose={() => setHire({ ...hire, isSheetOpen: false })}
         />

@@ -1,25 +1,23 @@
 import { formatDate, formatElapsedTime } from '@hirebell/contracts/dates';
+import { formatJobPay } from '@hirebell/contracts/job-terms';
 import { formatJobLocation, formatJobTitle } from '@hirebell/contracts/jobs';
-import { getDaysLeft, getEffectiveStatus } from '@hirebell/contracts/live-window';
+import { getDaysLeft, getEffectiveStatus, isEndedStatus } from '@hirebell/contracts/live-window';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
-import {
-  CalendarBlankIcon,
-  ClockIcon,
-  MapPinIcon,
-  PencilSimpleIcon,
-  UsersIcon,
-  WarningIcon,
-} from '@/components/ui/icons';
+import { MapPinIcon, PencilSimpleIcon, UsersIcon, WarningIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
-import { useQueuedReadCount } from '@/lib/applicants/queued-changes';
+import { spacing } from '@/lib/theme/metrics';
 
+import { AvatarStack } from './avatar-stack';
 import { DaysLeftBar } from './days-left-bar';
+import { EndedJobCard } from './ended-job-card';
+import { SyncStatePill, UnreadPill } from './job-pills';
 import { JobStatusPill } from './job-status-pill';
 import { PublishRequestPill } from './publish-request-pill';
 import type { ListedJob } from './use-job-list';
@@ -28,20 +26,22 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
   // A cached card can be days old, so its status and days left follow the clock.
   const expiresAt = job.expiresAt === null ? null : new Date(job.expiresAt);
   const status = getEffectiveStatus({ status: job.status, expiresAt }, now);
-  const newApplicantCount = job.newApplicantCount - useQueuedReadCount(job.id);
-  const isDraft = status === 'draft';
-  const isLive = status === 'live';
+  if (job.expiresAt && isEndedStatus(status))
+    return <EndedJobCard job={{ ...job, status }} endedAt={job.closedAt ?? job.expiresAt} />;
 
+  const isDraft = status === 'draft';
+  const payText = formatJobPay(job);
   return (
     <SurfaceCard onPress={() => router.push(isDraft ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
-      <Row wrap justify="space-between">
+      <Row wrap>
         <JobStatusPill status={status} />
         {job.paymentFailed && <StatusPill tone="error" icon={WarningIcon} label="Payment failed" />}
         {isDraft && <PublishRequestPill job={job} />}
-        {job.syncState === 'pending' && <StatusPill tone="info" icon={ClockIcon} label="Waiting to sync" />}
-        {job.syncState === 'failed' && <StatusPill tone="warning" icon={WarningIcon} label="Unsaved changes" />}
-        {newApplicantCount > 0 && (
-          <StatusPill tone="primary" label={formatCount(newApplicantCount, 'unread applicant')} />
+        <SyncStatePill syncState={job.syncState} />
+        {payText && (
+          <AppText weight="semibold" align="right" numberOfLines={1} style={styles.pay}>
+            {payText}
+          </AppText>
         )}
       </Row>
       <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
@@ -50,12 +50,18 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
         {isDraft && !job.syncState && (
           <IconLabel icon={PencilSimpleIcon} label={formatElapsedTime(job.updatedAt, now, timeZone)} />
         )}
-        {expiresAt && <IconLabel icon={UsersIcon} label={formatCount(job.applicantCount, 'applicant')} />}
-        {expiresAt && !isLive && (
-          <IconLabel icon={CalendarBlankIcon} label={`Ended ${formatDate(job.closedAt ?? expiresAt, timeZone)}`} />
-        )}
+        {expiresAt && job.applicantCount === 0 && <IconLabel icon={UsersIcon} label="No applicants yet" />}
       </Row>
-      {isLive && expiresAt && (
+      {job.applicantCount > 0 && (
+        <Row style={styles.applicants}>
+          <AvatarStack names={job.newestApplicantNames} />
+          <Row fill wrap rowGap="xs" justify="space-between">
+            <AppText variant="label">{formatCount(job.applicantCount, 'applicant')}</AppText>
+            <UnreadPill job={job} />
+          </Row>
+        </Row>
+      )}
+      {expiresAt && (
         <DaysLeftBar
           daysLeft={Math.min(job.daysLeft ?? Infinity, getDaysLeft(expiresAt, now))}
           endDate={formatDate(expiresAt, timeZone, 'day')}
@@ -64,3 +70,8 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
     </SurfaceCard>
   );
 }
+
+const styles = StyleSheet.create({
+  pay: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  applicants: { marginVertical: spacing.xs },
+});

@@ -48,8 +48,8 @@ export function useJobList(tab: JobTab) {
   const listedJobs = flattenPages(listQuery.data).map((job): ListedJob => {
     const editedJob = editedJobs.find(({ id }) => id === job.id);
     if (!editedJob) return job;
-    const { title, location, remote, syncState } = editedJob;
-    return { ...job, title, location, remote, syncState };
+    const { title, location, remote, payMin, payMax, payPeriod, currency, extraPay, syncState } = editedJob;
+    return { ...job, title, location, remote, payMin, payMax, payPeriod, currency, extraPay, syncState };
   });
   const jobs = tab === 'drafts' ? [...unlistedDrafts, ...listedJobs] : listedJobs;
 

@@ -1,6 +1,6 @@
 import { formatMoney } from '@hirebell/contracts/money';
 import { getRefundLabel } from '@hirebell/contracts/refunds';
-import { formatPremiumBoardResult, type JobResults } from '@hirebell/contracts/results';
+import { formatCost, formatPremiumBoardResult, type JobResults } from '@hirebell/contracts/results';
 import { StyleSheet } from 'react-native';
 
 import { ArrowCounterClockwiseIcon, BroadcastIcon, CrownIcon } from '@/components/ui/icons';
@@ -12,7 +12,7 @@ import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
 
 export function CostBreakdown({
-  results: { baseAmount, premiumBoards, refunds, totalCost, currency },
+  results: { baseAmount, premiumBoards, refunds, totalCost, costPerApplicant, currency },
 }: {
   results: JobResults;
 }) {
@@ -25,7 +25,7 @@ export function CostBreakdown({
         icon={BroadcastIcon}
         label="Standard post"
         description="Hirebell and the standard boards"
-        value={baseAmount === 0 ? 'Free' : formatAmount(baseAmount)}
+        value={formatCost(baseAmount, currency, country)}
       />
       {premiumBoards.map((board) => (
         <ListRow
@@ -48,6 +48,9 @@ export function CostBreakdown({
       ))}
       <Column style={styles.total}>
         <SummaryRow emphasized label="Total" value={formatAmount(totalCost)} />
+        {totalCost > 0 && costPerApplicant !== null && (
+          <SummaryRow label="Per applicant" value={formatAmount(costPerApplicant)} />
+        )}
       </Column>
     </ListGroup>
   );

@@ -33,7 +33,7 @@ export function DailyApplicantsChart({ days }: { days: DailyApplicants }) {
   const styles = useStyles();
   const columns = padDays(days);
   const maxCount = Math.max(1, ...days.map((day) => day.applicantCount));
-  const peakDay = days.find((day) => day.applicantCount === maxCount);
+  const [peakDay, tiedDay] = days.filter((day) => day.applicantCount === maxCount);
   const description = days
     .filter((day) => day.applicantCount > 0)
     .map((day) => `${formatDay(day.date)}: ${day.applicantCount}`)
@@ -41,7 +41,7 @@ export function DailyApplicantsChart({ days }: { days: DailyApplicants }) {
 
   return (
     <Column gap="sm">
-      {peakDay && (
+      {peakDay && !tiedDay && (
         <AppText color="onSurfaceVariant">{`Best day: ${formatDay(peakDay.date)}, with ${formatCount(maxCount, 'applicant')}`}</AppText>
       )}
       <View accessible role="img" aria-label={`Applicants per day. ${description}`} style={styles.plot}>

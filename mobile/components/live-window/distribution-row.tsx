@@ -1,5 +1,5 @@
-import type { BoardDistribution } from '@hirebell/contracts/boards';
-import { explainDistribution } from '@hirebell/contracts/distribution-summary';
+import type { BoardDistribution, DistributionStatus } from '@hirebell/contracts/boards';
+import { explainDistribution, hasProblem } from '@hirebell/contracts/distribution-summary';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,26 +9,35 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { CrownIcon, GlobeIcon, PencilSimpleIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
-import { createStylesHook } from '@/lib/theme/colors';
+import { createStylesHook, TONE_COLORS } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
-import { DISTRIBUTION_APPEARANCE } from './distribution-appearance';
+import { getDistributionAppearance } from './distribution-appearance';
 import { RetryBoardsButton } from './retry-boards-button';
+import type { BoardRetry } from './use-board-retries';
 
 const TILE_SIZE = 32;
 
+const RETRY_OUTCOME_TEXTS: Partial<Record<DistributionStatus, string>> = {
+  live: 'The retry worked',
+  failed: 'We tried again, and it still failed',
+};
+
 interface DistributionRowProps {
   distribution: BoardDistribution;
+  retry: BoardRetry | undefined;
   isJobLive: boolean;
   isFirst: boolean;
   isLast: boolean;
+  onRetry(): void;
 }
 
-export function DistributionRow({ distribution, isJobLive, isFirst, isLast }: DistributionRowProps) {
+export function DistributionRow({ distribution, retry, isJobLive, isFirst, isLast, onRetry }: DistributionRowProps) {
   const styles = useStyles();
-  const { jobId, boardId, boardName, premium, status, error, failureType } = distribution;
+  const { jobId, boardName, premium, status, error, failureType } = distribution;
   const explanation = explainDistribution(distribution, isJobLive);
-  const subtitle = [premium && 'Premium', status !== 'failed' && explanation].filter(Boolean).join(' · ');
+  const appearance = getDistributionAppearance(distribution);
+  const retryText = retry && !retry.isRequesting && (retry.errorText ?? RETRY_OUTCOME_TEXTS[status]);
 
   return (
     <View
@@ -41,39 +50,46 @@ export function DistributionRow({ distribution, isJobLive, isFirst, isLast }: Di
           <IconTile icon={premium ? CrownIcon : GlobeIcon} tone={premium ? 'warning' : 'neutral'} size={TILE_SIZE} />
           <Column fill>
             <AppText variant="label">{boardName}</AppText>
-            {subtitle !== '' && (
+            {retryText && (
+              <AppText role="alert" variant="metadata" color={TONE_COLORS[appearance.tone].foreground}>
+                {retryText}
+              </AppText>
+            )}
+            {!hasProblem(distribution) && explanation && (
               <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-                {subtitle}
+                {explanation}
               </AppText>
             )}
           </Column>
-          <StatusPill {...DISTRIBUTION_APPEARANCE[status]} />
+          <StatusPill {...appearance} />
         </Row>
-        {status === 'failed' && (
+        {hasProblem(distribution) && (
           <Column gap="xs" style={styles.failure}>
-            <AppText color="error">{error}</AppText>
+            {error && <AppText>{error}</AppText>}
             <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
               {explanation}
             </AppText>
-            <Row wrap style={styles.buttons}>
-              <RetryBoardsButton
-                compact
-                variant="secondary"
-                label="Retry"
-                aria-label={`Retry ${boardName}`}
-                jobId={jobId}
-                boardIds={[boardId]}
-              />
-              {failureType === 'rejected' && (
-                <AppButton
+            {status === 'failed' && (
+              <Row wrap style={styles.buttons}>
+                <RetryBoardsButton
                   compact
                   variant="secondary"
-                  icon={PencilSimpleIcon}
-                  label="Edit ad"
-                  onPress={() => router.push(`/jobs/${jobId}/edit`)}
+                  label="Retry"
+                  aria-label={`Retry ${boardName}`}
+                  loading={retry?.isRequesting}
+                  onPress={onRetry}
                 />
-              )}
-            </Row>
+                {failureType === 'rejected' && (
+                  <AppButton
+                    compact
+                    variant="secondary"
+                    icon={PencilSimpleIcon}
+                    label="Edit ad"
+                    onPress={() => router.push(`/jobs/${jobId}/edit`)}
+                  />
+                )}
+              </Row>
+            )}
           </Column>
         )}
       </Column>

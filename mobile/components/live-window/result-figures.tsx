@@ -4,36 +4,48 @@ import { formatInteger } from '@hirebell/contracts/text';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Column, Row } from '@/components/ui/layout';
+import { IconTile } from '@/components/ui/icon-tile';
+import { CalendarBlankIcon, CheckCircleIcon, MoneyIcon, UsersIcon } from '@/components/ui/icons';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 
-function formatCostPerApplicant(
-  { costPerApplicant, totalCost, currency }: JobResults,
-  country: string,
-): string | undefined {
-  if (costPerApplicant === null) return undefined;
-  return totalCost === 0 ? 'Free' : formatMoney(costPerApplicant, currency, country);
+const MISSING_VALUE = '–';
+
+function createCountFigure(count: number | undefined, singular: string) {
+  return {
+    label: count === 1 ? singular : `${singular}s`,
+    value: count === undefined ? MISSING_VALUE : formatInteger(count),
+  };
+}
+
+/** The cost per hire. Until there is a hire, the cost per applicant, and before that the total. */
+function createCostFigure(results: JobResults | undefined, country: string) {
+  if (!results) return { label: 'Cost', value: MISSING_VALUE };
+  const { costPerHire, costPerApplicant, totalCost, currency } = results;
+  if (totalCost === 0) return { label: 'Cost', value: 'Free' };
+  const value = formatMoney(costPerHire ?? costPerApplicant ?? totalCost, currency, country);
+  if (costPerHire !== null) return { label: 'Cost per hire', value };
+  return { label: costPerApplicant === null ? 'Cost' : 'Per applicant', value };
+}
+
+function useFigures(results: JobResults | undefined) {
+  const { country } = useMembership().company;
+  return [
+    { icon: UsersIcon, tone: 'primary', ...createCountFigure(results?.applicantCount, 'Applicant') },
+    { icon: CalendarBlankIcon, tone: 'info', ...createCountFigure(results?.interviewCount, 'Interview') },
+    { icon: CheckCircleIcon, tone: 'success', ...createCountFigure(results?.hiredCount, 'Hire') },
+    { icon: MoneyIcon, tone: 'warning', ...createCostFigure(results, country) },
+  ] as const;
 }
 
 /** Shows dashes until `results` has loaded, so the layout does not shift. */
-export function ResultFigures({ results }: { results: JobResults | undefined }) {
-  const { country } = useMembership().company;
-  const figures = [
-    {
-      label: results?.pageViewCount === 1 ? 'Page view' : 'Page views',
-      value: results && formatInteger(results.pageViewCount),
-    },
-    {
-      label: results?.applicantCount === 1 ? 'Applicant' : 'Applicants',
-      value: results && formatInteger(results.applicantCount),
-    },
-    { label: 'Per applicant', value: results && formatCostPerApplicant(results, country) },
-  ];
+export function ResultFigureRow({ results }: { results: JobResults | undefined }) {
   return (
-    <Row wrap align="flex-start">
-      {figures.map(({ label, value = '–' }) => (
-        <Column key={label} style={styles.figure}>
-          <AppText variant="title">{value}</AppText>
+    <Row wrap align="flex-start" justify="space-between">
+      {useFigures(results).map(({ tone, label, value }) => (
+        <Column key={tone}>
+          <AppText variant="section">{value}</AppText>
           <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
             {label}
           </AppText>
@@ -43,6 +55,29 @@ export function ResultFigures({ results }: { results: JobResults | undefined }) 
   );
 }
 
+export function ResultFigureGrid({ results }: { results: JobResults }) {
+  return (
+    <Row wrap role="list" aria-label="Totals" gap="md" align="stretch">
+      {useFigures(results).map(({ icon, tone, label, value }) => (
+        <Column key={tone} role="listitem" style={styles.cell}>
+          <SurfaceCard style={styles.card}>
+            <Row>
+              <IconTile icon={icon} tone={tone} size={28} />
+              <AppText variant="metadata" color="onSurfaceVariant" style={flexStyles.shrink}>
+                {label}
+              </AppText>
+            </Row>
+            <AppText variant="headline" weight="bold">
+              {value}
+            </AppText>
+          </SurfaceCard>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  card: { flexGrow: 1 },
 });

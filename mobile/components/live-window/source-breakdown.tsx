@@ -4,27 +4,49 @@ import { useState } from 'react';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { ProgressTrack } from '@/components/ui/progress-track';
+import { StatusPill } from '@/components/ui/status-pill';
+import { formatNameList } from '@/lib/applicants/name-list';
 
 const COLLAPSED_SOURCE_COUNT = 5;
 
+function sortByHires(sources: JobResults['sources']): JobResults['sources'] {
+  return [...sources].sort((left, right) => right.hiredCount - left.hiredCount);
+}
+
+export function HireSourcesNotice({ results: { hiredCount, sources } }: { results: JobResults }) {
+  if (hiredCount === 0) return null;
+  const sourceNames = sortByHires(sources).flatMap((source) => (source.hiredCount > 0 ? source.name : []));
+  return (
+    <Notice
+      tone="success"
+      title={`Where your ${hiredCount === 1 ? 'hire' : 'hires'} came from`}
+      text={formatNameList(sourceNames)}
+    />
+  );
+}
+
 export function SourceBreakdown({ sources }: Pick<JobResults, 'sources'>) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSources = isExpanded ? sources : sources.slice(0, COLLAPSED_SOURCE_COUNT);
+  const visibleSources = sortByHires(sources).slice(0, isExpanded ? undefined : COLLAPSED_SOURCE_COUNT);
   const maxCount = Math.max(1, ...sources.map((source) => source.applicantCount));
 
   return (
     <Column gap="lg">
-      {visibleSources.map(({ sourceId, name, applicantCount, pageViewCount }) => (
+      {visibleSources.map(({ sourceId, name, applicantCount, hiredCount, pageViewCount }) => (
         <Column key={sourceId} gap="sm">
-          <Column>
-            <AppText variant="label">{name}</AppText>
-            <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-              {formatCount(applicantCount, 'applicant')}
-              {pageViewCount > 0 && ` · ${formatCount(pageViewCount, 'view')}`}
-            </AppText>
-          </Column>
+          <Row>
+            <Column fill>
+              <AppText variant="label">{name}</AppText>
+              <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+                {formatCount(applicantCount, 'applicant')}
+                {pageViewCount > 0 && ` · ${formatCount(pageViewCount, 'page view')}`}
+              </AppText>
+            </Column>
+            {hiredCount > 0 && <StatusPill tone="success" label={formatCount(hiredCount, 'hire')} />}
+          </Row>
           <ProgressTrack height={6} fraction={applicantCount / maxCount} />
         </Column>
       ))}

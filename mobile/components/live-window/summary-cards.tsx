@@ -1,16 +1,14 @@
 import {
-  countDistributions,
-  DISTRIBUTION_STATUS_ORDER,
+  explainDistribution,
   formatDistributionSummary,
-  sortDistributions,
+  groupDistributions,
 } from '@hirebell/contracts/distribution-summary';
 import type { Job } from '@hirebell/contracts/jobs';
-import { formatCount, formatInteger } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { BroadcastIcon, ChartBarIcon, UsersIcon } from '@/components/ui/icons';
+import { BroadcastIcon, ChartBarIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
@@ -19,32 +17,15 @@ import { createResultsQuery } from '@/lib/api/live-window';
 import { spacing } from '@/lib/theme/metrics';
 
 import { CardTitleRow } from './card-title-row';
-import { DISTRIBUTION_APPEARANCE } from './distribution-appearance';
-import { ResultFigures } from './result-figures';
+import { listStatusCounts } from './distribution-appearance';
+import { ResultFigureRow } from './result-figures';
 
-const MAX_PREVIEWED_FAILURES = 2;
-
-export function ApplicantsSummaryCard({ job }: { job: Job }) {
-  const emptyTitle = job.status === 'live' ? 'No applicants yet' : 'No applicants';
-  return (
-    <SurfaceCard onPress={() => router.push(`/jobs/${job.id}/applicants`)}>
-      <CardTitleRow
-        icon={UsersIcon}
-        title={job.applicantCount > 0 ? formatCount(job.applicantCount, 'applicant') : emptyTitle}
-      >
-        {job.newApplicantCount > 0 && (
-          <StatusPill tone="primary" label={`${formatInteger(job.newApplicantCount)} unread`} />
-        )}
-      </CardTitleRow>
-    </SurfaceCard>
-  );
-}
+const MAX_PREVIEWED_PROBLEMS = 2;
 
 export function BoardsSummaryCard({ job: { id, status, distributions } }: { job: Job }) {
   if (distributions.length === 0) return null;
-  const counts = countDistributions(distributions);
-  const presentStatuses = DISTRIBUTION_STATUS_ORDER.filter((boardStatus) => counts[boardStatus] > 0);
-  const failures = sortDistributions(distributions.filter((distribution) => distribution.status === 'failed'));
+  const statusCounts = listStatusCounts(distributions);
+  const { problems } = groupDistributions(distributions);
 
   return (
     <SurfaceCard style={styles.card} onPress={() => router.push(`/jobs/${id}/distribution`)}>
@@ -53,19 +34,18 @@ export function BoardsSummaryCard({ job: { id, status, distributions } }: { job:
         tone={status === 'live' ? 'success' : 'neutral'}
         title={formatDistributionSummary(distributions)}
       />
-      {(presentStatuses.length > 1 || counts.pending > 0) && (
+      {(statusCounts.length > 1 || distributions[0]?.status === 'pending') && (
         <Row wrap>
-          {presentStatuses.map((boardStatus) => {
-            const { label, tone } = DISTRIBUTION_APPEARANCE[boardStatus];
-            return <StatusPill key={boardStatus} tone={tone} label={`${counts[boardStatus]} ${label.toLowerCase()}`} />;
-          })}
+          {statusCounts.map((pillProps) => (
+            <StatusPill key={pillProps.label} {...pillProps} />
+          ))}
         </Row>
       )}
-      {failures.slice(0, MAX_PREVIEWED_FAILURES).map(({ boardId, boardName, error }) => (
-        <Column key={boardId}>
-          <AppText variant="label">{boardName}</AppText>
-          <AppText variant="metadata" weight="regular" color="error" numberOfLines={2}>
-            {error}
+      {problems.slice(0, MAX_PREVIEWED_PROBLEMS).map((distribution) => (
+        <Column key={distribution.boardId}>
+          <AppText variant="label">{distribution.boardName}</AppText>
+          <AppText variant="metadata" weight="regular" color="onSurfaceVariant" numberOfLines={2}>
+            {distribution.error ?? explainDistribution(distribution, status === 'live')}
           </AppText>
         </Column>
       ))}
@@ -79,7 +59,7 @@ export function ResultsSummaryCard({ job: { id: jobId } }: { job: Job }) {
   return (
     <SurfaceCard style={styles.card} onPress={() => router.push(`/jobs/${jobId}/results`)}>
       <CardTitleRow icon={ChartBarIcon} tone="info" title="Results" />
-      <ResultFigures results={results} />
+      <ResultFigureRow results={results} />
     </SurfaceCard>
   );
 }

@@ -1,4 +1,7 @@
+import { formatHiringProgress } from '@hirebell/contracts/job-outcome';
+import type { Job } from '@hirebell/contracts/jobs';
 import type { Recipient } from '@hirebell/contracts/messages';
+import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,25 +9,27 @@ import { CloseJobSheet } from '@/components/live-window/close-job-sheet';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { CheckCircleIcon, FlagCheckeredIcon } from '@/components/ui/icons';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
+import { ProgressTrack } from '@/components/ui/progress-track';
 import { Sheet } from '@/components/ui/sheet';
 import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
+import { formatNameList } from '@/lib/applicants/name-list';
+import { useHiredApplicantIds } from '@/lib/applicants/queued-changes';
 import { spacing } from '@/lib/theme/metrics';
 
 import { DeclineOthersRow } from './decline-others';
 
 interface HiredSheetProps {
   jobId: string;
-  applicant: Recipient;
+  applicants: [Recipient, ...Recipient[]];
   visible: boolean;
   onClose(): void;
 }
 
-function CloseJobRow({ jobId }: { jobId: string }) {
+function CloseJobRow({ job: { id: jobId, status } }: { job: Job }) {
   const { isOwner } = useMembership();
-  const status = useJob(jobId).job?.status;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -43,8 +48,13 @@ function CloseJobRow({ jobId }: { jobId: string }) {
   );
 }
 
-/** Offers the steps that end a hiring round. Neither happens unless the user confirms it. */
-export function HiredSheet({ jobId, applicant, visible, onClose }: HiredSheetProps) {
+/** Once the openings are filled, offers the steps that end a hiring round. Neither happens unless the user confirms it. */
+export function HiredSheet({ jobId, applicants, visible, onClose }: HiredSheetProps) {
+  const { job } = useJob(jobId);
+  // Between the write's response and the job's refetch, neither the queue nor the cached job has these hires.
+  const hiredCount = new Set([...useHiredApplicantIds(job), ...applicants.map(({ id }) => id)]).size;
+  const isFilled = job !== undefined && hiredCount >= job.openingCount;
+
   return (
     <Sheet
       floating
@@ -54,12 +64,26 @@ export function HiredSheet({ jobId, applicant, visible, onClose }: HiredSheetPro
       onClose={onClose}
     >
       <AppText color="onSurfaceVariant">
-        {`Congratulations on hiring ${applicant.name}. If you don’t need anyone else, you can wrap up now.`}
+        {`Congratulations on hiring ${formatNameList(applicants.map(({ name }) => name))}.`}
+        {isFilled && ' If you don’t need anyone else, you can wrap up now.'}
       </AppText>
-      <Column style={styles.rows}>
-        <CloseJobRow jobId={jobId} />
-        <DeclineOthersRow jobId={jobId} hiredApplicantId={applicant.id} />
-      </Column>
+      {job && job.openingCount > 1 && (
+        <Column gap="sm">
+          <Row wrap justify="space-between">
+            <AppText variant="cardTitle">{formatHiringProgress(hiredCount, job.openingCount)}</AppText>
+            {!isFilled && (
+              <AppText color="onSurfaceVariant">{`${formatCount(job.openingCount - hiredCount, 'opening')} left`}</AppText>
+            )}
+          </Row>
+          <ProgressTrack height={6} color="success" fraction={hiredCount / job.openingCount} />
+        </Column>
+      )}
+      {isFilled && (
+        <Column style={styles.rows}>
+          <CloseJobRow job={job} />
+          <DeclineOthersRow jobId={jobId} hiredApplicantId={applicants[0].id} />
+        </Column>
+      )}
     </Sheet>
   );
 }

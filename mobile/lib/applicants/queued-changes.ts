@@ -1,4 +1,5 @@
 import type { ApplicantCounts, ApplicantSummary } from '@hirebell/contracts/applicants';
+import type { Job } from '@hirebell/contracts/jobs';
 import { useQuery } from '@tanstack/react-query';
 
 import { allApplicantsReadWrite, applicantReadWrite, ratingWrite } from '@/lib/api/applicant-writes';
@@ -23,6 +24,18 @@ export function useQueuedReadCount(jobId?: string): number {
   return [...singleMarks, ...usePendingPayloads(allApplicantsReadWrite)]
     .filter((mark) => !jobId || mark.jobId === jobId)
     .reduce((readCount, mark) => readCount + mark.unreadCount, 0);
+}
+
+/** Returns the ids of the job's hires, with this device's queued stage changes applied. */
+export function useHiredApplicantIds(job: Job | undefined): ReadonlySet<string> {
+  const hiredIds = new Set(job?.outcome?.hires.map(({ id }) => id));
+  for (const { stage, applicantIds } of usePendingPayloads(stageWrite).filter(({ jobId }) => jobId === job?.id)) {
+    for (const applicantId of applicantIds) {
+      if (stage === 'hired') hiredIds.add(applicantId);
+      else hiredIds.delete(applicantId);
+    }
+  }
+  return hiredIds;
 }
 
 /**

@@ -47,6 +47,7 @@ export function createLocalDraft(jobId: string, content: JobContent, company: Co
     daysLeft: null,
     applicantCount: 0,
     newApplicantCount: 0,
+    newestApplicantNames: [],
     repostOfJobId: null,
     repostedAsJobId: null,
     publicUrl: '',

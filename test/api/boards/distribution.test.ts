@@ -182,6 +182,20 @@ describe('with a small catalog', () => {
     expect(findAd(environment, boardId, job.id)).toBeUndefined();
   });
 
+  test('a board that fails its removal has removalFailed until it accepts one', async () => {
+    const job = await publishDeliveredJob();
+    environment.boards.setResponseMode(boardId, 'unreachable');
+    await owner.api.post(`/jobs/${job.id}/close`);
+    await waitForIdleTasks(environment);
+    expect(await getDistribution(owner, job.id, boardId)).toMatchObject({ failureType: null, removalFailed: true });
+    expect(await getDistribution(owner, job.id, otherBoardId)).not.toHaveProperty('removalFailed');
+
+    resetResponseModes(environment);
+    await environment.advanceClock(1);
+    await waitForIdleTasks(environment);
+    expect(await getDistribution(owner, job.id, boardId)).not.toHaveProperty('removalFailed');
+  });
+
   test('POST /boards/distribute calls only the boards that lack the job, a new standard board included', async () => {
     const job = await publishDeliveredJob();
     await restrictCatalog(environment, [...SMALL_CATALOG_IDS, 'junewell-jobs']);

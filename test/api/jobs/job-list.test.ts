@@ -25,6 +25,20 @@ test('GET /jobs returns every draft once across pages, including equal timestamp
   expect(await owner.api.get('/jobs/counts')).toEqual({ active: 0, drafts: 5, closed: 0 });
 });
 
+test('a list item has the job’s pay and its three newest applicants', async () => {
+  const owner = await createTestCompany(environment);
+  const pay = { payMin: 1800, payMax: 2200, payPeriod: 'hour', currency: 'USD', extraPay: ['tips'] };
+  const job = await publishTestJob(owner, { ...pay, openingCount: 3 });
+  const getListItem = async () => (await owner.api.get('/jobs')).items[0];
+  expect(await getListItem()).toMatchObject({ ...pay, openingCount: 3, newestApplicantNames: [] });
+
+  for (const name of ['Ana Ruiz', 'Ben Ode, Jr.', '李明 🍩', 'Zoë O’Neil']) {
+    environment.clock.advanceTime(1000);
+    await createTestApplicant(environment, job, { name });
+  }
+  expect((await getListItem()).newestApplicantNames).toEqual(['Zoë O’Neil', '李明 🍩', 'Ben Ode, Jr.']);
+});
+
 test('a job of another company answers 404 and is not listed', async () => {
   const draft = await createTestDraft(await createTestCompany(environment, { card: null }));
   const { api } = await createTestCompany(environment, { card: null });

@@ -65,9 +65,10 @@ test('results report views, sources and the cost per applicant after refunds', a
     baseAmount: 4900,
     totalCost: 6400,
     costPerApplicant: 2133,
+    costPerHire: 6400,
     sources: [
-      { name: 'Apron & Ladle', applicantCount: 2, pageViewCount: 0 },
-      { name: 'Flyer', applicantCount: 1, pageViewCount: 7 },
+      { name: 'Apron & Ladle', applicantCount: 2, hiredCount: 0, pageViewCount: 0 },
+      { name: 'Flyer', applicantCount: 1, hiredCount: 1, pageViewCount: 7 },
       { name: 'Shared link', applicantCount: 0, pageViewCount: 12 },
     ],
     premiumBoards: [
@@ -75,6 +76,49 @@ test('results report views, sources and the cost per applicant after refunds', a
       { boardId: 'shiftlark', amount: 2500, refunded: true, applicantCount: 0, costPerApplicant: null },
     ],
   });
+});
+
+test('interviewCount includes people rejected after an interview, and excludes a reverted move', async () => {
+  const job = await publishTestJob(owner);
+  const stageHistories = [['interview'], ['interview', 'rejected'], ['offer'], ['interview', 'new'], ['rejected'], []];
+  for (const stages of stageHistories) {
+    const applicant = await createTestApplicant(environment, job);
+    for (const stage of stages) await owner.api.patch(`/applicants/${applicant.id}`, { stage });
+  }
+  expect(await owner.api.get(`/jobs/${job.id}/results`)).toMatchObject({ interviewCount: 3, costPerHire: null });
+});
+
+test('the Closed tab lists each job’s hires, net cost, receipt and active repost', async () => {
+  const job = await publishPartlyRefundedJob();
+  const unfilledJob = await publishTestJob(owner);
+  for (const [name, stage] of [
+    ['Zoë Ng', 'hired'],
+    ['Ana Ruiz', 'hired'],
+    ['Ben Ode', 'offer'],
+  ]) {
+    const applicant = await createTestApplicant(environment, job, { name });
+    await owner.api.patch(`/applicants/${applicant.id}`, { stage });
+  }
+  for (const { id } of [job, unfilledJob]) await owner.api.post(`/jobs/${id}/close`);
+  const repost = await publishDraft(owner, (await owner.api.post(`/jobs/${job.id}/repost`)).id);
+  await owner.api.post(`/jobs/${unfilledJob.id}/repost`);
+  async function getListedOutcome(jobId) {
+    return (await owner.api.get('/jobs?tab=closed')).items.find(({ id }) => id === jobId).outcome;
+  }
+
+  const outcome = await getListedOutcome(job.id);
+  expect(outcome).toMatchObject({
+    hires: [{ name: 'Ana Ruiz' }, { name: 'Zoë Ng' }],
+    totalCost: 1500,
+    currency: 'USD',
+    activeRepostId: repost.id,
+  });
+  expect(await owner.api.get(`/billing/receipts/${outcome.receiptId}`)).toMatchObject({ jobId: job.id });
+  expect((await owner.api.get(`/jobs/${job.id}`)).outcome).toEqual(outcome);
+  expect(await getListedOutcome(unfilledJob.id)).toMatchObject({ hires: [], totalCost: 0, activeRepostId: null });
+
+  environment.clock.freezeTime(new Date(repost.expiresAt));
+  expect((await getListedOutcome(job.id)).activeRepostId).toBeNull();
 });
 
 test('applicants are counted per day in the company’s time zone, across a daylight-saving change', async () => {

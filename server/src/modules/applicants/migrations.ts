@@ -174,6 +174,12 @@ export const applicantsMigrations = {
 
   '2200_add_applicant_shortlisted_at': `ALTER TABLE applicants ADD COLUMN shortlistedAt DATETIME(3) NULL`,
 
+  '2260_add_applicant_reached_interview': `ALTER TABLE applicants
+    ADD COLUMN reachedInterview BOOLEAN NOT NULL DEFAULT FALSE`,
+
+  '2261_fill_applicant_reached_interview': `UPDATE applicants
+    SET reachedInterview = TRUE WHERE stage IN ('interview', 'offer', 'hired')`,
+
   '2300_allow_applicant_without_email': `ALTER TABLE applicants MODIFY email ${EMAIL} NULL`,
 
   '2400_add_applicant_language_and_withdrawal': `ALTER TABLE applicants

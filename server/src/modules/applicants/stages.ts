@@ -1,8 +1,10 @@
-import type { BulkChangeStageRequest, StageChangeResult } from '@hirebell/contracts/applicants';
+import type { BulkChangeStageRequest, Stage, StageChangeResult } from '@hirebell/contracts/applicants';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
+
+const STAGES_FROM_INTERVIEW: Stage[] = ['interview', 'offer', 'hired'];
 
 /**
  * Returns the applicants that stay where they are, because their stage is not one of `fromStages`.
@@ -28,8 +30,10 @@ export function changeStage(
 
     const skippedRows = rows.filter((row) => fromStages && row.stage !== stage && !fromStages.includes(row.stage));
     const movedIds = rows.filter((row) => !skippedRows.includes(row)).map((row) => row.id);
+    // A rejection keeps the value.
+    const reachedInterview = stage === 'rejected' ? undefined : STAGES_FROM_INTERVIEW.includes(stage);
     if (movedIds.length > 0)
-      await database.updateTable('applicants').set({ stage }).where('id', 'in', movedIds).execute();
+      await database.updateTable('applicants').set({ stage, reachedInterview }).where('id', 'in', movedIds).execute();
     return skippedRows;
   });
 }

@@ -26,6 +26,8 @@ declare module '../../platform/database/schema' {
       email: string | null;
       sourceBoardId: string;
       stage: Generated<Stage>;
+      /** Whether the last stage other than `rejected` is `interview` or a later one. */
+      reachedInterview: BooleanColumn;
       /** When a decline was queued. Null while the applicant awaits a decision, also after being reconsidered. */
       declinedAt: Date | null;
       /** When the candidate withdrew. Applying again clears it. */

@@ -29,6 +29,7 @@ export async function listDistributions(
     premium: row.premium === 1,
     hasBeenLive: row.hasBeenLive === 1,
     refundPending: row.refundPending === 1 || undefined,
-    ...(hasEnded && REMOVED_DISTRIBUTION_STATE),
+    removalFailed: (hasEnded && row.status === 'removed' && row.failureType !== null) || undefined,
+    ...((hasEnded || row.status === 'removed') && REMOVED_DISTRIBUTION_STATE),
   }));
 }

@@ -1,18 +1,36 @@
 import { idSchema, type Page } from '@hirebell/contracts/common';
-import type { Job, JobCounts, JobListQuery, JobSummary, JobTab } from '@hirebell/contracts/jobs';
+import {
+  NEWEST_APPLICANT_COUNT,
+  type Job,
+  type JobCounts,
+  type JobListQuery,
+  type JobSummary,
+  type JobTab,
+} from '@hirebell/contracts/jobs';
 import { getDaysLeft, getEffectiveStatus, isEndedStatus } from '@hirebell/contracts/live-window';
 import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getJobPageUrl, getShortUrl } from '../ads';
 import { listDistributions } from '../boards';
+import { getOutcomesByJobId } from './job-outcomes';
 import { parseJobFields } from './job-rows';
 
 const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
+
+// One subquery per name, because MariaDB has no LATERAL and MySQL no LIMIT in an aggregate. A name is a single line.
+const newestApplicantNamesExpression = sql<string>`CONCAT_WS('\n', ${sql.join(
+  Array.from(
+    { length: NEWEST_APPLICANT_COUNT },
+    (_, offset) =>
+      sql`(SELECT name FROM applicants WHERE jobId = jobs.id ORDER BY appliedAt DESC, id DESC LIMIT 1 OFFSET ${offset})`,
+  ),
+)})`;
 
 /** A live job is in Closed from `expiresAt` onward, before the expiry job changes its status. */
 function createTabExpression(now: Date) {
@@ -30,6 +48,12 @@ function selectJobSummaries({ database }: Context, { companyId, userId }: Member
       'jobs.title',
       'jobs.location',
       'jobs.remote',
+      'jobs.payMin',
+      'jobs.payMax',
+      'jobs.payPeriod',
+      'jobs.currency',
+      'jobs.extraPay',
+      'jobs.openingCount',
       'jobs.status',
       'jobs.expiresAt',
       'jobs.closedAt',
@@ -42,6 +66,7 @@ function selectJobSummaries({ database }: Context, { companyId, userId }: Member
       sql<number>`(SELECT COUNT(*) FROM unread_applicants WHERE userId = ${userId} AND jobId = jobs.id)`.as(
         'newApplicantCount',
       ),
+      newestApplicantNamesExpression.as('newestApplicantNames'),
     ])
     .where('jobs.companyId', '=', companyId);
 }
@@ -53,6 +78,12 @@ function mapJobSummary(row: InferResult<ReturnType<typeof selectJobSummaries>>[n
     title: row.title,
     location: row.location,
     remote: row.remote === 1,
+    payMin: row.payMin,
+    payMax: row.payMax,
+    payPeriod: row.payPeriod,
+    currency: row.currency,
+    extraPay: parseJsonColumn(row.extraPay),
+    openingCount: row.openingCount,
     status,
     daysLeft: status === 'live' && row.expiresAt ? getDaysLeft(row.expiresAt, now) : null,
     expiresAt: row.expiresAt?.toISOString() ?? null,
@@ -62,6 +93,7 @@ function mapJobSummary(row: InferResult<ReturnType<typeof selectJobSummaries>>[n
     updatedAt: row.updatedAt.toISOString(),
     applicantCount: row.applicantCount,
     newApplicantCount: row.newApplicantCount,
+    newestApplicantNames: row.newestApplicantNames.split('\n').filter(Boolean),
   };
 }
 
@@ -81,12 +113,16 @@ export async function listJobs(
     const [listedAt, id] = decodeCursor(cursor, sortKeySchema);
     query = query.where((eb) => eb('listedAt', '<', listedAt).or(eb('listedAt', '=', listedAt).and('id', '<', id)));
   }
-  return createPage(
+  const page = createPage(
     await query.execute(),
     limit,
     (row) => [row.listedAt, row.id],
     (row) => mapJobSummary(row, now),
   );
+  if (tab !== 'closed') return page;
+  const jobIds = page.items.map(({ id }) => id);
+  const outcomes = await getOutcomesByJobId(context, jobIds);
+  return { ...page, items: page.items.map((job) => ({ ...job, outcome: outcomes.get(job.id) })) };
 }
 
 export async function countJobsByTab({ database, clock }: Context, companyId: string): Promise<JobCounts> {
@@ -111,6 +147,12 @@ export async function getJob(context: Context, member: MemberActor, jobId: strin
     .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
 
   const summary = mapJobSummary(row, context.clock.now());
+  const [distributions, outcomes] = row.postedAt
+    ? await Promise.all([
+        listDistributions(context, jobId, isEndedStatus(summary.status)),
+        getOutcomesByJobId(context, [jobId]),
+      ])
+    : [[]];
   return {
     ...summary,
     ...parseJobFields(row),
@@ -121,6 +163,7 @@ export async function getJob(context: Context, member: MemberActor, jobId: strin
     repostedAsJobId: row.repostedAsJobId,
     publicUrl: getJobPageUrl(context.settings, row.slug, jobId),
     shortUrl: getShortUrl(context.settings, row.shortCode),
-    distributions: row.postedAt ? await listDistributions(context, jobId, isEndedStatus(summary.status)) : [],
+    outcome: outcomes?.get(jobId),
+    distributions,
   };
 }

@@ -1,5 +1,5 @@
 import { sumCompletedRefunds } from '@hirebell/contracts/refunds';
-import { calculateCostPerApplicant, type JobResults } from '@hirebell/contracts/results';
+import { calculateCostPerPerson, type JobResults } from '@hirebell/contracts/results';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
@@ -15,6 +15,7 @@ function countApplicantsBySource({ database }: Context, jobId: string) {
     .select((eb) => [
       'sourceBoardId',
       eb.fn.countAll<number>().as('applicantCount'),
+      eb.fn.sum<number>('reachedInterview').as('interviewCount'),
       eb.fn.sum<number>(eb('stage', '=', 'hired')).as('hiredCount'),
     ])
     .where('jobId', '=', jobId)
@@ -56,18 +57,20 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
   ]);
 
   const applicantCounts = new Map(sourceRows.map((row) => [row.sourceBoardId, row.applicantCount]));
+  const hiredCounts = new Map(sourceRows.map((row) => [row.sourceBoardId, row.hiredCount]));
   const viewCounts = new Map(viewRows.map((row) => [row.sourceId, row.viewCount]));
   const sources = Array.from(new Set([...applicantCounts.keys(), ...viewCounts.keys()]), (sourceId) => ({
     sourceId,
     name: getSourceName(boardCatalog, sourceId),
     applicantCount: applicantCounts.get(sourceId) ?? 0,
+    hiredCount: hiredCounts.get(sourceId) ?? 0,
     pageViewCount: viewCounts.get(sourceId) ?? 0,
   }));
 
   const premiumBoards = postingRows.flatMap(({ boardId, boardName, amount, withdrawnAt, refundedAt }) => {
     if (boardId === null || boardName === null || amount === null) return [];
     const applicantCount = applicantCounts.get(boardId) ?? 0;
-    const costPerApplicant = calculateCostPerApplicant(refundedAt ? 0 : amount, applicantCount);
+    const costPerApplicant = calculateCostPerPerson(refundedAt ? 0 : amount, applicantCount);
     const refundState = { refunded: refundedAt !== null, refundPending: withdrawnAt !== null && refundedAt === null };
     return [{ boardId, boardName, amount, ...refundState, applicantCount, costPerApplicant }];
   });
@@ -75,15 +78,18 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
   const [posting] = postingRows;
   const totalCost = (posting?.total ?? 0) - sumCompletedRefunds(refunds);
   const applicantCount = sumValues([...applicantCounts.values()]);
+  const hiredCount = sumValues([...hiredCounts.values()]);
   return {
     pageViewCount: sumValues([...viewCounts.values()]),
     applicantCount,
-    hiredCount: sumValues(sourceRows.map((row) => row.hiredCount)),
+    interviewCount: sumValues(sourceRows.map((row) => row.interviewCount)),
+    hiredCount,
     currency: posting?.currency ?? settings.billingCurrency,
     baseAmount: posting?.baseAmount ?? 0,
     totalCost,
     refunds,
-    costPerApplicant: calculateCostPerApplicant(totalCost, applicantCount),
+    costPerApplicant: calculateCostPerPerson(totalCost, applicantCount),
+    costPerHire: calculateCostPerPerson(totalCost, hiredCount),
     dailyApplicants,
     sources: sources.sort(compareSources),
     premiumBoards,

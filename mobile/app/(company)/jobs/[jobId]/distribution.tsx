@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { DistributionList } from '@/components/live-window/distribution-list';
 import { RetryBoardsButton } from '@/components/live-window/retry-boards-button';
+import { useBoardRetries } from '@/components/live-window/use-board-retries';
 import { useLiveJob } from '@/components/live-window/use-live-job';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,6 +17,7 @@ export default function DistributionRoute() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const { job, query } = useLiveJob(jobId);
   const [searchText, setSearchText] = useState('');
+  const retries = useBoardRetries(jobId);
 
   const header = (
     <NavigationHeader title="Job boards" subtitle={job?.title} fallbackHref={`/jobs/${jobId}`}>
@@ -43,11 +45,15 @@ export default function DistributionRoute() {
 
   const failedBoardIds = job.distributions.filter(({ status }) => status === 'failed').map(({ boardId }) => boardId);
   const footer = failedBoardIds.length > 1 && (
-    <RetryBoardsButton label={`Retry ${failedBoardIds.length} failed boards`} jobId={jobId} boardIds={failedBoardIds} />
+    <RetryBoardsButton
+      label={`Retry ${failedBoardIds.length} failed boards`}
+      loading={failedBoardIds.every((boardId) => retries.retriesByBoardId.get(boardId)?.isRequesting)}
+      onPress={() => void retries.startRetry(failedBoardIds)}
+    />
   );
   return (
     <Screen scrollable={false} header={header} footer={footer}>
-      <DistributionList job={job} searchText={searchText} />
+      <DistributionList key={searchText} {...retries} job={job} searchText={searchText} />
     </Screen>
   );
 }

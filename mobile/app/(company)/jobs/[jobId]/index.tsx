@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { HiringProgressCard } from '@/components/live-window/hiring-progress-card';
 import { JobAdSection } from '@/components/live-window/job-ad-section';
 import { JobDetailFooter } from '@/components/live-window/job-detail-footer';
 import { JobDetailSheets, type JobSheetName } from '@/components/live-window/job-detail-sheets';
@@ -8,8 +9,9 @@ import { JobHeading } from '@/components/live-window/job-heading';
 import { JobNotices } from '@/components/live-window/job-notices';
 import { JobTimeline } from '@/components/live-window/job-timeline';
 import { LiveWindowCard } from '@/components/live-window/live-window-card';
+import { NewestApplicantsCard } from '@/components/live-window/newest-applicants-card';
 import { RoundLinks } from '@/components/live-window/round-links';
-import { ApplicantsSummaryCard, BoardsSummaryCard, ResultsSummaryCard } from '@/components/live-window/summary-cards';
+import { BoardsSummaryCard, ResultsSummaryCard } from '@/components/live-window/summary-cards';
 import { useLiveJob } from '@/components/live-window/use-live-job';
 import { usePaymentOutcomeToast } from '@/components/live-window/use-payment-outcome-toast';
 import { NavigationHeader } from '@/components/navigation/headers';
@@ -52,7 +54,8 @@ export default function JobDetailRoute() {
         {isPosted && (
           <Column gap="md">
             <LiveWindowCard job={job} onShare={() => setVisibleSheet('share')} />
-            <ApplicantsSummaryCard job={job} />
+            <HiringProgressCard job={job} onCloseJob={() => setVisibleSheet('close')} />
+            <NewestApplicantsCard job={job} />
             <BoardsSummaryCard job={job} />
             <ResultsSummaryCard job={job} />
             <RoundLinks job={job} />

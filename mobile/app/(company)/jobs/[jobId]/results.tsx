@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { CostBreakdown } from '@/components/live-window/cost-breakdown';
 import { DailyApplicantsChart } from '@/components/live-window/daily-applicants-chart';
-import { ResultFigures } from '@/components/live-window/result-figures';
-import { SourceBreakdown } from '@/components/live-window/source-breakdown';
+import { ResultFigureGrid } from '@/components/live-window/result-figures';
+import { HireSourcesNotice, SourceBreakdown } from '@/components/live-window/source-breakdown';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { ShareJobSheet } from '@/components/share/share-job-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ChartBarIcon } from '@/components/ui/icons';
+import { Column } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -61,22 +62,25 @@ export default function ResultsRoute() {
 
   return (
     <Screen gap="xl" header={header} refresh={refresh}>
-      <SurfaceCard>
-        <ResultFigures results={results} />
-      </SurfaceCard>
       {results.applicantCount > 0 ? (
-        <Section title="Applicants per day">
-          <SurfaceCard>
-            <DailyApplicantsChart days={results.dailyApplicants} />
-          </SurfaceCard>
-        </Section>
+        <Column gap="md">
+          <ResultFigureGrid results={results} />
+          <HireSourcesNotice results={results} />
+        </Column>
       ) : (
         <EmptyState illustration={illustration} {...emptyStateProps} />
       )}
       {results.sources.length > 0 && (
-        <Section title="Where they came from">
+        <Section title="Sources">
           <SurfaceCard>
             <SourceBreakdown sources={results.sources} />
+          </SurfaceCard>
+        </Section>
+      )}
+      {results.applicantCount > 0 && (
+        <Section title="Applicants per day">
+          <SurfaceCard>
+            <DailyApplicantsChart days={results.dailyApplicants} />
           </SurfaceCard>
         </Section>
       )}
