@@ -5,6 +5,8 @@ import {
 } from '@hirebell/contracts/distribution-summary';
 import { listReceiptAmountRows } from '@hirebell/contracts/receipts';
 import { formatPremiumBoardResult } from '@hirebell/contracts/results';
+import { billingMigrations } from '@hirebell/server/modules/billing/migrations';
+import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import {
@@ -162,4 +164,24 @@ test('while refunds answer 500, the refund is on its way everywhere, and the boa
   expect(totalCost).toBe(4000);
   expect(countLiveBoards(distributions)).toEqual({ liveCount: 3, boardCount: 3 });
   expect(formatDistributionSummary(distributions)).toBe('Live on 3 of 3 boards');
+});
+
+test('an unconfirmed refund stored by release 1.1.0 is migrated with its key, and completes once', async () => {
+  const { database } = environment.server.context;
+  const { owner } = await publishOnBothBoards();
+  const refundSpy = vi.spyOn(environment.paymentGateway, 'refundCharge').mockRejectedValue(new Error('HTTP 500'));
+  await advanceClockAndWait(environment, 72);
+  const [receipt] = await listReceipts(owner);
+  refundSpy.mockRestore();
+  const [{ paymentRef }] = environment.paymentGateway.listCharges(owner.company.id);
+  await environment.paymentGateway.refundCharge(paymentRef, 2500, { idempotencyKey: `${receipt.id}:refund` });
+  await database.deleteFrom('refunds').where('postingId', '=', receipt.id).execute();
+  await database.updateTable('receipts').set({ jobLocation: null, seller: null }).execute();
+
+  for (const name of ['2121_fill_refunds', '2131_fill_receipt_locations'])
+    await sql.raw(billingMigrations[name]).execute(database);
+
+  expect(await listReceipts(owner)).toEqual([receipt]);
+  await advanceClockAndWait(environment, 1);
+  await expectRefundedAmount(owner, 2500);
 });

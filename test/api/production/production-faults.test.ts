@@ -185,7 +185,11 @@ test(
     const records = (await Promise.all(owners.map(runClient))).flat();
     await waitUntil(
       async () => {
-        const tasks = await database.selectFrom('tasks').select('runAt').execute();
+        const tasks = await database
+          .selectFrom('tasks')
+          .select('runAt')
+          .where('type', '!=', 'billing.sync_charges')
+          .execute();
         return tasks.every(({ runAt }) => runAt > Date.now() + 3_600_000);
       },
       { timeoutMs: 90_000 },

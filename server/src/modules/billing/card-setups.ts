@@ -21,7 +21,7 @@ import { assertCurrentOwner, getCompanyRow, lockOwnedCompany } from '../companie
 import { createDeclineError } from './billing-errors';
 import { cancelAbandonedChallenge, CHALLENGE_POLL_INTERVAL_MS, findReturnUrl } from './challenges';
 import { deleteCardTask, replacePaymentMethod } from './payment-methods';
-import { isWithinReplayWindow, PAYMENT_TASK_OPTIONS, RECONCILIATION_DELAY_MS } from './unresolved-payments';
+import { isWithinReplayWindow, PAYMENT_TASK_OPTIONS } from './unresolved-payments';
 
 // Both limits keep the route from being used to test stolen card numbers; one client can create many companies.
 const SAVE_CARD_LIMIT: RateLimit = { name: 'card_saves_per_company', maxCount: 20, windowMs: millisecondsInHour };
@@ -30,6 +30,9 @@ const SAVE_CARD_ADDRESS_LIMIT: RateLimit = {
   maxCount: 200,
   windowMs: millisecondsInDay,
 };
+
+/** Well above the gateway's timeout, because a setup that has not reached the processor yet reads as declined. */
+const SETUP_RECONCILIATION_DELAY_MS = 30_000;
 
 type CardSetupRow = TableRow<'card_setups'>;
 type CardSetupChanges = Updateable<DatabaseSchema['card_setups']>;
@@ -140,7 +143,7 @@ async function beginCardSetup(
   };
   await transaction.database.insertInto('card_setups').values(setup).execute();
   const payload = { companyId, setupId: setup.id };
-  await enqueueTasks(transaction, reconcileCardSetupTask, [payload], { delayMs: RECONCILIATION_DELAY_MS });
+  await enqueueTasks(transaction, reconcileCardSetupTask, [payload], { delayMs: SETUP_RECONCILIATION_DELAY_MS });
   return setup;
 }
 

@@ -13,9 +13,11 @@ import {
   findProcessorReceipt,
   isWithinReplayWindow,
   PAYMENT_TASK_OPTIONS,
-  RECONCILIATION_DELAY_MS,
   reportToSupport,
 } from './unresolved-payments';
+
+/** Longer than the gateway's timeout, so that the owner's request has normally finished its own attempt. */
+const RECONCILIATION_DELAY_MS = 12_000;
 
 async function findResult(context: Context, posting: PostingRow): Promise<PostingResult | undefined> {
   // Replays charge() with the same idempotencyKey: a timeout does not imply a decline.

@@ -13,8 +13,6 @@ import type { PostingRow } from './posting-rows';
 const REPLAY_WINDOW_MS = 23 * millisecondsInHour;
 const MAX_RETRY_DELAY_MS = 10 * millisecondsInMinute;
 export const ESCALATED_RECHECK_DELAY_MS = MAX_RETRY_DELAY_MS;
-/** Longer than the gateway's timeout, so that the owner's request has normally finished its own attempt. */
-export const RECONCILIATION_DELAY_MS = 12_000;
 
 /** A payment task has no last attempt: money may have moved, so it runs until the outcome is known. */
 export const PAYMENT_TASK_OPTIONS = {
