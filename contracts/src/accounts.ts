@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema, timestampSchema } from './common';
 import { companySchema, roleSchema } from './companies';
+import { formErrors } from './i18n/en/form-errors';
 import { createTextSchema, normalizeParserInput } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -9,7 +10,10 @@ export const ONE_TIME_CODE_LENGTH = 8;
 /** Of the code of a password reset or an email change. */
 export const ACCOUNT_CODE_LIFETIME_MINUTES = 30;
 
-export const personNameSchema = createTextSchema({ requiredMessage: 'Enter a name.', maxLength: 120 });
+export function createPersonNameSchema(errorTexts = formErrors) {
+  return createTextSchema({ requiredMessage: errorTexts.nameRequired, maxLength: 120 }, errorTexts);
+}
+export const personNameSchema = createPersonNameSchema();
 
 const newPasswordSchema = z
   .string({ error: 'Choose a password.' })

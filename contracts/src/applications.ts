@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { personNameSchema } from './accounts';
+import { createPersonNameSchema } from './accounts';
 import { changeStageSchema } from './applicants';
-import { contactEmailSchema, idSchema } from './common';
+import { contactEmailSchema, createContactEmailSchema, idSchema } from './common';
+import { formErrors } from './i18n/en/form-errors';
 import { getAnswerOptions, type ScreeningQuestion } from './jobs';
 import { createTextSchema, removeInvisibleCharacters } from './text';
 
@@ -10,31 +11,42 @@ const MAX_PHONE_LENGTH = 40;
 const MIN_PHONE_DIGITS = 7;
 const MAX_COVER_LETTER_LENGTH = 10_000;
 const MAX_ANSWER_LENGTH = 500;
-export const RESUME_TOO_LARGE_MESSAGE = 'That file is over 10 MB. Choose a smaller one.';
+export const RESUME_TOO_LARGE_MESSAGE = formErrors.fileTooLarge;
 
-const contactSchema = z.object({
-  name: personNameSchema,
-  email: contactEmailSchema,
-  phone: createTextSchema({ maxLength: MAX_PHONE_LENGTH }).nullish(),
-});
+function createContactSchema(errorTexts = formErrors) {
+  return z.object({
+    name: createPersonNameSchema(errorTexts),
+    email: createContactEmailSchema(errorTexts),
+    phone: createTextSchema({ maxLength: MAX_PHONE_LENGTH }, errorTexts).nullish(),
+  });
+}
+const contactSchema = createContactSchema();
 
-const coverLetterSchema = createTextSchema({ maxLength: MAX_COVER_LETTER_LENGTH, multiline: true }).nullish();
+function createCoverLetterSchema(errorTexts = formErrors) {
+  return createTextSchema({ maxLength: MAX_COVER_LETTER_LENGTH, multiline: true }, errorTexts).nullish();
+}
+const coverLetterSchema = createCoverLetterSchema();
 
 const resumeUploadSchema = z.object({ fileName: z.string().max(1000), base64: z.string() });
 export type ResumeUpload = z.output<typeof resumeUploadSchema>;
 
-function createAnswerSchema(question: ScreeningQuestion) {
+function createAnswerSchema(question: ScreeningQuestion, errorTexts: typeof formErrors) {
   const options = getAnswerOptions(question);
-  const requiredMessage = options.length > 0 ? 'Choose an answer.' : 'Answer this question.';
-  return createTextSchema({ maxLength: MAX_ANSWER_LENGTH, ...(question.required && { requiredMessage }) })
-    .refine((answer) => !answer || options.length === 0 || options.includes(answer), 'Choose one of the answers.')
+  const requiredMessage = options.length > 0 ? errorTexts.choiceRequired : errorTexts.answerRequired;
+  return createTextSchema({ maxLength: MAX_ANSWER_LENGTH, ...(question.required && { requiredMessage }) }, errorTexts)
+    .refine((answer) => !answer || options.length === 0 || options.includes(answer), errorTexts.choiceInvalid)
     .prefault('');
 }
 
 /** Creates the rules of a job's public form. `answers` is keyed by question id, so errors are at `answers.<id>`. */
-export function createApplicationSchema(questions: ScreeningQuestion[]) {
-  const answerShape = Object.fromEntries(questions.map((question) => [question.id, createAnswerSchema(question)]));
-  return contactSchema.extend({ coverLetter: coverLetterSchema, answers: z.object(answerShape).prefault({}) });
+export function createApplicationSchema(questions: ScreeningQuestion[], errorTexts: typeof formErrors) {
+  const answerShape = Object.fromEntries(
+    questions.map((question) => [question.id, createAnswerSchema(question, errorTexts)]),
+  );
+  return createContactSchema(errorTexts).extend({
+    coverLetter: createCoverLetterSchema(errorTexts),
+    answers: z.object(answerShape).prefault({}),
+  });
 }
 
 /** A board may not ask a job's questions, or may word the choices differently, so any answer text is accepted. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formErrors } from './i18n/en/form-errors';
 import { APOSTROPHES, normalizeUnicode } from './text';
 
 export const MAX_PAGE_SIZE = 100;
@@ -30,22 +31,25 @@ function normalizeEmail(text: string): string {
   return normalizeUnicode(address.replace(/^mailto:/, ''), 'NFC');
 }
 
-export const emailSchema = z
-  .string({ error: 'Enter an email address.' })
-  .max(MAX_EMAIL_INPUT_LENGTH, { error: 'That email address is too long.', abort: true })
-  .overwrite(normalizeEmail)
-  .min(1, { error: 'Enter an email address.', abort: true })
-  .max(254, { error: 'That email address is too long.', abort: true })
-  .regex(
-    /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u,
-    'Enter an email address like name@example.com.',
-  );
+function createEmailSchema(errorTexts = formErrors) {
+  return z
+    .string({ error: errorTexts.emailRequired })
+    .max(MAX_EMAIL_INPUT_LENGTH, { error: errorTexts.emailTooLong, abort: true })
+    .overwrite(normalizeEmail)
+    .min(1, { error: errorTexts.emailRequired, abort: true })
+    .max(254, { error: errorTexts.emailTooLong, abort: true })
+    .regex(/^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u, errorTexts.emailInvalid);
+}
+export const emailSchema = createEmailSchema();
 
 /** Also converts full-width characters and curly apostrophes. An account's address is a stored key, so it keeps them. */
-export const contactEmailSchema = z
-  .string({ error: 'Enter an email address.' })
-  .overwrite((text) => normalizeUnicode(text.replace(APOSTROPHES, "'").replaceAll('。', '.'), 'NFKC'))
-  .pipe(emailSchema);
+export function createContactEmailSchema(errorTexts = formErrors) {
+  return z
+    .string({ error: errorTexts.emailRequired })
+    .overwrite((text) => normalizeUnicode(text.replace(APOSTROPHES, "'").replaceAll('。', '.'), 'NFKC'))
+    .pipe(createEmailSchema(errorTexts));
+}
+export const contactEmailSchema = createContactEmailSchema();
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),

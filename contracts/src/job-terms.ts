@@ -75,9 +75,13 @@ export type JobTerms = z.output<typeof jobTermsSchema>;
 export const DEFAULT_JOB_TERMS: JobTerms = { extraPay: [], schedule: [], benefits: [], openingCount: 1 };
 
 /** Returns "Mornings, evenings and weekends", or null for an empty selection. */
-export function formatSelection<Value extends string>(values: Value[], labels: Record<Value, string>): string | null {
+export function formatSelection<Value extends string>(
+  values: Value[],
+  labels: Record<Value, string>,
+  conjunction = 'and',
+): string | null {
   const words = values.map((value, index) => (index === 0 ? labels[value] : labels[value].toLowerCase()));
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : (words[0] ?? null);
+  return words.length > 1 ? `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}` : (words[0] ?? null);
 }
 
 /** Returns the whole pay as candidates read it, such as "$16.27 an hour plus tips", or null when the job states none. */

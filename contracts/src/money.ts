@@ -73,15 +73,17 @@ const PAY_PERIOD_SUFFIXES = {
   year: 'a year',
 };
 
+const PAY_WORDS = { from: 'From', upTo: 'Up to', periods: PAY_PERIOD_SUFFIXES };
+
 /** Returns the pay as candidates read it, or null when the job states none. */
-export function formatPayRange({ payMin, payMax, payPeriod, currency }: PayRange): string | null {
+export function formatPayRange({ payMin, payMax, payPeriod, currency }: PayRange, words = PAY_WORDS): string | null {
   const isWhole = [payMin, payMax].every((amount) => Number.isInteger(convertToMajorUnits(amount ?? 0, currency)));
   const formatAmount = isWhole ? formatCompactMoney : formatMoney;
   const minimum = payMin === null ? null : formatAmount(payMin, currency);
   const maximum = payMax === null ? null : formatAmount(payMax, currency);
-  const suffix = PAY_PERIOD_SUFFIXES[payPeriod];
-  if (minimum === null) return maximum === null ? null : `Up to ${maximum} ${suffix}`;
-  if (maximum === null) return `From ${minimum} ${suffix}`;
+  const suffix = words.periods[payPeriod];
+  if (minimum === null) return maximum === null ? null : `${words.upTo} ${maximum} ${suffix}`;
+  if (maximum === null) return `${words.from} ${minimum} ${suffix}`;
   return minimum === maximum ? `${minimum} ${suffix}` : `${minimum} – ${maximum} ${suffix}`;
 }
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formErrors } from './i18n/en/form-errors';
+
 const LINE_SEPARATORS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Control characters, unpaired surrogates and noncharacters: XML 1.0 cannot represent them.
 // eslint-disable-next-line no-control-regex
@@ -81,7 +83,10 @@ interface TextSchemaOptions {
 }
 
 /** Creates a schema that normalizes typed or pasted text, then checks its length in code points. */
-export function createTextSchema({ requiredMessage, minLength = 0, maxLength, multiline }: TextSchemaOptions) {
+export function createTextSchema(
+  { requiredMessage, minLength = 0, maxLength, multiline }: TextSchemaOptions,
+  errorTexts = formErrors,
+) {
   return z
     .string({ error: requiredMessage })
     .overwrite(multiline ? normalizeMultilineText : normalizeSingleLineText)
@@ -93,9 +98,7 @@ export function createTextSchema({ requiredMessage, minLength = 0, maxLength, mu
       } else if (length < minLength) {
         context.addIssue(`Use at least ${formatCount(minLength, 'character')}.`);
       } else if (length > maxLength) {
-        context.addIssue(
-          `Use at most ${formatCount(maxLength, 'character')}. That’s ${formatInteger(length - maxLength)} too many.`,
-        );
+        context.addIssue(errorTexts.formatTooLong(formatInteger(maxLength), formatInteger(length - maxLength)));
       }
     });
 }

@@ -163,11 +163,12 @@ test('on plain HTTP, the longest English and Chinese job pages load within 40 KB
   const browser = await playwright.chromium.launch({ ...launchOptions, args });
 
   try {
-    for (const [{ publicUrl }, expectedFontCount] of [
-      [job, 2],
-      [chineseJob, 1],
+    for (const [{ publicUrl }, locale, expectedFontCount] of [
+      [job, 'en-US', 2],
+      [job, 'es-MX', 2],
+      [chineseJob, 'es-MX', 1],
     ]) {
-      const page = await browser.newPage();
+      const page = await browser.newPage({ locale });
       const requests = [];
       page.on('request', (request) => request.url().includes('/logos/') || requests.push(request));
       await page.goto(`http://${host}${new URL(publicUrl).pathname}`);

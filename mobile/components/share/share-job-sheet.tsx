@@ -18,6 +18,11 @@ import { useFlyerDownload } from './use-flyer-download';
 
 const MANUAL_COPY_DURATION_MS = 15_000;
 
+const FLYER_OPTIONS = [
+  { isBilingual: false, label: 'Print flyer', description: 'A sign with a QR code for your window' },
+  { isBilingual: true, label: 'Print bilingual flyer', description: 'The same sign in English and Spanish' },
+];
+
 interface ShareJobSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   job: Pick<Job, 'id' | 'title' | 'shortUrl'>;
 }
@@ -69,16 +74,23 @@ export function ShareJobSheet({ job, visible, onClose }: ShareJobSheetProps) {
           trailing={false}
           onPress={() => void copyText(job.shortUrl, 'Link copied')}
         />
-        <ListRow
-          icon={isOnline ? PrinterIcon : WifiSlashIcon}
-          tone={isOnline ? 'success' : 'neutral'}
-          label="Print flyer"
-          description={isOnline ? 'A sign with a QR code for your window' : 'Connect to print the flyer'}
-          trailing={flyerDownload.isPending && <LoadingIndicator />}
-          disabled={!isOnline || flyerDownload.isPending}
-          // On iOS this sheet presents the share sheet, so closing it would dismiss that one instead.
-          onPress={() => flyerDownload.mutate(undefined, { onSettled: Platform.OS === 'ios' ? undefined : onClose })}
-        />
+        {FLYER_OPTIONS.filter(({ isBilingual }) => isOnline || !isBilingual).map(
+          ({ isBilingual, label, description }) => (
+            <ListRow
+              key={label}
+              icon={isOnline ? PrinterIcon : WifiSlashIcon}
+              tone={isOnline ? 'success' : 'neutral'}
+              label={label}
+              description={isOnline ? description : 'Connect to print the flyer'}
+              trailing={flyerDownload.isPending && flyerDownload.variables === isBilingual && <LoadingIndicator />}
+              disabled={!isOnline || flyerDownload.isPending}
+              // On iOS this sheet presents the share sheet, so closing it would dismiss that one instead.
+              onPress={() =>
+                flyerDownload.mutate(isBilingual, { onSettled: Platform.OS === 'ios' ? undefined : onClose })
+              }
+            />
+          ),
+        )}
       </Column>
     </Sheet>
   );

@@ -11,9 +11,9 @@ const FLYER_ERROR_TEXTS = { job_not_live: 'This ad isn’t live, so there’s no
 /** Downloads the job's PDF flyer. A failure is shown as a toast. */
 export function useFlyerDownload(job: Pick<Job, 'id' | 'title'>) {
   return useMutation({
-    mutationFn: () =>
+    mutationFn: (isBilingual: boolean | void) =>
       downloadFile({
-        url: `/jobs/${job.id}/flyer.pdf`,
+        url: `/jobs/${job.id}/flyer.pdf${isBilingual ? '?bilingual=true' : ''}`,
         fileName: getFlyerFileName(job.title),
         mimeType: 'application/pdf',
       }),

@@ -7,12 +7,12 @@ const getElement = (id) => document.getElementById(id);
 const fileCopies = new WeakMap();
 
 // Chrome cannot upload a file whose modification time changed after it was chosen, as a Drive file's does on Android.
-async function copyFile(file, { maxBytes, sizeError }) {
+async function copyFile(file, { maxBytes, sizeError, readError }) {
   if (file.size > Number(maxBytes)) return { error: sizeError };
   try {
     return { copy: new File([await file.arrayBuffer()], file.name) };
   } catch {
-    return { error: 'We can’t read that file. Choose it again.' };
+    return { error: readError };
   }
 }
 
@@ -54,7 +54,8 @@ async function submitForm(form) {
   body.set('resume', copy ?? '');
 
   const { type, target: request } = await sendRequest(form.action, body);
-  if (request.status === 200 && request.responseURL.endsWith('/applied')) return location.assign(request.responseURL);
+  if (request.status === 200 && /\/applied(\?|$)/.test(request.responseURL))
+    return location.assign(request.responseURL);
   const page = new DOMParser().parseFromString(request.response, 'text/html');
   const status = page.getElementById('status');
   // A proxy's error page, for example, must not replace the typed text.
@@ -86,7 +87,7 @@ document.addEventListener('submit', async (event) => {
   if (button.ariaDisabled) return;
   const { textContent } = button;
   showNotice();
-  Object.assign(button, { ariaDisabled: 'true', textContent: 'Sending…' });
+  Object.assign(button, { ariaDisabled: 'true', textContent: button.dataset.busyLabel });
   await submitForm(event.target);
   Object.assign(button, { ariaDisabled: null, textContent });
 });

@@ -122,6 +122,7 @@ header {
   border-bottom: 1px solid var(--surfaceVariant);
 }
 .brand {
+  margin-right: auto;
   color: var(--onSurface);
   font-size: 1.125rem;
   font-weight: 700;
@@ -138,17 +139,8 @@ header {
   justify-self: start;
   color: var(--onSurface);
 }
-.identity {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-}
 .logo,
 .pill,
-.illustration {
-  background: var(--primaryContainer);
-  color: var(--onPrimaryContainer);
-}
 .logo {
   display: grid;
   flex: none;
@@ -162,12 +154,6 @@ header {
 img.logo {
   background: white;
 }
-.identity .logo {
-  align-self: start;
-}
-.large .logo {
-  font-size: 1.5rem;
-}
 .facts {
   display: flex;
   flex-wrap: wrap;
@@ -176,9 +162,6 @@ img.logo {
   color: var(--onSurfaceVariant);
   font-size: 0.8125rem;
   font-weight: 500;
-}
-.spread {
-  justify-content: space-between;
 }
 .fact {
   display: flex;
@@ -245,30 +228,6 @@ a:active,
   margin-top: 4px;
 }
 
-.job-list {
-  display: grid;
-  gap: 12px;
-  padding: 0;
-}
-.job-card {
-  position: relative;
-  display: grid;
-  grid-template-rows: auto 1fr;
-  align-items: start;
-  gap: 12px;
-}
-.job-card a {
-  color: inherit;
-  text-decoration: none;
-}
-.job-card a::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-}
-.job-card a:hover {
-  color: var(--primary);
-}
 .summary {
   display: grid;
   gap: 12px;
@@ -304,9 +263,6 @@ dd {
 li::marker {
   color: var(--primary);
 }
-.typed-text {
-  white-space: pre-wrap;
-}
 .notice {
   display: flex;
   gap: 8px;
@@ -331,52 +287,12 @@ li::marker {
 #status {
   outline: none;
 }
-.other-places a {
-  display: inline-block;
-  padding: 11px 6px;
-}
-.footnote {
-  text-align: center;
-  text-wrap: balance;
-}
 .notice a {
   display: flex;
   align-items: center;
   min-height: 44px;
   color: inherit;
   font-weight: 500;
-}
-.message {
-  display: grid;
-  justify-items: center;
-  gap: 8px;
-  max-width: 24rem;
-  margin: 0 auto;
-  padding: 40px 0 16px;
-  text-align: center;
-  text-wrap: balance;
-}
-.message .button {
-  margin-top: 16px;
-}
-.illustration {
-  position: relative;
-  display: grid;
-  place-items: center;
-  width: 104px;
-  height: 104px;
-  margin-bottom: 12px;
-  border-radius: 50%;
-  font-size: 40px;
-}
-.illustration::after {
-  content: '';
-  position: absolute;
-  top: 8px;
-  right: 8px;
-  padding: 7px;
-  border-radius: 50%;
-  background: var(--brandDot);
 }
 
 label,
@@ -411,23 +327,6 @@ textarea,
 }
 textarea {
   resize: vertical;
-}
-::placeholder {
-  color: var(--placeholder);
-}
-.select {
-  position: relative;
-}
-.select::after {
-  content: '';
-  position: absolute;
-  top: calc(50% - 6px);
-  right: 16px;
-  padding: 3px;
-  border: solid var(--onSurfaceVariant);
-  border-width: 0 2px 2px 0;
-  transform: rotate(45deg);
-  pointer-events: none;
 }
 .choices {
   display: flex;
@@ -516,21 +415,6 @@ details:not([open]) {
 .notice[hidden] {
   display: none;
 }
-.search {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
-  align-items: end;
-  gap: 12px;
-}
-.search .button {
-  grid-column: span 2;
-}
-
-@media (max-width: 22.5rem) {
-  .search > :nth-child(-n + 2) {
-    grid-column: span 2;
-  }
-}
 
 @media (min-width: 56rem) {
   h1 {
@@ -553,18 +437,5 @@ details:not([open]) {
   }
   .apply-link {
     display: none;
-  }
-  :not(.narrow) > .job-list {
-    grid-template-columns: 1fr 1fr;
-  }
-  .search {
-    grid-template-columns: 3fr 2fr 10rem auto auto;
-    margin-top: 8px;
-  }
-  .search .button {
-    grid-column: auto;
-  }
-  .centered {
-    justify-self: center;
   }
 }

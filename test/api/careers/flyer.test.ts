@@ -12,8 +12,8 @@ beforeAll(async () => {
 });
 afterAll(() => environment.stop());
 
-async function fetchFlyer(member, job) {
-  const response = await fetch(`${environment.backendUrl}/jobs/${job.id}/flyer.pdf`, {
+async function fetchFlyer(member, job, query = '') {
+  const response = await fetch(`${environment.backendUrl}/jobs/${job.id}/flyer.pdf${query}`, {
     headers: { authorization: `Bearer ${member.token}` },
   });
   expect(response.headers.get('content-type')).toBe('application/pdf');
@@ -49,6 +49,16 @@ test('a logo and the longest name, title and location fit on one page with a rea
   expect(pageCount).toBe(1);
   expect(text.replaceAll(' ', '')).toContain(job.title);
   expect(Buffer.from(pixels).includes(Buffer.from('ff0000ff'.repeat(20), 'hex'))).toBe(true);
+  expect(qrText).toBe(`${job.shortUrl}?source=flyer`);
+});
+
+test('a bilingual flyer has its own wording and the facts in both languages, and the title once', async () => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner, { title: 'Line Cook', payMin: 1800, payMax: 1800, schedule: ['mornings'] });
+  const { pageCount, text, qrText } = await fetchFlyer(owner, job, '?bilingual=true');
+  expect(pageCount).toBe(1);
+  expect(text).toMatch(/We’re hiring Estamos contratando Line Cook \$18 an hour .*Mornings \$18 por hora .*Mañanas/);
+  expect(text).toContain('Escanea y postúlate en un minuto');
   expect(qrText).toBe(`${job.shortUrl}?source=flyer`);
 });
 

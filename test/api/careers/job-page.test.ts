@@ -149,7 +149,7 @@ describe('links', () => {
     expect(status).toBe(410);
     expect(html).toContain('Closed: Evening Barista');
     expect(html).toContain(`This job closed on ${formatDate(closedAt, owner.company.timeZone)}`);
-    expect((await fetchPage(firstRound.publicUrl)).html).toBe(html);
+    expect((await fetchPage(`${firstRound.publicUrl}?source=flyer`)).html).toBe(html);
   });
 
   test('after applying and on an ended ad, the main links lead to the company’s own jobs', async () => {

@@ -1,1 +1,8 @@
+export { applyForm } from './apply-form';
+export { flyer } from './flyer';
+export { formErrors } from './form-errors';
+export { jobFacts } from './job-facts';
+export { jobPage } from './job-page';
+export { listing } from './listing';
 export { mail } from './mail';
+export { site } from './site';

@@ -15,6 +15,7 @@ import {
   renderRemovedPage,
   type FormRejection,
 } from './job-pages';
+import { createPageContext, localizeUrl, type PageContext } from './page-context';
 import { sendPage } from './page-response';
 import { resolveSourceId } from './page-views';
 import { getPendingResume } from './pending-resumes';
@@ -23,14 +24,15 @@ import { JOB_PAGE_ROUTE, jobPageRouteSchema } from './route-schemas';
 import { submitApplication } from './submit-application';
 
 /** A rate limit or a server fault keeps the typed text, but stores no file. */
-function convertToRejection(statusCode: number, { values, upload }: ApplicationRequest): FormRejection {
+function convertToRejection(
+  { texts }: PageContext,
+  statusCode: number,
+  { values, upload }: ApplicationRequest,
+): FormRejection {
   return {
     statusCode,
-    reason:
-      statusCode === 429
-        ? 'Too many applications came from your network. We kept your answers: try again in an hour, or on mobile data.'
-        : 'Something went wrong on our side. We kept your answers: please send them again in a moment.',
-    errors: upload ? { resume: 'Choose your file again.' } : {},
+    reason: statusCode === 429 ? texts.applyForm.rateLimited : texts.applyForm.serverError,
+    errors: upload ? { resume: texts.formErrors.fileLost } : {},
     pendingResume: upload ? undefined : getPendingResume(values),
   };
 }
@@ -42,27 +44,29 @@ export async function registerApplyRoutes(app: HttpApp, context: Context): Promi
   const readUpload = registerUploadReader(app);
 
   app.post(JOB_PAGE_ROUTE, routeOptions, async (request, reply) => {
+    const pageContext = createPageContext(context, request);
     const form = await readApplicationRequest(request, readUpload);
     const viewedJob = await findPublicJob(context, request.params.jobId);
-    if (!viewedJob) return sendPage(settings, reply.code(404), renderRemovedPage(settings, form.values));
+    if (!viewedJob) return sendPage(settings, reply.code(404), renderRemovedPage(pageContext, form.values));
     const job = await getCurrentRound(context, viewedJob);
     if (!isJobLive(context, job))
-      return sendPage(settings, reply.code(410), await renderEndedPage(context, job, form.values));
+      return sendPage(settings, reply.code(410), await renderEndedPage(pageContext, job, form.values));
 
     const sourceId = resolveSourceId(context, request.query.source);
     const submission = { ...form, viewedJobId: viewedJob.id, sourceId, ipAddress: request.ip };
-    const rejection = await submitApplication(context, job, submission).catch((error: FastifyError | HttpError) => {
+    const rejection = await submitApplication(pageContext, job, submission).catch((error: FastifyError | HttpError) => {
       const { statusCode, options } = convertToHttpError(error, request);
       void reply.headers(options.headers ?? {});
-      return convertToRejection(statusCode, form);
+      return convertToRejection(pageContext, statusCode, form);
     });
-    if (!rejection) return reply.redirect(`${getJobPagePath(settings, job)}/applied`, 303);
+    if (!rejection) return reply.redirect(localizeUrl(pageContext, `${getJobPagePath(settings, job)}/applied`), 303);
 
-    const page = renderRejectedFormPage(settings, job, { ...rejection, viewedJob, sourceId, values: form.values });
+    const page = renderRejectedFormPage(pageContext, job, { ...rejection, viewedJob, sourceId, values: form.values });
     return sendPage(settings, reply.code(rejection.statusCode), page);
   });
 
-  app.get(`${JOB_PAGE_ROUTE}/applied`, routeOptions, async (request, reply) =>
-    sendPage(settings, reply, await renderAppliedPage(context, await getPublicJob(context, request.params.jobId))),
-  );
+  app.get(`${JOB_PAGE_ROUTE}/applied`, routeOptions, async (request, reply) => {
+    const job = await getPublicJob(context, request.params.jobId);
+    return sendPage(settings, reply, await renderAppliedPage(createPageContext(context, request), job));
+  });
 }

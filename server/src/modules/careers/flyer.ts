@@ -1,4 +1,6 @@
 import { lightColors } from '@hirebell/contracts/design-tokens';
+import { getCatalog } from '@hirebell/contracts/i18n/catalog';
+import type { Language } from '@hirebell/contracts/i18n/language';
 import { encode } from 'uqr';
 
 import type { Context } from '../../platform/context';
@@ -14,6 +16,9 @@ const MARGIN = 36;
 const LOGO_SIZE = 52;
 const BANNER_TOP = MARGIN + LOGO_SIZE + 16;
 const BANNER_HEIGHT = 132;
+const COLUMN_GAP = 24;
+/** Of the job's title, above one column of facts per language. */
+const SHARED_TITLE_HEIGHT = 66;
 const QR_SIZE = 216;
 /** From the top of the QR code to the bottom of the page. */
 const APPLY_SECTION_HEIGHT = 372;
@@ -25,15 +30,20 @@ function getContentWidth(document: PdfDocument): number {
 }
 
 /** Draws centered paragraphs as one block that is centered between `top` and `bottom`. */
-function drawCenteredBlock(document: PdfDocument, paragraphs: CenteredText[], top: number, bottom: number): void {
-  const width = getContentWidth(document);
+function drawCenteredBlock(
+  document: PdfDocument,
+  paragraphs: CenteredText[],
+  top: number,
+  bottom: number,
+  { x, width } = { x: MARGIN, width: getContentWidth(document) },
+): void {
   const height = paragraphs.reduce(
     (sum, paragraph) => sum + measureText(document, paragraph.text, { ...paragraph, width }).height,
     0,
   );
   let y = (top + bottom - height) / 2;
   for (const paragraph of paragraphs)
-    y = drawText(document, paragraph.text, { ...paragraph, x: MARGIN, y, width, align: 'center' });
+    y = drawText(document, paragraph.text, { ...paragraph, x, y, width, align: 'center' });
 }
 
 /** Returns `style` with the largest font size at which `text` is at most `maxHeight` high. */
@@ -61,39 +71,72 @@ function drawCompany(document: PdfDocument, name: string, logo: Buffer | undefin
   drawText(document, name, { ...style, x: x + logoWidth, y });
 }
 
-function drawBanner(document: PdfDocument): void {
+function drawBanner(document: PdfDocument, headings: string[]): void {
   document.roundedRect(MARGIN, BANNER_TOP, getContentWidth(document), BANNER_HEIGHT, 24).fill(lightColors.primary);
   document.circle(document.page.width - MARGIN - 26, BANNER_TOP + 26, 8).fill(lightColors.brandDot);
   drawCenteredBlock(
     document,
-    [{ text: 'We’re hiring', size: 76, weight: 'bold', color: lightColors.onPrimary }],
+    headings.map((text) => ({
+      text,
+      size: headings.length > 1 ? 44 : 76,
+      weight: 'bold',
+      lineHeight: 1.2,
+      color: lightColors.onPrimary,
+    })),
     BANNER_TOP,
     BANNER_TOP + BANNER_HEIGHT,
   );
 }
 
-function drawJobSummary(document: PdfDocument, card: JobCard, bottom: number): void {
-  const titleStyle = { size: 46, weight: 'bold', lineHeight: 1.15, width: getContentWidth(document) } as const;
-  const termsText = [card.openings, card.schedule, card.benefits].filter(Boolean).join(' · ');
-  const paragraphs: CenteredText[] = [
-    { text: card.title, ...fitFontSize(document, card.title, titleStyle, termsText ? 66 : 92) },
+function formatTerms({ openings, schedule, benefits }: JobCard): string {
+  return [openings, schedule, benefits].filter(Boolean).join(' · ');
+}
+
+function listFactParagraphs(document: PdfDocument, card: JobCard, width: number, fontScale: number): CenteredText[] {
+  const paragraphs: (CenteredText & { maxHeight: number })[] = [
+    {
+      text: card.pay ?? '',
+      size: 26,
+      weight: 'semibold',
+      lineHeight: 1.5,
+      color: lightColors.primary,
+      maxHeight: 40 * fontScale,
+    },
+    {
+      text: formatJobFacts(card),
+      size: 18,
+      lineHeight: 1.6,
+      maxLines: 1,
+      color: lightColors.onSurfaceVariant,
+      maxHeight: 30,
+    },
+    { text: formatTerms(card), size: 18, weight: 'medium', lineHeight: 1.3, maxHeight: 40 / fontScale },
   ];
-  if (card.pay) {
-    const payStyle = { size: 26, weight: 'semibold', lineHeight: 1.5, width: titleStyle.width } as const;
-    paragraphs.push({ text: card.pay, color: lightColors.primary, ...fitFontSize(document, card.pay, payStyle, 40) });
+  return paragraphs
+    .filter(({ text }) => text)
+    .map(({ text, maxHeight, ...style }) => ({
+      text,
+      ...fitFontSize(document, text, { ...style, size: style.size * fontScale, width }, maxHeight),
+    }));
+}
+
+/** `cards` holds the job in each language. Two or more stand side by side. */
+function drawJobSummary(document: PdfDocument, title: string, cards: JobCard[], bottom: number): void {
+  const top = BANNER_TOP + BANNER_HEIGHT;
+  const titleStyle = { size: 46, weight: 'bold', lineHeight: 1.15, width: getContentWidth(document) } as const;
+  const fitTitle = (maxHeight: number) => ({ text: title, ...fitFontSize(document, title, titleStyle, maxHeight) });
+  if (cards.length === 1) {
+    const facts = cards.flatMap((card) => listFactParagraphs(document, card, titleStyle.width, 1));
+    drawCenteredBlock(document, [fitTitle(cards.some(formatTerms) ? 66 : 92), ...facts], top, bottom);
+    return;
   }
-  paragraphs.push({
-    text: formatJobFacts(card),
-    size: 18,
-    lineHeight: 1.6,
-    maxLines: 1,
-    color: lightColors.onSurfaceVariant,
+  const columnTop = top + SHARED_TITLE_HEIGHT;
+  const width = (titleStyle.width + COLUMN_GAP) / cards.length - COLUMN_GAP;
+  drawCenteredBlock(document, [fitTitle(SHARED_TITLE_HEIGHT - 10)], top + 10, columnTop);
+  cards.forEach((card, index) => {
+    const column = { x: MARGIN + index * (width + COLUMN_GAP), width };
+    drawCenteredBlock(document, listFactParagraphs(document, card, width, 0.75), columnTop, bottom - 8, column);
   });
-  if (termsText) {
-    const termsStyle = { size: 18, weight: 'medium', lineHeight: 1.3, width: titleStyle.width } as const;
-    paragraphs.push({ text: termsText, ...fitFontSize(document, termsText, termsStyle, 40) });
-  }
-  drawCenteredBlock(document, paragraphs, BANNER_TOP + BANNER_HEIGHT, bottom);
 }
 
 function drawQrCode(document: PdfDocument, url: string, top: number): void {
@@ -120,22 +163,38 @@ function drawFooter(document: PdfDocument, top: number): void {
 }
 
 /** Renders a one-page window sign. It shows no date, because its link also leads to later hiring rounds. */
-export async function renderFlyer({ settings, fileStore }: Context, job: PublicJob): Promise<Buffer> {
+export async function renderFlyer(
+  { settings, fileStore }: Context,
+  job: PublicJob,
+  languages: Language[],
+): Promise<Buffer> {
+  const texts = languages.map((language) => getCatalog(language).flyer);
+  const headings = texts.map(({ heading }) => heading);
+  const cards = languages.map((language) => createJobCard({ settings, language }, job));
   const logo = job.logoId ? await fileStore.readFile(getLogoKey(job.companyId, job.logoId)) : undefined;
 
-  return renderPdf({ title: `We’re hiring: ${job.title}`, country: job.country }, (document) => {
+  return renderPdf({ title: `${headings.join(' / ')}: ${job.title}`, country: job.country }, (document) => {
     const qrTop = document.page.height - APPLY_SECTION_HEIGHT;
     const footerTop = document.page.height - MARGIN - 18;
     drawCompany(document, job.companyName, logo);
-    drawBanner(document);
-    drawJobSummary(document, createJobCard(settings, job), qrTop);
+    drawBanner(document, headings);
+    drawJobSummary(document, job.title, cards, qrTop);
     drawQrCode(document, getShortUrl(settings, job.shortCode, 'flyer'), qrTop);
     const shortLink = getShortUrl(settings, job.shortCode).replace(/^https?:\/\//, '');
     drawCenteredBlock(
       document,
       [
-        { text: 'Scan to apply in a minute', size: 24, weight: 'semibold', lineHeight: 1.4 },
-        { text: `or go to ${shortLink}`, size: 17, color: lightColors.onSurfaceVariant },
+        ...texts.map(({ scanHint }): CenteredText => ({
+          text: scanHint,
+          size: texts.length > 1 ? 19 : 24,
+          weight: 'semibold',
+          lineHeight: 1.3,
+        })),
+        {
+          text: `${texts.map(({ linkHint }) => linkHint).join(' / ')} ${shortLink}`,
+          size: 17,
+          color: lightColors.onSurfaceVariant,
+        },
       ],
       qrTop + QR_SIZE,
       footerTop - 16,

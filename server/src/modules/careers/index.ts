@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@hirebell/contracts/common';
 import { getFlyerFileName } from '@hirebell/contracts/file-names';
+import { DEFAULT_LANGUAGE, languageSchema } from '@hirebell/contracts/i18n/language';
 import type { FastifyError } from 'fastify';
 
 import type { Context } from '../../platform/context';
@@ -16,16 +17,18 @@ import { careersMigrations } from './migrations';
 import { registerAssetRoutes } from './page-assets';
 import { registerPageRoutes } from './page-routes';
 import { getPublicJob } from './public-jobs';
+import { flyerQuerySchema } from './route-schemas';
 import { registerSitemapRoutes } from './sitemap';
 
 function registerFlyerRoute(app: HttpApp, context: Context): void {
   app.get(
     '/jobs/:id/flyer.pdf',
-    { config: { access: 'member' }, schema: { params: idParamsSchema } },
+    { config: { access: 'member' }, schema: { params: idParamsSchema, querystring: flyerQuerySchema } },
     async (request, reply) => {
       const job = await getJobRow(context, getMember(request).companyId, request.params.id);
       assertJobLive(context, job);
-      const content = await renderFlyer(context, await getPublicJob(context, job.id));
+      const languages = request.query.bilingual ? languageSchema.options : [DEFAULT_LANGUAGE];
+      const content = await renderFlyer(context, await getPublicJob(context, job.id), languages);
       return sendDownload(reply, { fileName: getFlyerFileName(job.title), mimeType: 'application/pdf', content });
     },
   );
@@ -34,7 +37,7 @@ function registerFlyerRoute(app: HttpApp, context: Context): void {
 /** The routes that a candidate's browser opens. Their errors are pages instead of JSON. */
 async function registerHtmlRoutes(app: HttpApp, context: Context): Promise<void> {
   app.setErrorHandler<FastifyError | HttpError>((error, request, reply) => {
-    void sendErrorPage(context.settings, reply, convertToHttpError(error, request).statusCode);
+    void sendErrorPage(context, reply, convertToHttpError(error, request).statusCode);
   });
   registerPageRoutes(app, context);
   // In a scope of its own, so that the multipart plugin's hooks do not run for page views.

@@ -1,6 +1,6 @@
 import { formatDate } from '@hirebell/contracts/dates';
-import { formatJobPay, formatJobTerms } from '@hirebell/contracts/job-terms';
-import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
+import { getCatalog } from '@hirebell/contracts/i18n/catalog';
+import type { Language } from '@hirebell/contracts/i18n/language';
 import type { PayRange } from '@hirebell/contracts/money';
 import { getInitials } from '@hirebell/contracts/text';
 
@@ -34,27 +34,31 @@ export function createCompanyCard(settings: ServerSettings, row: CompanyCardRow)
 }
 
 /** Returns the job's facts as candidates read them. */
-export function createJobCard(settings: ServerSettings, row: JobCardRow) {
+export function createJobCard(
+  { settings, language }: { settings: ServerSettings; language: Language },
+  row: JobCardRow,
+) {
+  const { jobFacts } = getCatalog(language);
   const terms = parseJobTerms(row);
-  const { schedule, benefits, openingCount } = formatJobTerms(terms);
+  const { schedule, benefits, openingCount } = jobFacts.formatTerms(terms);
   return {
     id: row.id,
     title: row.title,
     path: getJobPagePath(settings, row),
     company: createCompanyCard(settings, row),
     location: row.location,
-    isRemote: row.remote === 1,
-    employmentType: EMPLOYMENT_TYPE_LABELS[row.employmentType],
-    pay: formatJobPay({ ...row, ...terms }),
+    remoteLabel: row.remote === 1 ? jobFacts.remote : null,
+    employmentType: jobFacts.employmentTypes[row.employmentType],
+    pay: jobFacts.formatPay({ ...row, ...terms }),
     schedule,
     benefits,
     openings: openingCount,
-    postedDate: formatDate(row.postedAt, row.timeZone, 'day'),
+    postedDate: formatDate(row.postedAt, row.timeZone, 'day', language),
   };
 }
 export type JobCard = ReturnType<typeof createJobCard>;
 
 /** Returns one line such as "Part-time · Remote · Denver, CO". */
-export function formatJobFacts({ employmentType, isRemote, location }: JobCard): string {
-  return [...new Set([employmentType, isRemote && 'Remote', location])].filter(Boolean).join(' · ');
+export function formatJobFacts({ employmentType, remoteLabel, location }: JobCard): string {
+  return [...new Set([employmentType, remoteLabel, location])].filter(Boolean).join(' · ');
 }

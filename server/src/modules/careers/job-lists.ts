@@ -2,11 +2,11 @@ import { idSchema, type Page } from '@hirebell/contracts/common';
 import type { NotNull } from 'kysely';
 import { z } from 'zod';
 
-import type { Context } from '../../platform/context';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import { JOB_TERM_COLUMNS } from '../ads';
 import { searchJobs } from '../job-search';
 import { createJobCard, type JobCard } from './job-cards';
+import type { PageContext } from './page-context';
 import type { JobSearch } from './route-schemas';
 
 const PAGE_SIZE = 20;
@@ -15,12 +15,12 @@ const sortKeySchema = z.tuple([z.coerce.date(), idSchema]);
 
 /** Leaves out a job that was deleted after `page` was read. */
 async function loadJobCards<Item extends { jobId: string }>(
-  { database, settings }: Context,
+  context: PageContext,
   { items, nextCursor }: Page<Item>,
 ): Promise<Page<JobCard & Item>> {
   if (items.length === 0) return { items: [], nextCursor };
   const jobIds = items.map(({ jobId }) => jobId);
-  const rows = await database
+  const rows = await context.database
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select(['jobs.id', 'title', 'location', 'remote', 'employmentType', 'postedAt'])
@@ -31,14 +31,14 @@ async function loadJobCards<Item extends { jobId: string }>(
     .execute();
   const cards = items.flatMap((item) => {
     const row = rows.find(({ id }) => id === item.jobId);
-    return row ? [{ ...createJobCard(settings, row), ...item }] : [];
+    return row ? [{ ...createJobCard(context, row), ...item }] : [];
   });
   return { items: cards, nextCursor };
 }
 
 /** Lists the live jobs of one company or of all, newest first. */
 export async function listLiveJobs(
-  context: Context,
+  context: PageContext,
   { companyId, cursor }: { companyId?: string; cursor?: string },
 ): Promise<Page<JobCard>> {
   let query = context.database
@@ -67,7 +67,7 @@ export async function listLiveJobs(
   );
 }
 
-export async function listMatchingJobs(context: Context, search: JobSearch) {
+export async function listMatchingJobs(context: PageContext, search: JobSearch) {
   const { toponyms, ...page } = await searchJobs(context, search, PAGE_SIZE);
   return { ...(await loadJobCards(context, page)), toponyms };
 }

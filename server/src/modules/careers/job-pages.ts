@@ -1,16 +1,15 @@
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
-import { RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/applications';
-import { formatDate, formatDateTime } from '@hirebell/contracts/dates';
-import { formatJobLocation, getAnswerOptions } from '@hirebell/contracts/jobs';
+import { formatDate } from '@hirebell/contracts/dates';
+import { getAnswerOptions } from '@hirebell/contracts/jobs';
 import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
 
-import type { Context, ServerSettings } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import { renderDescriptionHtml } from '../ads';
 import type { FormValues } from './application-request';
 import { createJobCard, formatJobFacts, type JobCard } from './job-cards';
 import { listLiveJobs } from './job-lists';
 import { serializeJobPosting } from './job-posting';
+import { localizeUrl, type PageContext } from './page-context';
 import { renderPage } from './page-response';
 import type { PendingResume } from './pending-resumes';
 import type { PublicJob } from './public-jobs';
@@ -29,99 +28,109 @@ export interface FormRejection {
 
 type RejectedForm = FormRejection & { viewedJob: PublicJob; sourceId: string; values: FormValues };
 
-function describeForm(job: PublicJob) {
+function describeForm({ texts: { applyForm } }: PageContext, job: PublicJob) {
   return {
     questions: parseJsonColumn(job.screeningQuestions).map((question) => ({
       name: `answers.${question.id}`,
       label: question.prompt,
       isRequired: question.required,
       choices: getAnswerOptions(question),
+      // The submitted value stays in English, as the team reads and filters it.
+      choiceLabels: question.type === 'yes_no' ? [applyForm.yes, applyForm.no] : question.options,
     })),
     maxResumeBytes: MAX_RESUME_BYTES,
-    resumeSizeError: RESUME_TOO_LARGE_MESSAGE,
     values: {},
     errors: {},
   };
 }
 
-function createJobPageData(settings: ServerSettings, job: PublicJob) {
+function formatPageTitle({ texts }: PageContext, job: PublicJob): string {
+  return texts.jobPage.formatTitle(job.title, job.companyName);
+}
+
+function createJobPageData(context: PageContext, job: PublicJob) {
   return {
-    job: createJobCard(settings, job),
-    deadline: formatDateTime(job.expiresAt, job.timeZone),
+    job: createJobCard(context, job),
+    deadline: formatDate(job.expiresAt, job.timeZone, 'dateTime', context.language),
     descriptionHtml: renderDescriptionHtml(job.description),
-    form: describeForm(job),
+    form: describeForm(context, job),
   };
 }
 
-export function renderJobPage(settings: ServerSettings, job: PublicJob): string {
-  const pageData = createJobPageData(settings, job);
+export function renderJobPage(context: PageContext, job: PublicJob): string {
+  const pageData = createJobPageData(context, job);
   const { job: card, descriptionHtml } = pageData;
   const summary = [card.pay, formatJobFacts(card), normalizeSingleLineText(job.description)]
     .filter(Boolean)
     .join(' · ');
   const head = {
-    title: `${job.title} at ${job.companyName}`,
+    title: formatPageTitle(context, job),
     preview: {
       path: card.path,
       description: truncateText(summary, MAX_PREVIEW_LENGTH),
       imageUrl: card.company.logoUrl,
     },
   };
-  return renderPage(settings, 'job', head, {
+  return renderPage(context, 'job', head, {
     ...pageData,
-    jsonLd: serializeJobPosting(settings, job, descriptionHtml),
+    jsonLd: serializeJobPosting(context.settings, job, descriptionHtml),
   });
 }
 
-function listTerms(card: JobCard): Record<string, string> {
+function listTerms({ texts: { jobFacts, jobPage } }: PageContext, card: JobCard): Record<string, string> {
+  const { notStated } = jobPage.reposted;
   return {
-    Title: card.title,
-    Pay: card.pay ?? 'not stated',
-    'Job type': card.employmentType,
-    Schedule: card.schedule ?? 'not stated',
-    Benefits: card.benefits ?? 'not stated',
-    Location: formatJobLocation({ location: card.location, remote: card.isRemote }),
+    [jobFacts.title]: card.title,
+    [jobFacts.pay]: card.pay ?? notStated,
+    [jobFacts.jobType]: card.employmentType,
+    [jobFacts.schedule]: card.schedule ?? notStated,
+    [jobFacts.benefits]: card.benefits ?? notStated,
+    [jobFacts.location]: [...new Set([card.remoteLabel, card.location])].filter(Boolean).join(' · '),
   };
 }
 
-function listChangedTerms(previousCard: JobCard, card: JobCard) {
-  const previousTerms = listTerms(previousCard);
-  return Object.entries(listTerms(card))
+function listChangedTerms(context: PageContext, previousCard: JobCard, card: JobCard) {
+  const previousTerms = listTerms(context, previousCard);
+  return Object.entries(listTerms(context, card))
     .map(([label, value]) => ({ label, value, previousValue: previousTerms[label] }))
     .filter(({ value, previousValue }) => value !== previousValue);
 }
 
 /** When `job` is a later round than `form.viewedJob`, the page shows the whole new ad and what changed. */
-export function renderRejectedFormPage(settings: ServerSettings, job: PublicJob, form: RejectedForm): string {
-  const pageData = createJobPageData(settings, job);
-  const head = { title: `Not sent yet: ${job.title} at ${job.companyName}` };
+export function renderRejectedFormPage(context: PageContext, job: PublicJob, form: RejectedForm): string {
+  const pageData = createJobPageData(context, job);
+  const head = { title: `${context.texts.applyForm.notSent}: ${formatPageTitle(context, job)}` };
   const isReposted = form.viewedJob.id !== job.id;
-  return renderPage(settings, isReposted ? 'job' : 'rejected-form', head, {
+  return renderPage(context, isReposted ? 'job' : 'rejected-form', head, {
     ...pageData,
-    changedTerms: isReposted && listChangedTerms(createJobCard(settings, form.viewedJob), pageData.job),
-    form: { ...pageData.form, ...form, action: `${pageData.job.path}?source=${form.sourceId}` },
+    changedTerms: isReposted && listChangedTerms(context, createJobCard(context, form.viewedJob), pageData.job),
+    form: { ...pageData.form, ...form, action: localizeUrl(context, `${pageData.job.path}?source=${form.sourceId}`) },
   });
 }
 
-async function listOtherCompanyJobs(context: Context, job: PublicJob): Promise<JobCard[]> {
+async function listOtherCompanyJobs(context: PageContext, job: PublicJob): Promise<JobCard[]> {
   const { items } = await listLiveJobs(context, { companyId: job.companyId });
   return items.filter(({ id }) => id !== job.id).slice(0, SUGGESTED_JOB_COUNT);
 }
 
-export async function renderAppliedPage(context: Context, job: PublicJob): Promise<string> {
-  const pageData = { job: createJobCard(context.settings, job), jobs: await listOtherCompanyJobs(context, job) };
-  return renderPage(context.settings, 'applied', { title: 'Application sent' }, pageData);
+export async function renderAppliedPage(context: PageContext, job: PublicJob): Promise<string> {
+  const pageData = { job: createJobCard(context, job), jobs: await listOtherCompanyJobs(context, job) };
+  return renderPage(context, 'applied', { title: context.texts.jobPage.applied.heading }, pageData);
 }
 
 /** `unsentValues` are those of a form that was submitted after the job ended. */
-export async function renderEndedPage(context: Context, job: PublicJob, unsentValues?: FormValues): Promise<string> {
+export async function renderEndedPage(
+  context: PageContext,
+  job: PublicJob,
+  unsentValues?: FormValues,
+): Promise<string> {
   return renderPage(
-    context.settings,
+    context,
     'ended',
-    { title: `Closed: ${job.title} at ${job.companyName}` },
+    { title: `${context.texts.jobPage.ended.title}: ${formatPageTitle(context, job)}` },
     {
-      job: createJobCard(context.settings, job),
-      endDate: formatDate(job.closedAt ?? job.expiresAt, job.timeZone),
+      job: createJobCard(context, job),
+      endDate: formatDate(job.closedAt ?? job.expiresAt, job.timeZone, 'date', context.language),
       jobs: await listOtherCompanyJobs(context, job),
       unsentValues,
     },
@@ -129,6 +138,6 @@ export async function renderEndedPage(context: Context, job: PublicJob, unsentVa
 }
 
 /** For a form that was submitted after its company, and so its job, was deleted. */
-export function renderRemovedPage(settings: ServerSettings, unsentValues: FormValues): string {
-  return renderPage(settings, 'removed', { title: 'Your application wasn’t sent' }, { unsentValues });
+export function renderRemovedPage(context: PageContext, unsentValues: FormValues): string {
+  return renderPage(context, 'removed', { title: context.texts.jobPage.removed.heading }, { unsentValues });
 }

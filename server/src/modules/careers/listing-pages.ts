@@ -1,12 +1,11 @@
 import { formatCompanyLocation } from '@hirebell/contracts/companies';
-import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 
-import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { SEARCH_RADIUS_MILES } from '../job-search';
 import { formatToponymLabel } from '../locations';
 import { createCompanyCard } from './job-cards';
 import { listLiveJobs, listMatchingJobs } from './job-lists';
+import type { PageContext } from './page-context';
 import { renderPage } from './page-response';
 import type { JobSearch } from './route-schemas';
 
@@ -19,7 +18,7 @@ function getListingPath(search: JobSearch): string {
   return `/careers?${new URLSearchParams(entries)}`;
 }
 
-export async function renderListingPage(context: Context, search: JobSearch): Promise<string> {
+export async function renderListingPage(context: PageContext, search: JobSearch): Promise<string> {
   const { cursor, ...filters } = search;
   const isFiltered = Object.values(filters).some(Boolean);
   const { items, nextCursor, toponyms } = isFiltered
@@ -28,15 +27,14 @@ export async function renderListingPage(context: Context, search: JobSearch): Pr
   const [toponymLabel, ...otherLabels] = new Set(toponyms.map(formatToponymLabel));
   const preview = {
     path: '/careers',
-    description: 'Find work at cafés, shops and other small businesses. Apply in a minute, with no account.',
+    description: context.texts.listing.description,
   };
   return renderPage(
-    context.settings,
+    context,
     'listing',
-    { title: 'Jobs at small businesses', preview },
+    { title: context.texts.listing.title, preview },
     {
       search,
-      employmentTypes: EMPLOYMENT_TYPE_LABELS,
       isFiltered,
       toponymLabel,
       radiusMiles: SEARCH_RADIUS_MILES,
@@ -49,7 +47,7 @@ export async function renderListingPage(context: Context, search: JobSearch): Pr
   );
 }
 
-export async function renderCompanyPage(context: Context, slug: string, cursor?: string): Promise<string> {
+export async function renderCompanyPage(context: PageContext, slug: string, cursor?: string): Promise<string> {
   const row = await context.database
     .selectFrom('companies')
     .select(['id as companyId', 'name as companyName', 'slug as companySlug', 'logoId', 'city', 'region'])
@@ -58,16 +56,17 @@ export async function renderCompanyPage(context: Context, slug: string, cursor?:
 
   const { items, nextCursor } = await listLiveJobs(context, { companyId: row.companyId, cursor });
   const company = createCompanyCard(context.settings, row);
+  const texts = context.texts.listing.company;
   const location = formatCompanyLocation(row);
   const preview = {
     path: company.path,
-    description: `See the open jobs at ${company.name} in ${location}, and apply in a minute.`,
+    description: texts.formatDescription(company.name, location),
     imageUrl: company.logoUrl,
   };
   return renderPage(
-    context.settings,
+    context,
     'company',
-    { title: `Jobs at ${company.name}`, preview: items.length > 0 ? preview : undefined },
+    { title: texts.formatTitle(company.name), preview: items.length > 0 ? preview : undefined },
     { company, location, jobs: items, nextPageUrl: nextCursor && `${company.path}?cursor=${nextCursor}` },
   );
 }

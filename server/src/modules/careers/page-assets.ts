@@ -16,11 +16,21 @@ import {
 } from '../../platform/assets/web-assets';
 import type { HttpApp } from '../../platform/server-module';
 
-const styleRules = readFileSync(resolveAssetPath('careers/pages.css'), 'utf8').replace(/ ?([{}:;,])\s+/g, '$1');
+function readStyleRules(fileName: string): string {
+  return readFileSync(resolveAssetPath(`careers/${fileName}`), 'utf8').replace(/ ?([{}:;,])\s+/g, '$1');
+}
+
+function defineStylesheet(fileName: string, text: string) {
+  return defineWebAsset(fileName, text, (reply) => reply.type('text/css; charset=utf-8').send(text));
+}
+
+const styleRules = readStyleRules('pages.css');
+// The job page has a budget of 40 KB, so it does not load the rules that only other pages use.
+const otherStyleRules = readStyleRules('other-pages.css');
 
 function declareColors(colors: ColorTokens): string {
   const declarations = Object.entries(colors)
-    .filter(([name]) => styleRules.includes(`var(--${name})`))
+    .filter(([name]) => (styleRules + otherStyleRules).includes(`var(--${name})`))
     .map(([name, value]) => `--${name}:${value}`);
   return `:root{${declarations.join(';')}}`;
 }
@@ -31,13 +41,13 @@ const stylesheetText = [
   `@media screen and (prefers-color-scheme:dark){${declareColors(darkColors)}}`,
   styleRules,
 ].join('\n');
-const stylesheet = defineWebAsset('pages.css', stylesheetText, (reply) =>
-  reply.type('text/css; charset=utf-8').send(stylesheetText),
-);
+const stylesheet = defineStylesheet('pages.css', stylesheetText);
+const otherStylesheet = defineStylesheet('other-pages.css', otherStyleRules);
 
 export const pageAssets = {
   fontUrl: latinFont.url,
   stylesheetUrl: stylesheet.url,
+  otherStylesheetUrl: otherStylesheet.url,
   previewImageUrl: previewImage.url,
   brandMarkSvg,
   faviconUrl: `data:image/svg+xml,${brandMarkSvg.replaceAll('#', '%23')}`,
@@ -45,7 +55,7 @@ export const pageAssets = {
 };
 
 export function registerAssetRoutes(app: HttpApp): void {
-  const assets = [stylesheet, fontStylesheet, previewImage, markImage, ...fontSubsets];
+  const assets = [stylesheet, otherStylesheet, fontStylesheet, previewImage, markImage, ...fontSubsets];
   app.get<{ Params: { '*': string } }>(
     `${WEB_ASSET_PATH}*`,
     { config: { access: 'public' }, compress: { zlibOptions: { level: 9 } }, schema: { hide: true } },

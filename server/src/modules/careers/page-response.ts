@@ -5,6 +5,7 @@ import type { FastifyReply } from 'fastify';
 import { renderTemplate } from '../../platform/assets/asset-files';
 import type { ServerSettings } from '../../platform/context';
 import { pageAssets } from './page-assets';
+import { listLanguageLinks, localizeUrl, type PageContext } from './page-context';
 
 const POLICY_DIRECTIVES = {
   defaultSrc: "'none'",
@@ -24,20 +25,33 @@ interface PageHead {
 }
 
 /** Renders server/assets/templates/careers/<templateName>.eta inside the layout. */
-export function renderPage(
-  { publicUrl, appUrl, supportEmail }: ServerSettings,
-  templateName: string,
-  head: PageHead,
-  data: object,
-): string {
-  const commonData = { assets: pageAssets, publicUrl, appUrl, supportEmail };
+export function renderPage(context: PageContext, templateName: string, head: PageHead, data: object): string {
+  const { settings, language, selectedLanguage, texts } = context;
+  const { publicUrl, appUrl, supportEmail } = settings;
+  const commonData = {
+    assets: pageAssets,
+    publicUrl,
+    appUrl,
+    supportEmail,
+    language,
+    selectedLanguage,
+    texts,
+    localizeUrl: (url: string) => localizeUrl(context, url),
+  };
   const body = renderTemplate(`careers/${templateName}`, { ...commonData, ...data });
-  return renderTemplate('careers/layout', { ...commonData, ...head, body });
+  return renderTemplate('careers/layout', {
+    ...commonData,
+    ...head,
+    templateName,
+    languageLinks: listLanguageLinks(context),
+    body,
+  });
 }
 
 export function sendPage({ publicUrl }: ServerSettings, reply: FastifyReply, html: string): FastifyReply {
   const directives = { ...POLICY_DIRECTIVES, imgSrc: ['data:', publicUrl] };
   // Helmet's default directives include upgrade-insecure-requests, which breaks every asset on plain HTTP.
   reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
-  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(html);
+  const vary = [reply.getHeader('vary') ?? [], 'Accept-Language'].flat().join(', ');
+  return reply.type('text/html; charset=utf-8').headers({ vary, 'cache-control': 'no-cache' }).send(html);
 }

@@ -7,6 +7,7 @@ import { getJobPageUrl } from '../ads';
 import { sendErrorPage } from './error-page';
 import { renderEndedPage, renderJobPage } from './job-pages';
 import { renderCompanyPage, renderListingPage } from './listing-pages';
+import { createPageContext, localizeUrl } from './page-context';
 import { sendPage } from './page-response';
 import { isVisitorRequest, recordPageView, resolveSourceId } from './page-views';
 import { getCurrentRound, getPublicJob, getPublicJobByShortCode, isJobLive } from './public-jobs';
@@ -32,30 +33,39 @@ function registerJobPageRoute(app: HttpApp, context: Context): void {
     const { companySlug, jobId } = request.params;
     const { source, preview } = request.query;
     const sourceId = resolveSourceId(context, source);
+    const pageContext = createPageContext(context, request);
 
     const job = await getCurrentRound(context, await getPublicJob(context, jobId));
-    if (!isJobLive(context, job)) return sendPage(settings, reply.code(410), await renderEndedPage(context, job));
+    if (!isJobLive(context, job)) return sendPage(settings, reply.code(410), await renderEndedPage(pageContext, job));
     if (job.id !== jobId || job.companySlug !== companySlug)
-      return reply.redirect(getJobPageUrl(settings, job.companySlug, job.id, source && sourceId));
+      return reply.redirect(
+        localizeUrl(pageContext, getJobPageUrl(settings, job.companySlug, job.id, source && sourceId)),
+      );
     if (!preview && isVisitorRequest(request)) await recordPageView(context, jobId, sourceId);
-    return sendPage(settings, reply, renderJobPage(settings, job));
+    return sendPage(settings, reply, renderJobPage(pageContext, job));
   });
 }
 
 export function registerPageRoutes(app: HttpApp, context: Context): void {
   const { settings } = context;
 
-  app.get('/', { config }, (_request, reply) => reply.redirect('/careers'));
+  app.get('/', { config }, (request, reply) =>
+    reply.redirect(localizeUrl(createPageContext(context, request), '/careers')),
+  );
 
   app.get('/careers', { config, schema: { querystring: jobSearchSchema } }, async (request, reply) =>
-    sendPage(settings, reply, await renderListingPage(context, request.query)),
+    sendPage(settings, reply, await renderListingPage(createPageContext(context, request), request.query)),
   );
 
   app.get(
     '/careers/:companySlug',
     { config, schema: { params: companyParamsSchema, querystring: jobSearchSchema.pick({ cursor: true }) } },
-    async ({ params, query }, reply) =>
-      sendPage(settings, reply, await renderCompanyPage(context, params.companySlug, query.cursor)),
+    async (request, reply) =>
+      sendPage(
+        settings,
+        reply,
+        await renderCompanyPage(createPageContext(context, request), request.params.companySlug, request.query.cursor),
+      ),
   );
 
   registerJobPageRoute(app, context);
@@ -63,17 +73,16 @@ export function registerPageRoutes(app: HttpApp, context: Context): void {
   app.get(
     '/j/:shortCode',
     { config, schema: { params: shortLinkParamsSchema, querystring: sourceQuerySchema } },
-    async ({ params, query }, reply) => {
-      const job = await getPublicJobByShortCode(context, params.shortCode);
+    async (request, reply) => {
+      const job = await getPublicJobByShortCode(context, request.params.shortCode);
       const { id } = await getCurrentRound(context, job);
-      return reply.redirect(
-        getJobPageUrl(settings, job.companySlug, id, resolveSourceId(context, query.source, 'link')),
-      );
+      const url = getJobPageUrl(settings, job.companySlug, id, resolveSourceId(context, request.query.source, 'link'));
+      return reply.redirect(localizeUrl(createPageContext(context, request), url));
     },
   );
 
   // A browser that opens an unknown path gets a page. Other clients get the API's JSON error.
   app.get('/*', { config, schema: { hide: true } }, (request, reply) =>
-    request.headers.accept?.includes('text/html') ? sendErrorPage(settings, reply, 404) : reply.callNotFound(),
+    request.headers.accept?.includes('text/html') ? sendErrorPage(context, reply, 404) : reply.callNotFound(),
   );
 }

@@ -24,6 +24,8 @@ export const jobPageRouteSchema = {
   }),
 };
 
+export const flyerQuerySchema = z.object({ bilingual: z.stringbool().optional() });
+
 const searchTextSchema = z
   .string()
   .overwrite((text) => truncateText(normalizeSingleLineText(text), MAX_SEARCH_TEXT_LENGTH))

@@ -1,14 +1,14 @@
-import { createApplicationSchema, RESUME_TOO_LARGE_MESSAGE } from '@hirebell/contracts/applications';
+import { createApplicationSchema } from '@hirebell/contracts/applications';
 import { getFieldErrors } from '@hirebell/contracts/common';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import { consumeRateLimit, enforceRateLimit } from '../../platform/http/rate-limit';
 import { receiveApplication } from '../applicants';
 import type { ApplicationRequest, ResumeFile } from './application-request';
 import { createConfirmationMail } from './confirmation-mail';
 import type { FormRejection } from './job-pages';
+import type { PageContext } from './page-context';
 import { getPendingResume, readPendingResume, storePendingResume, type PendingResume } from './pending-resumes';
 import type { PublicJob } from './public-jobs';
 
@@ -25,6 +25,11 @@ const FILE_STORAGE_LIMIT = {
   windowMs: millisecondsInDay,
 };
 
+/** Counts `file` against the daily allowance of `ipAddress`, and returns whether it may be stored. */
+export function consumeFileAllowance(context: PageContext, ipAddress: string, file: ResumeFile): Promise<boolean> {
+  return consumeRateLimit(context, FILE_STORAGE_LIMIT, ipAddress, Math.ceil(file.content.length / 1024));
+}
+
 interface PostedForm extends ApplicationRequest {
   /** The job whose page the candidate read. */
   viewedJobId: string;
@@ -40,47 +45,46 @@ interface ResumeResolution {
 }
 
 async function resolveResume(
-  context: Context,
+  context: PageContext,
   companyId: string,
   { values, upload, isUploadTooLarge, uploadFailure }: PostedForm,
 ): Promise<ResumeResolution> {
+  const { formErrors } = context.texts;
   if (uploadFailure) throw uploadFailure.error;
   if (upload?.content.length) return { resume: upload };
   const pendingResume = getPendingResume(values);
   const resume = pendingResume && (await readPendingResume(context, companyId, pendingResume));
   const storedFile = resume ? { resume, pendingResume } : {};
   const createFailure = (statusCode: number, text: string) => ({ ...storedFile, resumeError: { statusCode, text } });
-  if (isUploadTooLarge) return createFailure(413, RESUME_TOO_LARGE_MESSAGE);
-  if (upload) return createFailure(400, 'That file is empty. Choose it again, or choose another.');
-  if (pendingResume && !resume) return createFailure(400, 'We keep an unsent file for one day. Choose it again.');
+  if (isUploadTooLarge) return createFailure(413, formErrors.fileTooLarge);
+  if (upload) return createFailure(400, formErrors.fileEmpty);
+  if (pendingResume && !resume) return createFailure(400, formErrors.fileExpired);
   return storedFile;
 }
 
 /** Stores the application to the live `job`, or returns why the form must be shown again. */
 export async function submitApplication(
-  context: Context,
+  context: PageContext,
   job: PublicJob,
   form: PostedForm,
 ): Promise<FormRejection | undefined> {
   const { values, viewedJobId, sourceId, ipAddress } = form;
+  const { applyForm, formErrors } = context.texts;
   await enforceRateLimit(context, SUBMISSION_LIMIT, ipAddress);
 
   const questions = parseJsonColumn(job.screeningQuestions);
   const answers = Object.fromEntries(questions.map(({ id }) => [id, values[`answers.${id}`]]));
-  const { data, error } = createApplicationSchema(questions).safeParse({ ...values, answers });
+  const { data, error } = createApplicationSchema(questions, formErrors).safeParse({ ...values, answers });
   const { resume, pendingResume, resumeError } = await resolveResume(context, job.companyId, form);
   const createRejection = (statusCode: number, resumeErrorText?: string) => ({
     statusCode,
-    reason: `We kept your answers.${error || resumeErrorText ? ' Please check:' : ''}`,
+    reason: error || resumeErrorText ? applyForm.checkFields : applyForm.answersKept,
     errors: { ...(error && getFieldErrors(error)), ...(resumeErrorText && { resume: resumeErrorText }) },
   });
 
   const isAccepted = data && !resumeError && viewedJobId === job.id;
-  if (resume && (isAccepted || !pendingResume)) {
-    const kilobyteCount = Math.ceil(resume.content.length / 1024);
-    if (!(await consumeRateLimit(context, FILE_STORAGE_LIMIT, ipAddress, kilobyteCount)))
-      return createRejection(429, 'Too many files came from your network today. Use mobile data, or send without one.');
-  }
+  if (resume && (isAccepted || !pendingResume) && !(await consumeFileAllowance(context, ipAddress, resume)))
+    return createRejection(429, formErrors.tooManyFiles);
   if (!isAccepted) {
     return {
       ...createRejection(viewedJobId === job.id ? (resumeError?.statusCode ?? 400) : 409, resumeError?.text),

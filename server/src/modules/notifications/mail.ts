@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { joinDayPeriod } from '@hirebell/contracts/dates';
+import { languageSchema } from '@hirebell/contracts/i18n/language';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
@@ -16,6 +17,7 @@ const rowsSchema = z.array(z.object({ label: z.string(), value: z.string(), isTo
 const noticeMailSchema = z.object({
   to: z.string(),
   replyTo: z.string().optional(),
+  language: languageSchema.optional(),
   subject: z.string(),
   heading: z.string(),
   paragraphs: z.array(z.string()),

@@ -1,0 +1,43 @@
+export const applyForm = {
+  heading: 'Apply for this job',
+  subheading: 'One minute, no account needed.',
+  name: 'Name',
+  email: 'Email',
+  phone: 'Phone',
+  resume: 'Résumé',
+  coverLetter: 'Cover letter',
+  optional: '(optional)',
+  yes: 'Yes',
+  no: 'No',
+  honeypot: 'Leave this empty',
+  fileHint: 'PDF, Word or a photo, up to 10 MB.',
+  formatAttachment: (fileName: string) => `Attach ${fileName}`,
+  pendingFileHint: 'We kept your file. Choose another only to replace it.',
+  send: 'Send application',
+  sending: 'Sending…',
+  notSent: 'Not sent yet',
+  answersKept: 'We kept your answers.',
+  checkFields: 'We kept your answers. Please check:',
+  rateLimited:
+    'Too many applications came from your network. We kept your answers: try again in an hour, or on mobile data.',
+  serverError: 'Something went wrong on our side. We kept your answers: please send them again in a moment.',
+  failure: {
+    heading: 'We couldn’t send it',
+    text: 'Check your connection and send again. Your answers are still here.',
+  },
+  timeout: {
+    heading: 'We got no answer',
+    text: 'It may not have arrived. Send again: you won’t be listed twice.',
+  },
+  resumeQuestion: {
+    heading: 'Send without your résumé?',
+    replace: 'Choose a file',
+    omit: 'Send without it',
+  },
+  recipient: 'Your application goes only to the hiring team at',
+  privacy: {
+    heading: 'Privacy notice',
+    text: 'Hirebell stores what you send on behalf of this employer, who uses it to consider you for work and to contact you. It is kept until the employer deletes it or closes their account. These pages set no cookies.',
+    contact: 'To ask for a copy of your details, a correction or deletion, contact the employer or',
+  },
+};
