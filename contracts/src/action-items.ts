@@ -8,6 +8,7 @@ const jobItemSchema = z.object({ jobId: z.string(), jobTitle: z.string() });
 const actionItemSchema = z.discriminatedUnion('type', [
   jobItemSchema.extend({ type: z.literal('payment_failed') }),
   jobItemSchema.extend({ type: z.literal('job_expiring'), expiresAt: timestampSchema }),
+  jobItemSchema.extend({ type: z.literal('performance_alert'), applicantCount: z.number(), elapsedDays: z.number() }),
 ]);
 export type ActionItem = z.output<typeof actionItemSchema>;
 

@@ -241,6 +241,8 @@ export const jobSchema = jobSummarySchema.extend({
   version: z.number(),
   postedAt: timestampSchema.nullable(),
   repostOfJobId: z.string().nullable(),
+  /** The job that this one closes and succeeds when it is published. */
+  replacesJobId: z.string().nullable(),
   /** The next hiring round, a draft included. */
   repostedAsJobId: z.string().nullable(),
   publicUrl: z.string(),

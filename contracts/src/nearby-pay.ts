@@ -10,7 +10,7 @@ export const nearbyPayQuerySchema = jobFieldsSchema.pick({ payPeriod: true, curr
 export type NearbyPayQuery = z.output<typeof nearbyPayQuerySchema>;
 
 /** What other companies usually offer for a role, in minor units. formatPayRange() formats it. */
-const nearbyPaySchema = z.object({
+export const nearbyPaySchema = z.object({
   payMin: z.number(),
   payMax: z.number(),
   payPeriod: payPeriodSchema,

@@ -20,6 +20,8 @@ export const pushDataSchema = z.object({
     'refund',
     'expiry_reminder',
     'job_expired',
+    'repost_cancelled',
+    'performance_alert',
   ]),
   jobId: z.string(),
   applicantId: z.string().optional(),

@@ -1,6 +1,7 @@
 // A backend process that sends itself SIGKILL at the step that its parent names over IPC.
 
 import { createHttpPaymentGateway } from '@hirebell/server/adapters/http-payment-gateway';
+import { expireDueJobs } from '@hirebell/server/modules/live-window/expiry';
 import { createDatabase } from '@hirebell/server/platform/database/connection';
 
 import { AdjustableClock } from '../../dev/adjustable-clock';
@@ -54,7 +55,11 @@ context.notifyWorker = (queue) => {
 
 process.on('message', ({ step, clockAdvanceMs }) => {
   crashStep = step;
-  process.send('configured', () => clockAdvanceMs && context.clock.advanceTime(clockAdvanceMs));
+  process.send('configured', () => {
+    if (!clockAdvanceMs) return;
+    context.clock.advanceTime(clockAdvanceMs);
+    void expireDueJobs(context);
+  });
 });
 process.on('disconnect', () => process.exit());
 process.send('listening');

@@ -19,6 +19,8 @@ export function getPushHref({ type, jobId, applicantId }: PushData): Href {
     case 'payment_succeeded':
     case 'expiry_reminder':
     case 'job_expired':
+    case 'repost_cancelled':
+    case 'performance_alert':
       return `/jobs/${jobId}`;
   }
 }

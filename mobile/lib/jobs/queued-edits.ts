@@ -49,6 +49,7 @@ export function createLocalDraft(jobId: string, content: JobContent, company: Co
     newApplicantCount: 0,
     newestApplicantNames: [],
     repostOfJobId: null,
+    replacesJobId: null,
     repostedAsJobId: null,
     publicUrl: '',
     shortUrl: '',

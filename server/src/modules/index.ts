@@ -19,7 +19,9 @@ import { nearbyPayModule } from './nearby-pay';
 import { notificationsModule } from './notifications';
 import { operationsModule } from './operations';
 import { pastApplicantsModule } from './past-applicants';
+import { performanceAlertsModule } from './performance-alerts';
 import { supportModule } from './support';
+import { unreadDigestsModule } from './unread-digests';
 
 export const serverModules: ServerModule[] = [
   operationsModule,
@@ -39,6 +41,8 @@ export const serverModules: ServerModule[] = [
   pastApplicantsModule,
   careersModule,
   messagesModule,
+  performanceAlertsModule,
+  unreadDigestsModule,
   actionItemsModule,
   exportsModule,
   supportModule,

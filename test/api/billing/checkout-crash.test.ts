@@ -231,3 +231,25 @@ test('SIGKILL while a chargeback is recorded ends in one chargeback', async () =
   await waitForMail(environment, owner.email, /Chargeback/);
   expect(await listReceipts(owner)).toMatchObject([{ refunds: [{ type: 'chargeback', amount: 1500 }] }]);
 });
+
+test.each([
+  'before the insert into jobs',
+  'before the insert into postings',
+  'after charge',
+  'before the insert into receipts',
+])('SIGKILL %s of a scheduled repost ends in one charge and one new round', async (step) => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner);
+  const scheduleUrl = `/jobs/${job.id}/scheduled-repost`;
+  await owner.api.put(scheduleUrl, { expectedTotal: 4900 });
+
+  await setCrashStep(step, 720 * millisecondsInHour);
+  await restartAfterCrash();
+  await waitUntil(
+    async () => (await listReceipts(owner)).length > 1 && !(await owner.api.get(scheduleUrl)).scheduledRepost,
+  );
+
+  expect(environment.paymentGateway.listCharges(owner.company.id)).toMatchObject([{ amount: 4900 }]);
+  expect(await owner.api.get('/jobs/counts')).toEqual({ active: 1, drafts: 0, closed: 1 });
+  expect((await owner.api.get(scheduleUrl)).skipReason).toBeNull();
+});

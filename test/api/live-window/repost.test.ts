@@ -111,3 +111,30 @@ test('only an ended job of the own company can be reposted', async () => {
   expect(await getRepostStatus(owner, await publishTestJob(owner))).toBe(409);
   expect(await getRepostStatus(await createTestCompany(environment), await createClosedJob())).toBe(404);
 });
+
+test('a repost draft follows edits of the ended job until someone edits the draft', async () => {
+  const job = await createClosedJob();
+  const draft = await repostJob(job);
+  await owner.api.patch(`/jobs/${job.id}`, { title: 'Weekend Barista' });
+  expect(await owner.api.get(`/jobs/${draft.id}`)).toMatchObject({ title: 'Weekend Barista', version: 2 });
+  expect(await repostJob(job)).toMatchObject({ id: draft.id, title: 'Weekend Barista', version: 2 });
+
+  await owner.api.put(`/jobs/${draft.id}`, { payMin: 2000 });
+  await owner.api.patch(`/jobs/${job.id}`, { title: 'Evening Barista' });
+  expect(await publishDraft(owner, (await repostJob(job)).id)).toMatchObject({
+    title: 'Weekend Barista',
+    payMin: 2000,
+  });
+});
+
+test('an unedited repost draft takes the pay and boards of the round that was reposted last', async () => {
+  const firstRound = await createClosedJob({ payMin: 1700, premiumBoardIds: ['shiftlark'] });
+  const secondFields = { payMin: 1900, premiumBoardIds: [] };
+  const secondRound = await owner.api.put(`/jobs/${(await repostJob(firstRound)).id}`, secondFields);
+  await publishDraft(owner, secondRound.id);
+  await owner.api.post(`/jobs/${secondRound.id}/close`);
+
+  const draft = await repostJob(firstRound);
+  expect(draft).toMatchObject({ payMin: 1700, premiumBoardIds: ['shiftlark'] });
+  expect(await repostJob(secondRound)).toMatchObject({ id: draft.id, ...secondFields });
+});

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { IS_FILLED_EXPRESSION } from '../live-window';
 
 /** An older failure stays marked on its draft. */
 const FAILED_PAYMENT_MAX_AGE_MS = 7 * millisecondsInDay;
@@ -24,7 +25,7 @@ export async function listFailedPaymentItems(
     // Every Posting of a draft has failed.
     .where(
       sql<boolean>`(
-        SELECT postings.createdAt > ${minCreatedAt}
+        SELECT cancelRequestedAt IS NULL AND postings.createdAt > ${minCreatedAt}
         FROM postings WHERE postings.jobId = jobs.id ORDER BY postings.createdAt DESC LIMIT 1
       )`,
     )
@@ -33,7 +34,7 @@ export async function listFailedPaymentItems(
   return jobs.map((job) => ({ type: 'payment_failed', ...job }));
 }
 
-/** Lists the jobs that expire soon with an opening unfilled. */
+/** Lists the jobs that expire soon with an opening unfilled and no scheduled repost. */
 export async function listExpiringJobItems(context: Context, { companyId, role }: MemberActor): Promise<ActionItem[]> {
   if (role !== 'owner') return [];
   const now = context.clock.now();
@@ -43,11 +44,8 @@ export async function listExpiringJobItems(context: Context, { companyId, role }
     .where('status', '=', 'live')
     .where('expiresAt', '>', now)
     .where('expiresAt', '<=', new Date(now.getTime() + ENDING_SOON_DAYS * millisecondsInDay))
-    .where(
-      'openingCount',
-      '>',
-      sql<number>`(SELECT COUNT(*) FROM applicants WHERE jobId = jobs.id AND stage = 'hired')`,
-    )
+    .where(({ not }) => not(IS_FILLED_EXPRESSION))
+    .where(sql<boolean>`NOT EXISTS (SELECT 1 FROM scheduled_reposts WHERE jobId = jobs.id AND finishedAt IS NULL)`)
     .orderBy('expiresAt')
     .execute();
   return jobs.map((job) => ({ type: 'job_expiring', ...job, expiresAt: job.expiresAt.toISOString() }));

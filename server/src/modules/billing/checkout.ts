@@ -70,7 +70,7 @@ function assertPublishable(job: JobRow, expectedVersion: number | undefined): vo
 /** Records the intent to charge. Only the request that inserted the Posting gets `shouldCharge`. */
 async function beginCheckout(
   transaction: Context,
-  owner: MemberActor,
+  owner: Pick<MemberActor, 'companyId' | 'userId'>,
   jobId: string,
   { postingId, expectedTotal, expectedCurrency, expectedVersion, expectedCard, challengeReturn }: CheckoutRequest,
 ): Promise<{ posting: PostingRow; shouldCharge: boolean }> {
@@ -114,7 +114,7 @@ async function beginCheckout(
 /** Returns a succeeded or pending Posting, or throws a 402 error for a failed one. Safe to repeat. */
 export async function confirmCheckout(
   context: Context,
-  owner: MemberActor,
+  owner: Pick<MemberActor, 'companyId' | 'userId'>,
   jobId: string,
   request: CheckoutRequest,
 ): Promise<Posting> {

@@ -14,7 +14,9 @@ import { refundPostingTask } from './refunds';
 
 export { findReceiptEmail } from './bookkeeping';
 export { confirmCheckout } from './checkout';
+export { findPaymentMethod } from './payment-methods';
 export { listJobRefunds, markPostingNotCharged } from './posting-rows';
+export { calculateFutureQuote } from './quotes';
 export { renderReceiptPdf } from './receipt-pdf';
 export { listReceipts } from './receipt-queries';
 export { requestRefund } from './refunds';

@@ -31,6 +31,12 @@ export function calculateJobQuote({ boardCatalog }: Context, pricing: Pricing, j
   return { ...calculateQuote(pricing, boards), unavailableBoardCount: boardIds.length - boards.length };
 }
 
+/** Prices the job as a checkout at the time `publishAt` would, if today's prices hold. */
+export function calculateFutureQuote(context: Context, job: JobRow, trialEndsAt: Date | null, publishAt: Date) {
+  const pricing = { ...calculatePricing(context, trialEndsAt), trial: isTrialApplicable(trialEndsAt, publishAt) };
+  return calculateJobQuote(context, pricing, job);
+}
+
 export async function getPricing(context: Context, companyId: string): Promise<Pricing> {
   const company = await context.database
     .selectFrom('companies')

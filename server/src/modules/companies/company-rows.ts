@@ -27,7 +27,7 @@ export function assertCurrentOwner(company: TableRow<'companies'>, userId: strin
 /** The route's access check precedes the lock, so a concurrent transfer may have changed the owner since. */
 export async function lockOwnedCompany(
   transaction: Context,
-  { companyId, userId }: MemberActor,
+  { companyId, userId }: Pick<MemberActor, 'companyId' | 'userId'>,
 ): Promise<TableRow<'companies'>> {
   const company = await lockCompanyRow(transaction, companyId);
   assertCurrentOwner(company, userId);

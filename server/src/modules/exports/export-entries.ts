@@ -13,6 +13,7 @@ import { findReceiptEmail, listReceipts, renderReceiptPdf } from '../billing';
 import { getCompany, getCompanyRow, getLogoKey } from '../companies';
 import { openDocument, readDocument } from '../documents';
 import { parseJobFields } from '../jobs';
+import { getRepostSchedule } from '../live-window';
 import { generateApplicantsJson, type JobExportScope } from './applicant-records';
 import { createEntryName } from './entry-names';
 import type { ZipEntry } from './zip-stream';
@@ -90,6 +91,7 @@ async function* generateJobEntries(
     expiresAt,
     closedAt,
     repostOfJobId,
+    scheduledRepost: status === 'live' ? (await getRepostSchedule(context, company.id, id)).scheduledRepost : null,
   });
   if (applicantCount === 0) return;
 

@@ -6,6 +6,7 @@ import { runTransaction } from '../../platform/database/transaction';
 import { parseInput } from '../../platform/http/http-error';
 import { reviseDistributions } from '../boards';
 import { indexJob } from '../job-search';
+import { refreshAllJobCopies } from './job-copies';
 import { recordJobEvent } from './job-events';
 import { assertJobVersion, recordMutation } from './job-mutations';
 import { lockJobRow } from './job-rows';
@@ -32,6 +33,7 @@ export function editJobText(
       .set({ title, description, version: job.version + 1, updatedAt: now })
       .where('id', '=', jobId)
       .execute();
+    await refreshAllJobCopies(transaction, { ...job, title, description });
     if (getEffectiveStatus(job, now) === 'live') {
       await reviseDistributions(transaction, jobId);
       await indexJob(transaction, jobId);

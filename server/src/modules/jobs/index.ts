@@ -19,10 +19,19 @@ import { withdrawCompanyJobs } from './life-cycle';
 import { jobsMigrations } from './migrations';
 import { requestPublication } from './publish-request';
 
+export { insertJobCopy, refreshJobCopy } from './job-copies';
 export { recordJobEvent } from './job-events';
 export { getJob } from './job-queries';
-export { assertJobLive, getJobRow, isDeletedDraft, lockJobRow, parseJobFields, type JobRow } from './job-rows';
-export { closeJob, expireJobs, insertDraft, markJobPendingPayment, publishJob, revertJobToDraft } from './life-cycle';
+export {
+  assertJobLive,
+  findLatestRound,
+  getJobRow,
+  isDeletedDraft,
+  lockJobRow,
+  parseJobFields,
+  type JobRow,
+} from './job-rows';
+export { closeJob, expireJobs, markJobPendingPayment, publishJob, revertJobToDraft } from './life-cycle';
 
 export const jobsModule: ServerModule = {
   migrations: jobsMigrations,

@@ -160,6 +160,7 @@ export async function getJob(context: Context, member: MemberActor, jobId: strin
     version: row.version,
     postedAt: row.postedAt?.toISOString() ?? null,
     repostOfJobId: row.repostOfJobId,
+    replacesJobId: row.replacesJobId,
     repostedAsJobId: row.repostedAsJobId,
     publicUrl: getJobPageUrl(context.settings, row.slug, jobId),
     shortUrl: getShortUrl(context.settings, row.shortCode),

@@ -60,6 +60,16 @@ export function lockJobRow(transaction: Context, companyId: string, jobId: strin
     .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
 }
 
+/** Follows `repostOfJobId` forward to the last round, which may be a draft or `round` itself. */
+export async function findLatestRound(context: Context, round: JobRow): Promise<JobRow> {
+  const nextRound = await context.database
+    .selectFrom('jobs')
+    .selectAll()
+    .where('repostOfJobId', '=', round.id)
+    .executeTakeFirst();
+  return nextRound ? findLatestRound(context, nextRound) : round;
+}
+
 export async function isDeletedDraft({ database }: Context, companyId: string, jobId: string): Promise<boolean> {
   const tombstone = await database
     .selectFrom('deleted_drafts')

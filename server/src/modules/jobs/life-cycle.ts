@@ -3,10 +3,10 @@
 //   draft → pending_payment → live → closed or expired
 //     ↑___________|
 //
-// A free post goes from draft to live in one transaction. A repost is a new draft.
+// A free post goes from draft to live in one transaction. A repost or a replacement is a new draft.
 
 import type { JobFields } from '@hirebell/contracts/jobs';
-import { calculateExpiresAt } from '@hirebell/contracts/live-window';
+import { calculateExpiresAt, getEffectiveStatus } from '@hirebell/contracts/live-window';
 import type { Updateable } from 'kysely';
 
 import type { Context } from '../../platform/context';
@@ -14,16 +14,14 @@ import { generateCode } from '../../platform/crypto/secrets';
 import { serializeJsonColumn } from '../../platform/database/columns';
 import type { DatabaseSchema } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
+import { publishEvent } from '../../platform/events';
 import { createDistributions, enqueueDeletedJobRemovals, removeDistributions } from '../boards';
 import { getCompanyRow } from '../companies';
 import { indexJob } from '../job-search';
-import { assertJobLive, lockJobRow, serializeJobFields, type JobRow } from './job-rows';
+import { assertJobLive, findLatestRound, getJobRow, lockJobRow, serializeJobFields, type JobRow } from './job-rows';
 
-interface DraftIdentity {
-  id: string;
-  companyId: string;
-  repostOfJobId?: string;
-}
+type DraftIdentity = Pick<JobRow, 'id' | 'companyId'> &
+  Partial<Pick<JobRow, 'repostOfJobId' | 'replacesJobId' | 'sourceJobId' | 'copiedVersion'>>;
 
 export async function insertDraft(transaction: Context, identity: DraftIdentity, fields: JobFields): Promise<void> {
   const now = transaction.clock.now();
@@ -57,6 +55,28 @@ export function revertJobToDraft(transaction: Context, job: JobRow): Promise<voi
   return updateJobStatus(transaction, job, { status: 'draft' });
 }
 
+async function closeLiveJob(transaction: Context, job: JobRow): Promise<void> {
+  const now = transaction.clock.now();
+  await updateJobStatus(transaction, job, { status: 'closed', closedAt: now, updatedAt: now });
+  await removeDistributions(transaction, [job.id]);
+  await publishEvent(transaction, 'jobClosed', { companyId: job.companyId, jobId: job.id });
+}
+
+/**
+ * Ends the latest published round of a replaced job, which may have been reposted since, and returns that round's id.
+ * A repost that is not yet published leaves the chain. The company's lock keeps the chain from growing meanwhile.
+ */
+async function endReplacedRound(transaction: Context, companyId: string, replacedJobId: string): Promise<string> {
+  const latestRound = await findLatestRound(transaction, await getJobRow(transaction, companyId, replacedJobId));
+  if (!latestRound.postedAt) {
+    await updateJobStatus(transaction, latestRound, { repostOfJobId: null });
+    return endReplacedRound(transaction, companyId, replacedJobId);
+  }
+  const round = await lockJobRow(transaction, companyId, latestRound.id);
+  if (getEffectiveStatus(round, transaction.clock.now()) === 'live') await closeLiveJob(transaction, round);
+  return round.id;
+}
+
 /** Starts the live window, and sends the job to the standard boards and to `paidBoardIds`. */
 export async function publishJob(
   transaction: Context,
@@ -64,8 +84,12 @@ export async function publishJob(
   paidBoardIds: string[],
   postedAt: Date,
 ): Promise<void> {
+  const repostOfJobId = job.replacesJobId
+    ? await endReplacedRound(transaction, job.companyId, job.replacesJobId)
+    : job.repostOfJobId;
   await updateJobStatus(transaction, job, {
     status: 'live',
+    repostOfJobId,
     postedAt,
     expiresAt: calculateExpiresAt(postedAt),
     updatedAt: postedAt,
@@ -79,12 +103,9 @@ export async function publishJob(
 export function closeJob(context: Context, companyId: string, jobId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const job = await lockJobRow(transaction, companyId, jobId);
-    const now = transaction.clock.now();
     if (job.status === 'closed') return;
     assertJobLive(transaction, job);
-
-    await updateJobStatus(transaction, job, { status: 'closed', closedAt: now, updatedAt: now });
-    await removeDistributions(transaction, [jobId]);
+    await closeLiveJob(transaction, job);
   });
 }
 

@@ -100,4 +100,10 @@ export const jobsMigrations = {
     ADD COLUMN openingCount SMALLINT NOT NULL DEFAULT 1`,
 
   '2001_add_job_town_confirmation': `ALTER TABLE jobs ADD COLUMN isTownConfirmed BOOLEAN NOT NULL DEFAULT FALSE`,
+
+  '2210_add_job_copy_source': `ALTER TABLE jobs
+    ADD COLUMN replacesJobId ${ID} NULL, ADD COLUMN sourceJobId ${ID} NULL, ADD COLUMN copiedVersion INT NULL`,
+
+  '2211_fill_job_copy_source': `UPDATE jobs SET sourceJobId = repostOfJobId, copiedVersion = 1
+    WHERE repostOfJobId IS NOT NULL AND postedAt IS NULL AND sourceJobId IS NULL`,
 };

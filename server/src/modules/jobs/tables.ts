@@ -48,6 +48,12 @@ declare module '../../platform/database/schema' {
       /** Kept after publishing, so that a draft whose payment fails is still marked. */
       publishRequestedAt: Date | null;
       repostOfJobId: string | null;
+      /** The job that this one closes and succeeds when it is published. */
+      replacesJobId: string | null;
+      /** The job that a repost or a replacement was last copied from. */
+      sourceJobId: string | null;
+      /** This job's own `version` after that copy. The two are equal until someone edits it. */
+      copiedVersion: number | null;
       createdAt: Date;
       updatedAt: Date;
       /** The sort key of the Jobs list. */

@@ -7,13 +7,21 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { getCompanyRow } from '../companies';
-import { recordJobEvent } from '../jobs';
+import { recordJobEvent, type JobRow } from '../jobs';
 import { notifyOwner } from '../notifications';
-import { createExpiredNotice, createReminderNotice } from './notice-content';
+import { createExpiredNotice, createReminderNotice, type HiringRound } from './notice-content';
 import { calculateJobResults } from './results';
+import { getRepostSchedule } from './scheduled-reposts';
 
 /** Days before expiry, in ascending order. */
 const REMINDER_DAYS = [1, ENDING_SOON_DAYS];
+
+export async function getHiringRound(context: Context, job: JobRow): Promise<HiringRound> {
+  const { id: jobId, title, expiresAt } = job;
+  if (!expiresAt) throw new Error(`jobId ${jobId} has no expiresAt`);
+  const { timeZone, country } = await getCompanyRow(context, job.companyId);
+  return { jobId, title, expiresAt, timeZone, country, results: await calculateJobResults(context, job, timeZone) };
+}
 
 /** Sends only the latest notice that is due, and only once. */
 async function sendDueNotice(transaction: Context, jobId: string): Promise<void> {
@@ -31,11 +39,10 @@ async function sendDueNotice(transaction: Context, jobId: string): Promise<void>
     .executeTakeFirstOrThrow();
   if (!numInsertedOrUpdatedRows) return;
 
-  const { timeZone } = await getCompanyRow(transaction, job.companyId);
-  const results = await calculateJobResults(transaction, job, timeZone);
-  const round = { jobId, title: job.title, expiresAt: job.expiresAt, timeZone, results };
+  const round = await getHiringRound(transaction, job);
   if (daysLeft === 0) return notifyOwner(transaction, job.companyId, createExpiredNotice(settings, round));
-  await notifyOwner(transaction, job.companyId, createReminderNotice(settings, round, daysLeft));
+  const schedule = await getRepostSchedule(transaction, job.companyId, jobId);
+  await notifyOwner(transaction, job.companyId, createReminderNotice(settings, round, daysLeft, schedule));
   await recordJobEvent(transaction, jobId, 'reminded', `${formatCount(daysLeft, 'day')} left`);
 }
 

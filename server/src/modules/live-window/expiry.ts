@@ -4,6 +4,7 @@ import { enqueueTasks } from '../../platform/tasks/task';
 import { signalChange } from '../changes';
 import { expireJobs } from '../jobs';
 import { sendExpiryNoticeTask } from './expiry-notices';
+import { enqueueScheduledReposts } from './scheduled-repost-task';
 
 export const EXPIRY_BATCH_SIZE = 50;
 
@@ -24,6 +25,7 @@ async function expireNextBatch(transaction: Context): Promise<boolean> {
     transaction,
     dueJobs.map(({ id }) => id),
   );
+  await enqueueScheduledReposts(transaction, jobIds);
   await enqueueTasks(
     transaction,
     sendExpiryNoticeTask,

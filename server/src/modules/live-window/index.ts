@@ -10,16 +10,26 @@ import { expireDueJobs } from './expiry';
 import { enqueueDueReminders, sendExpiryNoticeTask } from './expiry-notices';
 import { liveWindowMigrations } from './migrations';
 import { registerRedistributionRoutes } from './redistribution-routes';
-import { repostJob } from './repost';
+import { registerRepostRoutes } from './repost-routes';
 import { getJobResults } from './results';
+import { runScheduledRepostTask } from './scheduled-repost-task';
+import { cancelScheduledReposts } from './scheduled-reposts';
 import { listTimelineEvents } from './timeline';
+
+export { IS_FILLED_EXPRESSION } from './openings';
+export { getRepostSchedule } from './scheduled-reposts';
 
 export const liveWindowModule: ServerModule = {
   migrations: liveWindowMigrations,
-  tasks: [sendExpiryNoticeTask],
+  tasks: [sendExpiryNoticeTask, runScheduledRepostTask],
+  eventHandlers: {
+    jobClosed: (transaction, event) => cancelScheduledReposts(transaction, event, 'job_closed'),
+    ownershipTransferred: (transaction, event) => cancelScheduledReposts(transaction, event, 'owner_changed'),
+  },
 
   scheduledJobs: [
-    { name: 'expire_due_jobs', cronPattern: '@hourly', run: expireDueJobs },
+    // Every 30 seconds. A run with nothing due is one index lookup.
+    { name: 'expire_due_jobs', cronPattern: '*/30 * * * * *', run: expireDueJobs },
     { name: 'enqueue_due_reminders', cronPattern: '@hourly', run: enqueueDueReminders },
   ],
 
@@ -29,16 +39,12 @@ export const liveWindowModule: ServerModule = {
     const jobRouteSchema = { params, response: { 200: jobSchema } };
 
     registerRedistributionRoutes(app, context);
+    registerRepostRoutes(app, context);
 
     app.post('/jobs/:id/close', { config: { access: 'owner' }, schema: jobRouteSchema }, async (request) => {
       const member = getMember(request);
       await closeJob(context, member.companyId, request.params.id);
       return getJob(context, member, request.params.id);
-    });
-
-    app.post('/jobs/:id/repost', { config, schema: jobRouteSchema }, async (request) => {
-      const member = getMember(request);
-      return getJob(context, member, await repostJob(context, member.companyId, request.params.id));
     });
 
     app.get(

@@ -29,6 +29,8 @@ const noticeMailSchema = z.object({
   amountRows: rowsSchema.optional(),
   action: z.object({ label: z.string(), url: z.string() }).optional(),
   footnote: z.string().optional(),
+  /** Must accept the one-click POST of RFC 8058. */
+  unsubscribeUrl: z.string().optional(),
 });
 
 /** An email under Hirebell's own name. Every value is plain text. */
@@ -43,13 +45,15 @@ function renderNoticeText({
   amountRows,
   action,
   footnote,
+  unsubscribeUrl,
 }: NoticeMail): string {
   const quoteTexts = quotes.map(({ title, text }) => `${title}\n${text}`);
   const tableTexts = [rows, amountRows].map((table) =>
     table?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
   );
   const actionText = action && `${action.label}: ${action.url}`;
-  return [heading, ...paragraphs, ...quoteTexts, code, ...tableTexts, actionText, footnote]
+  const unsubscribeText = unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`;
+  return [heading, ...paragraphs, ...quoteTexts, code, ...tableTexts, actionText, footnote, unsubscribeText]
     .filter(Boolean)
     .join('\n\n');
 }
@@ -67,7 +71,13 @@ export async function sendNoticeMail(
     subject: mail.subject,
     text: renderNoticeText(mail),
     html: renderMailHtml(settings, 'notice', { ...mail, paragraphs: mail.paragraphs.map(joinDayPeriod) }),
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    headers: {
+      'Auto-Submitted': 'auto-generated',
+      ...(mail.unsubscribeUrl && {
+        'List-Unsubscribe': `<${mail.unsubscribeUrl}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      }),
+    },
     ...options,
   });
 }

@@ -1,0 +1,73 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
+import { createTestApplicant } from '../../support/applicant-factories';
+import { advanceClockAndWait, listMails, startBillingEnvironment } from '../../support/billing-environment';
+import { createTestCompany, publishTestJob } from '../../support/factories';
+import { createTestMember } from '../../support/team-factories';
+
+let environment;
+let owner;
+let job;
+
+beforeAll(async () => {
+  environment = await startBillingEnvironment();
+});
+beforeEach(async () => {
+  owner = await createTestCompany(environment);
+  job = await publishTestJob(owner);
+});
+afterAll(() => environment.stop());
+
+const listDigests = (user = owner) => listMails(environment, user.email, /waiting for you$/);
+
+test('an applicant unread for 24 hours brings one email a day, three in all', async () => {
+  await createTestApplicant(environment, job);
+  const digestCounts = [];
+  for (const durationHours of [23, 1, 0, 23, 1, 24, 24, 24]) {
+    await advanceClockAndWait(environment, durationHours);
+    digestCounts.push(listDigests().length);
+  }
+  expect(digestCounts).toEqual([0, 1, 1, 1, 2, 3, 3, 3]);
+  expect(listDigests()[0].text).toContain(`/jobs/${job.id}/applicants`);
+
+  await createTestApplicant(environment, job);
+  await advanceClockAndWait(environment, 24);
+  expect(listDigests().at(-1).text).toContain('Morning Barista: 2 unread');
+});
+
+test('a member who has read the applicant, or has notifyNewApplicant off, gets none', async () => {
+  const [reader, mutedMember] = [
+    await createTestMember(environment, owner),
+    await createTestMember(environment, owner),
+  ];
+  await mutedMember.api.patch('/me', { notifyNewApplicant: false });
+  await reader.api.put(`/applicants/${(await createTestApplicant(environment, job)).id}/read`);
+  await advanceClockAndWait(environment, 8 * 24);
+  expect([owner, reader, mutedMember].map((user) => listDigests(user).length)).toEqual([1, 0, 0]);
+});
+
+test('only a POST to the signed List-Unsubscribe URL unsubscribes, and it can be undone', async () => {
+  await createTestApplicant(environment, job);
+  await advanceClockAndWait(environment, 24);
+  const [{ parsed, text }] = listDigests();
+  const { url } = parsed.headers.get('list').unsubscribe;
+  expect(text).toContain(`Unsubscribe: ${url}`);
+  expect(parsed.headerLines.map(({ line }) => line)).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
+
+  expect(await (await fetch(url)).text()).toContain('<form method="post"');
+  expect((await fetch(url.slice(0, -1), { method: 'POST' })).status).toBe(403);
+  await advanceClockAndWait(environment, 24);
+  expect(listDigests()).toHaveLength(2);
+
+  for (const body of [new URLSearchParams(), new FormData()]) {
+    body.set('List-Unsubscribe', 'One-Click');
+    expect((await fetch(url, { method: 'POST', body })).status).toBe(200);
+  }
+  await advanceClockAndWait(environment, 24);
+  expect(listDigests()).toHaveLength(2);
+  expect((await owner.api.get('/me')).notifyNewApplicant).toBe(true);
+
+  await fetch(`${url}&undo=true`, { method: 'POST' });
+  await advanceClockAndWait(environment, 1);
+  expect(listDigests()).toHaveLength(3);
+});
