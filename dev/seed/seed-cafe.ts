@@ -14,6 +14,7 @@ import type { Environment } from '../environment';
 import { extractCode, waitForIdleTasks, waitForMail } from '../wait';
 import { CAFE_JOB_FIELDS } from './cafe-job-fields';
 import { insertPageViews, reviewApplicants, sendApplicants } from './seed-applicants';
+import { reviewPastApplicants } from './seed-past-applicants';
 import type { CafeLogins } from './test-logins';
 
 const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: '80202', timeZone: 'America/Denver' };
@@ -81,7 +82,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
 
   const expired = await publishJob(owner, 'Baker', CAFE_JOB_FIELDS.baker);
   await advanceToDay(2);
-  for (const id of await sendApplicants(environment, expired, 4)) await owner.put(`/applicants/${id}/read`);
+  await reviewPastApplicants(owner, await sendApplicants(environment, expired, 4));
 
   await advanceToDay(14);
   const endingSoon = await publishJob(owner, 'Line Cook', CAFE_JOB_FIELDS.lineCook);

@@ -1,4 +1,5 @@
 import { idSchema } from '@hirebell/contracts/common';
+import { newSupportRequestSchema, supportTopicSchema } from '@hirebell/contracts/support';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -10,11 +11,16 @@ import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/lib/navigation';
 
 export default function SupportRoute() {
-  const attachedJobId = idSchema.safeParse(useLocalSearchParams().jobId).data;
+  const params = useLocalSearchParams();
+  const defaults = {
+    attachedJobId: idSchema.safeParse(params.jobId).data,
+    defaultTopic: supportTopicSchema.safeParse(params.topic).data,
+    defaultBody: newSupportRequestSchema.shape.body.safeParse(params.body).data,
+  };
   const [requestId, setRequestId] = useState<string>();
   const header = <NavigationHeader title="Listing help" fallbackHref="/settings" />;
 
-  if (!requestId) return <SupportForm header={header} attachedJobId={attachedJobId} onQueued={setRequestId} />;
+  if (!requestId) return <SupportForm header={header} {...defaults} onQueued={setRequestId} />;
   return (
     <Screen header={header} footer={<AppButton label="Done" onPress={() => navigateBack('/settings')} />}>
       <SupportConfirmation requestId={requestId} />

@@ -1,11 +1,12 @@
 import type { ActionItem } from '@hirebell/contracts/action-items';
 import { getDaysLeft } from '@hirebell/contracts/live-window';
+import { formatAlertHeading } from '@hirebell/contracts/performance-alert-text';
 import { formatCount } from '@hirebell/contracts/text';
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { CreditCardIcon, DotsThreeIcon, HourglassIcon } from '@/components/ui/icons';
+import { CreditCardIcon, DotsThreeIcon, HourglassIcon, LightbulbIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useScreenQuery } from '@/hooks/use-screen-query';
@@ -26,6 +27,14 @@ function createItemRow(item: ActionItem, now: Date): ItemRow | null {
         label: 'A payment didn’t go through',
         description: `${item.jobTitle} isn’t live yet`,
         href: `/jobs/${item.jobId}/checkout`,
+      };
+    case 'performance_alert':
+      return {
+        icon: LightbulbIcon,
+        tone: 'info',
+        label: formatAlertHeading(item),
+        description: `${item.jobTitle} · See the check-up`,
+        href: `/jobs/${item.jobId}`,
       };
     case 'job_expiring': {
       const daysLeft = getDaysLeft(new Date(item.expiresAt), now);

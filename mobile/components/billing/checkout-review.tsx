@@ -9,6 +9,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { SpotIllustration } from '@/components/illustrations/spot-illustration';
 import { StepHeader } from '@/components/navigation/headers';
+import { ReplacementNotice } from '@/components/repost/replacement-notice';
 import { AppButton } from '@/components/ui/app-button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { CreditCardIcon, WifiSlashIcon } from '@/components/ui/icons';
@@ -145,6 +146,7 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
         <>
           {errorText && <Notice tone="error" text={errorText} />}
           <QuoteNotices jobId={jobId} quote={quote} />
+          <ReplacementNotice job={job} />
           <OrderSummary job={job} quote={quote} company={company} />
           <PaymentMethodRow jobId={jobId} quote={quote} />
           <OrderTerms quote={quote} company={company} />

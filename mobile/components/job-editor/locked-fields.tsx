@@ -12,7 +12,7 @@ import { FIELD_LABELS } from './field-text';
 
 const LOCK_REASONS: Partial<Record<JobStatus, string>> = {
   pending_payment: 'These are locked while we confirm the payment.',
-  live: 'These were locked when the ad went live, because boards and applicants rely on them. To change them, close the job and repost it.',
+  live: 'These were locked when the ad went live, because boards and applicants rely on them. To change them, choose “Replace this ad” in the job’s Actions.',
 };
 
 export function LockedFields({ job }: { job: Job }) {

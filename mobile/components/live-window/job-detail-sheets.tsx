@@ -2,9 +2,11 @@ import type { Job } from '@hirebell/contracts/jobs';
 import { router } from 'expo-router';
 
 import { openLink } from '@/components/navigation/open-link';
+import { ReplaceJobSheet } from '@/components/repost/replace-job-sheet';
 import { ShareJobSheet } from '@/components/share/share-job-sheet';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import {
+  ArrowsLeftRightIcon,
   ArrowSquareOutIcon,
   LifebuoyIcon,
   MapPinIcon,
@@ -17,7 +19,7 @@ import { postAtAnotherLocation } from '@/lib/jobs/job-navigation';
 
 import { CloseJobSheet } from './close-job-sheet';
 
-export type JobSheetName = 'actions' | 'share' | 'close';
+export type JobSheetName = 'actions' | 'share' | 'replace' | 'close';
 
 interface JobDetailSheetsProps {
   job: Job;
@@ -48,6 +50,7 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
             icon: ArrowSquareOutIcon,
             onPress: () => openLink(`${job.publicUrl}?preview=1`),
           },
+          isLive && { label: 'Replace this ad', icon: ArrowsLeftRightIcon, onPress: () => onChange('replace') },
           { label: 'Post at another location', icon: MapPinIcon, onPress: () => void postAtAnotherLocation(job) },
           {
             label: 'Get help with my listing',
@@ -59,6 +62,7 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
         ]}
       />
       <ShareJobSheet job={job} visible={isLive && visibleSheet === 'share'} onClose={closeSheet} />
+      <ReplaceJobSheet job={job} visible={isLive && visibleSheet === 'replace'} onClose={closeSheet} />
       <CloseJobSheet jobId={job.id} visible={isLive && visibleSheet === 'close'} onClose={closeSheet} />
     </>
   );

@@ -59,7 +59,7 @@ export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) 
       <ProgressTrack height={6} fraction={job.daysLeft / LIVE_WINDOW_DAYS} color={isEndingSoon ? 'star' : 'primary'} />
       {isEndingSoon && (
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-          Still hiring? When it ends, you keep your applicants and can repost it from here.
+          When it ends, you keep your applicants, notes and messages.
         </AppText>
       )}
       <Row style={styles.buttons}>

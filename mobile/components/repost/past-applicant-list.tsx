@@ -36,7 +36,7 @@ export function PastApplicantList({ job }: { job: Job }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [isMessaging, setIsMessaging] = useState(false);
   const { data: applicants = [] } = useScreenQuery(
-    createPastApplicantsQuery({ title: job.title, previousJobId: job.repostOfJobId ?? undefined }),
+    createPastApplicantsQuery({ title: job.title, previousJobId: job.repostOfJobId ?? job.replacesJobId ?? undefined }),
   );
   if (applicants.length === 0) return null;
 

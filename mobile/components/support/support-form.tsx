@@ -3,6 +3,7 @@ import {
   newSupportRequestSchema,
   SUPPORT_TOPIC_LABELS,
   supportTopicSchema,
+  type SupportTopic,
 } from '@hirebell/contracts/support';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -33,12 +34,21 @@ const supportFormSchema = newSupportRequestSchema.omit({ id: true });
 interface SupportFormProps {
   header: ReactNode;
   attachedJobId?: string;
+  defaultTopic?: SupportTopic;
+  /** Unsent text that the user typed earlier takes precedence. */
+  defaultBody?: string;
   onQueued(requestId: string): void;
 }
 
-export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProps) {
+export function SupportForm({
+  header,
+  attachedJobId,
+  defaultTopic = 'wording',
+  defaultBody,
+  onQueued,
+}: SupportFormProps) {
   const jobOptions = useJobOptions(attachedJobId);
-  const [body, setBody] = useStoredText('support');
+  const [body, setBody] = useStoredText('support', defaultBody);
 
   /** Until the user chooses, the job is the attached one, or else the first in the picker. */
   function resolveJobId(chosenJobId: string | null | undefined): string | null {
@@ -47,7 +57,7 @@ export function SupportForm({ header, attachedJobId, onQueued }: SupportFormProp
 
   const { form, control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: supportFormSchema,
-    defaultValues: { topic: 'wording', body: '' },
+    defaultValues: { topic: defaultTopic, body: '' },
     async onSubmit(values) {
       const id = randomUUID();
       await enqueueWrite(supportRequestWrite, { ...values, id, jobId: resolveJobId(values.jobId) });

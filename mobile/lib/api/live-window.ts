@@ -1,3 +1,4 @@
+import { checkoutQuoteSchema } from '@hirebell/contracts/billing';
 import { jobSchema, type Job } from '@hirebell/contracts/jobs';
 import { jobResultsSchema } from '@hirebell/contracts/results';
 import { timelineSchema } from '@hirebell/contracts/timeline';
@@ -23,12 +24,21 @@ export function createTimelineQuery(jobId: string) {
   });
 }
 
+/** What a copy of a live job would cost now. */
+export function createReplacementQuoteQuery(jobId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.job(jobId), 'replacement-quote'],
+    queryFn: () => requestJson(checkoutQuoteSchema, { url: `/jobs/${jobId}/quote` }),
+    meta: { isPersisted: false },
+  });
+}
+
 /** Refetches a job with its timeline and results. */
 export function refreshJob(jobId: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: cacheKeys.job(jobId) });
 }
 
-async function requestJobAction(jobId: string, action: 'close' | 'repost'): Promise<Job> {
+async function requestJobAction(jobId: string, action: 'close' | 'repost' | 'replace'): Promise<Job> {
   try {
     const job = await requestJson(jobSchema, { method: 'POST', url: `/jobs/${jobId}/${action}` });
     void storeJobInCache(job);
@@ -47,4 +57,9 @@ export function closeJob(jobId: string): Promise<Job> {
 /** Returns the next round: a new draft, or the job that an earlier call created. */
 export function repostJob(jobId: string): Promise<Job> {
   return requestJobAction(jobId, 'repost');
+}
+
+/** Returns the draft that closes the job when it is published. */
+export function createReplacementDraft(jobId: string): Promise<Job> {
+  return requestJobAction(jobId, 'replace');
 }

@@ -4,11 +4,13 @@ import { accountWrites } from './account-writes';
 import { applicantWrites } from './applicant-writes';
 import { jobWrites } from './job-writes';
 import { messageWrites } from './message-writes';
+import { alertDismissalWrite } from './performance-alerts';
 import { stageWrite } from './stage-write';
 
 /** Every kind of write that the queue can send after a restart. */
 export const writeDefinitions: WriteDefinition[] = [
   ...jobWrites,
+  alertDismissalWrite,
   ...applicantWrites,
   stageWrite,
   ...messageWrites,

@@ -1,3 +1,4 @@
+import { ENDING_SOON_DAYS } from '@hirebell/contracts/live-window';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -15,6 +16,8 @@ import { BoardsSummaryCard, ResultsSummaryCard } from '@/components/live-window/
 import { useLiveJob } from '@/components/live-window/use-live-job';
 import { usePaymentOutcomeToast } from '@/components/live-window/use-payment-outcome-toast';
 import { NavigationHeader } from '@/components/navigation/headers';
+import { PerformanceAlertCard } from '@/components/performance-alerts/performance-alert-card';
+import { ScheduledRepostRow } from '@/components/repost/scheduled-repost-row';
 import { AppButton } from '@/components/ui/app-button';
 import { Column } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -40,6 +43,7 @@ export default function JobDetailRoute() {
   }
 
   const isPosted = job.postedAt !== null;
+  const isEndingSoon = (job.daysLeft ?? 0) <= ENDING_SOON_DAYS;
   const actionsButton = <AppButton compact variant="text" label="Actions" onPress={() => setVisibleSheet('actions')} />;
   return (
     <Screen
@@ -54,8 +58,11 @@ export default function JobDetailRoute() {
         {isPosted && (
           <Column gap="md">
             <LiveWindowCard job={job} onShare={() => setVisibleSheet('share')} />
+            {isEndingSoon && <ScheduledRepostRow job={job} />}
+            <PerformanceAlertCard job={job} />
             <HiringProgressCard job={job} onCloseJob={() => setVisibleSheet('close')} />
             <NewestApplicantsCard job={job} />
+            {!isEndingSoon && <ScheduledRepostRow job={job} />}
             <BoardsSummaryCard job={job} />
             <ResultsSummaryCard job={job} />
             <RoundLinks job={job} />

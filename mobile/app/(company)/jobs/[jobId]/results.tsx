@@ -7,6 +7,7 @@ import { DailyApplicantsChart } from '@/components/live-window/daily-applicants-
 import { ResultFigureGrid } from '@/components/live-window/result-figures';
 import { HireSourcesNotice, SourceBreakdown } from '@/components/live-window/source-breakdown';
 import { NavigationHeader } from '@/components/navigation/headers';
+import { PerformanceAlertCard } from '@/components/performance-alerts/performance-alert-card';
 import { ShareJobSheet } from '@/components/share/share-job-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ChartBarIcon } from '@/components/ui/icons';
@@ -62,6 +63,7 @@ export default function ResultsRoute() {
 
   return (
     <Screen gap="xl" header={header} refresh={refresh}>
+      <PerformanceAlertCard job={job} />
       {results.applicantCount > 0 ? (
         <Column gap="md">
           <ResultFigureGrid results={results} />
