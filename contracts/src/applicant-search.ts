@@ -1,5 +1,5 @@
 // The applicant search rule. The server stores createSearchText() and tests the fragments of parseSearchQuery() with
-// LIKE; offline, the app tests the same fragments with includes().
+// LIKE; offline, the app tests the same fragments with includes(). Only the server has the output of createWordList().
 
 import { normalizeSearchText } from './text';
 
@@ -30,6 +30,18 @@ const UNSPACED_CHARACTERS = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3\u{20000}-\
 const WORDS = /[\p{L}\p{M}]+|\p{N}+/gu;
 const EMAIL_FRAGMENT = /[^<(":,;]*@[^>)",;]*/;
 const MAX_JOINED_WORDS = 4;
+/** About 500 distinct words, which is a résumé of two full pages. */
+const MAX_WORD_LIST_LENGTH = 4000;
+/** A shorter word must match whole, or a search for Sam would find each résumé with "same" or "sample". */
+const MIN_WORD_PREFIX_LENGTH = 4;
+
+/** One word of a query. An applicant must match each. */
+interface SearchTerm {
+  /** The term matches when the search text contains one of these. */
+  fragments: string[];
+  /** It also matches when a word list contains this. */
+  wordFragment?: string;
+}
 
 function normalizeText(text: string): string {
   return normalizeSearchText(text)
@@ -54,31 +66,41 @@ export function createSearchText({ name, email, phone, formattedPhone }: Searcha
   return [...new Set(['', ...tokens.flatMap(listTerms), address, ...phoneDigits])].join(' ');
 }
 
-function parseToken(token: string): string[][] {
-  const emailFragment = EMAIL_FRAGMENT.exec(token)?.[0];
-  if (emailFragment)
-    return [
-      emailFragment.startsWith('@') ? [emailFragment] : [...' ._-+'].map((separator) => separator + emailFragment),
-    ];
-  // Many applicants share a domain, so "gmail" and "gmail.com" match it, but "g" and "co" do not.
-  const domainFragment = token.includes('.') ? `@${token}` : `@${token}.`;
-  return splitWords(token).map((word) => [/^\d/.test(word) ? word : ` ${word}`, domainFragment]);
+/** Returns the first distinct words of a cover letter or résumé, each between two spaces. */
+export function createWordList(text: string): string {
+  // The parts of an email address would let "com" find nearly everyone.
+  const tokens = normalizeText(text)
+    .split(' ')
+    .filter((token) => !token.includes('@'));
+  const words = ` ${[...new Set(tokens.flatMap(splitWords))].join(' ')} `;
+  return words.slice(0, words.lastIndexOf(' ', MAX_WORD_LIST_LENGTH) + 1);
 }
 
-/**
- * Returns groups of fragments: a matching search text contains one of each group. A word must start a term, and
- * digits may be anywhere in one. A query of only punctuation matches literally.
- */
-export function parseSearchQuery(query: string): string[][] {
+function parseToken(token: string): SearchTerm[] {
+  const emailFragment = EMAIL_FRAGMENT.exec(token)?.[0];
+  if (emailFragment) {
+    const separators = emailFragment.startsWith('@') ? [''] : [...' ._-+'];
+    return [{ fragments: separators.map((separator) => separator + emailFragment) }];
+  }
+  // Many applicants share a domain, so "gmail" and "gmail.com" match it, but "g" and "co" do not.
+  const domainFragment = token.includes('.') ? `@${token}` : `@${token}.`;
+  return splitWords(token).map((word) => ({
+    fragments: [/^\d/.test(word) ? word : ` ${word}`, domainFragment],
+    wordFragment: word.length < MIN_WORD_PREFIX_LENGTH ? ` ${word} ` : ` ${word}`,
+  }));
+}
+
+/** A word must start a stored term, and digits may be anywhere in one. A query of only punctuation matches literally. */
+export function parseSearchQuery(query: string): SearchTerm[] {
   const text = normalizeText(query);
-  const groups = text.split(' ').flatMap(parseToken);
-  return groups.length > 0 ? groups : [[text]];
+  const terms = [...new Set(text.split(' '))].flatMap(parseToken);
+  return terms.length > 0 ? terms : [{ fragments: [text] }];
 }
 
 export function searchApplicants<Item extends SearchableFields>(applicants: Item[], query: string): Item[] {
-  const groups = parseSearchQuery(query);
+  const terms = parseSearchQuery(query);
   return applicants.filter((applicant) => {
     const searchText = createSearchText(applicant);
-    return groups.every((fragments) => fragments.some((fragment) => searchText.includes(fragment)));
+    return terms.every(({ fragments }) => fragments.some((fragment) => searchText.includes(fragment)));
   });
 }

@@ -34,12 +34,16 @@ export const applicantCriteriaSchema = z.object({
   sourceBoardId: boardIdSchema.optional(),
   hasCoverLetter: z.stringbool().optional(),
   unread: z.stringbool().optional(),
+  meetsRequirements: z.stringbool().optional(),
   search: createTextSchema({ maxLength: MAX_SEARCH_LENGTH }).optional(),
 });
 export type ApplicantCriteria = z.output<typeof applicantCriteriaSchema>;
 
 export const applicantListQuerySchema = applicantCriteriaSchema.extend(pageQuerySchema.shape);
 export type ApplicantListQuery = z.output<typeof applicantListQuerySchema>;
+
+const screeningAnswerSchema = z.object({ questionId: z.string(), prompt: z.string(), answer: z.string().nullable() });
+export type ScreeningAnswer = z.output<typeof screeningAnswerSchema>;
 
 const applicantSummarySchema = z.object({
   id: z.string(),
@@ -57,6 +61,9 @@ const applicantSummarySchema = z.object({
   ratingCount: z.number(),
   /** The caller's own stars. No response holds another user's. */
   myRating: z.number().nullable(),
+  answers: z.array(screeningAnswerSchema),
+  /** False only when an answer is one of its question's options, but not a preferred one. */
+  meetsRequirements: z.boolean(),
   hasCoverLetter: z.boolean(),
   unread: z.boolean(),
   /** The public form's honeypot field was filled, by a script or by a candidate's form filler. */
@@ -92,9 +99,6 @@ export const noteSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Note = z.output<typeof noteSchema>;
-
-const screeningAnswerSchema = z.object({ questionId: z.string(), prompt: z.string(), answer: z.string().nullable() });
-export type ScreeningAnswer = z.output<typeof screeningAnswerSchema>;
 
 const submissionSchema = z.object({
   ...applicantSummarySchema.pick({ name: true, phone: true, formattedPhone: true, possibleSpam: true }).shape,

@@ -23,7 +23,7 @@ const SHEETS_BY_SCREEN = {
   },
   'the applicant list': {
     getPath: ({ jobIds }) => `/jobs/${jobIds.live}/applicants`,
-    sheets: [['More actions'], ['Source']],
+    sheets: [['More actions'], ['Filter and sort']],
   },
   'Applicant Detail': {
     getPath: ({ applicant }) => `/applicants/${applicant.id}`,

@@ -8,7 +8,13 @@ import { insertSyntheticApplicants } from '../support/synthetic-applicants';
 import { createTestMember } from '../support/team-factories';
 import { waitForMail, waitUntil } from '../support/wait';
 import { expectNoAxeViolations } from './support/accessibility';
-import { chooseOption, createJobWithApplicants, expectListedNames, getApplicantRow } from './support/applicant-actions';
+import {
+  chooseFilters,
+  chooseOption,
+  createJobWithApplicants,
+  expectListedNames,
+  getApplicantRow,
+} from './support/applicant-actions';
 import { disconnectBackend, expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
 
 test('Acceptance check 8: a gateway applicant causes a push and appears as unread', async ({ page, environment }) => {
@@ -54,10 +60,9 @@ test('Acceptance check 9: rating ≥ 4 sorted by newest shows only matches, in d
     );
   await openApp(page, owner, listPath);
 
-  await chooseOption(page, 'Newest', 'Top rated');
+  await chooseFilters(page, 'Top rated');
   await expectListedNames(page, ['Ada', 'Finn', 'Cleo', 'Ben', 'Esme', 'Dev']);
-  await chooseOption(page, 'Rating', '4+ stars');
-  await chooseOption(page, 'Top rated', 'Newest');
+  await chooseFilters(page, '4+ stars', 'Newest');
   await expectListedNames(page, ['Finn', 'Cleo', 'Ada']);
 
   await page.reload();
@@ -84,16 +89,17 @@ for (const connection of ['online', 'offline']) {
     await page.getByRole('tab', { name: 'Interview 1' }).click();
     await expect(getVisibleText(page, 'No matches')).toBeVisible();
     await getButton(page, 'Clear filters').click();
-    await chooseOption(page, 'Newest', 'Name');
+    await chooseFilters(page, 'Name');
     await expectListedNames(page, ['Ben Ito', 'Cleo Park', 'Nguyễn Thị An']);
 
-    await page.getByRole('checkbox', { name: 'Unread (2)' }).click();
+    await chooseFilters(page, 'Unread (2)');
     await expectListedNames(page, ['Ben Ito', 'Nguyễn Thị An']);
-    await chooseOption(page, 'Source', 'Flyer');
+    await chooseFilters(page, 'Flyer');
     await expectListedNames(page, ['Ben Ito']);
-    await chooseOption(page, 'Flyer', 'Any source');
-    await page.getByRole('checkbox', { name: 'Cover letter' }).click();
+    await chooseFilters(page, 'Any source', 'Cover letter');
     await expectListedNames(page, ['Nguyễn Thị An']);
+    await getButton(page, 'Reset filters').click();
+    await expectListedNames(page, ['Cleo Park', 'Ben Ito', 'Nguyễn Thị An']);
   });
 }
 
@@ -225,5 +231,5 @@ test('a long list loads pages as it scrolls and keeps few rows mounted', async (
   await expect(page.getByRole('heading', { name: '230 selected' })).toBeVisible();
 
   await page.getByRole('tab', { name: /^New/ }).click();
-  await expect(getButton(page, 'Name A–Z')).toBeInViewport();
+  await expect(getVisibleText(page, 'Name A–Z')).toBeInViewport();
 });

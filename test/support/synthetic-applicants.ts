@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
-import { createSearchText } from '@hirebell/contracts/applicant-search';
+import { createSearchText, createWordList } from '@hirebell/contracts/applicant-search';
+import { JOB_TEMPLATES } from '@hirebell/contracts/templates/catalog';
 import { sql } from 'kysely';
 
 const BATCH_SIZE = 2000;
@@ -78,13 +79,16 @@ function createApplicant({ jobId, memberIds, count, seed, latestTime }, index) {
   };
 }
 
+/** As long as the word list of a full one-page résumé. */
+const RESUME_WORDS = createWordList(JOB_TEMPLATES.flatMap(({ duties }) => duties).join(' ')).slice(0, 2000);
+
 async function insertRows(database, table, rows) {
   if (rows.length === 0) return;
   const target = sql.raw(`${table} (${Object.keys(rows[0]).join(', ')})`);
   await sql`INSERT INTO ${target} VALUES ${sql.val(rows.map(Object.values))}`.execute(database);
 }
 
-async function insertBatch(database, { companyId, jobId, memberIds, resume = null }, applicants) {
+async function insertBatch(database, { companyId, jobId, memberIds, resume = null, hasWordLists }, applicants) {
   const rows = applicants.map(({ ratings, unreadBy: _unreadBy, note: _note, ...columns }) => ({
     ...columns,
     companyId,
@@ -111,6 +115,15 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
       createdAt: appliedAt,
     }));
   await insertRows(database, 'applicants', rows);
+  if (hasWordLists) {
+    const wordRows = applicants.map(({ id, coverLetter }) => ({
+      jobId,
+      applicantId: id,
+      formWords: createWordList(coverLetter ?? ''),
+      resumeWords: RESUME_WORDS,
+    }));
+    await insertRows(database, 'applicant_words', wordRows);
+  }
   await insertRows(database, 'unread_applicants', markRows);
   await insertRows(database, 'ratings', ratingRows);
   await insertRows(database, 'notes', noteRows);
@@ -119,6 +132,7 @@ async function insertBatch(database, { companyId, jobId, memberIds, resume = nul
 /**
  * Inserts `count` applicants with stages, ratings, notes and unread marks, and returns them. A `seed` determines the
  * people, so use it once per job. All share the optional stored document `resume`. No push is queued.
+ * `hasWordLists` gives each the searchable words of a résumé.
  */
 export async function insertSyntheticApplicants(database, { seed = 1, latestTime = Date.now(), ...options }) {
   const applicants = Array.from({ length: options.count }, (_, index) =>

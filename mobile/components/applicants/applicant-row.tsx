@@ -1,4 +1,6 @@
 import { formatAverageRating, STAGE_LABELS, type ApplicantSummary } from '@hirebell/contracts/applicants';
+import type { ScreeningFact } from '@hirebell/contracts/screening';
+import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from '@/components/ui/app-icon';
@@ -19,13 +21,29 @@ const AVATAR_SIZE = 44;
 interface ApplicantRowProps {
   applicant: ApplicantSummary;
   appliedText: string;
+  facts: ScreeningFact[];
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onOpen(applicantId: string): void;
   onToggle(applicantId: string): void;
 }
 
-export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onToggle }: ApplicantRowProps) {
+function FactLine({ facts }: { facts: ScreeningFact[] }) {
+  return (
+    <AppText variant="metadata" color="onSurfaceVariant">
+      {facts.map(({ questionId, label, isUnmet }, index) => (
+        <Fragment key={questionId}>
+          {index > 0 && ' · '}
+          <AppText variant="metadata" color={isUnmet ? 'warning' : 'onSurface'}>
+            {label}
+          </AppText>
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+export function ApplicantRow({ applicant, appliedText, facts, isSelected, onOpen, onToggle }: ApplicantRowProps) {
   const styles = useStyles();
   const { id, name, unread, stage, sourceName, averageRating, possibleSpam } = applicant;
   const isSelecting = isSelected !== undefined;
@@ -37,6 +55,7 @@ export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onTog
     appliedText,
     sourceName,
     ratingText && `rated ${ratingText}`,
+    ...facts.map(({ description }) => description),
     possibleSpam && POSSIBLE_SPAM_LABEL,
   ];
 
@@ -64,6 +83,7 @@ export function ApplicantRow({ applicant, appliedText, isSelected, onOpen, onTog
           </AppText>
           <StagePill stage={stage} />
         </Row>
+        {facts.length > 0 && <FactLine facts={facts} />}
         <Row wrap gap="xs">
           <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={styles.details}>
             {`${appliedText} · ${sourceName}`}

@@ -1,4 +1,5 @@
 import type { ApplicantCriteria } from '@hirebell/contracts/applicants';
+import { formatCount } from '@hirebell/contracts/text';
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
@@ -21,14 +22,23 @@ export function useApplicantList(jobId: string, criteria: ApplicantCriteria) {
   const loadedApplicants = useLoadedApplicants(jobId, criteria, query.data);
   const counts = countsQuery.data && applyToCounts(countsQuery.data);
 
+  function describeOfflineLimit(): string | undefined {
+    if (counts && loadedApplicants.length < counts.total && !criteria.search)
+      return `Until you’re back online, this list covers only the ${formatCount(loadedApplicants.length, 'applicant')} saved on this device.`;
+    return (
+      criteria.search &&
+      'Until you’re back online, search covers only the names, emails and phones saved on this device.'
+    );
+  }
+
   return {
     query,
     counts,
     applicants: loadedApplicants.map(applyToApplicant).filter((applicant) => matchesFilters(applicant, criteria)),
     /** True while an empty list does not yet show whether the job or only the result is empty. */
     isAwaitingResults: isOnline && (query.isPlaceholderData || countsQuery.isLoading),
-    /** Offline, how many applicants were searched, when that is not all of them. */
-    partialCacheSize: !isOnline && counts && loadedApplicants.length < counts.total ? loadedApplicants.length : 0,
+    /** Says what the list lacks while offline. */
+    offlineText: isOnline ? undefined : describeOfflineLimit(),
     refetchList: () => Promise.all([query.refetch(), countsQuery.refetch()]),
   };
 }

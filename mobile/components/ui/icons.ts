@@ -72,6 +72,7 @@ export { ScissorsIcon } from 'phosphor-react-native/src/icons/Scissors';
 export { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 export { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 export { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+export { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 export { StarIcon } from 'phosphor-react-native/src/icons/Star';
 export { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 export { TrashIcon } from 'phosphor-react-native/src/icons/Trash';

@@ -14,6 +14,7 @@ export const CLEARED_FILTERS = {
   sourceBoardId: undefined,
   hasCoverLetter: undefined,
   unread: undefined,
+  meetsRequirements: undefined,
   search: undefined,
 } satisfies Record<Exclude<keyof ApplicantCriteria, 'sort'>, undefined>;
 
@@ -30,7 +31,7 @@ export function formatCriteriaParams(criteria: Partial<ApplicantCriteria>): Reco
 export function matchesFilters(applicant: ApplicantSummary, criteria: ApplicantCriteria): boolean {
   return (
     (applicant.averageRating ?? 0) >= (criteria.minRating ?? 0) &&
-    (['stage', 'sourceBoardId', 'hasCoverLetter', 'unread'] as const).every(
+    (['stage', 'sourceBoardId', 'hasCoverLetter', 'unread', 'meetsRequirements'] as const).every(
       (name) => criteria[name] === undefined || criteria[name] === applicant[name],
     )
   );

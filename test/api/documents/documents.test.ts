@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { deleteDocument } from '@hirebell/server/modules/documents/document-files';
 import { describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
-import { extractWordText } from '@hirebell/server/modules/documents/word-text';
+import { extractWordText } from '@hirebell/server/modules/documents/document-text';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { unzipSync, zipSync } from 'fflate';
 import { afterAll, describe, expect, test } from 'vitest';

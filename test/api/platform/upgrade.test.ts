@@ -1,3 +1,4 @@
+import { isBuiltInSourceId } from '@hirebell/contracts/sources';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
@@ -56,6 +57,24 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
       for (const search of [name, email, phone?.slice(-7) ?? name])
         expect(await searchIds(search), search).toContain(id);
     expect(await searchIds('com')).toEqual([]);
+  });
+
+  test('finds stored applicants by the words of their résumés', async () => {
+    const listPath = `/jobs/${snapshot.jobIds.live}/applicants`;
+    const applicants = await Promise.all(
+      (await owner.get(listPath)).items.map(({ id }) => owner.get(`/applicants/${id}`)),
+    );
+    // Each canned résumé has the heading "Experience".
+    const expectedIds = applicants
+      .filter(({ resumeMime, sourceBoardId }) => /pdf|word/.test(resumeMime) && !isBuiltInSourceId(sourceBoardId))
+      .map(({ id }) => id);
+    expect(expectedIds).not.toEqual([]);
+    // The first start lacked the files, so some extractions wait for a retry.
+    environment.clock.advanceTime(60_000);
+    await waitForIdleTasks(environment);
+
+    const { items } = await owner.get(`${listPath}?search=experience`);
+    expect(items.map(({ id }) => id)).toEqual(expect.arrayContaining(expectedIds));
   });
 
   test('accepts the stored password', async () => {

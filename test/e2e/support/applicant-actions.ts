@@ -27,3 +27,11 @@ export async function chooseOption(page, buttonName, optionName) {
   await getButton(page, buttonName).click();
   await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
 }
+
+/** Presses each named choice of the applicant list's filter sheet, and closes the sheet. */
+export async function chooseFilters(page, ...names) {
+  await getButton(page, 'Filter and sort').click();
+  const sheet = page.getByRole('dialog', { name: 'Filter and sort' });
+  for (const name of names) await sheet.getByRole('radio', { name }).or(sheet.getByRole('checkbox', { name })).click();
+  await getButton(sheet, 'Show applicants').click();
+}

@@ -3,6 +3,7 @@ import { sql, type InferResult } from 'kysely';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
@@ -33,6 +34,8 @@ export function selectApplicantSummaries({ database }: Context, { companyId, use
       'ratingSum',
       'ratingCount',
       'ratingScore',
+      'answers',
+      'meetsRequirements',
       'hasCoverLetter',
       'possibleSpam',
       'shortlistedAt',
@@ -63,6 +66,8 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     averageRating: calculateAverageRating(row),
     ratingCount: row.ratingCount,
     myRating: row.myRating,
+    answers: parseJsonColumn(row.answers),
+    meetsRequirements: row.meetsRequirements === 1,
     hasCoverLetter: row.hasCoverLetter === 1,
     unread: row.unread === 1,
     possibleSpam: row.possibleSpam === 1,

@@ -8,7 +8,8 @@ import { parseInput } from '../../platform/http/http-error';
 import { lockJobRow } from '../jobs';
 import { createApplicantExistsError, lockApplicantByEmail } from './applicant-matching';
 import { lockApplicantRow, type ApplicantRow } from './applicant-rows';
-import { createPhoneFields } from './submissions';
+import { saveSearchWords } from './search-words';
+import { createPhoneFields, parseSubmission } from './submissions';
 
 /** A correction is not a submission: the replaced values are not kept, and the applicant does not become unread. */
 export function correctContact(
@@ -34,6 +35,7 @@ export function correctContact(
       .set({ ...contact, searchText: createSearchText(contact) })
       .where('id', '=', id)
       .execute();
+    if (name !== row.name) await saveSearchWords(transaction, row, { ...parseSubmission(row), name });
     if (row.email && row.email !== email)
       await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: id, reason: 'email_corrected' });
   });

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 
 import { STAGE_LABELS, type Note } from '@hirebell/contracts/applicants';
+import { getRequirementStatus, isRequirement } from '@hirebell/contracts/screening';
 import { stringify } from 'csv-stringify/sync';
 
 import { getSourceName } from '../../adapters/board-catalog';
@@ -14,6 +15,9 @@ import { createKeysetCondition } from './sort-orders';
 type ExportedCompany = Pick<TableRow<'companies'>, 'id' | 'timeZone'>;
 type ExportedJob = Pick<TableRow<'jobs'>, 'id' | 'screeningQuestions'>;
 
+type CsvColumn = [heading: string, getValue: (row: ApplicantRow, notes: Note[]) => unknown];
+
+const REQUIREMENT_LABELS = { met: 'Yes', unmet: 'No', unknown: 'Unknown' };
 const BATCH_SIZE = 250;
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -23,13 +27,14 @@ function formatRecords(records: unknown[][]): string {
   return stringify(records, { record_delimiter: 'windows', quoted_match: '\n', escape_formulas: true });
 }
 
-function createColumns(
-  { boardCatalog }: Context,
-  { timeZone }: ExportedCompany,
-  job: ExportedJob,
-): [heading: string, getValue: (row: ApplicantRow, notes: Note[]) => unknown][] {
+function createColumns({ boardCatalog }: Context, { timeZone }: ExportedCompany, job: ExportedJob): CsvColumn[] {
   // This locale writes "2027-08-13 20:30", which a spreadsheet reads as a time in any region.
   const timeFormat = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  const questions = parseJsonColumn(job.screeningQuestions);
+  const requirementsColumn: CsvColumn = [
+    'Meets requirements',
+    (row) => REQUIREMENT_LABELS[getRequirementStatus(questions, parseJsonColumn(row.answers))],
+  ];
   return [
     ['Name', (row) => row.name],
     ['Email', (row) => row.email],
@@ -40,10 +45,11 @@ function createColumns(
     ['Source', (row) => getSourceName(boardCatalog, row.sourceBoardId)],
     ['Applied', (row) => timeFormat.format(row.appliedAt)],
     ['Résumé', (row) => (row.resume ? parseJsonColumn(row.resume).fileName : row.resumeTooLarge ? 'Too large' : '')],
-    ...parseJsonColumn(job.screeningQuestions).map(({ id, prompt }): [string, (row: ApplicantRow) => unknown] => [
+    ...questions.map(({ id, prompt }): CsvColumn => [
       prompt,
       (row) => parseJsonColumn(row.answers).find(({ questionId }) => questionId === id)?.answer,
     ]),
+    ...(questions.some(isRequirement) ? [requirementsColumn] : []),
     ['Cover letter', (row) => row.coverLetter],
     ['Notes', (_row, notes) => notes.map(({ authorName, body }) => `${authorName}: ${body}`).join('\n')],
   ];

@@ -3,7 +3,8 @@ import { registerGatewayRoutes } from './gateway-routes';
 import { registerListRoutes } from './list-routes';
 import { applicantsMigrations } from './migrations';
 import { registerReviewRoutes } from './review-routes';
-import { rebuildSearchTextTask } from './search-text-rebuild';
+import { rebuildSearchTextTask, rebuildSearchWordsTask } from './search-text-rebuild';
+import { extractResumeWordsTask } from './search-words';
 import { registerWalkInRoute } from './walk-in-routes';
 
 export { calculateAverageRating, type ApplicantRow } from './applicant-rows';
@@ -14,7 +15,7 @@ export type { SubmissionColumns } from './tables';
 
 export const applicantsModule: ServerModule = {
   migrations: applicantsMigrations,
-  tasks: [rebuildSearchTextTask],
+  tasks: [rebuildSearchTextTask, rebuildSearchWordsTask, extractResumeWordsTask],
   eventHandlers: {
     // Unread rows are keyed by user and not by company, so they would otherwise count in the user's next company.
     async membershipEnded({ database }, { userId }) {

@@ -182,6 +182,26 @@ export const applicantsMigrations = {
 
   '2300_allow_applicant_without_email': `ALTER TABLE applicants MODIFY email ${EMAIL} NULL`,
 
+  '2301_add_applicant_meets_requirements': `ALTER TABLE applicants
+    ADD COLUMN meetsRequirements BOOLEAN NOT NULL DEFAULT TRUE`,
+
+  // Apart from `applicants`, so that only a search reads these rows. The words are bytes, so LIKE decodes no UTF-8.
+  '2302_create_applicant_words': `CREATE TABLE IF NOT EXISTS applicant_words (
+    jobId ${ID} NOT NULL,
+    applicantId ${ID} NOT NULL,
+    formWords BLOB NOT NULL,
+    resumeId ${ID} NULL,
+    resumeWords BLOB NOT NULL,
+    PRIMARY KEY (jobId, applicantId),
+    FOREIGN KEY (jobId, applicantId) REFERENCES applicants (jobId, id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '2303_queue_search_words_rebuild': createTaskMigration(
+    'applicants.rebuild_search_words',
+    { afterId: '' },
+    'applicants',
+  ),
+
   '2400_add_applicant_language_and_withdrawal': `ALTER TABLE applicants
     ADD COLUMN language VARCHAR(8) NOT NULL DEFAULT 'en', ADD COLUMN withdrawnAt DATETIME(3) NULL`,
 };

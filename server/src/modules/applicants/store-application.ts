@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { createSearchText } from '@hirebell/contracts/applicant-search';
 import { hasSameFirstName } from '@hirebell/contracts/names';
+import { getRequirementStatus } from '@hirebell/contracts/screening';
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
+import { parseJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { publishEvent } from '../../platform/events';
@@ -14,6 +16,7 @@ import { createApplicantExistsError, lockApplicantByEmail, lockApplicantByPhone 
 import type { ApplicantRow } from './applicant-rows';
 import { enqueueConfirmation, type Confirmation } from './confirmations';
 import { insertUnreadMarks } from './read-marks';
+import { saveSearchWords } from './search-words';
 import {
   combineRecords,
   hasEqualContent,
@@ -23,7 +26,7 @@ import {
 } from './submissions';
 
 export interface Application {
-  job: Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title'>;
+  job: Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title' | 'screeningQuestions'>;
   email: string | null;
   sourceBoardId: string;
   content: Omit<SubmissionRecord, 'submittedAt'>;
@@ -42,25 +45,28 @@ interface ApplicationResult {
   isStored: boolean;
 }
 
+function createColumns({ job, email }: Application, record: SubmissionRecord) {
+  return {
+    ...serializeSubmission(record),
+    email,
+    searchText: createSearchText({ ...record, email }),
+    meetsRequirements: getRequirementStatus(parseJsonColumn(job.screeningQuestions), record.answers) !== 'unmet',
+  };
+}
+
 async function insertApplicant(
-  { database }: Context,
+  transaction: Context,
   id: string,
-  { job, email, sourceBoardId }: Application,
+  application: Application,
   record: SubmissionRecord,
 ): Promise<void> {
-  await database
+  const { job, sourceBoardId } = application;
+  const rowKey = { id, jobId: job.id, companyId: job.companyId };
+  await transaction.database
     .insertInto('applicants')
-    .values({
-      ...serializeSubmission(record),
-      id,
-      jobId: job.id,
-      companyId: job.companyId,
-      email,
-      sourceBoardId,
-      appliedAt: record.submittedAt,
-      searchText: createSearchText({ ...record, email }),
-    })
+    .values({ ...rowKey, ...createColumns(application, record), sourceBoardId, appliedAt: record.submittedAt })
     .execute();
+  await saveSearchWords(transaction, rowKey, record);
 }
 
 /**
@@ -70,7 +76,7 @@ async function insertApplicant(
 async function updateApplicant(
   transaction: Context,
   row: ApplicantRow,
-  email: string | null,
+  application: Application,
   record: SubmissionRecord,
 ): Promise<void> {
   const { database } = transaction;
@@ -86,12 +92,13 @@ async function updateApplicant(
   const isAnotherPerson = !hasSameFirstName(row.name, record.name);
   await database
     .updateTable('applicants')
-    .set({ ...serializeSubmission(nextRecord), email, searchText: createSearchText({ ...nextRecord, email }) })
+    .set(createColumns(application, nextRecord))
     .$if(isAnotherPerson, (query) =>
       query.set({ stage: row.stage === 'rejected' ? 'new' : row.stage, declinedAt: null }),
     )
     .where('id', '=', row.id)
     .execute();
+  await saveSearchWords(transaction, row, nextRecord);
   if (isAnotherPerson)
     await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: row.id, reason: 'person_changed' });
 }
@@ -149,7 +156,7 @@ export function storeApplication(context: Context, application: Application): Pr
       )
         return { applicantId, isNew: false, isStored: false };
       assertUpdateAllowed(application, row);
-      await updateApplicant(transaction, row, nextEmail, record);
+      await updateApplicant(transaction, row, { ...application, email: nextEmail }, record);
     } else {
       await insertApplicant(transaction, applicantId, application, record);
     }

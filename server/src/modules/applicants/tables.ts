@@ -1,6 +1,6 @@
 import type { ScreeningAnswer, Stage } from '@hirebell/contracts/applicants';
 import type { Language } from '@hirebell/contracts/i18n/language';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { BooleanColumn, JsonText } from '../../platform/database/columns';
 import type { StoredDocument } from '../documents';
 
@@ -38,11 +38,22 @@ declare module '../../platform/database/schema' {
       appliedAt: Date;
       ratingSum: Generated<number>;
       ratingCount: Generated<number>;
+      /** Derived from `answers` and the job's questions, which cannot change once it is published. */
+      meetsRequirements: BooleanColumn;
       /** The output of createSearchText(). */
       searchText: string;
       /** The average rating in millionths; 0 when unrated. */
       ratingScore: GeneratedAlways<number>;
       hasCoverLetter: GeneratedAlways<0 | 1>;
+    };
+    /** Each list of words is an output of createWordList(). */
+    applicant_words: {
+      jobId: string;
+      applicantId: string;
+      /** From the name, the answers and the cover letter. */
+      formWords: ColumnType<Buffer, string, string>;
+      resumeId: string | null;
+      resumeWords: ColumnType<Buffer, string, string>;
     };
     unread_applicants: { userId: string; jobId: string; applicantId: string };
     earlier_submissions: SubmissionColumns & { id: Generated<number>; applicantId: string };

@@ -7,12 +7,12 @@ import { convertToHttpError } from '../../platform/http/error-handler';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { ServerModule } from '../../platform/server-module';
 import { getDocument, openDocument } from './document-files';
+import { extractWordText } from './document-text';
 import { createDocumentUrl } from './documents';
 import { migrateLegacyFiles } from './legacy-files';
 import { documentsMigrations } from './migrations';
 import { registerViewerAssets } from './viewer-assets';
 import { sendViewerPage } from './viewer-page';
-import { extractWordText } from './word-text';
 
 export {
   deleteDocument,
@@ -22,6 +22,7 @@ export {
   openDocument,
   readDocument,
 } from './document-files';
+export { extractSearchableText, hasSearchableText } from './document-text';
 export { describeDocument, storeDocument, type NamedFile } from './documents';
 export type { StoredDocument } from './stored-document';
 

@@ -99,6 +99,7 @@ async function createRecords(
       shortlistedAt: applicant.shortlistedAt,
       averageRating: calculateAverageRating(applicant),
       ratingCount,
+      meetsRequirements: applicant.meetsRequirements === 1,
       earlierSubmissions: listSubmissions(id).map(exportSubmission),
       notes: listNotes(id).map(({ authorId, body, createdAt }) => ({
         author: getMemberName(authorId),

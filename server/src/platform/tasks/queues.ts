@@ -5,6 +5,8 @@ export const QUEUE_CONCURRENCY = {
   push: 64,
   payments: 8,
   maintenance: 2,
+  /** Each task starts a child process. */
+  documents: 1,
 };
 
 export type QueueName = keyof typeof QUEUE_CONCURRENCY;

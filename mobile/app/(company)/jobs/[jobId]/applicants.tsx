@@ -1,12 +1,13 @@
 import { MAX_SEARCH_LENGTH, type ApplicantCriteria, type ApplicantSummary } from '@hirebell/contracts/applicants';
 import { formatElapsedTime } from '@hirebell/contracts/dates';
-import { formatCount, truncateText } from '@hirebell/contracts/text';
+import { isRequirement, listScreeningFacts } from '@hirebell/contracts/screening';
+import { truncateText } from '@hirebell/contracts/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 
 import { ApplicantRow } from '@/components/applicants/applicant-row';
-import { ApplicantFilterChips } from '@/components/applicants/filter-chips';
+import { FilterButton, FilterSummary } from '@/components/applicants/filter-controls';
 import { EmptyStageState, NoApplicantsState, NoMatchesState } from '@/components/applicants/list-empty-states';
 import { ApplicantListMenu } from '@/components/applicants/list-menu';
 import { SelectionActions } from '@/components/applicants/selection-actions';
@@ -15,7 +16,7 @@ import { useApplicantList } from '@/components/applicants/use-applicant-list';
 import { useApplicantSelection } from '@/components/applicants/use-applicant-selection';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { RefreshButton } from '@/components/ui/refresh-button';
@@ -27,7 +28,12 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useJob } from '@/hooks/use-job';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useServerTime } from '@/hooks/use-server-time';
-import { CLEARED_FILTERS, formatCriteriaParams, parseCriteriaParams } from '@/lib/applicants/criteria';
+import {
+  CLEARED_FILTERS,
+  DEFAULT_CRITERIA,
+  formatCriteriaParams,
+  parseCriteriaParams,
+} from '@/lib/applicants/criteria';
 import { spacing } from '@/lib/theme/metrics';
 
 function changeCriteria(changes: Partial<ApplicantCriteria>): void {
@@ -50,10 +56,18 @@ export default function ApplicantListRoute() {
   const hasApplicants = Boolean(list.counts?.total ?? job?.applicantCount) || list.applicants.length > 0;
   const selectedCount = selection.applicants.length;
   const { isAllSelected } = selection;
+  const questions = job?.screeningQuestions ?? [];
+  const filterProps = {
+    criteria,
+    counts: list.counts,
+    hasRequirements: questions.some(isRequirement),
+    onChange: changeCriteria,
+    onReset: () => changeCriteria({ ...CLEARED_FILTERS, ...DEFAULT_CRITERIA, stage: criteria.stage }),
+  };
 
-  // The other criteria are changed from the top of the list.
+  const criteriaKey = JSON.stringify(criteria);
   const listRef = useRef<FlatList<ApplicantSummary>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteria.stage, search]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteriaKey]);
 
   function clearFilters(): void {
     setSearchText('');
@@ -106,7 +120,12 @@ export default function ApplicantListRoute() {
     >
       {hasApplicants && (
         <>
-          <SearchField label="Name, email or phone" value={searchText} onChangeText={setSearchText} />
+          <Row align="stretch">
+            <Column fill>
+              <SearchField label="Name, contact or keyword" value={searchText} onChangeText={setSearchText} />
+            </Column>
+            <FilterButton {...filterProps} />
+          </Row>
           <StageTabs counts={list.counts} value={criteria.stage} onChange={(stage) => changeCriteria({ stage })} />
         </>
       )}
@@ -114,15 +133,14 @@ export default function ApplicantListRoute() {
   );
 
   const listHeader = hasApplicants ? (
-    <Column gap="md" style={styles.listHeader}>
-      <ApplicantFilterChips criteria={criteria} counts={list.counts} onChange={changeCriteria} />
-      {list.partialCacheSize > 0 && (
-        <Notice
-          tone="info"
-          text={`Until you’re back online, this list covers only the ${formatCount(list.partialCacheSize, 'applicant')} saved on this device.`}
-        />
+    <>
+      <FilterSummary {...filterProps} />
+      {list.offlineText !== undefined && (
+        <Column style={styles.notice}>
+          <Notice tone="info" text={list.offlineText} />
+        </Column>
       )}
-    </Column>
+    </>
   ) : null;
 
   return (
@@ -139,6 +157,7 @@ export default function ApplicantListRoute() {
           <ApplicantRow
             applicant={item}
             appliedText={formatElapsedTime(item.appliedAt, now, timeZone)}
+            facts={listScreeningFacts(questions, item.answers)}
             isSelected={selection.isSelected(item.id)}
             onOpen={openApplicant}
             onToggle={selection.toggleApplicant}
@@ -151,5 +170,5 @@ export default function ApplicantListRoute() {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { paddingBottom: spacing.lg },
+  notice: { paddingBottom: spacing.lg },
 });

@@ -1,14 +1,33 @@
-// Reads a Word 97–2003 file from standard input and writes its text to standard output. A worker thread
-// parses it while the main thread watches resident memory, because a heap limit does not cover buffers.
+// Reads a file from standard input and writes its text to standard output. The argument is `pdf` or `word`. A worker
+// thread parses it while the main thread watches resident memory, because a heap limit does not cover buffers.
 import { Buffer } from 'node:buffer';
 import process from 'node:process';
+import { fileURLToPath } from 'node:url';
 import { isMainThread, Worker, workerData } from 'node:worker_threads';
 
 const MAX_RESIDENT_BYTES = 256 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 10;
+const MAX_PDF_PAGES = 10;
 
 /** @param {Buffer} content */
-async function extractText(content) {
+async function extractPdfText(content) {
+  const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const pdf = await getDocument({
+    data: new Uint8Array(content),
+    cMapUrl: fileURLToPath(new URL('cmaps/', import.meta.resolve('pdfjs-dist/package.json'))),
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+  }).promise;
+  let text = '';
+  for (let pageNumber = 1; pageNumber <= Math.min(pdf.numPages, MAX_PDF_PAGES); pageNumber += 1) {
+    const { items } = await (await pdf.getPage(pageNumber)).getTextContent();
+    text += `${items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('')}\n`;
+  }
+  return text;
+}
+
+/** @param {Buffer} content */
+async function extractWordText(content) {
   const { default: WordExtractor } = await import('word-extractor');
   const wordDocument = await new WordExtractor().extract(content);
   // A résumé often has the name and contact details in a header or a text box.
@@ -36,8 +55,9 @@ function enforceMemoryLimit() {
 }
 
 if (isMainThread) {
-  new Worker(new URL(import.meta.url), { workerData: await readStandardInput() });
+  new Worker(new URL(import.meta.url), { argv: process.argv.slice(2), workerData: await readStandardInput() });
   setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
 } else {
+  const extractText = process.argv[2] === 'pdf' ? extractPdfText : extractWordText;
   process.stdout.write(await extractText(Buffer.from(workerData)));
 }

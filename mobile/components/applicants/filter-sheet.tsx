@@ -1,0 +1,124 @@
+import { applicantSortSchema, type ApplicantCounts, type ApplicantCriteria } from '@hirebell/contracts/applicants';
+import { formatInteger } from '@hirebell/contracts/text';
+import { useState, type ReactNode } from 'react';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppChip } from '@/components/ui/app-chip';
+import { AppText } from '@/components/ui/app-text';
+import { CaretDownIcon } from '@/components/ui/icons';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+
+import { FLAG_LABELS, formatMinRating, SORT_LABELS } from './criteria-labels';
+
+const MIN_RATINGS = [5, 4, 3, 2, 1];
+const COLLAPSED_SOURCE_COUNT = 4;
+
+export interface FilterProps {
+  criteria: ApplicantCriteria;
+  counts: ApplicantCounts | undefined;
+  hasRequirements: boolean;
+  onChange(changes: Partial<ApplicantCriteria>): void;
+  onReset(): void;
+}
+
+function ChipSection({ title, role, children }: { title: string; role: 'group' | 'radiogroup'; children: ReactNode }) {
+  return (
+    <Column gap="sm">
+      <AppText variant="caption" color="onSurfaceVariant">
+        {title}
+      </AppText>
+      <Row wrap role={role} aria-label={title}>
+        {children}
+      </Row>
+    </Column>
+  );
+}
+
+/** Each choice applies at once, so closing the sheet loses nothing. */
+export function FilterSheet({
+  criteria,
+  counts,
+  hasRequirements,
+  onChange,
+  onReset,
+  ...sheetProps
+}: FilterProps & Pick<SheetProps, 'visible' | 'onClose'>) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sources = counts?.sources ?? [];
+  const shownSources = sources.filter(
+    ({ id }, index) => isExpanded || index < COLLAPSED_SOURCE_COUNT || id === criteria.sourceBoardId,
+  );
+
+  function renderOption<Name extends keyof ApplicantCriteria>(
+    name: Name,
+    value: ApplicantCriteria[Name],
+    label: string,
+  ) {
+    const isSelected = criteria[name] === value;
+    return (
+      <AppChip
+        key={String(value)}
+        role="radio"
+        label={label}
+        selected={isSelected}
+        onPress={() => onChange({ [name]: value })}
+      />
+    );
+  }
+
+  function renderFlag(name: keyof typeof FLAG_LABELS, count = 0) {
+    return (
+      <AppChip
+        role="checkbox"
+        label={count > 0 ? `${FLAG_LABELS[name]} (${formatInteger(count)})` : FLAG_LABELS[name]}
+        selected={criteria[name]}
+        onPress={() => onChange({ [name]: !criteria[name] || undefined })}
+      />
+    );
+  }
+
+  const footer = (
+    <Row align="stretch">
+      <AppButton variant="secondary" label="Reset" onPress={onReset} />
+      <AppButton label="Show applicants" onPress={sheetProps.onClose} style={flexStyles.fill} />
+    </Row>
+  );
+
+  return (
+    <Sheet {...sheetProps} title="Filter and sort" footer={footer}>
+      <Column gap="sm">
+        <ChipSection title="Show only" role="group">
+          {hasRequirements && renderFlag('meetsRequirements')}
+          {renderFlag('unread', counts?.unread)}
+          {renderFlag('hasCoverLetter')}
+        </ChipSection>
+        {hasRequirements && (
+          <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+            “Meets requirements” keeps people who didn’t answer.
+          </AppText>
+        )}
+      </Column>
+      <ChipSection title="Sort by" role="radiogroup">
+        {applicantSortSchema.options.map((sort) => renderOption('sort', sort, SORT_LABELS[sort]))}
+      </ChipSection>
+      <ChipSection title="Team average" role="radiogroup">
+        {renderOption('minRating', undefined, 'Any rating')}
+        {MIN_RATINGS.map((minRating) => renderOption('minRating', minRating, formatMinRating(minRating)))}
+      </ChipSection>
+      <ChipSection title="Source" role="radiogroup">
+        {renderOption('sourceBoardId', undefined, 'Any source')}
+        {shownSources.map(({ id, name, count }) =>
+          renderOption('sourceBoardId', id, `${name} (${formatInteger(count)})`),
+        )}
+        {shownSources.length < sources.length && (
+          <AppChip
+            label={`${formatInteger(sources.length - shownSources.length)} more`}
+            trailingIcon={CaretDownIcon}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ChipSection>
+    </Sheet>
+  );
+}
