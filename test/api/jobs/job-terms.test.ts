@@ -73,9 +73,15 @@ async function fetchFlyer(job) {
 }
 
 test('the public page, listing card, flyer and JSON-LD state the terms', async () => {
-  const job = await publishTestJob(owner, { ...TERMS, title: 'Sommelier', payMin: 1627, payMax: 1627 });
+  const job = await publishTestJob(owner, {
+    ...TERMS,
+    screeningQuestions,
+    title: 'Sommelier',
+    payMin: 1627,
+    payMax: 1627,
+  });
   const { html } = await fetchPage(job.publicUrl);
-  const listing = await fetchPage(`${environment.backendUrl}/careers?q=sommelier`);
+  const listing = await fetchPage(`${environment.backendUrl}/careers?q=weekend+sommelier`);
 
   for (const text of [html.replace(/<(script|head)\b.*?<\/\1>/gs, ''), listing.html, (await fetchFlyer(job)).text]) {
     expect(text).toContain('$16.27 an hour plus tips and bonus');
@@ -83,6 +89,7 @@ test('the public page, listing card, flyer and JSON-LD state the terms', async (
     expect(text).toContain('Paid sick leave and free meals');
     expect(text).toContain('3 openings');
   }
+  expect(html).not.toMatch(/preferred/i);
   expect(parseJsonLd(html)).toMatchObject({
     baseSalary: { value: { value: 16.27 } },
     incentiveCompensation: 'Tips and bonus',

@@ -1,11 +1,12 @@
 // The inverted index behind the public job search. A FULLTEXT index cannot return matches in date order.
 
+import { formatJobTerms } from '@hirebell/contracts/job-terms';
 import { EMPLOYMENT_TYPE_LABELS } from '@hirebell/contracts/jobs';
 import { findRegion } from '@hirebell/contracts/regions';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { COMPANY_ADDRESS_COLUMNS, getJobPostcode } from '../ads';
+import { COMPANY_ADDRESS_COLUMNS, getJobPostcode, parseJobTerms } from '../ads';
 import {
   ANY_JOB_TERM,
   extractCompoundTerms,
@@ -34,6 +35,7 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
     const locationTerms = extractTermsWithPrefixes(
       [job.location, ...addressParts, job.remote ? 'remote' : ''].join(' '),
     );
+    const { extraPay, schedule, benefits } = formatJobTerms(parseJobTerms(job));
     const typeLabel = EMPLOYMENT_TYPE_LABELS[job.employmentType];
     const terms = new Set([
       ANY_JOB_TERM,
@@ -41,7 +43,7 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
       ...(job.remote ? [REMOTE_TERM] : []),
       ...extractTermsWithPrefixes(`${job.title} ${company.name}`),
       ...[job.title, typeLabel].flatMap(extractCompoundTerms),
-      ...extractTerms(`${typeLabel} ${job.description}`),
+      ...extractTerms([typeLabel, extraPay, schedule, benefits, job.description].join(' ')),
       ...locationTerms,
       ...locationTerms.map(getLocationTerm),
     ]);
