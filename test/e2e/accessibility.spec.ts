@@ -15,7 +15,7 @@ test.beforeAll(async ({ environment }) => {
 const SHEETS_BY_SCREEN = {
   'the job editor': {
     getPath: ({ jobIds }) => `/jobs/${jobIds.draft}/edit`,
-    sheets: [['Preview'], [/^Ad check/], ['Delete draft']],
+    sheets: [['Preview'], [/^Ad check/], [/^Location/], [/^Type and/], [/^Benefits/], [/^Screening/], ['Delete draft']],
   },
   'Job Detail': {
     getPath: ({ jobIds }) => `/jobs/${jobIds.live}`,

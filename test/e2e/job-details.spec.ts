@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestCompany, createTestDraft, createTestUser, publishTestJob } from '../support/factories';
+import {
+  createTestCompany,
+  createTestDraft,
+  createTestUser,
+  publishTestJob,
+  VALID_JOB_FIELDS,
+} from '../support/factories';
 import {
   disconnectBackend,
   expect,
@@ -14,6 +20,7 @@ import {
 import {
   closeDetailSheet,
   fillLocation,
+  listServerDrafts,
   openJobEditor,
   waitForQueuedText,
   waitForSaveStatus,
@@ -25,7 +32,8 @@ test('an owner publishes a tipped weekend job for three servers at a second loca
   environment,
 }) => {
   const owner = await createTestCompany(environment);
-  const firstJob = await publishTestJob(owner, { title: 'Restaurant Server' });
+  const description = `Join Larkspur Coffee in Denver as our next Restaurant Server.\n${VALID_JOB_FIELDS.description}`;
+  const firstJob = await publishTestJob(owner, { title: 'Restaurant Server', description });
   await openApp(page, owner, `/jobs/${firstJob.id}`);
   for (const name of ['Actions', 'Post at another location']) await getButton(page, name).click();
   await getField(page, 'City or address').fill('boul');
@@ -53,6 +61,7 @@ test('an owner publishes a tipped weekend job for three servers at a second loca
   expect(job).toMatchObject({
     status: 'live',
     title: 'Restaurant Server',
+    description: description.replace(' in Denver', ''),
     city: 'Boulder',
     payMin: 1627,
     payMax: 1627,
@@ -116,6 +125,48 @@ test('nine choices in one question do not keep the others off the server', async
   await waitForServerJob(owner, draft.id, { screeningQuestions: [{ options: ['H', 'I'] }, otherQuestion] });
   await closeDetailSheet(page);
   await waitForSaveStatus(page, 'Saved');
+});
+
+test('a pay conflict with the owner’s second device is one choice, and blames no teammate', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment);
+  const draft = await createTestDraft(owner);
+  await openJobEditor(page, owner, draft);
+  await disconnectBackend(page);
+  await getField(page, 'Minimum pay').fill('18');
+  await waitForQueuedText(page, '"payMin":"18"');
+  await owner.api.put(`/jobs/${draft.id}`, { payMin: 2000, payMax: 2400 });
+  await reconnectBackend(page);
+
+  const sheet = page.getByRole('dialog', { name: 'Choose what to keep' });
+  await expect(sheet.getByRole('radiogroup')).toHaveText([/^Pay.*18.*20 – 24$/]);
+  await expect(page.getByText(/teammate/)).toHaveCount(0);
+  await sheet.getByRole('radio', { name: 'From the other device' }).click();
+  await getButton(sheet, 'Keep selected').click();
+  await expect(getField(page, 'Minimum pay')).toHaveValue('20');
+  await expect(getField(page, 'Maximum pay')).toHaveValue('24');
+  await waitForSaveStatus(page, 'Saved');
+  await waitForServerJob(owner, draft.id, { payMin: 2000, payMax: 2400 });
+});
+
+test('a draft is copied to another location while offline', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment);
+  await openJobEditor(page, owner, await createTestDraft(owner));
+  await disconnectBackend(page);
+  for (const name of [/^Location/, /^Post at another location/]) await getButton(page, name).click();
+  await expect(getButton(page, /^Post at another location/)).toHaveCount(0);
+  await getField(page, 'City or address').fill('Golden');
+  await closeDetailSheet(page);
+  await reconnectBackend(page);
+
+  await expect
+    .poll(() => listServerDrafts(owner))
+    .toMatchObject([
+      { title: 'Morning Barista', location: 'Golden' },
+      { title: 'Morning Barista', location: 'Denver, CO' },
+    ]);
 });
 
 test('a draft that release 1.1.0 queued opens and reaches the server', async ({ page, environment }) => {

@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useResolvedLocation } from '@/hooks/use-resolved-location';
 
 import { AutoHeightField } from './auto-height-field';
-import { DetailRow, type FormRowProps } from './detail-row';
+import { SheetRow, type FormRowProps } from './sheet-row';
 import { LocationSuggestions } from './location-suggestions';
 
 export function LocationRow({ control, onCopy, ...sheetState }: FormRowProps & { onCopy?(): void }) {
@@ -57,7 +57,7 @@ export function LocationRow({ control, onCopy, ...sheetState }: FormRowProps & {
   );
 
   return (
-    <DetailRow
+    <SheetRow
       {...{ ...sheetState, isEmpty, errorText, header }}
       icon={MapPinIcon}
       label="Location"
@@ -97,6 +97,6 @@ export function LocationRow({ control, onCopy, ...sheetState }: FormRowProps & {
           />
         )}
       </ListGroup>
-    </DetailRow>
+    </SheetRow>
   );
 }

@@ -11,7 +11,7 @@ import { PlusIcon, QuestionIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 
-import { DetailRow, type FormRowProps } from './detail-row';
+import { SheetRow, type FormRowProps } from './sheet-row';
 import { QuestionCard } from './question-card';
 import type { FieldSelection } from './use-editor-focus';
 
@@ -77,7 +77,7 @@ export function QuestionsRow({ control, selection, ...sheetState }: FormRowProps
   const isEmpty = questions.length === 0;
 
   return (
-    <DetailRow
+    <SheetRow
       {...sheetState}
       icon={QuestionIcon}
       label="Screening questions"
@@ -87,6 +87,6 @@ export function QuestionsRow({ control, selection, ...sheetState }: FormRowProps
     >
       <AppText color="onSurfaceVariant">{`Ask up to ${MAX_SCREENING_QUESTIONS}. Applicants answer them when they apply.`}</AppText>
       <QuestionList {...{ questions, errors, selection, onChange }} />
-    </DetailRow>
+    </SheetRow>
   );
 }

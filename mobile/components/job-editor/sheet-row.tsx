@@ -17,7 +17,7 @@ export interface FormRowProps extends SheetState {
   control: JobFormControl;
 }
 
-interface DetailRowProps extends SheetState {
+interface SheetRowProps extends SheetState {
   icon: IconComponent;
   label: string;
   summary: string;
@@ -29,7 +29,7 @@ interface DetailRowProps extends SheetState {
 }
 
 /** A summary of some fields, and the sheet that edits them. Changes apply at once, so closing it loses nothing. */
-export function DetailRow({ icon, label, summary, isEmpty, errorText, isOpen, onOpen, ...sheetProps }: DetailRowProps) {
+export function SheetRow({ icon, label, summary, isEmpty, errorText, isOpen, onOpen, ...sheetProps }: SheetRowProps) {
   return (
     <>
       <ListRow

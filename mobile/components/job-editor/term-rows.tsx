@@ -20,7 +20,7 @@ import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { spacing } from '@/lib/theme/metrics';
 
-import { DetailRow, type FormRowProps } from './detail-row';
+import { SheetRow, type FormRowProps } from './sheet-row';
 import { createOptions } from './field-text';
 import type { JobFormControl } from './use-job-form';
 
@@ -35,7 +35,7 @@ export function ScheduleRow({ control, ...sheetState }: FormRowProps) {
     .filter(Boolean)
     .join(' · ');
   return (
-    <DetailRow {...sheetState} icon={ClockIcon} label="Type and schedule" summary={summary}>
+    <SheetRow {...sheetState} icon={ClockIcon} label="Type and schedule" summary={summary}>
       <FieldFrame label="Employment type">
         <ChipGroup label="Employment type" options={TYPE_OPTIONS} value={type} onChange={setType} />
       </FieldFrame>
@@ -48,14 +48,14 @@ export function ScheduleRow({ control, ...sheetState }: FormRowProps) {
           onChange={setSchedule}
         />
       </FieldFrame>
-    </DetailRow>
+    </SheetRow>
   );
 }
 
 export function BenefitsRow({ control, ...sheetState }: FormRowProps) {
   const { value: benefits, onChange } = useController({ control, name: 'benefits' }).field;
   return (
-    <DetailRow
+    <SheetRow
       {...sheetState}
       icon={GiftIcon}
       label="Benefits"
@@ -72,7 +72,7 @@ export function BenefitsRow({ control, ...sheetState }: FormRowProps) {
         values={benefits}
         onChange={onChange}
       />
-    </DetailRow>
+    </SheetRow>
   );
 }
 

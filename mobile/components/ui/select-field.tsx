@@ -29,7 +29,7 @@ export function SelectField<Value>({ options, value, onChange, ...frameProps }: 
         onPress={() => setIsOpen(true)}
         style={styles.field}
       >
-        <AppText variant="control" color={selectedLabel ? 'onSurface' : 'placeholder'} style={flexStyles.fill}>
+        <AppText variant="control" color={selectedLabel ? 'onSurface' : 'placeholder'} style={flexStyles.shrink}>
           {selectedLabel ?? 'Choose'}
         </AppText>
         <InlineIcon icon={CaretDownIcon} size={16} />
@@ -49,6 +49,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.sm,
