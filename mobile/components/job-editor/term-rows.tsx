@@ -9,7 +9,7 @@ import {
 import { EMPLOYMENT_TYPE_LABELS, employmentTypeSchema } from '@hirebell/contracts/jobs';
 import { formatCount } from '@hirebell/contracts/text';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup, MultiChipGroup } from '@/components/ui/app-chip';
 import { AppIconButton } from '@/components/ui/app-icon-button';
@@ -80,7 +80,7 @@ export function OpeningsRow({ control }: { control: JobFormControl }) {
   const { value: openingCount, onChange } = useController({ control, name: 'openingCount' }).field;
   const buttonProps = { repeatable: true, background: 'surfaceVariant', color: 'onSurface' } as const;
   const stepper = (
-    <Row gap="xs">
+    <Row>
       <AppIconButton
         {...buttonProps}
         icon={MinusIcon}
@@ -88,9 +88,6 @@ export function OpeningsRow({ control }: { control: JobFormControl }) {
         disabled={openingCount <= 1}
         onPress={() => onChange(openingCount - 1)}
       />
-      <AppText aria-live="polite" variant="cardTitle" align="center" style={styles.count}>
-        {openingCount}
-      </AppText>
       <AppIconButton
         {...buttonProps}
         icon={PlusIcon}
@@ -101,14 +98,16 @@ export function OpeningsRow({ control }: { control: JobFormControl }) {
     </Row>
   );
   return (
-    <ListRow
-      icon={UsersIcon}
-      label="Openings"
-      description={`Hiring ${formatCount(openingCount, 'person', 'people')}`}
-      trailing={stepper}
-      style={styles.stepperRow}
-    />
+    <View aria-live="polite">
+      <ListRow
+        icon={UsersIcon}
+        label="Openings"
+        description={`Hiring ${formatCount(openingCount, 'person', 'people')}`}
+        trailing={stepper}
+        style={styles.stepperRow}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ count: { minWidth: spacing.xl }, stepperRow: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ stepperRow: { paddingVertical: spacing.sm } });

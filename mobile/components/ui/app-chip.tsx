@@ -76,7 +76,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
 
 interface MultiChipGroupProps<Value> extends Pick<ChipGroupProps<Value>, 'label' | 'options'> {
   values: Value[];
-  /** Gives the chips equal widths. Otherwise each line holds as many as fit. */
+  /** Aligns the chips in columns while their labels fit. Otherwise each line holds as many as fit. */
   columnCount?: number;
   /** Receives the selected values in the order of `options`. */
   onChange(values: Value[]): void;
@@ -95,7 +95,7 @@ export function MultiChipGroup<Value>({ label, options, values, columnCount, onC
           label={option.label}
           selected={values.includes(option.value)}
           onPress={() => onChange(allValues.filter((value) => values.includes(value) !== (value === option.value)))}
-          style={[styles.option, columnCount !== undefined && { flexBasis: `${90 / columnCount}%` }]}
+          style={[styles.option, columnCount !== undefined && { minWidth: `${90 / columnCount}%` }]}
         />
       ))}
     </View>
