@@ -1,5 +1,6 @@
 import { formatAverageRating, STAGE_LABELS, type ApplicantSummary } from '@hirebell/contracts/applicants';
-import type { ScreeningFact } from '@hirebell/contracts/screening';
+import type { ScreeningQuestion } from '@hirebell/contracts/jobs';
+import { listScreeningFacts, type ScreeningFact } from '@hirebell/contracts/screening';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
@@ -21,7 +22,7 @@ const AVATAR_SIZE = 44;
 interface ApplicantRowProps {
   applicant: ApplicantSummary;
   appliedText: string;
-  facts: ScreeningFact[];
+  questions: ScreeningQuestion[];
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onOpen(applicantId: string): void;
@@ -43,9 +44,10 @@ function FactLine({ facts }: { facts: ScreeningFact[] }) {
   );
 }
 
-export function ApplicantRow({ applicant, appliedText, facts, isSelected, onOpen, onToggle }: ApplicantRowProps) {
+export function ApplicantRow({ applicant, appliedText, questions, isSelected, onOpen, onToggle }: ApplicantRowProps) {
   const styles = useStyles();
   const { id, name, unread, stage, sourceName, averageRating, possibleSpam } = applicant;
+  const facts = listScreeningFacts(questions, applicant.answers);
   const isSelecting = isSelected !== undefined;
   const ratingText = averageRating !== null && formatAverageRating(averageRating);
   const labelParts = [

@@ -47,6 +47,7 @@ export function NewestApplicantsCard({ job }: { job: Job }) {
             <ApplicantRow
               key={applicant.id}
               applicant={applicant}
+              questions={job.screeningQuestions}
               appliedText={formatElapsedTime(applicant.appliedAt, now, timeZone)}
               isSelected={undefined}
               onOpen={openApplicant}

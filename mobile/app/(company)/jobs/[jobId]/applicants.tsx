@@ -1,6 +1,6 @@
 import { MAX_SEARCH_LENGTH, type ApplicantCriteria, type ApplicantSummary } from '@hirebell/contracts/applicants';
 import { formatElapsedTime } from '@hirebell/contracts/dates';
-import { isRequirement, listScreeningFacts } from '@hirebell/contracts/screening';
+import { isRequirement } from '@hirebell/contracts/screening';
 import { truncateText } from '@hirebell/contracts/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
@@ -157,7 +157,7 @@ export default function ApplicantListRoute() {
           <ApplicantRow
             applicant={item}
             appliedText={formatElapsedTime(item.appliedAt, now, timeZone)}
-            facts={listScreeningFacts(questions, item.answers)}
+            questions={questions}
             isSelected={selection.isSelected(item.id)}
             onOpen={openApplicant}
             onToggle={selection.toggleApplicant}
