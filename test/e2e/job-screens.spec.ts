@@ -72,3 +72,15 @@ test('a closed job shows its hire, cost, receipt and unconfirmed removal', async
   await getButton(page, 'Repost').click();
   await expect(getButton(page, 'Ask the owner to publish')).toBeVisible();
 });
+
+test('Results attributes a lack of applicants to the boards’ delay only on the first day', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner, { title: 'Journeyman Plumber' });
+  await openApp(page, owner, `/jobs/${job.id}/results`);
+  await expect(getVisibleText(page, /^Boards can take up to a day\. Text the link to your crew/)).toBeVisible();
+  await environment.advanceClock(25);
+  await expect(getVisibleText(page, /^Text the link to your crew/)).toBeVisible();
+});

@@ -14,7 +14,7 @@ function pressControls(role, ...names) {
 }
 const pressButtons = (...names) => pressControls('button', ...names);
 const openSettings = pressControls('tab', 'Settings');
-const openLiveJob = pressButtons(/Barista/);
+const openLiveJob = pressButtons(/^Live .*Barista/);
 
 async function requestResetCode(page) {
   await getField(page, 'Email').fill('sam@example.com');

@@ -79,5 +79,5 @@ export function ResultFigureGrid({ results }: { results: JobResults }) {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexBasis: '40%' },
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'space-between' },
 });

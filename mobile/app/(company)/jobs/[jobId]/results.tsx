@@ -1,3 +1,5 @@
+import { isFirstDay } from '@hirebell/contracts/live-window';
+import { getShareAdvice } from '@hirebell/contracts/share-advice';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -52,7 +54,7 @@ export default function ResultsRoute() {
     job.status === 'live'
       ? {
           title: 'No applicants yet',
-          text: 'Boards can take up to a day. A link or a flyer in your window can help right now.',
+          text: `${isFirstDay(job) ? 'Boards can take up to a day. ' : ''}${getShareAdvice(job.title)}`,
           action: { label: 'Share this job', onPress: () => setIsSharing(true) },
         }
       : {
