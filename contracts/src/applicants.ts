@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { boardIdSchema } from './boards';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { documentLinksSchema } from './documents';
+import { interviewSummarySchema } from './interview-summary';
 import { createTextSchema } from './text';
 
 export const MAX_RESUME_BYTES = 10 * 1024 * 1024;
@@ -24,7 +25,7 @@ export const STAGE_LABELS: Record<Stage, string> = {
   rejected: 'Rejected',
 };
 
-export const applicantSortSchema = z.enum(['newest', 'oldest', 'rating', 'name']);
+export const applicantSortSchema = z.enum(['newest', 'oldest', 'rating', 'name', 'interview']);
 export type ApplicantSort = z.output<typeof applicantSortSchema>;
 
 export const applicantCriteriaSchema = z.object({
@@ -64,6 +65,7 @@ const applicantSummarySchema = z.object({
   answers: z.array(screeningAnswerSchema),
   /** False only when an answer is one of its question's options, but not a preferred one. */
   meetsRequirements: z.boolean(),
+  interview: interviewSummarySchema.nullable(),
   hasCoverLetter: z.boolean(),
   unread: z.boolean(),
   /** The public form's honeypot field was filled, by a script or by a candidate's form filler. */
@@ -125,6 +127,8 @@ export const applicantSchema = applicantSummarySchema.extend({
   ...submissionSchema.shape,
   jobId: z.string(),
   jobTitle: z.string(),
+  /** The link for a text, which can only book. Null without an interview. */
+  bookingUrl: z.string().nullable(),
   resumeFileUrl: z.string().nullable(),
   resumeViewerUrl: z.string().nullable(),
   resumeMime: z.string().nullable(),

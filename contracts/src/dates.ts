@@ -1,4 +1,5 @@
 import { TZDateMini } from '@date-fns/tz/date/mini';
+import { tzName } from '@date-fns/tz/tzName';
 import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -18,6 +19,8 @@ const DATE_PATTERNS = {
   isoDate: 'yyyy-MM-dd',
   /** Friday, Aug 13 */
   weekday: 'EEEE, MMM d',
+  /** Fri, Aug 13 */
+  shortWeekday: 'EEE, MMM d',
   /** 8:30 PM */
   time: 'h:mm a',
   /** Aug 13, 8:30 PM */
@@ -35,6 +38,7 @@ const DATE_FORMATS: Record<Language, { locale?: typeof es; patterns: Record<Date
       day: "d 'de' MMM",
       date: "d 'de' MMMM 'de' yyyy",
       weekday: "EEEE d 'de' MMMM",
+      shortWeekday: "EEE d 'de' MMM",
       time: 'h:mm aaaa',
       dateTime: "d 'de' MMM, h:mm aaaa",
     },
@@ -61,7 +65,8 @@ const MAX_CACHED_TEXT_COUNT = 5000;
 // Lists and public pages format the same dates on every render, and each conversion to a time zone calls Intl four times.
 const cachedTexts = new Map<string, string>();
 
-function convertToTimeZone(timeMs: number, timeZone: string): Date {
+/** Returns a date whose getters and setters use the wall clock of `timeZone`. */
+export function convertToTimeZone(timeMs: number, timeZone: string): Date {
   // For an IANA zone, this needs only Intl's `longOffset` zone name. Hermes 0.14 implements it on iOS and Android, so
   // the app omits the polyfills that the README of @date-fns/tz lists.
   const zonedDate = new TZDateMini(timeMs, timeZone);
@@ -91,6 +96,14 @@ export function formatDate(
 
 export function formatDateTime(value: DateInput, timeZone: string): string {
   return formatDate(value, timeZone, 'dateTime');
+}
+
+/** Formats "PDT" or "GMT+2": the zone in which formatDate() shows `value`. */
+export function formatTimeZoneName(value: DateInput, timeZone: string): string {
+  const zonedDate = convertToTimeZone(new Date(value).getTime(), timeZone);
+  return zonedDate instanceof TZDateMini && zonedDate.timeZone
+    ? tzName(zonedDate.timeZone, zonedDate, 'short')
+    : 'local time';
 }
 
 /** Puts a no-break space before AM or PM, so that a line never wraps inside a time. */

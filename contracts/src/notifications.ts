@@ -13,6 +13,7 @@ export const pushDataSchema = z.object({
   type: z.enum([
     'new_applicant',
     'new_message',
+    'interview_changed',
     'publish_request',
     'payment_succeeded',
     'payment_pending',

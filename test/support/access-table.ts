@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { VALID_CARD, VALID_JOB_FIELDS } from './factories';
+import { createInvitationRequest } from './interview-factories';
+
+const FUTURE_TIME = '2099-01-05T17:00:00Z';
 
 const job = { params: ({ liveJob }) => [liveJob.id] };
 const draft = { params: ({ draftJob }) => [draftJob.id] };
@@ -21,7 +24,7 @@ const inviteCode = { body: (tenant) => ({ code: tenant.invite.code }), isAlwaysR
  *
  * `params(tenant)` returns the path parameters in order, and `body(tenant, caller)` a valid body. A route with
  * `params` or `hasTenantIdInBody` names a record of the tenant. `isAlwaysRefused` marks a request that no caller of
- * the test may complete.
+ * the test may complete, and `memberStatus` one that needs a state that the tenant lacks.
  */
 export const ROUTES_BY_AUDIENCE = {
   anyone: {
@@ -135,6 +138,16 @@ export const ROUTES_BY_AUDIENCE = {
     'PUT /applicants/:id/read': applicant,
     'POST /applicants/:id/notes': { ...applicant, ...newText },
     'DELETE /applicants/:id/notes/:noteId': { params: (tenant) => [tenant.applicant.id, tenant.noteId] },
+    'GET /interviews': {},
+    'POST /jobs/:id/interview-invitations': {
+      ...job,
+      body: (tenant) => createInvitationRequest([tenant.applicant], [FUTURE_TIME]),
+    },
+    'PUT /applicants/:id/interview': { ...applicant, body: () => ({ startTime: FUTURE_TIME, durationMinutes: 30 }) },
+    'DELETE /applicants/:id/interview': applicant,
+    'PUT /applicants/:id/interview/no-show': { ...applicant, memberStatus: 409 },
+    'DELETE /applicants/:id/interview/no-show': { ...applicant, memberStatus: 409 },
+    'GET /applicants/:id/interview.ics': { ...applicant, memberStatus: 404 },
     'GET /conversations': {},
     'GET /applicants/:id/messages': applicant,
     'POST /applicants/:id/messages': { ...applicant, ...newText },

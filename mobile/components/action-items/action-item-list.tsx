@@ -6,9 +6,11 @@ import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { createInterviewItemRow } from '@/components/interviews/action-item-row';
 import { CreditCardIcon, DotsThreeIcon, HourglassIcon, LightbulbIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
 import { actionItemsQuery } from '@/lib/api/action-items';
@@ -18,8 +20,10 @@ const COLLAPSED_ROW_COUNT = 3;
 type ItemRow = Pick<ListRowProps, 'icon' | 'tone' | 'label' | 'description'> & { href: Href };
 
 /** Returns null for a cached item whose time has passed. */
-function createItemRow(item: ActionItem, now: Date): ItemRow | null {
+function createItemRow(item: ActionItem, now: Date, timeZone: string): ItemRow | null {
   switch (item.type) {
+    case 'interviews_today':
+      return createInterviewItemRow(item.interviews, now, timeZone);
     case 'payment_failed':
       return {
         icon: CreditCardIcon,
@@ -52,10 +56,11 @@ function createItemRow(item: ActionItem, now: Date): ItemRow | null {
 
 /** The "Needs you" section. Renders nothing without an item. */
 export function ActionItemList({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { timeZone } = useMembership().company;
   const now = useServerTime();
   const [isExpanded, setIsExpanded] = useState(false);
   const { data: items = [] } = useScreenQuery(actionItemsQuery);
-  const rows = items.flatMap((item) => createItemRow(item, now) ?? []);
+  const rows = items.flatMap((item) => createItemRow(item, now, timeZone) ?? []);
   if (rows.length === 0) return null;
 
   const visibleRows = isExpanded || rows.length <= COLLAPSED_ROW_COUNT + 1 ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);

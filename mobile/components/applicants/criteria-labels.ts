@@ -12,6 +12,7 @@ export const SORT_LABELS: Record<ApplicantSort, string> = {
   oldest: 'Oldest',
   rating: 'Top rated',
   name: 'Name A–Z',
+  interview: 'Interview time',
 };
 
 export const FLAG_LABELS = {

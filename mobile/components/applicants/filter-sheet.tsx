@@ -50,6 +50,8 @@ export function FilterSheet({
     ({ id }, index) => isExpanded || index < COLLAPSED_SOURCE_COUNT || id === criteria.sourceBoardId,
   );
 
+  const sorts = applicantSortSchema.options.filter((sort) => sort !== 'interview' || criteria.stage === 'interview');
+
   function renderOption<Name extends keyof ApplicantCriteria>(
     name: Name,
     value: ApplicantCriteria[Name],
@@ -100,7 +102,7 @@ export function FilterSheet({
         )}
       </Column>
       <ChipSection title="Sort by" role="radiogroup">
-        {applicantSortSchema.options.map((sort) => renderOption('sort', sort, SORT_LABELS[sort]))}
+        {sorts.map((sort) => renderOption('sort', sort, SORT_LABELS[sort]))}
       </ChipSection>
       <ChipSection title="Team average" role="radiogroup">
         {renderOption('minRating', undefined, 'Any rating')}

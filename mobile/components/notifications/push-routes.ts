@@ -5,6 +5,7 @@ import type { Href } from 'expo-router';
 export function getPushHref({ type, jobId, applicantId }: PushData): Href {
   switch (type) {
     case 'new_applicant':
+    case 'interview_changed':
       return applicantId ? `/applicants/${applicantId}` : `/jobs/${jobId}/applicants`;
     case 'new_message':
       return applicantId ? `/applicants/${applicantId}/conversation` : '/inbox';

@@ -20,7 +20,11 @@ export const CLEARED_FILTERS = {
 
 /** The criteria are route parameters, so that they survive a reload and reach the detail screen. */
 export function parseCriteriaParams(params: unknown): ApplicantCriteria {
-  return applicantCriteriaSchema.safeParse(params).data ?? DEFAULT_CRITERIA;
+  const criteria = applicantCriteriaSchema.safeParse(params).data ?? DEFAULT_CRITERIA;
+  // The sort by interview time belongs to the Interview tab, and applies again on a return to it.
+  return criteria.sort === 'interview' && criteria.stage !== 'interview'
+    ? { ...criteria, ...DEFAULT_CRITERIA }
+    : criteria;
 }
 
 export function formatCriteriaParams(criteria: Partial<ApplicantCriteria>): Record<string, string | undefined> {
@@ -41,11 +45,16 @@ function compareByDate(first: ApplicantSummary, second: ApplicantSummary): numbe
   return Date.parse(first.appliedAt) - Date.parse(second.appliedAt);
 }
 
+function getInterviewTime({ interview }: ApplicantSummary): number {
+  return interview?.startTime ? Date.parse(interview.startTime) : Number.MAX_SAFE_INTEGER;
+}
+
 const COMPARATORS: Record<ApplicantSort, typeof compareByDate> = {
   newest: (first, second) => compareByDate(second, first),
   oldest: compareByDate,
   rating: (first, second) => (second.averageRating ?? 0) - (first.averageRating ?? 0) || compareByDate(second, first),
   name: (first, second) => first.name.localeCompare(second.name),
+  interview: (first, second) => getInterviewTime(first) - getInterviewTime(second) || COMPARATORS.name(first, second),
 };
 
 /** Searches and sorts cached applicants while the server is unreachable. */

@@ -10,6 +10,7 @@ import { changesModule } from './changes';
 import { companiesModule } from './companies';
 import { documentsModule } from './documents';
 import { exportsModule } from './exports';
+import { interviewsModule } from './interviews';
 import { jobSearchModule } from './job-search';
 import { jobsModule } from './jobs';
 import { liveWindowModule } from './live-window';
@@ -41,6 +42,7 @@ export const serverModules: ServerModule[] = [
   pastApplicantsModule,
   careersModule,
   messagesModule,
+  interviewsModule,
   performanceAlertsModule,
   unreadDigestsModule,
   actionItemsModule,

@@ -64,6 +64,8 @@ describe('against an in-memory reference', async () => {
     newest: (first, second) => compareDates(second, first),
     rating: (first, second) => calculateAverage(second) - calculateAverage(first) || compareDates(second, first),
     name: (first, second) => nameCollator.compare(first.name, second.name) || compareIds(first, second),
+    // Nobody here has an interview time.
+    interview: (first, second) => comparators.name(first, second),
   };
 
   function splitWords(text) {

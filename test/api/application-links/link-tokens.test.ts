@@ -3,9 +3,9 @@ import {
   findApplicationUrl,
   findBookingUrl,
 } from '@hirebell/server/modules/application-links/index';
-import { revokeApplicationLinks } from '@hirebell/server/modules/application-links/link-tokens';
 import { afterAll, expect, test } from 'vitest';
 
+import { createTestApplicant } from '../../support/applicant-factories';
 import { createTestRecipient } from '../../support/message-factories';
 import { listTablesContaining } from '../../support/table-scan';
 import { startTestEnvironment } from '../../support/test-environment';
@@ -52,13 +52,20 @@ test('findApplicationUrl returns no link for another recipientEmail', async () =
   expect(await findApplicationUrl(context, applicant.id, 'other@example.com')).toBeUndefined();
 });
 
-test('a revocation and a deletion invalidate both tokens', async () => {
-  const { owner, applicant } = await createTestRecipient(environment);
-  const firstTokens = await getTokens(applicant);
-  await revokeApplicationLinks(context, applicant.id);
-  const secondTokens = await getTokens(applicant);
+test('a corrected email address, a change of person and a deletion each invalidate both tokens', async () => {
+  const { owner, job, applicant } = await createTestRecipient(environment);
+  const path = `/applicants/${applicant.id}`;
+  const email = 'corrected@example.com';
 
-  expect(await getScopes([...firstTokens, ...secondTokens])).toEqual([undefined, undefined, 'full', 'booking']);
-  await owner.api.delete(`/applicants/${applicant.id}`);
-  expect(await getScopes(secondTokens)).toEqual([undefined, undefined]);
+  for (const changeApplicant of [
+    () => owner.api.patch(path, { email }),
+    () => createTestApplicant(environment, job, { email, name: 'Noor Haddad' }),
+    () => owner.api.delete(path),
+  ]) {
+    const tokens = await getTokens(await owner.api.get(path));
+    await owner.api.patch(path, { name: 'Samuel Rivera' });
+    expect(await getScopes(tokens)).toEqual(['full', 'booking']);
+    await changeApplicant();
+    expect(await getScopes(tokens)).toEqual([undefined, undefined]);
+  }
 });

@@ -138,7 +138,7 @@ const EXPECTATIONS_BY_AUDIENCE = {
   },
   member: (route) => ({
     outsiders: { signedOutUser: [401], removedMember: [403], otherOwner: getOtherOwnerStatuses(route) },
-    permitted: { member: SUCCESS },
+    permitted: { member: route.memberStatus ? [route.memberStatus] : SUCCESS },
   }),
   owner: (route) => ({
     outsiders: { signedOutUser: [401], removedMember: [403], otherOwner: getOtherOwnerStatuses(route), member: [403] },

@@ -3,6 +3,7 @@
 export { applyForm } from './apply-form';
 export { flyer } from './flyer';
 export { formErrors } from './form-errors';
+export { interviews } from './interviews';
 export { jobFacts } from './job-facts';
 export { jobPage } from './job-page';
 export { listing } from './listing';

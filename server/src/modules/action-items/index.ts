@@ -4,11 +4,13 @@ import type { Context } from '../../platform/context';
 import { getMember } from '../../platform/http/access';
 import type { ServerModule } from '../../platform/server-module';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { listInterviewItems } from '../interviews';
 import { listPerformanceAlertItems } from '../performance-alerts';
 import { listExpiringJobItems, listFailedPaymentItems } from './job-items';
 
 /** In display order. Each returns only what `member` can act on. */
 const ITEM_SOURCES: ((context: Context, member: MemberActor) => Promise<ActionItem[]>)[] = [
+  listInterviewItems,
   listFailedPaymentItems,
   listExpiringJobItems,
   listPerformanceAlertItems,

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { findBookingUrl } from '../application-links';
 import { mapApplicantSummary, selectApplicantSummaries, type ApplicantRow } from './applicant-rows';
 import { listNotes } from './notes';
 import { mapSubmission } from './submissions';
@@ -69,6 +70,7 @@ export async function getApplicant(context: Context, member: MemberActor, applic
     ...submission,
     jobId: row.jobId,
     jobTitle: row.jobTitle,
+    bookingUrl: (row.interviewStatus && (await findBookingUrl(context, applicantId))) ?? null,
     resumeFileUrl: submission.resume?.fileUrl ?? null,
     resumeViewerUrl: submission.resume?.viewerUrl ?? null,
     resumeMime: submission.resume?.mimeType ?? null,

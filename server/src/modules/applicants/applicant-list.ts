@@ -10,7 +10,7 @@ import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getJobRow } from '../jobs';
 import { mapApplicantSummary, selectApplicantSummaries } from './applicant-rows';
-import { createKeysetCondition, SORT_ORDERS } from './sort-orders';
+import { createKeysetCondition, getSortExpression, INTERVIEW_TIME, SORT_ORDERS } from './sort-orders';
 
 const RATING_SCORE_SCALE = 1_000_000;
 
@@ -66,12 +66,15 @@ export async function listApplicants(
   if (search) query = query.where(createSearchCondition(jobId, search));
   if (cursor) query = query.where(createKeysetCondition(sort, decodeCursor(cursor, keySchema)));
   for (const column of columns) {
-    const value = sql.ref(`applicants.${column}`);
+    const value = getSortExpression(column);
     // No index serves an expression, so a search scans the rows and sorts its matches. By byDate it is 1.7 times slower.
     query = query.orderBy(search ? sql`COALESCE(${value})` : value, direction);
   }
 
-  const rows = await query.limit(limit + 1).execute();
+  const rows = await query
+    .select(INTERVIEW_TIME.as('interviewTime'))
+    .limit(limit + 1)
+    .execute();
   if (rows.length === 0) await getJobRow(context, member.companyId, jobId);
   return createPage(
     rows,

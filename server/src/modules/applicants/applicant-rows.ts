@@ -23,6 +23,9 @@ export function selectApplicantSummaries({ database }: Context, { companyId, use
         .onRef('mark.jobId', '=', 'applicants.jobId')
         .onRef('mark.applicantId', '=', 'applicants.id'),
     )
+    .leftJoin('interviews', (join) =>
+      join.onRef('interviews.applicantId', '=', 'applicants.id').on('latestFlag', '=', 1),
+    )
     .select([
       'applicants.id',
       'name',
@@ -42,6 +45,11 @@ export function selectApplicantSummaries({ database }: Context, { companyId, use
       'appliedAt',
       'submittedAt',
       'ratings.stars as myRating',
+      'interviews.status as interviewStatus',
+      'interviews.startTime',
+      'interviews.lastOfferedTime',
+      'interviews.durationMinutes',
+      'interviews.location',
       sql<0 | 1>`mark.userId IS NOT NULL`.as('unread'),
     ])
     .where('applicants.companyId', '=', companyId);
@@ -51,6 +59,13 @@ type ApplicantSummaryRow = InferResult<ReturnType<typeof selectApplicantSummarie
 
 export function calculateAverageRating({ ratingSum, ratingCount }: Pick<ApplicantRow, 'ratingSum' | 'ratingCount'>) {
   return ratingCount > 0 ? ratingSum / ratingCount : null;
+}
+
+function mapInterview(row: ApplicantSummaryRow): ApplicantSummary['interview'] {
+  const { interviewStatus: status, durationMinutes, location } = row;
+  if (status === null || durationMinutes === null || location === null) return null;
+  const startTime = row.startTime?.toISOString() ?? null;
+  return { status, startTime, durationMinutes, location, lastOfferedTime: row.lastOfferedTime?.toISOString() ?? null };
 }
 
 export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSummaryRow): ApplicantSummary {
@@ -66,6 +81,7 @@ export function mapApplicantSummary({ boardCatalog }: Context, row: ApplicantSum
     averageRating: calculateAverageRating(row),
     ratingCount: row.ratingCount,
     myRating: row.myRating,
+    interview: mapInterview(row),
     answers: parseJsonColumn(row.answers),
     meetsRequirements: row.meetsRequirements === 1,
     hasCoverLetter: row.hasCoverLetter === 1,

@@ -10,7 +10,7 @@ import { registerWalkInRoute } from './walk-in-routes';
 export { calculateAverageRating, type ApplicantRow } from './applicant-rows';
 export { createApplicantCsvStream } from './csv-export';
 export { receiveApplication } from './receive-application';
-export { clearDeclines, recordDeclines } from './stages';
+export { changeStage, clearDeclines, recordDeclines } from './stages';
 export type { SubmissionColumns } from './tables';
 
 export const applicantsModule: ServerModule = {

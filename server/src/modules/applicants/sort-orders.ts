@@ -3,13 +3,23 @@ import { idSchema } from '@hirebell/contracts/common';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
+const timeSchema = z.iso.datetime().pipe(z.coerce.date());
+
 const SORT_VALUE_SCHEMAS = {
-  appliedAt: z.iso.datetime().pipe(z.coerce.date()),
+  appliedAt: timeSchema,
+  interviewTime: timeSchema,
   ratingScore: z.int(),
   name: z.string(),
   id: idSchema,
 };
 type SortColumn = keyof typeof SORT_VALUE_SCHEMAS;
+
+/** Those without a booked time come last. */
+export const INTERVIEW_TIME = sql<Date>`COALESCE(interviews.startTime, TIMESTAMP '9999-01-01 00:00:00')`;
+
+export function getSortExpression(column: SortColumn | undefined): RawBuilder<unknown> {
+  return column === 'interviewTime' ? INTERVIEW_TIME : sql.ref(`applicants.${column}`);
+}
 
 function defineSortOrder(direction: 'asc' | 'desc', columns: [SortColumn, ...SortColumn[]]) {
   const [firstColumn, ...otherColumns] = columns;
@@ -25,12 +35,13 @@ export const SORT_ORDERS: Record<ApplicantSort, ReturnType<typeof defineSortOrde
   oldest: defineSortOrder('asc', ['appliedAt', 'id']),
   rating: defineSortOrder('desc', ['ratingScore', 'appliedAt', 'id']),
   name: defineSortOrder('asc', ['name', 'id']),
+  interview: defineSortOrder('asc', ['interviewTime', 'name', 'id']),
 };
 
 /** Returns `a > ? OR (a = ? AND …)`. Neither engine turns the equivalent tuple comparison into an index range. */
 export function createKeysetCondition(sort: ApplicantSort, sortKey: unknown[], index = 0): RawBuilder<SqlBool> {
   const { columns, direction } = SORT_ORDERS[sort];
-  const column = sql.ref(`applicants.${columns[index]}`);
+  const column = getSortExpression(columns[index]);
   const isAfter = sql<SqlBool>`${column} ${sql.raw(direction === 'asc' ? '>' : '<')} ${sortKey[index]}`;
   if (index === sortKey.length - 1) return isAfter;
   return sql`(${isAfter} OR (${column} = ${sortKey[index]} AND ${createKeysetCondition(sort, sortKey, index + 1)}))`;

@@ -73,7 +73,7 @@ export async function findApplicationAccess(context: Context, token: string): Pr
   return scope && { applicantId, jobId: subject.jobId, companyId: subject.companyId, scope };
 }
 
-/** Invalidates the links of both scopes. Call it when the applicant's email address or person changes. */
+/** Invalidates the links of both scopes. */
 export async function revokeApplicationLinks({ database }: Context, applicantId: string): Promise<void> {
   await database
     .insertInto('application_links')

@@ -34,7 +34,14 @@ async function createRecords(
 ) {
   const ids = applicants.map(({ id }) => id);
   // Ordered by its primary key alone, a table may be read whole.
-  const [listSubmissions, listNotes, listMessages] = await Promise.all([
+  const [listInterviews, listSubmissions, listNotes, listMessages] = await Promise.all([
+    database
+      .selectFrom('interviews')
+      .selectAll()
+      .where('applicantId', 'in', ids)
+      .orderBy('createdAt')
+      .execute()
+      .then(groupByApplicant),
     database
       .selectFrom('earlier_submissions')
       .selectAll()
@@ -101,6 +108,13 @@ async function createRecords(
       ratingCount,
       meetsRequirements: applicant.meetsRequirements === 1,
       earlierSubmissions: listSubmissions(id).map(exportSubmission),
+      interviews: listInterviews(id).map(({ status, startTime, durationMinutes, location, createdAt }) => ({
+        status,
+        startTime,
+        durationMinutes,
+        location,
+        createdAt,
+      })),
       notes: listNotes(id).map(({ authorId, body, createdAt }) => ({
         author: getMemberName(authorId),
         body,

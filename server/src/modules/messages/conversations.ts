@@ -8,7 +8,7 @@ import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { SUBJECT_PREFIX } from './quoted-history';
-import { generateRelayToken } from './relay-addresses';
+import { generateRelayToken, getReplyAddress } from './relay-addresses';
 
 type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
 
@@ -37,6 +37,18 @@ export async function createMissingConversations({ database, clock }: Context, a
       })),
     )
     .execute();
+}
+
+/** Returns the address at which the applicant's replies reach the team. The caller holds the applicant's row lock. */
+export async function ensureReplyAddress(transaction: Context, applicantId: string): Promise<string> {
+  await createMissingConversations(transaction, [applicantId]);
+  const { slug, replyToken } = await transaction.database
+    .selectFrom('conversations')
+    .innerJoin('companies', 'companies.id', 'companyId')
+    .select(['slug', 'replyToken'])
+    .where('applicantId', '=', applicantId)
+    .executeTakeFirstOrThrow();
+  return getReplyAddress(transaction.settings, slug, replyToken);
 }
 
 /** Returns the `lastPosition` of each conversation that exists, by applicantId. */

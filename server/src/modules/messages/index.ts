@@ -26,6 +26,10 @@ import { retryAllMessages, retryMessage } from './retries';
 import { startSmtpListener } from './smtp-listener';
 import { listWaitingApplicants } from './waiting-applicants';
 
+export { ensureReplyAddress } from './conversations';
+export { createBulkMessages } from './outbound-messages';
+export { enforceSendingLimits, type MessageSender } from './sending-limits';
+
 export const messagesModule: ServerModule = {
   migrations: messagesMigrations,
   eventHandlers: {

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
+import { publishEvent } from '../../platform/events';
 import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
 import { clearDeclines, recordDeclines } from '../applicants';
 import { appendMessages, createMissingConversations, lockConversations } from './conversations';
@@ -96,6 +97,7 @@ async function storeMessages(
   });
   await (declineType ? recordDeclines : clearDeclines)(transaction, applicantIds);
   await enqueueDeliveries(transaction, applicantIds);
+  if (declineType) await publishEvent(transaction, 'applicantsDeclined', { companyId: sender.companyId, applicantIds });
 }
 
 /**

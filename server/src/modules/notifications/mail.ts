@@ -62,7 +62,7 @@ function renderNoticeText({
 export async function sendNoticeMail(
   { mailTransport, settings }: Context,
   mail: NoticeMail,
-  options: Pick<SendMailOptions, 'attachments' | 'messageId'> = {},
+  options: Pick<SendMailOptions, 'attachments' | 'icalEvent' | 'messageId'> = {},
 ): Promise<void> {
   await mailTransport.sendMail({
     from: { name: 'Hirebell', address: `notifications@${settings.mailDomain}` },

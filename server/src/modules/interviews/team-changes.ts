@@ -1,0 +1,72 @@
+import { hasInterviewStarted, isUpcomingBooking } from '@hirebell/contracts/interview-summary';
+import { BOOKABLE_STAGES, type ScheduleInterviewRequest } from '@hirebell/contracts/interviews';
+
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { HttpError } from '../../platform/http/http-error';
+import { changeStage } from '../applicants';
+import { getJobRow } from '../jobs';
+import { enforceSendingLimits, type MessageSender } from '../messages';
+import { cancelPendingInterview, isSameBooking, saveBooking } from './bookings';
+import { listInterviewees, lockInterviewee, updateInterview, type ApplicantKey } from './interview-rows';
+
+/** Books a time that was agreed with the candidate. Repeating it changes nothing. */
+export function scheduleInterview(
+  context: Context,
+  sender: MessageSender,
+  applicantId: string,
+  request: ScheduleInterviewRequest,
+): Promise<void> {
+  const { companyId, userId } = sender;
+  return runTransaction(context, async (transaction) => {
+    const interviewee = await lockInterviewee(transaction, { companyId, applicantId });
+    const { jobId, email, sourceBoardId, interview } = interviewee;
+    const booking = {
+      startTime: new Date(request.startTime),
+      durationMinutes: request.durationMinutes,
+      location: request.location || (await getJobRow(transaction, companyId, jobId)).location,
+      // A change must reach the calendar that has the event.
+      interviewerId:
+        interview && isUpcomingBooking(interview, transaction.clock.now()) ? interview.interviewerId : userId,
+    };
+    if (isSameBooking(interview, booking)) return;
+
+    if (email)
+      await enforceSendingLimits(transaction, sender, [{ applicantId, sourceBoardId, isFirstMessage: !interview }]);
+    await saveBooking(transaction, interviewee, booking, { actor: 'team' });
+    await changeStage(transaction, companyId, jobId, {
+      applicantIds: [applicantId],
+      stage: 'interview',
+      fromStages: BOOKABLE_STAGES,
+    });
+  });
+}
+
+export function cancelInterview(context: Context, key: ApplicantKey, notifyCandidate: boolean): Promise<void> {
+  return runTransaction(context, async (transaction) =>
+    cancelPendingInterview(transaction, await lockInterviewee(transaction, key), { actor: 'team', notifyCandidate }),
+  );
+}
+
+/** Someone who was told that they did not get the job must not be reminded of an interview, or hold its time. */
+export async function cancelDeclinedInterviews(
+  transaction: Context,
+  companyId: string,
+  applicantIds: string[],
+): Promise<void> {
+  for (const interviewee of await listInterviewees(transaction, companyId, applicantIds))
+    await cancelPendingInterview(transaction, interviewee, { actor: 'team' });
+}
+
+export function setNoShow(context: Context, key: ApplicantKey, isNoShow: boolean): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { interview } = await lockInterviewee(transaction, key);
+    if (!interview || !hasInterviewStarted(interview, transaction.clock.now()))
+      throw new HttpError(
+        409,
+        'interview_not_started',
+        `applicantId ${key.applicantId} has no interview that has started`,
+      );
+    await updateInterview(transaction, interview.id, { status: isNoShow ? 'no_show' : 'booked' });
+  });
+}
