@@ -3,10 +3,6 @@
   align-items: center;
   gap: 12px;
 }
-.illustration {
-  background: var(--primaryContainer);
-  color: var(--onPrimaryContainer);
-}
 .identity .logo {
   align-self: start;
 }

@@ -141,6 +141,10 @@ header {
 }
 .logo,
 .pill,
+.illustration {
+  background: var(--primaryContainer);
+  color: var(--onPrimaryContainer);
+}
 .logo {
   display: grid;
   flex: none;
