@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { boardIdSchema } from './boards';
+import { candidateChangeSchema } from './candidate-changes';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { documentLinksSchema } from './documents';
 import { interviewSummarySchema } from './interview-summary';
+import { languageSchema } from './i18n/language';
 import { createTextSchema } from './text';
 
 export const MAX_RESUME_BYTES = 10 * 1024 * 1024;
@@ -67,6 +69,9 @@ const applicantSummarySchema = z.object({
   meetsRequirements: z.boolean(),
   interview: interviewSummarySchema.nullable(),
   hasCoverLetter: z.boolean(),
+  /** In which the candidate last sent a form, and gets automatic emails. */
+  language: languageSchema,
+  withdrawnAt: timestampSchema.nullable(),
   unread: z.boolean(),
   /** The public form's honeypot field was filled, by a script or by a candidate's form filler. */
   possibleSpam: z.boolean(),
@@ -136,6 +141,8 @@ export const applicantSchema = applicantSummarySchema.extend({
   notes: z.array(noteSchema),
   /** The record before each repeated application, and any possible spam that did not replace it. Newest first. */
   earlierSubmissions: z.array(submissionSchema),
+  /** Newest first. */
+  candidateChanges: z.array(candidateChangeSchema),
   /** Applications to the company's other jobs with the same email address or, without one, phone. Newest first. */
   otherApplications: z.array(otherApplicationSchema),
 });

@@ -66,9 +66,21 @@ const optionalEmailSchema = z
 
 const enteredContactSchema = contactSchema.extend({ email: optionalEmailSchema });
 
+function isWholePhoneNumber(phone?: string | null): boolean {
+  return (phone?.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_PHONE_DIGITS;
+}
+
+export function createPhoneUpdateSchema(errorTexts: typeof formErrors) {
+  const textSchema = createTextSchema(
+    { requiredMessage: errorTexts.phoneInvalid, maxLength: MAX_PHONE_LENGTH },
+    errorTexts,
+  );
+  return z.object({ phone: textSchema.refine(isWholePhoneNumber, errorTexts.phoneInvalid) });
+}
+
 /** A walk-in needs an email address or a phone number. */
 const walkInContactSchema = enteredContactSchema.superRefine(({ email, phone }, context) => {
-  if (email || (phone?.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_PHONE_DIGITS) return;
+  if (email || isWholePhoneNumber(phone)) return;
   const message = phone ? 'Enter the whole phone number, or add an email.' : 'Enter a phone number or an email.';
   context.addIssue({ code: 'custom', path: ['phone'], message });
 });

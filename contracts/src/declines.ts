@@ -2,12 +2,16 @@ import { z } from 'zod';
 
 import type { Stage } from './applicants';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import { listCatalogs } from './i18n/catalog';
+import { languageSchema } from './i18n/language';
 
 /** No one with an offer or the job is sent a decline. */
 export const DECLINABLE_STAGES: Stage[] = ['new', 'reviewing', 'interview', 'rejected'];
 
-/** Part of the app's decline template. It marks a message as a decline when the request omits `isDecline`. */
-export const DECLINE_SENTENCE = 'We’ve decided to move forward with someone else this time.';
+/** The sentence of the app's decline template marks a message as a decline when the request omits `isDecline`. */
+export function containsDeclineSentence(body: string): boolean {
+  return listCatalogs().some(({ replies }) => body.includes(replies.declineSentence));
+}
 
 /** Whether a decline was written in one conversation or sent as a bulk message. */
 export const declineTypeSchema = z.enum(['single', 'bulk']);
@@ -21,7 +25,7 @@ export type WaitingApplicantsQuery = z.output<typeof waitingApplicantsQuerySchem
 
 /** A page holds one bulk message's worth of the `totalCount` applicants. */
 export const waitingApplicantsSchema = createPageSchema(
-  z.object({ id: z.string(), name: z.string(), shortlistedAt: timestampSchema.nullable() }),
+  z.object({ id: z.string(), name: z.string(), language: languageSchema, shortlistedAt: timestampSchema.nullable() }),
 ).extend({
   totalCount: z.number(),
 });

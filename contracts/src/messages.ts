@@ -6,6 +6,7 @@ import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './
 import { formatDate } from './dates';
 import { declineTypeSchema } from './declines';
 import { documentLinksSchema } from './documents';
+import { formErrors } from './i18n/en/form-errors';
 import { getGreetingName } from './names';
 import { createTextSchema } from './text';
 
@@ -13,11 +14,13 @@ export const MAX_MESSAGE_LENGTH = 5000;
 /** Applies separately to the app's requests and to the server's SMTP deliveries. */
 export const MAX_SEND_ATTEMPTS = 3;
 
-export const messageBodySchema = createTextSchema({
-  requiredMessage: 'Write a message.',
-  maxLength: MAX_MESSAGE_LENGTH,
-  multiline: true,
-});
+export function createMessageBodySchema(errorTexts = formErrors) {
+  return createTextSchema(
+    { requiredMessage: errorTexts.messageRequired, maxLength: MAX_MESSAGE_LENGTH, multiline: true },
+    errorTexts,
+  );
+}
+export const messageBodySchema = createMessageBodySchema();
 
 /** A decline moves its recipient to the stage `rejected`, and is sent to each applicant at most once. */
 const isDeclineSchema = z.boolean().optional();
@@ -56,7 +59,7 @@ export const bulkMessageSchema = z.object({
 });
 export type BulkMessageRequest = z.output<typeof bulkMessageSchema>;
 
-export const skipReasonSchema = z.enum(['offered_or_hired', 'already_declined', 'no_email', 'not_found']);
+export const skipReasonSchema = z.enum(['offered_or_hired', 'already_declined', 'withdrawn', 'no_email', 'not_found']);
 export type SkipReason = z.output<typeof skipReasonSchema>;
 
 const skippedRecipientSchema = z.object({ applicantId: z.string(), reason: skipReasonSchema });
@@ -135,7 +138,7 @@ export const conversationPageSchema = createPageSchema(conversationSummarySchema
 });
 export type ConversationPage = z.output<typeof conversationPageSchema>;
 
-export type Recipient = Pick<ApplicantSummary, 'id' | 'name' | 'shortlistedAt'>;
+export type Recipient = Pick<ApplicantSummary, 'id' | 'name' | 'language' | 'shortlistedAt'>;
 
 const WEEKDAY_PREFIXES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 

@@ -12,6 +12,7 @@ export type PushTokenRequest = z.output<typeof pushTokenSchema>;
 export const pushDataSchema = z.object({
   type: z.enum([
     'new_applicant',
+    'applicant_withdrawn',
     'new_message',
     'interview_changed',
     'publish_request',

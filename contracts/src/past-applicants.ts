@@ -14,7 +14,16 @@ export type PastApplicantsQuery = z.output<typeof pastApplicantsQuerySchema>;
 
 /** Someone whom the team shortlisted or rated highly in an earlier round. */
 const pastApplicantSchema = applicantSchema
-  .pick({ id: true, name: true, email: true, jobId: true, averageRating: true, shortlistedAt: true, appliedAt: true })
+  .pick({
+    id: true,
+    name: true,
+    email: true,
+    language: true,
+    jobId: true,
+    averageRating: true,
+    shortlistedAt: true,
+    appliedAt: true,
+  })
   .extend({
     /** The team's latest message that was not a decline. */
     lastMessagedAt: timestampSchema.nullable(),

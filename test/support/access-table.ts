@@ -14,6 +14,7 @@ const receipt = { params: (tenant) => [tenant.receipt.id] };
 const cardSetup = { params: (tenant) => [tenant.cardSetup.id] };
 const document = { params: (tenant) => [tenant.company.id, tenant.documentId] };
 const jobPage = { params: ({ companySlug, liveJob }) => [companySlug, liveJob.id] };
+const invalidToken = { params: (tenant) => [tenant.applicant.id] };
 const distribution = { hasTenantIdInBody: true, body: ({ liveJob }) => ({ jobId: liveJob.id }) };
 const ownPassword = { body: (_tenant, { password }) => ({ password }) };
 const newText = { body: () => ({ id: randomUUID(), body: 'Are you free on Monday?' }) };
@@ -59,6 +60,17 @@ export const ROUTES_BY_AUDIENCE = {
 
   // These need a URL signature, a feed key or a board's signature. No bearer token replaces one.
   secretHolder: {
+    'GET /applications/:token': invalidToken,
+    'GET /applications/:token/*': invalidToken,
+    'GET /applications/:token/interview.ics': invalidToken,
+    'POST /applications/:token/interview': invalidToken,
+    'POST /applications/:token/cancellation': invalidToken,
+    'POST /applications/:token/phone': invalidToken,
+    'POST /applications/:token/resume': invalidToken,
+    'POST /applications/:token/certificate': invalidToken,
+    'POST /applications/:token/message': invalidToken,
+    'POST /applications/:token/withdrawal': invalidToken,
+    'POST /applications/:token/reinstatement': invalidToken,
     'GET /documents/:companyId/:id/file': document,
     'GET /documents/:companyId/:id/text': document,
     'GET /documents/:companyId/:id/viewer': document,

@@ -36,3 +36,8 @@ export async function listJobTitles(url) {
   const nextPath = /rel="next" href="([^"]+)/.exec(html)?.[1].replaceAll('&amp;', '&');
   return nextPath ? [...titles, ...(await listJobTitles(new URL(nextPath, url)))] : titles;
 }
+
+/** Returns the link to the candidate's own page in a captured mail. */
+export function extractApplicationUrl({ text }) {
+  return /http\S+\/applications\/[\w-]+/.exec(text)[0];
+}

@@ -7,6 +7,10 @@ export type Catalog = typeof english;
 
 const CATALOGS: Record<Language, Catalog> = { en: english, es: spanish };
 
+export function listCatalogs(): Catalog[] {
+  return Object.values(CATALOGS);
+}
+
 export function getCatalog(language: Language): Catalog {
   return CATALOGS[language];
 }

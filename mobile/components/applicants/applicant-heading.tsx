@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { useMembership } from '@/context/session-provider';
 
+import { CandidatePills } from './candidate-pills';
 import { SpamPill } from './spam-pill';
 
 interface ApplicantHeadingProps {
@@ -30,6 +31,7 @@ export function ApplicantHeading({ applicant, otherApplications = [] }: Applican
         <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
           {`Applied ${formatDate(appliedAt, timeZone)} · ${sourceName}`}
         </AppText>
+        <CandidatePills applicant={applicant} />
         {applicant.possibleSpam && <SpamPill />}
         {otherApplications.some((other) => other.appliedAt < appliedAt && hasSameFirstName(other.name, name)) && (
           <Row>

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
+import { CandidatePills, listCandidatePills } from './candidate-pills';
 import { POSSIBLE_SPAM_LABEL, SpamPill } from './spam-pill';
 import { StagePill } from './stage-pill';
 
@@ -58,6 +59,7 @@ export function ApplicantRow({ applicant, appliedText, questions, isSelected, on
     sourceName,
     ratingText && `rated ${ratingText}`,
     ...facts.map(({ description }) => description),
+    ...listCandidatePills(applicant).map(({ label }) => label),
     possibleSpam && POSSIBLE_SPAM_LABEL,
   ];
 
@@ -99,6 +101,7 @@ export function ApplicantRow({ applicant, appliedText, questions, isSelected, on
             </Row>
           )}
         </Row>
+        <CandidatePills applicant={applicant} />
         {possibleSpam && <SpamPill />}
       </Column>
     </Touchable>

@@ -25,6 +25,7 @@ import { useMembership } from '@/context/session-provider';
 import { spacing } from '@/lib/theme/metrics';
 
 import { AnswerList } from './answer-list';
+import { CandidateChanges } from './candidate-changes';
 import { DeleteApplicantButton } from './delete-applicant-button';
 import { EarlierSubmissions } from './earlier-submissions';
 import { StagePill } from './stage-pill';
@@ -60,6 +61,7 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
         {email && <CopyableRow icon={EnvelopeSimpleIcon} text={email} />}
         {formattedPhone && <CopyableRow icon={PhoneIcon} text={formattedPhone} />}
       </ListGroup>
+      <CandidateChanges changes={applicant.candidateChanges} />
       {answers.length > 0 && (
         <ListGroup caption="Answers">
           <Column gap="md" style={styles.cardContent}>

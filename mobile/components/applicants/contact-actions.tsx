@@ -38,7 +38,7 @@ export function ContactActions({ jobId, applicant, detail }: ContactActionsProps
   }
 
   async function textApplicant(number: string): Promise<void> {
-    const body = composeTextMessage(names);
+    const body = composeTextMessage(names, applicant.language);
     if (await openMessagingApp(number, body)) return;
     const copyText = (await setStringAsync(body)) ? ', so we copied the message' : '';
     showToast(`Can’t text from here${copyText}.\nThe number is ${formattedPhone}`, CONTACT_TOAST_MS);

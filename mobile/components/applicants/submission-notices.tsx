@@ -8,7 +8,9 @@ import { formatDateTime } from '@/lib/time-text';
 /** Explains a spam mark, a shared email address or an update. */
 export function SubmissionNotices({ applicant }: { applicant: Applicant }) {
   const { timeZone } = useMembership().company;
-  const { name, possibleSpam, submittedAt, appliedAt, earlierSubmissions } = applicant;
+  const { name, possibleSpam, submittedAt, appliedAt, earlierSubmissions, candidateChanges } = applicant;
+  // A change from the candidate's page has its own list.
+  const isReapplied = submittedAt > (candidateChanges[0]?.createdAt ?? appliedAt);
   const submittedText = formatDateTime(submittedAt, timeZone);
   const laterSpam = earlierSubmissions.find((other) => other.possibleSpam && other.submittedAt > submittedAt);
   const otherPerson = earlierSubmissions.find(
@@ -30,7 +32,7 @@ export function SubmissionNotices({ applicant }: { applicant: Applicant }) {
           text={`${name} applied on ${submittedText}. Older notes, ratings and messages, and the stage, may be about ${otherPerson.name}, whose application is kept below.`}
         />
       )}
-      {!otherPerson && submittedAt > appliedAt && (
+      {!otherPerson && isReapplied && (
         <Notice
           tone="info"
           text={`This application was updated on ${submittedText}. Earlier submissions are kept below.`}

@@ -1,4 +1,5 @@
 import { personalizeBody, type Recipient } from '@hirebell/contracts/messages';
+import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
 
 import { ShortlistChip } from '@/components/applicants/shortlist-controls';
@@ -7,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
@@ -14,17 +16,18 @@ const ROWS_PER_PAGE = 100;
 
 interface BulkMessageReviewProps {
   jobId: string;
-  body: string;
+  /** Each text that is sent: a built-in reply has a Spanish one too. */
+  versions: { body: string; recipients: Recipient[] }[];
   isDecline: boolean;
   applicants: Recipient[];
   excludedIds: string[];
   onChange(excludedIds: string[]): void;
 }
 
-/** Shows the message as its first recipient will read it, and lets the user leave applicants out. */
+/** Shows each version as its first recipient will read it, and lets the user leave applicants out. */
 export function BulkMessageReview({
   jobId,
-  body,
+  versions,
   isDecline,
   applicants,
   excludedIds,
@@ -32,14 +35,25 @@ export function BulkMessageReview({
 }: BulkMessageReviewProps) {
   const styles = useStyles();
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
-  const sampleName = (applicants.find(({ id }) => !excludedIds.includes(id)) ?? applicants[0])?.name ?? '';
+  const spanishCount = applicants.filter(({ id, language }) => language === 'es' && !excludedIds.includes(id)).length;
 
   return (
     <>
-      <Column gap="sm" style={styles.preview}>
-        <AppText variant="metadata" color="onSurfaceVariant" numberOfLines={1}>{`To ${sampleName}`}</AppText>
-        <AppText>{personalizeBody(body, sampleName)}</AppText>
-      </Column>
+      {spanishCount > 0 && (
+        <Notice
+          tone="info"
+          text={`${formatCount(spanishCount, 'person prefers', 'people prefer')} Spanish, and will get ${versions.length > 1 ? 'the Spanish version' : 'this as it’s written'}.`}
+        />
+      )}
+      {versions.map(
+        ({ body, recipients: [recipient] }) =>
+          recipient && (
+            <Column key={body} gap="sm" style={styles.preview}>
+              <AppText variant="metadata" color="onSurfaceVariant" numberOfLines={1}>{`To ${recipient.name}`}</AppText>
+              <AppText>{personalizeBody(body, recipient.name)}</AppText>
+            </Column>
+          ),
+      )}
       <Column gap="xs">
         <AppText role="heading" aria-level={2} variant="caption" color="onSurfaceVariant">
           Who gets it

@@ -20,7 +20,7 @@ import { showToast } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
 import { bulkMessageWrite } from '@/lib/api/message-writes';
 import { splitIntoBatches } from '@/lib/applicants/batches';
-import { composeDecline, composeNewRoundInvitation } from '@/lib/messages/reply-templates';
+import { composeLetters, translateLetter } from '@/lib/messages/reply-templates';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { useKeyboardHeight } from '@/lib/platform/interaction';
@@ -69,7 +69,8 @@ export function BulkMessageSheet({
   const keyboardHeight = useKeyboardHeight();
   const { job, query: jobQuery } = useJob(jobId);
   const names = useTemplateNames(FIRST_NAME_PLACEHOLDER, job?.title ?? '');
-  const defaultTexts = { decline: composeDecline(names), 'new-round': composeNewRoundInvitation(names), bulk: '' };
+  const { decline, newRound } = composeLetters(names);
+  const defaultTexts = { decline, 'new-round': newRound, bulk: '' };
   const draftType = (isDeclineOnly && 'decline') || (isNewRound && 'new-round') || 'bulk';
   const draft = useMessageDraft(`${draftType}:${jobId}`, defaultTexts[draftType]);
   const isDecline = isDeclineOnly || draft.isDecline;
@@ -80,6 +81,12 @@ export function BulkMessageSheet({
   const reviewedApplicants = applicants.filter(({ id }) => reviewedIds.includes(id));
   const recipients = reviewedApplicants.filter(({ id }) => !excludedIds.includes(id));
   const { data: body = '', error } = bulkMessageSchema.shape.body.safeParse(draft.text);
+  const spanishBody = translateLetter(body, names, 'es');
+  const getBody = ({ language }: Recipient) => (language === 'es' ? spanishBody : body);
+  const versions = [...new Set([body, spanishBody])].map((text) => ({
+    body: text,
+    recipients: recipients.filter((recipient) => getBody(recipient) === text),
+  }));
 
   function startReview(): void {
     setReviewedIds(applicants.map(({ id }) => id));
@@ -94,15 +101,16 @@ export function BulkMessageSheet({
 
   const sendMutation = useMutation({
     async mutationFn() {
-      const content = { body, isDecline, jobTitle: names.jobTitle };
-      const addressees = recipients.map(({ id, name }) => ({
-        messageId: randomUUID(),
-        applicantId: id,
-        applicantName: name,
-      }));
-      await Promise.all(
-        splitIntoBatches(addressees).map((batch) => enqueueWrite(bulkMessageWrite, { ...content, recipients: batch })),
-      );
+      const writes = versions.flatMap((version) => {
+        const content = { body: version.body, isDecline, jobTitle: names.jobTitle };
+        const addressees = version.recipients.map(({ id, name }) => ({
+          messageId: randomUUID(),
+          applicantId: id,
+          applicantName: name,
+        }));
+        return splitIntoBatches(addressees).map((batch) => ({ ...content, recipients: batch }));
+      });
+      await Promise.all(writes.map((write) => enqueueWrite(bulkMessageWrite, write)));
       await onSent?.();
       const audience = formatCount(recipients.length, 'applicant');
       showToast(isOnline ? `Sending to ${audience}.` : `We’ll send it to ${audience} when you’re back online.`);
@@ -126,7 +134,7 @@ export function BulkMessageSheet({
     return (
       <Sheet visible={visible} title="Review and send" footer={footer} onClose={closeSheet}>
         <BulkMessageReview
-          {...{ jobId, body, isDecline }}
+          {...{ jobId, versions, isDecline }}
           applicants={reviewedApplicants}
           excludedIds={excludedIds}
           onChange={setExcludedIds}

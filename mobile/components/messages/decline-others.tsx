@@ -28,7 +28,7 @@ function DeclineMessageSheet({ list, ...sheetProps }: DeclineSheetProps & { list
       <Notice
         tone="success"
         title={NO_ONE_LEFT_TEXT}
-        text="Everyone with an email address is hired, has an offer or has been sent a decline."
+        text="Everyone with an email address is hired, has an offer, withdrew or has been sent a decline."
       />
     ) : (
       <QueryFallback query={list.query} />

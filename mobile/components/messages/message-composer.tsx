@@ -1,3 +1,4 @@
+import type { Language } from '@hirebell/contracts/i18n/language';
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messages';
 import { getGreetingName } from '@hirebell/contracts/names';
 import { countCodePoints } from '@hirebell/contracts/text';
@@ -29,10 +30,11 @@ interface MessageComposerProps {
   applicantId: string;
   applicantName: string;
   jobTitle: string;
+  language?: Language;
   onQueued(): void;
 }
 
-export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued }: MessageComposerProps) {
+export function MessageComposer({ applicantId, applicantName, jobTitle, language, onQueued }: MessageComposerProps) {
   const styles = useStyles();
   const colors = useColors();
   const { height: windowHeight } = useWindowDimensions();
@@ -56,7 +58,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, onQueued
 
   return (
     <BottomBar>
-      <ReplyChips names={names} draft={draft} />
+      <ReplyChips names={names} draft={draft} language={language} />
       <FieldFrame hideLabel label="Message" count={count} helperText={helperText} errorText={errorText}>
         <Row align="flex-end">
           <TextInput

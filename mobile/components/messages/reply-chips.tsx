@@ -1,17 +1,23 @@
+import { DEFAULT_LANGUAGE, type Language } from '@hirebell/contracts/i18n/language';
+
 import { AppChip } from '@/components/ui/app-chip';
-import { XIcon } from '@/components/ui/icons';
+import { GlobeIcon, XIcon } from '@/components/ui/icons';
 import { ScrollingRow } from '@/components/ui/scrolling-row';
-import { listReplyTemplates, type TemplateNames } from '@/lib/messages/reply-templates';
+import type { TemplateNames } from '@/lib/messages/reply-templates';
 
 import type { MessageDraft } from './use-message-draft';
+import { useReplyTemplates } from './use-reply-templates';
 
 interface ReplyChipsProps {
   names: TemplateNames;
   draft: MessageDraft;
+  language?: Language;
 }
 
 /** Hidden once `text` holds the user's own words, which a chip would replace. Spans its parent's gutters. */
-export function ReplyChips({ names, draft: { text, isRewordedDecline, replaceText } }: ReplyChipsProps) {
+export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE }: ReplyChipsProps) {
+  const { text, isRewordedDecline, replaceText } = draft;
+  const { templates, isSpanish, toggleSpanish } = useReplyTemplates(names, draft, language);
   if (isRewordedDecline) {
     return (
       <ScrollingRow>
@@ -25,10 +31,13 @@ export function ReplyChips({ names, draft: { text, isRewordedDecline, replaceTex
       </ScrollingRow>
     );
   }
-  const templates = listReplyTemplates(names);
   if (text.trim() !== '' && !templates.some(({ body }) => body === text)) return null;
+  const spanishChip = (
+    <AppChip role="checkbox" icon={GlobeIcon} label="In Spanish" selected={isSpanish} onPress={toggleSpanish} />
+  );
   return (
     <ScrollingRow>
+      {language === 'es' && spanishChip}
       {templates.map(({ label, body }) => (
         <AppChip
           key={label}
@@ -37,6 +46,7 @@ export function ReplyChips({ names, draft: { text, isRewordedDecline, replaceTex
           onPress={() => replaceText(body === text ? '' : body)}
         />
       ))}
+      {language !== 'es' && spanishChip}
     </ScrollingRow>
   );
 }

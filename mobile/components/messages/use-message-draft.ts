@@ -1,4 +1,4 @@
-import { DECLINE_SENTENCE } from '@hirebell/contracts/declines';
+import { containsDeclineSentence } from '@hirebell/contracts/declines';
 
 import { useStoredText } from '@/hooks/use-stored-text';
 
@@ -6,7 +6,7 @@ import { useStoredText } from '@/hooks/use-stored-text';
 export function useMessageDraft(fieldId: string, defaultText = '') {
   const [text, setText] = useStoredText(fieldId, defaultText);
   const [declineFlag, setDeclineFlag] = useStoredText(`is-decline:${fieldId}`);
-  const hasDeclineSentence = text.includes(DECLINE_SENTENCE);
+  const hasDeclineSentence = containsDeclineSentence(text);
   const isDecline = hasDeclineSentence || declineFlag === 'true';
 
   function editText(nextText: string): void {

@@ -6,6 +6,7 @@ export function getPushHref({ type, jobId, applicantId }: PushData): Href {
   switch (type) {
     case 'new_applicant':
     case 'interview_changed':
+    case 'applicant_withdrawn':
       return applicantId ? `/applicants/${applicantId}` : `/jobs/${jobId}/applicants`;
     case 'new_message':
       return applicantId ? `/applicants/${applicantId}/conversation` : '/inbox';

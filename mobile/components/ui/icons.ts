@@ -20,6 +20,7 @@ export { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 export { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 export { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 export { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+export { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 export { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 export { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 export { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';

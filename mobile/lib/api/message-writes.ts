@@ -29,6 +29,7 @@ const SEND_OPTIONS = { maxAttempts: MAX_SEND_ATTEMPTS, firstRetryDelayMs: 5000, 
 const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   offered_or_hired: 'they have an offer or are hired',
   already_declined: 'they’ve already had a decline',
+  withdrawn: 'they withdrew their application',
   no_email: 'they have no email address. You can text or call them',
   not_found: 'their application was deleted',
 };

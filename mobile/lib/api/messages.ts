@@ -19,6 +19,7 @@ export const MESSAGE_ERROR_TEXTS = {
   not_found: 'This applicant is no longer available.',
   no_email: 'They have no email address. Add one and retry, or text them.',
   offered_or_hired: 'They have an offer or are hired. To decline them anyway, change their stage and retry.',
+  withdrawn: 'They withdrew their application, so we didn’t send a decline.',
   already_declined: 'They’ve already had a decline, so we didn’t send another.',
 };
 

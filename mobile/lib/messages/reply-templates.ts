@@ -1,4 +1,5 @@
-import { DECLINE_SENTENCE } from '@hirebell/contracts/declines';
+import { getCatalog } from '@hirebell/contracts/i18n/catalog';
+import { DEFAULT_LANGUAGE, type Language } from '@hirebell/contracts/i18n/language';
 
 export interface TemplateNames {
   greetingName: string;
@@ -12,39 +13,33 @@ interface ReplyTemplate {
   body: string;
 }
 
-function composeLetter({ greetingName, senderName }: TemplateNames, paragraph: string, closing: string): string {
-  return `Hi ${greetingName},\n\n${paragraph}\n\n${closing},\n${senderName}`;
+export function composeLetters(
+  { greetingName, jobTitle, companyName, senderName }: TemplateNames,
+  language = DEFAULT_LANGUAGE,
+) {
+  const { replies } = getCatalog(language);
+  const thanks = replies.formatThanks(jobTitle, companyName);
+  const composeLetter = (sentences: string[], closing = replies.closing) =>
+    `${replies.formatGreeting(greetingName)}\n\n${sentences.join(' ')}\n\n${closing},\n${senderName}`;
+  return {
+    invitation: composeLetter([thanks, replies.invitation]),
+    availability: composeLetter([thanks, replies.availabilityQuestion]),
+    decline: composeLetter([thanks, replies.declineSentence, replies.declineWishes], replies.declineClosing),
+    newRound: composeLetter([replies.formatNewRound(jobTitle, companyName)]),
+  };
 }
 
-function composeThanks({ jobTitle, companyName }: TemplateNames): string {
-  return `Thank you for applying to ${companyName} for the ${jobTitle} job.`;
+/** Returns the version in `language` of an unedited English letter. The user's own words stay as they are. */
+export function translateLetter(body: string, names: TemplateNames, language: Language): string {
+  const letterIndex = Object.values(composeLetters(names)).indexOf(body);
+  return Object.values(composeLetters(names, language))[letterIndex] ?? body;
 }
 
-export function composeDecline(names: TemplateNames): string {
-  return composeLetter(
-    names,
-    `${composeThanks(names)} ${DECLINE_SENTENCE} We appreciate the time you took, and wish you the best in your search.`,
-    'Kind regards',
-  );
-}
-
-export function composeNewRoundInvitation(names: TemplateNames): string {
-  return composeLetter(
-    names,
-    `You applied to ${names.companyName} before, and we liked your application. We’re hiring for the ${names.jobTitle} job now. Are you still interested? Just reply to this email.`,
-    'Thanks',
-  );
-}
-
-export function listReplyTemplates(names: TemplateNames): ReplyTemplate[] {
-  const invitation = 'We’d like to invite you to an interview. Which days and times work for you in the coming week?';
-  const availabilityQuestion = 'Which days and hours can you work, and when could you start?';
+export function listReplyTemplates(names: TemplateNames, language: Language): ReplyTemplate[] {
+  const { invitation, availability, decline } = composeLetters(names, language);
   return [
-    { label: 'Invite to interview', body: composeLetter(names, `${composeThanks(names)} ${invitation}`, 'Thanks') },
-    {
-      label: 'Ask availability',
-      body: composeLetter(names, `${composeThanks(names)} ${availabilityQuestion}`, 'Thanks'),
-    },
-    { label: 'Decline kindly', body: composeDecline(names) },
+    { label: 'Invite to interview', body: invitation },
+    { label: 'Ask availability', body: availability },
+    { label: 'Decline kindly', body: decline },
   ];
 }

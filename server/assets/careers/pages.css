@@ -412,7 +412,7 @@ summary {
   font-weight: 500;
   cursor: pointer;
 }
-details:not([open]) {
+.hint details:not([open]) {
   margin-bottom: -12px;
 }
 .honeypot,

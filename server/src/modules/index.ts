@@ -3,6 +3,7 @@ import { accountsModule } from './accounts';
 import { actionItemsModule } from './action-items';
 import { applicantsModule } from './applicants';
 import { applicationLinksModule } from './application-links';
+import { applicationPageModule } from './application-page';
 import { billingModule } from './billing';
 import { boardsModule } from './boards';
 import { careersModule } from './careers';
@@ -41,6 +42,7 @@ export const serverModules: ServerModule[] = [
   applicantsModule,
   pastApplicantsModule,
   careersModule,
+  applicationPageModule,
   messagesModule,
   interviewsModule,
   performanceAlertsModule,

@@ -8,6 +8,9 @@ export const formErrors = {
   answerRequired: 'Answer this question.',
   formatTooLong: (maxLength: string, excessLength: string) =>
     `Use at most ${maxLength} characters. That’s ${excessLength} too many.`,
+  phoneInvalid: 'Enter a phone number with its area code.',
+  messageRequired: 'Write a message.',
+  fileRequired: 'Choose a file first.',
   fileTooLarge: 'That file is over 10 MB. Choose a smaller one.',
   fileEmpty: 'That file is empty. Choose it again, or choose another.',
   fileUnreadable: 'We can’t read that file. Choose it again.',

@@ -4,6 +4,12 @@ export const mail: typeof english.mail = {
   job: 'Puesto',
   location: 'Lugar',
   viewApplication: 'Ver tu solicitud',
+  message: {
+    subjectPrefix: 'Tu solicitud',
+    footerPrefix: 'Para contestar, responde a este mismo correo.',
+    footerSuffix: 'lo envió con Hirebell.',
+    formatSender: (senderName, companyName) => `${senderName} de ${companyName}`,
+  },
   confirmation: {
     formatSubject: (jobTitle, companyName) => `Tu solicitud para ${jobTitle} en ${companyName}`,
     heading: 'Solicitud recibida',

@@ -5,7 +5,9 @@ import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { findBookingUrl } from '../application-links';
+import { describeDocument } from '../documents';
 import { mapApplicantSummary, selectApplicantSummaries, type ApplicantRow } from './applicant-rows';
+import { listCandidateChanges } from './change-log';
 import { listNotes } from './notes';
 import { mapSubmission } from './submissions';
 
@@ -21,6 +23,7 @@ function getDetailRow(context: Context, member: MemberActor, applicantId: string
       'resume',
       'resumeTooLarge',
       sql<0 | 1>`EXISTS (SELECT 1 FROM notes WHERE applicantId = applicants.id)`.as('hasNotes'),
+      sql<0 | 1>`EXISTS (SELECT 1 FROM candidate_changes WHERE applicantId = applicants.id)`.as('hasChanges'),
       sql<0 | 1>`EXISTS (SELECT 1 FROM earlier_submissions WHERE applicantId = applicants.id)`.as(
         'hasEarlierSubmissions',
       ),
@@ -65,6 +68,7 @@ export async function getApplicant(context: Context, member: MemberActor, applic
   const { companyId, userId } = member;
   const row = await getDetailRow(context, member, applicantId);
   const submission = mapSubmission(context, userId, row);
+  const changes = row.hasChanges ? await listCandidateChanges(context, [applicantId]) : [];
   return {
     ...mapApplicantSummary(context, row),
     ...submission,
@@ -76,6 +80,11 @@ export async function getApplicant(context: Context, member: MemberActor, applic
     resumeMime: submission.resume?.mimeType ?? null,
     notes: row.hasNotes ? await listNotes(context, companyId, [applicantId]) : [],
     earlierSubmissions: row.hasEarlierSubmissions ? await listEarlierSubmissions(context, userId, applicantId) : [],
+    candidateChanges: changes.map((change) => ({
+      ...change,
+      createdAt: change.createdAt.toISOString(),
+      certificate: change.certificate && describeDocument(context, userId, change.certificate),
+    })),
     otherApplications: row.hasOtherApplications ? await listOtherApplications(context, companyId, row) : [],
   };
 }

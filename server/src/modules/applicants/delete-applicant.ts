@@ -4,8 +4,11 @@ import { runTransaction } from '../../platform/database/transaction';
 import { enqueueDocumentDeletions, type StoredDocument } from '../documents';
 import { lockJobRow } from '../jobs';
 import { getApplicantJobId, lockApplicantRow, type ApplicantRow } from './applicant-rows';
+import { listCandidateChanges } from './change-log';
 
-async function listDocuments({ database }: Context, applicant: ApplicantRow): Promise<StoredDocument[]> {
+async function listDocuments(transaction: Context, applicant: ApplicantRow): Promise<StoredDocument[]> {
+  const { database } = transaction;
+  const changes = await listCandidateChanges(transaction, [applicant.id]);
   const submissions = await database
     .selectFrom('earlier_submissions')
     .select('resume')
@@ -21,6 +24,7 @@ async function listDocuments({ database }: Context, applicant: ApplicantRow): Pr
     .execute();
   return [
     ...[applicant, ...submissions].flatMap(({ resume }) => (resume ? [parseJsonColumn(resume)] : [])),
+    ...changes.flatMap(({ certificate }) => certificate ?? []),
     ...messages.flatMap(({ attachments }) => (attachments ? parseJsonColumn(attachments) : [])),
   ];
 }

@@ -1,4 +1,5 @@
 import type { HttpApp, ServerModule } from '../../platform/server-module';
+import { sendConfirmationTask } from './confirmations';
 import { registerGatewayRoutes } from './gateway-routes';
 import { registerListRoutes } from './list-routes';
 import { applicantsMigrations } from './migrations';
@@ -7,7 +8,9 @@ import { rebuildSearchTextTask, rebuildSearchWordsTask } from './search-text-reb
 import { extractResumeWordsTask } from './search-words';
 import { registerWalkInRoute } from './walk-in-routes';
 
-export { calculateAverageRating, type ApplicantRow } from './applicant-rows';
+export { calculateAverageRating, lockApplicantRow, type ApplicantRow } from './applicant-rows';
+export { addCertificate, changePhone, replaceResume, saveLanguage, setWithdrawal } from './candidate-changes';
+export { listCandidateChanges, listCertificates } from './change-log';
 export { createApplicantCsvStream } from './csv-export';
 export { receiveApplication } from './receive-application';
 export { changeStage, clearDeclines, recordDeclines } from './stages';
@@ -15,7 +18,7 @@ export type { SubmissionColumns } from './tables';
 
 export const applicantsModule: ServerModule = {
   migrations: applicantsMigrations,
-  tasks: [rebuildSearchTextTask, rebuildSearchWordsTask, extractResumeWordsTask],
+  tasks: [sendConfirmationTask, rebuildSearchTextTask, rebuildSearchWordsTask, extractResumeWordsTask],
   eventHandlers: {
     // Unread rows are keyed by user and not by company, so they would otherwise count in the user's next company.
     async membershipEnded({ database }, { userId }) {

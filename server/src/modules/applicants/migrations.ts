@@ -204,4 +204,14 @@ export const applicantsMigrations = {
 
   '2400_add_applicant_language_and_withdrawal': `ALTER TABLE applicants
     ADD COLUMN language VARCHAR(8) NOT NULL DEFAULT 'en', ADD COLUMN withdrawnAt DATETIME(3) NULL`,
+
+  '2401_create_candidate_changes': `CREATE TABLE IF NOT EXISTS candidate_changes (
+    id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
+    applicantId ${ID} NOT NULL,
+    type VARCHAR(20) NOT NULL,
+    certificate TEXT NULL,
+    isSuperseded BOOLEAN NOT NULL DEFAULT FALSE,
+    createdAt DATETIME(3) NOT NULL,
+    FOREIGN KEY (applicantId) REFERENCES applicants (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
 };

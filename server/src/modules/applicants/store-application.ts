@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSearchText } from '@hirebell/contracts/applicant-search';
+import { DEFAULT_LANGUAGE, type Language } from '@hirebell/contracts/i18n/language';
 import { hasSameFirstName } from '@hirebell/contracts/names';
 import { getRequirementStatus } from '@hirebell/contracts/screening';
 
@@ -14,6 +15,8 @@ import { lockJobRow } from '../jobs';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { createApplicantExistsError, lockApplicantByEmail, lockApplicantByPhone } from './applicant-matching';
 import type { ApplicantRow } from './applicant-rows';
+import { saveLanguage, setWithdrawal } from './candidate-changes';
+import { supersedeCandidateChanges } from './change-log';
 import { enqueueConfirmation, type Confirmation } from './confirmations';
 import { insertUnreadMarks } from './read-marks';
 import { saveSearchWords } from './search-words';
@@ -30,11 +33,13 @@ export interface Application {
   email: string | null;
   sourceBoardId: string;
   content: Omit<SubmissionRecord, 'submittedAt'>;
+  /** Of the public form. An application from a board or a member has none. */
+  language?: Language;
   /** The member who entered the application, and so is not notified of it. */
   enteredByUserId?: string;
   /** The only existing applicant that an application with `enteredByUserId` may change. */
   updateApplicantId?: string;
-  /** Sent only for the applicant's first application that is not possible spam. */
+  /** Sent only for a person's first application that is not possible spam. */
   confirmation?: Confirmation;
 }
 
@@ -60,11 +65,17 @@ async function insertApplicant(
   application: Application,
   record: SubmissionRecord,
 ): Promise<void> {
-  const { job, sourceBoardId } = application;
+  const { job, sourceBoardId, language } = application;
   const rowKey = { id, jobId: job.id, companyId: job.companyId };
   await transaction.database
     .insertInto('applicants')
-    .values({ ...rowKey, ...createColumns(application, record), sourceBoardId, appliedAt: record.submittedAt })
+    .values({
+      ...rowKey,
+      ...createColumns(application, record),
+      sourceBoardId,
+      language,
+      appliedAt: record.submittedAt,
+    })
     .execute();
   await saveSearchWords(transaction, rowKey, record);
 }
@@ -94,13 +105,34 @@ async function updateApplicant(
     .updateTable('applicants')
     .set(createColumns(application, nextRecord))
     .$if(isAnotherPerson, (query) =>
-      query.set({ stage: row.stage === 'rejected' ? 'new' : row.stage, declinedAt: null }),
+      query.set({
+        stage: row.stage === 'rejected' ? 'new' : row.stage,
+        declinedAt: null,
+        withdrawnAt: null,
+        language: application.language ?? DEFAULT_LANGUAGE,
+      }),
     )
     .where('id', '=', row.id)
     .execute();
   await saveSearchWords(transaction, row, nextRecord);
-  if (isAnotherPerson)
-    await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: row.id, reason: 'person_changed' });
+  if (!isAnotherPerson) return;
+
+  await supersedeCandidateChanges(transaction, row.id);
+  await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: row.id, reason: 'person_changed' });
+  // The earlier person's link is now revoked. After possible spam, announceApplicant() sends the confirmation.
+  if (application.confirmation && !currentRecord.possibleSpam)
+    await enqueueConfirmation(transaction, row.companyId, row.id, application.confirmation);
+}
+
+/** Unlike a board's retry, a form that the same person sends again counts even when its content is unchanged. */
+async function renewInterest(
+  transaction: Context,
+  row: ApplicantRow,
+  { language, content }: Application,
+): Promise<void> {
+  if (!language || content.possibleSpam || !hasSameFirstName(row.name, content.name)) return;
+  if (language !== row.language) await saveLanguage(transaction, row.id, language);
+  if (row.withdrawnAt) await setWithdrawal(transaction, { ...row, applicantId: row.id }, false);
 }
 
 /** Only a member's entry is matched by phone, or a stranger could attach their own email address to a walk-in. */
@@ -134,7 +166,7 @@ async function announceApplicant(
     title: `New applicant for ${job.title}`,
     body: `${content.name} applied · ${getSourceName(transaction.boardCatalog, sourceBoardId)}`,
   });
-  if (confirmation) await enqueueConfirmation(transaction, job.companyId, confirmation);
+  if (confirmation) await enqueueConfirmation(transaction, job.companyId, applicantId, confirmation);
 }
 
 /** Inserts or updates the applicant, with the unread marks, pushes and confirmation, in one transaction. */
@@ -143,8 +175,9 @@ export function storeApplication(context: Context, application: Application): Pr
   return runTransaction(context, async (transaction) => {
     // The lock serializes a job's applications, so that submittedAt follows the commit order, as read marks assume.
     await lockJobRow(transaction, job.companyId, job.id);
-    const record = { ...content, submittedAt: transaction.clock.now() };
     const row = await lockExistingApplicant(transaction, application);
+    if (row) await renewInterest(transaction, row, application);
+    const record = { ...content, submittedAt: transaction.clock.now() };
     const applicantId = row?.id ?? randomUUID();
 
     if (row) {

@@ -1,4 +1,5 @@
 import type { ScreeningAnswer, Stage } from '@hirebell/contracts/applicants';
+import type { CandidateChange } from '@hirebell/contracts/candidate-changes';
 import type { Language } from '@hirebell/contracts/i18n/language';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { BooleanColumn, JsonText } from '../../platform/database/columns';
@@ -57,6 +58,14 @@ declare module '../../platform/database/schema' {
     };
     unread_applicants: { userId: string; jobId: string; applicantId: string };
     earlier_submissions: SubmissionColumns & { id: Generated<number>; applicantId: string };
+    candidate_changes: {
+      id: Generated<number>;
+      applicantId: string;
+      type: CandidateChange['type'];
+      certificate: JsonText<StoredDocument> | null;
+      isSuperseded: BooleanColumn;
+      createdAt: Date;
+    };
     ratings: { applicantId: string; userId: string; stars: number; updatedAt: Date };
     notes: {
       sequence: Generated<number>;

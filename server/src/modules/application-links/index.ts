@@ -3,6 +3,7 @@ import { revokeApplicationLinks } from './link-tokens';
 import { applicationLinksMigrations } from './migrations';
 
 export { findApplicationAccess, findApplicationUrl, findBookingUrl, type ApplicationAccess } from './link-tokens';
+export { redactApplicationLinks } from './redaction';
 
 export const applicationLinksModule: ServerModule = {
   migrations: applicationLinksMigrations,

@@ -6,13 +6,13 @@ import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text'
 import { parseJsonColumn } from '../../platform/database/columns';
 import { renderDescriptionHtml } from '../ads';
 import type { FormValues } from './application-request';
-import { createJobCard, formatJobFacts, type JobCard } from './job-cards';
+import { createJobCard, formatJobFacts, getJobPagePath, type JobCard } from './job-cards';
 import { listLiveJobs } from './job-lists';
 import { serializeJobPosting } from './job-posting';
 import { localizeUrl, type PageContext } from './page-context';
 import { renderPage } from './page-response';
 import type { PendingResume } from './pending-resumes';
-import type { PublicJob } from './public-jobs';
+import { findPublicJob, getCurrentRound, isJobLive, type PublicJob } from './public-jobs';
 
 const MAX_PREVIEW_LENGTH = 200;
 const SUGGESTED_JOB_COUNT = 3;
@@ -27,6 +27,13 @@ export interface FormRejection {
 }
 
 type RejectedForm = FormRejection & { viewedJob: PublicJob; sourceId: string; values: FormValues };
+
+/** Returns the page of the job or of its later round, or undefined when neither is live. */
+export async function findLiveJobPath(context: PageContext, jobId: string): Promise<string | undefined> {
+  const job = await findPublicJob(context, jobId);
+  const round = job && (await getCurrentRound(context, job));
+  return round && isJobLive(context, round) ? getJobPagePath(context.settings, round) : undefined;
+}
 
 function describeForm({ texts: { applyForm } }: PageContext, job: PublicJob) {
   return {

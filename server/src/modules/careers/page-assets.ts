@@ -26,7 +26,7 @@ function defineStylesheet(fileName: string, text: string) {
 
 const styleRules = readStyleRules('pages.css');
 // The job page has a budget of 40 KB, so it does not load the rules that only other pages use.
-const otherStyleRules = readStyleRules('other-pages.css');
+const otherStyleRules = readStyleRules('other-pages.css') + readStyleRules('application-page.css');
 
 function declareColors(colors: ColorTokens): string {
   const declarations = Object.entries(colors)

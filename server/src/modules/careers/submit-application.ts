@@ -95,6 +95,7 @@ export async function submitApplication(
   await receiveApplication(context, job, {
     ...data,
     sourceBoardId: sourceId,
+    language: context.language,
     resume,
     confirmation: { mail: createConfirmationMail(context, job, data.email), ipAddress },
     // The honeypot. A candidate's form filler can fill it too.

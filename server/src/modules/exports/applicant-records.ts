@@ -4,7 +4,7 @@ import type { Selectable } from 'kysely';
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
-import { calculateAverageRating, type ApplicantRow, type SubmissionColumns } from '../applicants';
+import { calculateAverageRating, listCandidateChanges, type ApplicantRow, type SubmissionColumns } from '../applicants';
 import type { StoredDocument } from '../documents';
 import { createDocumentName, createEntryName } from './entry-names';
 
@@ -27,11 +27,8 @@ function groupByApplicant<Row extends { applicantId: string }>(rows: Row[]): (ap
 }
 
 // The ratings table is never read: the export has the average and the count, and nobody's own stars.
-async function createRecords(
-  { database, boardCatalog }: Context,
-  { memberNames, documents }: JobExportScope,
-  applicants: ApplicantRow[],
-) {
+async function createRecords(context: Context, { memberNames, documents }: JobExportScope, applicants: ApplicantRow[]) {
+  const { database, boardCatalog } = context;
   const ids = applicants.map(({ id }) => id);
   // Ordered by its primary key alone, a table may be read whole.
   const [listInterviews, listSubmissions, listNotes, listMessages] = await Promise.all([
@@ -67,6 +64,7 @@ async function createRecords(
       .execute()
       .then(groupByApplicant),
   ]);
+  const listChanges = groupByApplicant(await listCandidateChanges(context, ids));
   const getMemberName = (userId: string | null) => memberNames.get(userId) ?? FORMER_MEMBER_NAME;
 
   return applicants.map((applicant) => {
@@ -107,6 +105,13 @@ async function createRecords(
       averageRating: calculateAverageRating(applicant),
       ratingCount,
       meetsRequirements: applicant.meetsRequirements === 1,
+      language: applicant.language,
+      withdrawnAt: applicant.withdrawnAt,
+      candidateChanges: listChanges(id).map(({ type, certificate, createdAt }) => ({
+        type,
+        certificate: certificate && addDocument(certificate),
+        createdAt,
+      })),
       earlierSubmissions: listSubmissions(id).map(exportSubmission),
       interviews: listInterviews(id).map(({ status, startTime, durationMinutes, location, createdAt }) => ({
         status,

@@ -1,5 +1,7 @@
 // A transaction locks a conversation before it changes that conversation's messages or unread rows.
 
+import { getCatalog } from '@hirebell/contracts/i18n/catalog';
+import type { Language } from '@hirebell/contracts/i18n/language';
 import { sql, type Insertable } from 'kysely';
 
 import type { Context } from '../../platform/context';
@@ -7,10 +9,14 @@ import type { DatabaseSchema } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
-import { SUBJECT_PREFIX } from './quoted-history';
 import { generateRelayToken, getReplyAddress } from './relay-addresses';
 
 type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
+
+function formatSubject(language: Language, jobTitle: string, companyName: string): string {
+  const { mail, jobPage } = getCatalog(language);
+  return `${mail.message.subjectPrefix}: ${jobPage.formatTitle(jobTitle, companyName)}`;
+}
 
 /** The caller holds the applicants' row locks. */
 export async function createMissingConversations({ database, clock }: Context, applicantIds: string[]): Promise<void> {
@@ -19,7 +25,13 @@ export async function createMissingConversations({ database, clock }: Context, a
     .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .innerJoin('companies', 'companies.id', 'applicants.companyId')
     .leftJoin('conversations', 'conversations.applicantId', 'applicants.id')
-    .select(['applicants.id', 'applicants.companyId', 'jobs.title', 'companies.name as companyName'])
+    .select([
+      'applicants.id',
+      'applicants.companyId',
+      'applicants.language',
+      'jobs.title',
+      'companies.name as companyName',
+    ])
     .where('applicants.id', 'in', applicantIds)
     .where('conversations.applicantId', 'is', null)
     .execute();
@@ -27,11 +39,11 @@ export async function createMissingConversations({ database, clock }: Context, a
   await database
     .insertInto('conversations')
     .values(
-      rows.map(({ id, companyId, title, companyName }) => ({
+      rows.map(({ id, companyId, language, title, companyName }) => ({
         applicantId: id,
         companyId,
         replyToken: generateRelayToken(),
-        subject: `${SUBJECT_PREFIX}: ${title} at ${companyName}`,
+        subject: formatSubject(language, title, companyName),
         lastPosition: 0,
         lastMessageAt: clock.now(),
       })),

@@ -1,4 +1,6 @@
 import { DECLINABLE_STAGES } from '@hirebell/contracts/declines';
+import { getCatalog } from '@hirebell/contracts/i18n/catalog';
+import { BOOKABLE_STAGES } from '@hirebell/contracts/interviews';
 import { MAX_SEND_ATTEMPTS } from '@hirebell/contracts/messages';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { SendMailOptions } from 'nodemailer';
@@ -8,9 +10,9 @@ import type { Context } from '../../platform/context';
 import { getErrorCode } from '../../platform/errors';
 import { renderMailHtml } from '../../platform/mail/mail-html';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { findApplicationUrl } from '../application-links';
 import { MAX_MAIL_ATTEMPTS } from '../notifications';
 import { failMessage, findMailboxFault } from './delivery-status';
-import { FOOTER_PREFIX, FOOTER_SUFFIX } from './quoted-history';
 import { getBounceAddress, getReplyAddress } from './relay-addresses';
 
 /** The attempts span 18 minutes, which outlasts a restart of the relay. */
@@ -22,7 +24,8 @@ const MAX_REFERENCE_COUNT = 10;
 
 const RELAY_FAULT_REASON = 'Our mail server couldn’t send it. Please try again.';
 const NO_EMAIL_REASON = 'They have no email address.';
-const WITHDRAWN_DECLINE_REASON = 'We held this decline back, because they’re no longer rejected.';
+const WITHDRAWN_APPLICANT_REASON = 'We held this decline back, because they withdrew.';
+const REVERSED_DECLINE_REASON = 'We held this decline back, because they’re no longer rejected.';
 
 function listQueuedMessages({ database }: Context, applicantId: string) {
   return database
@@ -31,6 +34,9 @@ function listQueuedMessages({ database }: Context, applicantId: string) {
     .innerJoin('companies', 'companies.id', 'conversations.companyId')
     .innerJoin('messages', 'messages.applicantId', 'conversations.applicantId')
     .leftJoin('users', 'users.id', 'senderUserId')
+    .leftJoin('interviews', (join) =>
+      join.onRef('interviews.applicantId', '=', 'applicants.id').on('latestFlag', '=', 1),
+    )
     .select([
       'messages.id',
       'messages.applicantId',
@@ -48,6 +54,10 @@ function listQueuedMessages({ database }: Context, applicantId: string) {
       'applicants.email as applicantEmail',
       'applicants.stage',
       'applicants.declinedAt',
+      'applicants.withdrawnAt',
+      'applicants.language',
+      'interviews.status as interviewStatus',
+      'interviews.lastOfferedTime',
       'companies.name as companyName',
       'companies.slug as companySlug',
       'users.name as senderName',
@@ -78,21 +88,31 @@ async function listReferences({ database }: Context, { applicantId, position }: 
   return rows.flatMap((row) => row.mailMessageId ?? []).reverse();
 }
 
-function composeMail(
-  { settings, clock }: Context,
+async function composeMail(
+  context: Context,
   message: QueuedMessage,
   toAddress: string,
   references: string[],
-): SendMailOptions {
-  const { body, subject, companyName, senderName } = message;
+): Promise<SendMailOptions> {
+  const { settings, clock } = context;
+  const { body, subject, companyName, senderName, language, interviewStatus, lastOfferedTime } = message;
+  const { mail: texts, booking } = getCatalog(language);
   // From carries the token too, because some clients and address books ignore Reply-To.
   const address = getReplyAddress(settings, message.companySlug, message.replyToken);
   const to = { name: message.applicantName, address: toAddress };
-  const footer = `${FOOTER_PREFIX} ${companyName} ${FOOTER_SUFFIX}`;
+  const footer = `${texts.message.footerPrefix} ${companyName} ${texts.message.footerSuffix}`;
+  const url = await findApplicationUrl(context, message.applicantId, toAddress);
+  const isButton =
+    interviewStatus === 'invited' &&
+    lastOfferedTime !== null &&
+    lastOfferedTime > clock.now() &&
+    BOOKABLE_STAGES.includes(message.stage);
+  const link = url && { url, isButton, label: isButton ? booking.pickTime : texts.viewApplication };
+  const linkText = link ? `\n${link.label}: ${link.url}` : '';
   return {
     envelope: { from: getBounceAddress(settings, message.bounceToken), to: to.address },
     dsn: { return: 'headers', notify: ['success', 'failure'] },
-    from: { name: senderName ? `${senderName} at ${companyName}` : companyName, address },
+    from: { name: senderName ? texts.message.formatSender(senderName, companyName) : companyName, address },
     replyTo: { name: companyName, address },
     to,
     date: clock.now(),
@@ -101,8 +121,8 @@ function composeMail(
     messageId: message.mailMessageId,
     inReplyTo: references.at(-1),
     references,
-    text: `${body}\n\n-- \n${footer}`,
-    html: renderMailHtml(settings, 'message', { subject, text: body, footer }),
+    text: isButton ? `${body}\n${linkText}\n\n-- \n${footer}` : `${body}\n\n-- \n${footer}${linkText}`,
+    html: renderMailHtml(settings, 'message', { subject, text: body, footer, link, language }),
   };
 }
 
@@ -114,9 +134,11 @@ function failQueuedMessage(
   return failMessage(context, { ...failure, companyId, applicantId, messageId, expectedStatuses: ['queued'] });
 }
 
-/** The team can change its mind while a decline waits for the relay or for a retry. */
-function isWithdrawnDecline({ declineType, stage, declinedAt }: QueuedMessage): boolean {
-  return declineType !== null && (declinedAt === null || !DECLINABLE_STAGES.includes(stage));
+/** Either side can change its mind while a decline waits for the relay or for a retry. */
+function findHoldReason({ declineType, stage, declinedAt, withdrawnAt }: QueuedMessage): string | undefined {
+  if (!declineType) return undefined;
+  if (withdrawnAt) return WITHDRAWN_APPLICANT_REASON;
+  return declinedAt && DECLINABLE_STAGES.includes(stage) ? undefined : REVERSED_DECLINE_REASON;
 }
 
 async function recordFailedAttempt(context: Context, message: QueuedMessage, error: unknown): Promise<void> {
@@ -156,14 +178,15 @@ export const deliverMessagesTask = defineTask({
     if (remainingDelayMs > 0) return { deferMs: remainingDelayMs };
 
     const { applicantEmail } = message;
-    if (!applicantEmail || isWithdrawnDecline(message)) {
+    const holdReason = findHoldReason(message);
+    if (!applicantEmail || holdReason) {
       await failQueuedMessage(context, message, {
-        failureReason: applicantEmail ? WITHDRAWN_DECLINE_REASON : NO_EMAIL_REASON,
+        failureReason: holdReason ?? NO_EMAIL_REASON,
       });
       return { deferMs: 0 };
     }
 
-    const mail = composeMail(context, message, applicantEmail, await listReferences(context, message));
+    const mail = await composeMail(context, message, applicantEmail, await listReferences(context, message));
     try {
       await mailTransport.sendMail(mail);
     } catch (error) {

@@ -82,8 +82,23 @@ function createDeliveredUpdate({ database }: Context) {
   return database.updateTable('messages').set({ status: 'delivered', failureReason: null });
 }
 
+export async function enqueueMessagePushes(
+  transaction: Context,
+  { applicantId, applicantName, companyId, jobId }: Omit<MailDestination, 'applicantEmail'>,
+  memberIds: string[],
+  body: string,
+): Promise<void> {
+  await enqueuePushes(transaction, companyId, memberIds, {
+    type: 'new_message',
+    jobId,
+    applicantId,
+    title: applicantName,
+    body: truncateText(normalizeSingleLineText(body), PUSH_PREVIEW_LENGTH) || 'Replied to your message',
+  });
+}
+
 async function recordReply(transaction: Context, destination: MailDestination, mail: InboundMail, body: string) {
-  const { applicantId, applicantName, companyId, jobId } = destination;
+  const { applicantId, companyId } = destination;
   const memberIds = await lockActiveMemberIds(transaction, companyId);
   await incrementUnreadCounts(transaction, applicantId, memberIds);
   // An auto-reply may say that the mailbox is no longer read, so it proves no delivery.
@@ -99,13 +114,7 @@ async function recordReply(transaction: Context, destination: MailDestination, m
       .execute();
   }
 
-  await enqueuePushes(transaction, companyId, memberIds, {
-    type: 'new_message',
-    jobId,
-    applicantId,
-    title: applicantName,
-    body: truncateText(normalizeSingleLineText(body), PUSH_PREVIEW_LENGTH) || 'Replied to your message',
-  });
+  await enqueueMessagePushes(transaction, destination, memberIds, body);
 }
 
 async function listSentBodies({ database }: Context, applicantId: string): Promise<string[]> {

@@ -28,6 +28,7 @@ import { listWaitingApplicants } from './waiting-applicants';
 
 export { ensureReplyAddress } from './conversations';
 export { createBulkMessages } from './outbound-messages';
+export { receivePageMessage } from './page-messages';
 export { enforceSendingLimits, type MessageSender } from './sending-limits';
 
 export const messagesModule: ServerModule = {

@@ -4,6 +4,7 @@ import { compile as compileHtmlConverter } from 'html-to-text';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
+import { redactApplicationLinks } from '../application-links';
 import type { NamedFile } from '../documents';
 import { classifyMail, type MailClassification } from './mail-classification';
 import { isQuotedSubject } from './quoted-history';
@@ -88,9 +89,10 @@ export async function parseInboundMail(source: Buffer, hasNullSender: boolean): 
     if (!isPlainTextVersion(wholeText, htmlText)) {
       wholeText = `${htmlText}\n\n${wholeText.trim()}`;
       if (html.length < mail.html.length && !isSourceAttached)
-        attachments.push({ fileName: 'Full email.html', content: Buffer.from(mail.html) });
+        attachments.push({ fileName: 'Full email.html', content: Buffer.from(redactApplicationLinks(mail.html)) });
     }
   }
+  wholeText = redactApplicationLinks(wholeText);
   if (wholeText.length > MAX_TEXT_LENGTH && !isSourceAttached)
     attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });
   const text = normalizeMultilineText(wholeText.slice(0, MAX_TEXT_LENGTH));

@@ -1,4 +1,4 @@
-import { DECLINABLE_STAGES, DECLINE_SENTENCE, type DeclineType } from '@hirebell/contracts/declines';
+import { containsDeclineSentence, DECLINABLE_STAGES, type DeclineType } from '@hirebell/contracts/declines';
 import {
   messageBodySchema,
   personalizeBody,
@@ -33,7 +33,7 @@ const personalizedMessageSchema = z.object({ body: messageBodySchema });
 async function lockApplicants({ database }: Context, companyId: string, applicantIds: string[]) {
   const rows = await database
     .selectFrom('applicants')
-    .select(['id as applicantId', 'name', 'email', 'sourceBoardId', 'stage', 'declinedAt'])
+    .select(['id as applicantId', 'name', 'email', 'sourceBoardId', 'stage', 'declinedAt', 'withdrawnAt'])
     .where('id', 'in', applicantIds)
     .where('companyId', '=', companyId)
     .orderBy('id')
@@ -55,11 +55,12 @@ async function findStoredMessages({ database }: Context, messageIds: string[]): 
 }
 
 function findSkipReason(
-  { email, stage, declinedAt }: LockedApplicant,
+  { email, stage, declinedAt, withdrawnAt }: LockedApplicant,
   { declineType }: OutboundContent,
 ): SkipReason | null {
   if (!email) return 'no_email';
   if (!declineType) return null;
+  if (withdrawnAt) return 'withdrawn';
   if (!DECLINABLE_STAGES.includes(stage)) return 'offered_or_hired';
   return declinedAt && 'already_declined';
 }
@@ -132,7 +133,7 @@ function queueMessages(
 }
 
 function isDeclineRequest({ isDecline, body }: Pick<CreateMessageRequest, 'isDecline' | 'body'>): boolean {
-  return isDecline ?? body.includes(DECLINE_SENTENCE);
+  return isDecline ?? containsDeclineSentence(body);
 }
 
 /** Throws a 409 error, whose code is the SkipReason, for a message that the applicant cannot or must not get. */

@@ -1,12 +1,11 @@
 // Hiding a candidate's own words is worse than showing a quote, so each rule requires several signs at once.
 // Sentences such as "On Monday, I sent my résumé" and "From: 9am" resemble a quote header by one sign only.
 
+import { listCatalogs } from '@hirebell/contracts/i18n/catalog';
+
 import { REPLY_ADDRESS_PATTERN } from './relay-addresses';
 
-/** The footer of every outbound message has the company's name between these two. */
-export const FOOTER_PREFIX = 'Reply to this email to answer.';
-export const FOOTER_SUFFIX = 'sent it with Hirebell.';
-export const SUBJECT_PREFIX = 'Your application';
+const MESSAGE_TEXTS = listCatalogs().map(({ mail }) => mail.message);
 
 const MAX_HEADER_LENGTH = 400;
 const MAX_ATTRIBUTION_LINES = 4;
@@ -26,7 +25,7 @@ const TRAILING_ATTRIBUTION =
   /(?<=[^\s>]) {0,8}(?=On [A-Z][a-z]{2,8},? (?:(?! On )[^\n]){1,16}20\d\d(?:(?! On )[^\n]){1,300}> wrote: *$)/gm;
 /** It can also continue with the quote. The sender is then an address or "Name at Company", or a `>` follows. */
 const ATTRIBUTION_BEFORE_QUOTE =
-  /(@[\w.-]{1,253}\s?>\)?\s(?:wrote|a écrit ?|escribió|escreveu|ha scritto):|\d:\d\d(?:\s[AP]M)?,? [^\n:]{1,120} at [^\n:]{1,120} wrote:| wrote:(?= ?>))[^\S\n]{0,8}(?=\S)/g;
+  /(@[\w.-]{1,253}\s?>\)?\s(?:wrote|a écrit ?|escribió|escreveu|ha scritto):|\d:\d\d(?:\s[AP]M)?,? [^\n:]{1,120} (?:at|de) [^\n:]{1,120} wrote:| wrote:(?= ?>))[^\S\n]{0,8}(?=\S)/g;
 /** Wrapping can move the bracket that closes the address to the next line. */
 const WRAPPED_ATTRIBUTION_END = /^>(?: wrote)?:$/;
 const ATTRIBUTION_VERB =
@@ -115,7 +114,8 @@ function skipLines(lines: string[], startIndex: number, pattern: RegExp): number
 /** Whether a run of `>` lines holds its own attribution or header block, or the footer of our mail. */
 function isRecognizedQuote(quotedLines: string[]): boolean {
   const lines = quotedLines.map((line) => line.replace(/^[> ]+/, '')).filter(Boolean);
-  return lines.join(' ').includes(FOOTER_SUFFIX) || measureAttribution(lines, 0) > 0 || isHeaderBlock(lines, 0);
+  const hasFooter = MESSAGE_TEXTS.some(({ footerSuffix }) => lines.join(' ').includes(footerSuffix));
+  return hasFooter || measureAttribution(lines, 0) > 0 || isHeaderBlock(lines, 0);
 }
 
 interface Section {
@@ -185,5 +185,5 @@ export function removeQuotedHistory(text: string): string {
 
 /** Whether a mail client wrote the subject. Its "Re:" depends on the language, but the text after it is ours. */
 export function isQuotedSubject(subject: string): boolean {
-  return subject.includes(SUBJECT_PREFIX) || /^re ?:/i.test(subject);
+  return MESSAGE_TEXTS.some(({ subjectPrefix }) => subject.includes(subjectPrefix)) || /^re ?:/i.test(subject);
 }

@@ -1,4 +1,6 @@
-import { FOOTER_PREFIX, removeQuotedHistory } from './quoted-history';
+import { listCatalogs } from '@hirebell/contracts/i18n/catalog';
+
+import { removeQuotedHistory } from './quoted-history';
 
 const MAX_QUOTE_LINES = 500;
 const QUOTE_PREFIX = /^[>\s]+/;
@@ -19,7 +21,9 @@ function normalizeWords(text: string): string {
   return words.length > 0 ? ` ${words.join(' ')} ` : '';
 }
 
-const FOOTER_WORDS = normalizeWords(FOOTER_PREFIX);
+const FOOTER_OPENINGS = listCatalogs().map(({ mail }) => normalizeWords(mail.message.footerPrefix));
+/** An invitation has a button between its body and its footer. */
+const BUTTON_LABELS = listCatalogs().map(({ booking }) => normalizeWords(booking.pickTime));
 
 /**
  * Returns the quoted message up to its last line that none of `sentBodies` has, which the candidate must have typed.
@@ -33,12 +37,13 @@ function extractAnsweredQuote(text: string, ownText: string, sentBodies: string[
     .split('\n')
     .map((line) => line.replace(QUOTE_PREFIX, ''))
     .map((line) => ({ line, words: normalizeWords(line) }))
-    .filter(({ words }) => words && !ownLines.has(words));
+    .filter(({ words }) => words && !ownLines.has(words) && !BUTTON_LABELS.includes(words));
 
-  const footerIndex = hiddenLines.findIndex(
-    ({ words }, index) =>
-      `${words.trimEnd()}${hiddenLines[index + 1]?.words ?? ' '}`.startsWith(FOOTER_WORDS) ||
-      words.includes(FOOTER_WORDS),
+  const footerIndex = hiddenLines.findIndex(({ words }, index) =>
+    FOOTER_OPENINGS.some(
+      (opening) =>
+        `${words.trimEnd()}${hiddenLines[index + 1]?.words ?? ' '}`.startsWith(opening) || words.includes(opening),
+    ),
   );
   const startIndex = hiddenLines.findIndex(({ words }) =>
     openings.some((opening) => words.startsWith(opening) || opening.startsWith(words)),

@@ -9,7 +9,7 @@ import { getJobRow } from '../jobs';
 
 const sortKeySchema = z.tuple([z.string(), idSchema]);
 
-/** Lists, by name, those with an email address who have had no offer and no decline. */
+/** Lists, by name, those with an email address who have had no offer and no decline, and have not withdrawn. */
 export async function listWaitingApplicants(
   context: Context,
   companyId: string,
@@ -24,10 +24,11 @@ export async function listWaitingApplicants(
     .where('id', '!=', hiredApplicantId)
     .where('stage', 'in', DECLINABLE_STAGES)
     .where('email', 'is not', null)
+    .where('withdrawnAt', 'is', null)
     .where('declinedAt', 'is', null);
 
   const rows = await waitingApplicants
-    .select(['id', 'name', 'shortlistedAt'])
+    .select(['id', 'name', 'language', 'shortlistedAt'])
     .where((builder) => builder('name', '>', afterName).or(builder('name', '=', afterName).and('id', '>', afterId)))
     .orderBy('name')
     .orderBy('id')

@@ -14,7 +14,7 @@ export const MAX_MAIL_ATTEMPTS = 32;
 
 const rowsSchema = z.array(z.object({ label: z.string(), value: z.string(), isTotal: z.boolean().optional() }));
 
-const noticeMailSchema = z.object({
+export const noticeMailSchema = z.object({
   to: z.string(),
   replyTo: z.string().optional(),
   language: languageSchema.optional(),

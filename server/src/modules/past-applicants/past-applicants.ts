@@ -43,7 +43,7 @@ export async function listPastApplicants(
 
   const rows = await context.database
     .selectFrom('applicants')
-    .select(['id', 'name', 'email', 'jobId', 'ratingSum', 'ratingCount', 'shortlistedAt', 'appliedAt'])
+    .select(['id', 'name', 'email', 'language', 'jobId', 'ratingSum', 'ratingCount', 'shortlistedAt', 'appliedAt'])
     .select(
       sql<Date | null>`(
         SELECT MAX(createdAt) FROM messages
@@ -72,6 +72,7 @@ export async function listPastApplicants(
       id: row.id,
       name: row.name,
       email: row.email,
+      language: row.language,
       jobId: row.jobId,
       averageRating: calculateAverageRating(row),
       shortlistedAt: row.shortlistedAt?.toISOString() ?? null,

@@ -1,3 +1,4 @@
+import type { Language } from '@hirebell/contracts/i18n/language';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, type FlatList } from 'react-native';
@@ -23,13 +24,17 @@ import { KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { spacing } from '@/lib/theme/metrics';
 
 /** Offline, an applicant whose details were never opened is known only from the Inbox, the write queue or a job's list. */
-function useAddressee(applicantId: string, listJobId = ''): { applicantName: string; jobTitle: string } | undefined {
+function useAddressee(
+  applicantId: string,
+  listJobId = '',
+): { applicantName: string; jobTitle: string; language?: Language } | undefined {
   const { data: applicant } = useScreenQuery(createApplicantQuery(applicantId));
   const unsentMessage = useUnsentMessages().find((message) => message.applicantId === applicantId);
   const listedApplicant = applicant ? undefined : findCachedApplicant(listJobId, applicantId);
   const { job } = useJob(listJobId, { enabled: Boolean(listedApplicant) });
-  if (listedApplicant && job) return { applicantName: listedApplicant.name, jobTitle: job.title };
-  if (applicant) return { applicantName: applicant.name, jobTitle: applicant.jobTitle };
+  if (listedApplicant && job)
+    return { applicantName: listedApplicant.name, jobTitle: job.title, language: listedApplicant.language };
+  if (applicant) return { applicantName: applicant.name, jobTitle: applicant.jobTitle, language: applicant.language };
   return findCachedConversation(applicantId) ?? unsentMessage;
 }
 
@@ -82,6 +87,7 @@ export default function ConversationRoute() {
             applicantId={applicantId}
             applicantName={addressee.applicantName}
             jobTitle={addressee.jobTitle}
+            language={addressee.language}
             onQueued={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
           />
         )}

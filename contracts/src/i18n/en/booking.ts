@@ -1,0 +1,18 @@
+export const booking = {
+  title: 'Your interview',
+  pickTime: 'Pick a time',
+  invitation: 'You’re invited to an interview.',
+  rebook: 'You can still pick another time.',
+  formatTimeZone: (zoneName: string) => `Time zone: ${zoneName}`,
+  confirm: 'Book this time',
+  addToCalendar: 'Add to calendar',
+  change: 'Change the time',
+  cancel: 'Cancel the interview',
+  cancelText: 'We’ll tell the team and free your time. Your application stays.',
+  confirmCancel: 'Yes, cancel it',
+  noTimes: 'No times are available. You can write to the employer to ask about another.',
+  noInterview: 'There’s no interview to book right now.',
+  timeRequired: 'Choose a time first.',
+  timeTaken: 'Someone else just took that time.',
+  timeUnavailable: 'That time is no longer available.',
+};
