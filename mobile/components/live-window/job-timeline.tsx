@@ -22,6 +22,7 @@ import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createTimelineQuery } from '@/lib/api/live-window';
+import { createRepostScheduleQuery } from '@/lib/api/scheduled-reposts';
 import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 import { formatDateTime } from '@/lib/time-text';
@@ -44,6 +45,7 @@ export function JobTimeline({ job }: { job: Job }) {
   const { company } = useMembership();
   const [isExpanded, setIsExpanded] = useState(false);
   const { data: events } = useScreenQuery(createTimelineQuery(job.id));
+  const { data: schedule } = useScreenQuery(createRepostScheduleQuery(job.id));
   if (!events) return null;
 
   const pastEntries = events.map((event) => ({ ...event, ...EVENT_APPEARANCE[event.type], isUpcoming: false }));
@@ -53,7 +55,7 @@ export function JobTimeline({ job }: { job: Job }) {
           {
             label: 'Ends',
             icon: FlagCheckeredIcon,
-            detail: 'Nothing renews by itself',
+            detail: schedule && (schedule.scheduledRepost ? 'A repost is scheduled' : 'Nothing renews by itself'),
             createdAt: job.expiresAt,
             isUpcoming: true,
           },
