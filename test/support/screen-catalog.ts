@@ -40,7 +40,7 @@ export const SCREENS = [
   defineJobScreen('index', 'live', /Paid \$64/),
   defineJobScreen('index', 'pendingPayment', /Confirming payment/),
   defineJobScreen('index', 'expired', /Removed from 122 boards/),
-  defineJobScreen('distribution', 'live', /Alderway Careers/),
+  defineJobScreen('distribution', 'live', /Standard boards/),
   defineJobScreen('results', 'live', /Applicants per day/),
   defineJobScreen('applicants', 'live', /\dd ago/),
   defineJobScreen('add-applicant', 'live', /Phone/),

@@ -6,9 +6,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { CalendarBlankIcon, CheckCircleIcon, MoneyIcon, UsersIcon } from '@/components/ui/icons';
-import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 const MISSING_VALUE = '–';
 
@@ -61,15 +62,15 @@ export function ResultFigureGrid({ results }: { results: JobResults }) {
       {useFigures(results).map(({ icon, tone, label, value }) => (
         <Column key={tone} role="listitem" style={styles.cell}>
           <SurfaceCard style={styles.card}>
-            <Row>
-              <IconTile icon={icon} tone={tone} size={28} />
-              <AppText variant="metadata" color="onSurfaceVariant" style={flexStyles.shrink}>
+            <IconTile icon={icon} tone={tone} />
+            <Column>
+              <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
                 {label}
               </AppText>
-            </Row>
-            <AppText variant="headline" weight="bold">
-              {value}
-            </AppText>
+              <AppText variant="headline" weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+                {value}
+              </AppText>
+            </Column>
           </SurfaceCard>
         </Column>
       ))}
