@@ -29,14 +29,18 @@ export const createMessageSchema = z.object({ id: idSchema, body: messageBodySch
 export type CreateMessageRequest = z.output<typeof createMessageSchema>;
 
 export const FIRST_NAME_PLACEHOLDER = '{first name}';
-const FIRST_NAME_PLACEHOLDERS = /[{[]{1,2} ?first[ _-]?name ?[}\]]{1,2}/gi;
+export const FIRST_NAME_PLACEHOLDERS = /[{[]{1,2} ?first[ _-]?name ?[}\]]{1,2}/gi;
 
 export function personalizeBody(template: string, fullName: string): string {
   return template.replace(FIRST_NAME_PLACEHOLDERS, () => getGreetingName(fullName));
 }
 
+export function findUnknownPlaceholder(template: string): string | undefined {
+  return /\{[\w ]{1,30}\}/.exec(template.replace(FIRST_NAME_PLACEHOLDERS, ''))?.[0];
+}
+
 const bulkMessageBodySchema = messageBodySchema.superRefine((template, context) => {
-  const unknownPlaceholder = /\{[\w ]{1,30}\}/.exec(template.replace(FIRST_NAME_PLACEHOLDERS, ''))?.[0];
+  const unknownPlaceholder = findUnknownPlaceholder(template);
   if (unknownPlaceholder)
     context.addIssue(
       `We can only fill in ${FIRST_NAME_PLACEHOLDER}. Replace ${unknownPlaceholder} with your own words.`,
@@ -109,6 +113,7 @@ export const fullEmailSchema = z.object({ text: z.string() });
 
 export const conversationListQuerySchema = pageQuerySchema.extend({
   search: createTextSchema({ maxLength: MAX_SEARCH_LENGTH }).optional(),
+  isUnansweredDecline: z.stringbool().optional(),
 });
 export type ConversationListQuery = z.output<typeof conversationListQuerySchema>;
 
@@ -118,6 +123,8 @@ const conversationSummarySchema = z.object({
   jobId: z.string(),
   jobTitle: z.string(),
   unreadCount: z.number(),
+  /** The last message is a bulk decline that has not failed, and nothing in the conversation is unread. */
+  isUnansweredDecline: z.boolean(),
   /** `body` holds only the start of the message. */
   lastMessage: messageSchema
     .pick({
@@ -135,6 +142,8 @@ export type ConversationSummary = z.output<typeof conversationSummarySchema>;
 export const conversationPageSchema = createPageSchema(conversationSummarySchema).extend({
   /** The number of messages that POST /messages/retry would queue. */
   retryableMessageCount: z.number(),
+  /** On the first page of a list that is filtered by `isUnansweredDecline`. */
+  unansweredDeclineCount: z.number().optional(),
 });
 export type ConversationPage = z.output<typeof conversationPageSchema>;
 

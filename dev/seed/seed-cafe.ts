@@ -4,6 +4,7 @@ import type { Session, SignUpRequest } from '@hirebell/contracts/accounts';
 import type { Quote } from '@hirebell/contracts/billing';
 import type { Job, JobFields } from '@hirebell/contracts/jobs';
 import { JOB_TEMPLATES, renderTemplateDescription } from '@hirebell/contracts/templates/catalog';
+import { createYesNoQuestion } from '@hirebell/contracts/templates/job-template';
 import { reconcilePostingTask } from '@hirebell/server/modules/billing/reconciliation';
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -15,9 +16,11 @@ import { extractCode, waitForIdleTasks, waitForMail } from '../wait';
 import { CAFE_JOB_FIELDS } from './cafe-job-fields';
 import { insertPageViews, reviewApplicants, sendApplicants } from './seed-applicants';
 import { reviewPastApplicants } from './seed-past-applicants';
+import { seedSavedReplies } from './seed-replies';
 import type { CafeLogins } from './test-logins';
 
 const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: '80202', timeZone: 'America/Denver' };
+const WEEKEND_QUESTION = createYesNoQuestion('Can you work weekends?');
 const HISTORY_DAYS = 40;
 
 async function signUpUser({ backendUrl }: Environment, login: SignUpRequest): Promise<ApiClient> {
@@ -31,10 +34,12 @@ function saveCard(owner: ApiClient, number: string) {
 function createDraft(owner: ApiClient, title: string, fields: Partial<JobFields>): Promise<Job> {
   const template = JOB_TEMPLATES.find((candidate) => candidate.title === title);
   if (!template) throw new Error(`No template has the title "${title}"`);
+  const questions = template.questions.slice(0, 2);
+  if (fields.schedule?.includes('weekends')) questions.unshift(WEEKEND_QUESTION);
   return owner.put(`/jobs/${randomUUID()}`, {
     title,
     description: renderTemplateDescription(template, CAFE),
-    screeningQuestions: template.questions.slice(0, 2).map((question) => ({ ...question, id: randomUUID() })),
+    screeningQuestions: questions.map((question) => ({ ...question, id: randomUUID() })),
     ...fields,
   });
 }
@@ -77,6 +82,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   ]);
   await owner.post('/company', CAFE);
   await saveCard(owner, TEST_CARD_NUMBERS.approved);
+  await seedSavedReplies(owner);
   await owner.post('/invites', { email: logins.member.email });
   await member.post('/invites/accept', { code: extractCode(await waitForMail(environment, logins.member.email)) });
 

@@ -16,6 +16,7 @@ const document = { params: (tenant) => [tenant.company.id, tenant.documentId] };
 const jobPage = { params: ({ companySlug, liveJob }) => [companySlug, liveJob.id] };
 const invalidToken = { params: (tenant) => [tenant.applicant.id] };
 const distribution = { hasTenantIdInBody: true, body: ({ liveJob }) => ({ jobId: liveJob.id }) };
+const ownId = { params: () => [randomUUID()] };
 const ownPassword = { body: (_tenant, { password }) => ({ password }) };
 const newText = { body: () => ({ id: randomUUID(), body: 'Are you free on Monday?' }) };
 const inviteCode = { body: (tenant) => ({ code: tenant.invite.code }), isAlwaysRefused: true };
@@ -161,6 +162,13 @@ export const ROUTES_BY_AUDIENCE = {
     'DELETE /applicants/:id/interview/no-show': { ...applicant, memberStatus: 409 },
     'GET /applicants/:id/interview.ics': { ...applicant, memberStatus: 404 },
     'GET /conversations': {},
+    'GET /saved-replies': {},
+    'PUT /saved-replies/:id': {
+      ...ownId,
+      body: () => ({ title: 'Directions', body: 'Use the green door.' }),
+      otherOwnerStatus: 200,
+    },
+    'DELETE /saved-replies/:id': { ...ownId, otherOwnerStatus: 204 },
     'GET /applicants/:id/messages': applicant,
     'POST /applicants/:id/messages': { ...applicant, ...newText },
     'PUT /applicants/:id/messages/read': { ...applicant, body: () => ({ position: 1 }) },

@@ -61,6 +61,13 @@ export const SCREENS = [
     ({ receiptId }) => `/billing/receipts/${receiptId}`,
     /Total paid/,
   ),
+  defineScreen(
+    '(company)/applicants/[applicantId]/edit',
+    ({ applicant }) => `/applicants/${applicant.id}/edit`,
+    /Phone/,
+  ),
+  defineScreen('(company)/saved-replies/index', '/saved-replies', /Directions/),
+  defineScreen('(company)/saved-replies/[replyId]', '/saved-replies/new', /Save reply/),
   defineScreen('(company)/account/profile', '/account/profile', /Phone/),
   defineScreen('(company)/account/password', '/account/password', /New password/),
   defineScreen('(company)/company/details', '/company/details', /Company name/),

@@ -13,6 +13,7 @@ import {
   CopyIcon,
   EnvelopeSimpleIcon,
   FileIcon,
+  PencilSimpleIcon,
   PhoneIcon,
   WarningIcon,
   type IconComponent,
@@ -60,6 +61,12 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
       <ListGroup caption="Contact">
         {email && <CopyableRow icon={EnvelopeSimpleIcon} text={email} />}
         {formattedPhone && <CopyableRow icon={PhoneIcon} text={formattedPhone} />}
+        <ListRow
+          icon={PencilSimpleIcon}
+          tone="neutral"
+          label="Edit details"
+          onPress={() => router.push(`/applicants/${applicant.id}/edit`)}
+        />
       </ListGroup>
       <CandidateChanges changes={applicant.candidateChanges} />
       {answers.length > 0 && (

@@ -68,5 +68,12 @@ export function useApplicantReview(applicantId: string, listJobId: string | unde
     if (nextId) void queryClient.prefetchQuery(createApplicantQuery(nextId));
   }, [nextId]);
 
-  return { query, jobId, detail, summary: summary && applyToApplicant(summary), previousId: previous?.id, nextId };
+  return {
+    query,
+    jobId,
+    detail: detail && applyToApplicant(detail),
+    summary: summary && applyToApplicant(summary),
+    previousId: previous?.id,
+    nextId,
+  };
 }

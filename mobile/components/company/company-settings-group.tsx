@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { LeaveCompanySheet } from '@/components/team/leave-company-sheet';
-import { ArrowsLeftRightIcon, BuildingsIcon, CreditCardIcon, UserMinusIcon, XCircleIcon } from '@/components/ui/icons';
+import {
+  ArrowsLeftRightIcon,
+  BuildingsIcon,
+  ChatTextIcon,
+  CreditCardIcon,
+  UserMinusIcon,
+  XCircleIcon,
+} from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useMembership } from '@/context/session-provider';
@@ -12,11 +19,15 @@ import { CompanyExportRow } from './export-row';
 export function CompanySettingsGroup() {
   const { company, isOwner } = useMembership();
   const [isLeaving, setIsLeaving] = useState(false);
+  const savedRepliesRow = (
+    <ListRow icon={ChatTextIcon} tone="info" label="Saved replies" onPress={() => router.push('/saved-replies')} />
+  );
 
   if (!isOwner) {
     return (
       <>
         <ListGroup caption="Company">
+          {savedRepliesRow}
           <ListRow
             icon={UserMinusIcon}
             tone="warning"
@@ -34,6 +45,7 @@ export function CompanySettingsGroup() {
     <ListGroup caption="Company">
       <ListRow icon={BuildingsIcon} label="Company details" onPress={() => router.push('/company/details')} />
       <ListRow icon={CreditCardIcon} tone="success" label="Billing" onPress={() => router.push('/billing')} />
+      {savedRepliesRow}
       <CompanyExportRow />
       <ListRow
         icon={ArrowsLeftRightIcon}

@@ -27,6 +27,7 @@ import { useKeyboardHeight } from '@/lib/platform/interaction';
 
 import { BulkMessageReview } from './bulk-message-review';
 import { ReplyChips } from './reply-chips';
+import { SavedDeclineChips } from './saved-reply-chips';
 import { useMessageDraft } from './use-message-draft';
 import { useTemplateNames } from './use-template-names';
 
@@ -159,6 +160,7 @@ export function BulkMessageSheet({
             </AppText>
           )}
           {keyboardHeight === 0 && draftType === 'bulk' && <ReplyChips names={names} draft={draft} />}
+          {keyboardHeight === 0 && isDeclineOnly && <SavedDeclineChips {...{ names, draft }} defaultText={decline} />}
           {keyboardHeight === 0 && noticeText !== undefined && <Notice tone="info" text={noticeText} />}
           <TextField
             multiline

@@ -3,13 +3,15 @@ import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messa
 import { getGreetingName } from '@hirebell/contracts/names';
 import { countCodePoints } from '@hirebell/contracts/text';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { Platform, TextInput, useWindowDimensions } from 'react-native';
 
 import { ShortlistChip } from '@/components/applicants/shortlist-controls';
+import { AppChip } from '@/components/ui/app-chip';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { PaperPlaneTiltIcon } from '@/components/ui/icons';
+import { PaperPlaneTiltIcon, PencilSimpleIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { createApplicantQuery } from '@/lib/api/applicants';
 import { messageWrite } from '@/lib/api/message-writes';
@@ -58,7 +60,9 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, language
 
   return (
     <BottomBar>
-      <ReplyChips names={names} draft={draft} language={language} />
+      <ReplyChips names={names} draft={draft} language={language}>
+        <AppChip icon={PencilSimpleIcon} label="Saved replies" onPress={() => router.push('/saved-replies')} />
+      </ReplyChips>
       <FieldFrame hideLabel label="Message" count={count} helperText={helperText} errorText={errorText}>
         <Row align="flex-end">
           <TextInput

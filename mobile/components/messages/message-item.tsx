@@ -10,6 +10,7 @@ import { radii, spacing } from '@/lib/theme/metrics';
 import { formatTime } from '@/lib/time-text';
 
 import { FullEmailButton } from './full-email-button';
+import { LinkedText } from './linked-text';
 import { MessageFailure } from './message-failure';
 import { STATUS_APPEARANCE } from './status-appearance';
 import type { ThreadMessage } from './use-thread';
@@ -31,11 +32,7 @@ export function MessageItem({ message }: { message: ThreadMessage }) {
   return (
     <Column role="article" gap="xs" style={isOutbound ? styles.outboundItem : styles.inboundItem}>
       <Column gap="sm" style={[styles.bubble, isOutbound ? styles.outboundBubble : styles.inboundBubble]}>
-        {body !== '' && (
-          <AppText selectable color={isOutbound ? 'onPrimary' : 'onSurface'}>
-            {body}
-          </AppText>
-        )}
+        {body !== '' && <LinkedText text={body} color={isOutbound ? 'onPrimary' : undefined} />}
         {body === '' && attachments.length === 0 && <AppText color="onSurfaceVariant">This email was empty.</AppText>}
         {attachments.map((attachment) => (
           <DocumentRow key={attachment.id} document={attachment} />

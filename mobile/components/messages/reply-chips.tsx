@@ -1,24 +1,31 @@
 import { DEFAULT_LANGUAGE, type Language } from '@hirebell/contracts/i18n/language';
+import type { ReactNode } from 'react';
 
 import { AppChip } from '@/components/ui/app-chip';
 import { GlobeIcon, XIcon } from '@/components/ui/icons';
 import { ScrollingRow } from '@/components/ui/scrolling-row';
 import type { TemplateNames } from '@/lib/messages/reply-templates';
 
+import { SavedReplyChips } from './saved-reply-chips';
 import type { MessageDraft } from './use-message-draft';
 import { useReplyTemplates } from './use-reply-templates';
+import { useFilledReplies } from './use-saved-replies';
 
 interface ReplyChipsProps {
   names: TemplateNames;
   draft: MessageDraft;
   language?: Language;
+  /** Chips that follow the replies. */
+  children?: ReactNode;
 }
 
 /** Hidden once `text` holds the user's own words, which a chip would replace. Spans its parent's gutters. */
-export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE }: ReplyChipsProps) {
+export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE, children }: ReplyChipsProps) {
   const { text, isRewordedDecline, replaceText } = draft;
   const { templates, isSpanish, toggleSpanish } = useReplyTemplates(names, draft, language);
-  if (isRewordedDecline) {
+  const savedReplies = useFilledReplies(names);
+  const isUnedited = [...savedReplies, ...templates].some(({ body }) => body === text);
+  if (isRewordedDecline && !isUnedited) {
     return (
       <ScrollingRow>
         <AppChip
@@ -31,13 +38,14 @@ export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE }: ReplyC
       </ScrollingRow>
     );
   }
-  if (text.trim() !== '' && !templates.some(({ body }) => body === text)) return null;
+  if (text.trim() !== '' && !isUnedited) return null;
   const spanishChip = (
     <AppChip role="checkbox" icon={GlobeIcon} label="In Spanish" selected={isSpanish} onPress={toggleSpanish} />
   );
   return (
     <ScrollingRow>
       {language === 'es' && spanishChip}
+      <SavedReplyChips replies={savedReplies} draft={draft} />
       {templates.map(({ label, body }) => (
         <AppChip
           key={label}
@@ -47,6 +55,7 @@ export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE }: ReplyC
         />
       ))}
       {language !== 'es' && spanishChip}
+      {children}
     </ScrollingRow>
   );
 }

@@ -32,7 +32,15 @@ function applyQueuedWrites(
     const isRead = (readPositions.get(conversation.applicantId) ?? 0) >= conversation.lastMessage.position;
     entries.set(conversation.applicantId, isRead ? { ...conversation, unreadCount: 0 } : conversation);
   }
-  for (const { applicantId, applicantName, jobTitle, body, status, createdAt } of unsentMessages) {
+  for (const {
+    applicantId,
+    applicantName,
+    jobTitle,
+    body,
+    status,
+    createdAt,
+    isBulkDecline = false,
+  } of unsentMessages) {
     const { unreadCount = 0, lastMessage } = entries.get(applicantId) ?? {};
     const hasLaterMessage = lastMessage && lastMessage.createdAt > createdAt;
     entries.set(applicantId, {
@@ -41,6 +49,7 @@ function applyQueuedWrites(
       jobTitle,
       // The server too marks a conversation as unread for the sender of a failed message.
       unreadCount: Math.max(unreadCount, status === 'failed' ? 1 : 0),
+      isUnansweredDecline: isBulkDecline && !hasLaterMessage && unreadCount === 0,
       lastMessage: hasLaterMessage ? lastMessage : { direction: 'out', body, status, isAutoReply: false, createdAt },
     });
   }
@@ -48,10 +57,10 @@ function applyQueuedWrites(
 }
 
 /** Returns the conversations with this device's queued writes applied. Offline, it searches the cached ones. */
-export function useInbox(searchText: string) {
+export function useInbox(searchText: string, isUnansweredDecline: boolean) {
   const isOnline = useIsOnline();
   const search = useDebouncedValue(searchText.trim());
-  const query = useScreenInfiniteQuery(createInboxQuery(isOnline ? search : ''));
+  const query = useScreenInfiniteQuery(createInboxQuery(isOnline ? search : '', isUnansweredDecline));
   const readMarks = useQueuedWrites(conversationReadWrite).map((write) => write.payload);
   const unsentMessages = useUnsentMessages();
 
@@ -60,5 +69,12 @@ export function useInbox(searchText: string) {
   }
 
   const conversations = flattenPages(query.data).filter((conversation) => isOnline || matchesSearch(conversation));
-  return { query, search, entries: applyQueuedWrites(conversations, readMarks, unsentMessages.filter(matchesSearch)) };
+  const entries = applyQueuedWrites(conversations, readMarks, unsentMessages.filter(matchesSearch));
+  const queuedDeclineCount = unsentMessages.filter((message) => message.isBulkDecline).length;
+  return {
+    query,
+    search,
+    entries: search ? entries : entries.filter((entry) => entry.isUnansweredDecline === isUnansweredDecline),
+    declineCount: (query.data?.pages[0]?.unansweredDeclineCount ?? 0) + queuedDeclineCount,
+  };
 }

@@ -15,9 +15,9 @@ export function useMessageDraft(fieldId: string, defaultText = '') {
   }
 
   /** Null restores `defaultText`. */
-  function replaceText(nextText: string | null): void {
+  function replaceText(nextText: string | null, options: { isDecline?: boolean } = {}): void {
     setText(nextText);
-    setDeclineFlag(null);
+    setDeclineFlag(options.isDecline ? 'true' : null);
   }
 
   return { text, isDecline, isRewordedDecline: isDecline && !hasDeclineSentence, editText, replaceText };

@@ -23,16 +23,18 @@ export const MESSAGE_ERROR_TEXTS = {
   already_declined: 'They’ve already had a decline, so we didn’t send another.',
 };
 
-export function createInboxQuery(search: string) {
+/** A search covers every conversation, whatever `isUnansweredDecline` is. */
+export function createInboxQuery(search: string, isUnansweredDecline = false) {
+  const criteria = search ? { search } : { isUnansweredDecline };
   return infiniteQueryOptions({
-    queryKey: [...cacheKeys.conversations, search],
+    queryKey: [...cacheKeys.conversations, criteria],
     queryFn: ({ pageParam }) =>
       requestJson(conversationPageSchema, {
         url: '/conversations',
-        params: { search: search || undefined, cursor: pageParam },
+        params: { ...criteria, cursor: pageParam },
       }),
     ...cursorPaging,
-    placeholderData: keepPreviousData,
+    placeholderData: search ? keepPreviousData : undefined,
     meta: { isPersisted: !search },
   });
 }
@@ -73,7 +75,7 @@ export async function addMessageToCache(message: Message): Promise<void> {
       ? { ...page, items: [message, ...page.items] }
       : page,
   );
-  await updateCachedConversation(message.applicantId, { lastMessage: message });
+  await updateCachedConversation(message.applicantId, { lastMessage: message, isUnansweredDecline: false });
 }
 
 export async function clearCachedUnreadCount(applicantId: string): Promise<void> {

@@ -2,9 +2,11 @@ import type { WriteDefinition } from '@/lib/offline/write-definition';
 
 import { accountWrites } from './account-writes';
 import { applicantWrites } from './applicant-writes';
+import { contactWrite } from './contact-write';
 import { jobWrites } from './job-writes';
 import { messageWrites } from './message-writes';
 import { alertDismissalWrite } from './performance-alerts';
+import { savedReplyWrite } from './saved-replies';
 import { stageWrite } from './stage-write';
 
 /** Every kind of write that the queue can send after a restart. */
@@ -13,6 +15,8 @@ export const writeDefinitions: WriteDefinition[] = [
   alertDismissalWrite,
   ...applicantWrites,
   stageWrite,
+  contactWrite,
+  savedReplyWrite,
   ...messageWrites,
   ...accountWrites,
 ];

@@ -5,18 +5,13 @@ import { useQuery } from '@tanstack/react-query';
 import { allApplicantsReadWrite, applicantReadWrite, ratingWrite } from '@/lib/api/applicant-writes';
 import { createApplicantCountsQuery } from '@/lib/api/applicants';
 import { cacheKeys } from '@/lib/api/cache-keys';
+import { contactWrite } from '@/lib/api/contact-write';
 import { listCachedItems } from '@/lib/api/query-client';
 import { stageWrite } from '@/lib/api/stage-write';
-import type { WriteDefinition } from '@/lib/offline/write-definition';
-import { enqueueWrite, useQueuedWrites } from '@/lib/offline/write-queue';
+import { enqueueWrite, usePendingPayloads } from '@/lib/offline/write-queue';
 
 import { replaceOwnRating } from './rating';
 import { isCoveredByReadMark } from './read-marks';
-
-/** A failed write is left out, so that the screen shows what the team sees. */
-function usePendingPayloads<Payload>(definition: WriteDefinition<Payload>): Payload[] {
-  return useQueuedWrites(definition).flatMap(({ payload, failure }) => (failure ? [] : [payload]));
-}
 
 /** Counts the applicants that the user has read but that the server still counts as unread. */
 export function useQueuedReadCount(jobId?: string): number {
@@ -55,15 +50,33 @@ export function useMarkAllRead(jobId: string, { enabled }: { enabled: boolean })
   };
 }
 
-/** Returns functions that apply this device's queued stages, ratings and read marks to the server's data. */
+/** Returns the function that applies queued corrections. A phone number shows as typed until the server formats it. */
+export function useQueuedCorrections() {
+  const corrections = usePendingPayloads(contactWrite);
+  return <Item extends ApplicantSummary>(applicant: Item): Item =>
+    corrections
+      .filter(({ applicantId }) => applicantId === applicant.id)
+      .reduce(
+        (result, { changes }) => ({
+          ...result,
+          ...changes,
+          ...('phone' in changes && { formattedPhone: changes.phone }),
+        }),
+        applicant,
+      );
+}
+
+/** Returns functions that apply this device's queued corrections, stages, ratings and read marks to the server's data. */
 export function useQueuedApplicantChanges(jobId: string) {
   const stageChanges = usePendingPayloads(stageWrite);
   const ratings = usePendingPayloads(ratingWrite);
   const readMarks = usePendingPayloads(applicantReadWrite);
   const allReadMark = usePendingPayloads(allApplicantsReadWrite).findLast((mark) => mark.jobId === jobId);
   const readCount = useQueuedReadCount(jobId);
+  const applyCorrections = useQueuedCorrections();
 
-  function applyToApplicant<Item extends ApplicantSummary>(applicant: Item): Item {
+  function applyToApplicant<Item extends ApplicantSummary>(storedApplicant: Item): Item {
+    const applicant = applyCorrections(storedApplicant);
     const stageChange = stageChanges.findLast(({ applicantIds }) => applicantIds.includes(applicant.id));
     const rating = ratings.findLast(({ applicantId }) => applicantId === applicant.id);
     const isMarkedRead =

@@ -15,6 +15,7 @@ export interface UnsentMessage {
   applicantName: string;
   jobTitle: string;
   body: string;
+  isBulkDecline?: boolean;
   status: 'queued' | 'failed';
   failureReason: string | null;
   createdAt: string;
@@ -34,7 +35,7 @@ export function useUnsentMessages(): UnsentMessage[] {
   );
   const bulkMessages = useQueuedWrites(bulkMessageWrite)
     .filter((write) => !write.failure)
-    .flatMap(({ sequence, createdAt, payload: { recipients, jobTitle, body } }) =>
+    .flatMap(({ sequence, createdAt, payload: { recipients, jobTitle, body, isDecline } }) =>
       recipients.map(({ messageId, ...addressee }): UnsentMessage => ({
         ...addressee,
         id: messageId,
@@ -42,6 +43,7 @@ export function useUnsentMessages(): UnsentMessage[] {
         createdAt,
         jobTitle,
         body: personalizeBody(body, addressee.applicantName),
+        isBulkDecline: isDecline,
         status: 'queued',
         failureReason: null,
       })),

@@ -63,6 +63,11 @@ export function useQueuedWrites<Payload>(definition: WriteDefinition<Payload>): 
   return filterWrites(useStore(writeStore), definition);
 }
 
+/** A failed write is left out, so that the screen shows what the team sees. */
+export function usePendingPayloads<Payload>(definition: WriteDefinition<Payload>): Payload[] {
+  return useQueuedWrites(definition).flatMap(({ payload, failure }) => (failure ? [] : [payload]));
+}
+
 /** Whether closing the app would lose a write that is waiting for a connection, a retry or the user. */
 export function useHasUnstoredWrites(): boolean {
   const isOnline = useIsOnline();

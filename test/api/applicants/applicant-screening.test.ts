@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { extractWordText } from '@hirebell/server/modules/documents/document-text';
 import { Paragraph } from 'docx';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -82,6 +83,7 @@ describe('search', () => {
       ['pallet boulder', ['Dev']],
       ['叉车', ['Finn']],
       ['sam', ['Sam']],
+      ['i', []],
       ['software', []],
       ['org', []],
       ['%', []],
@@ -102,6 +104,17 @@ describe('search', () => {
     for (const search of ['baking', 'sourdough']) expect(await listNames({ search })).toEqual([]);
     await owner.api.delete(`/applicants/${id}`);
     expect(await findWordRow(id)).toBeUndefined();
+  });
+
+  test('extracts a résumé while the viewer’s converter is full', async () => {
+    const openStalledContent = () => new Promise(() => undefined);
+    const conversions = Array.from({ length: 5 }, () => extractWordText(openStalledContent));
+    await expect(Promise.race(conversions)).rejects.toMatchObject({ code: 'converter_busy' });
+
+    const { listNames, addApplicant } = await createJob();
+    await addApplicant('Ada', await createResume(createLegacyDoc('Welding')));
+    await waitForIdleTasks(environment);
+    expect(await listNames({ search: 'weld' })).toEqual(['Ada']);
   });
 
   test('keeps an application whose résumé cannot be parsed, and bounds a long one', async () => {

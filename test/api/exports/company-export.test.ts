@@ -40,6 +40,7 @@ async function createPopulatedCompany() {
   await owner.api.put(`${path}/rating`, { stars: 5 });
   await member.api.put(`${path}/rating`, { stars: 2 });
   await member.api.post(`${path}/notes`, { id: randomUUID(), body: 'Great latte art' });
+  await member.api.put(`/saved-replies/${randomUUID()}`, { title: 'Directions', body: 'Use the green door.' });
   await owner.api.post('/support-requests', { id: randomUUID(), body: 'Please check the wording of our ad.' });
   await owner.api.post(`${path}/messages`, { id: randomUUID(), body: 'Can you come on Tuesday?' });
   const mail = await waitUntil(() =>
@@ -83,6 +84,7 @@ test('the export holds all of the company’s data, nobody’s stars and nothing
     members: [{ role: 'owner' }, { name: 'Jonas Weber' }],
   });
   expect(readJson('job.json')).toMatchObject({ title: job.title, description: job.description, status: 'live' });
+  expect(readJson('saved-replies.json')).toMatchObject([{ title: 'Directions', body: 'Use the green door.' }]);
   expect(readJson('support-requests.json')).toMatchObject([{ body: 'Please check the wording of our ad.' }]);
   expect(readEntry('applicants.csv').toString()).toContain('李娜');
   expect(readEntry(`${readJson('receipts.json')[0].number}.pdf`).toString('latin1', 0, 5)).toBe('%PDF-');

@@ -3,10 +3,15 @@ import { afterAll, expect, test } from 'vitest';
 import { replyToMail } from '../../../dev/mail-reply';
 import { createTestApplicant } from '../../support/applicant-factories';
 import { createTestCompany, createTestDraft } from '../../support/factories';
-import { createTestConversation, postTestMessage, sendTestMessage } from '../../support/message-factories';
+import {
+  createBulkRequest,
+  createTestConversation,
+  postTestMessage,
+  sendTestMessage,
+} from '../../support/message-factories';
 import { createTestMember } from '../../support/team-factories';
 import { startTestEnvironment } from '../../support/test-environment';
-import { waitForIdleTasks } from '../../support/wait';
+import { waitForIdleTasks, waitForMail } from '../../support/wait';
 
 const environment = await startTestEnvironment();
 afterAll(() => environment.stop());
@@ -116,4 +121,29 @@ test('a read mark leaves later replies unread, and an older mark changes nothing
     await owner.api.put(`/applicants/${applicant.id}/messages/read`, { position });
     expect((await owner.api.get(`/applicants/${applicant.id}/messages`)).unreadCount).toBe(expectedUnreadCount);
   }
+});
+
+test('isUnansweredDecline separates the bulk declines that need no attention', async () => {
+  const owner = await createTestCompany(environment, { card: null });
+  const job = await createTestDraft(owner);
+  const names = ['Answered', 'Failed', 'Silent 1', 'Silent 2', 'Talking', 'Unread'];
+  const applicants = await Promise.all(names.map((name) => createTestApplicant(environment, job, { name })));
+  const [answered, failed, , , talking, unread] = applicants;
+  await replyToMail(environment, (await sendTestMessage(environment, owner, unread)).mail, { text: 'Yes.' });
+  await owner.api.post('/messages/bulk', createBulkRequest([talking]));
+  await owner.api.post('/messages/bulk', {
+    ...createBulkRequest(applicants.filter((applicant) => applicant !== talking)),
+    isDecline: true,
+  });
+  await waitForIdleTasks(environment);
+  await replyToMail(environment, await waitForMail(environment, answered.email), { text: 'May I ask why?' });
+  await owner.api.put(`/applicants/${answered.id}/messages/read`, { position: 2 });
+  const { database } = environment.server.context;
+  await database.updateTable('messages').set({ status: 'failed' }).where('applicantId', '=', failed.id).execute();
+
+  const listNames = async (parameters) => (await listInboxNames(owner, { ...parameters, limit: 1 })).sort();
+  expect(await listNames({ isUnansweredDecline: false })).toEqual(['Answered', 'Failed', 'Talking', 'Unread']);
+  expect(await listNames({ isUnansweredDecline: true })).toEqual(['Silent 1', 'Silent 2']);
+  expect(await listNames({})).toEqual(names);
+  expect(await owner.api.get('/conversations?isUnansweredDecline=false')).toMatchObject({ unansweredDeclineCount: 2 });
 });

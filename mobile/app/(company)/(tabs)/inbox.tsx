@@ -12,6 +12,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useMembership } from '@/context/session-provider';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useServerTime } from '@/hooks/use-server-time';
@@ -20,12 +21,25 @@ export default function InboxRoute() {
   const { company } = useMembership();
   const now = useServerTime();
   const [searchText, setSearchText] = useState('');
-  const { query, search, entries } = useInbox(searchText);
+  const [filter, setFilter] = useState<'conversations' | 'declined'>('conversations');
+  const { query, search, entries, declineCount } = useInbox(searchText, filter === 'declined');
+  const isFilterShown = !search && (declineCount > 0 || filter === 'declined');
   const refresh = useRefresh(query.refetch);
 
   const header = (
     <TabHeader title="Inbox" subtitle={company.name} actions={<RefreshButton {...refresh} />}>
       <SearchField label="Search by name or job" value={searchText} onChangeText={setSearchText} />
+      {isFilterShown && (
+        <SegmentedControl
+          label="Inbox filter"
+          segments={[
+            { value: 'conversations', label: 'Conversations' },
+            { value: 'declined', label: 'Declined', count: declineCount },
+          ]}
+          value={filter}
+          onChange={(value) => setFilter(value)}
+        />
+      )}
     </TabHeader>
   );
   const emptyState = search ? (
@@ -37,7 +51,7 @@ export default function InboxRoute() {
   ) : (
     <EmptyState
       illustration={<SpotIllustration icon={ChatCircleIcon} />}
-      title="No messages yet"
+      title={isFilterShown ? 'Nothing here right now' : 'No messages yet'}
       text="Open an applicant and tap Message. They get it by email, and their reply comes back here."
       action={{ label: 'Go to Jobs', variant: 'secondary', onPress: () => router.navigate('/') }}
     />

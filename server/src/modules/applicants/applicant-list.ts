@@ -13,6 +13,8 @@ import { mapApplicantSummary, selectApplicantSummaries } from './applicant-rows'
 import { createKeysetCondition, getSortExpression, INTERVIEW_TIME, SORT_ORDERS } from './sort-orders';
 
 const RATING_SCORE_SCALE = 1_000_000;
+/** The first letter of a name would otherwise find each cover letter with "a" or "I". */
+const INITIAL = /^[a-z]$/i;
 
 /** The contact details hold every term, or the application's words do. That takes two scans for any number of terms. */
 function createSearchCondition(jobId: string, search: string) {
@@ -24,7 +26,7 @@ function createSearchCondition(jobId: string, search: string) {
     terms.map(({ fragments }) => eb.or(fragments.map((fragment) => createMatch('searchText', fragment)))),
   );
   const wordFragments = terms.flatMap(({ wordFragment }) => wordFragment ?? []);
-  if (wordFragments.length < terms.length) return contactMatch;
+  if (wordFragments.length < terms.length || INITIAL.test(search)) return contactMatch;
 
   const wordMatches = wordFragments.map((fragment) =>
     createMatch('formWords', fragment).or(createMatch('resumeWords', fragment)),

@@ -14,6 +14,7 @@ import { getCompany, getCompanyRow, getLogoKey } from '../companies';
 import { openDocument, readDocument } from '../documents';
 import { parseJobFields } from '../jobs';
 import { getRepostSchedule } from '../live-window';
+import { listSavedReplies } from '../messages';
 import { generateApplicantsJson, type JobExportScope } from './applicant-records';
 import { createEntryName } from './entry-names';
 import type { ZipEntry } from './zip-stream';
@@ -147,6 +148,7 @@ export async function* generateExportEntries(context: Context, company: CompanyR
     .where('companyId', '=', company.id)
     .orderBy('createdAt');
   yield createJsonEntry('support-requests.json', await supportRequests.execute());
+  yield createJsonEntry('saved-replies.json', await listSavedReplies(context, company.id));
 
   // Throws if the company was closed meanwhile, because the entries above may then lack data.
   await getCompanyRow(context, company.id);

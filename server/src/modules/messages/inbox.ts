@@ -14,6 +14,7 @@ const PREVIEW_LENGTH = 140;
 /** LIKE compares one code point at a time, so a combining accent or an invisible character would prevent a match. */
 const IGNORED_CHARACTERS = '[\u0300-\u036f\\p{Cf}]';
 const IS_UNREAD = sql<0 | 1>`(unreadCount IS NOT NULL)`;
+const IS_UNANSWERED_DECLINE = sql<0 | 1>`(declineType <=> 'bulk' AND messages.status <> 'failed' AND NOT ${IS_UNREAD})`;
 
 const sortKeySchema = z.tuple([z.literal([0, 1]), z.coerce.date(), idSchema]);
 
@@ -34,6 +35,7 @@ function selectConversations({ database }: Context, { companyId, userId }: Membe
       'applicants.jobId',
       'jobs.title as jobTitle',
       'unreadCount',
+      IS_UNANSWERED_DECLINE.as('isUnansweredDecline'),
       'lastMessageAt',
       'messages.position',
       'direction',
@@ -62,6 +64,7 @@ function mapConversation(row: InferResult<ReturnType<typeof selectConversations>
   return {
     ...conversation,
     unreadCount: row.unreadCount ?? 0,
+    isUnansweredDecline: row.isUnansweredDecline === 1,
     lastMessage: {
       position,
       direction,
@@ -74,13 +77,24 @@ function mapConversation(row: InferResult<ReturnType<typeof selectConversations>
   };
 }
 
+async function countUnansweredDeclines(context: Context, member: MemberActor): Promise<number> {
+  const { conversationCount } = await selectConversations(context, member)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('conversationCount'))
+    .where(IS_UNANSWERED_DECLINE, '=', 1)
+    .executeTakeFirstOrThrow();
+  return conversationCount;
+}
+
 /** Lists the user's unread conversations and then the rest, each newest first. */
 export async function listConversations(
   context: Context,
   member: MemberActor,
-  { search, cursor, limit }: ConversationListQuery,
+  { search, isUnansweredDecline, cursor, limit }: ConversationListQuery,
 ): Promise<ConversationPage> {
+  const isFiltered = isUnansweredDecline !== undefined;
   let query = selectConversations(context, member);
+  if (isFiltered) query = query.where(IS_UNANSWERED_DECLINE, '=', isUnansweredDecline ? 1 : 0);
   if (search) query = query.where(createSearchCondition(search));
   if (cursor) query = query.where(createCursorCondition(cursor));
   const rows = await query
@@ -92,5 +106,6 @@ export async function listConversations(
   return {
     ...createPage(rows, limit, (row) => [row.unreadCount ? 1 : 0, row.lastMessageAt, row.applicantId], mapConversation),
     retryableMessageCount: await countRetryableMessages(context, member.companyId),
+    unansweredDeclineCount: isFiltered && !cursor ? await countUnansweredDeclines(context, member) : undefined,
   };
 }

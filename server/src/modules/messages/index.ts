@@ -23,12 +23,14 @@ import { getFullEmailText, getMessage, listMessages } from './message-queries';
 import { messagesMigrations } from './migrations';
 import { createBulkMessages, createOutboundMessage } from './outbound-messages';
 import { retryAllMessages, retryMessage } from './retries';
+import { registerSavedReplyRoutes } from './saved-replies';
 import { startSmtpListener } from './smtp-listener';
 import { listWaitingApplicants } from './waiting-applicants';
 
 export { ensureReplyAddress } from './conversations';
 export { createBulkMessages } from './outbound-messages';
 export { receivePageMessage } from './page-messages';
+export { listSavedReplies } from './saved-replies';
 export { enforceSendingLimits, type MessageSender } from './sending-limits';
 
 export const messagesModule: ServerModule = {
@@ -43,6 +45,8 @@ export const messagesModule: ServerModule = {
   registerRoutes(app, context) {
     const config = { access: 'member' } as const;
     const params = idParamsSchema;
+
+    registerSavedReplyRoutes(app, context);
 
     app.get(
       '/conversations',

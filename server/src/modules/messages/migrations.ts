@@ -95,4 +95,14 @@ export const messagesMigrations = {
       WHERE direction = 'out' AND body LIKE '%decided to move forward with someone else%'
     ) AS declines USING (id)
     SET declineType = IF(recipientCount > 1, 'bulk', 'single')`,
+
+  '2310_create_saved_replies': `CREATE TABLE IF NOT EXISTS saved_replies (
+    companyId ${ID} NOT NULL,
+    id ${ID} NOT NULL,
+    title VARCHAR(30) NOT NULL,
+    body TEXT NOT NULL,
+    isDecline BOOLEAN NOT NULL DEFAULT FALSE,
+    PRIMARY KEY (companyId, id),
+    FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
 };

@@ -41,6 +41,7 @@ declare module '../../platform/database/schema' {
       nextAttemptAt: Date | null;
       createdAt: Date;
     };
+    saved_replies: { companyId: string; id: string; title: string; body: string; isDecline: BooleanColumn };
     unread_conversations: { userId: string; applicantId: string; unreadCount: number };
   }
 }

@@ -10,31 +10,40 @@ import { MessageList } from '@/components/messages/message-list';
 import { useThread, type ThreadMessage } from '@/components/messages/use-thread';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppIconButton } from '@/components/ui/app-icon-button';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { EnvelopeSimpleIcon, UserIcon } from '@/components/ui/icons';
 import { flexStyles } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { useJob } from '@/hooks/use-job';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createApplicantQuery, findCachedApplicant } from '@/lib/api/applicants';
 import { findCachedConversation } from '@/lib/api/messages';
+import { useQueuedCorrections } from '@/lib/applicants/queued-changes';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
 import { KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { spacing } from '@/lib/theme/metrics';
 
+interface Addressee {
+  applicantName: string;
+  jobTitle: string;
+  language?: Language;
+  /** Undefined when it is not known. */
+  email?: string | null;
+}
+
 /** Offline, an applicant whose details were never opened is known only from the Inbox, the write queue or a job's list. */
-function useAddressee(
-  applicantId: string,
-  listJobId = '',
-): { applicantName: string; jobTitle: string; language?: Language } | undefined {
-  const { data: applicant } = useScreenQuery(createApplicantQuery(applicantId));
+function useAddressee(applicantId: string, listJobId = ''): Addressee | undefined {
+  const applyCorrections = useQueuedCorrections();
+  const { data } = useScreenQuery(createApplicantQuery(applicantId));
+  const applicant = data && applyCorrections(data);
   const unsentMessage = useUnsentMessages().find((message) => message.applicantId === applicantId);
   const listedApplicant = applicant ? undefined : findCachedApplicant(listJobId, applicantId);
   const { job } = useJob(listJobId, { enabled: Boolean(listedApplicant) });
-  if (listedApplicant && job)
-    return { applicantName: listedApplicant.name, jobTitle: job.title, language: listedApplicant.language };
-  if (applicant) return { applicantName: applicant.name, jobTitle: applicant.jobTitle, language: applicant.language };
+  if (listedApplicant && job) return { ...listedApplicant, applicantName: listedApplicant.name, jobTitle: job.title };
+  if (applicant) return { ...applicant, applicantName: applicant.name };
   return findCachedConversation(applicantId) ?? unsentMessage;
 }
 
@@ -82,7 +91,12 @@ export default function ConversationRoute() {
             )}
           </ScrollView>
         )}
-        {addressee && !isDeleted && (
+        {addressee?.email === null && (
+          <BottomBar>
+            <Notice tone="info" text="They have no email address. Open their application to text or call them." />
+          </BottomBar>
+        )}
+        {addressee && addressee.email !== null && !isDeleted && (
           <MessageComposer
             applicantId={applicantId}
             applicantName={addressee.applicantName}
