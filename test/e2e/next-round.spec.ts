@@ -1,8 +1,10 @@
 import { createTestApplicant } from '../support/applicant-factories';
 import { advanceClockAndWait, listReceipts } from '../support/billing-environment';
+import { findAd } from '../support/board-support';
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { waitForMail } from '../support/wait';
 import { expectNoAxeViolations } from './support/accessibility';
+import { createJobWithApplicants } from './support/applicant-actions';
 import {
   disconnectBackend,
   expect,
@@ -70,15 +72,22 @@ test('a repost scheduled from the reminder runs at expiry with exactly one recei
   expect(environment.paymentGateway.listCharges(owner.company.id)).toHaveLength(1);
 });
 
-test('an alert on Results opens a prefilled support request, and can be dismissed', async ({ page, environment }) => {
+test('an alert on Results retries a board, prefills a support request, and can be dismissed', async ({
+  page,
+  environment,
+}) => {
   const owner = await createTestCompany(environment);
+  environment.boards.setResponseMode('alderway-jobs', 'rejecting');
   const job = await publishTestJob(owner, { title: 'Plumber', payMin: 3200 });
   await advanceClockAndWait(environment, 8 * 24);
+  environment.boards.setResponseMode('alderway-jobs', 'ok');
   await openApp(page, owner, `/jobs/${job.id}/applicants`);
   await expect(getVisibleText(page, 'supply house')).toBeVisible();
   await expect(getVisibleText(page, 'up to a day')).toBeHidden();
 
   await page.goto(`/jobs/${job.id}/results`);
+  await getButton(page, 'Retry that board').click();
+  await expect.poll(() => findAd(environment, 'alderway-jobs', job.id)?.title).toBe('Plumber');
   await getButton(page, 'Get help with my listing').click();
   await expect(getField(page, 'How can we help?')).toHaveValue(/^My Plumber ad has no applicants after 8 days/);
   await page.goBack();
@@ -121,4 +130,31 @@ test('applicants shortlisted offline or while declining can be messaged from a r
   await getButton(page, 'Send to 2 applicants').click();
   expect((await waitForMail(environment, ana.email)).text).toMatch(/^Hi Ana,[^]*Are you still interested\?/);
   expect(await listReceipts(owner)).toHaveLength(1);
+});
+
+test('the review of a bulk decline shortlists one of its recipients', async ({ page, environment }) => {
+  const { owner, listPath } = await createJobWithApplicants(environment, [
+    { name: 'Ana Silva' },
+    { name: 'Ben Ortiz' },
+  ]);
+  await openApp(page, owner, listPath);
+  for (const name of ['More actions', /^Tell the others/, 'Review']) await getButton(page, name).click();
+  await page.getByRole('group', { name: 'Ben Ortiz' }).getByRole('checkbox', { name: 'Keep' }).click();
+  await getButton(page, 'Send to 2 applicants').click();
+  await expect
+    .poll(async () => (await owner.api.get(`${listPath}?sort=name`)).items)
+    .toMatchObject([
+      { stage: 'rejected', shortlistedAt: null },
+      { stage: 'rejected', shortlistedAt: expect.any(String) },
+    ]);
+});
+
+test('the unread digest’s link unsubscribes, and subscribes again', async ({ page, environment }) => {
+  const { owner } = await createJobWithApplicants(environment, [{ name: 'Ana Silva' }]);
+  await advanceClockAndWait(environment, 24);
+  const digest = await waitForMail(environment, owner.email, /waiting for you/);
+  await page.goto(/Unsubscribe: (\S+)/.exec(digest.text)[1]);
+  await getButton(page, 'Unsubscribe').click();
+  await getButton(page, 'Turn these emails back on').click();
+  await expect(page.getByRole('heading')).toHaveText('These emails are back on');
 });

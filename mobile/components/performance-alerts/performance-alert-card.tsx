@@ -3,7 +3,7 @@ import { describeAlert, formatAlertHeading } from '@hirebell/contracts/performan
 import type { PerformanceAlert, Recommendation } from '@hirebell/contracts/performance-alerts';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ReplaceJobSheet } from '@/components/repost/replace-job-sheet';
@@ -79,15 +79,15 @@ function AlertActions({
   );
 }
 
-/** The "Check-up" of a live job with few applicants. Renders nothing for any other job. */
-export function PerformanceAlertCard({ job }: { job: Job }) {
+/** The "Check-up" of a live job with few applicants. Renders `fallback` for any other job. */
+export function PerformanceAlertCard({ job, fallback }: { job: Job; fallback?: ReactNode }) {
   const isLive = job.status === 'live';
   const alert = useScreenQuery({ ...createPerformanceAlertQuery(job.id), enabled: isLive }).data?.alert;
   const isDismissed = useQueuedWrites(alertDismissalWrite).some(
     ({ payload, failure }) => payload.jobId === job.id && !failure,
   );
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
-  if (!isLive || !alert || isDismissed) return null;
+  if (!isLive || !alert || isDismissed) return fallback;
 
   const { evidence, advice } = describeAlert(alert, job.title);
   const getSheetProps = (name: SheetName) => ({

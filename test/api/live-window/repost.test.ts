@@ -1,3 +1,5 @@
+import { jobsMigrations } from '@hirebell/server/modules/jobs/migrations';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { createTestApplicant } from '../../support/applicant-factories';
@@ -137,4 +139,15 @@ test('an unedited repost draft takes the pay and boards of the round that was re
   const draft = await repostJob(firstRound);
   expect(draft).toMatchObject({ payMin: 1700, premiumBoardIds: ['shiftlark'] });
   expect(await repostJob(secondRound)).toMatchObject({ id: draft.id, ...secondFields });
+});
+
+test('an unedited repost draft that release 1.1.0 stored follows its job after the migration', async () => {
+  const { database } = environment.server.context;
+  const job = await createClosedJob();
+  const { id } = await repostJob(job);
+  await database.updateTable('jobs').set({ sourceJobId: null, copiedVersion: null }).where('id', '=', id).execute();
+  await owner.api.patch(`/jobs/${job.id}`, { title: 'Weekend Barista' });
+
+  await sql.raw(jobsMigrations['2211_fill_job_copy_source']).execute(database);
+  expect(await repostJob(job)).toMatchObject({ id, title: 'Weekend Barista' });
 });

@@ -65,14 +65,15 @@ export default function ResultsRoute() {
 
   return (
     <Screen gap="xl" header={header} refresh={refresh}>
-      <PerformanceAlertCard job={job} />
-      {results.applicantCount > 0 ? (
+      <PerformanceAlertCard
+        job={job}
+        fallback={results.applicantCount === 0 && <EmptyState illustration={illustration} {...emptyStateProps} />}
+      />
+      {results.applicantCount > 0 && (
         <Column gap="md">
           <ResultFigureGrid results={results} />
           <HireSourcesNotice results={results} />
         </Column>
-      ) : (
-        <EmptyState illustration={illustration} {...emptyStateProps} />
       )}
       {results.sources.length > 0 && (
         <Section title="Sources">
