@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { AppChip } from '@/components/ui/app-chip';
-import { HandHeartIcon } from '@/components/ui/icons';
+import { BookmarkSimpleIcon } from '@/components/ui/icons';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { shortlistWrite } from '@/lib/api/applicant-writes';
 import { enqueueWrite, useQueuedWrites } from '@/lib/offline/write-queue';
@@ -51,7 +51,7 @@ export function ShortlistChip({ compact, ...props }: ShortlistProps & { compact?
   return (
     <AppChip
       role="checkbox"
-      icon={HandHeartIcon}
+      icon={BookmarkSimpleIcon}
       label={compact ? 'Keep' : SHORTLIST_LABEL}
       selected={isSelected}
       onPress={toggleShortlisted}

@@ -11,6 +11,7 @@ export { ArrowsOutIcon } from 'phosphor-react-native/src/icons/ArrowsOut';
 export { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 export { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 export { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
+export { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 export { BriefcaseIcon } from 'phosphor-react-native/src/icons/Briefcase';
 export { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 export { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
