@@ -4,14 +4,16 @@ import { listScreeningFacts, type ScreeningFact } from '@hirebell/contracts/scre
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
+import type { InterviewDescription } from '@/components/interviews/interview-status';
 import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import { SelectionMark } from '@/components/ui/choice-row';
-import { StarIcon } from '@/components/ui/icons';
+import { IconLabel } from '@/components/ui/icon-label';
+import { CalendarBlankIcon, StarIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
-import { createStylesHook } from '@/lib/theme/colors';
+import { createStylesHook, TONE_COLORS } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
 import { CandidatePills, listCandidatePills } from './candidate-pills';
@@ -24,6 +26,7 @@ interface ApplicantRowProps {
   applicant: ApplicantSummary;
   appliedText: string;
   questions: ScreeningQuestion[];
+  interview?: InterviewDescription;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onOpen(applicantId: string): void;
@@ -45,7 +48,15 @@ function FactLine({ facts }: { facts: ScreeningFact[] }) {
   );
 }
 
-export function ApplicantRow({ applicant, appliedText, questions, isSelected, onOpen, onToggle }: ApplicantRowProps) {
+export function ApplicantRow({
+  applicant,
+  appliedText,
+  questions,
+  interview,
+  isSelected,
+  onOpen,
+  onToggle,
+}: ApplicantRowProps) {
   const styles = useStyles();
   const { id, name, unread, stage, sourceName, averageRating, possibleSpam } = applicant;
   const facts = listScreeningFacts(questions, applicant.answers);
@@ -55,6 +66,7 @@ export function ApplicantRow({ applicant, appliedText, questions, isSelected, on
     name,
     unread && 'unread',
     STAGE_LABELS[stage],
+    interview?.text,
     appliedText,
     sourceName,
     ratingText && `rated ${ratingText}`,
@@ -87,6 +99,9 @@ export function ApplicantRow({ applicant, appliedText, questions, isSelected, on
           </AppText>
           <StagePill stage={stage} />
         </Row>
+        {interview && (
+          <IconLabel icon={CalendarBlankIcon} label={interview.text} color={TONE_COLORS[interview.tone].foreground} />
+        )}
         {facts.length > 0 && <FactLine facts={facts} />}
         <Row wrap gap="xs">
           <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={styles.details}>

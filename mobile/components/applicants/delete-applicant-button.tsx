@@ -1,22 +1,33 @@
 import type { Applicant } from '@hirebell/contracts/applicants';
+import { isUpcomingBooking } from '@hirebell/contracts/interview-summary';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { BookedDeletionChoice } from '@/components/interviews/booked-deletion-choice';
 import { AppButton } from '@/components/ui/app-button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { TrashIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/toast';
+import { useServerTime } from '@/hooks/use-server-time';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { deleteApplicant, removeApplicantFromCache } from '@/lib/api/applicants';
 import { getErrorText } from '@/lib/api/error-text';
+import { cancelInterview } from '@/lib/api/interviews';
 import { navigateBack } from '@/lib/navigation';
 import { deleteUnsentApplicantData } from '@/lib/offline/applicant-data';
 
-export function DeleteApplicantButton({ applicant: { id, jobId, name } }: { applicant: Applicant }) {
+export function DeleteApplicantButton({ applicant }: { applicant: Applicant }) {
+  const { id, jobId, name, interview } = applicant;
+  const isBooked = isUpcomingBooking(interview, useServerTime());
+  const [notifyCandidate, setNotifyCandidate] = useState(true);
   const [isConfirming, setIsConfirming] = useState(false);
   const { runAfterDismissal, onDismiss } = useSheetDismissal(() => setIsConfirming(false));
   const deletion = useMutation({
-    mutationFn: () => deleteApplicant(id).then(() => deleteUnsentApplicantData(id)),
+    async mutationFn() {
+      if (isBooked) await cancelInterview(id, notifyCandidate);
+      await deleteApplicant(id);
+      await deleteUnsentApplicantData(id);
+    },
     onSuccess: () =>
       runAfterDismissal(() => {
         navigateBack(`/jobs/${jobId}/applicants`);
@@ -48,7 +59,11 @@ export function DeleteApplicantButton({ applicant: { id, jobId, name } }: { appl
           loading: deletion.isPending,
           onPress: () => deletion.mutate(),
         }}
-      />
+      >
+        {isBooked && (
+          <BookedDeletionChoice applicant={applicant} checked={notifyCandidate} onChange={setNotifyCandidate} />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

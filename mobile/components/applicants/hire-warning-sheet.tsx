@@ -16,6 +16,7 @@ interface HireWarningSheetProps {
   visible: boolean;
   onConfirm(change: StageChange): void;
   onClose(): void;
+  onDismiss(): void;
 }
 
 /** Lists those whose hire or offer the change would take back. */
@@ -23,7 +24,7 @@ export function listReversedApplicants({ applicants, stage }: StageChange): Appl
   return stage === 'hired' ? [] : applicants.filter((applicant) => ['offer', 'hired'].includes(applicant.stage));
 }
 
-export function HireWarningSheet({ change, visible, onConfirm, onClose }: HireWarningSheetProps) {
+export function HireWarningSheet({ change, visible, onConfirm, onClose, onDismiss }: HireWarningSheetProps) {
   const { applicants, stage } = change;
   const reversedApplicants = listReversedApplicants(change);
   const otherApplicants = applicants.filter((applicant) => !reversedApplicants.includes(applicant));
@@ -52,7 +53,7 @@ export function HireWarningSheet({ change, visible, onConfirm, onClose }: HireWa
   return (
     <Sheet
       floating
-      {...{ visible, footer, onClose }}
+      {...{ visible, footer, onClose, onDismiss }}
       title={hasHire ? 'This includes a hire' : 'This includes an offer'}
     >
       <AppText color="onSurfaceVariant">

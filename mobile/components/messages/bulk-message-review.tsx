@@ -3,6 +3,7 @@ import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
 
 import { ShortlistChip } from '@/components/applicants/shortlist-controls';
+import { DeclinedBookingsNotice } from '@/components/interviews/declined-bookings-notice';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { ChoiceRow } from '@/components/ui/choice-row';
@@ -39,6 +40,11 @@ export function BulkMessageReview({
 
   return (
     <>
+      {isDecline && (
+        <DeclinedBookingsNotice
+          applicantIds={applicants.map(({ id }) => id).filter((id) => !excludedIds.includes(id))}
+        />
+      )}
       {spanishCount > 0 && (
         <Notice
           tone="info"

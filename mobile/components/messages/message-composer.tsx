@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { Platform, TextInput, useWindowDimensions } from 'react-native';
 
 import { ShortlistChip } from '@/components/applicants/shortlist-controls';
+import { DeclinedBookingsNotice } from '@/components/interviews/declined-bookings-notice';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
@@ -60,6 +61,7 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, language
 
   return (
     <BottomBar>
+      {isDecline && <DeclinedBookingsNotice applicantIds={[applicantId]} />}
       <ReplyChips names={names} draft={draft} language={language}>
         <AppChip icon={PencilSimpleIcon} label="Saved replies" onPress={() => router.push('/saved-replies')} />
       </ReplyChips>

@@ -26,6 +26,11 @@ export function formatNamesWithStages(applicants: StageChangeResult['skippedAppl
   return formatNameList(applicants.map(({ name, stage }) => `${name} (${STAGE_LABELS[stage]})`));
 }
 
+/** Shared by every write that can change a stage. */
+export function getStageOrderingKey(jobId: string): string {
+  return `applicant-stages:${jobId}`;
+}
+
 export const stageWrite = defineWrite({
   type: 'applicant.stage',
   payloadSchema: z.object({
@@ -37,7 +42,7 @@ export const stageWrite = defineWrite({
     /** Set when one applicant is moved. */
     applicantName: z.string().optional(),
   }),
-  getOrderingKey: ({ jobId }) => `applicant-stages:${jobId}`,
+  getOrderingKey: ({ jobId }) => getStageOrderingKey(jobId),
   async send({ jobId, applicantIds, stage, previousStages = DECLINABLE_STAGES }) {
     const { skippedApplicants, ...counts } = await requestJson(stageChangeResultSchema, {
       method: 'PATCH',

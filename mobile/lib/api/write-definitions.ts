@@ -3,6 +3,7 @@ import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { accountWrites } from './account-writes';
 import { applicantWrites } from './applicant-writes';
 import { contactWrite } from './contact-write';
+import { interviewWrites } from './interview-writes';
 import { jobWrites } from './job-writes';
 import { messageWrites } from './message-writes';
 import { alertDismissalWrite } from './performance-alerts';
@@ -17,6 +18,7 @@ export const writeDefinitions: WriteDefinition[] = [
   stageWrite,
   contactWrite,
   savedReplyWrite,
+  ...interviewWrites,
   ...messageWrites,
   ...accountWrites,
 ];

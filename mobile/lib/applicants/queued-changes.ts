@@ -1,4 +1,4 @@
-import type { ApplicantCounts, ApplicantSummary } from '@hirebell/contracts/applicants';
+import type { ApplicantCounts, ApplicantSummary, Stage } from '@hirebell/contracts/applicants';
 import type { Job } from '@hirebell/contracts/jobs';
 import { useQuery } from '@tanstack/react-query';
 
@@ -6,12 +6,39 @@ import { allApplicantsReadWrite, applicantReadWrite, ratingWrite } from '@/lib/a
 import { createApplicantCountsQuery } from '@/lib/api/applicants';
 import { cacheKeys } from '@/lib/api/cache-keys';
 import { contactWrite } from '@/lib/api/contact-write';
+import { interviewWrite, invitationWrite } from '@/lib/api/interview-writes';
 import { listCachedItems } from '@/lib/api/query-client';
 import { stageWrite } from '@/lib/api/stage-write';
-import { enqueueWrite, usePendingPayloads } from '@/lib/offline/write-queue';
+import type { WriteDefinition } from '@/lib/offline/write-definition';
+import { enqueueWrite, usePendingPayloads, useQueuedWrites } from '@/lib/offline/write-queue';
 
 import { replaceOwnRating } from './rating';
 import { isCoveredByReadMark } from './read-marks';
+
+interface QueuedChange {
+  jobId: string;
+  applicantIds: string[];
+  previousStages?: Stage[];
+  changes: Partial<Pick<ApplicantSummary, 'stage' | 'interview'>>;
+}
+
+function useWriteChanges<Payload>(definition: WriteDefinition<Payload>, getChange: (payload: Payload) => QueuedChange) {
+  return useQueuedWrites(definition).flatMap(({ payload, failure, sequence }) =>
+    failure ? [] : [{ ...getChange(payload), sequence }],
+  );
+}
+
+/** Returns the pending changes of stages and interviews, in the order in which the server applies them. */
+function useQueuedChanges(): QueuedChange[] {
+  return [
+    ...useWriteChanges(stageWrite, (payload) => ({ ...payload, changes: { stage: payload.stage } })),
+    ...useWriteChanges(invitationWrite, (payload) => ({
+      ...payload,
+      applicantIds: payload.applicants.map(({ id }) => id),
+    })),
+    ...useWriteChanges(interviewWrite, (payload) => ({ ...payload, applicantIds: [payload.applicantId] })),
+  ].sort((first, second) => first.sequence - second.sequence);
+}
 
 /** Counts the applicants that the user has read but that the server still counts as unread. */
 export function useQueuedReadCount(jobId?: string): number {
@@ -66,9 +93,9 @@ export function useQueuedCorrections() {
       );
 }
 
-/** Returns functions that apply this device's queued corrections, stages, ratings and read marks to the server's data. */
+/** Returns functions that apply this device's queued writes to the server's data. */
 export function useQueuedApplicantChanges(jobId: string) {
-  const stageChanges = usePendingPayloads(stageWrite);
+  const queuedChanges = useQueuedChanges();
   const ratings = usePendingPayloads(ratingWrite);
   const readMarks = usePendingPayloads(applicantReadWrite);
   const allReadMark = usePendingPayloads(allApplicantsReadWrite).findLast((mark) => mark.jobId === jobId);
@@ -77,27 +104,26 @@ export function useQueuedApplicantChanges(jobId: string) {
 
   function applyToApplicant<Item extends ApplicantSummary>(storedApplicant: Item): Item {
     const applicant = applyCorrections(storedApplicant);
-    const stageChange = stageChanges.findLast(({ applicantIds }) => applicantIds.includes(applicant.id));
+    const ownChanges = queuedChanges.filter(({ applicantIds }) => applicantIds.includes(applicant.id));
     const rating = ratings.findLast(({ applicantId }) => applicantId === applicant.id);
     const isMarkedRead =
       (allReadMark && isCoveredByReadMark(applicant, allReadMark)) ||
       readMarks.some((mark) => mark.applicantId === applicant.id && isCoveredByReadMark(applicant, mark));
-    if (!stageChange && !rating && !isMarkedRead) return applicant;
+    if (ownChanges.length === 0 && !rating && !isMarkedRead) return applicant;
     return {
-      ...applicant,
+      ...ownChanges.reduce((item, { changes }) => ({ ...item, ...changes }), applicant),
       ...(rating && replaceOwnRating(applicant, rating.stars)),
-      stage: stageChange?.stage ?? applicant.stage,
       unread: applicant.unread && !isMarkedRead,
     };
   }
 
   function applyToCounts(counts: ApplicantCounts): ApplicantCounts {
     const stages = { ...counts.stages };
-    for (const { stage, previousStages = [] } of stageChanges.filter((change) => change.jobId === jobId)) {
+    for (const { changes, previousStages = [] } of queuedChanges.filter((change) => change.jobId === jobId)) {
       for (const previousStage of previousStages) {
         const movedCount = Math.min(stages[previousStage], 1);
         stages[previousStage] -= movedCount;
-        stages[stage] += movedCount;
+        stages[changes.stage ?? previousStage] += movedCount;
       }
     }
     return { ...counts, stages, unread: Math.max(counts.unread - readCount, 0) };

@@ -9,6 +9,7 @@ import { NotesTab } from '@/components/applicants/notes-tab';
 import { ApplicantReviewCards } from '@/components/applicants/review-cards';
 import { useApplicantReview } from '@/components/applicants/use-applicant-review';
 import { useNotes } from '@/components/applicants/use-notes';
+import { InterviewCard } from '@/components/interviews/interview-card';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { CaretDownIcon, CaretUpIcon } from '@/components/ui/icons';
@@ -74,6 +75,7 @@ export default function ApplicantDetailRoute() {
         <>
           <ApplicantHeading applicant={summary} otherApplications={detail?.otherApplications} />
           <ApplicantReviewCards jobId={jobId} applicant={summary} />
+          <InterviewCard key={`interview:${applicantId}`} jobId={jobId} applicant={summary} />
           <SegmentedControl
             label="Applicant details"
             segments={[

@@ -14,6 +14,7 @@ import { SelectionActions } from '@/components/applicants/selection-actions';
 import { StageTabs } from '@/components/applicants/stage-tabs';
 import { useApplicantList } from '@/components/applicants/use-applicant-list';
 import { useApplicantSelection } from '@/components/applicants/use-applicant-selection';
+import { describeRowInterview } from '@/components/interviews/interview-status';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
 import { Column, Row } from '@/components/ui/layout';
@@ -158,6 +159,7 @@ export default function ApplicantListRoute() {
             applicant={item}
             appliedText={formatElapsedTime(item.appliedAt, now, timeZone)}
             questions={questions}
+            interview={describeRowInterview(item, now, timeZone)}
             isSelected={selection.isSelected(item.id)}
             onOpen={openApplicant}
             onToggle={selection.toggleApplicant}

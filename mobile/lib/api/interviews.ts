@@ -1,0 +1,27 @@
+import { MAX_PAGE_SIZE } from '@hirebell/contracts/common';
+import { bookedInterviewPageSchema } from '@hirebell/contracts/interviews';
+import { queryOptions } from '@tanstack/react-query';
+
+import { downloadFile } from '@/lib/platform/download';
+
+import { cacheKeys } from './cache-keys';
+import { requestJson, sendRequest } from './http-client';
+
+/** The company's next bookings. The app warns of an overlap with these; the server checks all of them. */
+export const bookedInterviewsQuery = queryOptions({
+  queryKey: [...cacheKeys.applicants, 'interviews'],
+  queryFn: async () =>
+    (await requestJson(bookedInterviewPageSchema, { url: '/interviews', params: { limit: MAX_PAGE_SIZE } })).items,
+});
+
+export async function cancelInterview(applicantId: string, notifyCandidate = true): Promise<void> {
+  await sendRequest({ method: 'DELETE', url: `/applicants/${applicantId}/interview`, params: { notifyCandidate } });
+}
+
+export function downloadCalendarFile(applicantId: string): Promise<void> {
+  return downloadFile({
+    url: `/applicants/${applicantId}/interview.ics`,
+    fileName: 'interview.ics',
+    mimeType: 'text/calendar',
+  });
+}
