@@ -54,7 +54,7 @@ test.describe('on a 320 px Spanish phone', () => {
     await expectAccessiblePage(page);
 
     await openApp(page, owner, `/applicants/${id}`);
-    for (const text of ['Withdrew', 'Added a certificate']) await expect(getVisibleText(page, text)).toBeVisible();
+    for (const text of [/^Withdrew$/, 'Added a certificate']) await expect(getVisibleText(page, text)).toBeVisible();
     await expect(getButton(page, /tarjeta/)).toBeVisible();
   });
 });
