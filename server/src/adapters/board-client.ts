@@ -11,10 +11,6 @@ import type { Clock } from './clock';
 
 const DEFAULT_REQUEST_TIMEOUT_MS = 10_000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;
-/** Far below the concurrency of the boards queue, so that a hanging board cannot occupy it. */
-export const MAX_CONCURRENT_REQUESTS_PER_BOARD = 16;
-/** Spaces a board's deferred requests, so that the cost of revisiting its backlog is independent of its size. */
-const DEFERRAL_INTERVAL_MS = 40;
 const REJECTION_STATUS_CODES = [400, 422];
 
 /** The public content of a job, as one board receives it. */
@@ -37,9 +33,7 @@ export type BoardMessage = { jobId: string; revision: number } & (
 export type BoardResult =
   | { outcome: 'accepted'; externalRef: string | null }
   /** `reason` is shown to users; `detail` is technical. */
-  | { outcome: FailureType; reason: string; detail: string }
-  /** No request was sent, because the board is at its concurrency limit. */
-  | { outcome: 'deferred'; deferMs: number };
+  | { outcome: FailureType; reason: string; detail: string };
 
 export interface BoardClient {
   sendBoardMessage(board: ApiBoard, message: BoardMessage): Promise<BoardResult>;
@@ -68,9 +62,8 @@ function interpretResponse(statusCode: number, body: unknown): BoardResult {
 
 export function createHttpBoardClient(clock: Clock, requestTimeoutMs = DEFAULT_REQUEST_TIMEOUT_MS): BoardClient {
   const dispatcher = new Agent({ maxResponseSize: MAX_RESPONSE_BYTES, connectTimeout: requestTimeoutMs });
-  const loadByBoardId = new Map<string, { activeCount: number; deferredUntilMs: number }>();
 
-  async function postMessage(board: ApiBoard, message: BoardMessage): Promise<BoardResult> {
+  async function sendBoardMessage(board: ApiBoard, message: BoardMessage): Promise<BoardResult> {
     const body = JSON.stringify(message);
     const headers = { 'content-type': 'application/json', ...createSignatureHeaders(board, body, clock.now()) };
     const signal = AbortSignal.timeout(requestTimeoutMs);
@@ -83,17 +76,5 @@ export function createHttpBoardClient(clock: Clock, requestTimeoutMs = DEFAULT_R
     }
   }
 
-  return {
-    async sendBoardMessage(board, message) {
-      const load = loadByBoardId.get(board.id) ?? { activeCount: 0, deferredUntilMs: 0 };
-      loadByBoardId.set(board.id, load);
-      if (load.activeCount >= MAX_CONCURRENT_REQUESTS_PER_BOARD) {
-        const nowMs = clock.now().getTime();
-        load.deferredUntilMs = Math.max(load.deferredUntilMs, nowMs) + DEFERRAL_INTERVAL_MS;
-        return { outcome: 'deferred', deferMs: load.deferredUntilMs - nowMs };
-      }
-      load.activeCount += 1;
-      return postMessage(board, message).finally(() => (load.activeCount -= 1));
-    },
-  };
+  return { sendBoardMessage };
 }

@@ -42,6 +42,7 @@ function startWorker(task) {
   worker.start();
 }
 
+const claimMailTasks = () => claimTasks(context, 'mail', [{ partitionKey: '', limit: 5 }]);
 const listTaskRows = () => database.selectFrom('tasks').selectAll().execute();
 const waitForEmptyQueue = () => waitUntil(async () => (await listTaskRows()).length === 0);
 
@@ -101,10 +102,10 @@ test('a failing task is retried after its delay and kept after its last attempt'
 
 test('a task whose worker died runs again when its lease ends', async () => {
   await enqueueTasks(context, createTestTask(), [1]);
-  expect(await claimTasks(context, 'mail', 5)).toHaveLength(1);
-  expect(await claimTasks(context, 'mail', 5)).toHaveLength(0);
+  expect(await claimMailTasks()).toHaveLength(1);
+  expect(await claimMailTasks()).toHaveLength(0);
   nowMs += 90_000;
-  expect(await claimTasks(context, 'mail', 5)).toMatchObject([{ attemptCount: 2 }]);
+  expect(await claimMailTasks()).toMatchObject([{ attemptCount: 2 }]);
 });
 
 test('enqueueing the uniqueKey of a running task reruns it afterwards with the newest payload', async () => {
@@ -115,9 +116,23 @@ test('enqueueing the uniqueKey of a running task reruns it afterwards with the n
   await enqueueTasks(context, task, [1]);
   await waitUntil(() => finishFirstRun);
   await enqueueTasks(context, task, [2, 3]);
-  expect(await claimTasks(context, 'mail', 5)).toEqual([]);
+  expect(await claimMailTasks()).toEqual([]);
 
   finishFirstRun();
   await waitForEmptyQueue();
   expect(run.mock.calls.map(([, payload]) => payload)).toEqual([1, 3]);
+});
+
+test('concurrent claims lease each task of a partitioned queue once, up to the limit of its partition', async () => {
+  const task = createTestTask({ queue: 'boards', getPartitionKey: (payload) => `board-${payload % 5}` });
+  await enqueueTasks(context, task, [...Array(200).keys()]);
+  const partitions = [0, 1, 2, 3, 4].map((index) => ({ partitionKey: `board-${index}`, limit: 2 }));
+  const claimedTasks = await claimTasks(context, 'boards', partitions.slice(3));
+  expect(claimedTasks.map(({ partitionKey }) => partitionKey)).toEqual(['board-3', 'board-3', 'board-4', 'board-4']);
+
+  while (claimedTasks.length < 200) {
+    const claims = await Promise.all(Array.from({ length: 6 }, () => claimTasks(context, 'boards', partitions)));
+    claimedTasks.push(...claims.flat());
+  }
+  expect(claimedTasks.map(({ payload }) => Number(payload)).sort((a, b) => a - b)).toEqual([...Array(200).keys()]);
 });

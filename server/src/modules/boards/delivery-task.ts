@@ -66,13 +66,12 @@ async function publishCurrentAd(context: Context, key: DistributionKey): Promise
   const ad = mapBoardAd(context.settings, boardId, row);
   const result = await sendToBoard(context, boardId, { action: 'publish', jobId, revision: row.revision, ad });
   if (result.outcome === 'accepted') await recordAcceptance(context, key, row.revision, result.externalRef);
-  else if (result.outcome !== 'deferred') await recordFailure(context, key, row.revision, result);
+  else await recordFailure(context, key, row.revision, result);
   return result;
 }
 
 async function removeAd(context: Context, { jobId, boardId }: DistributionKey, revision: number): Promise<BoardResult> {
   const result = await sendToBoard(context, boardId, { action: 'remove', jobId, revision });
-  if (result.outcome === 'deferred') return result;
   await context.database
     .updateTable('distributions')
     .set({ failureType: result.outcome === 'accepted' ? null : result.outcome })
@@ -89,13 +88,13 @@ export const deliverDistributionTask = defineTask({
   payloadSchema: z.object({ jobId: z.string(), boardId: z.string(), removalRevision: z.number().optional() }),
   maxAttempts: Infinity,
   getUniqueKey: ({ jobId, boardId }) => `${jobId}:${boardId}`,
+  getPartitionKey: ({ boardId }) => boardId,
   async run(context, { jobId, boardId, removalRevision }, attemptCount) {
     const result = removalRevision
       ? await removeAd(context, { jobId, boardId }, removalRevision)
       : await publishCurrentAd(context, { jobId, boardId });
 
     if (!result || result.outcome === 'accepted') return undefined;
-    if (result.outcome === 'deferred') return { deferMs: result.deferMs };
     if (result.outcome === 'rejected' && !removalRevision) return undefined;
     if (!context.boardCatalog.has(boardId) && attemptCount >= MAX_UNKNOWN_BOARD_ATTEMPTS) {
       context.logger.error({ jobId, boardId }, 'Delivery dropped: boardId is not in the catalog');

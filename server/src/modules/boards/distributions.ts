@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { millisecondsInHour } from 'date-fns/constants';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
@@ -12,22 +13,36 @@ import type { DatabaseSchema, TableRow } from '../../platform/database/schema';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { deliverDistributionTask } from './delivery-task';
 
-/** Tasks are claimed in `runAt` order, so backdating puts a new ad ahead of a backlog of removals. */
-const PUBLICATION_DELAY_MS = -millisecondsInHour;
+/** The boards queue runs its newest task first, so backdating puts an expiry behind every action of a user. */
+const EXPIRY_DELAY_MS = -millisecondsInHour;
+/** Revisions fit a signed 32-bit integer until 2094. */
+const REVISION_EPOCH = new Date('2026-01-01T00:00:00Z');
+/** Several edits in one second put a revision ahead of the clock. A removal must exceed even those that a restore lost. */
+const REVISION_INCREMENTS = { pending: 1, removed: 60 };
 
 type DistributionFilter = (eb: ExpressionBuilder<DatabaseSchema, 'distributions'>) => Expression<SqlBool>;
 type DistributionTarget = Pick<TableRow<'distributions'>, 'jobId' | 'boardId' | 'delivery'>;
 type NewBoard = Pick<CatalogBoard, 'id' | 'name' | 'premium' | 'delivery'>;
 
+/** Revisions follow the clock, so that they keep increasing after the database is restored from a backup. */
+function getClockRevision({ clock }: Context): number {
+  return Math.max(1, differenceInSeconds(clock.now(), REVISION_EPOCH));
+}
+
+function calculateNextRevision(context: Context, status: 'pending' | 'removed') {
+  return sql<number>`GREATEST(revision, ${getClockRevision(context)}) + ${REVISION_INCREMENTS[status]}`;
+}
+
 function enqueuePublications(transaction: Context, targets: DistributionTarget[]): Promise<void> {
   const payloads = targets.flatMap(({ jobId, boardId, delivery }) => (delivery === 'api' ? [{ jobId, boardId }] : []));
-  return enqueueTasks(transaction, deliverDistributionTask, payloads, { delayMs: PUBLICATION_DELAY_MS });
+  return enqueueTasks(transaction, deliverDistributionTask, payloads);
 }
 
 /** Sets `status` on the matching distributions that are not removed, and returns them with their new revision. */
-async function incrementRevisions({ database }: Context, filter: DistributionFilter, status: 'pending' | 'removed') {
+async function incrementRevisions(transaction: Context, filter: DistributionFilter, status: 'pending' | 'removed') {
+  const { database } = transaction;
   const activeFilter: DistributionFilter = (eb) => eb('status', '!=', 'removed').and(filter(eb));
-  const nextRevision = sql<number>`revision + 1`;
+  const nextRevision = calculateNextRevision(transaction, status);
   const rows = await database
     .selectFrom('distributions')
     .select(['jobId', 'boardId', 'delivery', nextRevision.as('revision')])
@@ -45,13 +60,17 @@ async function incrementRevisions({ database }: Context, filter: DistributionFil
 }
 
 /** Returns the number of distributions that it removed. */
-async function removeMatchingDistributions(transaction: Context, filter: DistributionFilter): Promise<number> {
+async function removeMatchingDistributions(
+  transaction: Context,
+  filter: DistributionFilter,
+  delayMs = 0,
+): Promise<number> {
   const rows = await incrementRevisions(transaction, filter, 'removed');
   // A pending or failed board gets the removal too: it may have applied a request whose response was lost.
   const payloads = rows.flatMap(({ jobId, boardId, delivery, revision }) =>
     delivery === 'api' ? [{ jobId, boardId, removalRevision: revision }] : [],
   );
-  await enqueueTasks(transaction, deliverDistributionTask, payloads);
+  await enqueueTasks(transaction, deliverDistributionTask, payloads, { delayMs });
   return rows.length;
 }
 
@@ -65,6 +84,7 @@ export async function insertDistributions(transaction: Context, jobId: string, b
     premium,
     delivery,
     status: 'pending' as const,
+    revision: getClockRevision(transaction),
   }));
   await transaction.database.insertInto('distributions').values(rows).execute();
   await enqueuePublications(transaction, rows);
@@ -96,6 +116,11 @@ export async function removeDistributions(transaction: Context, jobIds: string[]
   if (jobIds.length > 0) await removeMatchingDistributions(transaction, (eb) => eb('jobId', 'in', jobIds));
 }
 
+/** Like removeDistributions(), but each board gets these removals only when no user's action is waiting for it. */
+export async function expireDistributions(transaction: Context, jobIds: string[]): Promise<void> {
+  await removeMatchingDistributions(transaction, (eb) => eb('jobId', 'in', jobIds), EXPIRY_DELAY_MS);
+}
+
 /** Enqueues the removal calls of a job whose rows no longer exist. */
 export const removeDeletedJobTask = defineTask({
   type: 'boards.remove_deleted_job',
@@ -115,12 +140,12 @@ export async function enqueueDeletedJobRemovals(transaction: Context, jobIds: st
   for (const jobId of jobIds) {
     const rows = await transaction.database
       .selectFrom('distributions')
-      .select(['boardId', 'revision'])
+      .select(['boardId', calculateNextRevision(transaction, 'removed').as('revision')])
       .where('jobId', '=', jobId)
       .where('delivery', '=', 'api')
       .where('status', '!=', 'removed')
       .execute();
-    const revisionsByBoardId = Object.fromEntries(rows.map(({ boardId, revision }) => [boardId, revision + 1]));
+    const revisionsByBoardId = Object.fromEntries(rows.map(({ boardId, revision }) => [boardId, revision]));
     await enqueueTasks(transaction, removeDeletedJobTask, [{ jobId, revisionsByBoardId }]);
   }
 }

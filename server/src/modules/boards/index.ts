@@ -13,6 +13,7 @@ export { listDistributions } from './distribution-queries';
 export {
   createDistributions,
   enqueueDeletedJobRemovals,
+  expireDistributions,
   insertDistributions,
   removeDistributions,
   reviseDistributions,

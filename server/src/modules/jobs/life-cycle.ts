@@ -15,7 +15,7 @@ import { serializeJsonColumn } from '../../platform/database/columns';
 import type { DatabaseSchema } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { publishEvent } from '../../platform/events';
-import { createDistributions, enqueueDeletedJobRemovals, removeDistributions } from '../boards';
+import { createDistributions, enqueueDeletedJobRemovals, expireDistributions, removeDistributions } from '../boards';
 import { getCompanyRow } from '../companies';
 import { indexJob } from '../job-search';
 import { assertJobLive, findLatestRound, getJobRow, lockJobRow, serializeJobFields, type JobRow } from './job-rows';
@@ -128,7 +128,7 @@ export async function expireJobs(transaction: Context, dueJobIds: string[]): Pro
     .set({ status: 'expired', updatedAt: clock.now() })
     .where('id', 'in', jobIds)
     .execute();
-  await removeDistributions(transaction, jobIds);
+  await expireDistributions(transaction, jobIds);
   return jobIds;
 }
 

@@ -49,4 +49,11 @@ export const platformMigrations = {
     body MEDIUMBLOB NULL,
     expiresAt DATETIME(3) NOT NULL
   ) ${TABLE_OPTIONS}`,
+
+  '2600_partition_tasks': `ALTER TABLE tasks
+    ADD COLUMN partitionKey VARCHAR(40) ${ASCII} NOT NULL DEFAULT '',
+    DROP KEY byQueue, ADD KEY byDueTime (queue, runAt, partitionKey), ADD KEY byPartition (queue, partitionKey, runAt)`,
+
+  '2601_partition_board_tasks': `UPDATE tasks
+    SET partitionKey = JSON_UNQUOTE(JSON_EXTRACT(payload, '$.boardId')) WHERE type = 'boards.deliver'`,
 };

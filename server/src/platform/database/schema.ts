@@ -14,6 +14,7 @@ export interface DatabaseSchema {
   tasks: {
     id: Generated<number>;
     queue: string;
+    partitionKey: Generated<string>;
     type: string;
     payload: string;
     uniqueKey: string | null;

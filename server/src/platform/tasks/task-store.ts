@@ -5,10 +5,11 @@ import { sql, type Updateable } from 'kysely';
 import type { Context } from '../context';
 import type { DatabaseSchema } from '../database/schema';
 import { retryOnDeadlock, runTransaction } from '../database/transaction';
-import { TASK_LEASE_MS, type QueueName } from './queues';
+import { QUEUE_CLAIM_ORDER, TASK_LEASE_MS, type QueueName } from './queues';
 
 export interface ClaimedTask {
   id: number;
+  partitionKey: string;
   type: string;
   payload: string;
   uniqueKey: string | null;
@@ -18,24 +19,38 @@ export interface ClaimedTask {
   attemptCount: number;
 }
 
-function selectDueTasks({ database }: Context, queue: QueueName, now: Date) {
-  return database.selectFrom('tasks').where('queue', '=', queue).where('runAt', '<=', now);
+export async function listDuePartitions({ database, clock }: Context, queue: QueueName): Promise<string[]> {
+  const rows = await database
+    .selectFrom('tasks')
+    .select('partitionKey')
+    .distinct()
+    .where('queue', '=', queue)
+    .where('runAt', '<=', clock.now())
+    .execute();
+  return rows.map(({ partitionKey }) => partitionKey);
 }
 
-/** Leases up to `limit` due tasks by moving their `runAt` forward. */
-export async function claimTasks(context: Context, queue: QueueName, limit: number): Promise<ClaimedTask[]> {
+/** Leases up to `limit` due tasks of each partition, by moving their `runAt` forward. */
+export async function claimTasks(
+  context: Context,
+  queue: QueueName,
+  partitions: { partitionKey: string; limit: number }[],
+): Promise<ClaimedTask[]> {
   const now = context.clock.now();
-  // An idle poll then takes one round trip instead of a transaction's three.
-  if (!(await selectDueTasks(context, queue, now).select('id').limit(1).executeTakeFirst())) return [];
+  const selections = partitions
+    .filter(({ limit }) => limit > 0)
+    .map(
+      ({ partitionKey, limit }) => sql`(
+        SELECT id, partitionKey, type, payload, uniqueKey, generation, attemptCount FROM tasks FORCE INDEX (byPartition)
+        WHERE queue = ${queue} AND partitionKey = ${partitionKey} AND runAt <= ${now}
+        ORDER BY runAt ${sql.raw(QUEUE_CLAIM_ORDER[queue] ?? 'asc')} LIMIT ${limit}
+        FOR UPDATE SKIP LOCKED)`,
+    );
+  if (selections.length === 0) return [];
 
   return runTransaction(context, async (transaction) => {
-    const rows = await selectDueTasks(transaction, queue, now)
-      .select(['id', 'type', 'payload', 'uniqueKey', 'generation', 'attemptCount'])
-      .orderBy('runAt')
-      .limit(limit)
-      .forUpdate()
-      .skipLocked()
-      .execute();
+    const union = sql<Omit<ClaimedTask, 'leaseId'>>`${sql.join(selections, sql` UNION ALL `)}`;
+    const { rows } = await union.execute(transaction.database);
     if (rows.length === 0) return [];
 
     const leaseId = randomUUID();

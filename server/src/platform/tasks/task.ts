@@ -17,6 +17,8 @@ export interface TaskDefinition<Payload = unknown> {
    * attempts, and reruns it if it is running.
    */
   getUniqueKey?(payload: Payload): string;
+  /** Each partition of a queue has its own concurrency. Tasks without a key share one partition. */
+  getPartitionKey?(payload: Payload): string;
   /**
    * Runs at least once, so it must be idempotent. A rejection uses one attempt. Returning `deferMs` runs
    * the task again later without using one.
@@ -42,6 +44,7 @@ export async function enqueueTasks<Payload>(
   const runAt = new Date(createdAt.getTime() + delayMs);
   const rows = payloads.map((payload) => ({
     queue: task.queue,
+    partitionKey: task.getPartitionKey?.(payload) ?? '',
     type: task.type,
     payload: JSON.stringify(payload),
     uniqueKey: task.getUniqueKey ? `${task.type}:${task.getUniqueKey(payload)}` : null,

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { getErrorMessage } from '../errors';
 import { QUEUE_CONCURRENCY, type QueueName } from './queues';
 import type { TaskDefinition } from './task';
-import { claimTasks, completeTask, releaseTask, type ClaimedTask } from './task-store';
+import { claimTasks, completeTask, listDuePartitions, releaseTask, type ClaimedTask } from './task-store';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -16,6 +16,10 @@ function getDefaultRetryDelayMs(attemptCount: number): number {
 /** Runs the due tasks of one queue, refilling each free slot without waiting for the other tasks. */
 export class QueueWorker {
   private readonly runningTasks = new Set<Promise<void>>();
+  private readonly runningCountByPartition = new Map<string, number>();
+  /** The partitions from which the next poll claims. */
+  private readonly requestedPartitionKeys = new Set<string>();
+  private isScanRequested = false;
   private pollTimer: NodeJS.Timeout | undefined;
   private activePoll: Promise<void> | undefined;
   private isPollRequested = false;
@@ -39,24 +43,45 @@ export class QueueWorker {
     await Promise.all(this.runningTasks);
   }
 
-  requestPoll(): void {
+  /** Without `partitionKey`, the poll first scans the due tasks for their partitions, which is slow under a backlog. */
+  requestPoll(partitionKey?: string): void {
+    if (partitionKey === undefined) this.isScanRequested = true;
+    else this.requestedPartitionKeys.add(partitionKey);
+    this.startPoll();
+  }
+
+  private startPoll(): void {
     if (!this.pollTimer) return;
     this.isPollRequested = this.activePoll !== undefined;
     this.activePoll ??= this.fillSlots()
       .catch((error: unknown) => this.context.logger.error({ err: error, queue: this.queue }, 'Task claim failed'))
       .finally(() => {
         this.activePoll = undefined;
-        if (this.isPollRequested) this.requestPoll();
+        if (this.isPollRequested) this.startPoll();
       });
   }
 
   private async fillSlots(): Promise<void> {
-    const freeSlotCount = QUEUE_CONCURRENCY[this.queue] - this.runningTasks.size;
-    if (freeSlotCount === 0) return;
-    for (const task of await claimTasks(this.context, this.queue, freeSlotCount)) this.startTask(task);
+    const partitionKeys = new Set(this.requestedPartitionKeys);
+    this.requestedPartitionKeys.clear();
+    if (this.isScanRequested) {
+      this.isScanRequested = false;
+      for (const partitionKey of await listDuePartitions(this.context, this.queue)) partitionKeys.add(partitionKey);
+    }
+    const partitions = [...partitionKeys].map((partitionKey) => ({
+      partitionKey,
+      limit: QUEUE_CONCURRENCY[this.queue] - this.getRunningCount(partitionKey),
+    }));
+    for (const task of await claimTasks(this.context, this.queue, partitions)) this.startTask(task);
+  }
+
+  private getRunningCount(partitionKey: string): number {
+    return this.runningCountByPartition.get(partitionKey) ?? 0;
   }
 
   private startTask(task: ClaimedTask): void {
+    const { partitionKey } = task;
+    this.runningCountByPartition.set(partitionKey, this.getRunningCount(partitionKey) + 1);
     const execution = this.executeTask(task)
       .catch((error: unknown) =>
         this.context.logger.error(
@@ -66,7 +91,8 @@ export class QueueWorker {
       )
       .finally(() => {
         this.runningTasks.delete(execution);
-        this.requestPoll();
+        this.runningCountByPartition.set(partitionKey, this.getRunningCount(partitionKey) - 1);
+        this.requestPoll(partitionKey);
       });
     this.runningTasks.add(execution);
   }
