@@ -17,6 +17,7 @@ import { CAFE_JOB_FIELDS } from './cafe-job-fields';
 import { insertPageViews, reviewApplicants, sendApplicants } from './seed-applicants';
 import { reviewPastApplicants } from './seed-past-applicants';
 import { seedSavedReplies } from './seed-replies';
+import { seedSpanishApplicant } from './seed-spanish-applicant';
 import type { CafeLogins } from './test-logins';
 
 const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: '80202', timeZone: 'America/Denver' };
@@ -94,7 +95,8 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   const endingSoon = await publishJob(owner, 'Line Cook', CAFE_JOB_FIELDS.lineCook);
   const closed = await publishJob(owner, 'Dishwasher', { payMin: 1950, payMax: 1950, employmentType: 'part_time' });
   await advanceToDay(17);
-  await sendApplicants(environment, endingSoon, 3);
+  await sendApplicants(environment, endingSoon, 2);
+  await seedSpanishApplicant(environment, owner, endingSoon);
   const [hiredApplicantId] = await sendApplicants(environment, closed, 1);
   await owner.put(`/applicants/${hiredApplicantId}/read`);
   await owner.patch(`/applicants/${hiredApplicantId}`, { stage: 'hired' });

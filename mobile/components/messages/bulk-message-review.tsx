@@ -52,11 +52,14 @@ export function BulkMessageReview({
         />
       )}
       {versions.map(
-        ({ body, recipients: [recipient] }) =>
+        ({ body, recipients: [recipient] }, index) =>
           recipient && (
             <Column key={body} gap="sm" style={styles.preview}>
               <AppText variant="metadata" color="onSurfaceVariant" numberOfLines={1}>{`To ${recipient.name}`}</AppText>
-              <AppText>{personalizeBody(body, recipient.name)}</AppText>
+              {/* A second whole letter would push the recipients out of view. */}
+              <AppText numberOfLines={index > 0 && versions[0]?.recipients.length ? 4 : undefined}>
+                {personalizeBody(body, recipient.name)}
+              </AppText>
             </Column>
           ),
       )}

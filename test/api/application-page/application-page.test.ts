@@ -7,7 +7,7 @@ import { CHANGE_LIMIT } from '@hirebell/server/modules/application-page/page-for
 import { consumeRateLimit } from '@hirebell/server/platform/http/rate-limit';
 import { createLogger } from '@hirebell/server/platform/logger';
 import { strFromU8, unzipSync } from 'fflate';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createReplyHeaders, deliverInboundMail, replyToMail } from '../../../dev/mail-reply';
 import { createTestApplicant } from '../../support/applicant-factories';
@@ -200,6 +200,21 @@ describe('changes', () => {
     await waitForIdleTasks(environment);
     expect(await countDocuments()).toBe(0);
     expect(await listTablesContaining(environment, applicant.id)).toEqual([]);
+  });
+
+  test('a withdrawal notifies the team, and holds back a decline that waits for the relay', async () => {
+    await owner.api.put('/me/push-token', { token: randomUUID(), platform: 'ios' });
+    vi.spyOn(environment.server.context.mailTransport, 'sendMail').mockRejectedValueOnce(new Error('Relay outage'));
+    await postTestMessage(owner, applicant, 'En esta ocasión decidimos continuar con otra persona.');
+    await waitForIdleTasks(environment);
+    await postForm('withdrawal');
+    await environment.advanceClock(1);
+    await waitForIdleTasks(environment);
+
+    expect(await listThread(owner, applicant)).toMatchObject([
+      { declineType: 'single', status: 'failed', failureReason: expect.stringContaining('withdrew') },
+    ]);
+    expect(JSON.stringify(environment.pushService.sentPushes)).toContain('Ana Ruiz withdrew');
   });
 
   test('a withdrawn person gets no decline, until they return', async () => {

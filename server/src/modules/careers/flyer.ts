@@ -98,9 +98,9 @@ function listFactParagraphs(document: PdfDocument, card: JobCard, width: number,
       text: card.pay ?? '',
       size: 26,
       weight: 'semibold',
-      lineHeight: 1.5,
+      lineHeight: 1.5 * fontScale,
       color: lightColors.primary,
-      maxHeight: 40 * fontScale,
+      maxHeight: 40,
     },
     {
       text: formatJobFacts(card),
@@ -110,7 +110,7 @@ function listFactParagraphs(document: PdfDocument, card: JobCard, width: number,
       color: lightColors.onSurfaceVariant,
       maxHeight: 30,
     },
-    { text: formatTerms(card), size: 18, weight: 'medium', lineHeight: 1.3, maxHeight: 40 / fontScale },
+    { text: formatTerms(card), size: 18, weight: 'medium', lineHeight: 1.3, maxHeight: 40 },
   ];
   return paragraphs
     .filter(({ text }) => text)
