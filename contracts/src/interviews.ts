@@ -10,8 +10,11 @@ const MAX_DURATION_MINUTES = 480;
 /** Leaves room for the link of a video call. */
 const MAX_LOCATION_LENGTH = 500;
 
-/** Only at these stages can a candidate pick a time. */
 export const BOOKABLE_STAGES: Stage[] = ['new', 'reviewing', 'interview'];
+
+export function canBookInterview(applicant: { stage: Stage; withdrawnAt: Date | string | null }): boolean {
+  return BOOKABLE_STAGES.includes(applicant.stage) && !applicant.withdrawnAt;
+}
 
 export const startTimeSchema = z.iso.datetime({ offset: true, error: 'Choose a time.' });
 

@@ -1,4 +1,6 @@
 import type { Applicant, ApplicantSummary } from '@hirebell/contracts/applicants';
+import { hasOpenInvitation } from '@hirebell/contracts/interview-summary';
+import { canBookInterview } from '@hirebell/contracts/interviews';
 import { getGreetingName } from '@hirebell/contracts/names';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
@@ -10,6 +12,7 @@ import { ChatCircleIcon, ChatTextIcon, EnvelopeSimpleIcon, PhoneIcon } from '@/c
 import { Row } from '@/components/ui/layout';
 import { showToast } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
+import { getServerTime } from '@/lib/api/server-time';
 import { composeTextMessage } from '@/lib/messages/text-message';
 import { openDialer, openMailApp, openMessagingApp } from '@/lib/platform/contact';
 import { spacing } from '@/lib/theme/metrics';
@@ -38,7 +41,8 @@ export function ContactActions({ jobId, applicant, detail }: ContactActionsProps
   }
 
   async function textApplicant(number: string): Promise<void> {
-    const body = composeTextMessage(names, applicant.language);
+    const isInvited = canBookInterview(applicant) && hasOpenInvitation(applicant.interview, getServerTime());
+    const body = composeTextMessage(names, applicant.language, isInvited ? detail?.bookingUrl : null);
     if (await openMessagingApp(number, body)) return;
     const copyText = (await setStringAsync(body)) ? ', so we copied the message' : '';
     showToast(`Can’t text from here${copyText}.\nThe number is ${formattedPhone}`, CONTACT_TOAST_MS);

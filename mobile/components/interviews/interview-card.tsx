@@ -1,6 +1,6 @@
 import type { ApplicantSummary } from '@hirebell/contracts/applicants';
 import { hasInterviewStarted, hasOpenInvitation, isUpcomingBooking } from '@hirebell/contracts/interview-summary';
-import { BOOKABLE_STAGES } from '@hirebell/contracts/interviews';
+import { canBookInterview } from '@hirebell/contracts/interviews';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -42,7 +42,7 @@ export function InterviewCard({ jobId, applicant }: { jobId: string; applicant: 
   const { interview, stage } = applicant;
   const isBooked = isUpcomingBooking(interview, now);
   const hasStarted = hasInterviewStarted(interview, now);
-  const isBookable = BOOKABLE_STAGES.includes(stage);
+  const isBookable = canBookInterview(applicant);
   if (!isBookable && !interview?.startTime) return null;
 
   const { text, tone } = describeInterview(interview, now, timeZone);

@@ -14,6 +14,8 @@ export const DEFAULT_START_MINUTE = 13 * minutesInHour;
 export const LAST_MINUTE = 23 * minutesInHour;
 const FIRST_MINUTE = 5 * minutesInHour;
 const DAY_COUNT = 30;
+/** A job's location is often only its city. */
+const ADDRESS_OR_LINK = /[\d/]/;
 const DURATIONS = [15, 20, 30, 45, 60, 90];
 
 interface DayChipsProps {
@@ -86,6 +88,7 @@ export function DetailFields({
       <TextField
         label="Where"
         placeholder="An address, or a link for a video call"
+        helperText={ADDRESS_OR_LINK.test(details.location) ? undefined : 'Add the street address if they’re coming in.'}
         errorText={findLocationError(details.location)}
         value={details.location}
         onChangeText={(location) => onChange({ location })}

@@ -42,8 +42,8 @@ export function describeInterview(
 }
 
 /** Outside the stage `interview`, a row shows only a booking that is still ahead. */
-export function describeRowInterview({ stage, interview }: ApplicantSummary, now: Date, timeZone: string) {
-  return stage === 'interview' || isUpcomingBooking(interview, now)
+export function describeRowInterview({ stage, withdrawnAt, interview }: ApplicantSummary, now: Date, timeZone: string) {
+  return (stage === 'interview' && !withdrawnAt) || isUpcomingBooking(interview, now)
     ? describeInterview(interview, now, timeZone)
     : undefined;
 }

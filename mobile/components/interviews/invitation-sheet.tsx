@@ -75,10 +75,15 @@ function enqueueInvitation(
 /** Offers a range of times, from which each applicant picks one. */
 export function InvitationSheet({ jobId, applicants, visible, onClose, onSent }: InvitationSheetProps) {
   const isOnline = useIsOnline();
-  const { timeZone, now, bookings, draft, editDraft } = useInterviewDraft(jobId, visible, DEFAULT_RANGE);
+  const location = applicants[0]?.interview?.location;
+  const { timeZone, now, bookings, draft, editDraft } = useInterviewDraft(jobId, visible, {
+    ...DEFAULT_RANGE,
+    ...(location && { location }),
+  });
   const { days, startMinute, endMinute, durationMinutes } = draft;
   const skippedApplicants = applicants.filter(
-    ({ stage, interview }) => stage === 'offer' || stage === 'hired' || isUpcomingBooking(interview, now),
+    ({ stage, withdrawnAt, interview }) =>
+      withdrawnAt || stage === 'offer' || stage === 'hired' || isUpcomingBooking(interview, now),
   );
   const invitees = applicants.filter((applicant) => !skippedApplicants.includes(applicant));
   const inviteesWithoutEmail = invitees.filter(({ email }) => !email);
@@ -128,7 +133,7 @@ export function InvitationSheet({ jobId, applicants, visible, onClose, onSent }:
       {skippedApplicants.length > 0 && (
         <Notice
           tone="info"
-          text={`We’ll leave out ${formatNames(skippedApplicants)}: already booked, offered the job or hired.`}
+          text={`We’ll leave out ${formatNames(skippedApplicants)}: already booked, offered the job, hired or withdrawn.`}
         />
       )}
       {inviteesWithoutEmail.length > 0 && (

@@ -5,6 +5,7 @@ import { AppChip } from '@/components/ui/app-chip';
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/field-frame';
 import { Row } from '@/components/ui/layout';
 import { ScrollingRow } from '@/components/ui/scrolling-row';
+import { useReducedMotion } from '@/lib/platform/interaction';
 
 /** Shows the chips before the selected one too. */
 const LEADING_WIDTH = 140;
@@ -26,13 +27,25 @@ export function ScrollingChips<Value extends string | number>({
   onPress,
   ...frameProps
 }: ScrollingChipsProps<Value>) {
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const initialValueRef = useRef(values.find((value) => selectedValues.includes(value)));
+  const offsetsRef = useRef(new Map<Value, number>());
+  const firstSelectedValue = values.find((value) => selectedValues.includes(value));
 
-  function scrollToInitialValue(value: Value, offset: number): void {
-    if (value !== initialValueRef.current) return;
-    initialValueRef.current = undefined;
-    scrollRef.current?.scrollTo({ x: Math.max(offset - LEADING_WIDTH, 0), animated: false });
+  function scrollToValue(value: Value, animated: boolean): void {
+    scrollRef.current?.scrollTo({ x: Math.max((offsetsRef.current.get(value) ?? 0) - LEADING_WIDTH, 0), animated });
+  }
+
+  function recordOffset(value: Value, offset: number): void {
+    const isFirstLayout = !offsetsRef.current.has(value);
+    offsetsRef.current.set(value, offset);
+    if (isFirstLayout && value === firstSelectedValue) scrollToValue(value, false);
+  }
+
+  // Also brings the next options within reach of a mouse, which cannot drag the row.
+  function pressValue(value: Value): void {
+    scrollToValue(value, !isMotionReduced);
+    onPress(value);
   }
 
   return (
@@ -40,12 +53,12 @@ export function ScrollingChips<Value extends string | number>({
       <ScrollingRow ref={scrollRef}>
         <Row role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={frameProps.label}>
           {values.map((value) => (
-            <View key={value} onLayout={({ nativeEvent }) => scrollToInitialValue(value, nativeEvent.layout.x)}>
+            <View key={value} onLayout={({ nativeEvent }) => recordOffset(value, nativeEvent.layout.x)}>
               <AppChip
                 role={role}
                 label={formatValue(value)}
                 selected={selectedValues.includes(value)}
-                onPress={() => onPress(value)}
+                onPress={() => pressValue(value)}
               />
             </View>
           ))}

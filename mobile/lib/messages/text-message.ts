@@ -7,7 +7,9 @@ import type { TemplateNames } from './reply-templates';
 export function composeTextMessage(
   { greetingName, senderName, companyName, jobTitle }: TemplateNames,
   language: Language,
+  bookingUrl?: string | null,
 ): string {
-  const { replies } = getCatalog(language);
-  return `${replies.formatText(greetingName, senderName, jobTitle, companyName)} ${replies.textQuestion}`;
+  const { replies, interviews } = getCatalog(language);
+  const request = bookingUrl ? interviews.formatTextInvitation(bookingUrl) : replies.textQuestion;
+  return `${replies.formatText(greetingName, senderName, jobTitle, companyName)} ${request}`;
 }

@@ -74,6 +74,19 @@ test('a later invitation replaces the offered times, and skips a booking, a hire
   expect((await owner.api.get(`/applicants/${hired.id}`)).stage).toBe('hired');
 });
 
+test('an applicant who withdrew has no free times, and is not invited again', async () => {
+  const { owner, applicants, startTimes } = await createInterviewScenario(environment, ['Ana Ruiz']);
+  const [applicant] = applicants;
+  await inviteTestApplicants(owner, applicants, startTimes);
+  const { database, clock } = environment.server.context;
+  await database.updateTable('applicants').set({ withdrawnAt: clock.now() }).where('id', '=', applicant.id).execute();
+
+  const { skippedApplicants } = await inviteTestApplicants(owner, applicants, startTimes);
+
+  expect(skippedApplicants).toEqual([{ applicantId: applicant.id, reason: 'withdrawn' }]);
+  expect(await listFreeTimes(owner, applicant)).toEqual([]);
+});
+
 test('a walk-in without an email address is invited without a message, and can book', async () => {
   const owner = await createTestCompany(environment);
   const job = await publishTestJob(owner);

@@ -1,6 +1,7 @@
 export const interviews = {
   formatInvitation: (firstName: string, jobTitle: string) =>
     `Hi ${firstName},\n\nWe’d like to meet you for the ${jobTitle} job. Please pick a time with the link below. If none of the times work, just reply.`,
+  formatTextInvitation: (url: string) => `We’d like to meet you. Pick a time here: ${url}`,
   headings: {
     booked: 'Your interview is booked',
     changed: 'Your interview has changed',

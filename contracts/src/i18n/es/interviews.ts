@@ -3,6 +3,7 @@ import type * as english from '../en';
 export const interviews: typeof english.interviews = {
   formatInvitation: (firstName, jobTitle) =>
     `Hola, ${firstName}:\n\nNos gustaría entrevistarte para el puesto de ${jobTitle}. Elige un horario en el enlace de abajo. Si ninguno te sirve, responde a este correo.`,
+  formatTextInvitation: (url) => `Nos gustaría entrevistarte. Elige un horario aquí: ${url}`,
   headings: {
     booked: 'Tu entrevista está confirmada',
     changed: 'Tu entrevista cambió',

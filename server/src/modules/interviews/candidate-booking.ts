@@ -1,6 +1,6 @@
 import { hasInterviewStarted } from '@hirebell/contracts/interview-summary';
 import { findOverlappingBooking } from '@hirebell/contracts/interview-times';
-import { BOOKABLE_STAGES } from '@hirebell/contracts/interviews';
+import { canBookInterview } from '@hirebell/contracts/interviews';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
@@ -32,9 +32,9 @@ export interface BookingState extends Pick<InterviewRow, 'status' | 'startTime' 
 /** A rejected, hired or withdrawn candidate has none, which looks the same as all of them being taken. */
 async function listOfferedTimes(
   { database }: Context,
-  { jobId, stage, withdrawnAt, interview }: Interviewee,
+  { jobId, interview, ...applicant }: Interviewee,
 ): Promise<Date[]> {
-  if (!interview?.invitationId || withdrawnAt || !BOOKABLE_STAGES.includes(stage)) return [];
+  if (!interview?.invitationId || !canBookInterview(applicant)) return [];
   const { startTimes } = await database
     .selectFrom('interview_invitations')
     .select('startTimes')
