@@ -9,11 +9,28 @@ export interface MailTransport {
   close(): void;
 }
 
-const recipientRefusalSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
+/** Many relays report only at RCPT TO that they refuse our sender, our IP address or a client without a login. */
+const RELAY_FAULT =
+  /\bsender\b|\brelay(?:ing)? (?:access )?(?:denied|not)|unable to relay|client host|authenticat|starttls/i;
+
+const refusalSchema = z.object({
+  command: z.enum(['RCPT TO', 'DATA']),
+  response: z.string(),
+  responseCode: z.number(),
+});
+
+/** Returns the SMTP response in an error of sendMail(), if it concerns that one email and not our use of the relay. */
+export function findRefusal(error: unknown) {
+  const refusal = refusalSchema.safeParse(error).data;
+  // The response quotes the recipient's address, which can contain any word.
+  if (!refusal || RELAY_FAULT.test(refusal.response.replace(/<[^>]*>/g, ''))) return undefined;
+  return { ...refusal, isPermanent: refusal.responseCode >= 500 };
+}
 
 /** Whether sendMail() failed because the server permanently refused the recipient. */
 export function isRecipientRefusal(error: unknown): boolean {
-  return recipientRefusalSchema.safeParse(error).success;
+  const refusal = findRefusal(error);
+  return refusal?.command === 'RCPT TO' && refusal.isPermanent;
 }
 
 const SMTP_TIMEOUT_MS = 15_000;

@@ -7,6 +7,11 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message || (getErrorCode(error) ?? error.name) : String(error);
 }
 
+/** For logs, because an SMTP response quotes the recipient's address. */
+export function getRedactedErrorMessage(error: unknown): string {
+  return getErrorMessage(error).replace(/\S+/g, (word) => (/.@/.test(word) ? '<address>' : word));
+}
+
 export function isDuplicateKeyError(error: unknown): boolean {
   return getErrorCode(error) === 'ER_DUP_ENTRY';
 }

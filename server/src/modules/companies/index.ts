@@ -1,7 +1,7 @@
 import { deleteFilesTask } from '../../platform/files/file-deletion';
 import type { HttpApp, ServerModule } from '../../platform/server-module';
 import { registerCompanyRoutes } from './company-routes';
-import { sendInviteTask } from './invites';
+import { recordInviteBounce, sendInviteTask } from './invites';
 import { registerLogoRoutes } from './logo-routes';
 import { companiesMigrations } from './migrations';
 import { registerTeamRoutes } from './team-routes';
@@ -17,6 +17,7 @@ export { startCompanyTrial } from './trials';
 export const companiesModule: ServerModule = {
   migrations: companiesMigrations,
   tasks: [sendInviteTask, deleteFilesTask],
+  eventHandlers: { noticeBounced: recordInviteBounce },
   async registerRoutes(app, context) {
     registerCompanyRoutes(app, context);
     registerTeamRoutes(app, context);

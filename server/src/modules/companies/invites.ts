@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { idSchema } from '@hirebell/contracts/common';
 import { INVITE_LIFETIME_DAYS, type Invite } from '@hirebell/contracts/team';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { isRecipientRefusal } from '../../adapters/mail-transport';
 import type { Context } from '../../platform/context';
-import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { formatCode, generateCode, hashCode, isEqualSecret } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
 import { getAppUrl } from '../../platform/http/app-url';
 import { enforceEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
@@ -14,7 +14,8 @@ import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import { sendNoticeMail } from '../notifications';
+import { signalChange } from '../changes';
+import { sendNoticeMail, type NoticeMail } from '../notifications';
 import { lockOwnedCompany } from './company-rows';
 import { mapInviteRow } from './membership-queries';
 
@@ -40,6 +41,25 @@ async function recordDeliveryFailure(context: Context, inviteId: string): Promis
   await updateInvite(context, inviteId).set({ inviteDeliveryFailed: true }).execute();
 }
 
+/** The hash is keyed, so only the email's holder knows the token. A resend replaces it. */
+function getBounceToken(inviteId: string, inviteCodeHash: Buffer): string {
+  return `${inviteId}.${inviteCodeHash.toString('hex', 0, 10)}`;
+}
+
+export async function recordInviteBounce(transaction: Context, { bounceToken }: { bounceToken: string }) {
+  const inviteId = idSchema.safeParse(bounceToken.split('.')[0]).data;
+  if (!inviteId) return;
+  const invite = await transaction.database
+    .selectFrom('memberships')
+    .select(['companyId', 'inviteCodeHash'])
+    .where('id', '=', inviteId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!invite?.inviteCodeHash || !isEqualSecret(bounceToken, getBounceToken(inviteId, invite.inviteCodeHash))) return;
+  await recordDeliveryFailure(transaction, inviteId);
+  signalChange(transaction, { companyId: invite.companyId });
+}
+
 // The task generates the code, so that no table ever holds it in plain text.
 export const sendInviteTask = defineTask({
   type: 'companies.send_invite',
@@ -60,10 +80,9 @@ export const sendInviteTask = defineTask({
 
     const { invitedEmail, companyName, ownerName, ownerEmail } = invite;
     const code = generateCode();
-    await updateInvite(context, inviteId)
-      .set({ inviteCodeHash: hashCode(context.settings, code) })
-      .execute();
-    await sendNoticeMail(context, {
+    const inviteCodeHash = hashCode(context.settings, code);
+    await updateInvite(context, inviteId).set({ inviteCodeHash }).execute();
+    const mail: NoticeMail = {
       to: invitedEmail,
       replyTo: ownerEmail,
       subject: `You’re invited to join ${companyName} on Hirebell`,
@@ -78,10 +97,8 @@ export const sendInviteTask = defineTask({
         url: getAppUrl(context.settings, `/invite/${inviteId}?code=${formatCode(code)}`),
       },
       footnote: `The invite works once, for ${INVITE_LIFETIME_DAYS} days. If you didn’t expect it, ignore this email.`,
-    }).catch((error: unknown) => {
-      if (!isRecipientRefusal(error)) throw error;
-      return recordDeliveryFailure(context, inviteId);
-    });
+    };
+    await sendNoticeMail(context, mail, { bounceToken: getBounceToken(inviteId, inviteCodeHash) });
   },
   handleExhaustion: (context, { inviteId }) => recordDeliveryFailure(context, inviteId),
 });

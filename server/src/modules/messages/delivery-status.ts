@@ -1,6 +1,6 @@
 import type { MessageStatus } from '@hirebell/contracts/messages';
-import { z } from 'zod';
 
+import { findRefusal } from '../../adapters/mail-transport';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { lockActiveMemberIds } from '../notifications';
@@ -21,11 +21,6 @@ const BOUNCE_REASONS: [RegExp, string][] = [
   [/\b[45]\.4\.\d\b/, 'Their mail server couldn’t be reached.'],
 ];
 
-/** Some relays report a refused sender only at RCPT TO. */
-const RELAY_FAULT = /\bsender\b|\brelay(?:ing)? (?:access )?(?:denied|not)/i;
-
-const recipientErrorSchema = z.object({ command: z.literal('RCPT TO'), response: z.string() });
-
 function findReason(reasons: [RegExp, string][], diagnostic: string): string | undefined {
   const text = diagnostic.replace(/\s+/g, ' ');
   return reasons.find(([pattern]) => pattern.test(text))?.[1];
@@ -41,8 +36,8 @@ export function describeBounce(diagnostic: string): string {
  * only to our own relay, so any other error says nothing about the recipient.
  */
 export function findMailboxFault(error: unknown): string | undefined {
-  const response = recipientErrorSchema.safeParse(error).data?.response;
-  return response && !RELAY_FAULT.test(response) ? findReason(MAILBOX_REASONS, response) : undefined;
+  const refusal = findRefusal(error);
+  return refusal?.command === 'RCPT TO' ? findReason(MAILBOX_REASONS, refusal.response) : undefined;
 }
 
 interface MessageFailure {

@@ -1,31 +1,15 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 
 import type { Context } from '../../platform/context';
-import { getErrorMessage } from '../../platform/errors';
-import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit';
+import { getRedactedErrorMessage } from '../../platform/errors';
 import { processUpload } from '../../platform/uploads/process-upload';
-import { signalChange } from '../changes';
-import { findMailDestination, receiveMail, type MailDestination } from './inbound-mail';
-import { parseInboundMail } from './mail-parsing';
+import { findMailbox, ReceivedMail, SmtpRefusal, type Mailbox } from './mailboxes';
 
 const MAX_MAIL_BYTES = 25 * 1024 * 1024;
 const MAX_CLIENTS = 200;
 const MAX_RECIPIENTS = 10;
 const CLOSE_TIMEOUT_MS = 5000;
-const MAIL_COUNT_LIMIT: RateLimit = { name: 'inbound_mails', maxCount: 200, windowMs: millisecondsInDay };
-const MAIL_SIZE_LIMIT: RateLimit = { name: 'inbound_kilobytes', maxCount: 200 * 1024, windowMs: millisecondsInDay };
-
-/** An expected refusal. After a 4xx code the sending server tries again; after a 5xx code it tells the author. */
-class SmtpRefusal extends Error {
-  constructor(
-    readonly responseCode: number,
-    message: string,
-  ) {
-    super(message);
-  }
-}
 
 /** SMTP allows no response before the end of the data, so an oversized email is read and discarded. */
 async function* readMailChunks(stream: SMTPServerDataStream): AsyncIterable<Buffer> {
@@ -36,16 +20,16 @@ async function* readMailChunks(stream: SMTPServerDataStream): AsyncIterable<Buff
 }
 
 class MailReceiver {
-  private readonly destinations = new WeakMap<SMTPServerAddress, MailDestination>();
+  private readonly mailboxes = new WeakMap<SMTPServerAddress, Mailbox>();
   /** The parser holds several copies of an email, so parsing one large email at a time bounds the memory. */
   private readonly largeMailLimit = pLimit(1);
 
   constructor(private readonly context: Context) {}
 
   async acceptRecipient(recipient: SMTPServerAddress): Promise<void> {
-    const destination = await findMailDestination(this.context, recipient.address);
-    if (!destination) throw new SmtpRefusal(550, 'No such recipient');
-    this.destinations.set(recipient, destination);
+    const mailbox = await findMailbox(this.context, recipient.address);
+    if (!mailbox) throw new SmtpRefusal(550, 'No such recipient');
+    this.mailboxes.set(recipient, mailbox);
   }
 
   acceptData(stream: SMTPServerDataStream, envelope: SMTPServerEnvelope): Promise<void> {
@@ -53,26 +37,12 @@ class MailReceiver {
   }
 
   private async storeMail(source: Buffer, { mailFrom, rcptTo }: SMTPServerEnvelope) {
-    const destinations = rcptTo.flatMap((recipient) => this.destinations.get(recipient) ?? []);
-    for (const { applicantId } of destinations) {
-      const isWithinLimits =
-        (await consumeRateLimit(this.context, MAIL_COUNT_LIMIT, applicantId)) &&
-        (await consumeRateLimit(this.context, MAIL_SIZE_LIMIT, applicantId, Math.ceil(source.length / 1024)));
-      if (!isWithinLimits) throw new SmtpRefusal(450, 'The recipient has reached its daily limit; try again later');
-    }
-
-    const hasNullSender = !mailFrom || mailFrom.address === '';
-    const mail = await parseInboundMail(source, hasNullSender).catch((error: unknown) => {
-      throw new SmtpRefusal(554, `Message could not be parsed: ${getErrorMessage(error)}`);
-    });
-    for (const destination of destinations) {
-      await receiveMail(this.context, destination, mail);
-      signalChange(this.context, destination);
-    }
+    const mail = new ReceivedMail(source, mailFrom ? mailFrom.address : '');
+    for (const recipient of rcptTo) await this.mailboxes.get(recipient)?.(mail);
   }
 }
 
-/** Accepts mail for relay addresses only, and forwards none. Returns the function that stops the listener. */
+/** Accepts mail for Hirebell's own addresses only. Returns the function that stops the listener. */
 export async function startSmtpListener(context: Context): Promise<() => Promise<void>> {
   const { logger, settings } = context;
   const { host, port, tls } = settings.inboundSmtp;
@@ -83,7 +53,7 @@ export async function startSmtpListener(context: Context): Promise<() => Promise
       () => callback(),
       (error: unknown) => {
         if (error instanceof SmtpRefusal) return callback(error);
-        logger.warn({ errorMessage: getErrorMessage(error) }, 'Inbound mail was deferred');
+        logger.warn({ errorMessage: getRedactedErrorMessage(error) }, 'Inbound mail was deferred');
         callback(new SmtpRefusal(451, 'Local error; try again later'));
       },
     );

@@ -7,6 +7,7 @@ import { sendPushTask } from './push';
 import { registerPushToken } from './push-registration';
 import { getUnreadCounts } from './unread-counts';
 
+export { getNoticeAddress, parseNoticeLocalPart, recordNoticeBounce } from './bounces';
 export { enqueueNoticeMail, MAX_MAIL_ATTEMPTS, noticeMailSchema, sendNoticeMail, type NoticeMail } from './mail';
 export { enqueuePushes } from './push';
 export { findOwner, lockActiveMemberIds, notifyOwner } from './recipients';

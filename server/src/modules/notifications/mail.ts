@@ -5,9 +5,11 @@ import { languageSchema } from '@hirebell/contracts/i18n/language';
 import type { SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 
+import { findRefusal } from '../../adapters/mail-transport';
 import type { Context } from '../../platform/context';
 import { renderMailHtml } from '../../platform/mail/mail-html';
-import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { defineTask, enqueueTasks, PermanentTaskError } from '../../platform/tasks/task';
+import { getNoticeAddress } from './bounces';
 
 /** About a day of retries with the default backoff. */
 export const MAX_MAIL_ATTEMPTS = 32;
@@ -58,15 +60,22 @@ function renderNoticeText({
     .join('\n\n');
 }
 
-/** Sends over SMTP now. Call it from a task; other code uses enqueueNoticeMail(). */
+interface NoticeOptions extends Pick<SendMailOptions, 'attachments' | 'icalEvent' | 'messageId'> {
+  /** The payload of the `noticeBounced` event, should this email bounce. */
+  bounceToken?: string;
+}
+
+/** Sends over SMTP now. Call it from a task, which a permanent refusal ends; other code uses enqueueNoticeMail(). */
 export async function sendNoticeMail(
   { mailTransport, settings }: Context,
   mail: NoticeMail,
-  options: Pick<SendMailOptions, 'attachments' | 'icalEvent' | 'messageId'> = {},
+  { bounceToken, ...options }: NoticeOptions = {},
 ): Promise<void> {
-  await mailTransport.sendMail({
-    from: { name: 'Hirebell', address: `notifications@${settings.mailDomain}` },
-    to: { name: '', address: mail.to },
+  const to = { name: '', address: mail.to };
+  const message: SendMailOptions = {
+    envelope: { from: getNoticeAddress(settings, bounceToken), to: to.address },
+    from: { name: 'Hirebell', address: getNoticeAddress(settings) },
+    to,
     replyTo: { name: '', address: mail.replyTo ?? settings.supportEmail },
     subject: mail.subject,
     text: renderNoticeText(mail),
@@ -79,6 +88,10 @@ export async function sendNoticeMail(
       }),
     },
     ...options,
+  };
+  await mailTransport.sendMail(message).catch((error: unknown) => {
+    const refusal = findRefusal(error);
+    throw refusal?.isPermanent ? new PermanentTaskError(`${refusal.command} was refused: ${refusal.response}`) : error;
   });
 }
 

@@ -28,6 +28,9 @@ export interface TaskDefinition<Payload = unknown> {
   handleExhaustion?(context: Context, payload: Payload, error: unknown): Promise<void>;
 }
 
+/** A failure that no retry can change. It makes the current attempt the last one. */
+export class PermanentTaskError extends Error {}
+
 export function defineTask<Payload>(definition: TaskDefinition<Payload>): TaskDefinition<Payload> {
   return definition;
 }

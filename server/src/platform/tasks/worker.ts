@@ -2,9 +2,9 @@ import { truncateText } from '@hirebell/contracts/text';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Context } from '../context';
-import { getErrorMessage } from '../errors';
+import { getRedactedErrorMessage } from '../errors';
 import { QUEUE_CONCURRENCY, type QueueName } from './queues';
-import type { TaskDefinition } from './task';
+import { PermanentTaskError, type TaskDefinition } from './task';
 import { claimTasks, completeTask, listDuePartitions, releaseTask, type ClaimedTask } from './task-store';
 
 const POLL_INTERVAL_MS = 500;
@@ -124,11 +124,11 @@ export class QueueWorker {
     error: unknown,
   ): Promise<void> {
     const { id: taskId, type, attemptCount } = task;
-    const lastError = truncateText(getErrorMessage(error), 500);
+    const lastError = truncateText(getRedactedErrorMessage(error), 500);
     this.context.logger.warn({ taskId, type, attemptCount, lastError }, 'Task attempt failed');
 
     // An unknown type is retried: during a rolling deployment, a newer instance can run it.
-    if (!definition || attemptCount < definition.maxAttempts) {
+    if (!definition || (attemptCount < definition.maxAttempts && !(error instanceof PermanentTaskError))) {
       const delayMs = definition?.getRetryDelayMs?.(attemptCount) ?? getDefaultRetryDelayMs(attemptCount);
       await releaseTask(this.context, task, { runAt: this.getTimeAfter(delayMs), lastError });
     } else if (definition.handleExhaustion) {
