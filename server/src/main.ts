@@ -1,41 +1,29 @@
-import { accessSync, constants, mkdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
+
+import { Registry } from 'prom-client';
 
 import { loadBoardCatalog } from './adapters/board-catalog';
 import { createHttpBoardClient } from './adapters/board-client';
 import { systemClock } from './adapters/clock';
-import { createDirectoryFileStore } from './adapters/file-store';
 import { createHttpPaymentGateway } from './adapters/http-payment-gateway';
 import { createHyperswitchGateway } from './adapters/hyperswitch-gateway';
 import { createSmtpTransport } from './adapters/mail-transport';
 import { createPushRelayService } from './adapters/push-relay';
 import { buildServer } from './app';
 import { serverModules } from './modules';
+import { monitorServices, registerMetrics } from './modules/operations';
 import type { ServerDependencies } from './platform/context';
 import { createDatabase } from './platform/database/connection';
 import { migrateDatabase } from './platform/database/migrate';
-import { getErrorMessage } from './platform/errors';
 import { createBufferedDestination, createLogger } from './platform/logger';
 import { configSchema, parseEnvironment, type Config } from './platform/startup/config';
+import { createFileStore, verifyBucket } from './platform/startup/file-stores';
 import { loadSettingsFile } from './platform/startup/settings-files';
-import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
+import { exitWithStartupError, loadSetting } from './platform/startup/startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const PAYMENT_GATEWAY_FACTORIES = { hyperswitch: createHyperswitchGateway, custom: createHttpPaymentGateway };
-
-/** Reports a failure of `load` as an error of the named setting. */
-function loadSetting<Value>(settingName: string, load: () => Value): Value {
-  try {
-    return load();
-  } catch (error) {
-    throw new ConfigurationError(`Cannot use ${settingName}: ${getErrorMessage(error)}`);
-  }
-}
-
-function prepareFileDirectory(directory: string): void {
-  mkdirSync(directory, { recursive: true, mode: 0o700 });
-  accessSync(directory, constants.W_OK);
-}
 
 function loadInboundTls({ INBOUND_SMTP_KEY_FILE: keyFile, INBOUND_SMTP_CERT_FILE: certFile }: Config) {
   if (!keyFile || !certFile) return undefined;
@@ -46,7 +34,7 @@ function loadInboundTls({ INBOUND_SMTP_KEY_FILE: keyFile, INBOUND_SMTP_CERT_FILE
 }
 
 function createDependencies(config: Config): ServerDependencies {
-  loadSetting('FILE_DIRECTORY', () => prepareFileDirectory(config.FILE_DIRECTORY));
+  const fileStore = createFileStore(config);
   const boardCatalog = loadSetting('BOARD_CATALOG_FILE', () => loadBoardCatalog(config.BOARD_CATALOG_FILE));
   const tls = loadSetting('INBOUND_SMTP_KEY_FILE and INBOUND_SMTP_CERT_FILE', () => loadInboundTls(config));
   const database = createDatabase(config.DATABASE_URL, config.DATABASE_CONNECTION_LIMIT);
@@ -74,17 +62,22 @@ function createDependencies(config: Config): ServerDependencies {
     boardCatalog,
     boardClient: createHttpBoardClient(systemClock),
     mailTransport: createSmtpTransport(config.SMTP_URL),
-    fileStore: createDirectoryFileStore(config.FILE_DIRECTORY),
+    fileStore,
   };
 }
 
 async function main(): Promise<void> {
   loadSettingsFile();
   const config = parseEnvironment(configSchema);
-  const dependencies = createDependencies(config);
+  const metricsRegistry = new Registry();
+  const adapters = createDependencies(config);
+  const dependencies = monitorServices(adapters, metricsRegistry);
   const { database, logger, mailTransport } = dependencies;
+  if (config.FILE_STORE_TYPE === 's3') await verifyBucket(adapters.fileStore);
   await migrateDatabase(database, serverModules);
   const server = await buildServer(dependencies);
+  if (config.METRICS_PORT)
+    registerMetrics(server, metricsRegistry, { host: config.METRICS_HOST, port: config.METRICS_PORT });
 
   function exitWithFatalError(error: unknown): never {
     logger.fatal({ err: error }, 'Process is exiting');

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 
 import { createSmtpTransport } from '@hirebell/server/adapters/mail-transport';
-import { configSchema, parseEnvironment } from '@hirebell/server/platform/startup/config';
+import { configSchema, parseEnvironment, s3ConfigSchema } from '@hirebell/server/platform/startup/config';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -18,7 +18,9 @@ const parseSettings = (variables) =>
 
 test('.env.example lists every setting, and each optional one with its default', () => {
   const allVariables = parseEnv(exampleText.replace(/^#(?=\w+=)/gm, ''));
-  expect(Object.keys(allVariables).toSorted()).toEqual(Object.keys(configSchema.shape).toSorted());
+  expect(Object.keys(allVariables).toSorted()).toEqual(
+    Object.keys({ ...configSchema.shape, ...s3ConfigSchema.shape }).toSorted(),
+  );
   expect(parseSettings({ ...allVariables, ...secrets })).toEqual(parseSettings({}));
 });
 
@@ -54,6 +56,18 @@ test.each([
   ['PORT', '70000'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => parseSettings({ [name]: value })).toThrow(`Invalid settings: ${name} must`);
+});
+
+test('FILE_DIRECTORY is required unless the files are in S3', () => {
+  expect(() => parseSettings({ FILE_DIRECTORY: '', SIGNING_SECRET: '' })).toThrow(
+    'SIGNING_SECRET is required; FILE_DIRECTORY is required',
+  );
+  expect(parseSettings({ FILE_DIRECTORY: '', FILE_STORE_TYPE: 'S3' }).FILE_STORE_TYPE).toBe('s3');
+});
+
+test('metrics are off without a port, and on loopback without a host', () => {
+  const { METRICS_HOST, METRICS_PORT } = parseSettings({});
+  expect([METRICS_HOST, METRICS_PORT]).toEqual(['127.0.0.1', undefined]);
 });
 
 test('the reply listener needs a certificate unless it is on a loopback address', () => {

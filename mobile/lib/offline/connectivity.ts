@@ -1,13 +1,19 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import axios from 'axios';
+import axios, { isAxiosError } from 'axios';
 import { addNetworkStateListener } from 'expo-network';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { z } from 'zod';
 
 import { apiUrl } from '@/lib/config';
 
 const PROBE_INTERVAL_MS = 2000;
 const PROBE_TIMEOUT_MS = 10_000;
+
+/** Everything but files still works then, so the app stays online. */
+const storageFaultSchema = z.object({
+  error: z.object({ code: z.enum(['file_store_unavailable', 'temporary_directory_unavailable']) }),
+});
 
 let activeProbe: Promise<boolean> | undefined;
 
@@ -21,7 +27,7 @@ function isBackendReachable(): Promise<boolean> {
     .get(`${apiUrl}/health`, { timeout: PROBE_TIMEOUT_MS })
     .then(
       () => true,
-      () => false,
+      (error: unknown) => isAxiosError(error) && storageFaultSchema.safeParse(error.response?.data).success,
     )
     .finally(() => (activeProbe = undefined));
   return activeProbe;

@@ -1,3 +1,4 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -23,10 +24,29 @@ export class FileNotFoundError extends Error {
 }
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
+/** More than a file system stores inside an inode, so that the write needs free blocks. */
+const PROBE_BYTES = 8192;
+
+export const COMPANIES_KEY = 'companies';
+
+export function isFileKey(key: string): boolean {
+  return KEY_PATTERN.test(key);
+}
+
+export function validateFileKey(key: string): string {
+  if (!isFileKey(key)) throw new Error(`File key "${key}" does not match ${KEY_PATTERN}`);
+  return key;
+}
+
+/** Rejects unless a new file can be stored and deleted. Replacing a file would also succeed on a full disk. */
+export async function probeFileStore(fileStore: FileStore): Promise<void> {
+  const key = `health/${randomUUID()}`;
+  await fileStore.writeFile(key, randomBytes(PROBE_BYTES)).finally(() => fileStore.deleteFiles(key));
+}
 
 /** Every file of a company is below one key, so that closing the company deletes them together. */
 export function getCompanyFileKey(companyId: string, ...segments: string[]): string {
-  return ['companies', companyId, ...segments].join('/');
+  return [COMPANIES_KEY, companyId, ...segments].join('/');
 }
 
 /** fsync() of a new file does not make its directory entry durable. */
@@ -36,12 +56,9 @@ async function syncDirectory(directoryPath: string): Promise<void> {
 }
 
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
-  function resolveKey(key: string): string {
-    if (!KEY_PATTERN.test(key)) throw new Error(`File key "${key}" does not match ${KEY_PATTERN}`);
-    return join(rootDirectory, key);
-  }
+  const resolveKey = (key: string) => join(rootDirectory, validateFileKey(key));
 
-  function accessFile<Result>(key: string, access: (filePath: string) => Promise<Result>): Promise<Result> {
+  async function accessFile<Result>(key: string, access: (filePath: string) => Promise<Result>): Promise<Result> {
     return access(resolveKey(key)).catch((error: unknown) => {
       throw getErrorCode(error) === 'ENOENT' ? new FileNotFoundError(key) : error;
     });
@@ -56,6 +73,6 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     },
     readFile: (key) => accessFile(key, (filePath) => readFile(filePath)),
     openReadStream: async (key) => (await accessFile(key, open)).createReadStream(),
-    deleteFiles: (key) => rm(resolveKey(key), { recursive: true, force: true }),
+    deleteFiles: async (key) => rm(resolveKey(key), { recursive: true, force: true }),
   };
 }

@@ -13,7 +13,16 @@ import type { StoredDocument } from './stored-document';
 const HEADER_BYTES = 4096;
 const BATCH_SIZE = 8;
 
-async function readLegacyContent({ fileStore }: Context, key: string): Promise<{ content: Buffer; isPlain: boolean }> {
+/** Returns the key under which this release stores what any release stored under `key`. */
+export function getMigratedKey(key: string): string {
+  return key.replace(/(\/documents\/[\w-]+)\.(?:document|json)$/, '$1');
+}
+
+/** Prefers `<key>.document`, because an interrupted migration can leave a partial `<key>` beside it. */
+export async function readLegacyContent(
+  { fileStore }: Pick<Context, 'fileStore'>,
+  key: string,
+): Promise<{ content: Buffer; isPlain: boolean }> {
   try {
     return { content: (await fileStore.readFile(`${key}.document`)).subarray(HEADER_BYTES), isPlain: false };
   } catch (error) {

@@ -1,13 +1,13 @@
-import { z } from 'zod';
-
-import { pingDatabase } from '../../platform/database/connection';
 import { createExpiredRowsJob } from '../../platform/database/expired-rows';
-import { HttpError } from '../../platform/http/http-error';
 import type { ServerModule } from '../../platform/server-module';
 import { deleteFailedMailTasks } from '../../platform/tasks/failed-tasks';
 import { registerConnectionDraining } from './connection-draining';
+import { registerHealthRoute } from './health';
 
+export { copyFileDirectory } from './copy-files';
+export { registerMetrics } from './metrics';
 export { listStuckPayments } from './operator-queries';
+export { monitorServices } from './service-monitor';
 
 export const operationsModule: ServerModule = {
   scheduledJobs: [
@@ -18,16 +18,6 @@ export const operationsModule: ServerModule = {
   ],
   registerRoutes(app, context) {
     registerConnectionDraining(app);
-    app.get(
-      '/health',
-      { config: { access: 'public' }, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } },
-      async (request) => {
-        await pingDatabase(context.database).catch((error: unknown) => {
-          request.log.error({ err: error }, 'Health check failed');
-          throw new HttpError(503, 'database_unavailable', 'The database did not answer');
-        });
-        return { status: 'ok' as const };
-      },
-    );
+    registerHealthRoute(app, context);
   },
 };

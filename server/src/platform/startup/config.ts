@@ -46,16 +46,25 @@ export const databaseUrlSchema = createUrlSchema(
   .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must encode a percent sign as %25')
   .transform(allowLoopbackKeyRetrieval);
 
-const listenHostSchema = z
-  .union([z.ipv4(), z.ipv6(), z.literal('localhost')], 'must be an IP address')
-  .default('0.0.0.0');
+const listenHostSchema = z.union([z.ipv4(), z.ipv6(), z.literal('localhost')], 'must be an IP address');
+
+/** Read when FILE_STORE_TYPE is s3, and by the command that copies a directory into the bucket. */
+export const s3ConfigSchema = z.object({
+  S3_ENDPOINT: secureUrlSchema.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_BUCKET: z.string().regex(/^[\w.-]+$/, 'must be the name of a bucket, without a scheme or a path'),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+});
+
+export type S3Config = z.output<typeof s3ConfigSchema>;
 
 /** .env.example documents each setting. */
 export const configSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
     DATABASE_CONNECTION_LIMIT: z.coerce.number('must be an integer of at least 4').int().min(4).default(20),
-    HOST: listenHostSchema,
+    HOST: listenHostSchema.default('0.0.0.0'),
     PORT: portSchema.default(3000),
     PUBLIC_URL: originSchema,
     APP_URL: originSchema,
@@ -71,7 +80,12 @@ export const configSchema = z
       .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must not trust every address')
       .default(['127.0.0.0/8', '::1']),
     SIGNING_SECRET: z.string().min(32, 'must have at least 32 characters'),
-    FILE_DIRECTORY: z.string(),
+    FILE_STORE_TYPE: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['directory', 's3'], 'must be directory or s3'))
+      .default('directory'),
+    FILE_DIRECTORY: z.string().default(''),
     BOARD_CATALOG_FILE: z.string(),
     BILLING_CURRENCY: z
       .string()
@@ -98,15 +112,24 @@ export const configSchema = z
     SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465').transform(requireRemoteTls),
     MAIL_DOMAIN: z.hostname().toLowerCase(),
     SUPPORT_EMAIL: z.string().pipe(emailSchema),
-    INBOUND_SMTP_HOST: listenHostSchema,
+    INBOUND_SMTP_HOST: listenHostSchema.default('0.0.0.0'),
     INBOUND_SMTP_PORT: portSchema.default(2525),
     INBOUND_SMTP_KEY_FILE: z.string().optional(),
     INBOUND_SMTP_CERT_FILE: z.string().optional(),
+    METRICS_HOST: listenHostSchema.default('127.0.0.1'),
+    // No default, because instances on one machine would compete for it.
+    METRICS_PORT: portSchema.optional(),
     LOG_LEVEL: z
       .string()
       .toLowerCase()
       .pipe(z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug'))
       .default('info'),
+  })
+  .refine((config) => config.FILE_STORE_TYPE !== 'directory' || config.FILE_DIRECTORY, {
+    path: ['FILE_DIRECTORY'],
+    error: 'is required',
+    // Also when other settings are invalid, so that one message lists them all.
+    when: () => true,
   })
   // Candidates' documents render on PUBLIC_URL, and the web app keeps its bearer token in APP_URL's storage.
   .refine((config) => config.APP_URL !== config.PUBLIC_URL, { path: ['APP_URL'], error: 'must differ from PUBLIC_URL' })

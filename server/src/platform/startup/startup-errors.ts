@@ -5,15 +5,28 @@ const DATABASE_URL_HINT = 'set DATABASE_URL=mysql://user:password@host:3306/data
 /** An invalid setting. Its message is shown to the operator without a stack. */
 export class ConfigurationError extends Error {}
 
+export function throwSettingError(settingName: string, cause: unknown): never {
+  throw new ConfigurationError(`Cannot use ${settingName}: ${getErrorMessage(cause)}`);
+}
+
+/** Reports a failure of `load` as an error of the named setting. */
+export function loadSetting<Value>(settingName: string, load: () => Value): Value {
+  try {
+    return load();
+  } catch (error) {
+    throwSettingError(settingName, error);
+  }
+}
+
 function describeListenError(error: Error): string | undefined {
   if (!('syscall' in error) || error.syscall !== 'listen') return undefined;
   const address = error.message.split(' ').at(-1);
   return getErrorCode(error) === 'EADDRINUSE'
-    ? `A port is in use (${address}): stop the process that holds it, or change PORT (INBOUND_SMTP_PORT for the production mail listener)`
-    : `Cannot listen on ${address} (${getErrorCode(error)}): check HOST, PORT, INBOUND_SMTP_HOST and INBOUND_SMTP_PORT`;
+    ? `A port is in use (${address}): stop the process that holds it, or change PORT (INBOUND_SMTP_PORT for the production mail listener, METRICS_PORT for metrics)`
+    : `Cannot listen on ${address} (${getErrorCode(error)}): check HOST, PORT, INBOUND_SMTP_HOST, INBOUND_SMTP_PORT, METRICS_HOST and METRICS_PORT`;
 }
 
-/** MySQL is the only service that start-up connects to, so any connection error is its own. */
+/** Start-up reports an unreachable bucket as a ConfigurationError, so any other connection error is MySQL's. */
 function describeDatabaseError(error: Error, databaseUrl: string): string | undefined {
   if (!URL.canParse(databaseUrl)) return undefined;
   const { host, username, pathname } = new URL(databaseUrl);
