@@ -37,6 +37,8 @@ async function createPopulatedCompany() {
   await createTestApplicant(environment, job, { name: '李娜', email: applicant.email, resume: SECOND_RESUME });
 
   const path = `/applicants/${applicant.id}`;
+  await owner.api.put(`/jobs/${job.id}/scheduled-repost`, { expectedTotal: 4900 });
+  await owner.api.put(`${path}/shortlist`);
   await owner.api.put(`${path}/rating`, { stars: 5 });
   await member.api.put(`${path}/rating`, { stars: 2 });
   await member.api.post(`${path}/notes`, { id: randomUUID(), body: 'Great latte art' });
@@ -77,7 +79,7 @@ test('the export holds all of the company’s data, nobody’s stars and nothing
   const { owner, job } = await createPopulatedCompany();
   const { paths, readEntry, readJson } = await downloadArchive(owner);
 
-  expect(paths).toHaveLength(11);
+  expect(paths).toHaveLength(12);
   expect(paths.filter((path) => path !== posix.normalize(path) || /["?]/.test(path))).toEqual([]);
   expect(readJson('company.json')).toMatchObject({
     id: owner.company.id,
@@ -85,6 +87,7 @@ test('the export holds all of the company’s data, nobody’s stars and nothing
   });
   expect(readJson('job.json')).toMatchObject({ title: job.title, description: job.description, status: 'live' });
   expect(readJson('saved-replies.json')).toMatchObject([{ title: 'Directions', body: 'Use the green door.' }]);
+  expect(readJson('job.json').scheduledRepost).toEqual({ expectedTotal: 4900, currency: 'USD' });
   expect(readJson('support-requests.json')).toMatchObject([{ body: 'Please check the wording of our ad.' }]);
   expect(readEntry('applicants.csv').toString()).toContain('李娜');
   expect(readEntry(`${readJson('receipts.json')[0].number}.pdf`).toString('latin1', 0, 5)).toBe('%PDF-');
@@ -92,6 +95,7 @@ test('the export holds all of the company’s data, nobody’s stars and nothing
   const [record] = readJson('applicants.json');
   expect(record).toMatchObject({
     name: '李娜',
+    shortlistedAt: expect.any(String),
     notes: [{ author: 'Jonas Weber', body: 'Great latte art' }],
     messages: [
       { direction: 'out', sender: owner.name, body: 'Can you come on Tuesday?' },
