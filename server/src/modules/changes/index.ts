@@ -25,13 +25,15 @@ async function getRevision({ database, clock }: Context, { companyId, tokenHash 
   return `${periodIndex}.${row?.revision ?? 0}`;
 }
 
+/** Not part of closing a company, because a batch in progress can insert the row again. */
+async function deleteOrphanedRevisions({ database }: Context): Promise<void> {
+  const companyIds = database.selectFrom('companies').select('id');
+  await database.deleteFrom('company_revisions').where('companyId', 'not in', companyIds).execute();
+}
+
 export const changesModule: ServerModule = {
   migrations: changesMigrations,
-  eventHandlers: {
-    async companyClosing({ database }, { companyId }) {
-      await database.deleteFrom('company_revisions').where('companyId', '=', companyId).execute();
-    },
-  },
+  scheduledJobs: [{ name: 'changes.delete_orphaned_revisions', cronPattern: '@hourly', run: deleteOrphanedRevisions }],
   registerRoutes(app, context) {
     app.get(
       '/me/revision',
