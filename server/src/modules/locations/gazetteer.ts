@@ -8,7 +8,7 @@ import { findRegion } from '@hirebell/contracts/regions';
 import { normalizeParserInput } from '@hirebell/contracts/text';
 
 import { resolveAssetPath } from '../../platform/assets/asset-files';
-import { createNameKey } from './name-key.js';
+import { createNameKey } from '../../../assets/name-key.js';
 
 export interface Toponym extends Locality {
   coordinates: Coordinates;

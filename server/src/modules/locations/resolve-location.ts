@@ -3,7 +3,7 @@ import { truncateText } from '@hirebell/contracts/text';
 
 import { findZipCode, type Toponym } from './gazetteer';
 import { LocationText } from './location-text';
-import { createNameKey } from './name-key.js';
+import { createNameKey } from '../../../assets/name-key.js';
 import { getMentionedCity, listToponymMentions, MAJOR_CITY_ZIP_COUNT, type ToponymMention } from './toponym-mentions';
 import { createOrigin, findAddressCity, isInArea, type Address, type Origin } from './proximity';
 

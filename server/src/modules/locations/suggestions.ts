@@ -4,7 +4,7 @@ import { findRegion } from '@hirebell/contracts/regions';
 
 import type { Context } from '../../platform/context';
 import { findToponyms, findToponymsByPrefix, findZipCode, type Toponym } from './gazetteer';
-import { createNameKey } from './name-key.js';
+import { createNameKey } from '../../../assets/name-key.js';
 import { createOrigin, rankToponyms, type Address } from './proximity';
 
 const MAX_SUGGESTION_COUNT = 6;

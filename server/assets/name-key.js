@@ -1,4 +1,4 @@
-// Plain JavaScript, because server/assets/generate-gazetteer.js also imports it.
+// Plain JavaScript outside src/, because generate-gazetteer.js imports it on a server that has only dist/ and assets/.
 
 const ABBREVIATIONS = new Map([
   ['saint', 'st'],
