@@ -32,7 +32,7 @@ function registerOptionalEndpoints(app: FastifyInstance, gateway: FakePaymentGat
   app.delete('/cards/:id', (request) => gateway.deleteCard(parseId(request)));
 }
 
-/** Serves `gateway` over the HTTP contract in docs/payment-gateway.md. */
+/** Serves `gateway` over the HTTP contract in docs/integrations.md#custom-gateway. */
 export async function startFakePaymentServer(
   gateway: FakePaymentGateway,
   { port = 0, apiKey, hasOptionalEndpoints = true }: { port?: number; apiKey: string; hasOptionalEndpoints?: boolean },

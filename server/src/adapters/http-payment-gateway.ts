@@ -50,7 +50,7 @@ function createOperationHeaders({ idempotencyKey, returnUrl }: OperationOptions)
   return { 'idempotency-key': idempotencyKey, ...(returnUrl && { 'return-url': returnUrl }) };
 }
 
-/** Implements the HTTP contract in docs/payment-gateway.md. */
+/** Implements the HTTP contract in docs/integrations.md#custom-gateway. */
 export function createHttpPaymentGateway(processorOptions: ProcessorOptions): PaymentGateway {
   const sendRequest = createProcessorClient(processorOptions, { authorization: `Bearer ${processorOptions.apiKey}` });
 

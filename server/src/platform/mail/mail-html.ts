@@ -4,7 +4,7 @@ import { renderTemplate } from '../assets/asset-files';
 import { fontStylesheet, markImage } from '../assets/web-assets';
 import type { ServerSettings } from '../context';
 
-/** Renders server/assets/templates/mail/<templateName>.eta. docs/mail.md lists what mail clients require of it. */
+/** Renders server/assets/templates/mail/<templateName>.eta. docs/architecture.md has what mail clients require. */
 export function renderMailHtml(
   { publicUrl }: ServerSettings,
   templateName: 'notice' | 'message',
