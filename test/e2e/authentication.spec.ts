@@ -76,6 +76,22 @@ test('cached jobs show under the Offline banner after a restart without a connec
   await expect(getVisibleText(page, 'Offline')).toBeHidden();
 });
 
+test('the app goes back online while only the server’s file store is failing', async ({ page, environment }) => {
+  await openApp(page, await createTestCompany(environment, { card: null }));
+  await disconnectBackend(page);
+  await expect(getVisibleText(page, 'Offline')).toBeVisible();
+
+  await page.route(/\/health$/, (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { error: { code: 'file_store_unavailable' } },
+    }),
+  );
+  await reconnectBackend(page);
+  await expect(getVisibleText(page, 'Offline')).toBeHidden();
+});
+
 test('a request without a response shows the loading state, then Retry after 15 s', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { card: null });
   await page.route('**/jobs?*', () => undefined);
