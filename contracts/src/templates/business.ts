@@ -9,7 +9,9 @@ import {
 export const BUSINESS_TEMPLATES: JobTemplate[] = [
   {
     title: 'Sales Representative',
-    keywords: 'rep inside outside account executive manager business development b2b telemarketer appointment setter',
+    aliases:
+      'sales rep, inside sales, outside sales, account executive, account manager, account rep, account representative, sales manager, business development, telemarketer, appointment setter, sales professional, sales trainee, sales agent',
+    keywords: 'rep inside outside account executive manager development b2b appointment setter',
     introduction:
       'You’ll find the people who need what we offer, earn their business and look after them once they’ve said yes.',
     duties: [
@@ -29,7 +31,8 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Marketing Coordinator',
-    keywords: 'social media content seo communications digital copywriter',
+    aliases: 'marketing assistant, marketing manager, social media manager, copywriter',
+    keywords: 'social media content seo communications digital',
     introduction:
       'You’ll tell our story to the people nearby who haven’t found us yet, and keep our regulars in the loop.',
     duties: [
@@ -68,7 +71,9 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'General Manager',
-    keywords: 'operations gm branch location plant',
+    aliases:
+      'operations manager, branch manager, director of operations, business manager, club manager, hotel manager',
+    keywords: 'operations gm branch',
     introduction:
       'You’ll run the business day to day, with responsibility for its people, its customers and its results.',
     duties: [
@@ -91,6 +96,7 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Project Coordinator',
+    aliases: 'project manager, project assistant, project administrator',
     keywords: 'manager',
     introduction:
       'You’ll keep track of who owes what by when, so that our projects finish on time and clients are never left guessing.',
@@ -114,6 +120,7 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Event Coordinator',
+    aliases: 'event planner, event manager, wedding planner, catering manager, catering coordinator',
     keywords: 'planner wedding',
     introduction: 'You’ll take an event from the first inquiry to the last guest, so that the hosts can enjoy it.',
     duties: [
@@ -136,6 +143,8 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Property Manager',
+    aliases:
+      'leasing agent, leasing consultant, apartment manager, resident manager, property management assistant, property administrator',
     keywords: 'leasing consultant apartment real estate landlord',
     introduction: 'You’ll keep our properties occupied and well kept, and be the person residents know they can reach.',
     duties: [
@@ -158,6 +167,7 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Insurance Agent',
+    aliases: 'insurance producer, insurance sales',
     keywords: 'producer claims broker underwriter',
     introduction:
       'You’ll help our clients understand what they’re covered for, and be on their side when they need to use it.',
@@ -181,7 +191,8 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Photographer',
-    keywords: 'videographer photography video',
+    aliases: 'videographer',
+    keywords: 'photography video',
     introduction: 'You’ll put people at ease in front of the camera and deliver pictures that they want to keep.',
     duties: [
       'Agree on a shot list before each session',
@@ -203,7 +214,9 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Human Resources Coordinator',
-    keywords: 'hr recruiter recruiting talent staffing generalist',
+    aliases:
+      'human resources, hr assistant, hr coordinator, hr manager, hr generalist, recruiter, recruiting coordinator, staffing coordinator',
+    keywords: 'hr recruiting talent staffing generalist',
     introduction:
       'You’ll help us find good people, get them off to a good start and be someone they can bring a question to.',
     duties: [
@@ -223,7 +236,8 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Software Developer',
-    keywords: 'web programmer application app frontend backend',
+    aliases: 'software engineer, web developer, programmer',
+    keywords: 'web application app frontend backend',
     introduction:
       'You’ll build and look after the software that our business runs on, working directly with the people who use it.',
     duties: [

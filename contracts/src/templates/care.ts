@@ -9,6 +9,8 @@ import {
 export const CARE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Caregiver',
+    aliases:
+      'home health aide, home care aide, personal care aide, care provider, direct support, direct care, personal attendant',
     keywords: 'home health care aide hha elder companion carer pca dsp ihss',
     introduction:
       'You’ll help our clients live safely and with dignity, and give their families the comfort of knowing that someone kind is there.',
@@ -32,7 +34,9 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Childcare Teacher',
-    keywords: 'daycare preschool nursery early education teaching classroom aide infant toddler',
+    aliases:
+      'preschool teacher, infant teacher, toddler teacher, daycare teacher, early childhood teacher, early childhood educator, ece teacher, montessori teacher, pre k teacher, associate teacher, preschool assistant teacher, childcare provider, childcare worker, childcare assistant, floater teacher, year old teacher, nursery teacher, preschool assistant, daycare assistant, preschool teaching',
+    keywords: 'daycare preschool nursery early infant toddler childhood montessori ece',
     introduction:
       'You’ll work with young children in a room where they feel safe, stay curious and learn through play.',
     duties: [
@@ -55,7 +59,8 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Nanny',
-    keywords: 'nannies babysitter babysitting sitter au pair',
+    aliases: 'nannies, babysitter, au pair',
+    keywords: 'babysitting sitter au pair',
     introduction:
       'You’ll look after children in their own home, keeping their days safe, steady and full of things to talk about at dinner.',
     duties: [
@@ -78,7 +83,9 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Tutor',
-    keywords: 'teach teacher instructor math reading english esl academic',
+    aliases:
+      'sat instructor, test prep instructor, math instructor, reading instructor, academic coach, esl teacher, esl instructor',
+    keywords: 'teach math reading english esl academic tutoring',
     introduction:
       'You’ll find the point where a student got lost, and work from there until they can do it without you.',
     duties: [
@@ -101,6 +108,7 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Veterinary Assistant',
+    aliases: 'vet assistant, vet tech, veterinary technician',
     keywords: 'vet veterinarian animal hospital',
     introduction:
       'You’ll help our veterinarians treat patients who can’t say where it hurts, and reassure the people who love them.',
@@ -121,6 +129,7 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Pet Care Attendant',
+    aliases: 'dog walker, pet sitter, dog sitter, dog handler, kennel attendant',
     keywords: 'dog walker sitter kennel boarding',
     introduction: 'You’ll keep the animals in our care safe, exercised and content until their people come back.',
     duties: [
@@ -140,7 +149,8 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Case Manager',
-    keywords: 'caseworker advocate outreach',
+    aliases: 'caseworker, social worker',
+    keywords: 'advocate outreach',
     introduction:
       'You’ll help people work out what they need, find it and stay with it, at a point when that is hard to do alone.',
     duties: [
@@ -163,7 +173,8 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Camp Counselor',
-    keywords: 'youth recreation afterschool activity activities',
+    aliases: 'camp leader, camp staff, camp instructor, recreation leader',
+    keywords: 'youth recreation activity activities',
     introduction:
       'You’ll lead a group of kids through days that they’ll want to tell someone about, and make sure nobody is left out.',
     duties: [
@@ -183,7 +194,9 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Sports Instructor',
-    keywords: 'swim tennis dance gymnastics soccer ski sailing martial coach',
+    aliases:
+      'coach, coaches, swim instructor, swim teacher, tennis instructor, dance instructor, dance teacher, gymnastics instructor, gymnastics teacher, martial arts instructor',
+    keywords: 'swim tennis dance gymnastics soccer ski sailing martial',
     introduction: 'You’ll teach the sport that you love to people who are new to it, and keep the keen ones improving.',
     duties: [
       'Plan lessons that build one skill at a time',
@@ -220,6 +233,30 @@ export const CARE_TEMPLATES: JobTemplate[] = [
     ],
     questions: [
       createYesNoQuestion('Do you hold a current lifeguard certification?'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Household Assistant',
+    aliases: 'family assistant, household manager',
+    keywords: 'errand',
+    introduction:
+      'You’ll keep a busy home running by taking care of the errands, appointments and small chores that otherwise pile up.',
+    duties: [
+      'Shop for groceries and run errands',
+      'Keep the family calendar and book appointments',
+      'Meet repair people and accept deliveries',
+      'Handle laundry, tidying and simple meals',
+      'Help with school runs and pet care as needed',
+    ],
+    requirements: [
+      'A valid driver’s license',
+      'Discretion about a family’s private life',
+      'An eye for what needs doing before being asked',
+      'Willingness to complete a background check',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a valid driver’s license?'),
       createTextQuestion('Which days and times can you work?'),
     ],
   },

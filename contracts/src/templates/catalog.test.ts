@@ -2,7 +2,13 @@ import { expect, test } from 'vitest';
 
 import { lintJobAd, RECOMMENDED_DESCRIPTION_LENGTH } from '../ad-check/lint-job-ad';
 import { createDefaultJobFields, publishableJobSchema } from '../jobs';
-import { JOB_TEMPLATES, renderTemplateDescription, searchTemplates, suggestLongerTitles } from './catalog';
+import {
+  COMMON_TEMPLATES,
+  JOB_TEMPLATES,
+  renderTemplateDescription,
+  searchTemplates,
+  suggestLongerTitles,
+} from './catalog';
 
 // The shortest valid name gives the shortest descriptions.
 const company = { name: '$&', city: 'Ada', region: 'OK', country: 'US', currency: 'USD' };
@@ -74,6 +80,21 @@ test.each([
   ['day care', 'Childcare Teacher'],
   ['HR', 'Human Resources Coordinator'],
   ['$20/hr cook', 'Line Cook'],
+  ['Dog Park Cafe seeks cooks', 'Line Cook'],
+  ['fine dining servers', 'Restaurant Server'],
+  ['server assistant', 'Busser'],
+  ['pastry cook', 'Baker'],
+  ['Teacher’s Aide', 'Teacher Aide'],
+  ['Cashier / Dishwasher', 'Cashier'],
+  ['teacher', 'School Teacher'],
+  ['Spanish teacher', 'School Teacher'],
+  ['Teacher - Infant/Toddler Room', 'Childcare Teacher'],
+  ['Lead Teacher at a preschool', 'Childcare Teacher'],
+  ['front desk, dental office', 'Receptionist'],
+  ['Driver - must have CDL', 'Truck Driver'],
+  ['HVAC service technician', 'HVAC Technician'],
+  ['kitchen positions', 'Prep Cook'],
+  ['Assistant for a veterinary clinic', 'Veterinary Assistant'],
   ['astronaut', undefined],
   ['.*', undefined],
 ])('searchTemplates ranks for %j the template %j first', (query, expectedTitle) => {
@@ -84,6 +105,15 @@ test('searchTemplates ranks each template first for its own title', () => {
   expect(JOB_TEMPLATES.map(({ title }) => searchTemplates(title)[0]?.title)).toEqual(
     JOB_TEMPLATES.map(({ title }) => title),
   );
+});
+
+test('searchTemplates ranks each template first for each of its aliases', () => {
+  const rows = JOB_TEMPLATES.flatMap(({ title, aliases }) => aliases?.split(', ').map((alias) => [alias, title]) ?? []);
+  expect(rows.map(([alias]) => [alias, searchTemplates(alias)[0]?.title])).toEqual(rows);
+});
+
+test('ten templates are offered before a search', () => {
+  expect(COMMON_TEMPLATES).toHaveLength(10);
 });
 
 test.each([

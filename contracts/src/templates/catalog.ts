@@ -3,33 +3,64 @@ import { normalizeSingleLineText } from '../text';
 import { BUSINESS_TEMPLATES } from './business';
 import { CARE_TEMPLATES } from './care';
 import { CLEANING_TEMPLATES } from './cleaning';
+import { COMMUNITY_TEMPLATES } from './community';
 import { CONSTRUCTION_TEMPLATES } from './construction';
 import { DRIVING_TEMPLATES } from './driving';
+import { EDUCATION_TEMPLATES } from './education';
+import { FINANCE_TEMPLATES } from './finance';
 import { FOOD_SERVICE_TEMPLATES } from './food-service';
 import { HEALTH_TEMPLATES } from './health';
 import type { JobTemplate } from './job-template';
 import { KITCHEN_TEMPLATES } from './kitchen';
 import { OFFICE_TEMPLATES } from './office';
+import { OPERATIONS_TEMPLATES } from './operations';
 import { RETAIL_TEMPLATES } from './retail';
 import { createRoleSearch } from './role-search';
 import { SALON_TEMPLATES } from './salon';
+import { SPECIALTY_FOOD_TEMPLATES } from './specialty-food';
+import { THERAPY_TEMPLATES } from './therapy';
 import { TRADES_TEMPLATES } from './trades';
 
 const MAX_TITLE_SUGGESTIONS = 3;
 
 export const TEMPLATE_CATEGORIES = [
-  { name: 'Food', templates: [...FOOD_SERVICE_TEMPLATES, ...KITCHEN_TEMPLATES] },
+  { name: 'Food', templates: [...FOOD_SERVICE_TEMPLATES, ...KITCHEN_TEMPLATES, ...SPECIALTY_FOOD_TEMPLATES] },
   { name: 'Retail', templates: RETAIL_TEMPLATES },
   { name: 'Trades', templates: [...TRADES_TEMPLATES, ...CONSTRUCTION_TEMPLATES] },
-  { name: 'Care', templates: [...CARE_TEMPLATES, ...HEALTH_TEMPLATES] },
+  { name: 'Care', templates: [...CARE_TEMPLATES, ...EDUCATION_TEMPLATES, ...HEALTH_TEMPLATES, ...THERAPY_TEMPLATES] },
   { name: 'Cleaning', templates: CLEANING_TEMPLATES },
   { name: 'Driving', templates: DRIVING_TEMPLATES },
   { name: 'Salon', templates: SALON_TEMPLATES },
-  { name: 'Office', templates: [...OFFICE_TEMPLATES, ...BUSINESS_TEMPLATES] },
+  {
+    name: 'Office',
+    templates: [
+      ...OFFICE_TEMPLATES,
+      ...FINANCE_TEMPLATES,
+      ...BUSINESS_TEMPLATES,
+      ...OPERATIONS_TEMPLATES,
+      ...COMMUNITY_TEMPLATES,
+    ],
+  },
 ] as const;
 export type TemplateCategoryName = (typeof TEMPLATE_CATEGORIES)[number]['name'];
 
 export const JOB_TEMPLATES = TEMPLATE_CATEGORIES.flatMap(({ templates }) => templates);
+
+const COMMON_TITLES = [
+  'Barista',
+  'Restaurant Server',
+  'Line Cook',
+  'Baker',
+  'Sales Associate',
+  'Cashier',
+  'General Laborer',
+  'House Cleaner',
+  'Delivery Driver',
+  'Receptionist',
+];
+
+/** Offered until a category is chosen or a role is searched. */
+export const COMMON_TEMPLATES = JOB_TEMPLATES.filter(({ title }) => COMMON_TITLES.includes(title));
 
 /** Longer forms of short titles that no template has. */
 const TITLE_EXPANSIONS = new Map([

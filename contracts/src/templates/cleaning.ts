@@ -1,9 +1,16 @@
-import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  createYesNoQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const CLEANING_TEMPLATES: JobTemplate[] = [
   {
     title: 'House Cleaner',
-    keywords: 'maid residential domestic home cleaning clean household',
+    aliases: 'cleaner, maid, home cleaner',
+    keywords: 'residential domestic home cleaning clean household',
     introduction:
       'You’ll give our clients the pleasure of coming home to a clean house, and earn the trust that comes with holding their keys.',
     duties: [
@@ -26,7 +33,9 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Janitor',
-    keywords: 'janitorial custodian commercial cleaner cleaning porter sanitation',
+    aliases:
+      'custodian, janitorial, day porter, night porter, office cleaner, commercial cleaner, locker room attendant, cleaning crew, facility attendant',
+    keywords: 'commercial cleaner cleaning porter sanitation',
     introduction: 'You’ll keep the buildings in our care clean, safe and ready for the people who use them every day.',
     duties: [
       'Sweep, mop and vacuum floors, and run floor machines when needed',
@@ -48,7 +57,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Housekeeper',
-    keywords: 'housekeeping hotel room attendant inn',
+    aliases: 'housekeeping, room attendant, houseperson, houseman',
+    keywords: 'hotel attendant inn',
     introduction:
       'You’ll prepare the rooms that our guests walk into, and your attention to detail will shape their whole stay.',
     duties: [
@@ -68,6 +78,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Car Detailer',
+    aliases: 'detailer, car washer, car wash attendant',
     keywords: 'auto wash vehicle detailing',
     introduction:
       'You’ll hand customers back a vehicle that looks, feels and smells better than they thought it could.',
@@ -88,7 +99,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Laundry Attendant',
-    keywords: 'laundromat presser dry folder garment',
+    aliases: 'presser, dry cleaner',
+    keywords: 'laundromat dry folder garment',
     introduction: 'You’ll return every load clean, neatly folded and to the right owner, down to the last sock.',
     duties: [
       'Tag incoming orders and check pockets and care labels',
@@ -107,6 +119,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Window Cleaner',
+    aliases: 'window washer, pressure washer',
     keywords: 'pressure power washing exterior',
     introduction:
       'You’ll leave glass without a streak and exteriors looking new, with results that customers can see from the street.',
@@ -130,6 +143,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Pool Technician',
+    aliases: 'pool cleaner, pool service',
     keywords: 'swimming',
     introduction: 'You’ll keep our customers’ pools clear, balanced and ready to jump into.',
     duties: [
@@ -146,5 +160,76 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
       'A valid driver’s license for travel between pools',
     ],
     questions: [createExperienceQuestion('pool service'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
+    title: 'Carpet Cleaner',
+    aliases: 'carpet cleaning, floor technician',
+    keywords: 'upholstery rug steam',
+    introduction:
+      'You’ll take our van to homes and businesses and leave their carpets, rugs and hard floors looking years newer than you found them.',
+    duties: [
+      'Inspect fibers and stains and agree on the work with the customer',
+      'Move furniture and protect walls and corners',
+      'Pretreat spots and run the extraction equipment',
+      'Strip, scrub and refinish hard floors',
+      'Flush the tanks and restock the van',
+    ],
+    requirements: [
+      'A valid driver’s license',
+      'Strength to carry hoses and machines upstairs',
+      'Care in measuring and handling chemicals',
+      'Good manners in other people’s homes',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+      createTextQuestion('When could you start?'),
+    ],
+  },
+  {
+    title: 'Restoration Technician',
+    keywords: 'mold remediation mitigation damage disaster',
+    introduction:
+      'You’ll arrive after a flood or a fire, stop the damage from spreading, and get the building dry, clean and ready for repair.',
+    duties: [
+      'Extract water and set up drying equipment',
+      'Take and log moisture readings on every visit',
+      'Remove ruined drywall, flooring and insulation',
+      'Contain and clean mold, soot and sewage',
+      'List, pack and protect the owner’s belongings',
+    ],
+    requirements: [
+      'A valid driver’s license',
+      'Willingness to work in crawl spaces and protective gear',
+      'Readiness to take a turn on emergency calls',
+      'Kindness toward people having a very bad day',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+      createTextQuestion('Which restoration certifications do you hold, if any?'),
+    ],
+  },
+  {
+    title: 'Cleaning Supervisor',
+    aliases: 'housekeeping supervisor, housekeeping manager, janitorial supervisor',
+    keywords: 'custodial',
+    introduction:
+      'You’ll lead our cleaning crew, set the standard for a finished room, and check that every space meets it before anyone else sees it.',
+    duties: [
+      'Assign rooms, floors or sites at the start of each shift',
+      'Inspect finished work and have misses put right',
+      'Train new cleaners on methods and chemical safety',
+      'Order linens, supplies and equipment repairs',
+      'Answer complaints and cover gaps in the schedule',
+    ],
+    requirements: [
+      'Experience leading a housekeeping or janitorial crew',
+      'Knowledge of products and surfaces',
+      'Respectful, direct feedback',
+      'Readiness to clean alongside the crew',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('cleaning supervision'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
   },
 ];

@@ -9,7 +9,8 @@ import {
 export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   {
     title: 'Carpenter',
-    keywords: 'carpentry framing framer builder joiner remodel remodeling deck',
+    aliases: 'framer, cabinet maker, woodworker, remodeler',
+    keywords: 'carpentry framing builder joiner remodel remodeling deck',
     introduction:
       'You’ll build things that are square, solid and meant to last, from the framing nobody sees to the trim everybody does.',
     duties: [
@@ -32,6 +33,7 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'General Laborer',
+    aliases: 'laborer, general labor, construction worker',
     keywords: 'labor construction helper demolition jobsite manual cleanup',
     introduction:
       'You’ll do the hands-on work that keeps a job moving, and make the day easier for every trade on the site.',
@@ -78,6 +80,7 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Installer',
+    aliases: 'installation technician',
     keywords: 'installation install furniture cabinet shelving blinds solar insulation fence cable voltage',
     introduction:
       'You’ll take our products the last step, from boxes on the truck to fitted, level and working at the customer’s place.',
@@ -98,6 +101,7 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Flooring Installer',
+    aliases: 'tile setter, tile installer, carpet installer, floor installer',
     keywords: 'tile setter carpet laminate vinyl hardwood lvp tiler sander',
     introduction: 'You’ll lay floors that look right on the first day and still lie flat years later.',
     duties: [
@@ -120,6 +124,7 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Drywall Finisher',
+    aliases: 'drywall installer',
     keywords: 'sheetrock taper hanger plasterer',
     introduction: 'You’ll leave walls and ceilings so smooth that nobody can find a seam once the paint is on.',
     duties: [
@@ -159,7 +164,8 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Concrete Finisher',
-    keywords: 'mason masonry cement bricklayer paving asphalt',
+    aliases: 'mason, bricklayer',
+    keywords: 'masonry cement paving asphalt',
     introduction:
       'You’ll place and finish slabs, walks and footings, where there is one chance to get it right before it sets.',
     duties: [
@@ -179,7 +185,8 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Welder',
-    keywords: 'welding fabricator fabrication tig mig metal fitter',
+    aliases: 'fabricator',
+    keywords: 'welding fabrication tig mig metal fitter',
     introduction: 'You’ll turn drawings and raw stock into parts that fit the first time and hold for good.',
     duties: [
       'Read prints and weld symbols',
@@ -201,7 +208,8 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Construction Supervisor',
-    keywords: 'foreman superintendent site estimator',
+    aliases: 'construction foreman, superintendent',
+    keywords: 'foreman site',
     introduction:
       'You’ll run the job site, so that the right people and materials are there each morning and the work passes inspection.',
     duties: [
@@ -241,5 +249,29 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
       'Confidence in walking a customer through a price',
     ],
     questions: [createExperienceQuestion('estimating'), createTextQuestion('What kinds of jobs have you priced?')],
+  },
+  {
+    title: 'Tree Trimmer',
+    aliases: 'tree climber, arborist',
+    keywords: 'pruning',
+    introduction:
+      'You’ll prune and remove trees close to houses, fences and wires, bringing every limb down exactly where the crew planned it.',
+    duties: [
+      'Check each tree and drop zone for hazards',
+      'Climb with rope and saddle, or work from a bucket',
+      'Prune for health, shape and clearance',
+      'Rig and lower heavy limbs in sections',
+      'Run the chipper and stump grinder, and rake the site',
+    ],
+    requirements: [
+      'Experience with chainsaws and rigging',
+      'A good head for heights',
+      'Strict habits with ropes and protective gear',
+      'Clear signals to the crew on the ground',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('tree work'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
   },
 ];

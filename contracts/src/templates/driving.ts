@@ -9,7 +9,8 @@ import {
 export const DRIVING_TEMPLATES: JobTemplate[] = [
   {
     title: 'Delivery Driver',
-    keywords: 'courier van route parcel drive',
+    aliases: 'driver, courier, class c driver',
+    keywords: 'van route parcel drive',
     introduction:
       'You’ll get our orders to customers on time and in good condition, and be the face of our business at their door.',
     duties: [
@@ -29,7 +30,8 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Truck Driver',
-    keywords: 'cdl trucker class otr hgv hauling',
+    aliases: 'cdl, cdl driver, class a driver, class b driver, commercial driver, otr driver, trucker',
+    keywords: 'otr hgv hauling',
     introduction: 'You’ll move our loads safely and on schedule, and be trusted to make good decisions on the road.',
     duties: [
       'Complete pre-trip and post-trip inspections',
@@ -51,7 +53,8 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Shuttle Driver',
-    keywords: 'bus passenger chauffeur van transport taxi',
+    aliases: 'bus driver, chauffeur, limo driver, taxi driver, paratransit driver, tram driver',
+    keywords: 'bus passenger van transport taxi',
     introduction: 'You’ll give our passengers a smooth, punctual ride and a friendly start and end to their trip.',
     duties: [
       'Pick up and drop off passengers according to the schedule',
@@ -93,7 +96,8 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Dispatcher',
-    keywords: 'dispatch scheduler routing fleet',
+    aliases: 'service coordinator',
+    keywords: 'dispatch routing fleet',
     introduction:
       'You’ll know where everyone is and where they need to be next, and reshuffle the day when it doesn’t go to plan.',
     duties: [
@@ -116,6 +120,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Valet Attendant',
+    aliases: 'valet, valet driver, parking attendant, lot attendant, lot porter, service porter',
     keywords: 'parking garage lot',
     introduction: 'You’ll greet our guests at the curb and look after their cars as carefully as they would.',
     duties: [
@@ -138,6 +143,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Forklift Operator',
+    aliases: 'forklift driver',
     keywords: 'reach lift',
     introduction:
       'You’ll move heavy loads through busy aisles without a scratch on the product, the racking or anyone nearby.',
@@ -184,6 +190,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Tow Truck Operator',
+    aliases: 'tow truck driver, tow driver',
     keywords: 'towing wrecker roadside',
     introduction:
       'You’ll turn up when someone is having a bad day, and get them and their vehicle safely off the road.',
@@ -204,7 +211,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Event Setup Crew',
-    keywords: 'stagehand av audio visual tent rental',
+    keywords: 'stagehand av audio visual tent',
     introduction:
       'You’ll arrive at an empty room or field and leave it ready for a crowd, then make it all disappear again.',
     duties: [
@@ -266,5 +273,26 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
       createExperienceQuestion('guiding or public speaking'),
       createTextQuestion('Which days and times can you work?'),
     ],
+  },
+  {
+    title: 'Driver Helper',
+    aliases: 'driver assistant, delivery helper',
+    keywords: 'swamper',
+    introduction:
+      'You’ll ride along on the route and do the carrying, so that every delivery ends up in the right room, undamaged and on time.',
+    duties: [
+      'Load the truck in stop order and strap everything down',
+      'Carry or wheel goods from the truck to the customer',
+      'Guide the driver when backing into tight spots',
+      'Check items against the delivery slip and collect signatures',
+      'Take away packaging and returns',
+    ],
+    requirements: [
+      'Strength and stamina for repeated lifting',
+      'Punctuality for an early start',
+      'Courtesy at every door',
+      'Willingness to work in all weather',
+    ],
+    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
   },
 ];

@@ -32,7 +32,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Restaurant Server',
-    keywords: 'waiter waitress waitstaff wait staff serving front house',
+    aliases: 'server, waiter, waitress, waitresses, wait staff, waitperson',
+    keywords: 'waitstaff wait staff serving front house',
     introduction:
       'You’ll look after a section of tables from the first hello to the check, and give guests a reason to come back.',
     duties: [
@@ -52,7 +53,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Bartender',
-    keywords: 'bar cocktail mixologist pub drinks',
+    aliases: 'mixologist',
+    keywords: 'bar cocktail pub drinks',
     introduction:
       'You’ll set the mood at the bar, make drinks quickly and well, and see that every guest has a good and safe visit.',
     duties: [
@@ -75,7 +77,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Restaurant Host',
-    keywords: 'hostess greeter seating reservations maitre',
+    aliases: 'host, hostess, hostesses, greeter, maitre d',
+    keywords: 'seating reservations maitre',
     introduction:
       'You’ll be the first hello and the last goodbye for our guests, and you’ll set the pace of the whole dining room.',
     duties: [
@@ -95,7 +98,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Busser',
-    keywords: 'busboy bussing table server assistant dining attendant',
+    aliases: 'busboy, bus person, server assistant, back server, back waiter',
+    keywords: 'bussing table',
     introduction:
       'You’ll turn a table that has just been left into one that is ready for the next party, quickly and without fuss.',
     duties: [
@@ -115,7 +119,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Food Runner',
-    keywords: 'expo expediter expeditor',
+    aliases: 'runner, expo, expediter, expeditor',
+    keywords: '',
     introduction:
       'You’ll be the link between the kitchen and the dining room, getting each plate to the right seat while it’s still hot.',
     duties: [
@@ -157,6 +162,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Restaurant Manager',
+    aliases:
+      'restaurant general manager, cafe manager, bar manager, floor manager, foh manager, front of house manager, dining room manager, beverage manager, dining room supervisor',
     keywords: 'foh dining cafe bar food beverage hospitality management',
     introduction:
       'You’ll run the floor and the business behind it, so that guests want to come back and staff want to stay.',
@@ -180,6 +187,7 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Shift Lead',
+    aliases: 'shift leader, shift supervisor, shift manager, key holder',
     keywords: 'leader supervisor keyholder key holder team manager',
     introduction:
       'You’ll work alongside the team and be the person they turn to when the manager isn’t in the building.',
@@ -203,7 +211,9 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Counter Crew Member',
-    keywords: 'fast food service worker team deli sandwich attendant concession smoothie juice ice cream scooper',
+    aliases:
+      'crew member, counter help, counter person, counter staff, counter server, counter service, sandwich maker, deli clerk, food service worker, cafeteria worker, scooper, snack bar attendant, food service assistant, cheesemonger, deli server',
+    keywords: 'fast food service worker team deli sandwich attendant concession smoothie juice ice cream',
     introduction:
       'You’ll take orders, put them together and hand them over with a smile, keeping the line moving at our busiest.',
     duties: [
@@ -226,6 +236,7 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Catering Assistant',
+    aliases: 'banquet server, catering server, event server, catering staff, banquet captain',
     keywords: 'banquet caterer event staff',
     introduction:
       'You’ll help bring our food to weddings, meetings and parties, and make it look effortless in someone else’s space.',

@@ -9,7 +9,8 @@ import {
 export const HEALTH_TEMPLATES: JobTemplate[] = [
   {
     title: 'Certified Nursing Assistant',
-    keywords: 'cna nurse aide patient',
+    aliases: 'cna, nursing assistant, nurse aide, nurse assistant',
+    keywords: 'nurse aide patient',
     introduction:
       'You’ll give the hands-on daily care that matters most to the people we look after, and be the first to notice when something changes.',
     duties: [
@@ -32,6 +33,7 @@ export const HEALTH_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Dental Assistant',
+    aliases: 'rda, orthodontic assistant',
     keywords: 'dentist chairside orthodontic',
     introduction:
       'You’ll keep appointments running smoothly and help every patient, including the nervous ones, feel at ease in the chair.',
@@ -55,7 +57,8 @@ export const HEALTH_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Medical Assistant',
-    keywords: 'cma clinical clinic phlebotomist',
+    aliases: 'phlebotomist, chiropractic assistant',
+    keywords: 'cma clinical clinic',
     introduction:
       'You’ll keep our clinic running on time and help each patient feel looked after from the moment they’re called in.',
     duties: [
@@ -78,7 +81,8 @@ export const HEALTH_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Nurse',
-    keywords: 'rn lpn lvn registered licensed practical vocational nursing',
+    aliases: 'rn, lpn, lvn',
+    keywords: 'registered licensed practical vocational nursing',
     introduction:
       'You’ll bring clinical judgment and kindness to our patients, and be the first to notice when something changes.',
     duties: [

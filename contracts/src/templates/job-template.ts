@@ -6,7 +6,9 @@ export type TemplateQuestion = Pick<ScreeningQuestion, 'type' | 'prompt' | 'opti
 export interface JobTemplate {
   /** Unique among the templates. */
   title: string;
-  /** Other words that owners use for the role, separated by spaces. A phrase is written as one word. */
+  /** Other titles that the text fits, separated by commas. */
+  aliases?: string;
+  /** Words that suggest the role without naming it, separated by spaces. A phrase is written as one word. */
   keywords: string;
   introduction: string;
   duties: string[];

@@ -9,7 +9,8 @@ import {
 export const KITCHEN_TEMPLATES: JobTemplate[] = [
   {
     title: 'Line Cook',
-    keywords: 'grill saute fry pizza breakfast short order',
+    aliases: 'cook, chef de partie',
+    keywords: 'grill saute fry breakfast short order',
     introduction:
       'You’ll run a station during service and send out plates that look and taste the same on the busiest night as on the quietest.',
     duties: [
@@ -32,7 +33,9 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Prep Cook',
-    keywords: 'kitchenhelper kitchenstaff kitchenassistant kitchen food preparation',
+    aliases:
+      'kitchen helper, kitchen help, kitchen staff, kitchen assistant, kitchen worker, kitchen crew, kitchen prep, food prep, kitchen team, garde manger',
+    keywords: 'kitchen food preparation',
     introduction:
       'Good service starts long before the first order, and you’ll be the one who makes sure the line has everything it needs.',
     duties: [
@@ -55,7 +58,8 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Dishwasher',
-    keywords: 'dishwashing dish kitchen porter steward utility',
+    aliases: 'kitchen porter, steward, dishwashing',
+    keywords: 'dishwashing dish kitchen porter utility',
     introduction:
       'The whole kitchen depends on clean plates and pans arriving on time, and you’ll be the person who makes that happen.',
     duties: [
@@ -75,6 +79,7 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Baker',
+    aliases: 'pastry cook, pastry chef, pastry assistant',
     keywords: 'bakery pastry bread dough baking',
     introduction:
       'You’ll turn flour, water and time into the breads and pastries that our customers make a special trip for.',
@@ -118,6 +123,7 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Head Chef',
+    aliases: 'chef, executive chef, chef de cuisine, exec chef',
     keywords: 'executive cuisine culinary',
     introduction: 'You’ll decide what our food tastes like, and build a kitchen that can deliver it plate after plate.',
     duties: [
@@ -140,6 +146,7 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Kitchen Manager',
+    aliases: 'kitchen supervisor, chef manager, food service manager',
     keywords: 'boh supervisor cafeteria',
     introduction:
       'You’ll keep our kitchen staffed, stocked and ready for inspection, so that the cooks can concentrate on cooking.',
@@ -163,6 +170,7 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Butcher',
+    aliases: 'meat cutter',
     keywords: 'meat cutter fishmonger',
     introduction:
       'You’ll turn whole cuts into a case that people stop to look at, and tell them how to cook what they buy.',

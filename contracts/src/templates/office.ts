@@ -9,7 +9,9 @@ import {
 export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Receptionist',
-    keywords: 'front office desk phone medical dental salon reception',
+    aliases:
+      'reception, front office, front office assistant, front desk receptionist, front desk coordinator, medical front desk, dental front desk, office front desk, salon front desk, patient coordinator, patient care coordinator, patient service representative, scheduler, scheduling coordinator, treatment coordinator, appointment coordinator',
+    keywords: 'front office desk phone medical dental salon',
     introduction:
       'You’ll be the first voice and face of our business, and the person who keeps the day’s appointments on track.',
     duties: [
@@ -29,7 +31,9 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Administrative Assistant',
-    keywords: 'admin secretary clerk office executive personal virtual',
+    aliases:
+      'admin, administrative, secretary, executive assistant, personal assistant, office assistant, office clerk, office help, office support, general office, real estate assistant, operations assistant, sales administrator, ea, assistant to the, assistant to ceo, office staff',
+    keywords: 'clerk office executive personal virtual',
     introduction:
       'You’ll take care of the details that keep a small business running, so that nothing is late, lost or forgotten.',
     duties: [
@@ -49,7 +53,9 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Bookkeeper',
-    keywords: 'bookkeeping accounts payable receivable payroll finance billing ar ap collections',
+    aliases:
+      'bookkeeping, accounts payable, accounts receivable, payroll, billing, accounting clerk, accounting assistant, accounting associate, accounting specialist, finance assistant',
+    keywords: 'accounts payable receivable finance ar ap collections',
     introduction: 'You’ll keep our books accurate and current, so that we always know where the business stands.',
     duties: [
       'Record and categorize income and expenses',
@@ -71,7 +77,9 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Customer Service Representative',
-    keywords: 'csr support call center agent phone client',
+    aliases:
+      'customer service, customer support, customer care, customer success, client service, member service, call center, csr, reservationist, reservations agent, service agent, service representative, service associate, service specialist, support representative, support specialist, support associate, support agent, telephone operator',
+    keywords: 'support call center agent phone client',
     introduction:
       'When customers have a question or a problem, you’ll be the person who listens, sorts it out and follows up.',
     duties: [
@@ -94,6 +102,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Office Manager',
+    aliases: 'office administrator, office coordinator, practice manager, administrative manager, front office manager',
     keywords: 'administrator coordinator practice',
     introduction:
       'You’ll run the business side of our workplace, and leave the rest of the team free to concentrate on customers.',
@@ -114,7 +123,8 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Front Desk Agent',
-    keywords: 'hotel guest member services concierge night auditor',
+    aliases: 'front desk, guest service, concierge, night auditor, night audit, innkeeper',
+    keywords: 'hotel guest member services night auditor',
     introduction:
       'You’ll welcome our guests, sort out whatever they need and make arriving and leaving the easiest parts of their visit.',
     duties: [
@@ -137,7 +147,9 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Accountant',
-    keywords: 'cpa tax preparer controller accounting',
+    aliases:
+      'controller, accounting manager, accounting supervisor, tax preparer, tax manager, tax senior, tax professional, staff auditor',
+    keywords: 'cpa tax preparer accounting',
     introduction:
       'You’ll make sure that the numbers are right, and explain what they mean to the people who have to act on them.',
     duties: [
@@ -160,7 +172,8 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Data Entry Clerk',
-    keywords: 'typist records filing clerical',
+    aliases: 'data entry, file clerk, records clerk, typist, word processor',
+    keywords: 'records filing clerical',
     introduction: 'You’ll turn stacks of forms and files into records that the rest of us can rely on.',
     duties: [
       'Key in information from paper and digital sources',
@@ -179,7 +192,8 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Legal Assistant',
-    keywords: 'paralegal law',
+    aliases: 'paralegal, legal secretary',
+    keywords: 'law',
     introduction:
       'You’ll keep our cases organized and our deadlines met, and be a steady point of contact for clients.',
     duties: [
@@ -199,6 +213,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'IT Support Technician',
+    aliases: 'help desk, technical support, tech support, desktop support',
     keywords: 'helpdesk computer desktop network system technical',
     introduction:
       'You’ll get people working again when their technology stops, without making them feel foolish for asking.',
@@ -219,7 +234,8 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Security Guard',
-    keywords: 'officer patrol bouncer doorman loss prevention',
+    aliases: 'security officer, bouncer',
+    keywords: 'officer patrol doorman loss prevention',
     introduction: 'You’ll keep our people and property safe, mostly by being present, observant and easy to talk to.',
     duties: [
       'Patrol the premises and check doors and gates',
@@ -238,5 +254,26 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
       createYesNoQuestion('Do you hold a current security guard license?'),
       createTextQuestion('Which days and times can you work?'),
     ],
+  },
+  {
+    title: 'Bell Attendant',
+    aliases: 'bellman, bellperson, bellhop',
+    keywords: 'luggage bell',
+    introduction:
+      'You’ll be the first to greet our guests and the last to wave them off, and you’ll make sure that their bags are never their problem.',
+    duties: [
+      'Open doors and unload luggage at the entrance',
+      'Show guests to their rooms and point out the amenities',
+      'Tag and store bags for early and late travelers',
+      'Call taxis and keep the driveway moving',
+      'Deliver parcels and requests to rooms',
+    ],
+    requirements: [
+      'A gracious, attentive manner',
+      'Strength to lift heavy suitcases all shift',
+      'Good knowledge of the neighborhood',
+      'Care with other people’s belongings',
+    ],
+    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
   },
 ];

@@ -8,7 +8,8 @@ import {
 export const RETAIL_TEMPLATES: JobTemplate[] = [
   {
     title: 'Sales Associate',
-    keywords: 'retail shop store assistant floor salesperson bookseller',
+    aliases: 'retail associate, retail sales, salesperson',
+    keywords: 'retail shop store assistant floor bookseller',
     introduction: 'You’ll help people find what they came in for, and often something they didn’t know we had.',
     duties: [
       'Greet customers, ask what they need and suggest products that suit them',
@@ -27,6 +28,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Cashier',
+    aliases: 'gas station attendant',
     keywords: 'register checkout till clerk counter store',
     introduction:
       'You’ll be the last person our customers see on each visit, so you’ll make checkout quick, accurate and friendly.',
@@ -70,7 +72,8 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Stock Associate',
-    keywords: 'stocker stocking inventory stockroom grocery',
+    aliases: 'stocker, inventory clerk, produce clerk, grocery clerk',
+    keywords: 'stocking inventory stockroom grocery',
     introduction:
       'You’ll keep products moving from the delivery door to the shelf, so that customers find what they need and our counts are right.',
     duties: [
@@ -90,6 +93,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Assistant Manager',
+    aliases: 'assistant general manager, assistant store manager',
     keywords: 'trainee department floor',
     introduction:
       'You’ll be the manager’s right hand, turning the week’s plan into what actually happens on the floor.',
@@ -113,8 +117,10 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Warehouse Worker',
+    aliases:
+      'warehouse associate, warehouseman, material handler, package handler, picker, packer, shipping clerk, receiving clerk, warehouse clerk, warehouse assistant',
     keywords:
-      'warehousing associate material handler picker packer package shipping receiving freight loader dock fulfillment sorter',
+      'warehousing associate material handler package shipping receiving freight loader dock fulfillment sorter',
     introduction:
       'You’ll make sure that what leaves our warehouse is what the customer ordered, and that it arrives in one piece.',
     duties: [
@@ -134,6 +140,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Warehouse Manager',
+    aliases: 'warehouse supervisor, warehouse lead',
     keywords: 'supervisor logistics distribution',
     introduction:
       'You’ll be responsible for orders going out on time, counts that match the shelves and a crew that goes home safe.',
@@ -176,7 +183,8 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Brand Ambassador',
-    keywords: 'promoter promotion promotional demonstrator demo sampling canvasser street',
+    aliases: 'demonstrator, promoter',
+    keywords: 'promotion promotional demo sampling canvasser street',
     introduction: 'You’ll introduce people to what we make, face to face, and give them a reason to remember it.',
     duties: [
       'Set up an inviting table at stores and events',
@@ -198,6 +206,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Florist',
+    aliases: 'floral designer',
     keywords: 'floral designer flower',
     introduction:
       'You’ll arrange flowers for the happiest and hardest days of our customers’ lives, and for plenty of ordinary ones.',
@@ -218,7 +227,8 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Teller',
-    keywords: 'bank banker credit union',
+    aliases: 'banking associate',
+    keywords: 'bank banker union',
     introduction: 'You’ll handle people’s money with care, and know many of them by name before long.',
     duties: [
       'Process deposits, withdrawals and loan payments',
@@ -237,6 +247,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Service Advisor',
+    aliases: 'service writer',
     keywords: 'writer dealership',
     introduction:
       'You’ll translate between our customers and our technicians, so that people understand what they’re paying for and why.',
@@ -254,5 +265,26 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
       'Calm when delivering an expensive estimate',
     ],
     questions: [createExperienceQuestion('service desk'), createTextQuestion('Which shop software have you used?')],
+  },
+  {
+    title: 'Rental Agent',
+    aliases: 'rental associate, rental clerk',
+    keywords: 'storage reservation',
+    introduction:
+      'You’ll match customers with the right rental, send them off knowing the terms, and check everything carefully when it comes back.',
+    duties: [
+      'Quote rates and take bookings by phone and at the counter',
+      'Write up agreements and explain deposits',
+      'Record the condition of each rental, going out and coming in',
+      'Follow up on late returns and overdue accounts',
+      'Keep the availability calendar accurate',
+    ],
+    requirements: [
+      'A friendly, clear way of explaining terms',
+      'Accuracy with contracts and payments',
+      'Comfort with booking software',
+      'Calm when a charge is disputed',
+    ],
+    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
   },
 ];

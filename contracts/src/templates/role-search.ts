@@ -1,7 +1,7 @@
 import MiniSearch from 'minisearch';
 
-import { normalizeSearchText } from '../text';
 import type { JobTemplate } from './job-template';
+import { findNamedTemplates, indexRoleNames, splitWords, type RoleNames } from './role-names';
 
 const MAX_QUERY_LENGTH = 100;
 const MAX_RESULT_COUNT = 8;
@@ -18,19 +18,14 @@ const STOP_WORDS = new Set(
 );
 /** These name a rank, not a role: "Radar Technician" has nothing in common with "Nail Technician". */
 const RANK_WORDS = new Set(
-  `advisor agent assistant associate attendant care clerk commercial consultant coordinator crew executive general head helper
-  lead management manager member officer operator person representative residential service staff supervisor support team tech
+  `administrator advisor agent analyst assistant associate attendant care clerk commercial consultant coordinator crew director executive general head helper
+  lead leader management manager member officer operator person representative residential service specialist staff supervisor support team tech
   technical technician worker`.split(/\s+/),
 );
+const LEADERSHIP_WORD = /\b(?:mana?g|superv|director|lead|mgr|gm\b)/i;
 /** Only after a number is "hr" not human resources. */
 const HOURLY_RATE = /\d[ /]*(?:per |an )?hrs?\b/g;
 const QUALIFIER_SEPARATOR = / [-–—|] |[(,:]| (?:at|for|in|with) /;
-
-function splitWords(text: string): string[] {
-  return (normalizeSearchText(text).match(/\p{L}[\p{L}\p{N}]*/gu) ?? []).map((word) =>
-    word.replace(/(?<=..[^s])s$/, ''),
-  );
-}
 
 function splitTerms(text: string): string[] {
   return splitWords(text).filter((word) => !STOP_WORDS.has(word));
@@ -45,10 +40,11 @@ function listCompounds(text: string): string[] {
 function createIndex(templates: JobTemplate[]): MiniSearch {
   const index = new MiniSearch({ fields: ['title', 'compounds', 'keywords'], tokenize: splitTerms });
   index.addAll(
-    templates.map(({ title, keywords }) => ({
+    templates.map(({ title, aliases = '', keywords }) => ({
       id: title,
       title,
-      keywords,
+      // A word of a longer alias, such as "floor" in "floor manager", does not suggest the role.
+      keywords: [keywords, ...aliases.split(', ').filter((alias) => !alias.includes(' '))].join(' '),
       compounds: listCompounds(title).join(' '),
     })),
   );
@@ -63,7 +59,11 @@ function scoreTemplates(index: MiniSearch, text: string, allowsTypos: boolean): 
   const compounds = listCompounds(text).filter(isIndexed);
   const results = index.search([...terms, ...compounds].join(' '), {
     boost: { title: 1.5, compounds: 2 },
-    boostDocument: (title: string) => (splitTerms(title).every((term) => terms.includes(term)) ? 1.3 : 1),
+    boostDocument: (title: string) => {
+      if (splitTerms(title).every((term) => terms.includes(term))) return 1.3;
+      // "Kitchen positions" does not ask for a Kitchen Manager.
+      return splitWords(text).length > 1 && LEADERSHIP_WORD.test(title) && !LEADERSHIP_WORD.test(text) ? 0.3 : 1;
+    },
     boostTerm: (term) => (RANK_WORDS.has(term) ? 0.5 : 1) * (compounds.includes(term) ? 2 : 1),
     // A template with many keywords is not a worse match for each of them.
     bm25: { k: 1.2, b: 0, d: 0.5 },
@@ -78,21 +78,31 @@ function scoreTemplates(index: MiniSearch, text: string, allowsTypos: boolean): 
   return new Map(results.filter(({ score }) => score >= minScore).map(({ id, score }) => [id, score]));
 }
 
-/** Returns a search function. Its index is built by the first search. */
+function rankTemplates(index: MiniSearch, templates: JobTemplate[], text: string): JobTemplate[] {
+  // A rank alone, as in "Assistant for a daycare", or the "k" of an amount suggests no role.
+  const isSpecific = (term: string) => term.length > 1 && !RANK_WORDS.has(term);
+  const parts = text.split(QUALIFIER_SEPARATOR).filter((part) => splitTerms(part).some(isSpecific));
+  // The first part that suggests a role decides: in "Grill at Pool Club", the rest is a qualifier.
+  for (const allowsTypos of [false, true]) {
+    for (const part of parts.length > 0 ? parts : [text]) {
+      const scores = scoreTemplates(index, part, allowsTypos);
+      const getScore = ({ title }: JobTemplate) => scores.get(title) ?? 0;
+      const matches = templates.filter(getScore).sort((left, right) => getScore(right) - getScore(left));
+      if (matches.length > 0) return matches;
+    }
+  }
+  return [];
+}
+
+/** Returns a search function that lists named roles before suggested ones. Its indexes are built by the first search. */
 export function createRoleSearch(templates: JobTemplate[]): (query: string) => JobTemplate[] {
   let index: MiniSearch | undefined;
+  let roleNames: RoleNames | undefined;
   return (query) => {
     index ??= createIndex(templates);
-    // The first part that names a role decides: in "Cook at Pool Club", the rest is a qualifier.
-    const parts = query.slice(0, MAX_QUERY_LENGTH).toLowerCase().split(QUALIFIER_SEPARATOR);
-    for (const allowsTypos of [false, true]) {
-      for (const part of parts) {
-        const scores = scoreTemplates(index, part, allowsTypos);
-        const getScore = ({ title }: JobTemplate) => scores.get(title) ?? 0;
-        const matches = templates.filter(getScore).sort((left, right) => getScore(right) - getScore(left));
-        if (matches.length > 0) return matches.slice(0, MAX_RESULT_COUNT);
-      }
-    }
-    return [];
+    roleNames ??= indexRoleNames(templates);
+    const text = query.slice(0, MAX_QUERY_LENGTH).toLowerCase();
+    const matches = new Set([...findNamedTemplates(roleNames, text), ...rankTemplates(index, templates, text)]);
+    return [...matches].slice(0, MAX_RESULT_COUNT);
   };
 }

@@ -3,7 +3,8 @@ import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type
 export const SALON_TEMPLATES: JobTemplate[] = [
   {
     title: 'Hair Stylist',
-    keywords: 'hairdresser cosmetologist colorist beauty',
+    aliases: 'hairdresser, cosmetologist',
+    keywords: 'colorist beauty',
     introduction:
       'You’ll listen to what clients want, tell them honestly what will work, and send them out feeling like themselves on a very good day.',
     duties: [
@@ -48,7 +49,8 @@ export const SALON_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Nail Technician',
-    keywords: 'manicurist pedicure manicure gel beauty spa',
+    aliases: 'manicurist',
+    keywords: 'pedicure manicure gel beauty spa',
     introduction: 'You’ll give clients beautiful, long-lasting nails and an appointment that they look forward to.',
     duties: [
       'Perform manicures and pedicures with careful preparation',
@@ -93,6 +95,7 @@ export const SALON_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Pet Groomer',
+    aliases: 'groomer',
     keywords: 'dog cat grooming bather animal',
     introduction:
       'You’ll send pets home clean, comfortable and looking their best, and treat each one as kindly as its owner would.',
@@ -154,6 +157,7 @@ export const SALON_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Personal Trainer',
+    aliases: 'fitness instructor, fitness coach, yoga instructor, yoga teacher, pilates instructor',
     keywords: 'fitness gym coach yoga pilates training',
     introduction:
       'You’ll help people get stronger than they thought they could, at a pace that keeps them coming back.',

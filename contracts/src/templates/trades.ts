@@ -55,6 +55,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'HVAC Technician',
+    aliases: 'hvac installer, hvac mechanic, hvac',
     keywords: 'heating cooling air conditioning furnace refrigeration ac duct',
     introduction:
       'You’ll keep our customers warm in winter and cool in summer by servicing, repairing and installing their equipment.',
@@ -75,8 +76,9 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Landscaper',
+    aliases: 'gardener, groundskeeper, landscape maintenance, landscape laborer, grounds maintenance',
     keywords:
-      'landscape landscaping gardener gardening lawn care grounds yard groundskeeper mowing grass tree irrigation yardwork weeding planting',
+      'landscape landscaping gardening lawn care grounds yard mowing grass irrigation yardwork weeding planting',
     introduction:
       'You’ll work outdoors with a crew to keep our customers’ lawns and gardens healthy, and see the difference at the end of every job.',
     duties: [
@@ -96,6 +98,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Auto Mechanic',
+    aliases: 'mechanic, auto technician, automotive technician, lube technician, tire technician',
     keywords: 'automotive car technician diesel lube tire',
     introduction:
       'You’ll find out what is really wrong with a vehicle, fix it right the first time and help us keep our customers’ trust.',
@@ -119,7 +122,8 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Maintenance Technician',
-    keywords: 'handyman handyperson repair facilities building apartment home improvement handymen handy',
+    aliases: 'handyman, handyperson, maintenance worker, maintenance mechanic, maintenance tech, facilities technician',
+    keywords: 'repair facilities building apartment home improvement handymen handy',
     introduction:
       'You’ll be the one who fixes the drip, the door and the light that won’t come on, often all in the same morning.',
     duties: [
@@ -139,6 +143,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Field Service Technician',
+    aliases: 'field technician, appliance technician',
     keywords: 'appliance washer dryer equipment repair locksmith',
     introduction:
       'You’ll go to our customers when their equipment stops working, and aim to have it running before you leave.',
@@ -162,7 +167,8 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Production Worker',
-    keywords: 'assembler assembly manufacturing factory machine operator machinist cnc packaging',
+    aliases: 'assembler, machine operator',
+    keywords: 'assembly manufacturing factory machine operator machinist cnc packaging',
     introduction: 'You’ll make the products that carry our name, and catch the faulty one before a customer does.',
     duties: [
       'Load materials and run machines to the work order',
@@ -181,6 +187,7 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Auto Body Technician',
+    aliases: 'auto painter',
     keywords: 'collision dent refinisher',
     introduction: 'You’ll take a damaged vehicle and return it with no sign that anything ever happened.',
     duties: [

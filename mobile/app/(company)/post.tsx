@@ -1,4 +1,9 @@
-import { searchTemplates, TEMPLATE_CATEGORIES, type TemplateCategoryName } from '@hirebell/contracts/templates/catalog';
+import {
+  COMMON_TEMPLATES,
+  searchTemplates,
+  TEMPLATE_CATEGORIES,
+  type TemplateCategoryName,
+} from '@hirebell/contracts/templates/catalog';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -20,6 +25,12 @@ function openEditor(origin: DraftOrigin): void {
   router.push({ pathname: '/jobs/[jobId]/edit', params: { jobId: randomUUID(), ...origin } });
 }
 
+function listTemplateGroups(query: string, categoryName?: TemplateCategoryName) {
+  if (query) return [{ name: 'Ready-made ads', templates: searchTemplates(query) }];
+  if (categoryName) return TEMPLATE_CATEGORIES.filter(({ name }) => name === categoryName);
+  return [{ name: 'Common roles', templates: COMMON_TEMPLATES }];
+}
+
 export default function RoleStepRoute() {
   const [searchText, setSearchText] = useState('');
   const [categoryName, setCategoryName] = useState<TemplateCategoryName>();
@@ -30,9 +41,7 @@ export default function RoleStepRoute() {
   const pastJobs = query
     ? allPastJobs.filter(({ title }) => normalizeSearchText(title).includes(query))
     : allPastJobs.slice(0, categoryName ? 0 : RECENT_JOB_COUNT);
-  const groups = query
-    ? [{ name: 'Ready-made ads', templates: searchTemplates(query) }].filter(({ templates }) => templates.length > 0)
-    : TEMPLATE_CATEGORIES.filter(({ name }) => !categoryName || name === categoryName);
+  const groups = listTemplateGroups(query, categoryName).filter(({ templates }) => templates.length > 0);
 
   const blankAdGroup = (
     <ListGroup>
