@@ -8,15 +8,19 @@ const SEEKING = '(?:looking for|seeking|hiring|need|want|prefer)s? (?:an? )?';
 const MUST_BE = '(?:must|should|needs? to|ha(?:ve|s) to) be (?:an? )?';
 const ONLY = '(?: (?:applicants|candidates))?[ -](?:only|preferred)';
 const SEX = '(?:(?:fe)?males?|(?:wo)?m[ae]n|lady|ladies|girls?|guys?)';
+const TRAITS =
+  '(?:(?:energetic|dynamic|friendly|motivated|ambitious|fun|fit|attractive|pretty|strong|mature|reliable|enthusiastic|hungry|vibrant|keen),? ){0,2}';
 const RELIGION = '(?:christian|catholic|protestant|muslim|jewish|jew|hindu|mormon|buddhist|sikh|atheist)s?';
 const ORIGIN = '(?:american|hispanic|latin[oa]|mexican|asian|chinese|indian|filipin[oa]|european|african|caucasian)s?';
+const LANGUAGE = '(?:[a-z]{2,10}(?:ish|an|ese|ch|ic)|greek|hindi|tagalog|what)';
 /** A two-digit age. A number followed by any other word, such as a unit, is not one. */
-const AGE = raw`[2-6]\d(?: (?:years|yrs) (?:old|of age)|(?= ?(?:[.,](?!\d)|[;!?)\n]|$)| (?:only|and|to apply|preferred|with|who)\b))`;
+const AGE = raw`[2-6]\d(?: (?:years|yrs) (?:old|of age)|(?= ?(?:[.,](?!\d)|[;!?)\n]|$)| (?:only|and|to apply|please|preferred|with|who)\b))`;
 const AGE_RANGE_START = raw`(?:1[6-9]|[2-5]\d) ?(?:-|to|and) ?`;
 
 const NEGATED = raw`(?:\b(?:never|not|regardless of|without regard to)|n't) (?:[\w',-]{1,20} ){0,6}$`;
 /** The phrase describes the people whom the job serves, as in "tutor college students". */
 const ABOUT_CLIENTS = raw`\b(?:customers|clients|patients|residents|guests|members|learners|youth|program|work(?:s|ing)? with|car(?:e|ing) for|(?:serv|teach|support|help|tutor|coach|mentor|assist|empower)(?:e|es|s|ing)?(?= (?:\w{1,20} ){0,2}$))\b`;
+const GOVERNMENT_WORK = raw`\b(?:government|federal|clearance)\b`;
 
 function createQuestionPattern(source: string): PhrasePattern {
   return { source, field: 'screeningQuestions' };
@@ -30,9 +34,11 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
       'It can read as a preference for younger people, which age discrimination law forbids in job ads. You can state a legal minimum age.',
     patterns: [
       {
-        source: raw`(?:young|youthful)(?:,| and| &)? (?:(?:energetic|dynamic|friendly|motivated|ambitious|fun|fit|attractive|enthusiastic|hungry|vibrant|keen),? ){0,2}(?:${WORKER}|team|crew|graduates?|talent|blood)`,
-        unlessBefore: ABOUT_CLIENTS,
+        source: raw`(?:young|youthful)(?:,| and| &)? ${TRAITS}(?:${WORKER}|graduates?|talent|blood)`,
+        unlessBefore: raw`${ABOUT_CLIENTS}|\b(?:our|we have(?: an?)?) $`,
       },
+      // Later in a sentence, this is usually the client: "caregiver for a young man".
+      { source: `young ${TRAITS}${SEX}(?= (?:to|for|wanted|needed)\\b)`, unlessBefore: '[a-z]' },
       {
         source: `(?:${SEEKING}|${MUST_BE}|(?:are you|you are|you're|someone) (?:an? )?)(?:young|youthful)(?! (?:adult|child|at heart))|digital natives?`,
         unlessBefore: ABOUT_CLIENTS,
@@ -44,15 +50,16 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
         source: `(?:${MUST_BE}|are you |(?:applicants|candidates|someone) )(?:(?:under|below|younger than) (?:the age of |age )?|(?:between )?(?:the ages of )?${AGE_RANGE_START})${AGE}|(?:no|not|nobody|no one) (?:older than|over) ${AGE}|(?:maximum age|age limit)(?::| is| of)? ${AGE}`,
       },
       {
-        source: raw`age[sd]?:? (?:between )?${AGE_RANGE_START}[2-6]\d(?: only)?|${AGE_RANGE_START}[2-6]\d (?:years|yrs) (?:old|of age)|under [2-6]\ds? only`,
+        source: raw`age[sd]?:? (?:between )?${AGE_RANGE_START}[2-6]\d(?: only)?|${AGE_RANGE_START}[2-6]\d (?:(?:years|yrs) (?:old|of age)|y/?o)|under [2-6]\ds?${ONLY}|${MUST_BE}in (?:your|their) [23]0'?s|(?:retirees|seniors) need not apply`,
         unlessBefore: raw`${ABOUT_CLIENTS}|\b(?:adults|students),? \(?$`,
+        unlessAfter: '^ (?:audience|demographic|market|customers|clients)',
       },
       {
         source: 'how old are you|your (?:date of birth|birth ?date)|(?:what year|when) were you born',
         unlessBefore: NEGATED,
       },
       createQuestionPattern(
-        'your age|date of birth|^age(?=[?:]?$)|(?:what year|when) did you (?:graduate|finish) (?:from )?high school',
+        'your (?:age|birthday)|date of birth|^(?:age|dob)(?=[?:]?$)|are you (?:over|older than) [3-6]\\d(?=\\?|$| years)|(?:what year|when) did you (?:graduate|finish) (?:from )?high school',
       ),
     ],
   },
@@ -61,16 +68,18 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
     reason: 'It can read as a preference for one sex, which discrimination law forbids in most job ads.',
     patterns: [
       {
-        source: `(?:fe)?male (?:(?!and |or )[a-z]{2,12} )?${WORKER}|(?:${SEEKING}|${MUST_BE}|are you (?:an? )?)${SEX}|${SEX} (?:wanted|needed)|no (?:men|women|males|females)`,
-        unlessBefore: `${SEX}(?: ?[/&] ?| or | and )$|if you are an? $|${ABOUT_CLIENTS}`,
-        unlessAfter: `^(?:'s|-|(?: ?[/&] ?| or | and )(?:an? )?(?:${SEX}|gals?))`,
+        source: `(?:fe)?male (?:(?!and |or )[a-z]{2,12} )?${WORKER}|(?:${SEEKING}|${MUST_BE}|are you (?:an? )?)${TRAITS}${SEX}|(?:only hir(?:e|ing)|(?:job|position|role) is (?:only )?for) ${SEX}|${SEX} (?:wanted|needed)|no (?:men|women|males|females)`,
+        unlessBefore: `${SEX}(?: ?[/&] ?| or | and )$|if you are an? $|military|${ABOUT_CLIENTS}`,
+        unlessAfter: `^(?:'s|-| lift| are (?:also )?(?:encouraged|welcome)|(?: ?[/&] ?| or | and )(?:an? )?(?:${SEX}|gals?))`,
       },
       {
         source: `${SEX}${ONLY}`,
         unlessBefore: raw`\b(?:an?|our|the) $`,
         unlessAfter: '^ (?:gym|salon|spa|studio|shelter|club|class|program|school|fitness|facility)',
       },
-      createQuestionPattern('your (?:gender|sex)|are you (?:a )?(?:male or female|man or (?:a )?woman)'),
+      createQuestionPattern(
+        'your (?:gender|sex)|^(?:gender|sex)(?=[?:]?(?:\\n|$))|are you (?:a )?(?:male or female|man or (?:a )?woman)',
+      ),
     ],
   },
   {
@@ -78,7 +87,7 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
     reason: 'Discrimination law forbids turning someone away over a pregnancy or plans for a family.',
     patterns: [
       {
-        source: `no pregnan(?:t(?: women| ladies| ${WORKER})?|cy)|(?:are you|not be|cannot be|can't be|not) (?:currently )?pregnant|pregnant (?:women|${WORKER}) (?:need|should|may|will) not|you plan(?:ning)? (?:to|on) (?:(?:have|having) (?:children|kids|a baby)|(?:get|getting|become|becoming) pregnant|start(?:ing)? a family)`,
+        source: `no pregnan(?:t(?: women| ladies| ${WORKER})?|cy)|(?:are you|not be|cannot be|can't be|not) (?:currently )?(?:pregnant|expecting a (?:baby|child))|pregnant (?:women|${WORKER}) (?:need|should|may|will) not|you plan(?:ning)? (?:to|on) (?:(?:have|having) (?:children|kids|a baby)|(?:get|getting|become|becoming) pregnant|start(?:ing)? a family)`,
       },
     ],
   },
@@ -99,16 +108,16 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
       'It can read as a preference for a race or national origin. Ask for the skill instead, such as fluent English.',
     patterns: [
       {
-        source: `native (?:[a-z]{3,12}[ -])?speakers?|[a-z]{3,12} (?:must be|should be|as|is) (?:your|their|a) (?:first|native|mother) (?:language|tongue)|no (?:foreigners|immigrants|(?:foreign )?accents?)|must (?:be|have been) born in|(?:U\\.?S\\.?|american)[ -]born`,
-        unlessBefore: raw`${NEGATED}|\b(?:fluent or|near)[ -]$`,
-        unlessAfter: '^ (?:level|or (?:equivalent|fluent))',
+        source: `native (?:[a-z]{3,12}[ -])?speakers?|${LANGUAGE} (?:must be|should be|as|is) (?:your|their|a) (?:first|native|mother) (?:language|tongue)|no (?:foreigners|immigrants|(?:foreign )?accents?)|must (?:be|have been) born in|(?:U\\.?S\\.?|american)[ -]born`,
+        unlessBefore: raw`${NEGATED}|\b(?:fluent(?: \w{1,20}){0,4} or|near|(?:to|with|by|like|between)(?: (?!be |hire )\w{1,20})?|the|or proof of)[ -]$`,
+        unlessAfter: '^ (?:level|or (?:equivalent|fluen))',
       },
       {
-        source: raw`(?:${MUST_BE}|are you |no )(?:${ORIGIN}|white|black)(?=[.,!?\n]|$)|(?:${ORIGIN}|whites)${ONLY}|${SEEKING}${ORIGIN} ${SEX}`,
+        source: raw`(?:${MUST_BE}|are you |no )(?:${ORIGIN}|white|black)(?=[.,!?\n]|$)|(?:${ORIGIN}|whites)${ONLY}|${SEEKING}${ORIGIN} ${SEX}|${ORIGIN} (?:workers?|${SEX}) (?:wanted|needed)`,
         unlessBefore: raw`\b(?:shoes|pants|shirts?|uniforms?|attire|speaks?)\b`,
       },
       createQuestionPattern(
-        'where were you born|where are you (?:originally )?from|your (?:nationality|ethnicity|race|country of (?:origin|birth)|(?:first|native) language)',
+        'where were you born|(?:where|(?:what|which) country) are you (?:originally )?from|your (?:nationality|ethnicity|race|country of (?:origin|birth)|(?:first|native) language)',
       ),
     ],
   },
@@ -118,8 +127,10 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
     patterns: [
       {
         source: raw`(?:${MUST_BE}|are you an? )(?:U\.?S\.? |United States |American )?citizens?|(?:U\.?S\.? |American )?(?:citizens only|citizenship (?:is )?required)|green card holders only`,
-        unlessAfter: raw`\bor\b.{0,60}\b(?:authoriz|eligib|permit|visa|right to work|resident|green card|legal)`,
+        unlessBefore: GOVERNMENT_WORK,
+        unlessAfter: raw`${GOVERNMENT_WORK}|\bor\b.{0,60}\b(?:authoriz|eligib|permit|visa|right to work|resident|green card|legal)`,
       },
+      createQuestionPattern('your (?:country of )?citizenship'),
     ],
   },
   {
@@ -127,10 +138,10 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
     reason: 'Many states forbid hiring by marital or family status. Ask about availability instead.',
     patterns: [
       {
-        source: `(?:${MUST_BE}|are you )(?:single(?![ -](?:minded|handed))|married|unmarried|divorced)|(?:single|married|unmarried)(?: ${SEX}| people)?${ONLY}|your marital status|no (?:single (?:mothers|moms|parents)|married (?:${SEX}|people))|(?:do you|must not) have (?:any )?(?:children|kids)(?!')`,
+        source: `(?:${MUST_BE}|are you )(?:single(?![ -](?:minded|handed))|married|unmarried|divorced)|(?:single|married|unmarried)(?: ${SEX}| people| couples)?${ONLY}|your marital status|no (?:single (?:mothers|moms|parents)|married (?:${SEX}|people))|(?:do you|must not) have (?:any )?(?:children|kids)(?=[.,;!?\\n]|$| (?:at home|of your own|or|and|under)\\b)`,
         unlessBefore: NEGATED,
       },
-      createQuestionPattern('marital status'),
+      createQuestionPattern('marital status|how many (?:children|kids) do you have'),
     ],
   },
   {
@@ -138,7 +149,7 @@ export const DISCRIMINATION_RULES: { ruleId: string; reason: string; patterns: P
     reason: 'A photo shows age, sex and race, so asking for one before you hire can count as discrimination.',
     patterns: [
       {
-        source: raw`(?:send|include|attach|submit|upload|e-?mail|text|reply with|apply with) (?:(?:us|me|an?|your|resume|résumé|cv|and|with|along|recent|current|full|body),? ){0,7}(?:photo(?:graph)?|picture|pic|head ?shot|selfie)|(?:photo|picture|head ?shot) (?:is )?required|(?:photos?|pictures?|pics?) of yourself`,
+        source: raw`(?:send|include|attach|submit|upload|e-?mail|text|reply with|apply with) (?:(?:us|me|an?|your|resume|résumé|cv|and|with|along|recent|current|full|body),? ){0,7}(?:photo(?:graph)?|picture|pic|head ?shot|selfie)|(?:photo|picture|head ?shot) (?:is )?required|(?:photos?|pictures?|pics?) of yourself|r[eé]sum[eé]s? with(?:out)? (?:an? )?(?:photo|picture|pic)`,
         unlessBefore: NEGATED,
         unlessAfter: raw`^[ -](?:id|identification|portfolio|samples?|cop(?:y|ies)|updates?|after|when|to (?:the |each )?(?:customer|client|owner)s?|of(?! you(?:rself)?\b))\b`,
       },

@@ -109,12 +109,23 @@ describe('description', () => {
     ['You [must be young]. Apply today.', 'age'],
     ['[ages 18-25 only]', 'age'],
     ['[Ages 18–25]', 'age'],
+    ['[No one over 40] please', 'age'],
+    ['[Under 35 preferred]', 'age'],
+    ['[Must be in your 20s]', 'age'],
+    ['[18-25 y/o]', 'age'],
+    ['[Young lady] to work the counter', 'age'],
+    ['We [need a strong guy].', 'sex'],
+    ['We [only hire women].', 'sex'],
+    ['[Hispanic workers wanted]', 'national_origin'],
+    ['[Married couples only]', 'marital_status'],
+    ['No [resumes without a picture].', 'photo'],
     ['Applicants [should be under 30]', 'age'],
     ['• [Females only]. Own car needed.', 'sex'],
     ['You will support our [waitresses].', 'gendered_title'],
     ['[No pregnant women]', 'pregnancy'],
     ['You [must be a practicing Christian].', 'religion'],
     ['[U.S. citizens only].', 'citizenship'],
+    ['You need to be [native speaker] of Spanish.', 'national_origin'],
     ['You are a [native English speaker].', 'national_origin'],
     ['[English must be your first language]', 'national_origin'],
     ['You [must be single].', 'marital_status'],
@@ -136,6 +147,18 @@ describe('description', () => {
     ]);
   });
 
+  test.each([
+    ['DOB?', 'age'],
+    ['Are you over 40?', 'age'],
+    ['Gender?', 'sex'],
+    ['Are you expecting a baby?', 'pregnancy'],
+    ['How many children do you have?', 'marital_status'],
+    ['What country are you from?', 'national_origin'],
+    ['What is your citizenship?', 'citizenship'],
+  ])('%j as a question breaks rule %s', (prompt, ruleId) => {
+    expect(lintAd({ screeningQuestions: [{ prompt }] })).toMatchObject([{ ruleId }]);
+  });
+
   test('each restriction in a sentence is found', () => {
     const findings = lintAd({ description: `${BODY}We need a female tutor, ages 18-25 only. No pregnant women` });
     expect(findings.map(({ ruleId }) => ruleId)).toEqual(['age', 'sex', 'pregnancy']);
@@ -155,6 +178,18 @@ describe('description', () => {
     'You must be a US citizen or authorized to work here.',
     'Send a photo of your work.',
     'Shoes must be black.',
+    'You have espresso as your first language.',
+    'Your Spanish is equal to a native speaker.',
+    'Native Spanish speaker or fluency in Spanish.',
+    'You will write for an 18-25 y/o audience.',
+    'Be our handyman (or woman).',
+    'We are a young team.',
+    'We seek a caregiver for an active young man.',
+    'You need a man lift certificate.',
+    'Female candidates are encouraged to apply.',
+    'You will give support to native English speakers.',
+    'Citizenship is required by our government contract.',
+    'Do you have kids haircut experience?',
     'You are a born salesman or saleswoman.',
     'You must be under 30 minutes away.',
     'You will work with young children.',

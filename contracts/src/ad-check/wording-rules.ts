@@ -26,7 +26,13 @@ const WORDING_RULES = [
   ...Object.entries(NEUTRAL_TITLES).map(([source, neutralTitle]) => ({
     ruleId: 'gendered_title',
     reason: `It can read as a preference for one sex. A word like “${neutralTitle}” includes everyone.`,
-    patterns: [{ source, unlessBefore: `${COUNTERPART}${CONJUNCTION}$`, unlessAfter: `^${CONJUNCTION}${COUNTERPART}` }],
+    patterns: [
+      {
+        source,
+        unlessBefore: `${COUNTERPART}${CONJUNCTION}$`,
+        unlessAfter: `^(?:${CONJUNCTION}| \\(or )(?:${COUNTERPART}|(?:handy)?wom[ae]n)`,
+      },
+    ],
   })),
 ];
 
