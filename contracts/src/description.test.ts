@@ -36,6 +36,25 @@ test('parseDescription reads bullets without a space, and check marks', () => {
   ]);
 });
 
+test('parseDescription reads a dash before an amount, and an emoji, as a bullet', () => {
+  expect(parseDescription('-401k match\n-$2 night bonus\n👉 Meals')).toEqual([
+    { type: 'list', items: ['401k match', '$2 night bonus', 'Meals'] },
+  ]);
+});
+
+test('parseDescription removes bold markers within a line', () => {
+  expect(parseDescription('**Pay:** $18\n- **Free** meals')).toEqual([
+    { type: 'paragraph', lines: ['Pay: $18'] },
+    { type: 'list', items: ['Free meals'] },
+  ]);
+});
+
+test('parseDescription joins a wrapped list item', () => {
+  expect(parseDescription('- Open and\n  count the till\n- Close')).toEqual([
+    { type: 'list', items: ['Open and count the till', 'Close'] },
+  ]);
+});
+
 test('parseDescription keeps the numbers of a numbered list', () => {
   expect(parseDescription('1. Open\n2) Serve\n- Coffee\n3. Close\n1.5 hours of training')).toEqual([
     { type: 'list', items: ['Open', 'Serve'], start: 1 },
@@ -49,6 +68,9 @@ test.each([
   ['**Duties:**\nYou will open.', 'Duties:'],
   ['**Duties**:\nYou will open.', 'Duties:'],
   ['## About us\nWe roast coffee.', 'About us'],
+  ['##About us', 'About us'],
+  ['## **About us**', 'About us'],
+  ['Why join us?\n- Tips', 'Why join us?'],
   ['Duties\n- Open', 'Duties'],
   ['Duties\n\n1. Open', 'Duties'],
 ])('parseDescription starts %j with the heading %j', (description, text) => {

@@ -7,13 +7,19 @@ export type DescriptionBlock =
   | { type: 'list'; items: string[]; start?: number };
 
 // Text pasted from Word has its symbol fonts' bullets at U+F021 to U+F0FF, and "o" with a tab at the second level.
-// Without a space after it, a dash or asterisk is a bullet only before a letter, which excludes "-5°C" and "*Tips*".
+// Without a space after it, a dash or asterisk is still a bullet, except as in "-5°C" and "*Tips*".
 const BULLET_PREFIX =
-  /^(?:[•◦▪■●○‣▸►▶➢➤→⁃·∙・✓✔✅☑★\uf021-\uf0ff]\ufe0f?\s*|[-*–—]\s+|[-–—](?=\p{L})|\*(?=\p{L}[^*]*$)|o\t\s*)/u;
+  /^(?:[•◦▪■●○‣▸►▶➢➤→⁃·∙・✓✔✅☑★◆❖➡👉🔹🔸\uf021-\uf0ff]\ufe0f?\s*|[-*–—]\s+|[-–—](?=[\p{L}$]|\d[^°]*$)|\*(?=\p{L}[^*]*$)|o\t\s*)/u;
 const NUMBER_PREFIX = /^(\d{1,2})[.)](?:\s+|(?=\p{L}))/u;
-const MARKDOWN_HEADING = /^(?:#{1,6}\s+(.+)|\*\*([^*]+)\*\*(:?))$/;
+const MARKDOWN_HEADING = /^(?:(?:#{1,6}\s+|#{2,6}(?=\p{L}))(.+)|\*\*([^*]+)\*\*(:?))$/u;
+const MARKDOWN_BOLD = /(?<!\*)\*\*([^\s*][^*]*)\*\*(?!\*)/g;
 const MAX_HEADING_LENGTH = 60;
 const MAX_BARE_HEADING_WORD_COUNT = 5;
+
+/** Boards and the public page would show the asterisks. */
+function removeBoldMarkers(text: string): string {
+  return text.replace(MARKDOWN_BOLD, '$1');
+}
 
 function isListItem(line: string): boolean {
   return BULLET_PREFIX.test(line) || NUMBER_PREFIX.test(line);
@@ -22,7 +28,8 @@ function isListItem(line: string): boolean {
 function parseHeading(line: string, introducesList: boolean): string | undefined {
   if (line.length > MAX_HEADING_LENGTH) return undefined;
   if (MARKDOWN_HEADING.test(line)) return line.replace(MARKDOWN_HEADING, '$1$2$3');
-  const isBareHeading = introducesList && /\p{L}$/u.test(line) && line.split(' ').length <= MAX_BARE_HEADING_WORD_COUNT;
+  const isBareHeading =
+    introducesList && /[\p{L}?]$/u.test(line) && line.split(' ').length <= MAX_BARE_HEADING_WORD_COUNT;
   return line.endsWith(':') || isBareHeading ? line : undefined;
 }
 
@@ -53,10 +60,12 @@ export function parseDescription(description: string): DescriptionBlock[] {
     const isContinuation = previousLine !== '' && /^\p{Ll}/u.test(line);
     const heading = parseHeading(line, isListItem(nextLine) && !isContinuation);
     const lastBlock = blocks.at(-1);
-    if (isListItem(line)) appendListItem(blocks, line);
-    else if (heading) blocks.push({ type: 'heading', text: heading });
-    else if (previousLine !== '' && lastBlock?.type === 'paragraph') lastBlock.lines.push(line);
-    else blocks.push({ type: 'paragraph', lines: [line] });
+    const text = removeBoldMarkers(heading ?? line);
+    if (isListItem(line)) appendListItem(blocks, removeBoldMarkers(line));
+    else if (heading) blocks.push({ type: 'heading', text });
+    else if (isContinuation && lastBlock?.type === 'list') lastBlock.items.push(`${lastBlock.items.pop()} ${text}`);
+    else if (previousLine !== '' && lastBlock?.type === 'paragraph') lastBlock.lines.push(text);
+    else blocks.push({ type: 'paragraph', lines: [text] });
   }
   return blocks;
 }

@@ -22,7 +22,7 @@ function createExtraPayPattern(words: string): RegExp {
 }
 
 const PERIOD_PATTERNS: Record<PayPeriod, RegExp> = {
-  hour: createPeriodPattern('hourly|hour|hr|ph|h'),
+  hour: createPeriodPattern('hourly|hour|hr|p/?h|h'),
   day: createPeriodPattern('daily|day'),
   week: createPeriodPattern('weekly|week|wk'),
   month: createPeriodPattern('monthly|month|mo'),
@@ -36,11 +36,13 @@ const EXTRA_PAY_PATTERNS: Record<ExtraPay, RegExp> = {
   overtime: createExtraPayPattern('overtime|ot'),
 };
 
-/** In "45-50k", the "k" belongs to both amounts. */
+/** In "45-50k" and "45-50,000", both amounts are thousands. In "900-1,000", only the second is. */
 function splitRange(text: string): string[] {
   const [, first, second] = RANGE_PARTS.exec(text) ?? [];
   if (!first || !second) return [text];
-  return [/\d ?k\b/.test(second) && /^\D*\d{1,3}(?:\.\d)? *$/.test(first) ? `${first}k` : first, second];
+  const firstCount = Number(/^\D*(\d{1,3}(?:\.\d)?) *$/.exec(first)?.[1]);
+  const thousandCount = Number(/([\d.]+)(?: ?k|,000)\b/.exec(second)?.[1]);
+  return [firstCount <= thousandCount ? `${first}k` : first, second];
 }
 
 /** Parses pay as people write it in an ad: "17.50", "$19/hr", "$18-22 an hour", "16.27 + tips". */
