@@ -48,3 +48,13 @@ test('GET /nearby-pay gives the usual range only while five other companies adve
   await fifthOwner.api.post(`/jobs/${fifthJob.id}/close`);
   expect(await fetchRange()).toBeNull();
 });
+
+test('GET /nearby-pay compares synonyms of a role, but not other ranks', async () => {
+  const titles = ['Restaurant Server', 'Waiter', 'Waiter/Waitress', 'Weekend Servers', 'Waitstaff'];
+  for (const [index, account] of [lastOwner, ...otherOwners].entries())
+    await publishTestJob(account, { title: titles[index], payMin: 1600, payMax: 1700 });
+
+  for (const title of ['Server', 'Waitress'])
+    expect(await fetchRange({ title })).toMatchObject({ payMin: 1600, payMax: 1700, companyCount: 5 });
+  expect(await fetchRange({ title: 'Server Assistant' })).toBeNull();
+});

@@ -6,15 +6,15 @@ import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
 import { extractTerms } from '../job-search';
 import { getBoundingBox, measureMiles } from '../locations';
-import { extractRole, getRoleKey } from './role-key';
+import { getRoleKey, listRoleNames } from './role-key';
 
 const RADIUS_MILES = 25;
 const MIN_COMPANY_COUNT = 5;
 
 type ComparedJob = Pick<TableRow<'jobs'>, 'companyId' | 'title' | 'latitude' | 'longitude' | 'payPeriod' | 'currency'>;
 
-/** Lists the other companies' live ads that state pay and contain `term`, oldest first. */
-function listAdsNear({ database, clock }: Context, job: ComparedJob, center: Coordinates, term: string) {
+/** Lists the other companies' live ads that state pay and contain one of `terms`, oldest first. */
+function listAdsNear({ database, clock }: Context, job: ComparedJob, center: Coordinates, terms: string[]) {
   const { south, north, west, east } = getBoundingBox(center, RADIUS_MILES);
   return database
     .selectFrom('job_search_terms as terms')
@@ -22,7 +22,7 @@ function listAdsNear({ database, clock }: Context, job: ComparedJob, center: Coo
     .select(['companyId', 'title', 'terms.latitude', 'terms.longitude'])
     .select([sql<number>`COALESCE(payMin, payMax)`.as('payMin'), sql<number>`COALESCE(payMax, payMin)`.as('payMax')])
     .$narrowType<Coordinates>()
-    .where('term', '=', term)
+    .where('term', 'in', terms)
     .where((eb) => eb.between('terms.latitude', south, north).and(eb.between('terms.longitude', west, east)))
     .where('terms.expiresAt', '>', clock.now())
     .where('status', '=', 'live')
@@ -44,13 +44,14 @@ function getQuantile(amounts: number[], fraction: number): number {
  */
 export async function findNearbyPay(context: Context, job: ComparedJob): Promise<NearbyPay | null> {
   const { latitude, longitude, payPeriod, currency } = job;
-  const [term] = extractTerms(extractRole(job.title));
-  if (!term || latitude === null || longitude === null) return null;
+  const roleNames = listRoleNames(job.title);
+  const terms = roleNames.flatMap((name) => extractTerms(name).slice(0, 1));
+  if (terms.length === 0 || latitude === null || longitude === null) return null;
 
   const center = { latitude, longitude };
-  const roleKey = getRoleKey(job.title);
-  const matchingAds = (await listAdsNear(context, job, center, term)).filter(
-    (ad) => measureMiles(center, ad) <= RADIUS_MILES && getRoleKey(ad.title) === roleKey,
+  const roleKeys = roleNames.map(getRoleKey);
+  const matchingAds = (await listAdsNear(context, job, center, terms)).filter(
+    (ad) => measureMiles(center, ad) <= RADIUS_MILES && roleKeys.includes(getRoleKey(ad.title)),
   );
   const ads = [...new Map(matchingAds.map((ad) => [ad.companyId, ad])).values()];
   if (ads.length < MIN_COMPANY_COUNT) return null;
