@@ -15,6 +15,8 @@ const MIN_ZIP_COUNT_WITH_DISTRICTS = 15;
 const MAX_DISTRICT_DEGREES = 0.07;
 /** A city with this share of a county's ZIP codes is taken to cover the county. */
 const MIN_COUNTY_SHARE = 0.8;
+/** These are too wide for MAX_DISTRICT_DEGREES, and their suburbs have other postal names. */
+const WIDE_CITIES = ['Chicago,IL', 'Los Angeles,CA'];
 /** Farther apart, two toponyms of one name and state are different towns. */
 const MAX_CITY_DEGREES = 0.5;
 const REGION_COUNTRIES = ['CA', 'AU'];
@@ -121,13 +123,15 @@ function linkPostalCities(zipCodes, usToponyms) {
  * that it covers. Lakewood has Denver's ZIP codes and Edina has those of Minneapolis, but both remain cities.
  */
 function markDistricts(zipCodes, usToponyms) {
+  for (const toponym of usToponyms) if (toponym.region === 'DC' && !toponym.zipCount) toponym.postalCity = 'Washington';
   const zipCodesByCounty = groupItems(zipCodes, getCountyKey);
   for (const toponym of usToponyms.filter(({ zipCount, county }) => !zipCount && county)) {
     const countyZipCodes = zipCodesByCounty.get(getCountyKey(toponym));
     const city = findNearest(countyZipCodes, toponym, MAX_DISTRICT_DEGREES)?.parent;
     if (!city || city.zipCount < MIN_ZIP_COUNT_WITH_DISTRICTS || getCountyKey(city) !== getCountyKey(toponym)) continue;
     const countyShare = countyZipCodes.filter(({ parent }) => parent === city).length / countyZipCodes.length;
-    if (countyShare >= MIN_COUNTY_SHARE || findNearest([city], toponym, MAX_DISTRICT_DEGREES))
+    const isWideCity = WIDE_CITIES.includes(`${city.city},${city.region}`);
+    if (isWideCity || countyShare >= MIN_COUNTY_SHARE || findNearest([city], toponym, MAX_DISTRICT_DEGREES))
       toponym.postalCity = city.city;
   }
 }

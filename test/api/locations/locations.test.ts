@@ -124,6 +124,7 @@ describe('companies', () => {
 
   test.each([
     [{ city: 'Denver, CO' }, 'Denver', 'CO'],
+    [{ city: 'Denver 80202', postcode: '80202' }, 'Denver', 'CO'],
     [{ city: 'denver', region: '' }, 'Denver', 'CO'],
     [{ city: 'Winston-Salem North Carolina', postcode: '00000' }, 'Winston-Salem', 'NC'],
     [{ city: 'Lakewood', postcode: '80226' }, 'Lakewood', 'CO'],

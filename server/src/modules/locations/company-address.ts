@@ -8,7 +8,7 @@ import { findAddressCity, isInArea, measureMiles, type Address } from './proximi
 /** A ZIP code this close to a town's center can belong to it under another postal name. */
 const MAX_TOWN_RADIUS_MILES = 6;
 
-/** Splits "Denver, CO" or "Denver Colorado", but not "Port Washington". */
+/** Splits "Denver, CO", "Denver Colorado" or "Denver 80202", but not "Port Washington". */
 function splitCityField({ city, country }: Address): { city: string; region?: string | null } {
   if (findToponyms(city).some((toponym) => toponym.country === country) && !city.includes(',')) return { city };
   const text = new LocationText(city);
@@ -17,7 +17,7 @@ function splitCityField({ city, country }: Address): { city: string; region?: st
     const name = text.readNameBefore(index);
     if (area && name) return { city: name, region: area.region };
   }
-  return { city };
+  return { city: (text.findPostcode() && text.readNameBefore(text.tokens.length)) || city };
 }
 
 function isCityZipCode(address: Address, zipCode: Toponym): boolean {

@@ -25,6 +25,7 @@ const isPostcode = (token = '') => POSTCODE_TOKEN.test(token);
 const isPunctuation = (token?: string) => token === undefined || !/[\p{L}\d]/u.test(token);
 const isConnector = createWordTest('or and in at of on near to from outside');
 const isListConnector = createWordTest('or and & /');
+const isCrossingConnector = createWordTest('and &');
 const isLandmarkPreposition = createWordTest('near to from outside');
 const isStreetSuffix = createWordTest(`st street ave avenue rd road blvd boulevard dr drive ln lane way pkwy parkway
   hwy highway ct court pl plaza mall broadway`);
@@ -33,7 +34,7 @@ const isUnitWord = createWordTest('suite ste unit store box room apt');
 export const isGenericWord = createWordTest(`the our all greater metro metropolitan area region city downtown uptown
   midtown central center centre (north|south)?(east|west)(ern)? (north|south)(ern)? [ns][ew]? [ew] side suburbs?
   surrounding main stores? shop cafe restaurant office branch campus warehouse hq locations? various multiple remote
-  remotely fully only hybrid onsite site person based anywhere work home wfh`);
+  remotely fully only hybrid onsite site person based anywhere work home wfh olde? town airport kitchen bakery salon clinic`);
 
 export interface StatedArea extends Area {
   /** The index of its first token. */
@@ -67,6 +68,17 @@ export class LocationText {
     const token = this.tokens[index];
     if (isGenericWord(token) || isPostcode(token) || token?.startsWith('#')) return this.isNameEnd(index + 1);
     return isPunctuation(token) || isConnector(token);
+  }
+
+  /** Whether the name that ends before `index` is a street's or a county's, as in "Boulder Ave". */
+  isStreetOrCounty(index: number): boolean {
+    return isStreetSuffix(this.tokens[index]) || this.tokens[index]?.toLowerCase() === 'county';
+  }
+
+  /** Whether the name from `start` to `end` is joined to another name, as the streets in "Colfax and Madison" are. */
+  isPairedName(start: number, end: number): boolean {
+    const isPair = (connector?: string, word?: string) => isCrossingConnector(connector) && !isGenericWord(word);
+    return isPair(this.tokens[start - 1], this.tokens[start - 2]) || isPair(this.tokens[end], this.tokens[end + 1]);
   }
 
   /** Whether the name at `index` is only a landmark, as in "Lakewood (near Denver)". */

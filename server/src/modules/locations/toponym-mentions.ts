@@ -18,6 +18,10 @@ export interface ToponymMention {
   evidence: number;
 }
 
+function isNearby(toponym: Toponym, origin?: Origin): boolean {
+  return origin !== undefined && estimateMiles(toponym, origin) <= NEARBY_MILES;
+}
+
 function getEvidence(toponym: Toponym, followingAreas: Area[], statedAreas: Area[]): number {
   const isToponymRegion = (area: Area) => area.region !== null && isInArea(toponym, area);
   if (followingAreas.some(isToponymRegion)) return EVIDENCE.followingRegion;
@@ -40,7 +44,11 @@ function readMentions(text: LocationText, start: number, end: number, origin?: O
     if (followingAreas.some((area) => isInArea(toponym, area))) return !isGenericName || toponym.zipCount > 0;
     // Neither "Boulder, TX" nor "TX - Boulder" is the Boulder in Colorado.
     const areas = [...followingAreas, ...precedingRegions].filter(({ country }) => country === toponym.country);
-    return isWholeName && !isGenericName && (areas.length === 0 || areas.some((area) => isInArea(toponym, area)));
+    // A large city nearby is recognized beside any word: "Whole Foods Boulder", but not "Golden Triangle".
+    const isName =
+      isWholeName ||
+      (isNearby(toponym, origin) && toponym.zipCount >= MAJOR_CITY_ZIP_COUNT && !text.isStreetOrCounty(end));
+    return isName && !isGenericName && (areas.length === 0 || areas.some((area) => isInArea(toponym, area)));
   };
   return rankToponyms(toponyms.filter(isMentioned), origin).map((toponym) => ({
     toponym,
@@ -52,22 +60,30 @@ function readMentions(text: LocationText, start: number, end: number, origin?: O
 
 /** Nearly every word is a town somewhere, so "Belmar" alone is not taken for the one in New Jersey. */
 function isPlausible({ toponym, evidence }: ToponymMention, origin: Origin): boolean {
-  if (evidence >= EVIDENCE.statedRegion || estimateMiles(toponym, origin) <= NEARBY_MILES) return true;
+  if (evidence >= EVIDENCE.statedRegion || isNearby(toponym, origin)) return true;
   if (toponym.country !== origin.country) return evidence === EVIDENCE.statedCountry;
   if (toponym.country !== 'US' || toponym.zipCount >= MAJOR_CITY_ZIP_COUNT) return true;
-  return isInArea(toponym, origin) && !toponym.postalCity;
+  return isInArea(toponym, origin) && toponym.zipCount > 0;
+}
+
+/** In Denver, "6th & Santa Fe" is an intersection. */
+function isCrossStreet(text: LocationText, { toponym, start, end, evidence }: ToponymMention, origin: Origin): boolean {
+  return evidence === EVIDENCE.nameOnly && !isNearby(toponym, origin) && text.isPairedName(start, end);
 }
 
 /** Chooses among mentions of different words of `text`. */
 function chooseMention(text: LocationText, mentions: ToponymMention[], origin?: Origin): ToponymMention | undefined {
   const isList = text.isList();
-  const rankDistance = ({ toponym }: ToponymMention) =>
-    Number(!origin || estimateMiles(toponym, origin) > NEARBY_MILES);
+  const rankDistance = ({ toponym }: ToponymMention) => Number(!isNearby(toponym, origin));
   // In "Cherry Creek, Boulder", the toponym with ZIP codes of its own is the city.
   const rankKind = ({ toponym }: ToponymMention) => Number(toponym.country === 'US' && toponym.zipCount === 0);
+  // In "Denver Biscuit Company, Golden", the name that stands alone is the city.
+  const rankPartialName = ({ start, end, evidence }: ToponymMention) =>
+    Number(evidence !== EVIDENCE.followingRegion && !(text.isNameStart(start) && text.isNameEnd(end)));
   return mentions.toSorted(
     (first, second) =>
       Number(text.isLandmark(first.start)) - Number(text.isLandmark(second.start)) ||
+      rankPartialName(first) - rankPartialName(second) ||
       (isList ? first.start - second.start : 0) ||
       second.evidence - first.evidence ||
       rankDistance(first) - rankDistance(second) ||
@@ -92,7 +108,9 @@ export function listToponymMentions(text: LocationText, origin?: Origin): Topony
     (mention) => mention === mentions.find(({ start, end }) => start <= mention.start && end >= mention.end),
   );
   const bestMention = chooseMention(text, distinctMentions, origin);
-  return bestMention ? [bestMention, ...mentions.filter((mention) => mention !== bestMention)] : [];
+  if (!bestMention) return [];
+  if (origin && distinctMentions.length === 1 && isCrossStreet(text, bestMention, origin)) return [];
+  return [bestMention, ...mentions.filter((mention) => mention !== bestMention)];
 }
 
 /** A neighborhood stands for its city, unless it is written as a city is: with the state, and without that city. */
