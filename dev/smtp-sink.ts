@@ -23,6 +23,8 @@ export class SmtpSink {
   readonly mails: CapturedMail[] = [];
   /** Recipients that RCPT TO refuses as unknown users. */
   readonly refusedAddresses = new Set<string>();
+  /** For a recipient, the subject of a mail that is accepted but left out of `mails`. */
+  readonly discardedSubjects = new Map<string, string>();
   /** While set, every RCPT TO gets this response, as from a server with a fault of its own. */
   failureResponse: { responseCode: number; text: string } | undefined;
   readonly url: string;
@@ -45,6 +47,7 @@ export class SmtpSink {
         simpleParser(stream).then((parsed) => {
           const envelopeSender = envelope.mailFrom ? envelope.mailFrom.address : '';
           for (const { address } of envelope.rcptTo) {
+            if (parsed.subject && this.discardedSubjects.get(address) === parsed.subject) continue;
             this.mails.push({
               id: randomUUID(),
               to: address,

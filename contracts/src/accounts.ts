@@ -9,6 +9,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const ONE_TIME_CODE_LENGTH = 8;
 /** Of the code of a password reset or an email change. */
 export const ACCOUNT_CODE_LIFETIME_MINUTES = 30;
+export const VERIFICATION_CODE_LIFETIME_DAYS = 7;
 
 export function createPersonNameSchema(errorTexts = formErrors) {
   return createTextSchema({ requiredMessage: errorTexts.nameRequired, maxLength: 120 }, errorTexts);
@@ -87,6 +88,8 @@ export const confirmEmailChangeSchema = z.object({ code: oneTimeCodeSchema });
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
+  /** Missing from a session that an earlier release stored. */
+  emailVerified: z.boolean().optional(),
   /** The new address of an email change that awaits its code. */
   pendingEmail: z.string().nullish(),
   name: z.string(),

@@ -77,6 +77,8 @@ export const companySchema = z.object({
   logoUrl: z.string().nullable(),
   publicUrl: z.string(),
   ownerId: z.string(),
+  /** Missing from a session that an earlier release stored. */
+  isSuspended: z.boolean().optional(),
   trialStartedAt: timestampSchema.nullable(),
   trialEndsAt: timestampSchema.nullable(),
 });

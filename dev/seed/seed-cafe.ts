@@ -24,8 +24,11 @@ const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: 
 const WEEKEND_QUESTION = createYesNoQuestion('Can you work weekends?');
 const HISTORY_DAYS = 40;
 
-async function signUpUser({ backendUrl }: Environment, login: SignUpRequest): Promise<ApiClient> {
-  return new ApiClient(backendUrl, (await new ApiClient(backendUrl).post<Session>('/auth/signup', login)).token);
+async function signUpUser(environment: Environment, login: SignUpRequest): Promise<ApiClient> {
+  const { backendUrl } = environment;
+  const api = new ApiClient(backendUrl, (await new ApiClient(backendUrl).post<Session>('/auth/signup', login)).token);
+  await api.post('/me/email/confirm', { code: extractCode(await waitForMail(environment, login.email, /Confirm/)) });
+  return api;
 }
 
 function saveCard(owner: ApiClient, number: string) {
@@ -85,7 +88,9 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   await saveCard(owner, TEST_CARD_NUMBERS.approved);
   await seedSavedReplies(owner);
   await owner.post('/invites', { email: logins.member.email });
-  await member.post('/invites/accept', { code: extractCode(await waitForMail(environment, logins.member.email)) });
+  await member.post('/invites/accept', {
+    code: extractCode(await waitForMail(environment, logins.member.email, /invited/)),
+  });
 
   const expired = await publishJob(owner, 'Baker', CAFE_JOB_FIELDS.baker);
   await advanceToDay(2);

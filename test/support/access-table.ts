@@ -88,6 +88,7 @@ export const ROUTES_BY_AUDIENCE = {
     'POST /auth/logout': {},
     'GET /me': {},
     'GET /me/revision': {},
+    'POST /me/email/resend': {},
     'PATCH /me': { body: () => ({ name: 'Ada Brook' }) },
     'DELETE /me': ownPassword,
     'PUT /me/password': { body: (_tenant, { password }) => ({ currentPassword: password, newPassword: randomUUID() }) },

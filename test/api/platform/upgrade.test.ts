@@ -110,6 +110,12 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
     expect(await database.selectFrom('tasks').selectAll().where('lastError', 'is not', null).execute()).toEqual([]);
   });
 
+  test('puts no daily quota on a company that has paid', async () => {
+    for (let index = 0; index < 6; index += 1) await owner.post('/invites', { email: `new-${index}@example.com` });
+    const companies = environment.server.context.database.selectFrom('companies').select('approvedAt');
+    expect(await companies.execute()).toEqual([{ approvedAt: expect.any(Date) }]);
+  });
+
   test('counts the stored trial as its owner’s, and no member’s', async () => {
     const { ownerId, trialStartedAt } = await owner.get('/company');
     const users = environment.server.context.database.selectFrom('users').select(['id', 'trialStartedAt']);

@@ -17,7 +17,7 @@ import { signIn, signUp } from './authentication';
 import { confirmPasswordReset, requestPasswordReset } from './password-reset';
 
 const ADDRESS_LIMIT: RateLimit = { name: 'auth_per_address', maxCount: 300, windowMs: 15 * millisecondsInMinute };
-// Sign-up does not verify the email, so reset mail could otherwise be sent to strangers in bulk.
+// An account's email may be unverified, so reset mail could otherwise be sent to strangers in bulk.
 const RESET_ADDRESS_LIMIT: RateLimit = {
   name: 'reset_requests_per_address',
   maxCount: 50,
@@ -32,7 +32,7 @@ export function registerAuthRoutes(app: HttpApp, context: Context): void {
   const response = { 200: sessionSchema };
 
   app.post('/auth/signup', { ...publicRoute, schema: { body: signUpSchema, response } }, (request) =>
-    signUp(context, request.body),
+    signUp(context, request.body, request.ip),
   );
 
   app.post('/auth/login', { ...publicRoute, schema: { body: signInSchema, response } }, (request) =>

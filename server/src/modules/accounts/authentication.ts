@@ -9,6 +9,7 @@ import { isDuplicateKeyError } from '../../platform/errors';
 import { enforceEmailRateLimit, resetEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { HttpError } from '../../platform/http/http-error';
 import { createSession } from '../../platform/sessions/sessions';
+import { enqueueSignUpVerification } from './email-verification';
 import { getUser } from './user-queries';
 
 export const SIGN_IN_LIMIT: EmailRateLimit = {
@@ -22,7 +23,11 @@ export async function startSession(context: Context, userId: string): Promise<Se
   return { token: await createSession(context, userId), user: await getUser(context, userId) };
 }
 
-export async function signUp(context: Context, { name, email, password }: SignUpRequest): Promise<Session> {
+export async function signUp(
+  context: Context,
+  { name, email, password }: SignUpRequest,
+  ipAddress: string,
+): Promise<Session> {
   const user = {
     id: randomUUID(),
     name,
@@ -38,6 +43,7 @@ export async function signUp(context: Context, { name, email, password }: SignUp
       fields: { email: 'This email already has an account. Sign in instead.' },
     });
   }
+  await enqueueSignUpVerification(context, user, ipAddress);
   return startSession(context, user.id);
 }
 

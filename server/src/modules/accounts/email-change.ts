@@ -14,6 +14,7 @@ import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { confirmPassword, lockActorUser, lockCompanyRow, updateMembershipEmail } from '../companies';
 import { enqueueNoticeMail, sendNoticeMail } from '../notifications';
 import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAccountCodes } from './account-codes';
+import { isVerificationCode, markEmailVerified } from './email-verification';
 import { findUserId } from './user-queries';
 
 // Accounts are free to create, so the client address and the recipient are limited as well as the user.
@@ -100,9 +101,7 @@ export async function requestEmailChange(
 }
 
 /** Replaces the account's address with the one that received `code`, and notifies the previous address. */
-export async function confirmEmailChange(context: Context, { userId, companyId }: Actor, code: string): Promise<void> {
-  await enforceRateLimit(context, ATTEMPT_LIMIT, userId);
-
+async function confirmEmailChange(context: Context, { userId, companyId }: Actor, code: string): Promise<void> {
   await runTransaction(context, async (transaction) => {
     const { database, settings, clock } = transaction;
     if (companyId) await lockCompanyRow(transaction, companyId);
@@ -122,6 +121,7 @@ export async function confirmEmailChange(context: Context, { userId, companyId }
     }
     if (user.membership) await updateMembershipEmail(transaction, user.membership.companyId, userId, email);
     await revokeAccountCodes(transaction, userId);
+    await markEmailVerified(transaction, userId);
     // Without the new address: the previous one may be a typo that reaches a stranger.
     await enqueueNoticeMail(transaction, {
       to: user.email,
@@ -133,4 +133,11 @@ export async function confirmEmailChange(context: Context, { userId, companyId }
       ],
     });
   });
+}
+
+/** Accepts the code of the sign-up address or of a pending change. */
+export async function confirmEmailCode(context: Context, actor: Actor, code: string): Promise<void> {
+  await enforceRateLimit(context, ATTEMPT_LIMIT, actor.userId);
+  if (await isVerificationCode(context, actor.userId, code)) await markEmailVerified(context, actor.userId);
+  else await confirmEmailChange(context, actor, code);
 }

@@ -32,4 +32,21 @@ export const accountsMigrations = {
     expiresAt DATETIME(3) NOT NULL,
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '2500_add_email_verification': `ALTER TABLE users ADD COLUMN emailVerifiedAt DATETIME(3) NULL`,
+
+  '2501_create_email_verifications': `CREATE TABLE IF NOT EXISTS email_verifications (
+    userId ${ID} NOT NULL PRIMARY KEY,
+    codeHash BINARY(32) NOT NULL,
+    expiresAt DATETIME(3) NOT NULL,
+    FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
+  ) ${TABLE_OPTIONS}`,
+
+  '2502_verify_invited_and_paying_users': `UPDATE users SET emailVerifiedAt = createdAt
+    WHERE id IN (
+      SELECT userId FROM (
+        SELECT userId FROM memberships WHERE role = 'member'
+        UNION SELECT payerId FROM postings WHERE status = 'succeeded' AND total > 0
+      ) AS trustedUsers
+    )`,
 };

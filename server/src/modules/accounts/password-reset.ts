@@ -12,6 +12,7 @@ import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { sendNoticeMail } from '../notifications';
 import { calculateCodeExpiry, CODE_INSTRUCTION, createInvalidCodeError, revokeAccountCodes } from './account-codes';
 import { SIGN_IN_LIMIT, startSession } from './authentication';
+import { markEmailVerified } from './email-verification';
 import { findUserId } from './user-queries';
 
 const RESET_REQUEST_LIMIT: EmailRateLimit = {
@@ -86,6 +87,7 @@ export async function confirmPasswordReset(
 
     await revokeAccountCodes(transaction, reset.userId);
     await database.updateTable('users').set({ passwordHash }).where('id', '=', reset.userId).execute();
+    await markEmailVerified(transaction, reset.userId);
     await deleteUserSessions(transaction, reset.userId);
     await resetEmailRateLimit(transaction, SIGN_IN_LIMIT, email, ipAddress);
     return startSession(transaction, reset.userId);

@@ -11,7 +11,8 @@ import type { Context } from '../../platform/context';
 import { getActor } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
 import { deleteUserAccount } from './delete-account';
-import { confirmEmailChange, requestEmailChange } from './email-change';
+import { confirmEmailCode, requestEmailChange } from './email-change';
+import { resendVerification } from './email-verification';
 import { replacePassword, updateUser } from './profile';
 import { getUser } from './user-queries';
 
@@ -35,9 +36,14 @@ export function registerProfileRoutes(app: HttpApp, context: Context): void {
     return reply.code(204).send();
   });
 
+  app.post('/me/email/resend', { config }, async (request, reply) => {
+    await resendVerification(context, getActor(request).userId, request.ip);
+    return reply.code(204).send();
+  });
+
   app.post('/me/email/confirm', { config, schema: { body: confirmEmailChangeSchema, response } }, async (request) => {
     const actor = getActor(request);
-    await confirmEmailChange(context, actor, request.body.code);
+    await confirmEmailCode(context, actor, request.body.code);
     return getUser(context, actor.userId);
   });
 

@@ -12,7 +12,7 @@ import { enqueueNoticeMail } from '../notifications';
 import { revokeAccountCodes } from './account-codes';
 import { getUser } from './user-queries';
 
-// Each change emails an address that sign-up has not verified.
+// Each change emails an address that may be unverified.
 const PASSWORD_CHANGE_LIMIT: RateLimit = {
   name: 'password_changes_per_user',
   maxCount: 10,

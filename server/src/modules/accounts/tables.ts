@@ -5,6 +5,7 @@ declare module '../../platform/database/schema' {
     users: {
       id: string;
       email: string;
+      emailVerifiedAt: Date | null;
       name: string;
       phone: string | null;
       passwordHash: string;
@@ -14,6 +15,7 @@ declare module '../../platform/database/schema' {
       trialStartedAt: Date | null;
       createdAt: Date;
     };
+    email_verifications: { userId: string; codeHash: Buffer; expiresAt: Date };
     password_resets: { userId: string; codeHash: Buffer; expiresAt: Date };
     /** `codeHash` is null until the task has generated a code for `email`. */
     email_changes: { userId: string; email: string; codeHash: Buffer | null; expiresAt: Date };

@@ -9,7 +9,7 @@ export async function findUserId({ database }: Context, email: string): Promise<
 }
 
 export async function getUser(context: Context, userId: string): Promise<User> {
-  const { companyId, ...user } = await context.database
+  const { companyId, emailVerifiedAt, ...user } = await context.database
     .selectFrom('users')
     .leftJoin('memberships', (join) => join.onRef('memberships.userId', '=', 'users.id').on('activeFlag', '=', 1))
     .leftJoin('email_changes', (join) =>
@@ -18,6 +18,7 @@ export async function getUser(context: Context, userId: string): Promise<User> {
     .select([
       'users.id',
       'users.email',
+      'emailVerifiedAt',
       'email_changes.email as pendingEmail',
       'name',
       'phone',
@@ -31,6 +32,7 @@ export async function getUser(context: Context, userId: string): Promise<User> {
     .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
   return {
     ...user,
+    emailVerified: emailVerifiedAt !== null,
     notifyNewApplicant: user.notifyNewApplicant === 1,
     notifyNewMessage: user.notifyNewMessage === 1,
     createdAt: user.createdAt.toISOString(),

@@ -34,7 +34,8 @@ export function registerCheckoutRoutes(app: HttpApp, context: Context): void {
       },
     },
     async (request, reply) => {
-      const posting = await confirmCheckout(context, getMember(request), request.params.id, request.body);
+      const payer = { ...getMember(request), ipAddress: request.ip };
+      const posting = await confirmCheckout(context, payer, request.params.id, request.body);
       return reply.code(posting.status === 'pending' ? 202 : 200).send(posting);
     },
   );

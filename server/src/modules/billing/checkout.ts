@@ -9,7 +9,7 @@ import { runTransaction } from '../../platform/database/transaction';
 import { HttpError, parseInput } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
-import { lockOwnedCompany } from '../companies';
+import { enforceTrialQuotas, lockOwnedCompany } from '../companies';
 import { lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
 import { createDeclineError } from './billing-errors';
 import { findReturnUrl } from './challenges';
@@ -21,6 +21,9 @@ import { advancePosting, settlePosting } from './settlement';
 
 /** Card networks penalize repeated attempts on a declined card. */
 const CHECKOUT_LIMIT: RateLimit = { name: 'checkouts_per_job', maxCount: 20, windowMs: millisecondsInHour };
+
+/** `ipAddress` is missing when a task checks out on the owner's behalf. */
+type Payer = Pick<MemberActor, 'companyId' | 'userId'> & { ipAddress?: string };
 
 async function insertPosting(
   { database, clock }: Context,
@@ -70,7 +73,7 @@ function assertPublishable(job: JobRow, expectedVersion: number | undefined): vo
 /** Records the intent to charge. Only the request that inserted the Posting gets `shouldCharge`. */
 async function beginCheckout(
   transaction: Context,
-  owner: Pick<MemberActor, 'companyId' | 'userId'>,
+  owner: Payer,
   jobId: string,
   { postingId, expectedTotal, expectedCurrency, expectedVersion, expectedCard, challengeReturn }: CheckoutRequest,
 ): Promise<{ posting: PostingRow; shouldCharge: boolean }> {
@@ -98,6 +101,7 @@ async function beginCheckout(
   if (expectedCard && quote.total > 0 && !isSameCard(expectedCard, card))
     throw new HttpError(409, 'card_changed', `expectedCard is not the saved card of companyId ${companyId}`);
   await enforceRateLimit(transaction, CHECKOUT_LIMIT, jobId);
+  if (quote.trial) await enforceTrialQuotas(transaction, owner, jobId);
 
   const returnUrl = findReturnUrl(transaction, challengeReturn);
   await insertPosting(transaction, { id: postingId, payerId: owner.userId, returnUrl }, job, quote, card);
@@ -114,7 +118,7 @@ async function beginCheckout(
 /** Returns a succeeded or pending Posting, or throws a 402 error for a failed one. Safe to repeat. */
 export async function confirmCheckout(
   context: Context,
-  owner: Pick<MemberActor, 'companyId' | 'userId'>,
+  owner: Payer,
   jobId: string,
   request: CheckoutRequest,
 ): Promise<Posting> {

@@ -76,6 +76,7 @@ export const sendReceiptMailTask = defineTask({
         ...(refund ? createRefundText(receipt, refund) : createPaymentText(receipt, isCopy)),
         rows: [{ label: 'Receipt', value: receipt.number }, ...listReceiptDetailRows(receipt)],
         amountRows: listReceiptAmountRows(receipt),
+        verbatimTexts: [receipt.number, receipt.seller, ...receipt.lineItems.map(({ label }) => label)],
         action: isCopy
           ? undefined
           : { label: 'View receipt', url: getAppUrl(settings, `/billing/receipts/${postingId}`) },

@@ -5,6 +5,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Context } from '../../platform/context';
 import { hashCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
+import { publishEvent } from '../../platform/events';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import { getUserContact } from '../../platform/sessions/user-rows';
@@ -106,6 +107,7 @@ export async function acceptInvite(
       .set({ status: 'active', userId, inviteCodeHash: null, inviteExpiresAt: null })
       .where('id', '=', invite.id)
       .execute();
+    await publishEvent(transaction, 'inviteAccepted', { userId });
   });
   return companyId;
 }

@@ -14,6 +14,7 @@ import { lockOwnedCompany } from './company-rows';
 import { confirmPassword } from './confirm-password';
 import { enqueueDeletionNotice } from './deletion-notice';
 import { recordClosureNotice } from './former-company';
+import { assertNotSuspended } from './standing';
 
 /** Checkout inserts its Posting under the company's lock, so none can start after this check. */
 async function assertNoPendingPayment({ database }: Context, companyId: string): Promise<void> {
@@ -67,6 +68,8 @@ export async function closeCompany(context: Context, owner: MemberActor, passwor
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
     const company = await lockOwnedCompany(transaction, owner);
+    // Its owner could otherwise create the same company again.
+    assertNotSuspended(company);
     await assertNoPendingPayment(transaction, company.id);
 
     await notifyOwner(transaction, owner.userId);

@@ -10,6 +10,7 @@ export async function getCompany(context: Context, companyId: string): Promise<C
     ...company,
     logoUrl: getLogoUrl(context.settings, company.id, company.logoId),
     publicUrl: getCompanyPageUrl(context.settings, company.slug),
+    isSuspended: company.suspendedAt !== null,
     trialStartedAt: company.trialStartedAt?.toISOString() ?? null,
     trialEndsAt: company.trialEndsAt?.toISOString() ?? null,
   };

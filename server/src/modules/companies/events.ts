@@ -6,6 +6,7 @@ declare module '../../platform/context' {
     /** The name, address or logo, which are part of each ad. */
     companyProfileChanged: { companyId: string };
     ownershipTransferred: { companyId: string };
+    inviteAccepted: { userId: string };
     membershipEnded: { userId: string };
     /** Precedes the deletion of the company's row, which cascades to everything that references it. */
     companyClosing: { companyId: string };

@@ -12,6 +12,8 @@ export { confirmPassword } from './confirm-password';
 export { enqueueDeletionNotice } from './deletion-notice';
 export { getLogoKey } from './logo-key';
 export { createOwnerConflictError, lockActorUser, updateMembershipEmail } from './memberships';
+export { enforceQuota, enforceTrialQuotas } from './quotas';
+export { assertNotSuspended, updateCompanyStanding } from './standing';
 export { startCompanyTrial } from './trials';
 
 export const companiesModule: ServerModule = {

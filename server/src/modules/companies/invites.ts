@@ -18,6 +18,7 @@ import { signalChange } from '../changes';
 import { sendNoticeMail, type NoticeMail } from '../notifications';
 import { lockOwnedCompany } from './company-rows';
 import { mapInviteRow } from './membership-queries';
+import { enforceQuota } from './quotas';
 
 // Accounts and companies are free to create, so the client address and the recipient are limited as well.
 const SENDER_LIMIT: RateLimit = { name: 'invites_per_user', maxCount: 100, windowMs: millisecondsInDay };
@@ -119,6 +120,7 @@ async function issueInvite(transaction: Context, sender: InviteSender, invitedEm
     });
   }
 
+  await enforceQuota(transaction, companyId, 'invites');
   await enforceRateLimit(transaction, SENDER_LIMIT, sender.userId);
   await enforceRateLimit(transaction, ADDRESS_LIMIT, sender.ipAddress);
   await enforceEmailRateLimit(transaction, RECIPIENT_LIMIT, invitedEmail, sender.ipAddress);

@@ -58,4 +58,10 @@ export const companiesMigrations = {
     companyName VARCHAR(80) NOT NULL,
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '2510_add_company_standing': `ALTER TABLE companies
+    ADD COLUMN approvedAt DATETIME(3) NULL, ADD COLUMN suspendedAt DATETIME(3) NULL`,
+
+  '2511_approve_paying_companies': `UPDATE companies SET approvedAt = createdAt
+    WHERE id IN (SELECT companyId FROM postings WHERE status = 'succeeded' AND total > 0)`,
 };

@@ -18,6 +18,10 @@ declare module '../../platform/database/schema' {
       ownerId: string;
       trialStartedAt: Date | null;
       trialEndsAt: Date | null;
+      /** Set by support. An approved company has no daily quotas. */
+      approvedAt: Date | null;
+      /** Set by support. A suspended company cannot publish, invite or email applicants. */
+      suspendedAt: Date | null;
       createdAt: Date;
       updatedAt: Date;
     };

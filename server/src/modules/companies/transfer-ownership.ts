@@ -9,6 +9,7 @@ import { enqueueNoticeMail } from '../notifications';
 import { lockOwnedCompany } from './company-rows';
 import { confirmPassword } from './confirm-password';
 import { lockMemberUser } from './memberships';
+import { assertNotSuspended } from './standing';
 import { inheritOwnerTrial } from './trials';
 
 export async function transferOwnership(
@@ -21,6 +22,7 @@ export async function transferOwnership(
   await runTransaction(context, async (transaction) => {
     const { database, settings, clock } = transaction;
     const company = await lockOwnedCompany(transaction, owner);
+    assertNotSuspended(company);
     const newOwner = await lockMemberUser(transaction, company.id, userId);
 
     // The unique key on the owner's role requires the demotion to come first.

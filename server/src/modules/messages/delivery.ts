@@ -1,3 +1,4 @@
+import { removeContactDetails } from '@hirebell/contracts/contact-details';
 import { DECLINABLE_STAGES } from '@hirebell/contracts/declines';
 import { getCatalog } from '@hirebell/contracts/i18n/catalog';
 import { BOOKABLE_STAGES } from '@hirebell/contracts/interviews';
@@ -95,11 +96,14 @@ async function composeMail(
   references: string[],
 ): Promise<SendMailOptions> {
   const { settings, clock } = context;
-  const { body, subject, companyName, senderName, language, interviewStatus, lastOfferedTime } = message;
+  const { body, language, interviewStatus, lastOfferedTime } = message;
+  const subject = removeContactDetails(message.subject);
+  const companyName = removeContactDetails(message.companyName);
+  const senderName = message.senderName && removeContactDetails(message.senderName);
   const { mail: texts, booking } = getCatalog(language);
   // From carries the token too, because some clients and address books ignore Reply-To.
   const address = getReplyAddress(settings, message.companySlug, message.replyToken);
-  const to = { name: message.applicantName, address: toAddress };
+  const to = { name: removeContactDetails(message.applicantName), address: toAddress };
   const footer = `${texts.message.footerPrefix} ${companyName} ${texts.message.footerSuffix}`;
   const url = await findApplicationUrl(context, message.applicantId, toAddress);
   const isButton =

@@ -1,3 +1,5 @@
+import { removeContactDetails } from '@hirebell/contracts/contact-details';
+
 import type { ServerSettings } from '../../platform/context';
 import { generateCode } from '../../platform/crypto/secrets';
 
@@ -14,7 +16,8 @@ export function generateRelayToken(): string {
 }
 
 export function getReplyAddress({ mailDomain }: ServerSettings, companySlug: string, replyToken: string): string {
-  return `${companySlug.slice(0, MAX_SLUG_LENGTH)}+${replyToken}@${mailDomain}`;
+  const label = removeContactDetails(companySlug).replace(/[^a-z0-9-]/g, '') || 'company';
+  return `${label.slice(0, MAX_SLUG_LENGTH)}+${replyToken}@${mailDomain}`;
 }
 
 export function getBounceAddress({ mailDomain }: ServerSettings, bounceToken: string): string {

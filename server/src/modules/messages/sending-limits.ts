@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { HttpError } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { assertNotSuspended, enforceQuota, getCompanyRow } from '../companies';
 
 const COMPANY_LIMIT: RateLimit = { name: 'messages_per_company', maxCount: 3000, windowMs: millisecondsInDay };
 // A company can enter any address as a walk-in or on its own public form. It cannot forge a board's applicant.
@@ -71,6 +72,7 @@ export async function enforceSendingLimits(
   );
   const sourceIds = recipients.flatMap(({ isFirstMessage, sourceBoardId }) => (isFirstMessage ? [sourceBoardId] : []));
   const directCount = sourceIds.filter(isBuiltInSourceId).length;
+  await enforceQuota(transaction, companyId, 'first_messages', { cost: directCount });
   const costs = [
     [COMPANY_LIMIT, companyId, recipients.length],
     [DIRECT_LIMIT, companyId, directCount],
@@ -83,6 +85,7 @@ export async function enforceSendingLimits(
 }
 
 export async function enforceRetryLimits(transaction: Context, companyId: string, messageId: string): Promise<void> {
+  assertNotSuspended(await getCompanyRow(transaction, companyId));
   await enforceRateLimit(transaction, COMPANY_LIMIT, companyId);
   await enforceRateLimit(transaction, RETRY_LIMIT, messageId);
 }

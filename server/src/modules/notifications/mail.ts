@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { findRefusal } from '../../adapters/mail-transport';
 import type { Context } from '../../platform/context';
 import { renderMailHtml } from '../../platform/mail/mail-html';
+import { sanitizeMailText } from '../../platform/mail/mail-text';
 import { defineTask, enqueueTasks, PermanentTaskError } from '../../platform/tasks/task';
 import { getNoticeAddress } from './bounces';
 
@@ -31,6 +32,8 @@ export const noticeMailSchema = z.object({
   amountRows: rowsSchema.optional(),
   action: z.object({ label: z.string(), url: z.string() }).optional(),
   footnote: z.string().optional(),
+  /** Values that may be, or look like, a link or a phone number. See sanitizeNotice(). */
+  verbatimTexts: z.array(z.string()).optional(),
   /** Must accept the one-click POST of RFC 8058. */
   unsubscribeUrl: z.string().optional(),
 });
@@ -60,6 +63,26 @@ function renderNoticeText({
     .join('\n\n');
 }
 
+/**
+ * Names and titles are typed by users, and reach strangers under Hirebell's name. So a link or a phone number is
+ * delivered only in `action`, `quotes` and `verbatimTexts`.
+ */
+function sanitizeNotice(mail: NoticeMail, supportEmail: string): NoticeMail {
+  if (mail.to === supportEmail) return mail;
+  const sanitizeText = (text: string) => sanitizeMailText(text, [mail.to, supportEmail, ...(mail.verbatimTexts ?? [])]);
+  const sanitizeRows = (rows: NoticeMail['rows']) =>
+    rows?.map((row) => ({ ...row, label: sanitizeText(row.label), value: sanitizeText(row.value) }));
+  return {
+    ...mail,
+    subject: sanitizeText(mail.subject),
+    heading: sanitizeText(mail.heading),
+    paragraphs: mail.paragraphs.map(sanitizeText),
+    rows: sanitizeRows(mail.rows),
+    amountRows: sanitizeRows(mail.amountRows),
+    footnote: mail.footnote && sanitizeText(mail.footnote),
+  };
+}
+
 interface NoticeOptions extends Pick<SendMailOptions, 'attachments' | 'icalEvent' | 'messageId'> {
   /** The payload of the `noticeBounced` event, should this email bounce. */
   bounceToken?: string;
@@ -68,9 +91,10 @@ interface NoticeOptions extends Pick<SendMailOptions, 'attachments' | 'icalEvent
 /** Sends over SMTP now. Call it from a task, which a permanent refusal ends; other code uses enqueueNoticeMail(). */
 export async function sendNoticeMail(
   { mailTransport, settings }: Context,
-  mail: NoticeMail,
+  notice: NoticeMail,
   { bounceToken, ...options }: NoticeOptions = {},
 ): Promise<void> {
+  const mail = sanitizeNotice(notice, settings.supportEmail);
   const to = { name: '', address: mail.to };
   const message: SendMailOptions = {
     envelope: { from: getNoticeAddress(settings, bounceToken), to: to.address },

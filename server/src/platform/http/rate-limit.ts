@@ -11,6 +11,8 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
+  /** Added to the `details` of the 429 error. */
+  details?: object;
 }
 
 /** One IPv6 subscriber holds a whole /64 network, and a dual-stack listener reports an IPv4 client as ::ffff:a.b.c.d. */
@@ -56,7 +58,7 @@ function createRateLimitError(limit: RateLimit): HttpError {
     'rate_limited',
     `Rate limit ${limit.name} allows ${limit.maxCount} per ${windowSeconds} s`,
     {
-      details: { retryAfterSeconds: windowSeconds },
+      details: { ...limit.details, retryAfterSeconds: windowSeconds },
       headers: { 'retry-after': String(windowSeconds) },
     },
   );
