@@ -32,6 +32,8 @@ function createDevServerSettings({ ports, backendUrl }: Pick<StandIns, 'ports' |
     seller: { name: 'Hirebell, Inc.', address: '100 Example Street, Denver, CO 80202' },
     mailDomain: 'mail.hirebell.test',
     supportEmail: 'support@hirebell.test',
+    termsUrl: 'https://example.com/terms',
+    privacyUrl: 'https://example.com/privacy',
     inboundSmtp: { host: LOOPBACK_HOST, port: ports.inboundSmtp },
   };
 }

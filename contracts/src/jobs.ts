@@ -207,6 +207,8 @@ export const jobSummarySchema = z.object({
   daysLeft: z.number().nullable(),
   expiresAt: timestampSchema.nullable(),
   closedAt: timestampSchema.nullable(),
+  /** Set when support has removed the job, which can then be neither edited nor reposted. */
+  removalReason: z.string().nullish(),
   /** When a member last asked the owner to publish this draft. Null for any other job. */
   publishRequestedAt: timestampSchema.nullable(),
   /** Whether this is a draft whose last payment failed, other than at the owner's request. */

@@ -17,15 +17,19 @@ export interface Server {
   runScheduledJobs(): Promise<void>;
 }
 
-export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
-  const workers = new Map<QueueName, QueueWorker>();
-  const context: Context = {
+export function createContext(dependencies: ServerDependencies, notifyWorker: Context['notifyWorker']): Context {
+  return {
     ...dependencies,
     runAfterCommit: (callback) => callback(),
-    notifyWorker: (queue) => workers.get(queue)?.requestPoll(),
+    notifyWorker,
     eventHandlers: serverModules.flatMap((module) => module.eventHandlers ?? []),
     revisionWriter: new RevisionWriter(dependencies),
   };
+}
+
+export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
+  const workers = new Map<QueueName, QueueWorker>();
+  const context = createContext(dependencies, (queue) => workers.get(queue)?.requestPoll());
 
   const tasks = serverModules.flatMap((module) => module.tasks ?? []).map(addTaskSignals);
   const tasksByType = new Map(tasks.map((task) => [task.type, task]));

@@ -1,57 +1,65 @@
-import { idSchema } from '@hirebell/contracts/common';
+import { existsSync } from 'node:fs';
+import { createInterface } from 'node:readline/promises';
+
 import { z } from 'zod';
 
 import { systemClock } from './adapters/clock';
-import { markPostingNotCharged } from './modules/billing';
-import { listStuckPayments } from './modules/operations';
-import { createDatabase } from './platform/database/connection';
-import { databaseUrlSchema, parseEnvironment } from './platform/startup/config';
+import { createContext } from './app';
+import { createDependencies } from './dependencies';
+import { createOperatorProgram } from './modules/operator';
+import { createDatabase, type Database } from './platform/database/connection';
+import { getErrorCode, getErrorMessage } from './platform/errors';
+import { HttpError } from './platform/http/http-error';
+import { configSchema, databaseUrlSchema, parseEnvironment } from './platform/startup/config';
 import { loadSettingsFile } from './platform/startup/settings-files';
 import { ConfigurationError, exitWithStartupError } from './platform/startup/startup-errors';
-import { listFailedTasks, retryFailedTasks, type OperatorContext } from './platform/tasks/failed-tasks';
 
-const USAGE = `Usage: npm run operator -- <command>
-  failed-tasks
-  retry-tasks all | <taskId>...
-  stuck-payments
-  release-payment <postingId>`;
+/** The EnvironmentFile of the systemd unit, which a login shell does not load. */
+const SYSTEMD_SETTINGS_FILE = '/etc/hirebell/server.env';
 
-function parseArguments<Schema extends z.ZodType>(schema: Schema, commandArguments: string[]): z.output<Schema> {
-  const result = schema.safeParse(commandArguments);
-  if (!result.success) throw new ConfigurationError(USAGE);
-  return result.data;
+function loadSettings(settingsFile: string | undefined): void {
+  if (settingsFile && !existsSync(settingsFile))
+    throw new ConfigurationError(`--settings-file ${settingsFile} does not exist or is not accessible`);
+  loadSettingsFile(settingsFile);
+  if (!settingsFile && !process.env.DATABASE_URL) loadSettingsFile(SYSTEMD_SETTINGS_FILE);
 }
 
-async function runCommand(context: OperatorContext, [command, ...commandArguments]: string[]): Promise<object[]> {
-  switch (command) {
-    case 'failed-tasks':
-      return listFailedTasks(context);
-    case 'retry-tasks': {
-      const taskIds =
-        commandArguments.join() === 'all'
-          ? undefined
-          : parseArguments(z.array(z.coerce.number().int()).min(1), commandArguments);
-      return [{ retriedTaskCount: await retryFailedTasks(context, taskIds) }];
-    }
-    case 'stuck-payments':
-      return listStuckPayments(context);
-    case 'release-payment': {
-      const [postingId] = parseArguments(z.tuple([idSchema]), commandArguments);
-      if (await markPostingNotCharged(context, postingId)) return [{ releasedPostingId: postingId }];
-      throw new ConfigurationError(`postingId ${postingId} is not a pending Posting that has been reported to support`);
-    }
-    default:
-      throw new ConfigurationError(USAGE);
+async function confirmChange(): Promise<boolean> {
+  if (!process.stdin.isTTY) {
+    console.error('Nothing was changed. Add --yes to apply it.');
+    return false;
   }
+  const terminal = createInterface({ input: process.stdin, output: process.stderr });
+  const answer = await terminal.question('Apply this change? [y/N] ').finally(() => terminal.close());
+  return /^y(es)?$/i.test(answer.trim());
 }
 
 async function main(): Promise<void> {
-  loadSettingsFile();
-  const { DATABASE_URL } = parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }));
-  const database = createDatabase(DATABASE_URL, 1);
-  for (const row of await runCommand({ database, clock: systemClock }, process.argv.slice(2)))
-    console.log(JSON.stringify(row));
-  await database.destroy();
+  let database: Database | undefined;
+  const program = createOperatorProgram({
+    getDatabaseContext() {
+      database = createDatabase(parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema })).DATABASE_URL, 1);
+      return { database, clock: systemClock };
+    },
+    getServerContext() {
+      const dependencies = createDependencies(parseEnvironment(configSchema));
+      ({ database } = dependencies);
+      // This process has no workers: the server's find each task at their next poll.
+      return createContext(dependencies, () => undefined);
+    },
+    printRows(rows) {
+      for (const row of rows) console.log(JSON.stringify(row));
+    },
+    confirmChange,
+  });
+  await program
+    .option('--settings-file <path>', `the server’s settings (default: server/.env, then ${SYSTEMD_SETTINGS_FILE})`)
+    .hook('preAction', () => loadSettings(program.opts<{ settingsFile?: string }>().settingsFile))
+    .parseAsync();
+  await database?.destroy();
 }
 
-await main().catch((error: unknown) => exitWithStartupError(error));
+await main().catch((error: unknown) => {
+  const isExpected = error instanceof HttpError || getErrorCode(error) === 'EACCES';
+  exitWithStartupError(isExpected ? new ConfigurationError(getErrorMessage(error)) : error);
+});

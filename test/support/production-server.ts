@@ -83,6 +83,7 @@ export async function startProductionEnvironment(variableOverrides = {}) {
     SMTP_URL: standIns.smtpSink.url,
     MAIL_DOMAIN: 'mail.hirebell.test',
     SUPPORT_EMAIL: 'support@hirebell.test',
+    PRIVACY_URL: 'https://example.com/privacy',
     INBOUND_SMTP_HOST: LOOPBACK_HOST,
     INBOUND_SMTP_PORT: ports.inboundSmtp,
     ...variableOverrides,

@@ -17,9 +17,11 @@ import { jobsModule } from './jobs';
 import { liveWindowModule } from './live-window';
 import { locationsModule } from './locations';
 import { messagesModule } from './messages';
+import { moderationModule } from './moderation';
 import { nearbyPayModule } from './nearby-pay';
 import { notificationsModule } from './notifications';
 import { operationsModule } from './operations';
+import { operatorModule } from './operator';
 import { pastApplicantsModule } from './past-applicants';
 import { performanceAlertsModule } from './performance-alerts';
 import { supportModule } from './support';
@@ -50,5 +52,7 @@ export const serverModules: ServerModule[] = [
   actionItemsModule,
   exportsModule,
   supportModule,
+  moderationModule,
+  operatorModule,
   changesModule,
 ];

@@ -26,6 +26,8 @@ export interface ServerSettings {
   /** Domain of every sender and relay address. */
   mailDomain: string;
   supportEmail: string;
+  termsUrl?: string;
+  privacyUrl?: string;
   inboundSmtp: { host: string; port: number; tls?: { key: Buffer; cert: Buffer } };
 }
 

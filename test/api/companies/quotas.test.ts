@@ -105,3 +105,12 @@ test('an unverified company writes first to 20 people a day who came through no 
   await verifyEmail(owner);
   expect(await postTestMessage(owner, lastApplicant, 'Hello')).toMatchObject({ body: 'Hello' });
 });
+
+test('changing the address of a started conversation counts as a first message', async () => {
+  const owner = await createOwner('unverified');
+  const applicant = await createTestApplicant(environment, await createTestDraft(owner), { sourceBoardId: 'walk-in' });
+  await postTestMessage(owner, applicant, 'Hello');
+  const changeAddress = () => owner.api.patch(`/applicants/${applicant.id}`, { email: createTestEmail() });
+  for (let index = 0; index < 19; index += 1) await changeAddress();
+  await expect(changeAddress()).rejects.toThrow(/429.*first_messages/);
+});

@@ -2,6 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { createTestApplicant } from '../../support/applicant-factories';
 import { createTestCompany, createTestEmail, publishTestJob } from '../../support/factories';
+import { bookTestInterview, createStartTimes, inviteTestApplicants } from '../../support/interview-factories';
 import { sendTestMessage } from '../../support/message-factories';
 import { createTestInvite, createTestMember } from '../../support/team-factories';
 import { startTestEnvironment } from '../../support/test-environment';
@@ -31,6 +32,17 @@ test('no name carries a link or a phone number into any email', async () => {
   const { mail: message } = await sendTestMessage(environment, owner, applicant, 'Call me on 303-555-0142.');
   expect(message.text).toContain('303-555-0142');
   expect((await waitForMail(environment, owner.email, /receipt/)).text).toMatch(/HB-\d{12}/);
+
+  const startTimes = createStartTimes(environment);
+  const location = 'https://video.example.net/j/81234567890';
+  await inviteTestApplicants(owner, [applicant], startTimes, { location });
+  await bookTestInterview(environment, owner, applicant, startTimes[0]);
+  await waitForIdleTasks(environment);
+  const booking = environment.smtpSink.mails.find(
+    ({ to, parsed }) => to === applicant.email && parsed.attachments.length > 0,
+  );
+  expect(booking.text).toContain(location);
+  expect(String(booking.parsed.attachments[0].content)).not.toContain('0199');
 
   await createTestMember(environment, owner);
   await owner.api.delete('/company', { password: owner.password });

@@ -6,6 +6,7 @@ export { formErrors } from './form-errors';
 export { interviews } from './interviews';
 export { jobFacts } from './job-facts';
 export { jobPage } from './job-page';
+export { jobReport } from './job-report';
 export { listing } from './listing';
 export { mail } from './mail';
 export { replies } from './replies';

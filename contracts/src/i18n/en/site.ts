@@ -4,6 +4,8 @@ export const site = {
   browseJobs: 'Browse all jobs',
   postJob: 'Hiring? Post a job',
   reportProblem: 'Report a problem',
+  terms: 'Terms',
+  privacy: 'Privacy',
   tryAgain: 'Try again',
   notFound: {
     heading: 'We can’t find that page',

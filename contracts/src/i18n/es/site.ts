@@ -6,6 +6,8 @@ export const site: typeof english.site = {
   browseJobs: 'Ver todos los empleos',
   postJob: '¿Buscas personal? Publica un empleo',
   reportProblem: 'Reportar un problema',
+  terms: 'Términos',
+  privacy: 'Privacidad',
   tryAgain: 'Intentar de nuevo',
   notFound: {
     heading: 'No encontramos esa página',

@@ -8,6 +8,7 @@ import { sendResetCodeTask } from './password-reset';
 import { registerProfileRoutes } from './profile-routes';
 
 export { recordUserTrial } from './profile';
+export { findUserId } from './user-queries';
 
 export const accountsModule: ServerModule = {
   migrations: accountsMigrations,

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { sendDownload } from '../../platform/http/download';
 import { convertToHttpError } from '../../platform/http/error-handler';
+import { registerFormBodyParser } from '../../platform/http/form-body';
 import type { HttpError } from '../../platform/http/http-error';
 import type { HttpApp, ServerModule } from '../../platform/server-module';
 import { registerUploadReader } from '../../platform/uploads/request-uploads';
@@ -65,9 +66,7 @@ function registerReadRoutes(app: HttpApp, context: Context): void {
 
 async function registerFormRoutes(app: HttpApp, context: Context): Promise<void> {
   await app.register(multipart);
-  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
-    done(null, Object.fromEntries(new URLSearchParams(String(body)))),
-  );
+  registerFormBodyParser(app);
   const readUpload = registerUploadReader(app);
 
   for (const formName of formNameSchema.options) {

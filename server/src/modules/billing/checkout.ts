@@ -9,8 +9,9 @@ import { runTransaction } from '../../platform/database/transaction';
 import { HttpError, parseInput } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
-import { enforceTrialQuotas, lockOwnedCompany } from '../companies';
+import { assertNotSuspended, enforceTrialQuotas, lockOwnedCompany } from '../companies';
 import { lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
+import { screenDraft } from '../moderation';
 import { createDeclineError } from './billing-errors';
 import { findReturnUrl } from './challenges';
 import { findPaymentMethod } from './payment-methods';
@@ -88,7 +89,9 @@ async function beginCheckout(
     throw new HttpError(409, 'posting_id_reused', `postingId ${postingId} was used with another jobId or total`);
   }
 
+  assertNotSuspended(company);
   assertPublishable(job, expectedVersion);
+  await screenDraft(transaction, job);
   const card = await findPaymentMethod(transaction, companyId);
   if (!card) throw new HttpError(409, 'card_required', `companyId ${companyId} has no saved card`);
   const quote = calculateJobQuote(transaction, calculatePricing(transaction, company.trialEndsAt), job);

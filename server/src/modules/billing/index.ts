@@ -15,10 +15,10 @@ import { refundPostingTask } from './refunds';
 export { findReceiptEmail } from './bookkeeping';
 export { confirmCheckout } from './checkout';
 export { findPaymentMethod } from './payment-methods';
-export { listJobRefunds, markPostingNotCharged } from './posting-rows';
+export { findPostingRow, listJobRefunds, markPostingNotCharged } from './posting-rows';
 export { calculateFutureQuote } from './quotes';
 export { renderReceiptPdf } from './receipt-pdf';
-export { listReceipts } from './receipt-queries';
+export { formatReceiptNumber, listReceipts } from './receipt-queries';
 export { requestRefund } from './refunds';
 
 export const billingModule: ServerModule = {

@@ -27,6 +27,10 @@ function selectReceipts(database: Database, companyId: string) {
 
 type ReceiptRow = InferResult<ReturnType<typeof selectReceipts>>[number];
 
+export function formatReceiptNumber({ number, numberSuffix }: { number: number; numberSuffix: number | null }): string {
+  return `HB-${String(number).padStart(6, '0')}${numberSuffix ?? ''}`;
+}
+
 export function formatSeller({ seller: { name, address, taxId } }: ServerSettings): string {
   return [name, address, taxId && `Tax ID ${taxId}`].filter(Boolean).join(', ');
 }
@@ -48,7 +52,7 @@ async function loadReceiptMapper(context: Context, rows: ReceiptRow[]): Promise<
     const refunds = allRefunds.filter(({ postingId }) => postingId === row.id).map(mapRefund);
     return {
       ...row,
-      number: `HB-${String(row.number).padStart(6, '0')}${row.numberSuffix ?? ''}`,
+      number: formatReceiptNumber(row),
       seller: row.seller ?? formatSeller(context.settings),
       trial: row.trial === 1,
       issuedAt: row.issuedAt.toISOString(),

@@ -10,7 +10,7 @@ import type { TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { recordUserTrial } from '../accounts';
 import { lockCompanyRow, startCompanyTrial } from '../companies';
-import { lockJobRow, publishJob, recordJobEvent, revertJobToDraft, type JobRow } from '../jobs';
+import { closeJob, lockJobRow, publishJob, recordJobEvent, revertJobToDraft, type JobRow } from '../jobs';
 import { cancelAbandonedChallenge } from './challenges';
 import { notifyPaymentFailed } from './payment-notices';
 import { getPostingRow, listPostingLines, updatePendingPosting, type PostingRow } from './posting-rows';
@@ -53,6 +53,8 @@ async function fulfillPosting(
 
   const paidBoardIds = (await listPostingLines(transaction, [posting.id])).map((line) => line.boardId);
   await publishJob(transaction, job, paidBoardIds, now);
+  // A payment can settle after a suspension or a removal. The board tasks then find the ad already withdrawn.
+  if (company.suspendedAt || job.removalReason) await closeJob(transaction, company.id, job.id);
   if (paidBoardIds.length > 0) await enqueuePremiumBoardAudit(transaction, posting.id);
   if (posting.total > 0) await enqueueChargeSync(transaction, company.id);
   const detail =

@@ -47,7 +47,8 @@ export async function registerApplyRoutes(app: HttpApp, context: Context): Promi
     const pageContext = createPageContext(context, request);
     const form = await readApplicationRequest(request, readUpload);
     const viewedJob = await findPublicJob(context, request.params.jobId);
-    if (!viewedJob) return sendPage(settings, reply.code(404), renderRemovedPage(pageContext, form.values));
+    if (!viewedJob || viewedJob.removalReason)
+      return sendPage(settings, reply.code(404), renderRemovedPage(pageContext, form.values));
     const job = await getCurrentRound(context, viewedJob);
     if (!isJobLive(context, job))
       return sendPage(settings, reply.code(410), await renderEndedPage(pageContext, job, form.values));

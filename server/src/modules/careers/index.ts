@@ -17,6 +17,7 @@ import { careersMigrations } from './migrations';
 import { registerAssetRoutes } from './page-assets';
 import { registerPageRoutes } from './page-routes';
 import { getPublicJob } from './public-jobs';
+import { registerReportRoutes } from './report-routes';
 import { flyerQuerySchema } from './route-schemas';
 import { registerSitemapRoutes } from './sitemap';
 
@@ -48,6 +49,7 @@ async function registerHtmlRoutes(app: HttpApp, context: Context): Promise<void>
     void sendErrorPage(context, reply, convertToHttpError(error, request).statusCode);
   });
   registerPageRoutes(app, context);
+  await app.register(async (scope: HttpApp) => registerReportRoutes(scope, context));
   // In a scope of its own, so that the multipart plugin's hooks do not run for page views.
   await app.register((scope: HttpApp) => registerApplyRoutes(scope, context));
 }

@@ -72,6 +72,7 @@ export function renderJobPage(context: PageContext, job: PublicJob): string {
     .join(' · ');
   const head = {
     title: formatPageTitle(context, job),
+    jobPath: card.path,
     preview: {
       path: card.path,
       description: truncateText(summary, MAX_PREVIEW_LENGTH),
@@ -106,7 +107,10 @@ function listChangedTerms(context: PageContext, previousCard: JobCard, card: Job
 /** When `job` is a later round than `form.viewedJob`, the page shows the whole new ad and what changed. */
 export function renderRejectedFormPage(context: PageContext, job: PublicJob, form: RejectedForm): string {
   const pageData = createJobPageData(context, job);
-  const head = { title: `${context.texts.applyForm.notSent}: ${formatPageTitle(context, job)}` };
+  const head = {
+    title: `${context.texts.applyForm.notSent}: ${formatPageTitle(context, job)}`,
+    jobPath: pageData.job.path,
+  };
   const isReposted = form.viewedJob.id !== job.id;
   return renderPage(context, isReposted ? 'job' : 'rejected-form', head, {
     ...pageData,
@@ -131,12 +135,13 @@ export async function renderEndedPage(
   job: PublicJob,
   unsentValues?: FormValues,
 ): Promise<string> {
+  const card = createJobCard(context, job);
   return renderPage(
     context,
     'ended',
-    { title: `${context.texts.jobPage.ended.title}: ${formatPageTitle(context, job)}` },
+    { title: `${context.texts.jobPage.ended.title}: ${formatPageTitle(context, job)}`, jobPath: card.path },
     {
-      job: createJobCard(context, job),
+      job: card,
       endDate: formatDate(job.closedAt ?? job.expiresAt, job.timeZone, 'date', context.language),
       jobs: await listOtherCompanyJobs(context, job),
       unsentValues,

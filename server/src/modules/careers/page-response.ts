@@ -20,6 +20,8 @@ const POLICY_DIRECTIVES = {
 
 interface PageHead {
   title: string;
+  /** Set on a job's page, whose footer then links to the report form. */
+  jobPath?: string;
   /** Canonical and Open Graph values. A page without them is marked noindex. */
   preview?: { path: string; description: string; imageUrl?: string | null };
 }
@@ -43,6 +45,8 @@ export function renderPage(context: PageContext, templateName: string, head: Pag
     ...commonData,
     ...head,
     templateName,
+    termsUrl: settings.termsUrl,
+    privacyUrl: settings.privacyUrl,
     languageLinks: listLanguageLinks(context),
     body,
   });

@@ -36,6 +36,7 @@ function registerJobPageRoute(app: HttpApp, context: Context): void {
     const pageContext = createPageContext(context, request);
 
     const job = await getCurrentRound(context, await getPublicJob(context, jobId));
+    if (job.removalReason) return sendErrorPage(context, reply, 404);
     if (!isJobLive(context, job)) return sendPage(settings, reply.code(410), await renderEndedPage(pageContext, job));
     if (job.id !== jobId || job.companySlug !== companySlug)
       return reply.redirect(

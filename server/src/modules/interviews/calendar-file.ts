@@ -1,3 +1,4 @@
+import { removeContactDetails } from '@hirebell/contracts/contact-details';
 import { getCatalog } from '@hirebell/contracts/i18n/catalog';
 import { addMinutes } from 'date-fns/addMinutes';
 import createCalendar, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
@@ -40,7 +41,7 @@ function renderCalendar(
     stamp: clock.now(),
     start: event.startTime,
     end: addMinutes(event.startTime, event.durationMinutes),
-    summary: formatEventTitle(event, audience),
+    summary: removeContactDetails(formatEventTitle(event, audience)),
     location: event.location || null,
     status: method === ICalCalendarMethod.CANCEL ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     organizer: { name: 'Hirebell', email: addresses?.organizerEmail ?? `notifications@${settings.mailDomain}` },

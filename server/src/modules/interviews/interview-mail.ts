@@ -20,7 +20,11 @@ const interviewMailSchema = z.object({
 });
 export type InterviewMail = z.output<typeof interviewMailSchema>;
 
-function composeDetails({ audience, to, event }: InterviewMail): Pick<NoticeMail, 'to' | 'paragraphs' | 'rows'> {
+function composeDetails({
+  audience,
+  to,
+  event,
+}: InterviewMail): Pick<NoticeMail, 'to' | 'paragraphs' | 'rows' | 'verbatimTexts'> {
   const language = audience === 'candidate' ? event.language : DEFAULT_LANGUAGE;
   const texts = getCatalog(language).interviews;
   return {
@@ -31,6 +35,7 @@ function composeDetails({ audience, to, event }: InterviewMail): Pick<NoticeMail
       { label: texts.duration, value: texts.formatDuration(event.durationMinutes) },
       { label: texts.location, value: event.location },
     ],
+    verbatimTexts: [event.location],
   };
 }
 

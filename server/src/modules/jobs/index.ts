@@ -24,14 +24,24 @@ export { recordJobEvent } from './job-events';
 export { getJob } from './job-queries';
 export {
   assertJobLive,
+  assertRepostable,
+  createJobRemovedError,
   findLatestRound,
   getJobRow,
   isDeletedDraft,
+  listLaterRounds,
   lockJobRow,
   parseJobFields,
   type JobRow,
 } from './job-rows';
-export { closeJob, expireJobs, markJobPendingPayment, publishJob, revertJobToDraft } from './life-cycle';
+export {
+  closeJob,
+  expireJobs,
+  markJobPendingPayment,
+  markJobRemoved,
+  publishJob,
+  revertJobToDraft,
+} from './life-cycle';
 
 export const jobsModule: ServerModule = {
   migrations: jobsMigrations,

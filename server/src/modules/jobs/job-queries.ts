@@ -57,6 +57,7 @@ function selectJobSummaries({ database }: Context, { companyId, userId }: Member
       'jobs.status',
       'jobs.expiresAt',
       'jobs.closedAt',
+      'jobs.removalReason',
       'jobs.publishRequestedAt',
       'jobs.updatedAt',
       sql<number | null>`IF(jobs.status = 'draft', (
@@ -88,6 +89,7 @@ function mapJobSummary(row: InferResult<ReturnType<typeof selectJobSummaries>>[n
     daysLeft: status === 'live' && row.expiresAt ? getDaysLeft(row.expiresAt, now) : null,
     expiresAt: row.expiresAt?.toISOString() ?? null,
     closedAt: row.closedAt?.toISOString() ?? null,
+    removalReason: row.removalReason,
     publishRequestedAt: status === 'draft' ? (row.publishRequestedAt?.toISOString() ?? null) : null,
     paymentFailed: row.paymentFailed === 1,
     updatedAt: row.updatedAt.toISOString(),

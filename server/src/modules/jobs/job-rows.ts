@@ -60,14 +60,29 @@ export function lockJobRow(transaction: Context, companyId: string, jobId: strin
     .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
 }
 
-/** Follows `repostOfJobId` forward to the last round, which may be a draft or `round` itself. */
-export async function findLatestRound(context: Context, round: JobRow): Promise<JobRow> {
+/** Follows `repostOfJobId` forward. The last round may be a draft. */
+export async function listLaterRounds(context: Context, round: JobRow): Promise<JobRow[]> {
   const nextRound = await context.database
     .selectFrom('jobs')
     .selectAll()
     .where('repostOfJobId', '=', round.id)
     .executeTakeFirst();
-  return nextRound ? findLatestRound(context, nextRound) : round;
+  return nextRound ? [nextRound, ...(await listLaterRounds(context, nextRound))] : [];
+}
+
+/** Returns `round` itself when it has not been reposted. */
+export async function findLatestRound(context: Context, round: JobRow): Promise<JobRow> {
+  return (await listLaterRounds(context, round)).at(-1) ?? round;
+}
+
+export function createJobRemovedError(jobId: string): HttpError {
+  return new HttpError(409, 'job_removed', `jobId ${jobId} has been removed by support`);
+}
+
+/** Throws a 409 error if support has removed `round` or a later round of it. */
+export async function assertRepostable(context: Context, round: JobRow): Promise<void> {
+  const removedRound = [round, ...(await listLaterRounds(context, round))].find(({ removalReason }) => removalReason);
+  if (removedRound) throw createJobRemovedError(removedRound.id);
 }
 
 export async function isDeletedDraft({ database }: Context, companyId: string, jobId: string): Promise<boolean> {

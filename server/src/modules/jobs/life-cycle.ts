@@ -109,6 +109,12 @@ export function closeJob(context: Context, companyId: string, jobId: string): Pr
   });
 }
 
+/** Ends a published job for good. */
+export async function markJobRemoved(transaction: Context, job: JobRow, removalReason: string): Promise<void> {
+  await updateJobStatus(transaction, job, { removalReason });
+  if (job.status === 'live') await closeLiveJob(transaction, job);
+}
+
 /** Expires those of `dueJobIds` that are still live, and returns their ids. */
 export async function expireJobs(transaction: Context, dueJobIds: string[]): Promise<string[]> {
   const { database, clock } = transaction;

@@ -106,4 +106,6 @@ export const jobsMigrations = {
 
   '2211_fill_job_copy_source': `UPDATE jobs SET sourceJobId = repostOfJobId, copiedVersion = 1
     WHERE repostOfJobId IS NOT NULL AND postedAt IS NULL AND sourceJobId IS NULL`,
+
+  '2520_add_job_removal_reason': `ALTER TABLE jobs ADD COLUMN removalReason TEXT NULL`,
 };

@@ -45,6 +45,8 @@ declare module '../../platform/database/schema' {
       postedAt: Date | null;
       expiresAt: Date | null;
       closedAt: Date | null;
+      /** What support told the owner when it removed the job. Null unless it has. */
+      removalReason: string | null;
       /** Kept after publishing, so that a draft whose payment fails is still marked. */
       publishRequestedAt: Date | null;
       repostOfJobId: string | null;

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { HttpError } from '../../platform/http/http-error';
 import { lockCompanyRow } from '../companies';
-import { assertJobLive, findLatestRound, insertJobCopy, lockJobRow, refreshJobCopy } from '../jobs';
+import { assertJobLive, assertRepostable, findLatestRound, insertJobCopy, lockJobRow, refreshJobCopy } from '../jobs';
 
 /**
  * Copies an ended job into a draft and returns the draft's id. Rounds form one chain, so that every old
@@ -17,6 +17,7 @@ export function repostJob(context: Context, companyId: string, jobId: string): P
     const now = transaction.clock.now();
     const status = getEffectiveStatus(job, now);
     if (!isEndedStatus(status)) throw new HttpError(409, 'job_not_ended', `jobId ${jobId} has status ${status}`);
+    await assertRepostable(transaction, job);
 
     const latestRound = await findLatestRound(transaction, job);
     if (isEndedStatus(getEffectiveStatus(latestRound, now)))

@@ -6,7 +6,6 @@ import { registerHealthRoute } from './health';
 
 export { copyFileDirectory } from './copy-files';
 export { registerMetrics } from './metrics';
-export { listStuckPayments } from './operator-queries';
 export { monitorServices } from './service-monitor';
 
 export const operationsModule: ServerModule = {

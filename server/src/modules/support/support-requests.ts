@@ -19,7 +19,7 @@ const REQUEST_LIMIT: RateLimit = { name: 'support_requests_per_user', maxCount: 
 const ADDRESS_LIMIT: RateLimit = { name: 'support_requests_per_address', maxCount: 100, windowMs: millisecondsInDay };
 const sortKeySchema = z.tuple([z.int()]);
 
-function mapSupportRequest(row: TableRow<'support_requests'>): SupportRequest {
+export function mapSupportRequest(row: TableRow<'support_requests'>): SupportRequest {
   return { ...row, reference: `HELP-${row.referenceNumber}`, createdAt: row.createdAt.toISOString() };
 }
 

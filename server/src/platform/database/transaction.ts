@@ -18,9 +18,9 @@ export async function retryOnDeadlock<Result>(operation: () => Promise<Result>):
  * Runs `operation` with a context whose `database` is a transaction; a nested call joins the outer one.
  * A deadlock reruns `operation`, so it must have no effect outside the database.
  */
-export async function runTransaction<Result>(
-  context: Context,
-  operation: (transaction: Context) => Promise<Result>,
+export async function runTransaction<Result, BaseContext extends Pick<Context, 'database'>>(
+  context: BaseContext,
+  operation: (transaction: BaseContext) => Promise<Result>,
 ): Promise<Result> {
   if (context.database.isTransaction) return operation(context);
 
@@ -29,7 +29,7 @@ export async function runTransaction<Result>(
     const result = await context.database
       .transaction()
       .execute((database) =>
-        operation({ ...context, database, runAfterCommit: (callback) => commitCallbacks.push(callback) }),
+        operation({ ...context, database, runAfterCommit: (callback: () => void) => commitCallbacks.push(callback) }),
       );
     for (const callback of commitCallbacks) callback();
     return result;

@@ -112,6 +112,8 @@ export const configSchema = z
     SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465').transform(requireRemoteTls),
     MAIL_DOMAIN: z.hostname().toLowerCase(),
     SUPPORT_EMAIL: z.string().pipe(emailSchema),
+    TERMS_URL: secureUrlSchema.optional(),
+    PRIVACY_URL: secureUrlSchema.optional(),
     INBOUND_SMTP_HOST: listenHostSchema.default('0.0.0.0'),
     INBOUND_SMTP_PORT: portSchema.default(2525),
     INBOUND_SMTP_KEY_FILE: z.string().optional(),

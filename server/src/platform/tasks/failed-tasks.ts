@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Context } from '../context';
 
-const MAX_LISTED_ROWS = 200;
+export const MAX_LISTED_ROWS = 200;
 const FAILED_MAIL_RETENTION_DAYS = 14;
 
 export type OperatorContext = Pick<Context, 'database' | 'clock'>;

@@ -1,0 +1,77 @@
+import { afterAll, expect, test } from 'vitest';
+
+import { findAd, restrictCatalog, STANDARD_BOARD_IDS } from '../../support/board-support';
+import { createTestCompany, publishDraft, publishTestJob, VALID_JOB_FIELDS } from '../../support/factories';
+import { applyOperatorCommand, runOperator } from '../../support/operator';
+import { startTestEnvironment } from '../../support/test-environment';
+import { waitForIdleTasks, waitForMail, waitUntil } from '../../support/wait';
+
+const environment = await startTestEnvironment();
+afterAll(() => environment.stop());
+
+const REASON = 'It uses another company’s name.';
+
+test('a removal is previewed, reaches the listing and all 120 boards, tells the owner why and is recorded', async () => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner);
+  const countBoardAds = () =>
+    [...environment.boards.catalog.keys()].filter((id) => findAd(environment, id, job.id)).length;
+  await waitUntil(() => countBoardAds() >= 120 && countBoardAds() === job.distributions.length);
+
+  expect(await runOperator(environment, 'remove-job', job.id, '--reason', REASON)).toMatchObject([
+    { preview: { removedJobs: [{ jobId: job.id, previousStatus: 'live' }], notifiedEmail: owner.email } },
+  ]);
+  expect(await environment.api.get('/careers')).toContain(job.id);
+  expect(await runOperator(environment, 'list-actions')).toEqual([]);
+
+  await applyOperatorCommand(environment, 'remove-job', job.id, '--reason', REASON, '--by', 'Dana');
+  await waitUntil(() => countBoardAds() === 0);
+  for (const path of ['/careers', '/careers?q=barista', '/sitemap.xml'])
+    expect(await environment.api.get(path)).not.toContain(job.id);
+  expect((await fetch(job.shortUrl)).status).toBe(404);
+  expect(await owner.api.get(`/jobs/${job.id}`)).toMatchObject({ status: 'closed', removalReason: REASON });
+  expect((await waitForMail(environment, owner.email, /We removed/)).text).toContain(REASON);
+  expect(await runOperator(environment, 'list-actions')).toMatchObject([
+    { command: 'remove-job', target: job.id, operatorName: 'Dana', reason: REASON },
+  ]);
+});
+
+test('a removed job returns through no repost, replacement, scheduled repost, copy or edit', async () => {
+  await restrictCatalog(environment, STANDARD_BOARD_IDS);
+  const owner = await createTestCompany(environment);
+  const { api } = owner;
+  const firstRound = await publishTestJob(owner);
+  await api.post(`/jobs/${firstRound.id}/close`);
+  const job = await publishDraft(owner, (await api.post(`/jobs/${firstRound.id}/repost`)).id);
+  const otherJob = await publishTestJob(owner, { description: 'Wash dishes on weekends.' });
+  const replacement = await api.post(`/jobs/${job.id}/replace`);
+  await api.patch(`/jobs/${replacement.id}`, { description: 'Reworded.' });
+  const { quote } = await api.get(`/jobs/${job.id}/scheduled-repost`);
+  await api.put(`/jobs/${job.id}/scheduled-repost`, { expectedTotal: quote.total });
+
+  await applyOperatorCommand(environment, 'remove-job', job.id);
+  const description = `${VALID_JOB_FIELDS.description.toUpperCase()}!`;
+  const attempts = [
+    () => api.post(`/jobs/${job.id}/repost`),
+    () => api.post(`/jobs/${firstRound.id}/repost`),
+    () => api.patch(`/jobs/${job.id}`, { description: 'Reworded.' }),
+    () => publishDraft(owner, replacement.id),
+    () => publishTestJob(owner, { description, location: 'Boulder, CO' }),
+    () => api.patch(`/jobs/${otherJob.id}`, { description }),
+  ];
+  for (const sendAttempt of attempts) await expect(sendAttempt()).rejects.toThrow(/job_removed/);
+  await expect(api.post(`/jobs/${job.id}/replace`)).rejects.toThrow(/job_not_live/);
+
+  await environment.advanceClock(31 * 24);
+  await waitForIdleTasks(environment);
+  expect((await api.get('/jobs/counts')).active).toBe(0);
+});
+
+test('removing an ended round also removes the live round that its link leads to', async () => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner);
+  await owner.api.post(`/jobs/${job.id}/close`);
+  const repost = await publishDraft(owner, (await owner.api.post(`/jobs/${job.id}/repost`)).id);
+  await applyOperatorCommand(environment, 'remove-job', job.id);
+  expect((await fetch(repost.publicUrl)).status).toBe(404);
+});
