@@ -24,6 +24,7 @@ export const SCREENS = [
   defineScreen('invite/index', '/invite', /Invite code/, 'newUser'),
   defineScreen('invite/[inviteId]', ({ inviteId }) => `/invite/${inviteId}`, /Larkspur Coffee/, null),
   defineScreen('change-email', '/change-email', /New email/, 'newUser'),
+  defineScreen('verify-email', '/verify-email', /Enter the code/, 'newUser'),
   defineScreen('delete-account', '/delete-account', /password/i, 'newUser'),
   defineScreen('(company)/(tabs)/index', '/', /22 of 30 days left/),
   defineScreen('(company)/(tabs)/index', '/?tab=drafts', /Cashier/),

@@ -13,7 +13,7 @@ export async function createScreenData(environment) {
     owner: createLogin('Maya Okafor'),
     member: createLogin('Jonas Weber'),
   });
-  const newUser = await createTestUser(environment);
+  const newUser = await createTestUser(environment, { emailVerified: false });
   return {
     sessions: {
       owner: { token: owner.token, user: await owner.get('/me') },

@@ -1,6 +1,7 @@
 import { signUpSchema } from '@hirebell/contracts/accounts';
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { LegalLinks } from '@/components/account/legal-links';
 import { AuthForm } from '@/components/auth/auth-form';
 import { ACCOUNT_EMAIL_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -52,6 +53,7 @@ export default function SignUpRoute() {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      <LegalLinks />
     </AuthForm>
   );
 }

@@ -4,7 +4,7 @@ import { CodeForm } from '@/components/auth/code-form';
 import { EMAILED_CODE_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { confirmEmailChange, requestEmailChange } from '@/lib/api/account';
+import { confirmEmailCode, requestEmailChange } from '@/lib/api/account';
 import { refreshUserAfterWrite } from '@/lib/session/session';
 
 export function EmailCodeForm({ request, onBack }: { request: ChangeEmailRequest; onBack(): void }) {
@@ -12,7 +12,7 @@ export function EmailCodeForm({ request, onBack }: { request: ChangeEmailRequest
     schema: confirmEmailChangeSchema,
     defaultValues: { code: '' },
     // Refreshes after a failure too: the code is single-use, and an earlier response may have been lost.
-    onSubmit: ({ code }) => confirmEmailChange(code).finally(refreshUserAfterWrite),
+    onSubmit: ({ code }) => confirmEmailCode(code).finally(refreshUserAfterWrite),
   });
 
   return (

@@ -23,6 +23,7 @@ import { useMembership } from '@/context/session-provider';
 import { useIsOnline } from '@/lib/offline/connectivity';
 
 import { CardExpiryNotice } from './card-expiry-notice';
+import { CheckoutError } from './checkout-error';
 import { OrderSummary, OrderTerms } from './order-summary';
 import { useCheckout } from './use-checkout';
 
@@ -86,7 +87,7 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
   const jobId = job.id;
   const { company } = useMembership();
   const isOnline = useIsOnline();
-  const { quote, quoteQuery, isConfirming, errorText, confirmQuote } = useCheckout(jobId, { enabled: isSynced });
+  const { quote, quoteQuery, isConfirming, error, errorText, confirmQuote } = useCheckout(jobId, { enabled: isSynced });
 
   // The card form opens by itself only once, so that Back can leave it.
   const isCardMissing = quote?.card === null;
@@ -144,7 +145,7 @@ export function CheckoutReview({ job, isSynced }: { job: Job; isSynced: boolean 
       <PageHeading title="Checkout" />
       {quote ? (
         <>
-          {errorText && <Notice tone="error" text={errorText} />}
+          {errorText && <CheckoutError jobId={jobId} error={error} text={errorText} />}
           <QuoteNotices jobId={jobId} quote={quote} />
           <ReplacementNotice job={job} />
           <OrderSummary job={job} quote={quote} company={company} />

@@ -72,6 +72,7 @@ export function useCheckout(jobId: string, { enabled }: { enabled: boolean }) {
     quote,
     quoteQuery,
     isConfirming: isPending,
+    error,
     errorText: error ? describeCheckoutError(error, variables.quote.trial && quote?.trial === false) : undefined,
     confirmQuote: () => postingId && quote && mutate({ postingId, quote }),
   };

@@ -13,11 +13,12 @@ interface EditNoticeProps {
   state: EditState;
   flushChanges(): Promise<void>;
   onCompare(): void;
+  onExplain(): void;
   onDiscard(): void;
 }
 
 /** Says why the server does not have what the user typed, and offers the ways to keep it. */
-export function EditNotice({ job, state, flushChanges, onCompare, onDiscard }: EditNoticeProps) {
+export function EditNotice({ job, state, flushChanges, onCompare, onExplain, onDiscard }: EditNoticeProps) {
   const { noticeType, isDeleted, refusedWrite } = state;
   const discardButton = <AppButton compact variant="inverse" label="Discard" onPress={onDiscard} />;
 
@@ -56,6 +57,9 @@ export function EditNotice({ job, state, flushChanges, onCompare, onDiscard }: E
   if (refusedWrite?.failure) {
     return (
       <Notice tone="error" title="Your changes are only on this device" text={refusedWrite.failure.text}>
+        {refusedWrite.failure.code === 'ad_needs_review' && (
+          <AppButton compact variant="inverse" label="See why" onPress={onExplain} />
+        )}
         <AppButton compact variant="inverse" label="Retry" onPress={() => void retryWrite(refusedWrite.id)} />
         {discardButton}
       </Notice>

@@ -6,6 +6,7 @@ import { router, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { AdRefusalSheet } from '@/components/moderation/ad-refusal-sheet';
 import { NavigationHeader, StepHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -62,6 +63,8 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     job.location === '' ? 'location' : undefined,
   );
   const [isConflictDeferred, setIsConflictDeferred] = useState(false);
+  const [isRefusalOpen, setIsRefusalOpen] = useState(false);
+  const { refusedWrite } = state;
   const hasConflict = state.conflictNames.length > 0;
   const isExistingDraft = state.isStored && !state.isDeleted;
   const detailHref = `/jobs/${jobId}` as const;
@@ -84,7 +87,7 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
   function submitChanges(): void {
     savePublishedAd(undefined, {
       onSuccess(syncState) {
-        if (syncState === 'failed') return;
+        if (syncState === 'failed') return setIsRefusalOpen(true);
         const savedText = isUnsavable ? 'Title and description saved. The other details are locked.' : 'Changes saved';
         showToast(syncState === 'synced' ? savedText : 'Saved on this device. We’ll send it as soon as we can.');
         // The notice still offers a new draft for the input of the locked fields.
@@ -173,6 +176,7 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
         <EditNotice
           {...{ job, state, flushChanges }}
           onCompare={() => setIsConflictDeferred(false)}
+          onExplain={() => setIsRefusalOpen(true)}
           onDiscard={() => openSheet('discard')}
         />
       )}
@@ -207,6 +211,17 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
         onClose={closeSheet}
         confirmButton={{ variant: 'destructive', label: 'Discard changes', onPress: discardChanges }}
       />
+      {refusedWrite?.failure?.code === 'ad_needs_review' && (
+        <AdRefusalSheet
+          key={refusedWrite.id}
+          jobId={jobId}
+          details={refusedWrite.failure.details}
+          changes={refusedWrite.payload.input}
+          visible={isRefusalOpen}
+          onEdit={(phrase) => phrase && focusField(phrase.field, phrase.selection)}
+          onClose={() => setIsRefusalOpen(false)}
+        />
+      )}
       {hasConflict && serverJob && (
         <ConflictSheet
           names={state.conflictNames}

@@ -39,7 +39,7 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
         visible={visibleSheet === 'actions'}
         onClose={closeSheet}
         actions={[
-          {
+          !job.removalReason && {
             label: 'Edit title and description',
             icon: PencilSimpleIcon,
             onPress: () => router.push(`/jobs/${job.id}/edit`),
@@ -51,7 +51,11 @@ export function JobDetailSheets({ job, visibleSheet, onChange }: JobDetailSheets
             onPress: () => openLink(`${job.publicUrl}?preview=1`),
           },
           isLive && { label: 'Replace this ad', icon: ArrowsLeftRightIcon, onPress: () => onChange('replace') },
-          { label: 'Post at another location', icon: MapPinIcon, onPress: () => void postAtAnotherLocation(job) },
+          !job.removalReason && {
+            label: 'Post at another location',
+            icon: MapPinIcon,
+            onPress: () => void postAtAnotherLocation(job),
+          },
           {
             label: 'Get help with my listing',
             icon: LifebuoyIcon,

@@ -12,6 +12,7 @@ export function JobNotices({ job }: { job: Job }) {
   const isOnline = useIsOnline();
   return (
     <>
+      {job.removalReason && <Notice tone="error" title="Support removed this ad" text={job.removalReason} />}
       {job.status === 'pending_payment' && <PendingPaymentNotice jobId={job.id} />}
       {syncState === 'pending' && !isOnline && (
         <Notice

@@ -24,6 +24,7 @@ export function RepostButton({ job, ...buttonProps }: RepostButtonProps) {
     router.push(`/jobs/${id}`);
   }
 
+  if (job.removalReason) return null;
   if (activeRepostId)
     return <AppButton {...buttonProps} label="Current round" onPress={() => router.push(`/jobs/${activeRepostId}`)} />;
   return (

@@ -1,4 +1,5 @@
 import type { ChangeEmailRequest, ChangePasswordRequest } from '@hirebell/contracts/accounts';
+import { legalUrlsSchema } from '@hirebell/contracts/legal';
 import type { PushTokenRequest } from '@hirebell/contracts/notifications';
 import { supportRequestPageSchema } from '@hirebell/contracts/support';
 import { queryOptions } from '@tanstack/react-query';
@@ -15,7 +16,11 @@ export async function requestEmailChange(data: ChangeEmailRequest): Promise<void
   await sendRequest({ method: 'POST', url: '/me/email', data });
 }
 
-export async function confirmEmailChange(code: string): Promise<void> {
+export async function resendVerification(): Promise<void> {
+  await sendRequest({ method: 'POST', url: '/me/email/resend' });
+}
+
+export async function confirmEmailCode(code: string): Promise<void> {
   await sendRequest({ method: 'POST', url: '/me/email/confirm', data: { code } });
 }
 
@@ -29,4 +34,9 @@ export const supportRequestsQuery = queryOptions({
     const params = { limit: RECENT_SUPPORT_REQUEST_COUNT };
     return (await requestJson(supportRequestPageSchema, { url: '/support-requests', params })).items;
   },
+});
+
+export const legalUrlsQuery = queryOptions({
+  queryKey: ['legal-urls'],
+  queryFn: () => requestJson(legalUrlsSchema, { url: '/legal' }),
 });

@@ -47,7 +47,7 @@ export const queuedWriteSchema = z.object({
   /** True from the start of a request until the server definitely refuses it. */
   mayBeApplied: z.boolean(),
   /** Set once the write has failed. It is then skipped until it is retried or discarded. */
-  failure: z.object({ code: z.string(), text: z.string() }).nullable(),
+  failure: z.object({ code: z.string(), text: z.string(), details: z.unknown().optional() }).nullable(),
 });
 
 export type QueuedWrite<Payload = unknown> = Omit<z.output<typeof queuedWriteSchema>, 'payload'> & { payload: Payload };

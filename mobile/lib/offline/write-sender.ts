@@ -45,7 +45,11 @@ export function startWriteSender(definitions: WriteDefinition[]): () => void {
       delayOrderingKey(write.orderingKey, attemptCount, definition?.firstRetryDelayMs);
       return updateWrite(write.id, { attemptCount });
     }
-    const failure = { code: requestError?.code ?? 'internal_error', text: getErrorText(error, definition?.errorTexts) };
+    const failure = {
+      code: requestError?.code ?? 'internal_error',
+      text: getErrorText(error, definition?.errorTexts),
+      details: requestError?.details,
+    };
     return updateWrite(write.id, { attemptCount, failure, mayBeApplied: requestError?.isTransient ?? true });
   }
 

@@ -2,6 +2,7 @@ import { jobTabSchema, type JobTab } from '@hirebell/contracts/jobs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountNotice } from '@/components/account/account-notice';
 import { ActionItemList } from '@/components/action-items/action-item-list';
 import { TrialStrip } from '@/components/billing/trial-strip';
 import { JobListEmptyState } from '@/components/jobs/job-list-empty-state';
@@ -48,6 +49,7 @@ export default function JobsRoute() {
   );
   const notices = (
     <>
+      <AccountNotice style={styles.notice} />
       <TrialStrip />
       {tab === 'active' && <ActionItemList style={styles.notice} />}
       {tab === 'active' && <OtherTabLinks style={styles.notice} />}

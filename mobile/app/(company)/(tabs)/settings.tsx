@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { AccountNotice } from '@/components/account/account-notice';
+import { LegalLinks } from '@/components/account/legal-links';
 import { CompanySettingsGroup } from '@/components/company/company-settings-group';
 import { TabHeader } from '@/components/navigation/headers';
 import { PushPermissionNotice } from '@/components/notifications/push-permission-notice';
@@ -38,6 +40,7 @@ export default function SettingsRoute() {
   return (
     <Screen header={<TabHeader title="Settings" subtitle={profile.company?.name} />} gap="xl">
       <ProfileSummary profile={profile} />
+      <AccountNotice />
       <PushPermissionNotice />
 
       <ListGroup caption="Notifications">
@@ -82,6 +85,7 @@ export default function SettingsRoute() {
         <ListRow icon={TrashIcon} tone="error" label="Delete account" onPress={() => router.push('/delete-account')} />
       </ListGroup>
 
+      <LegalLinks />
       <AppText variant="metadata" weight="regular" color="onSurfaceVariant" align="center" selectable>
         {`Hirebell ${Constants.expoConfig?.version ?? ''}`}
       </AppText>
