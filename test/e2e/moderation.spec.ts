@@ -1,9 +1,9 @@
-import { createTestCompany, createTestDraft, publishTestJob } from '../support/factories';
+import { createTestCompany, createTestDraft, publishTestJob, VALID_JOB_FIELDS } from '../support/factories';
 import { applyOperatorCommand, runOperator } from '../support/operator';
 import { extractCode, waitForMail } from '../support/wait';
 import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
 
-const SCAM_TEXT = 'To apply, send your Social Security number.';
+const SCAM_TEXT = `${VALID_JOB_FIELDS.description}\nTo apply, send your Social Security number.`;
 
 test('the emailed link verifies the address after sign-in', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { trustLevel: 'unverified', card: null });

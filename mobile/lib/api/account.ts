@@ -16,7 +16,7 @@ export async function requestEmailChange(data: ChangeEmailRequest): Promise<void
   await sendRequest({ method: 'POST', url: '/me/email', data });
 }
 
-export async function resendVerification(): Promise<void> {
+export async function requestVerificationCode(): Promise<void> {
   await sendRequest({ method: 'POST', url: '/me/email/resend' });
 }
 

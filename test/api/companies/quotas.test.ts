@@ -75,7 +75,8 @@ test('repeated declines of one job count as one post', async () => {
 
 test('one IP address gets 100 trial posts a day, apart from those of approved companies', async () => {
   const owners = await Promise.all(Array.from({ length: 11 }, () => createOwner('verified')));
-  const responses = (await Promise.all(owners.map((owner) => checkOutConcurrently(owner, 10)))).flat();
+  const responsesByOwner = await Promise.all(owners.map((owner) => checkOutConcurrently(owner, 10)));
+  const responses = responsesByOwner.flat();
   expect(countAccepted(responses)).toBe(100);
   expect(findQuotaDetails(responses)).toMatchObject({ quota: 'trial_posts_per_address', liftedBy: 'support_approval' });
   expect(countAccepted(await checkOutConcurrently(await createOwner('approved'), 11))).toBe(11);

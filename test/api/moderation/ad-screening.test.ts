@@ -9,7 +9,13 @@ import {
   sendCheckout,
   startBillingEnvironment,
 } from '../../support/billing-environment';
-import { createTestCompany, createTestDraft, publishDraft, publishTestJob } from '../../support/factories';
+import {
+  createTestCompany,
+  createTestDraft,
+  publishDraft,
+  publishTestJob,
+  VALID_JOB_FIELDS,
+} from '../../support/factories';
 import { applyOperatorCommand, runOperator } from '../../support/operator';
 import { waitForIdleTasks, waitForMail } from '../../support/wait';
 
@@ -17,7 +23,7 @@ const environment = await startBillingEnvironment();
 const { supportEmail } = environment.server.context.settings;
 afterAll(() => environment.stop());
 
-const SCAM_TEXT = 'To apply, send your Social Security number.';
+const SCAM_TEXT = `${VALID_JOB_FIELDS.description}\nTo apply, send your Social Security number.`;
 
 async function requestReview(owner, jobId, changes = {}) {
   await owner.api.post(`/jobs/${jobId}/review-request`, changes);
@@ -26,9 +32,9 @@ async function requestReview(owner, jobId, changes = {}) {
 
 test.each([
   ['identity_number', { description: SCAM_TEXT }],
-  ['candidate_fee', { description: 'A registration fee of $40 applies.' }],
+  ['candidate_fee', { description: `${VALID_JOB_FIELDS.description}\nA registration fee of $40 applies.` }],
   ['gift_cards', { title: 'Text me the gift card codes' }],
-  ['forwarding', { description: 'Receive packages at your home and send them on.' }],
+  ['forwarding', { description: `${VALID_JOB_FIELDS.description}\nReceive packages at your home and send them on.` }],
   [
     'bank_details',
     {
@@ -48,7 +54,7 @@ test.each([
 });
 
 test('an ad that sells gift cards and requires a driver’s license is published', async () => {
-  const description = 'You will sell gift cards. A valid driver’s license is required.';
+  const description = `${VALID_JOB_FIELDS.description}\nYou will sell gift cards. A valid driver’s license is required.`;
   expect((await publishTestJob(await createTestCompany(environment), { description })).status).toBe('live');
 });
 

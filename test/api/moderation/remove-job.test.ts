@@ -43,9 +43,11 @@ test('a removed job returns through no repost, replacement, scheduled repost, co
   const firstRound = await publishTestJob(owner);
   await api.post(`/jobs/${firstRound.id}/close`);
   const job = await publishDraft(owner, (await api.post(`/jobs/${firstRound.id}/repost`)).id);
-  const otherJob = await publishTestJob(owner, { description: 'Wash dishes on weekends.' });
+  const otherJob = await publishTestJob(owner, {
+    description: `${VALID_JOB_FIELDS.description}\nWash dishes on weekends.`,
+  });
   const replacement = await api.post(`/jobs/${job.id}/replace`);
-  await api.patch(`/jobs/${replacement.id}`, { description: 'Reworded.' });
+  await api.patch(`/jobs/${replacement.id}`, { description: `${VALID_JOB_FIELDS.description}\nReworded.` });
   const { quote } = await api.get(`/jobs/${job.id}/scheduled-repost`);
   await api.put(`/jobs/${job.id}/scheduled-repost`, { expectedTotal: quote.total });
 
@@ -54,7 +56,7 @@ test('a removed job returns through no repost, replacement, scheduled repost, co
   const attempts = [
     () => api.post(`/jobs/${job.id}/repost`),
     () => api.post(`/jobs/${firstRound.id}/repost`),
-    () => api.patch(`/jobs/${job.id}`, { description: 'Reworded.' }),
+    () => api.patch(`/jobs/${job.id}`, { description: `${VALID_JOB_FIELDS.description}\nReworded.` }),
     () => publishDraft(owner, replacement.id),
     () => publishTestJob(owner, { description, location: 'Boulder, CO' }),
     () => api.patch(`/jobs/${otherJob.id}`, { description }),

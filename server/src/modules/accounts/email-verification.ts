@@ -73,7 +73,7 @@ export async function enqueueSignUpVerification(
 }
 
 /** The new code replaces the previous one. A verified user gets no mail. */
-export async function resendVerification(context: Context, userId: string, ipAddress: string): Promise<void> {
+export async function requestVerificationCode(context: Context, userId: string, ipAddress: string): Promise<void> {
   const email = await findUnverifiedEmail(context, userId);
   if (!email) return;
   await enforceRateLimit(context, RECIPIENT_LIMIT, email);

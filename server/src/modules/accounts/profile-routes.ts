@@ -12,7 +12,7 @@ import { getActor } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
 import { deleteUserAccount } from './delete-account';
 import { confirmEmailCode, requestEmailChange } from './email-change';
-import { resendVerification } from './email-verification';
+import { requestVerificationCode } from './email-verification';
 import { replacePassword, updateUser } from './profile';
 import { getUser } from './user-queries';
 
@@ -37,7 +37,7 @@ export function registerProfileRoutes(app: HttpApp, context: Context): void {
   });
 
   app.post('/me/email/resend', { config }, async (request, reply) => {
-    await resendVerification(context, getActor(request).userId, request.ip);
+    await requestVerificationCode(context, getActor(request).userId, request.ip);
     return reply.code(204).send();
   });
 
