@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 
-
 import { loadBoardCatalog } from './adapters/board-catalog';
 import { createHttpBoardClient } from './adapters/board-client';
 import { systemClock } from './adapters/clock';
@@ -61,4 +60,3 @@ export function createDependencies(config: Config): ServerDependencies {
     fileStore,
   };
 }
-

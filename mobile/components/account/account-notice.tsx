@@ -17,8 +17,8 @@ function VerificationNotice({ email }: { email: string }) {
       <AppButton
         compact
         variant="inverse"
-        label="Fix"
-        aria-label="Fix the address"
+        label="Change"
+        aria-label="Change the address"
         onPress={() => router.push('/change-email')}
       />
     </Notice>

@@ -34,7 +34,7 @@ export function LiveWindowCard({ job, onShare }: { job: Job; onShare(): void }) 
             <AppText color="onSurfaceVariant">{`Posted ${formatDate(job.postedAt, company.timeZone)}`}</AppText>
           </Column>
         </Row>
-        {!job.repostedAsJobId && (job.outcome?.hires.length ?? 0) < job.openingCount && (
+        {!job.repostedAsJobId && !job.removalReason && (job.outcome?.hires.length ?? 0) < job.openingCount && (
           <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
             {`Still hiring? Repost it for another ${LIVE_WINDOW_DAYS} days. Your old links and flyers will lead to the new ad.`}
           </AppText>

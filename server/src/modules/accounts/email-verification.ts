@@ -3,12 +3,11 @@ import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { isRecipientRefusal } from '../../adapters/mail-transport';
 import type { Context } from '../../platform/context';
 import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
 import { getAppUrl } from '../../platform/http/app-url';
 import { consumeRateLimit, enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
-import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { defineTask, enqueueTasks, PermanentTaskError } from '../../platform/tasks/task';
 import { sendNoticeMail } from '../notifications';
 
 // Anyone can sign up with any address.
@@ -55,7 +54,7 @@ export const sendVerificationCodeTask = defineTask({
       footnote: `The code works for ${VERIFICATION_CODE_LIFETIME_DAYS} days. If you didn’t sign up, ignore this email.`,
     }).catch((error: unknown) => {
       // A mistyped address is not a fault for the operator: the app offers to correct it.
-      if (!isRecipientRefusal(error)) throw error;
+      if (!(error instanceof PermanentTaskError)) throw error;
     });
   },
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Stage } from '@hirebell/contracts/applicants';
+import { removeContactDetails } from '@hirebell/contracts/contact-details';
 import { getCatalog } from '@hirebell/contracts/i18n/catalog';
 import { languageSchema } from '@hirebell/contracts/i18n/language';
 import { isUpcomingBooking } from '@hirebell/contracts/interview-summary';
@@ -60,7 +61,7 @@ async function sendInvitations(
       .map(({ id }) => ({ applicantId: id, messageId: randomUUID() }));
     const texts = getCatalog(language).interviews;
     const details = `${texts.location}: ${location}\n${texts.duration}: ${texts.formatDuration(durationMinutes)}`;
-    const body = `${texts.formatInvitation(FIRST_NAME_PLACEHOLDER, jobTitle)}\n\n${details}`;
+    const body = `${texts.formatInvitation(FIRST_NAME_PLACEHOLDER, removeContactDetails(jobTitle))}\n\n${details}`;
     if (recipients.length > 0) await createBulkMessages(transaction, sender, { recipients, body, isDecline: false });
   }
 }
