@@ -3,19 +3,17 @@ import { getDaysLeft } from '@hirebell/contracts/live-window';
 import { formatAlertHeading } from '@hirebell/contracts/performance-alert-text';
 import { formatCount } from '@hirebell/contracts/text';
 import { router, type Href } from 'expo-router';
-import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createInterviewItemRow } from '@/components/interviews/action-item-row';
-import { CreditCardIcon, DotsThreeIcon, HourglassIcon, LightbulbIcon } from '@/components/ui/icons';
+import { CreditCardIcon, HourglassIcon, LightbulbIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { useCollapsedRows } from '@/components/ui/use-collapsed-rows';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
 import { actionItemsQuery } from '@/lib/api/action-items';
-
-const COLLAPSED_ROW_COUNT = 3;
 
 type ItemRow = Pick<ListRowProps, 'icon' | 'tone' | 'label' | 'description'> & { href: Href };
 
@@ -58,27 +56,18 @@ function createItemRow(item: ActionItem, now: Date, timeZone: string): ItemRow |
 export function ActionItemList({ style }: { style?: StyleProp<ViewStyle> }) {
   const { timeZone } = useMembership().company;
   const now = useServerTime();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { data: items = [] } = useScreenQuery(actionItemsQuery);
   const rows = items.flatMap((item) => createItemRow(item, now, timeZone) ?? []);
+  const { visibleItems, expansionRow } = useCollapsedRows(rows);
   if (rows.length === 0) return null;
 
-  const visibleRows = isExpanded || rows.length <= COLLAPSED_ROW_COUNT + 1 ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <View style={style}>
       <ListGroup caption="Needs you">
-        {visibleRows.map(({ href, ...rowProps }, index) => (
+        {visibleItems.map(({ href, ...rowProps }, index) => (
           <ListRow key={index} {...rowProps} onPress={() => router.push(href)} />
         ))}
-        {visibleRows.length < rows.length && (
-          <ListRow
-            icon={DotsThreeIcon}
-            tone="neutral"
-            label={`${rows.length - visibleRows.length} more`}
-            actionLabel="Show"
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
+        {expansionRow}
       </ListGroup>
     </View>
   );

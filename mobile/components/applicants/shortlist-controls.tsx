@@ -4,7 +4,7 @@ import { AppChip } from '@/components/ui/app-chip';
 import { BookmarkSimpleIcon } from '@/components/ui/icons';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { shortlistWrite } from '@/lib/api/applicant-writes';
-import { enqueueWrite, useQueuedWrites } from '@/lib/offline/write-queue';
+import { enqueueWrite, usePendingPayloads } from '@/lib/offline/write-queue';
 
 const SHORTLIST_LABEL = 'Keep for next time';
 
@@ -14,9 +14,7 @@ interface ShortlistProps {
 }
 
 function useShortlistState({ jobId, applicant }: ShortlistProps) {
-  const pendingWrite = useQueuedWrites(shortlistWrite).findLast(
-    ({ payload, failure }) => payload.applicantId === applicant.id && !failure,
-  );
+  const pendingChange = usePendingPayloads(shortlistWrite).findLast(({ applicantId }) => applicantId === applicant.id);
 
   function setShortlisted(isShortlisted: boolean): void {
     const shortlistedAt = isShortlisted ? new Date().toISOString() : null;
@@ -28,7 +26,7 @@ function useShortlistState({ jobId, applicant }: ShortlistProps) {
     });
   }
 
-  return [Boolean((pendingWrite?.payload ?? applicant).shortlistedAt), setShortlisted] as const;
+  return [Boolean((pendingChange ?? applicant).shortlistedAt), setShortlisted] as const;
 }
 
 export function ShortlistSwitch(props: ShortlistProps) {

@@ -20,7 +20,7 @@ import { useScreenQuery } from '@/hooks/use-screen-query';
 import { retryBoards } from '@/lib/api/boards';
 import { getErrorText } from '@/lib/api/error-text';
 import { alertDismissalWrite, createPerformanceAlertQuery } from '@/lib/api/performance-alerts';
-import { enqueueWrite, useQueuedWrites } from '@/lib/offline/write-queue';
+import { enqueueWrite, usePendingPayloads } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
 
 import { AddPaySheet } from './add-pay-sheet';
@@ -83,9 +83,7 @@ function AlertActions({
 export function PerformanceAlertCard({ job, fallback }: { job: Job; fallback?: ReactNode }) {
   const isLive = job.status === 'live';
   const alert = useScreenQuery({ ...createPerformanceAlertQuery(job.id), enabled: isLive }).data?.alert;
-  const isDismissed = useQueuedWrites(alertDismissalWrite).some(
-    ({ payload, failure }) => payload.jobId === job.id && !failure,
-  );
+  const isDismissed = usePendingPayloads(alertDismissalWrite).some(({ jobId }) => jobId === job.id);
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   if (!isLive || !alert || isDismissed) return fallback;
 

@@ -7,15 +7,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BulkMessageSheet } from '@/components/messages/bulk-message-sheet';
-import { ChatCircleIcon, UsersIcon } from '@/components/ui/icons';
+import { ChatCircleIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { useCollapsedRows } from '@/components/ui/use-collapsed-rows';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createPastApplicantsQuery } from '@/lib/api/past-applicants';
-
-const COLLAPSED_ROW_COUNT = 3;
 
 function describeApplicant(
   { shortlistedAt, averageRating, appliedAt, lastMessagedAt }: PastApplicant,
@@ -33,20 +32,19 @@ function describeApplicant(
 /** The shortlisted and highly rated people from earlier rounds of a draft's role. Renders nothing without any. */
 export function PastApplicantList({ job }: { job: Job }) {
   const { company } = useMembership();
-  const [isExpanded, setIsExpanded] = useState(false);
   const [isMessaging, setIsMessaging] = useState(false);
   const { data: applicants = [] } = useScreenQuery(
     createPastApplicantsQuery({ title: job.title, previousJobId: job.repostOfJobId ?? job.replacesJobId ?? undefined }),
   );
+  const { visibleItems, expansionRow } = useCollapsedRows(applicants);
   if (applicants.length === 0) return null;
 
   const recipients = applicants.filter(({ email }) => email !== null);
   const [firstRecipient] = recipients;
-  const visibleApplicants = isExpanded ? applicants : applicants.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <>
       <ListGroup caption="People you already liked">
-        {visibleApplicants.map((applicant) => (
+        {visibleItems.map((applicant) => (
           <ListRow
             key={applicant.id}
             leading={<InitialsAvatar name={applicant.name} size={32} />}
@@ -55,15 +53,7 @@ export function PastApplicantList({ job }: { job: Job }) {
             onPress={() => router.push(`/applicants/${applicant.id}`)}
           />
         ))}
-        {visibleApplicants.length < applicants.length && (
-          <ListRow
-            icon={UsersIcon}
-            tone="neutral"
-            label={`${applicants.length - visibleApplicants.length} more`}
-            actionLabel="Show"
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
+        {expansionRow}
         {firstRecipient && (
           <ListRow
             icon={ChatCircleIcon}
