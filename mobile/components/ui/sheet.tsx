@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { DragArea, GestureRoot, KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/lib/theme/metrics';
@@ -56,6 +57,7 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(onClose);
+  const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
   const bottomInset = Math.max(insets.bottom, floating ? FLOATING_MARGIN : spacing.lg);
   // A sheet sized by its results would move its search field on every keystroke.
   const heightStyle = Boolean(header) && styles.fullHeight;
@@ -86,17 +88,20 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
         </DragArea>
         {header && <View style={styles.header}>{header}</View>}
         <ScrollView
+          ref={scrollRef}
           // Lets a keyboard user scroll content that has no control.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           style={[styles.scrollView, heightStyle]}
-          contentContainerStyle={styles.content}
+          onLayout={revealFocusedInput}
         >
-          {/* A sheet that opens from a header or a bottom bar would inherit that bar's limit. */}
-          <MaxFontScaleContext value={MAX_FONT_SCALES.content}>
-            {children}
-            <UnconfirmedWriteNotice />
-          </MaxFontScaleContext>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {/* A sheet that opens from a header or a bottom bar would inherit that bar's limit. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALES.content}>
+              {children}
+              <UnconfirmedWriteNotice />
+            </MaxFontScaleContext>
+          </View>
         </ScrollView>
         {footer && (
           <Column gap="sm" style={styles.footer}>
