@@ -47,7 +47,7 @@ export default function SettingsRoute() {
         <SwitchRow
           icon={UserPlusIcon}
           label="New applicant"
-          description="When someone applies to a job"
+          description="When someone applies, or is still unread after a day"
           checked={profile.notifyNewApplicant}
           onChange={(notifyNewApplicant) => saveChanges({ notifyNewApplicant })}
         />
