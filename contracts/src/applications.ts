@@ -25,7 +25,6 @@ const contactSchema = createContactSchema();
 function createCoverLetterSchema(errorTexts = formErrors) {
   return createTextSchema({ maxLength: MAX_COVER_LETTER_LENGTH, multiline: true }, errorTexts).nullish();
 }
-const coverLetterSchema = createCoverLetterSchema();
 
 const resumeUploadSchema = z.object({ fileName: z.string().max(1000), base64: z.string() });
 export type ResumeUpload = z.output<typeof resumeUploadSchema>;
@@ -48,15 +47,6 @@ export function createApplicationSchema(questions: ScreeningQuestion[], errorTex
     answers: z.object(answerShape).prefault({}),
   });
 }
-
-/** A board may not ask a job's questions, or may word the choices differently, so any answer text is accepted. */
-export const gatewayApplicationSchema = contactSchema.extend({
-  jobId: idSchema,
-  coverLetter: coverLetterSchema,
-  answers: z.record(z.string(), createTextSchema({ maxLength: MAX_ANSWER_LENGTH })).nullish(),
-  resume: resumeUploadSchema.nullish(),
-});
-export type GatewayApplication = z.output<typeof gatewayApplicationSchema>;
 
 const optionalEmailSchema = z
   .string()

@@ -14,6 +14,8 @@ const boardSchema = z.object({
   audience: z.string().nullable(),
   /** The template categories, such as "Food", that the board specializes in. */
   categories: z.array(z.string()),
+  /** Present for a board that gets the owner's verified email address with each ad. */
+  requiresOwnerEmail: z.boolean().optional(),
 });
 export type Board = z.output<typeof boardSchema>;
 
@@ -46,6 +48,10 @@ export const boardDistributionSchema = z.object({
   refundPending: z.boolean().optional(),
   /** Present for an ended job while the board fails its removal requests, and so may still show the ad. */
   removalFailed: z.boolean().optional(),
+  /** Present for a live job's board that requires the owner's email address. An `unverified` one keeps it pending. */
+  ownerEmailStatus: z.enum(['unverified', 'shared']).optional(),
+  /** Present when the board was retired before it showed the ad. Such a failure cannot be retried. */
+  boardRetired: z.boolean().optional(),
 });
 export type BoardDistribution = z.output<typeof boardDistributionSchema>;
 

@@ -9,8 +9,12 @@ export function countDistributions(distributions: BoardDistribution[]): Record<D
   return counts;
 }
 
-export function hasProblem({ status, removalFailed = false }: BoardDistribution): boolean {
-  return status === 'failed' || removalFailed;
+export function hasProblem({ status, removalFailed = false, ownerEmailStatus }: BoardDistribution): boolean {
+  return status === 'failed' || removalFailed || (status === 'pending' && ownerEmailStatus === 'unverified');
+}
+
+export function isRetryable({ status, boardRetired }: BoardDistribution): boolean {
+  return status === 'failed' && !boardRetired;
 }
 
 /** Each group has its premium boards first, and is then ordered by name. `retriedBoardIds` stay among the problems. */
@@ -48,26 +52,31 @@ export function formatDistributionSummary(distributions: BoardDistribution[]): s
   return `Removed from ${fractionText}${formatCount(distributions.length, 'board')}`;
 }
 
+function explainFailure({ boardRetired, failureType }: BoardDistribution): string {
+  if (boardRetired) return 'This board no longer takes new ads.';
+  return failureType === 'rejected' ? 'The board turned it down. Edit the ad or retry.' : 'We’ll keep trying.';
+}
+
 /** Returns what a board's status means for the owner, or null when the status says it all. */
-export function explainDistribution(
-  { status, delivery, failureType, hasBeenLive, premium, refundPending, removalFailed }: BoardDistribution,
-  isJobLive: boolean,
-): string | null {
+export function explainDistribution(distribution: BoardDistribution, isJobLive: boolean): string | null {
+  const { status, delivery, hasBeenLive, premium, refundPending, removalFailed, ownerEmailStatus } = distribution;
+  const emailText = ownerEmailStatus ? '. It gets the owner’s email address, to verify your business.' : '';
   switch (status) {
     case 'failed': {
-      const nextStep =
-        failureType === 'rejected' ? 'The board turned it down. Edit the ad or retry.' : 'We’ll keep trying.';
+      const nextStep = explainFailure(distribution);
       if (hasBeenLive) return `${nextStep} It may still show your earlier text.`;
       const refundText = `If it isn’t live ${PREMIUM_DEADLINE_HOURS} hours after posting, we refund this board.`;
       return premium ? `${nextStep} ${refundText}` : nextStep;
     }
     case 'pending': {
+      if (ownerEmailStatus === 'unverified')
+        return 'Waiting for the owner to confirm their email address. This board gets it, to verify your business.';
       const subject = hasBeenLive ? 'your changes' : 'your ad';
-      return delivery === 'feed' ? `Picks up ${subject} within a few hours` : `Sending ${subject}`;
+      return delivery === 'feed' ? `Picks up ${subject} within a few hours${emailText}` : `Sending ${subject}`;
     }
     case 'live':
       // A feed fetch proves pickup, not publication.
-      return delivery === 'feed' ? 'Picked up by the board' : null;
+      return delivery === 'feed' ? `Picked up by the board${emailText}` : null;
     case 'removed':
       if (refundPending) return `It never went live. ${REFUND_STATUS_LABELS.pending}`;
       if (removalFailed) return 'It may still show your ad. We’ll keep asking the board to take it down.';

@@ -1,7 +1,8 @@
-import type { ApplicationReceipt, GatewayApplication } from '@hirebell/contracts/applications';
+import type { ApplicationReceipt } from '@hirebell/contracts/applications';
 import type { ErrorResponse } from '@hirebell/contracts/common';
 import type { CatalogBoard } from '@hirebell/server/adapters/board-catalog';
 import { createSignatureHeaders } from '@hirebell/server/adapters/board-signature';
+import type { GatewayApplication } from '@hirebell/server/modules/gateway/application-schema';
 import { parseJsonColumn } from '@hirebell/server/platform/database/columns';
 
 import type { Environment } from '../environment';

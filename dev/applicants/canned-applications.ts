@@ -1,4 +1,4 @@
-import type { GatewayApplication } from '@hirebell/contracts/applications';
+import type { GatewayApplication } from '@hirebell/server/modules/gateway/application-schema';
 import { getAnswerOptions, type ScreeningQuestion } from '@hirebell/contracts/jobs';
 import { formatCount, normalizeSearchText } from '@hirebell/contracts/text';
 

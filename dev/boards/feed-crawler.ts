@@ -3,11 +3,22 @@ import { SaxesParser } from 'saxes';
 
 import type { ListedAd } from './ad-store';
 
-/** Returns each `job` element as a map from child name to text. Throws when the XML is not well-formed. */
-export function parseFeedJobs(xml: string): Record<string, string>[] {
+const SOURCE_ELEMENT_NAMES = ['title', 'referencenumber', 'company', 'city', 'country', 'description'];
+
+/** The elements without which the real board drops a job. */
+const REQUIRED_ELEMENT_NAMES = {
+  indeed: [...SOURCE_ELEMENT_NAMES, 'date', 'requisitionid', 'url', 'sourcename', 'email'],
+  talent: [...SOURCE_ELEMENT_NAMES, 'dateposted', 'url'],
+  adzuna: ['title', 'id', 'description', 'url', 'location', 'country'],
+  ziprecruiter: [...SOURCE_ELEMENT_NAMES, 'category'],
+};
+
+/** Returns each `job` element as a map from child name to text. Throws for malformed XML or another root. */
+export function parseFeedJobs(xml: string, rootName = 'source'): Record<string, string>[] {
   const jobs: Record<string, string>[] = [];
   let fields: Record<string, string> = {};
   let text = '';
+  let lastClosedName = '';
 
   const parser = new SaxesParser();
   parser.on('opentag', ({ name }) => {
@@ -18,9 +29,11 @@ export function parseFeedJobs(xml: string): Record<string, string>[] {
   parser.on('cdata', (chunk) => (text += chunk));
   parser.on('closetag', ({ name }) => {
     if (name === 'job') jobs.push(fields);
-    else if (name !== 'source') fields[name] = text;
+    else if (name !== rootName) fields[name] = text;
+    lastClosedName = name;
   });
   parser.write(xml).close();
+  if (lastClosedName !== rootName) throw new Error(`The root element is ${lastClosedName}, expected ${rootName}`);
   return jobs;
 }
 
@@ -28,14 +41,21 @@ export function getFeedUrl(backendUrl: string, board: FeedBoard): string {
   return `${backendUrl}/feeds/${board.id}.xml?key=${board.feedKey}`;
 }
 
-/** Fetches a board's feed. Each `description` is HTML. */
-export async function fetchFeedAds(backendUrl: string, board: FeedBoard, signal: AbortSignal): Promise<ListedAd[]> {
+export async function fetchFeedJobs(backendUrl: string, board: FeedBoard, signal?: AbortSignal) {
   const response = await fetch(getFeedUrl(backendUrl, board), { signal, headers: { connection: 'close' } });
   const xml = await response.text();
   if (!response.ok) throw new Error(`The feed of boardId ${board.id} answered ${response.status}`);
-  return parseFeedJobs(xml).map(({ referencenumber = '', title = '', description = '' }) => ({
-    jobId: referencenumber,
-    title,
-    description,
-  }));
+  return parseFeedJobs(xml, board.feedFormat === 'adzuna' ? 'jobs' : 'source');
+}
+
+/** Returns the jobs of a board's feed that are valid in its format. Each `description` is HTML. */
+export async function fetchFeedAds(backendUrl: string, board: FeedBoard, signal: AbortSignal): Promise<ListedAd[]> {
+  const requiredNames = board.feedFormat ? REQUIRED_ELEMENT_NAMES[board.feedFormat] : [];
+  return (await fetchFeedJobs(backendUrl, board, signal))
+    .filter((job) => requiredNames.every((name) => job[name]))
+    .map(({ id = '', referencenumber = id, title = '', description = '' }) => ({
+      jobId: referencenumber,
+      title,
+      description,
+    }));
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { sendBoardApplicant } from '../applicants/board-applicants';
 import { responseModeSchema } from '../boards/fake-boards';
+import { getFeedUrl } from '../boards/feed-crawler';
 import type { Environment } from '../environment';
 import { replyToMail } from '../mail-reply';
 
@@ -64,6 +65,15 @@ export function registerConsoleRoutes(app: HttpApp, environment: Environment): v
   app.get('/boards/:id/jobs', { schema: { params } }, (request) => {
     assertBoardExists(request.params.id);
     return createSinglePage(boards.listAds(request.params.id));
+  });
+
+  app.get('/feeds', () => {
+    const feeds = [...boards.catalog.values()].flatMap((board) =>
+      board.delivery === 'feed' && board.feedFormat
+        ? { boardId: board.id, feedFormat: board.feedFormat, url: getFeedUrl(environment.backendUrl, board) }
+        : [],
+    );
+    return createSinglePage(feeds);
   });
 
   app.get('/mail', () =>

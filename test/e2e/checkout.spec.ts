@@ -57,7 +57,7 @@ test('Acceptance check 3: in the trial the total is the premium price, and the j
   await expect(getSummaryRow(page, 'Apron & Ladle')).toContainText('$15.00');
   await expect(getSummaryRow(page, 'Total')).toContainText('$15.00');
   await getButton(page, 'Confirm and pay $15.00').click();
-  await expect(getVisibleText(page, '123 of 123 boards live')).toBeVisible();
+  await expect(getVisibleText(page, '127 of 127 boards live')).toBeVisible();
   const { status, postedAt, expiresAt } = await owner.api.get(`/jobs/${job.id}`);
   expect(status).toBe('live');
   expect(Date.parse(expiresAt) - Date.parse(postedAt)).toBe(30 * millisecondsInDay);
@@ -250,7 +250,7 @@ test('Published counts up to every board, and shares the job and its flyer', asy
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openPremiumCheckout(page, environment);
   await getButton(page, 'Confirm and pay $15.00').click();
-  await expect(getVisibleText(page, '123 of 123 boards live')).toBeVisible();
+  await expect(getVisibleText(page, '127 of 127 boards live')).toBeVisible();
 
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Print flyer').click()]);
   await getButton(page, 'Share').click();

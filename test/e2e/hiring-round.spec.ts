@@ -90,7 +90,8 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
     await expect
       .poll(() => environment.boards.listAds(boardId))
       .toContainEqual(expect.objectContaining({ jobId, title: 'Morning Barista' }));
-    await expectText(page, 'Live on 123 of 123 boards');
+    // One board waits for the owner's email to be confirmed.
+    await expectText(page, 'Live on 126 of 127 boards');
   });
 
   const flyer = await test.step('print the flyer', async () => {

@@ -58,7 +58,7 @@ test('a closed job shows its hire, cost, receipt and unconfirmed removal', async
   await getButton(page, 'Back').click();
   await expectNoAxeViolations(page);
   await getButton(page, /^Closed .* Cost \$15\.00 .* Ana Ruiz 1 hired · 2 applicants$/).click();
-  await getButton(page, /^Removed from 122 of 123 boards/).click();
+  await getButton(page, /^Removed from 126 of 127 boards/).click();
   await expect(page.getByRole('group', { name: 'Alderway Jobs' })).toContainText('It may still show your ad');
   await getButton(page, 'Back').click();
   await getButton(page, /^Results/).click();

@@ -56,7 +56,7 @@ test('Acceptance check 6: an edited title updates, and each board goes from pend
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('heading', { name: 'Weekend Barista' })).toBeVisible();
 
-  await page.getByRole('button', { name: /^Live on \d+ of 122 boards/ }).click();
+  await page.getByRole('button', { name: /^Live on \d+ of 126 boards/ }).click();
   await page.getByRole('searchbox', { name: 'Search boards' }).fill(' ALDER ');
   await expect(getBoardRow(page, 'Alderway Jobs')).toContainText('Pending');
   environment.boards.setResponseMode('alderway-jobs', 'ok');
@@ -74,7 +74,7 @@ test('Acceptance check 6: an edited title updates, and each board goes from pend
   await expect(rejectingRow).toContainText('We tried again, and it still failed');
   resetResponseModes(environment);
   await getButton(page, 'Retry Alderway Careers').click();
-  await expect(page.getByRole('heading', { name: 'Live on 122 of 122 boards' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Live on 126 of 126 boards' })).toBeVisible();
   await expect(rejectingRow).toContainText('The retry worked');
 });
 
@@ -95,8 +95,8 @@ test('Acceptance check 7: on day 30 the job is expired, its boards are removed a
   await expect(getVisibleText(page, `Ended ${endTime}`)).toBeVisible();
   await expect(getButton(page, 'Repost')).toBeEnabled();
 
-  await getButton(page, 'Removed from 122 boards').click();
-  await getButton(page, '122 boards All removed Show').click();
+  await getButton(page, 'Removed from 126 boards').click();
+  await getButton(page, '126 boards All removed Show').click();
   await getBoardRow(page, 'Alderway Jobs').hover();
   await page.mouse.wheel(0, 4000);
   await expect(getBoardRow(page, 'Alderway Jobs')).not.toBeInViewport();
@@ -167,7 +167,7 @@ test('the owner closes a job after a warning that there is no refund, and a memb
   await waitForPersistedText(page, '"status":"closed"');
   await disconnectBackend(page);
   await page.reload();
-  await expect(getButton(page, 'Removed from 122 boards')).toBeVisible();
+  await expect(getButton(page, 'Removed from 126 boards')).toBeVisible();
   await expect(getButton(page, 'Connect to repost')).toBeDisabled();
 });
 

@@ -30,6 +30,7 @@ const inviteCode = { body: (tenant) => ({ code: tenant.invite.code }), isAlwaysR
  */
 export const ROUTES_BY_AUDIENCE = {
   anyone: {
+    'GET /feeds/:boardId/jobs/:jobId/questions': { params: ({ feedBoardId, liveJob }) => [feedBoardId, liveJob.id] },
     'GET /': {},
     'GET /*': {},
     'OPTIONS *': {},
@@ -83,6 +84,7 @@ export const ROUTES_BY_AUDIENCE = {
     'GET /unsubscribe': { query: ({ owner }) => `?userId=${owner.user.id}` },
     'POST /unsubscribe': { query: ({ owner }) => `?userId=${owner.user.id}` },
     'GET /feeds/:boardId.xml': { params: ({ feedBoardId }) => [feedBoardId] },
+    'POST /gateway/applicants/:boardId': { params: ({ feedBoardId }) => [feedBoardId], body: () => ({}) },
     'POST /gateway/applicants': {
       body: ({ liveJob }) => ({ jobId: liveJob.id, name: 'Ada Brook', email: 'ada@example.com' }),
     },

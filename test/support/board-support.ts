@@ -5,6 +5,12 @@ import { waitUntil } from './wait';
 export const STANDARD_BOARD_IDS = ['alderway-jobs', 'brambleton-jobs', 'cobblegate-jobs'];
 export const PREMIUM_BOARD_IDS = ['apron-ladle', 'shiftlark'];
 export const FEED_BOARD_ID = 'trawlpost';
+export const FORMAT_BOARD_IDS = {
+  indeed: 'wanderquill',
+  talent: 'whimbrel-work',
+  adzuna: 'yondermere',
+  ziprecruiter: 'zinnwick-hiring',
+};
 
 /** Restarts the backend with only `boardIds` in its catalog. */
 export async function restrictCatalog(environment, boardIds, dependencies = {}) {

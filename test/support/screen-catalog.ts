@@ -40,7 +40,7 @@ export const SCREENS = [
   defineJobScreen('published', 'live', /Your job is live/),
   defineJobScreen('index', 'live', /Paid \$64/),
   defineJobScreen('index', 'pendingPayment', /Confirming payment/),
-  defineJobScreen('index', 'expired', /Removed from 122 boards/),
+  defineJobScreen('index', 'expired', /Removed from 126 boards/),
   defineJobScreen('distribution', 'live', /Standard boards/),
   defineJobScreen('results', 'live', /Applicants per day/),
   defineJobScreen('applicants', 'live', /\dd ago/),

@@ -15,6 +15,7 @@ const VALID_BOARD = {
   endpointUrl: 'https://example.com/',
   secret: 's'.repeat(32),
 };
+const FEED_FIELDS = { delivery: 'feed', endpointUrl: undefined, feedKey: 'k'.repeat(32) };
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'hirebell-catalog-'));
 
 afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
@@ -27,7 +28,7 @@ function loadCatalogText(text) {
 
 test('the example catalog is valid', () => {
   const catalog = loadBoardCatalog(join(import.meta.dirname, '../../server/board-catalog.example.json'));
-  expect(catalog.size).toBe(3);
+  expect(catalog.size).toBe(5);
   expect(catalog.get('example-jobs')).toMatchObject({ premium: false, price: 0, audience: null });
 });
 
@@ -46,6 +47,11 @@ test.each([
   [{ endpointUrl: 'http://example.com/' }, 'boards[1].endpointUrl: must use https'],
   [{ secret: 'short' }, 'boards[1].secret'],
   [{ delivery: 'feed', endpointUrl: undefined }, 'boards[1].feedKey'],
+  [{ feedFormat: 'indeed' }, 'feedFormat'],
+  [{ ...FEED_FIELDS, feedFormat: 'linkedin' }, 'boards[1].feedFormat'],
+  [{ ...FEED_FIELDS, feedFormat: 'indeed', premium: true, price: 100 }, 'boards[1].premium: must be false'],
+  [{ ...FEED_FIELDS, applicationFormat: 'indeed', apiToken: 't' }, 'boards[1].applicationFormat: requires'],
+  [{ ...FEED_FIELDS, feedFormat: 'indeed', applicationFormat: 'indeed' }, 'boards[1].apiToken: must be set'],
   [{ premum: true }, 'premum'],
 ])('a board with %j is refused with the field’s name', (changes, expectedMessage) => {
   const boards = [VALID_BOARD, { ...VALID_BOARD, id: 'two', ...changes }];

@@ -29,13 +29,15 @@ function useAnimatedCount(targetCount: number): number {
   return isMotionReduced ? targetCount : Math.min(count, targetCount);
 }
 
-function describeRemainingBoards(pendingCount: number, failedCount: number): string {
+function describeRemainingBoards(distributions: Job['distributions']): string {
+  const { pending: pendingCount, failed: failedCount } = countDistributions(distributions);
   if (failedCount > 0) return `${formatCount(failedCount, 'board')} didn’t take it. Tap to see why.`;
+  const waitingBoard = distributions.find(({ ownerEmailStatus }) => ownerEmailStatus === 'unverified');
+  if (waitingBoard) return `${waitingBoard.boardName} is waiting for you to confirm your email.`;
   return pendingCount > 0 ? 'The rest are on their way. Some can take up to a day.' : 'Every board has your ad.';
 }
 
 export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
-  const counts = countDistributions(distributions);
   const { liveCount: targetCount, boardCount } = countLiveBoards(distributions);
   const liveCount = useAnimatedCount(targetCount);
 
@@ -52,7 +54,7 @@ export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
       </Row>
       <ProgressTrack height={8} fraction={liveCount / Math.max(1, boardCount)} />
       <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-        {describeRemainingBoards(counts.pending, counts.failed)}
+        {describeRemainingBoards(distributions)}
       </AppText>
     </SurfaceCard>
   );

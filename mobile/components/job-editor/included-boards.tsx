@@ -16,6 +16,9 @@ export function IncludedBoards({ boards }: { boards: Board[] }) {
   const [searchText, setSearchText] = useState('');
   const query = normalizeSearchText(searchText);
   const matches = boards.filter(({ name }) => normalizeSearchText(name).includes(query));
+  const emailNotices = boards.flatMap(({ name, requiresOwnerEmail }) =>
+    requiresOwnerEmail ? `${name} gets the owner’s email, once confirmed` : [],
+  );
 
   return (
     <>
@@ -24,7 +27,7 @@ export function IncludedBoards({ boards }: { boards: Board[] }) {
           icon={BroadcastIcon}
           tone="success"
           label={formatCount(boards.length, 'job board')}
-          description="Plus your own page on Hirebell"
+          description={['Plus your own page on Hirebell', ...emailNotices].join('\n')}
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>

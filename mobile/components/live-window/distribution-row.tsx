@@ -1,5 +1,5 @@
 import type { BoardDistribution, DistributionStatus } from '@hirebell/contracts/boards';
-import { explainDistribution, hasProblem } from '@hirebell/contracts/distribution-summary';
+import { explainDistribution, hasProblem, isRetryable } from '@hirebell/contracts/distribution-summary';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { CrownIcon, GlobeIcon, PencilSimpleIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
+import { useMembership } from '@/context/session-provider';
 import { createStylesHook, TONE_COLORS } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
@@ -34,7 +35,8 @@ interface DistributionRowProps {
 
 export function DistributionRow({ distribution, retry, isJobLive, isFirst, isLast, onRetry }: DistributionRowProps) {
   const styles = useStyles();
-  const { jobId, boardName, premium, status, error, failureType } = distribution;
+  const { isOwner } = useMembership();
+  const { jobId, boardName, premium, status, error, failureType, ownerEmailStatus } = distribution;
   const explanation = explainDistribution(distribution, isJobLive);
   const appearance = getDistributionAppearance(distribution);
   const retryText = retry && !retry.isRequesting && (retry.errorText ?? RETRY_OUTCOME_TEXTS[status]);
@@ -69,7 +71,17 @@ export function DistributionRow({ distribution, retry, isJobLive, isFirst, isLas
             <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
               {explanation}
             </AppText>
-            {status === 'failed' && (
+            {isOwner && ownerEmailStatus === 'unverified' && (
+              <Row style={styles.buttons}>
+                <AppButton
+                  compact
+                  variant="secondary"
+                  label="Confirm email"
+                  onPress={() => router.push('/verify-email')}
+                />
+              </Row>
+            )}
+            {isRetryable(distribution) && (
               <Row wrap style={styles.buttons}>
                 <RetryBoardsButton
                   compact

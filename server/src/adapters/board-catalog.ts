@@ -20,6 +20,8 @@ const commonBoardShape = {
   categories: z.array(z.enum(TEMPLATE_CATEGORIES.map(({ name }) => name))).optional(),
   /** Signs requests in both directions. */
   secret: z.string().min(32),
+  /** A retired board gets no new ad. Its existing ads are still edited and removed, and its applicants accepted. */
+  retired: z.boolean().optional(),
 };
 
 const catalogBoardSchema = z
@@ -29,12 +31,29 @@ const catalogBoardSchema = z
       delivery: z.literal('api'),
       endpointUrl: secureUrlSchema,
     }),
-    z.strictObject({
-      ...commonBoardShape,
-      delivery: z.literal('feed'),
-      /** Separate from `secret`, because it is part of a URL that proxies may log. */
-      feedKey: z.string().regex(/^[\w-]{32,200}$/, 'must be 32 to 200 letters, digits, hyphens or underscores'),
-    }),
+    z
+      .strictObject({
+        ...commonBoardShape,
+        delivery: z.literal('feed'),
+        /** Separate from `secret`, because it is part of a URL that proxies may log. */
+        feedKey: z.string().regex(/^[\w-]{32,200}$/, 'must be 32 to 200 letters, digits, hyphens or underscores'),
+        feedFormat: z.enum(['indeed', 'talent', 'adzuna', 'ziprecruiter']).optional(),
+        applicationFormat: z.literal('indeed').optional(),
+        /** The Indeed Apply token that was issued with `secret`. */
+        apiToken: z.string().trim().min(1).optional(),
+      })
+      .refine(({ feedFormat, premium }) => feedFormat !== 'indeed' || !premium, {
+        path: ['premium'],
+        error: 'must be false for feedFormat indeed, which requires every job',
+      })
+      .refine(({ applicationFormat, feedFormat }) => !applicationFormat || applicationFormat === feedFormat, {
+        path: ['applicationFormat'],
+        error: 'requires feedFormat indeed',
+      })
+      .refine(({ applicationFormat, apiToken }) => Boolean(applicationFormat) === Boolean(apiToken), {
+        path: ['apiToken'],
+        error: 'must be set together with applicationFormat',
+      }),
   ])
   .refine(({ premium, price }) => premium === price > 0, {
     path: ['price'],
@@ -75,6 +94,20 @@ export function loadBoardCatalog(filePath: string): BoardCatalog {
     throw new Error(`Board catalog ${filePath} is invalid. ${problems.join('; ')}`);
   }
   return new Map(result.data.boards.map((board) => [board.id, board]));
+}
+
+/** Returns the boards that take new ads. */
+export function listActiveBoards(catalog: BoardCatalog): CatalogBoard[] {
+  return [...catalog.values()].filter(({ retired }) => !retired);
+}
+
+export function isPurchasableBoard(board: CatalogBoard | undefined): boolean {
+  return board !== undefined && board.premium && !board.retired;
+}
+
+/** Indeed verifies an employer by email address, so its feed has a job only once the owner's is verified. */
+export function requiresOwnerEmail(board: CatalogBoard | undefined): boolean {
+  return board?.delivery === 'feed' && board.feedFormat === 'indeed';
 }
 
 /** Returns the display name of an applicant's source, or its id when the board has left the catalog. */

@@ -11,6 +11,7 @@ import { changesModule } from './changes';
 import { companiesModule } from './companies';
 import { documentsModule } from './documents';
 import { exportsModule } from './exports';
+import { gatewayModule } from './gateway';
 import { interviewsModule } from './interviews';
 import { jobSearchModule } from './job-search';
 import { jobsModule } from './jobs';
@@ -42,6 +43,7 @@ export const serverModules: ServerModule[] = [
   applicationLinksModule,
   documentsModule,
   applicantsModule,
+  gatewayModule,
   pastApplicantsModule,
   careersModule,
   applicationPageModule,

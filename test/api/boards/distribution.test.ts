@@ -47,7 +47,7 @@ async function publishDeliveredJob(fields) {
 describe('with the whole catalog', () => {
   test('GET /boards lists every board without its secrets', async () => {
     const { items } = await owner.api.get('/boards');
-    expect(items).toHaveLength(128);
+    expect(items).toHaveLength(132);
     expect(items.filter((board) => board.premium)).toHaveLength(6);
     expect(items.find((board) => board.id === premiumBoardId)).toEqual({
       id: premiumBoardId,
@@ -65,7 +65,7 @@ describe('with the whole catalog', () => {
     const job = await runWithHangingBoards(environment, [boardId], () =>
       publishTestJob(owner, { premiumBoardIds: [premiumBoardId] }),
     );
-    expect(job.distributions).toHaveLength(123);
+    expect(job.distributions).toHaveLength(127);
 
     await waitUntil(async () => {
       const { distributions } = await owner.api.get(`/jobs/${job.id}`);

@@ -43,6 +43,12 @@ test('POST /mail/:id/reply adds an inbound message', async () => {
   });
 });
 
+test('GET /feeds lists a working feed of each format', async () => {
+  const { items } = await devConsole.get('/feeds');
+  expect(items.map(({ feedFormat }) => feedFormat)).toEqual(['indeed', 'talent', 'adzuna', 'ziprecruiter']);
+  for (const { url } of items) expect(await environment.api.get(url)).toContain(jobIds.live);
+});
+
 test('a rejecting board keeps its previous ad after an edit', async () => {
   await devConsole.put('/boards/apron-ladle', { responseMode: 'rejecting' });
   await owner.patch(`/jobs/${jobIds.live}`, { title: 'Head Barista' });

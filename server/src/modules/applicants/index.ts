@@ -1,6 +1,5 @@
 import type { HttpApp, ServerModule } from '../../platform/server-module';
 import { sendConfirmationTask } from './confirmations';
-import { registerGatewayRoutes } from './gateway-routes';
 import { registerListRoutes } from './list-routes';
 import { applicantsMigrations } from './migrations';
 import { registerReviewRoutes } from './review-routes';
@@ -15,6 +14,7 @@ export { CONFIRMATION_LIMITS } from './confirmations';
 export { createApplicantCsvStream } from './csv-export';
 export { deleteApplicant } from './delete-applicant';
 export { receiveApplication } from './receive-application';
+export { decodeBase64, registerResumeParser } from './resume-upload';
 export { changeStage, clearDeclines, recordDeclines } from './stages';
 export type { SubmissionColumns } from './tables';
 
@@ -31,6 +31,5 @@ export const applicantsModule: ServerModule = {
     registerListRoutes(app, context);
     registerReviewRoutes(app, context);
     await app.register(async (scope: HttpApp) => registerWalkInRoute(scope, context));
-    await app.register(async (scope: HttpApp) => registerGatewayRoutes(scope, context));
   },
 };

@@ -11,6 +11,9 @@ const SUBMISSION_COLUMNS = `
     resumeTooLarge BOOLEAN NOT NULL DEFAULT FALSE,
     submittedAt DATETIME(3) NOT NULL`;
 
+const WIDENED_SUBMISSION_COLUMNS = `MODIFY phone VARCHAR(255) NULL, MODIFY formattedPhone VARCHAR(255) NULL,
+    MODIFY coverLetter MEDIUMTEXT NULL, MODIFY answers MEDIUMTEXT NOT NULL`;
+
 export const applicantsMigrations = {
   // Clustered on (jobId, id), so that one job's applicants share pages. Each list index ends with the
   // other filter columns, so that a filtered scan reads no table rows.
@@ -214,4 +217,8 @@ export const applicantsMigrations = {
     createdAt DATETIME(3) NOT NULL,
     FOREIGN KEY (applicantId) REFERENCES applicants (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '2610_widen_applicant_text': `ALTER TABLE applicants ${WIDENED_SUBMISSION_COLUMNS}`,
+
+  '2611_widen_submission_text': `ALTER TABLE earlier_submissions ${WIDENED_SUBMISSION_COLUMNS}`,
 };

@@ -11,7 +11,8 @@ import type { NamedFile } from '../documents';
 
 /** Many megabytes of small JSON values would take seconds and hundreds of megabytes to parse. One long string does not. */
 const MAX_BYTES_WITHOUT_FILES = 1024 * 1024;
-const BASE64_MEMBERS = /"base64"\s*:\s*"[^"]*/g;
+/** Indeed Apply's name for a file's content is `data`. */
+const BASE64_MEMBERS = /"(?:base64|data)"\s*:\s*"[^"]*/g;
 const DATA_URL_PREFIX = /^data:[^,]{0,200};base64,/;
 /** Standard or URL-safe, with or without line breaks. */
 const BASE64_PATTERN = /^[\w+/\t\n\r -]*(=[=\t\n\r ]*)?$/;
@@ -44,10 +45,15 @@ export function registerResumeParser(app: HttpApp, verifyBody: BodyVerifier = (_
   );
 }
 
+/** Returns undefined for invalid text, of which Buffer.from() would skip characters and make a corrupt file. */
+export function decodeBase64(text: string): Buffer | undefined {
+  const base64 = text.replace(DATA_URL_PREFIX, '');
+  return BASE64_PATTERN.test(base64) ? Buffer.from(base64, 'base64') : undefined;
+}
+
 export function decodeResume(resume?: ResumeUpload | null): NamedFile | undefined {
   if (!resume) return undefined;
-  const base64 = resume.base64.replace(DATA_URL_PREFIX, '');
-  // Buffer.from() skips an invalid character, which would store a corrupt file.
-  if (!BASE64_PATTERN.test(base64)) throw createValidationError({ 'resume.base64': 'Encode the file as base64.' });
-  return { fileName: resume.fileName, content: Buffer.from(base64, 'base64') };
+  const content = decodeBase64(resume.base64);
+  if (!content) throw createValidationError({ 'resume.base64': 'Encode the file as base64.' });
+  return { fileName: resume.fileName, content };
 }

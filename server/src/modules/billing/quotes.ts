@@ -7,6 +7,7 @@ import {
 } from '@hirebell/contracts/billing';
 import { calculateExpiresAt } from '@hirebell/contracts/live-window';
 
+import { isPurchasableBoard, listActiveBoards } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import { createNotFoundError } from '../../platform/http/http-error';
@@ -27,7 +28,7 @@ export function calculatePricing({ settings, clock }: Context, trialEndsAt: Date
 /** Prices the job's premium boards that are still in the catalog. */
 export function calculateJobQuote({ boardCatalog }: Context, pricing: Pricing, job: Pick<JobRow, 'premiumBoardIds'>) {
   const boardIds = parseJsonColumn(job.premiumBoardIds);
-  const boards = boardIds.flatMap((boardId) => boardCatalog.get(boardId) ?? []).filter((board) => board.premium);
+  const boards = boardIds.flatMap((boardId) => boardCatalog.get(boardId) ?? []).filter(isPurchasableBoard);
   return { ...calculateQuote(pricing, boards), unavailableBoardCount: boardIds.length - boards.length };
 }
 
@@ -76,7 +77,7 @@ export async function getCheckoutQuote(
     ...calculateJobQuote(context, pricing, job),
     jobTitle: job.title,
     jobVersion: job.version,
-    standardBoardCount: [...context.boardCatalog.values()].filter((board) => !board.premium).length,
+    standardBoardCount: listActiveBoards(context.boardCatalog).filter((board) => !board.premium).length,
     expiresAt: calculateExpiresAt(now).toISOString(),
     card: card && mapSavedCard(card, now),
     failureReason: isFailureCurrent ? posting.failureReason : null,

@@ -1,6 +1,6 @@
+import { requiresOwnerEmail } from '../../adapters/board-catalog';
 import type { BoardAd } from '../../adapters/board-client';
-import type { ServerSettings } from '../../platform/context';
-import type { Database } from '../../platform/database/connection';
+import type { Context, ServerSettings } from '../../platform/context';
 import {
   COMPANY_ADDRESS_COLUMNS,
   getCompanyPageUrl,
@@ -15,7 +15,8 @@ import {
 } from '../ads';
 
 /** Selects the ads that a board should show at `now`. One statement reads each text together with its revision. */
-export function selectBoardAds(database: Database, boardId: string, now: Date) {
+export function selectBoardAds({ database, boardCatalog }: Context, boardId: string, now: Date) {
+  const board = boardCatalog.get(boardId);
   return database
     .selectFrom('jobs')
     .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
@@ -24,13 +25,20 @@ export function selectBoardAds(database: Database, boardId: string, now: Date) {
     .select(['location', 'jobs.city', 'jobs.region', 'jobs.country', 'remote', 'employmentType'])
     .select(['payMin', 'payMax', 'payPeriod', 'jobs.currency', 'screeningQuestions'])
     .select(JOB_TERM_COLUMNS)
-    .select(['companyId', 'companies.name as companyName', 'slug', 'logoId'])
+    .select(['jobs.companyId', 'companies.name as companyName', 'slug', 'logoId'])
     .select(COMPANY_ADDRESS_COLUMNS)
     .$narrowType<{ postedAt: Date; expiresAt: Date }>()
     .where('boardId', '=', boardId)
     .where('distributions.status', '!=', 'removed')
     .where('jobs.status', '=', 'live')
-    .where('expiresAt', '>', now);
+    .where('expiresAt', '>', now)
+    .$if(board?.retired === true, (query) => query.where('firstLiveAt', 'is not', null))
+    .$if(requiresOwnerEmail(board), (query) =>
+      query
+        .innerJoin('users', 'users.id', 'companies.ownerId')
+        .select('users.email as ownerEmail')
+        .where('emailVerifiedAt', 'is not', null),
+    );
 }
 
 export type BoardAdRow = Awaited<ReturnType<ReturnType<typeof selectBoardAds>['executeTakeFirstOrThrow']>>;
@@ -63,4 +71,8 @@ export function mapBoardAd(settings: ServerSettings, boardId: string, row: Board
     postedAt: row.postedAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
   };
+}
+
+export function formatAdLocation({ city, region }: BoardAd): string {
+  return region ? `${city}, ${region}` : city;
 }

@@ -57,10 +57,10 @@ async function recordFailure(
 
 async function publishCurrentAd(context: Context, key: DistributionKey): Promise<BoardResult | undefined> {
   const { jobId, boardId } = key;
-  const row = await selectBoardAds(context.database, boardId, context.clock.now())
+  const row = await selectBoardAds(context, boardId, context.clock.now())
     .where('jobs.id', '=', jobId)
     .executeTakeFirst();
-  // The job has ended. The transaction that records this enqueues the removal.
+  // The board is retired, or the job has ended. The transaction that ends a job enqueues its removal.
   if (!row) return undefined;
 
   const ad = mapBoardAd(context.settings, boardId, row);

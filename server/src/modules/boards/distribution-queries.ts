@@ -2,15 +2,41 @@ import type { BoardDistribution } from '@hirebell/contracts/boards';
 import { REMOVED_DISTRIBUTION_STATE } from '@hirebell/contracts/live-window';
 import { sql } from 'kysely';
 
+import { requiresOwnerEmail, type CatalogBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
+
+async function hasVerifiedOwner({ database }: Context, jobId: string): Promise<boolean> {
+  const owner = await database
+    .selectFrom('jobs')
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .innerJoin('users', 'users.id', 'companies.ownerId')
+    .select('emailVerifiedAt')
+    .where('jobs.id', '=', jobId)
+    .executeTakeFirst();
+  return Boolean(owner?.emailVerifiedAt);
+}
+
+/** Reports the conditions under which selectBoardAds() withholds a live job from a board. */
+function getCatalogState(
+  board: CatalogBoard | undefined,
+  hasBeenLive: boolean,
+  isOwnerVerified: boolean,
+): Partial<BoardDistribution> {
+  if (board?.retired && !hasBeenLive) return { status: 'failed', error: null, failureType: null, boardRetired: true };
+  if (!requiresOwnerEmail(board)) return {};
+  return isOwnerVerified
+    ? { ownerEmailStatus: 'shared' }
+    : { ownerEmailStatus: 'unverified', status: 'pending', hasBeenLive: false };
+}
 
 /** `hasEnded` reports every board as removed, which covers the time between `expiresAt` and the expiry job. */
 export async function listDistributions(
-  { database }: Context,
+  context: Context,
   jobId: string,
   hasEnded: boolean,
 ): Promise<BoardDistribution[]> {
-  const rows = await database
+  const isOwnerVerified = await hasVerifiedOwner(context, jobId);
+  const rows = await context.database
     .selectFrom('distributions')
     .select(['id', 'boardId', 'boardName', 'premium', 'delivery', 'status', 'externalRef', 'error', 'failureType'])
     .select((eb) => eb('firstLiveAt', 'is not', null).as('hasBeenLive'))
@@ -30,6 +56,8 @@ export async function listDistributions(
     hasBeenLive: row.hasBeenLive === 1,
     refundPending: row.refundPending === 1 || undefined,
     removalFailed: (hasEnded && row.status === 'removed' && row.failureType !== null) || undefined,
-    ...((hasEnded || row.status === 'removed') && REMOVED_DISTRIBUTION_STATE),
+    ...(hasEnded || row.status === 'removed'
+      ? REMOVED_DISTRIBUTION_STATE
+      : getCatalogState(context.boardCatalog.get(row.boardId), row.hasBeenLive === 1, isOwnerVerified)),
   }));
 }

@@ -93,10 +93,10 @@ export async function insertDistributions(transaction: Context, jobId: string, b
 /** Sends a job that has just become live to every standard board and to its paid premium boards. */
 export function createDistributions(transaction: Context, jobId: string, premiumBoardIds: string[]): Promise<void> {
   const { boardCatalog } = transaction;
-  const catalogBoards = [...boardCatalog.values()].filter(
-    ({ id, premium }) => !premium || premiumBoardIds.includes(id),
+  const catalogBoards = [...boardCatalog.values()].filter(({ id, premium, retired }) =>
+    premium ? premiumBoardIds.includes(id) : !retired,
   );
-  // A paid board that left the catalog during payment still gets a row, so that it fails visibly and is refunded.
+  // A paid board that was retired or deleted during payment still gets a row, so it fails visibly and is refunded.
   const missingBoards = premiumBoardIds
     .filter((id) => !boardCatalog.has(id))
     .map((id): NewBoard => ({ id, name: id, premium: true, delivery: 'api' }));

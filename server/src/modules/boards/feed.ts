@@ -8,27 +8,28 @@ import { finished } from 'node:stream/promises';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 
+import type { FeedBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { signalChange } from '../changes';
 import { selectBoardAds } from './board-ads';
-import { FeedWriter } from './feed-xml';
+import { createFeedWriter, mapFeedJob } from './feed-formats';
 
 export const FEED_BATCH_SIZE = 200;
 
 type JobRevision = { jobId: string; revision: number };
 
 /** Yields the feed in batches, and appends the pending distributions of each batch to `pendingBatches`. */
-async function* generateFeed(context: Context, boardId: string, pendingBatches: JobRevision[][]) {
-  const { database, settings } = context;
+async function* generateFeed(context: Context, board: FeedBoard, pendingBatches: JobRevision[][]) {
+  const { settings } = context;
   const now = context.clock.now();
-  const writer = new FeedWriter(settings, boardId);
+  const writer = createFeedWriter(settings, board);
 
   // A job's expiresAt never changes, so concurrent writes cannot make this keyset skip or repeat one.
   let cursor: { expiresAt: Date; jobId: string } | undefined = { expiresAt: now, jobId: '' };
   while (cursor) {
     const { expiresAt, jobId }: NonNullable<typeof cursor> = cursor;
-    const rows = await selectBoardAds(database, boardId, now)
+    const rows = await selectBoardAds(context, board.id, now)
       .where((eb) => eb('expiresAt', '>', expiresAt).or(eb('expiresAt', '=', expiresAt).and('jobs.id', '>', jobId)))
       .orderBy('expiresAt')
       .orderBy('jobs.id')
@@ -37,7 +38,7 @@ async function* generateFeed(context: Context, boardId: string, pendingBatches: 
     const pendingRows = rows.filter((row) => row.status === 'pending');
     if (pendingRows.length > 0)
       pendingBatches.push(pendingRows.map((row) => ({ jobId: row.jobId, revision: row.revision })));
-    yield writer.writeJobs(rows);
+    yield writer.writeJobs(rows.map((row) => mapFeedJob(settings, board, row)));
     cursor = rows[FEED_BATCH_SIZE - 1];
   }
   yield writer.endFeed();
@@ -68,11 +69,11 @@ function recordFeedPickup(context: Context, boardId: string, revisions: JobRevis
  * Streams a board's feed. A board removes every job that a feed omits, so the feed is completed in a
  * temporary file first: a failure then answers 5xx instead of truncating a 200 response.
  */
-export async function sendFeed(context: Context, boardId: string, reply: FastifyReply): Promise<void> {
+export async function sendFeed(context: Context, board: FeedBoard, reply: FastifyReply): Promise<void> {
   const filePath = join(tmpdir(), `hirebell-feed-${randomUUID()}.xml`);
   const pendingBatches: JobRevision[][] = [];
   try {
-    await writeFile(filePath, generateFeed(context, boardId, pendingBatches), { flag: 'wx', mode: 0o600 });
+    await writeFile(filePath, generateFeed(context, board, pendingBatches), { flag: 'wx', mode: 0o600 });
     const { size } = await stat(filePath);
     void reply
       .type('application/xml; charset=utf-8')
@@ -83,6 +84,6 @@ export async function sendFeed(context: Context, boardId: string, reply: Fastify
   } finally {
     await rm(filePath, { force: true });
   }
-  for (const revisions of pendingBatches) await recordFeedPickup(context, boardId, revisions);
+  for (const revisions of pendingBatches) await recordFeedPickup(context, board.id, revisions);
   for (const { jobId } of pendingBatches.flat()) signalChange(context, { jobId });
 }

@@ -5,6 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { JobFields } from '@hirebell/contracts/jobs';
 
+import { isPurchasableBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { getCompanyRow } from '../companies';
 import { parseJobFields, serializeJobFields, type JobRow } from './job-rows';
@@ -12,7 +13,10 @@ import { insertDraft } from './life-cycle';
 
 function copyJobFields({ boardCatalog }: Context, source: JobRow): JobFields {
   const fields = parseJobFields(source);
-  return { ...fields, premiumBoardIds: fields.premiumBoardIds.filter((id) => boardCatalog.get(id)?.premium) };
+  return {
+    ...fields,
+    premiumBoardIds: fields.premiumBoardIds.filter((id) => isPurchasableBoard(boardCatalog.get(id))),
+  };
 }
 
 /** Returns the id of the new draft. */

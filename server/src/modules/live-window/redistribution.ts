@@ -1,5 +1,6 @@
 import type { DistributeRequest } from '@hirebell/contracts/boards';
 
+import { listActiveBoards } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { createValidationError, HttpError } from '../../platform/http/http-error';
@@ -20,6 +21,7 @@ async function lockDistributableJob(
     const status = statusByBoardId.get(boardId);
     const board = transaction.boardCatalog.get(boardId);
     if (!status && !board) throw createValidationError({ boardIds: `There is no board named “${boardId}”.` });
+    if (!status && board?.retired) throw createValidationError({ boardIds: `${board.name} no longer takes new ads.` });
     // On a live job, only a refunded premium board is removed.
     if (status ? status === 'removed' : board?.premium)
       throw new HttpError(409, 'board_not_paid', `Premium boardId ${boardId} is not paid for jobId ${jobId}`);
@@ -39,7 +41,7 @@ export function distributeToMissingBoards(
     const retryBoardIds = [...statusByBoardId.keys()].filter(
       (id) => isRequested(id) && statusByBoardId.get(id) !== 'live',
     );
-    const newBoards = [...transaction.boardCatalog.values()].filter(
+    const newBoards = listActiveBoards(transaction.boardCatalog).filter(
       ({ id, premium }) => isRequested(id) && !premium && !statusByBoardId.has(id),
     );
     await reviseDistributions(transaction, request.jobId, retryBoardIds);

@@ -1,3 +1,4 @@
+import { isRetryable } from '@hirebell/contracts/distribution-summary';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -43,7 +44,7 @@ export default function DistributionRoute() {
     );
   }
 
-  const failedBoardIds = job.distributions.filter(({ status }) => status === 'failed').map(({ boardId }) => boardId);
+  const failedBoardIds = job.distributions.filter(isRetryable).map(({ boardId }) => boardId);
   const footer = failedBoardIds.length > 1 && (
     <RetryBoardsButton
       label={`Retry ${failedBoardIds.length} failed boards`}

@@ -1,0 +1,80 @@
+import type { Hmac } from 'node:crypto';
+
+import { truncateText } from '@hirebell/contracts/text';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Context } from '../../platform/context';
+import { isEqualSecret } from '../../platform/crypto/secrets';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { decodeBase64, receiveApplication } from '../applicants';
+import type { GatewayApplication } from './application-schema';
+
+export const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
+/** Boards remove ads late, so an ended job accepts their applicants for this long. */
+const GRACE_PERIOD_HOURS = 72;
+/** The lengths of the columns. */
+const MAX_STORED_LENGTHS = { name: 120, phone: 255 };
+
+export function createSignatureError(message: string): HttpError {
+  return new HttpError(401, 'invalid_signature', message);
+}
+
+/** Passes the chunks on, and throws after the last one unless their HMAC equals `signature`. */
+export async function* verifyBodySignature(
+  chunks: AsyncIterable<Buffer>,
+  hmac: Hmac,
+  { headerName, signature, encoding }: { headerName: string; signature: string; encoding: 'hex' | 'base64' },
+) {
+  for await (const chunk of chunks) {
+    hmac.update(chunk);
+    yield chunk;
+  }
+  if (!isEqualSecret(signature, hmac.digest(encoding)))
+    throw createSignatureError(`${headerName} does not match the request`);
+}
+
+/** A board reaches only the jobs that were distributed to it. */
+async function getAcceptingJob({ database, clock }: Context, jobId: string, boardId: string) {
+  const job = await database
+    .selectFrom('jobs')
+    .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
+    .select(['jobs.id', 'jobs.companyId', 'title', 'country', 'screeningQuestions', 'closedAt', 'jobs.expiresAt'])
+    .where('jobs.id', '=', jobId)
+    .where('boardId', '=', boardId)
+    .executeTakeFirst();
+  const endsAt = job?.closedAt ?? job?.expiresAt;
+  if (!job || !endsAt) throw createNotFoundError('Job', jobId);
+  if (clock.now().getTime() >= endsAt.getTime() + GRACE_PERIOD_HOURS * millisecondsInHour)
+    throw new HttpError(410, 'job_ended', `Job ${jobId} ended more than ${GRACE_PERIOD_HOURS} hours ago`);
+  return job;
+}
+
+/** Text that does not fit its own field is appended to the cover letter, so that all of it stays readable. */
+function createSubmission({ name, email, phone = '', coverLetter, answers, resume }: GatewayApplication) {
+  const storedName = truncateText(name, MAX_STORED_LENGTHS.name);
+  const storedPhone = truncateText(phone, MAX_STORED_LENGTHS.phone);
+  const paragraphs = [
+    coverLetter,
+    storedName !== name && `Name: ${name}`,
+    storedPhone !== phone && `Phone: ${phone}`,
+    typeof answers === 'string' && answers && `Answers: ${answers}`,
+    typeof resume === 'string' && resume && `Résumé: ${resume}`,
+  ];
+  return {
+    name: storedName,
+    email,
+    phone: storedPhone,
+    coverLetter: paragraphs.filter(Boolean).join('\n\n'),
+    answers: typeof answers === 'object' ? answers : null,
+    // A file that the board failed to encode is stored as it was sent.
+    resume:
+      typeof resume === 'object'
+        ? { fileName: resume.fileName, content: decodeBase64(resume.base64) ?? Buffer.from(resume.base64) }
+        : null,
+  };
+}
+
+export async function receiveBoardApplication(context: Context, boardId: string, application: GatewayApplication) {
+  const job = await getAcceptingJob(context, application.jobId, boardId);
+  return receiveApplication(context, job, { ...createSubmission(application), sourceBoardId: boardId });
+}
