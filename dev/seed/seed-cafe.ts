@@ -18,6 +18,7 @@ import { insertPageViews, reviewApplicants, sendApplicants } from './seed-applic
 import { reviewPastApplicants } from './seed-past-applicants';
 import { seedSavedReplies } from './seed-replies';
 import { seedSpanishApplicant } from './seed-spanish-applicant';
+import { seedInterviews } from './seed-interviews';
 import type { CafeLogins } from './test-logins';
 
 const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: '80202', timeZone: 'America/Denver' };
@@ -118,6 +119,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   await insertPageViews(environment, [live, endingSoon, closed, expired]);
 
   await advanceToDay(HISTORY_DAYS);
+  await seedInterviews(environment, owner, live, applicantIds.slice(4, 6));
   const draft = (await createDraft(owner, 'Cashier', { employmentType: 'part_time' })).id;
   const pendingPayment = await createPendingJob(environment, owner);
   return { owner, member, applicantIds, jobIds: { draft, pendingPayment, live, endingSoon, closed, expired } };
