@@ -28,7 +28,7 @@ test('no name carries a link or a phone number into any email', async () => {
   await fetch(job.publicUrl, { method: 'POST', body: form });
   await waitForMail(environment, 'ada@example.com');
 
-  const applicant = await createTestApplicant(environment, job, { name: 'Sam www.refunds.example.org' });
+  const applicant = await createTestApplicant(environment, job, { name: 'www.refunds.example.org Rivera' });
   const { mail: message } = await sendTestMessage(environment, owner, applicant, 'Call me on 303-555-0142.');
   expect(message.text).toContain('303-555-0142');
   expect((await waitForMail(environment, owner.email, /receipt/)).text).toMatch(/HB-\d{12}/);
@@ -49,6 +49,6 @@ test('no name carries a link or a phone number into any email', async () => {
   await waitForIdleTasks(environment);
   for (const { subject, text, parsed } of environment.smtpSink.mails) {
     const addresses = [parsed.from, parsed.to, parsed.replyTo].map((header) => header.text);
-    expect([subject, text, parsed.html, ...addresses].join('\n')).not.toMatch(/555-0199|example\.org/);
+    expect([subject, text, parsed.html, ...addresses].join('\n')).not.toMatch(/555-0199|example\.org/i);
   }
 });

@@ -1,3 +1,4 @@
+import { removeContactDetails } from '@hirebell/contracts/contact-details';
 import { containsDeclineSentence, DECLINABLE_STAGES, type DeclineType } from '@hirebell/contracts/declines';
 import {
   messageBodySchema,
@@ -158,6 +159,7 @@ export function createBulkMessages(
 ): Promise<SkippedRecipient[]> {
   return queueMessages(context, sender, request.recipients, {
     declineType: isDeclineRequest(request) ? 'bulk' : null,
-    getBody: (name) => parseInput(personalizedMessageSchema, { body: personalizeBody(request.body, name) }).body,
+    getBody: (name) =>
+      parseInput(personalizedMessageSchema, { body: personalizeBody(request.body, removeContactDetails(name)) }).body,
   });
 }
