@@ -35,7 +35,7 @@ export const CARE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Childcare Teacher',
     aliases:
-      'preschool teacher, infant teacher, toddler teacher, daycare teacher, early childhood teacher, early childhood educator, ece teacher, montessori teacher, pre k teacher, associate teacher, preschool assistant teacher, childcare provider, childcare worker, childcare assistant, floater teacher, year old teacher, nursery teacher, preschool assistant, daycare assistant, preschool teaching',
+      'preschool teacher, infant teacher, toddler teacher, daycare teacher, early childhood teacher, early childhood educator, ece teacher, montessori teacher, pre k teacher, associate teacher, preschool assistant teacher, childcare provider, childcare worker, childcare assistant, floater teacher, year old teacher, nursery teacher, preschool assistant, daycare assistant, preschool teaching, toddler caregiver, infant caregiver',
     keywords: 'daycare preschool nursery early infant toddler childhood montessori ece',
     introduction:
       'You’ll work with young children in a room where they feel safe, stay curious and learn through play.',

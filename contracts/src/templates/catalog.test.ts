@@ -95,6 +95,7 @@ test.each([
   ['HVAC service technician', 'HVAC Technician'],
   ['kitchen positions', 'Prep Cook'],
   ['Assistant for a veterinary clinic', 'Veterinary Assistant'],
+  ['eves, sandwich counter', 'Counter Crew Member'],
   ['astronaut', undefined],
   ['.*', undefined],
 ])('searchTemplates ranks for %j the template %j first', (query, expectedTitle) => {

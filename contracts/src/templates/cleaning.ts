@@ -34,7 +34,7 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   {
     title: 'Janitor',
     aliases:
-      'custodian, janitorial, day porter, night porter, office cleaner, commercial cleaner, locker room attendant, cleaning crew, facility attendant',
+      'custodian, janitorial, day porter, night porter, office cleaner, commercial cleaner, locker room attendant, cleaning crew, facility attendant, office cleaning',
     keywords: 'commercial cleaner cleaning porter sanitation',
     introduction: 'You’ll keep the buildings in our care clean, safe and ready for the people who use them every day.',
     duties: [

@@ -231,6 +231,7 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Flyer Distributor',
+    aliases: 'sign waving',
     keywords: 'leaflet doorhanger signholder signwaver signwalker',
     introduction: 'You’ll get our name in front of the neighborhood, one doorstep and one street corner at a time.',
     duties: [

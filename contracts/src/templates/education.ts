@@ -106,7 +106,8 @@ export const EDUCATION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'After-School Leader',
-    aliases: 'after school teacher, after school staff, program leader, group leader, youth worker',
+    aliases:
+      'after school teacher, after school staff, program leader, group leader, youth worker, after school program assistant, after school program staff',
     keywords: 'afterschool homework',
     introduction:
       'You’ll look after a group of students between the last bell and pickup, with time for homework, a snack and plenty of play.',

@@ -10,7 +10,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Receptionist',
     aliases:
-      'reception, front office, front office assistant, front desk receptionist, front desk coordinator, medical front desk, dental front desk, office front desk, salon front desk, patient coordinator, patient care coordinator, patient service representative, scheduler, scheduling coordinator, treatment coordinator, appointment coordinator',
+      'reception, front office, front office assistant, front desk receptionist, front desk coordinator, medical front desk, dental front desk, office front desk, salon front desk, patient coordinator, patient care coordinator, patient service representative, scheduler, scheduling coordinator, treatment coordinator, appointment coordinator, scheduling assistant',
     keywords: 'front office desk phone medical dental salon',
     introduction:
       'You’ll be the first voice and face of our business, and the person who keeps the day’s appointments on track.',
@@ -32,7 +32,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Administrative Assistant',
     aliases:
-      'admin, administrative, secretary, executive assistant, personal assistant, office assistant, office clerk, office help, office support, general office, real estate assistant, operations assistant, sales administrator, ea, assistant to the, assistant to ceo, office staff',
+      'admin, administrative, secretary, executive assistant, personal assistant, office assistant, office clerk, office help, office support, general office, real estate assistant, operations assistant, sales administrator, ea, assistant to the, assistant to ceo, office staff, executive asst, office asst',
     keywords: 'clerk office executive personal virtual',
     introduction:
       'You’ll take care of the details that keep a small business running, so that nothing is late, lost or forgotten.',
@@ -148,7 +148,7 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Accountant',
     aliases:
-      'controller, accounting manager, accounting supervisor, tax preparer, tax manager, tax senior, tax professional, staff auditor',
+      'controller, accounting manager, accounting supervisor, tax preparer, tax manager, tax senior, tax professional, staff auditor, enrolled agent',
     keywords: 'cpa tax preparer accounting',
     introduction:
       'You’ll make sure that the numbers are right, and explain what they mean to the people who have to act on them.',

@@ -118,7 +118,7 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   {
     title: 'Warehouse Worker',
     aliases:
-      'warehouse associate, warehouseman, material handler, package handler, picker, packer, shipping clerk, receiving clerk, warehouse clerk, warehouse assistant',
+      'warehouse associate, warehouseman, material handler, package handler, picker, packer, shipping clerk, receiving clerk, warehouse clerk, warehouse assistant, unloader',
     keywords:
       'warehousing associate material handler package shipping receiving freight loader dock fulfillment sorter',
     introduction:

@@ -27,6 +27,12 @@ const LEADERSHIP_WORD = /\b(?:mana?g|superv|director|lead|mgr|gm\b)/i;
 const HOURLY_RATE = /\d[ /]*(?:per |an )?hrs?\b/g;
 const QUALIFIER_SEPARATOR = / [-–—|] |[(,:]| (?:at|for|in|with) /;
 
+interface MatchOptions {
+  allowsTypos: boolean;
+  /** The last word of the whole query, which may be unfinished. */
+  lastWord?: string;
+}
+
 function splitTerms(text: string): string[] {
   return splitWords(text).filter((word) => !STOP_WORDS.has(word));
 }
@@ -52,7 +58,11 @@ function createIndex(templates: JobTemplate[]): MiniSearch {
 }
 
 /** Returns the score of each matching template, by title. */
-function scoreTemplates(index: MiniSearch, text: string, allowsTypos: boolean): Map<unknown, number> {
+function scoreTemplates(
+  index: MiniSearch,
+  text: string,
+  { allowsTypos, lastWord }: MatchOptions,
+): Map<unknown, number> {
   const terms = splitTerms(text.replace(HOURLY_RATE, ''));
   const isIndexed = (term: string) => index.search(term).length > 0;
   const isRankOnly = (matchedTerms: string[]) => matchedTerms.every((term) => RANK_WORDS.has(term));
@@ -67,7 +77,7 @@ function scoreTemplates(index: MiniSearch, text: string, allowsTypos: boolean): 
     boostTerm: (term) => (RANK_WORDS.has(term) ? 0.5 : 1) * (compounds.includes(term) ? 2 : 1),
     // A template with many keywords is not a worse match for each of them.
     bm25: { k: 1.2, b: 0, d: 0.5 },
-    prefix: (term) => term === terms.at(-1) && (terms.length === 1 || term.length > 2),
+    prefix: (term) => term === lastWord && (terms.length === 1 || term.length > 2),
     fuzzy: (term) => allowsTypos && term.length >= MIN_FUZZY_TERM_LENGTH && !isIndexed(term) && TYPOS_PER_LETTER,
     // A typo rarely changes the first letter, and "actress" is two edits from "waitress".
     filter: ({ queryTerms, terms: indexTerms }) =>
@@ -85,7 +95,7 @@ function rankTemplates(index: MiniSearch, templates: JobTemplate[], text: string
   // The first part that suggests a role decides: in "Grill at Pool Club", the rest is a qualifier.
   for (const allowsTypos of [false, true]) {
     for (const part of parts.length > 0 ? parts : [text]) {
-      const scores = scoreTemplates(index, part, allowsTypos);
+      const scores = scoreTemplates(index, part, { allowsTypos, lastWord: splitWords(text).at(-1) });
       const getScore = ({ title }: JobTemplate) => scores.get(title) ?? 0;
       const matches = templates.filter(getScore).sort((left, right) => getScore(right) - getScore(left));
       if (matches.length > 0) return matches;
