@@ -6,9 +6,9 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import { queryClient } from '@/lib/api/query-client';
+import { appVersion } from '@/lib/config';
 
 import { getCacheStorageKey } from './user-storage';
 
@@ -62,7 +62,7 @@ export async function startCachePersistence(userId: string): Promise<() => Promi
       setItem: (key, value) => (isActive ? AsyncStorage.setItem(key, value) : undefined),
     },
   });
-  const options = { queryClient, persister, buster: Constants.expoConfig?.version };
+  const options = { queryClient, persister, buster: appVersion };
 
   // The library deletes an unreadable cache before it rejects, and the data is fetched again.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);

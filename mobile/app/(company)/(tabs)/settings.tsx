@@ -1,5 +1,4 @@
 import type { ProfileChanges } from '@hirebell/contracts/accounts';
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -27,6 +26,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { profileWrite } from '@/lib/api/account-writes';
+import { appVersion } from '@/lib/config';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 
 function saveChanges(changes: ProfileChanges): void {
@@ -87,7 +87,7 @@ export default function SettingsRoute() {
 
       <LegalLinks />
       <AppText variant="metadata" weight="regular" color="onSurfaceVariant" align="center" selectable>
-        {`Hirebell ${Constants.expoConfig?.version ?? ''}`}
+        {`Hirebell ${appVersion}`}
       </AppText>
       <SignOutSheet visible={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </Screen>
