@@ -1,4 +1,5 @@
 import { ASCII, BOARD_ID, EMAIL, ID, TABLE_OPTIONS } from '../../platform/database/ddl';
+import { createTaskRowsMigration } from '../../platform/tasks/task-migration';
 
 export const billingMigrations = {
   '0500_create_payment_methods': `CREATE TABLE IF NOT EXISTS payment_methods (
@@ -115,13 +116,13 @@ export const billingMigrations = {
     GROUP BY postingId`,
 
   // Spread over six hours, so that the first runs do not delay pending charges.
-  '2122_queue_charge_syncs': `INSERT IGNORE INTO tasks (queue, type, payload, uniqueKey, runAt, createdAt)
+  '2122_queue_charge_syncs': createTaskRowsMigration(`
     SELECT 'payments', 'billing.sync_charges', CONCAT('{"companyId":"', companyId, '"}'),
       CONCAT('billing.sync_charges:', companyId),
       (SELECT MAX(createdAt) FROM postings) + INTERVAL (CRC32(companyId) % 21600) SECOND, MAX(createdAt)
     FROM postings
     WHERE status = 'succeeded' AND total > 0
-    GROUP BY companyId`,
+    GROUP BY companyId`),
 
   '2130_add_receipt_details': `ALTER TABLE receipts
     ADD COLUMN numberSuffix INT NULL,
