@@ -8,6 +8,8 @@ import { getAnswerOptions, type ScreeningQuestion } from './jobs';
 import { createTextSchema, removeInvisibleCharacters } from './text';
 
 const MAX_PHONE_LENGTH = 40;
+/** A board may send more than a form accepts, and a correction of another field must keep it. */
+export const MAX_STORED_PHONE_LENGTH = 255;
 const MIN_PHONE_DIGITS = 7;
 const MAX_COVER_LETTER_LENGTH = 10_000;
 const MAX_ANSWER_LENGTH = 500;
@@ -54,7 +56,10 @@ const optionalEmailSchema = z
   .pipe(contactEmailSchema.nullable())
   .nullish();
 
-const enteredContactSchema = contactSchema.extend({ email: optionalEmailSchema });
+const enteredContactSchema = contactSchema.extend({
+  email: optionalEmailSchema,
+  phone: createTextSchema({ maxLength: MAX_STORED_PHONE_LENGTH }).nullish(),
+});
 
 function isWholePhoneNumber(phone?: string | null): boolean {
   return (phone?.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_PHONE_DIGITS;

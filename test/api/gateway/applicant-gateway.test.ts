@@ -175,6 +175,14 @@ describe('a new applicant', () => {
     expect(await submitApplicant(fields)).toMatchObject(expectedFields);
   });
 
+  test('with a long phone keeps it when the name is corrected', async () => {
+    const { id } = await submitApplicant({ phone: longPhone });
+    expect(await owner.api.patch(`/applicants/${id}`, { name: 'Sam R' })).toMatchObject({
+      name: 'Sam R',
+      phone: longPhone,
+    });
+  });
+
   test('is neither acknowledged nor stored when the file cannot be written', async () => {
     const { fileStore } = environment.server.context;
     vi.spyOn(fileStore, 'writeFile').mockRejectedValueOnce(new Error('Simulated ENOSPC'));

@@ -1,5 +1,6 @@
 import type { Hmac } from 'node:crypto';
 
+import { MAX_STORED_PHONE_LENGTH } from '@hirebell/contracts/applications';
 import { truncateText } from '@hirebell/contracts/text';
 import { millisecondsInHour } from 'date-fns/constants';
 
@@ -13,7 +14,7 @@ export const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
 /** Boards remove ads late, so an ended job accepts their applicants for this long. */
 const GRACE_PERIOD_HOURS = 72;
 /** The lengths of the columns. */
-const MAX_STORED_LENGTHS = { name: 120, phone: 255 };
+const MAX_STORED_LENGTHS = { name: 120, phone: MAX_STORED_PHONE_LENGTH };
 
 export function createSignatureError(message: string): HttpError {
   return new HttpError(401, 'invalid_signature', message);
