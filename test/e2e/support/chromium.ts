@@ -4,10 +4,12 @@ import { delimiter, join } from 'node:path';
 import { LOOPBACK_HOST } from '../../../dev/ports';
 import { TEST_API_HOST } from './web-app';
 
+/** The headless shell comes first, because it opens a page with much less CPU time. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 function findChromiumPath() {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
   return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
 }
 
