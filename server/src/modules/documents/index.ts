@@ -24,7 +24,7 @@ export {
 } from './document-files';
 export { extractSearchableText, hasSearchableText } from './document-text';
 export { describeDocument, storeDocument, type NamedFile } from './documents';
-export { getMigratedKey, readLegacyContent } from './legacy-files';
+export { getMigratedKey, readMigratedFile } from './legacy-files';
 export type { StoredDocument } from './stored-document';
 
 const documentRoute = {

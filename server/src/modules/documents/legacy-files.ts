@@ -1,7 +1,7 @@
 // Release 1.0.0 stored a document as `<id>`, with its metadata in `<id>.json`. Release 1.1.0 stored it as
 // `<id>.document`, after a metadata header of HEADER_BYTES.
 
-import { FileNotFoundError } from '../../adapters/file-store';
+import { FileNotFoundError, type FileStore } from '../../adapters/file-store';
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
@@ -19,10 +19,7 @@ export function getMigratedKey(key: string): string {
 }
 
 /** Prefers `<key>.document`, because an interrupted migration can leave a partial `<key>` beside it. */
-export async function readLegacyContent(
-  { fileStore }: Pick<Context, 'fileStore'>,
-  key: string,
-): Promise<{ content: Buffer; isPlain: boolean }> {
+async function readLegacyContent(fileStore: FileStore, key: string): Promise<{ content: Buffer; isPlain: boolean }> {
   try {
     return { content: (await fileStore.readFile(`${key}.document`)).subarray(HEADER_BYTES), isPlain: false };
   } catch (error) {
@@ -31,10 +28,15 @@ export async function readLegacyContent(
   }
 }
 
+/** Returns what this release stores under `key`, from the files of any release. */
+export async function readMigratedFile(fileStore: FileStore, key: string): Promise<Buffer> {
+  return key.includes('/documents/') ? (await readLegacyContent(fileStore, key)).content : fileStore.readFile(key);
+}
+
 /** Writes the new file, commits its row, and only then deletes the old file, so it can stop and rerun at any step. */
 async function migrateDocument(context: Context, document: StoredDocument): Promise<void> {
   const key = getDocumentFileKey(document);
-  const { content, isPlain } = await readLegacyContent(context, key);
+  const { content, isPlain } = await readLegacyContent(context.fileStore, key);
   await runTransaction(context, async ({ database, fileStore }) => {
     // Another instance's insert waits for this uncommitted row and then fails, so a file has one writer.
     await database.insertInto('documents').values(createDocumentRow(document, content)).execute();

@@ -4,7 +4,6 @@ import { deleteFailedMailTasks } from '../../platform/tasks/failed-tasks';
 import { registerConnectionDraining } from './connection-draining';
 import { registerHealthRoute } from './health';
 
-export { copyFileDirectory } from './copy-files';
 export { registerMetrics } from './metrics';
 export { monitorServices } from './service-monitor';
 

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import type { ServerModule } from '../../platform/server-module';
+import { addFileCommands } from './file-commands';
 import { addLookupCommands } from './lookup-commands';
 import { operatorMigrations } from './migrations';
 import { addRecoveryCommands } from './recovery-commands';
@@ -16,5 +17,6 @@ export function createOperatorProgram(runtime: OperatorRuntime): Command {
   addLookupCommands(program.commandsGroup('Look up:'), runtime);
   addSupportCommands(program.commandsGroup('Change, after a preview:'), runtime);
   addRecoveryCommands(program.commandsGroup('Tasks and payments:'), runtime);
+  addFileCommands(program.commandsGroup('Files:'), runtime);
   return program;
 }

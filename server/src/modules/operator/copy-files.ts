@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { COMPANIES_KEY, createDirectoryFileStore, isFileKey } from '../../adapters/file-store';
 import type { S3FileStore } from '../../adapters/s3-file-store';
 import { ConfigurationError } from '../../platform/startup/startup-errors';
-import { getMigratedKey, readLegacyContent } from '../documents';
+import { getMigratedKey, readMigratedFile } from '../documents';
 
 const COPY_CONCURRENCY = 8;
 
@@ -33,7 +33,7 @@ export async function copyFileDirectory(directory: string, target: S3FileStore) 
 
   async function copyRemainingFiles(): Promise<void> {
     for await (const key of keys) {
-      const { content } = await readLegacyContent({ fileStore }, key);
+      const content = await readMigratedFile(fileStore, key);
       if ((await target.findByteCount(key)) === content.length) {
         totals.skippedFileCount += 1;
         continue;
