@@ -1,3 +1,4 @@
+import { setWithdrawal } from '@hirebell/server/modules/applicants/candidate-changes';
 import { receiveApplication } from '@hirebell/server/modules/applicants/receive-application';
 import { getJobRow } from '@hirebell/server/modules/jobs/job-rows';
 
@@ -13,4 +14,9 @@ export async function createTestApplicant(environment, job, fields = {}) {
   const jobRow = await getJobRow(context, job.companyId, job.id);
   const { applicantId, isNew } = await receiveApplication(context, jobRow, submission);
   return { ...submission, id: applicantId, jobId: job.id, isNew };
+}
+
+/** Withdraws an applicant of `member`'s company, as the candidate's page does. */
+export function withdrawTestApplicant(environment, member, { id: applicantId, jobId }) {
+  return setWithdrawal(environment.server.context, { companyId: member.company.id, jobId, applicantId }, true);
 }

@@ -75,3 +75,12 @@ test('previousJobId covers earlier rounds under any title, and messaging their a
   ).toMatchObject([{ id: applicant.id, jobId: firstRound.id, lastMessagedAt: environment.clock.now().toISOString() }]);
   expect((await listReceipts(owner)).map(({ total }) => total)).toEqual([0, 0]);
 });
+
+test('a hired walk-in without an email address is not listed', async () => {
+  const job = await publishTestJob(owner);
+  const walkIn = { email: null, sourceBoardId: 'walk-in', stars: 5 };
+  await createReviewedApplicant(job, { ...walkIn, name: 'Hired Cook', phone: '303 555 0101', stage: 'hired' });
+  await createReviewedApplicant(job, { ...walkIn, name: 'Second Choice', phone: '303 555 0102' });
+  await owner.api.post(`/jobs/${job.id}/close`);
+  expect(await listNames({ title: job.title })).toEqual(['Second Choice']);
+});

@@ -96,3 +96,12 @@ test('the alert follows failed boards, page views, nearby pay and an edit', asyn
   await advanceDays(4);
   expect(await getAlert(job)).toMatchObject({ recommendation: 'improve_text', pageViewCount: 45 });
 });
+
+test('possible spam counts as an applicant only once the team advances it', async () => {
+  const job = await publishTestJob(owner);
+  const { id } = await createTestApplicant(environment, job, { possibleSpam: true });
+  await advanceDays(3);
+  expect(await getAlert(job)).toMatchObject({ checkpointDay: 3, applicantCount: 0 });
+  await owner.api.patch(`/applicants/${id}`, { stage: 'reviewing' });
+  expect(await getAlert(job)).toBeNull();
+});

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { createTestApplicant } from '../../support/applicant-factories';
+import { createTestApplicant, withdrawTestApplicant } from '../../support/applicant-factories';
 import { advanceClockAndWait, listMails, startBillingEnvironment } from '../../support/billing-environment';
 import { createTestCompany, publishTestJob } from '../../support/factories';
 import { createTestMember } from '../../support/team-factories';
@@ -70,4 +70,12 @@ test('only a POST to the signed List-Unsubscribe URL unsubscribes, and it can be
   await fetch(`${url}&undo=true`, { method: 'POST' });
   await advanceClockAndWait(environment, 1);
   expect(listDigests()).toHaveLength(3);
+});
+
+test('neither a withdrawn applicant nor possible spam counts as waiting', async () => {
+  await withdrawTestApplicant(environment, owner, await createTestApplicant(environment, job));
+  await createTestApplicant(environment, job, { possibleSpam: true });
+  await createTestApplicant(environment, job);
+  await advanceClockAndWait(environment, 25);
+  expect(listDigests().map(({ subject }) => subject)).toEqual(['1 applicant is waiting for you']);
 });

@@ -52,6 +52,7 @@ export async function listPastApplicants(
     )
     .where('jobId', 'in', jobIds)
     .where('withdrawnAt', 'is', null)
+    .where('stage', 'not in', ['offer', 'hired'])
     .where(sql<boolean>`(shortlistedAt IS NOT NULL OR ratingSum >= GREATEST(ratingCount, 1) * ${MIN_AVERAGE_RATING})`)
     .where(
       sql<boolean>`NOT EXISTS (

@@ -11,12 +11,17 @@ import type { JobRow } from '../jobs';
 import { IS_FILLED_EXPRESSION } from '../live-window';
 import { findNearbyPay } from '../nearby-pay';
 
+/** Possible spam counts only once the team has advanced it, so that bots cannot make a failing ad look healthy. */
+const APPLICANT_COUNT_EXPRESSION = sql<number>`(
+  SELECT COUNT(*) FROM applicants WHERE jobId = jobs.id AND NOT (possibleSpam AND stage IN ('new', 'rejected'))
+)`;
+
 function selectJobProgress({ database }: Context) {
   return database
     .selectFrom('jobs')
     .select([
       'postedAt',
-      sql<number>`(SELECT COUNT(*) FROM applicants WHERE jobId = jobs.id)`.as('applicantCount'),
+      APPLICANT_COUNT_EXPRESSION.as('applicantCount'),
       IS_FILLED_EXPRESSION.as('isFilled'),
       sql<Date | null>`(
         SELECT MAX(job_events.createdAt) FROM job_events WHERE jobId = jobs.id AND type = 'edited'

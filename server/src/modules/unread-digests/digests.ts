@@ -29,6 +29,7 @@ function selectOverdueApplicants({ database, clock }: Context) {
     .where((eb) => eb('sentAt', 'is', null).or('sentAt', '<=', getTimeBefore(1)))
     .where((eb) => eb.between('submittedAt', getTimeBefore(MAX_APPLICANT_AGE_DAYS), getTimeBefore(1)))
     .where('stage', 'not in', ['hired', 'rejected'])
+    .where('withdrawnAt', 'is', null)
     .where('possibleSpam', '=', 0);
 }
 
