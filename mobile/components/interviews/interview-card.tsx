@@ -39,7 +39,7 @@ export function InterviewCard({ jobId, applicant }: { jobId: string; applicant: 
     mutationFn: () => downloadCalendarFile(applicant.id),
     onError: (error) => showToast(getErrorText(error)),
   });
-  const { interview, stage } = applicant;
+  const { interview, stage, withdrawnAt } = applicant;
   const isBooked = isUpcomingBooking(interview, now);
   const hasStarted = hasInterviewStarted(interview, now);
   const isBookable = canBookInterview(applicant);
@@ -84,7 +84,7 @@ export function InterviewCard({ jobId, applicant }: { jobId: string; applicant: 
               description: 'They pick one themselves',
               onPress: () => setOpenSheet('invitation'),
             },
-          (isBooked || stage !== 'rejected') && {
+          (isBooked || (stage !== 'rejected' && !withdrawnAt)) && {
             icon: ClockIcon,
             label: isBooked ? 'Change the time or place' : 'Set a time you’ve agreed',
             onPress: () => setOpenSheet('schedule'),

@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
 
-import { createTestApplicant } from '../../support/applicant-factories';
+import { createTestApplicant, withdrawTestApplicant } from '../../support/applicant-factories';
 import { createTestDraft } from '../../support/factories';
 import {
   bookTestInterview,
@@ -200,4 +200,22 @@ test('the company export has each applicant’s past and pending interviews', as
     { status: 'no_show', startTime: startTimes[0] },
     { status: 'invited', location: 'Back office' },
   ]);
+});
+
+test('an agreed time is refused after a withdrawal or a decline, and a reconsidered person waits again', async () => {
+  const { owner, job, applicants, startTimes } = await createInterviewScenario(environment);
+  const [ana, ben] = applicants;
+  await withdrawTestApplicant(environment, owner, ana);
+  await owner.api.post(`/applicants/${ben.id}/messages`, { id: crypto.randomUUID(), body: 'Sorry', isDecline: true });
+  const responses = [
+    await scheduleInterview(owner, ana, startTimes[0]),
+    await scheduleInterview(owner, ben, startTimes[1]),
+  ];
+  expect(responses.map(({ status }) => status)).toEqual([409, 409]);
+  expect(await listBookings(owner)).toEqual([]);
+
+  await owner.api.patch(`/applicants/${ben.id}`, { stage: 'reviewing' });
+  await scheduleInterview(owner, ben, startTimes[1]);
+  expect(await listBookings(owner)).toEqual([[ben.name, startTimes[1]]]);
+  expect((await owner.api.get(`/jobs/${job.id}/waiting-applicants`)).items).toMatchObject([{ id: ben.id }]);
 });

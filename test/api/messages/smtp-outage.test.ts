@@ -1,6 +1,6 @@
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
-import { createTestApplicant } from '../../support/applicant-factories';
+import { createTestApplicant, withdrawTestApplicant } from '../../support/applicant-factories';
 import { createTestRecipient, listReceivedLines, listThread, postTestMessage } from '../../support/message-factories';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitForIdleTasks } from '../../support/wait';
@@ -72,4 +72,28 @@ test('Retry all sends the company’s messages that failed on our side, once, an
   expect(await listThread(owner, refusedApplicant)).toMatchObject([{ status: 'failed' }]);
   expect((await owner.api.get('/conversations')).retryableMessageCount).toBe(0);
   expect((await other.owner.api.get('/conversations')).retryableMessageCount).toBe(1);
+});
+
+test('Retry all omits a message that precedes a decline or a withdrawal', async () => {
+  const { owner, job, applicant: declined } = await createTestRecipient(environment);
+  const [withdrawn, waiting] = [
+    await createTestApplicant(environment, job),
+    await createTestApplicant(environment, job),
+  ];
+  const applicants = [declined, withdrawn, waiting];
+  smtpSink.failureResponse = LOCAL_ERROR;
+  for (const applicant of applicants) await postTestMessage(owner, applicant, 'Can you come in?');
+  await advanceMinutes(20, 20);
+  smtpSink.failureResponse = undefined;
+  await owner.api.post(`/applicants/${declined.id}/messages`, {
+    id: crypto.randomUUID(),
+    body: 'Sorry',
+    isDecline: true,
+  });
+  await withdrawTestApplicant(environment, owner, withdrawn);
+
+  expect(await owner.api.post('/messages/retry')).toEqual({ retriedCount: 1 });
+  await waitForIdleTasks(environment);
+  const receivedLines = applicants.map((applicant) => listReceivedLines(environment, applicant));
+  expect(receivedLines).toEqual([['Sorry'], [], ['Can you come in?']]);
 });

@@ -4,11 +4,24 @@ import { BOOKABLE_STAGES, type ScheduleInterviewRequest } from '@hirebell/contra
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { HttpError } from '../../platform/http/http-error';
-import { changeStage } from '../applicants';
+import { changeStage, clearDeclines } from '../applicants';
 import { getJobRow } from '../jobs';
 import { enforceSendingLimits, type MessageSender } from '../messages';
 import { cancelPendingInterview, isSameBooking, saveBooking } from './bookings';
-import { listInterviewees, lockInterviewee, updateInterview, type ApplicantKey } from './interview-rows';
+import {
+  listInterviewees,
+  lockInterviewee,
+  updateInterview,
+  type ApplicantKey,
+  type Interviewee,
+} from './interview-rows';
+
+/** A request that waited offline can arrive after a withdrawal, or after a teammate's rejection. */
+function assertSchedulable({ id, stage, withdrawnAt, interview }: Interviewee, now: Date): void {
+  if (withdrawnAt) throw new HttpError(409, 'withdrawn', `applicantId ${id} has withdrawn`);
+  if (stage === 'rejected' && !isUpcomingBooking(interview, now))
+    throw new HttpError(409, 'applicant_rejected', `applicantId ${id} has stage rejected and no booking to move`);
+}
 
 /** Books a time that was agreed with the candidate. Repeating it changes nothing. */
 export function scheduleInterview(
@@ -30,6 +43,7 @@ export function scheduleInterview(
         interview && isUpcomingBooking(interview, transaction.clock.now()) ? interview.interviewerId : userId,
     };
     if (isSameBooking(interview, booking)) return;
+    assertSchedulable(interviewee, transaction.clock.now());
 
     if (email)
       await enforceSendingLimits(transaction, sender, [{ applicantId, sourceBoardId, isFirstMessage: !interview }]);
@@ -39,6 +53,7 @@ export function scheduleInterview(
       stage: 'interview',
       fromStages: BOOKABLE_STAGES,
     });
+    await clearDeclines(transaction, [applicantId]);
   });
 }
 

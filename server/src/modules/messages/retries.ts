@@ -1,4 +1,5 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
@@ -35,12 +36,21 @@ export function retryMessage(context: Context, member: MemberActor, messageId: s
   });
 }
 
+/** Omits a message that a decline or a withdrawal has made obsolete, such as an invitation to an interview. */
 function selectRetryableMessages({ database, clock }: Context, companyId: string) {
   return database
     .selectFrom('messages')
-    .innerJoin('conversations', 'conversations.applicantId', 'messages.applicantId')
+    .innerJoin('applicants', 'applicants.id', 'messages.applicantId')
     .where('companyId', '=', companyId)
     .where('status', '=', 'failed')
+    .where((eb) => eb('withdrawnAt', 'is', null).or('withdrawnAt', '<', eb.ref('messages.createdAt')))
+    .where(
+      sql<boolean>`NOT EXISTS (
+        SELECT 1 FROM messages AS later
+        WHERE later.applicantId = messages.applicantId AND later.position > messages.position
+          AND later.declineType IS NOT NULL
+      )`,
+    )
     .where('relayFailedAt', '>', new Date(clock.now().getTime() - RETRY_ALL_WINDOW_MS));
 }
 
@@ -57,7 +67,7 @@ export async function countRetryableMessages(context: Context, companyId: string
  */
 export function retryAllMessages(context: Context, companyId: string): Promise<number> {
   return runTransaction(context, async (transaction) => {
-    const rows = await selectRetryableMessages(transaction, companyId).select(['id', 'messages.applicantId']).execute();
+    const rows = await selectRetryableMessages(transaction, companyId).select(['messages.id', 'applicantId']).execute();
     if (rows.length === 0) return 0;
     const messageIds = rows.map((row) => row.id);
     const applicantIds = [...new Set(rows.map((row) => row.applicantId))];
