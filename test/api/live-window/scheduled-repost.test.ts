@@ -1,5 +1,6 @@
 import { liveWindowModule } from '@hirebell/server/modules/live-window/index';
 import { runScheduledRepostTask } from '@hirebell/server/modules/live-window/scheduled-repost-task';
+import { findScheduledRepost } from '@hirebell/server/modules/live-window/scheduled-reposts';
 import { Cron } from 'croner';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
@@ -138,6 +139,23 @@ test('replacing the job cancels its scheduled repost', async () => {
   await publishDraft(owner, (await owner.api.post(`/jobs/${job.id}/replace`)).id);
   await advanceClockAndWait(environment, 720);
   expect([listRepostCharges(), (await owner.api.get(url)).skipReason]).toEqual([[], 'job_closed']);
+});
+
+test('a retry charges nothing for a job that was replaced after the first attempt recorded its draft', async () => {
+  const { context } = environment.server;
+  const replacement = await owner.api.post(`/jobs/${job.id}/replace`);
+  const row = await findScheduledRepost(context, job.id);
+  await owner.api.delete(url);
+  await advanceClockAndWait(environment, 720);
+  const draft = await owner.api.post(`/jobs/${job.id}/repost`);
+  const interruptedRow = { ...row, draftId: draft.id, draftVersion: draft.version };
+  await context.database.insertInto('scheduled_reposts').values(interruptedRow).execute();
+  await publishDraft(owner, replacement.id);
+
+  await runScheduledRepostTask.run(context, { companyId: owner.company.id, jobId: job.id });
+  expect(listRepostCharges()).toEqual([EXPECTED_TOTAL]);
+  expect(await listJobs('active')).toMatchObject([{ id: replacement.id }]);
+  expect(await owner.api.get(url)).toMatchObject({ skipReason: 'already_reposted' });
 });
 
 test.each(['declined', 'chargeChallenge'])('the %s card leaves a draft, with one notice', async (cardName) => {

@@ -34,11 +34,13 @@ async function prepareDraft(transaction: Context, { companyId, jobId }: Payload)
   await lockCompanyRow(transaction, companyId);
   await lockJobRow(transaction, companyId, jobId);
   const row = await findScheduledRepost(transaction, jobId);
-  if (!row || row.finishedAt || row.draftId) return null;
+  if (!row || row.finishedAt) return null;
 
   if ((await getRepostSchedule(transaction, companyId, jobId)).isFilled) return 'openings_filled';
   const replacement = await findReplacement(transaction, companyId, jobId);
   if (replacement && replacement.status !== 'draft') return 'already_reposted';
+  // After the checks above, because a retry can run hours after the attempt that recorded the draft.
+  if (row.draftId) return null;
   const draft = await getJobRow(transaction, companyId, await repostJob(transaction, companyId, jobId));
   // The owner confirmed this ad's next round, and not a teammate's changes to it or a later round.
   if (draft.version !== draft.copiedVersion || draft.repostOfJobId !== jobId) return 'already_reposted';
