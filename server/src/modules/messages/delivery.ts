@@ -145,6 +145,11 @@ function findHoldReason({ declineType, stage, declinedAt, withdrawnAt }: QueuedM
   return declinedAt && DECLINABLE_STAGES.includes(stage) ? undefined : REVERSED_DECLINE_REASON;
 }
 
+/** By primary key: locking the index on `id` first would deadlock with a deletion of the applicant. */
+function updateMessage({ database }: Context, { applicantId, position }: QueuedMessage) {
+  return database.updateTable('messages').where(({ and }) => and({ applicantId, position }));
+}
+
 async function recordFailedAttempt(context: Context, message: QueuedMessage, error: unknown): Promise<void> {
   const messageId = message.id;
   const attemptCount = message.attemptCount + 1;
@@ -157,10 +162,8 @@ async function recordFailedAttempt(context: Context, message: QueuedMessage, err
   }
   const firstDelayMs = mailboxFault ? MAILBOX_FAULT_RETRY_DELAY_MS : RELAY_FAULT_RETRY_DELAY_MS;
   const delayMs = firstDelayMs * RETRY_DELAY_FACTOR ** (attemptCount - 1);
-  await context.database
-    .updateTable('messages')
+  await updateMessage(context, message)
     .set({ attemptCount, nextAttemptAt: new Date(context.clock.now().getTime() + delayMs) })
-    .where('id', '=', messageId)
     .execute();
 }
 
@@ -175,7 +178,7 @@ export const deliverMessagesTask = defineTask({
   maxAttempts: MAX_MAIL_ATTEMPTS,
   getUniqueKey: ({ applicantId }) => applicantId,
   async run(context, { applicantId }) {
-    const { database, clock, mailTransport } = context;
+    const { clock, mailTransport } = context;
     const [message, nextMessage] = await listQueuedMessages(context, applicantId);
     if (!message) return;
     const remainingDelayMs = (message.nextAttemptAt?.getTime() ?? 0) - clock.now().getTime();
@@ -198,12 +201,7 @@ export const deliverMessagesTask = defineTask({
       return { deferMs: 0 };
     }
     // A bounce or a reply may already have changed the status.
-    await database
-      .updateTable('messages')
-      .set({ status: 'sent' })
-      .where('id', '=', message.id)
-      .where('status', '=', 'queued')
-      .execute();
+    await updateMessage(context, message).set({ status: 'sent' }).where('status', '=', 'queued').execute();
     return nextMessage && { deferMs: 0 };
   },
 });
