@@ -14,7 +14,7 @@ export const VERIFICATION_CODE_LIFETIME_DAYS = 7;
 export function createPersonNameSchema(errorTexts = formErrors) {
   return createTextSchema({ requiredMessage: errorTexts.nameRequired, maxLength: 120 }, errorTexts);
 }
-export const personNameSchema = createPersonNameSchema();
+const personNameSchema = createPersonNameSchema();
 
 const newPasswordSchema = z
   .string({ error: 'Choose a password.' })

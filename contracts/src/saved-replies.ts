@@ -18,7 +18,6 @@ export const savedReplyFieldsSchema = z.object({
   /** The app sends a message that starts from this reply as a decline. */
   isDecline: z.boolean().default(false),
 });
-export type SavedReplyFields = z.output<typeof savedReplyFieldsSchema>;
 
 export const savedReplySchema = z.object({
   id: z.string(),

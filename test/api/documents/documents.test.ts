@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
 
 import { deleteDocument } from '@hirebell/server/modules/documents/document-files';
-import { describeDocument, storeDocument } from '@hirebell/server/modules/documents/documents';
+import { createDocumentLinks, storeDocument } from '@hirebell/server/modules/documents/documents';
 import { extractWordText } from '@hirebell/server/modules/documents/document-text';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { unzipSync, zipSync } from 'fflate';
@@ -25,7 +25,7 @@ const imageFirstDocx = Buffer.from(zipSync({ 'word/media/photo.jpg': randomBytes
 
 async function storeFile(fileName, content) {
   const document = await storeDocument(context, owner.company.id, { fileName, content });
-  return { ...document, ...describeDocument(context, owner.user.id, document) };
+  return { ...document, ...createDocumentLinks(context, owner.user.id, document) };
 }
 
 async function getContentUrl({ viewerUrl }) {

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { findBookingUrl } from '../application-links';
-import { describeDocument } from '../documents';
+import { createDocumentLinks } from '../documents';
 import { mapApplicantSummary, selectApplicantSummaries, type ApplicantRow } from './applicant-rows';
 import { listCandidateChanges } from './change-log';
 import { listNotes } from './notes';
@@ -83,7 +83,7 @@ export async function getApplicant(context: Context, member: MemberActor, applic
     candidateChanges: changes.map((change) => ({
       ...change,
       createdAt: change.createdAt.toISOString(),
-      certificate: change.certificate && describeDocument(context, userId, change.certificate),
+      certificate: change.certificate && createDocumentLinks(context, userId, change.certificate),
     })),
     otherApplications: row.hasOtherApplications ? await listOtherApplications(context, companyId, row) : [],
   };

@@ -7,7 +7,7 @@ import type { Selectable } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
-import { describeDocument, hashDocument, type StoredDocument } from '../documents';
+import { createDocumentLinks, hashDocument, type StoredDocument } from '../documents';
 import type { SubmissionColumns } from './tables';
 
 /** The fields of an applicant that a repeated application can replace. */
@@ -46,7 +46,7 @@ export function mapSubmission(context: Context, userId: string, row: Selectable<
   const record = parseSubmission(row);
   return {
     ...record,
-    resume: record.resume && describeDocument(context, userId, record.resume),
+    resume: record.resume && createDocumentLinks(context, userId, record.resume),
     submittedAt: record.submittedAt.toISOString(),
   };
 }

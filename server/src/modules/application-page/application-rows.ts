@@ -29,4 +29,4 @@ export async function getApplication(context: Context, token: string, requiresFu
   return { ...access, ...row, token };
 }
 
-export type Application = Awaited<ReturnType<typeof getApplication>>;
+export type LinkedApplication = Awaited<ReturnType<typeof getApplication>>;

@@ -2,10 +2,10 @@ import { formatDate } from '@hirebell/contracts/dates';
 
 import type { PageContext } from '../careers';
 import { getBookingState } from '../interviews';
-import type { Application } from './application-rows';
+import type { LinkedApplication } from './application-rows';
 
 /** Returns the booking section's data in the company's time zone, or undefined when there is no section. */
-export async function createBookingView(context: PageContext, application: Application) {
+export async function createBookingView(context: PageContext, application: LinkedApplication) {
   const state = await getBookingState(context, application);
   if (!state || application.withdrawnAt) return undefined;
 

@@ -14,7 +14,7 @@ import { signalChange } from '../changes';
 import type { NamedFile } from '../documents';
 import { bookInterview, cancelBooking } from '../interviews';
 import { receivePageMessage } from '../messages';
-import type { Application } from './application-rows';
+import type { LinkedApplication } from './application-rows';
 
 /** Bookings have a limit of their own. */
 export const CHANGE_LIMIT: RateLimit = {
@@ -37,7 +37,7 @@ export const formNameSchema = z.enum([
 export type FormName = z.output<typeof formNameSchema>;
 
 type PostedForm = ApplicationRequest & { ipAddress: string };
-type FormHandler = (context: PageContext, application: Application, form: PostedForm) => Promise<void>;
+type FormHandler = (context: PageContext, application: LinkedApplication, form: PostedForm) => Promise<void>;
 
 export function isBookingForm(formName: FormName): boolean {
   return formName === 'interview' || formName === 'cancellation';
@@ -85,7 +85,7 @@ const FORM_HANDLERS: Record<FormName, FormHandler> = {
 
 export async function submitForm(
   context: PageContext,
-  application: Application,
+  application: LinkedApplication,
   formName: FormName,
   form: PostedForm,
 ): Promise<void> {

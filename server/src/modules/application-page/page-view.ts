@@ -12,7 +12,7 @@ import {
   type FormValues,
   type PageContext,
 } from '../careers';
-import type { Application } from './application-rows';
+import type { LinkedApplication } from './application-rows';
 import { createBookingView } from './booking-view';
 import { isBookingForm, type FormName } from './page-forms';
 
@@ -22,7 +22,7 @@ interface FormOutcome {
 }
 
 /** What a booking-only link does not show. */
-async function createDetailsView(context: PageContext, application: Application) {
+async function createDetailsView(context: PageContext, application: LinkedApplication) {
   const { applicantId, jobId, name, formattedPhone, resume, appliedAt, withdrawnAt, timeZone } = application;
   const [liveJobPath, certificates] = await Promise.all([
     findLiveJobPath(context, jobId),
@@ -42,7 +42,7 @@ async function createDetailsView(context: PageContext, application: Application)
 
 export async function renderApplicationPage(
   context: PageContext,
-  application: Application,
+  application: LinkedApplication,
   outcome: FormOutcome,
 ): Promise<string> {
   const { settings, texts } = context;

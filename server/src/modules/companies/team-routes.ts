@@ -10,23 +10,18 @@ import {
   inviteSchema,
   membershipPageSchema,
 } from '@hirebell/contracts/team';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { getActor, getMember } from '../../platform/http/access';
+import { getActor, getMember, getSender } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
 import { acceptInvite, previewInvite, previewInviteLink } from './accept-invite';
 import { getCompany } from './company-queries';
 import { getFormerCompany } from './former-company';
-import { createInvite, resendInvite, revokeInvite, type InviteSender } from './invites';
+import { createInvite, resendInvite, revokeInvite } from './invites';
 import { listMemberships } from './membership-queries';
 import { leaveCompany, removeMember } from './memberships';
 import { transferOwnership } from './transfer-ownership';
-
-function getInviteSender(request: FastifyRequest): InviteSender {
-  return { ...getMember(request), ipAddress: request.ip };
-}
 
 export function registerTeamRoutes(app: HttpApp, context: Context): void {
   app.get(
@@ -68,13 +63,13 @@ export function registerTeamRoutes(app: HttpApp, context: Context): void {
   app.post(
     '/invites',
     { config: { access: 'owner' }, schema: { body: createInviteSchema, response: { 200: inviteSchema } } },
-    (request) => createInvite(context, getInviteSender(request), request.body.email),
+    (request) => createInvite(context, getSender(request), request.body.email),
   );
 
   app.post(
     '/invites/:id/resend',
     { config: { access: 'owner' }, schema: { params: idParamsSchema, response: { 200: inviteSchema } } },
-    (request) => resendInvite(context, getInviteSender(request), request.params.id),
+    (request) => resendInvite(context, getSender(request), request.params.id),
   );
 
   app.delete(

@@ -27,16 +27,10 @@ function selectDocument({ database }: Context, { companyId, id }: DocumentKey) {
   return database.selectFrom('documents').where(({ and }) => and({ companyId, id }));
 }
 
-export function findDocument(context: Context, key: DocumentKey): Promise<StoredDocument | undefined> {
+export function getDocument(context: Context, key: DocumentKey): Promise<StoredDocument> {
   return selectDocument(context, key)
     .select(['id', 'companyId', 'fileName', 'mimeType', 'byteCount'])
-    .executeTakeFirst();
-}
-
-export async function getDocument(context: Context, key: DocumentKey): Promise<StoredDocument> {
-  const document = await findDocument(context, key);
-  if (!document) throw createNotFoundError('Document', key.id);
-  return document;
+    .executeTakeFirstOrThrow(() => createNotFoundError('Document', key.id));
 }
 
 /** Returns the SHA-256 of the content, or undefined when the document is missing. */

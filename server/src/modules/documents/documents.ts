@@ -55,7 +55,7 @@ export function createDocumentUrl(
 }
 
 /** The links work only while `userId` is an active member of the document's company. */
-export function describeDocument(context: Context, userId: string, document: StoredDocument): DocumentLinks {
+export function createDocumentLinks(context: Context, userId: string, document: StoredDocument): DocumentLinks {
   const { id, fileName, mimeType, byteCount } = document;
   return {
     id,

@@ -14,16 +14,9 @@ import { documentsMigrations } from './migrations';
 import { registerViewerAssets } from './viewer-assets';
 import { sendViewerPage } from './viewer-page';
 
-export {
-  deleteDocument,
-  enqueueDocumentDeletions,
-  findDocument,
-  hashDocument,
-  openDocument,
-  readDocument,
-} from './document-files';
+export { deleteDocument, enqueueDocumentDeletions, hashDocument, openDocument, readDocument } from './document-files';
 export { extractSearchableText, hasSearchableText } from './document-text';
-export { describeDocument, storeDocument, type NamedFile } from './documents';
+export { createDocumentLinks, storeDocument, type NamedFile } from './documents';
 export { getMigratedKey, readMigratedFile } from './legacy-files';
 export type { StoredDocument } from './stored-document';
 

@@ -9,20 +9,15 @@ import {
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../platform/context';
-import { getMember } from '../../platform/http/access';
+import { getMember, getSender } from '../../platform/http/access';
 import { sendDownload } from '../../platform/http/download';
 import { createNotFoundError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
-import type { MessageSender } from '../messages';
 import { listBookedInterviews } from './booked-interviews';
 import { findCalendarFile } from './calendar-file';
 import type { ApplicantKey } from './interview-rows';
 import { inviteApplicants } from './invitations';
 import { cancelInterview, scheduleInterview, setNoShow } from './team-changes';
-
-function getSender(request: FastifyRequest): MessageSender {
-  return { ...getMember(request), ipAddress: request.ip };
-}
 
 function getApplicantKey(request: FastifyRequest<{ Params: { id: string } }>): ApplicantKey {
   return { companyId: getMember(request).companyId, applicantId: request.params.id };

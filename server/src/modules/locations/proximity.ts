@@ -63,7 +63,7 @@ export function rankToponyms(toponyms: Toponym[], origin?: Origin): Toponym[] {
     .map(({ toponym }) => toponym);
 }
 
-export function findAddressZipCode(address: Address): Toponym | undefined {
+function findAddressZipCode(address: Address): Toponym | undefined {
   const zipCode = findZipCode(address.postcode ?? '');
   return zipCode && isInArea(zipCode, address) ? zipCode : undefined;
 }

@@ -14,7 +14,7 @@ import {
 } from '@hirebell/contracts/messages';
 import { z } from 'zod';
 
-import { getMember } from '../../platform/http/access';
+import { getMember, getSender } from '../../platform/http/access';
 import type { ServerModule } from '../../platform/server-module';
 import { saveReadMark } from './conversations';
 import { deliverMessagesTask } from './delivery';
@@ -64,7 +64,7 @@ export const messagesModule: ServerModule = {
       '/applicants/:id/messages',
       { config, schema: { params, body: createMessageSchema, response: { 200: messageSchema } } },
       async (request) => {
-        const sender = { ...getMember(request), ipAddress: request.ip };
+        const sender = getSender(request);
         await createOutboundMessage(context, sender, request.params.id, request.body);
         return getMessage(context, sender, request.body.id);
       },
@@ -83,7 +83,7 @@ export const messagesModule: ServerModule = {
       '/messages/bulk',
       { config, schema: { body: bulkMessageSchema, response: { 200: bulkMessageResultSchema, 204: z.undefined() } } },
       async (request, reply) => {
-        const sender = { ...getMember(request), ipAddress: request.ip };
+        const sender = getSender(request);
         const skippedRecipients = await createBulkMessages(context, sender, request.body);
         return skippedRecipients.length > 0 ? { skippedRecipients } : reply.code(204).send();
       },

@@ -9,7 +9,7 @@ import type { Database } from '../../platform/database/connection';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
-import { describeDocument } from '../documents';
+import { createDocumentLinks } from '../documents';
 
 const sortKeySchema = z.tuple([z.int()]);
 
@@ -54,7 +54,7 @@ function mapMessage(
     ...row,
     isAutoReply: row.isAutoReply === 1,
     hasFullText: row.hasFullText === 1,
-    attachments: documents.map((document) => describeDocument(context, userId, document)),
+    attachments: documents.map((document) => createDocumentLinks(context, userId, document)),
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -1,5 +1,5 @@
-// Hiding a candidate's own words is worse than showing a quote, so each rule requires several signs at once.
-// Sentences such as "On Monday, I sent my résumé" and "From: 9am" resemble a quote header by one sign only.
+// Hiding a candidate's own words is worse than showing a quote, so each rule requires several patterns to match.
+// Sentences such as "On Monday, I sent my résumé" and "From: 9am" match only one pattern of a quote header.
 
 import { listCatalogs } from '@hirebell/contracts/i18n/catalog';
 
@@ -58,9 +58,9 @@ function measureAttribution(lines: string[], startIndex: number): number {
     if (isOpening !== (lineCount === 1)) return 0;
 
     text += ` ${line}`;
-    const signCount = [ADDRESS, TIME_OF_DAY, ATTRIBUTION_VERB].filter((sign) => sign.test(text)).length;
+    const matchCount = [ADDRESS, TIME_OF_DAY, ATTRIBUTION_VERB].filter((pattern) => pattern.test(text)).length;
     const isAboveQuote = isQuoteNext(lines, startIndex + lineCount);
-    if (signCount >= (isAboveQuote ? 1 : 2) && (ATTRIBUTION_VERB.test(text) || />\s?[:：]$/.test(text)))
+    if (matchCount >= (isAboveQuote ? 1 : 2) && (ATTRIBUTION_VERB.test(text) || />\s?[:：]$/.test(text)))
       return lineCount;
   }
   return 0;
@@ -78,14 +78,14 @@ function measureRelayAttribution(lines: string[], startIndex: number): number {
   const text = nextLines.slice(0, lineCount).join(' ');
   // With two addresses, the first is in the candidate's own sentence.
   const hasOneAddress = text.split(REPLY_ADDRESS_PATTERN).length === 2;
-  return hasOneAddress && [YEAR, TIME_OF_DAY, COLON_AT_END].every((sign) => sign.test(text)) ? lineCount : 0;
+  return hasOneAddress && [YEAR, TIME_OF_DAY, COLON_AT_END].every((pattern) => pattern.test(text)) ? lineCount : 0;
 }
 
 /** Matches a header block in any language: our reply address, then the date, then the recipient. */
 function isRelayHeaderBlock(lines: string[], startIndex: number): boolean {
-  return [REPLY_ADDRESS_PATTERN, YEAR, ANY_HEADER].every((sign, offset) => {
+  return [REPLY_ADDRESS_PATTERN, YEAR, ANY_HEADER].every((pattern, offset) => {
     const line = lines[startIndex + offset] ?? '';
-    return sign.test(line) && ANY_HEADER.test(line);
+    return pattern.test(line) && ANY_HEADER.test(line);
   });
 }
 

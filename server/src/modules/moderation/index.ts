@@ -1,7 +1,7 @@
 import { idParamsSchema } from '@hirebell/contracts/common';
 import { reviewRequestSchema } from '@hirebell/contracts/moderation';
 
-import { getMember } from '../../platform/http/access';
+import { getSender } from '../../platform/http/access';
 import type { ServerModule } from '../../platform/server-module';
 import { requestAdReview } from './ad-reviews';
 import { screenAdEdit } from './ad-screening';
@@ -23,8 +23,7 @@ export const moderationModule: ServerModule = {
       '/jobs/:id/review-request',
       { config: { access: 'member' }, schema: { params: idParamsSchema, body: reviewRequestSchema } },
       async (request, reply) => {
-        const sender = { ...getMember(request), ipAddress: request.ip };
-        await requestAdReview(context, sender, request.params.id, request.body);
+        await requestAdReview(context, getSender(request), request.params.id, request.body);
         return reply.code(204).send();
       },
     );

@@ -36,6 +36,11 @@ export function getMember(request: FastifyRequest): MemberActor {
   return { userId, tokenHash, companyId, role };
 }
 
+/** For an operation that sends email, which is also limited per IP address. */
+export function getSender(request: FastifyRequest): MemberActor & { ipAddress: string } {
+  return { ...getMember(request), ipAddress: request.ip };
+}
+
 /** Enforces each route's `config.access` before its body is read. A route without one cannot be registered. */
 export function registerAccessControl(app: FastifyInstance, context: Context): void {
   app.decorateRequest('actor', null);

@@ -6,7 +6,6 @@ import { z } from 'zod';
 import packageJson from '../../../package.json' with { type: 'json' };
 import type { HttpApp } from '../server-module';
 import type { AccessLevel } from './access';
-import { sendSerializedJson } from './response-serializer';
 
 const ACCESS_DESCRIPTIONS: Record<AccessLevel, string> = {
   public: 'Needs no bearer token.',
@@ -40,6 +39,8 @@ export async function registerOpenApi(app: HttpApp): Promise<void> {
   });
   let documentContent: Buffer | undefined;
   app.get('/openapi.json', { config: { access: 'public' } }, (_request, reply) =>
-    sendSerializedJson(reply, (documentContent ??= Buffer.from(JSON.stringify(app.swagger())))),
+    reply
+      .type('application/json; charset=utf-8')
+      .send((documentContent ??= Buffer.from(JSON.stringify(app.swagger())))),
   );
 }

@@ -1,4 +1,4 @@
-import type { FastifyReply, FastifySerializerCompiler } from 'fastify';
+import type { FastifySerializerCompiler } from 'fastify';
 import { z } from 'zod';
 
 /**
@@ -9,8 +9,3 @@ export const compileResponseSerializer: FastifySerializerCompiler<z.ZodType> = (
   let compiledSchema: z.ZodType | undefined;
   return (body) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(body));
 };
-
-/** Sends a body that is already serialized. The route's response schema then only documents it. */
-export function sendSerializedJson(reply: FastifyReply, body: string | Buffer): void {
-  void reply.type('application/json; charset=utf-8').send(body);
-}
