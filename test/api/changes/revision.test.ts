@@ -1,4 +1,5 @@
 import { signalChange } from '@hirebell/server/modules/changes/index';
+import { sendInviteTask } from '@hirebell/server/modules/companies/invites';
 import { runTransaction } from '@hirebell/server/platform/database/transaction';
 import { afterAll, expect, test } from 'vitest';
 
@@ -102,6 +103,12 @@ test('joining changes the owner’s revision, and removal changes the removed me
   const { code } = await createTestInvite(environment, owner, member.email);
   expect(await changesRevision(owner, () => member.api.post('/invites/accept', { code }))).toBe(true);
   expect(await changesRevision(member, () => owner.api.delete(`/members/${member.user.id}`))).toBe(true);
+});
+
+test('an invite that could not be delivered changes the revision', async () => {
+  const owner = await createTestCompany(environment);
+  const { id: inviteId } = await createTestInvite(environment, owner, 'mistyped@example.com');
+  expect(await changesRevision(owner, () => sendInviteTask.handleExhaustion(context, { inviteId }))).toBe(true);
 });
 
 test('the revision changes within the 10 minutes that a signed URL lasts', async () => {

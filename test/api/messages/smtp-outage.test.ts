@@ -1,3 +1,4 @@
+import { suspendCompany } from '@hirebell/server/modules/moderation/index';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { createTestApplicant, withdrawTestApplicant } from '../../support/applicant-factories';
@@ -96,4 +97,10 @@ test('Retry all omits a message that precedes a decline or a withdrawal', async 
   await waitForIdleTasks(environment);
   const receivedLines = applicants.map((applicant) => listReceivedLines(environment, applicant));
   expect(receivedLines).toEqual([['Sorry'], [], ['Can you come in?']]);
+});
+
+test('Retry all is refused for a suspended company', async () => {
+  const { owner } = await createTestRecipient(environment);
+  await suspendCompany(environment.server.context, owner.company.id, 'Asked candidates for money');
+  expect((await owner.api.sendRequest('POST', '/messages/retry')).status).toBe(403);
 });

@@ -40,6 +40,8 @@ function updateInvite({ database }: Context, inviteId: string) {
 
 async function recordDeliveryFailure(context: Context, inviteId: string): Promise<void> {
   await updateInvite(context, inviteId).set({ inviteDeliveryFailed: true }).execute();
+  const query = context.database.selectFrom('memberships').select('companyId').where('id', '=', inviteId);
+  signalChange(context, (await query.executeTakeFirst()) ?? {});
 }
 
 /** The hash is keyed, so only the email's holder knows the token. A resend replaces it. */
@@ -52,13 +54,12 @@ export async function recordInviteBounce(transaction: Context, { bounceToken }: 
   if (!inviteId) return;
   const invite = await transaction.database
     .selectFrom('memberships')
-    .select(['companyId', 'inviteCodeHash'])
+    .select('inviteCodeHash')
     .where('id', '=', inviteId)
     .forUpdate()
     .executeTakeFirst();
   if (!invite?.inviteCodeHash || !isEqualSecret(bounceToken, getBounceToken(inviteId, invite.inviteCodeHash))) return;
   await recordDeliveryFailure(transaction, inviteId);
-  signalChange(transaction, { companyId: invite.companyId });
 }
 
 // The task generates the code, so that no table ever holds it in plain text.

@@ -47,6 +47,7 @@ async function composeCandidateMail(context: Context, mail: InterviewMail): Prom
     ...composeDetails(mail),
     subject: `${texts.headings[type]} · ${event.companyName}`,
     heading: texts.headings[type],
+    language: event.language,
     // A deleted applicant has neither a page nor a conversation.
     ...(url && {
       replyTo,

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import type { MemberActor } from '../../platform/sessions/sessions';
+import { assertNotSuspended, getCompanyRow } from '../companies';
 import { lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { getMessage } from './message-queries';
@@ -67,6 +68,7 @@ export async function countRetryableMessages(context: Context, companyId: string
  */
 export function retryAllMessages(context: Context, companyId: string): Promise<number> {
   return runTransaction(context, async (transaction) => {
+    assertNotSuspended(await getCompanyRow(transaction, companyId));
     const rows = await selectRetryableMessages(transaction, companyId).select(['messages.id', 'applicantId']).execute();
     if (rows.length === 0) return 0;
     const messageIds = rows.map((row) => row.id);
