@@ -46,6 +46,17 @@ test.describe('on an Android phone', () => {
   });
 });
 
+test('a correction to another applicant’s email is refused beside the field', async ({ page, environment }) => {
+  const { owner, job, applicant } = await createTestRecipient(environment);
+  const email = createTestEmail('rosa');
+  await createTestApplicant(environment, job, { name: 'Rosa Díaz', email });
+  await openApp(page, owner, `/applicants/${applicant.id}/edit`);
+  await getField(page, 'Email').fill(email.toUpperCase());
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Someone else applied to this job with that email address.')).toBeVisible();
+  await expect(getField(page, 'Email')).toBeFocused();
+});
+
 test('a correction and a saved decline that are made offline reach the server', async ({ page, environment }) => {
   const { owner, job, applicant } = await createTestRecipient(environment, { name: 'Jhon Oz' });
   const email = createTestEmail('john');

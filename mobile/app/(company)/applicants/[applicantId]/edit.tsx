@@ -14,7 +14,7 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createApplicantQuery } from '@/lib/api/applicants';
-import { contactWrite } from '@/lib/api/contact-write';
+import { assertEmailAvailable, contactWrite } from '@/lib/api/contact-write';
 import { useQueuedCorrections } from '@/lib/applicants/queued-changes';
 import { navigateBack } from '@/lib/navigation';
 import { enqueueWrite } from '@/lib/offline/write-queue';
@@ -35,6 +35,7 @@ function ContactForm({ applicant, header }: { applicant: Applicant; header: Reac
         ...((email ?? '') !== initialValues.email && { email }),
         ...(phone !== initialValues.phone && { phone: phone || null }),
       };
+      if (changes.email) await assertEmailAvailable(jobId, applicantId, changes.email);
       if (Object.keys(changes).length > 0)
         await enqueueWrite(contactWrite, { jobId, applicantId, applicantName: name, changes });
     },
