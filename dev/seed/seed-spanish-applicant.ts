@@ -28,7 +28,11 @@ export async function seedSpanishApplicant(environment: Environment, owner: ApiC
   const { backendUrl } = environment;
   const { publicUrl, screeningQuestions } = await owner.get<Job>(`/jobs/${jobId}`);
   const answers = screeningQuestions.map(
-    (question) => [`answers.${question.id}`, getAnswerOptions(question)[0] ?? 'La próxima semana'] as const,
+    (question) =>
+      [
+        `answers.${question.id}`,
+        question.preferredAnswers?.at(-1) ?? getAnswerOptions(question)[0] ?? 'La próxima semana',
+      ] as const,
   );
   await postForm(backendUrl + new URL(publicUrl).pathname, { ...APPLICANT, ...Object.fromEntries(answers) });
 
