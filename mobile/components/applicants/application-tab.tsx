@@ -58,6 +58,14 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
   return (
     <Column gap="xl">
       <SubmissionNotices applicant={applicant} />
+      <CandidateChanges changes={applicant.candidateChanges} />
+      {answers.length > 0 && (
+        <ListGroup caption="Answers">
+          <Column gap="md" style={styles.cardContent}>
+            <AnswerList answers={answers} />
+          </Column>
+        </ListGroup>
+      )}
       <ListGroup caption="Contact">
         {email && <CopyableRow icon={EnvelopeSimpleIcon} text={email} />}
         {formattedPhone && <CopyableRow icon={PhoneIcon} text={formattedPhone} />}
@@ -68,14 +76,6 @@ export function ApplicationTab({ applicant }: { applicant: Applicant }) {
           onPress={() => router.push(`/applicants/${applicant.id}/edit`)}
         />
       </ListGroup>
-      <CandidateChanges changes={applicant.candidateChanges} />
-      {answers.length > 0 && (
-        <ListGroup caption="Answers">
-          <Column gap="md" style={styles.cardContent}>
-            <AnswerList answers={answers} />
-          </Column>
-        </ListGroup>
-      )}
       <ListGroup caption="Résumé">
         {resumeTooLarge && (
           <ListRow

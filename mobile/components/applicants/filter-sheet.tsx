@@ -46,8 +46,9 @@ export function FilterSheet({
 }: FilterProps & Pick<SheetProps, 'visible' | 'onClose'>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const sources = counts?.sources ?? [];
+  const isCollapsed = !isExpanded && sources.length > COLLAPSED_SOURCE_COUNT + 1;
   const shownSources = sources.filter(
-    ({ id }, index) => isExpanded || index < COLLAPSED_SOURCE_COUNT || id === criteria.sourceBoardId,
+    ({ id }, index) => !isCollapsed || index < COLLAPSED_SOURCE_COUNT || id === criteria.sourceBoardId,
   );
 
   const sorts = applicantSortSchema.options.filter((sort) => sort !== 'interview' || criteria.stage === 'interview');

@@ -2,7 +2,7 @@ import type { Note } from '@hirebell/contracts/applicants';
 
 import { useMembership } from '@/context/session-provider';
 import { noteDeletionWrite, noteWrite } from '@/lib/api/applicant-writes';
-import { useQueuedWrites } from '@/lib/offline/write-queue';
+import { usePendingPayloads, useQueuedWrites } from '@/lib/offline/write-queue';
 
 export interface DisplayedNote extends Note {
   /** Set while the note exists only in this device's queue. */
@@ -12,7 +12,7 @@ export interface DisplayedNote extends Note {
 /** Returns the stored and queued notes that are not being deleted, newest first. */
 export function useNotes(applicantId: string, storedNotes: Note[] = []): DisplayedNote[] {
   const { user } = useMembership();
-  const deletions = useQueuedWrites(noteDeletionWrite);
+  const deletions = usePendingPayloads(noteDeletionWrite);
   const queuedNotes = useQueuedWrites(noteWrite)
     .filter(
       ({ payload }) => payload.applicantId === applicantId && !storedNotes.some(({ id }) => id === payload.noteId),
@@ -27,7 +27,5 @@ export function useNotes(applicantId: string, storedNotes: Note[] = []): Display
       queuedWrite: { id, hasFailed: failure !== null },
     }));
 
-  return [...storedNotes, ...queuedNotes]
-    .filter(({ id }) => !deletions.some(({ payload, failure }) => payload.noteId === id && !failure))
-    .reverse();
+  return [...storedNotes, ...queuedNotes].filter(({ id }) => !deletions.some(({ noteId }) => noteId === id)).reverse();
 }

@@ -123,7 +123,7 @@ export default function ApplicantListRoute() {
         <>
           <Row align="stretch">
             <Column fill>
-              <SearchField label="Name, contact or keyword" value={searchText} onChangeText={setSearchText} />
+              <SearchField label="Name or keyword" value={searchText} onChangeText={setSearchText} />
             </Column>
             <FilterButton {...filterProps} />
           </Row>
