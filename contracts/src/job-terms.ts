@@ -84,10 +84,14 @@ export function formatSelection<Value extends string>(
   return words.length > 1 ? `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}` : (words[0] ?? null);
 }
 
+export function formatExtraPay(extraPay: JobTerms['extraPay']): string | null {
+  return formatSelection(extraPay, EXTRA_PAY_LABELS);
+}
+
 /** Returns the whole pay as candidates read it, such as "$16.27 an hour plus tips", or null when the job states none. */
 export function formatJobPay(job: PayRange & Pick<JobTerms, 'extraPay'>): string | null {
   const rangeText = formatPayRange(job);
-  const extraText = formatSelection(job.extraPay, EXTRA_PAY_LABELS);
+  const extraText = formatExtraPay(job.extraPay);
   return rangeText && extraText ? `${rangeText} plus ${extraText.toLowerCase()}` : (rangeText ?? extraText);
 }
 
@@ -106,7 +110,7 @@ export const JOB_TERM_LABELS: Record<keyof JobTerms, string> = {
 /** Returns the text of each term, or null for one that the job does not state. */
 export function formatJobTerms(terms: JobTerms): Record<keyof JobTerms, string | null> {
   return {
-    extraPay: formatSelection(terms.extraPay, EXTRA_PAY_LABELS),
+    extraPay: formatExtraPay(terms.extraPay),
     schedule: formatSelection(terms.schedule, SCHEDULE_LABELS),
     benefits: formatSelection(terms.benefits, BENEFIT_LABELS),
     openingCount: formatOpeningCount(terms.openingCount),

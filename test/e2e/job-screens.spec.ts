@@ -25,7 +25,7 @@ test('closing and telling the others are offered only once the openings are fill
   }
 
   await openApp(page, owner);
-  await getButton(page, /^Live \$18 an hour plus tips .* 3 applicants 3 unread/).click();
+  await getButton(page, /^Live \$18 an hour .* Tips .*3 applicants 3 unread/).click();
   await hireApplicant('Ana Ruiz', '1 of 2 hired');
   await expect(hiredSheet).not.toContainText(/Close the job|Tell the others/);
   await returnToJob();

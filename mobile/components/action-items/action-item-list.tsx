@@ -3,17 +3,21 @@ import { getDaysLeft } from '@hirebell/contracts/live-window';
 import { formatAlertHeading } from '@hirebell/contracts/performance-alert-text';
 import { formatCount } from '@hirebell/contracts/text';
 import { router, type Href } from 'expo-router';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { createInterviewItemRow } from '@/components/interviews/action-item-row';
 import { CreditCardIcon, HourglassIcon, LightbulbIcon } from '@/components/ui/icons';
-import { ListGroup } from '@/components/ui/list-group';
+import { Column } from '@/components/ui/layout';
+import { ListCaption, ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useCollapsedRows } from '@/components/ui/use-collapsed-rows';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
 import { actionItemsQuery } from '@/lib/api/action-items';
+import { spacing } from '@/lib/theme/metrics';
+
+import { useOtherTabRows } from './use-other-tab-rows';
 
 type ItemRow = Pick<ListRowProps, 'icon' | 'tone' | 'label' | 'description'> & { href: Href };
 
@@ -52,23 +56,31 @@ function createItemRow(item: ActionItem, now: Date, timeZone: string): ItemRow |
   }
 }
 
-/** The "Needs you" section. Renders nothing without an item. */
-export function ActionItemList({ style }: { style?: StyleProp<ViewStyle> }) {
+/** The "Needs you" section, and the caption that separates the jobs from it. Renders nothing without an item. */
+export function ActionItemList({ hasJobs }: { hasJobs: boolean }) {
   const { timeZone } = useMembership().company;
   const now = useServerTime();
   const { data: items = [] } = useScreenQuery(actionItemsQuery);
-  const rows = items.flatMap((item) => createItemRow(item, now, timeZone) ?? []);
-  const { visibleItems, expansionRow } = useCollapsedRows(rows);
-  if (rows.length === 0) return null;
+  const itemRows = items
+    .flatMap((item) => createItemRow(item, now, timeZone) ?? [])
+    .map(({ href, ...rowProps }) => ({ ...rowProps, onPress: () => router.push(href) }));
+  const otherTabRows = useOtherTabRows();
+  const { visibleItems, expansionRow } = useCollapsedRows([...itemRows, ...otherTabRows]);
+  if (visibleItems.length === 0) return null;
 
   return (
-    <View style={style}>
+    <Column gap="lg" style={styles.section}>
       <ListGroup caption="Needs you">
-        {visibleItems.map(({ href, ...rowProps }, index) => (
-          <ListRow key={index} {...rowProps} onPress={() => router.push(href)} />
+        {visibleItems.map((rowProps, index) => (
+          <ListRow key={index} {...rowProps} />
         ))}
         {expansionRow}
       </ListGroup>
-    </View>
+      {hasJobs && <ListCaption text="Your jobs" />}
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { marginBottom: spacing.sm },
+});

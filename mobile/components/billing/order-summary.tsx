@@ -1,5 +1,6 @@
 import { PREMIUM_DEADLINE_HOURS, TRIAL_DAYS, type CheckoutQuote } from '@hirebell/contracts/billing';
-import type { Job } from '@hirebell/contracts/jobs';
+import { formatCompanyLocation } from '@hirebell/contracts/companies';
+import { formatJobLocation, type Job } from '@hirebell/contracts/jobs';
 import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatCompactMoney, formatMoney } from '@hirebell/contracts/money';
 import { formatLineItemAmount } from '@hirebell/contracts/receipts';
@@ -40,7 +41,11 @@ export function OrderSummary({ job, quote, company: { timeZone, country } }: Quo
   return (
     <SurfaceCard>
       <AppText variant="cardTitle">{quote.jobTitle}</AppText>
-      <JobFacts job={job} missingPayText="Pay not stated" />
+      <JobFacts
+        job={job}
+        missingPayText="Pay not stated"
+        hideLocation={formatJobLocation(job) === formatCompanyLocation(job)}
+      />
       <BoardCity locality={job} />
       <Divider style={styles.divider} />
       <AppText variant="caption" color="onSurfaceVariant">

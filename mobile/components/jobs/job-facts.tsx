@@ -6,13 +6,19 @@ import { IconLabel } from '@/components/ui/icon-label';
 import { BriefcaseIcon, ClockIcon, GiftIcon, MapPinIcon, MoneyIcon, UsersIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 
+interface JobFactsProps {
+  job: JobContent;
+  missingPayText?: string;
+  hideLocation?: boolean;
+}
+
 /** A job's location, employment type, pay and terms. Missing pay is left out unless `missingPayText` is given. */
-export function JobFacts({ job, missingPayText }: { job: JobContent; missingPayText?: string }) {
+export function JobFacts({ job, missingPayText, hideLocation }: JobFactsProps) {
   const payText = formatJobPay(job) ?? missingPayText;
   const { schedule, benefits, openingCount: openings } = formatJobTerms(job);
   return (
     <Row wrap gap="md" rowGap="xs">
-      <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
+      {!hideLocation && <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />}
       <IconLabel icon={BriefcaseIcon} label={EMPLOYMENT_TYPE_LABELS[job.employmentType]} />
       {payText && <IconLabel icon={MoneyIcon} label={payText} />}
       {schedule && <IconLabel icon={ClockIcon} label={schedule} />}

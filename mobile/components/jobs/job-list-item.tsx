@@ -1,14 +1,15 @@
 import { formatDate, formatElapsedTime } from '@hirebell/contracts/dates';
-import { formatJobPay } from '@hirebell/contracts/job-terms';
+import { formatExtraPay } from '@hirebell/contracts/job-terms';
 import { formatJobLocation, formatJobTitle } from '@hirebell/contracts/jobs';
 import { getDaysLeft, getEffectiveStatus, isEndedStatus } from '@hirebell/contracts/live-window';
+import { formatPayRange } from '@hirebell/contracts/money';
 import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
-import { MapPinIcon, PencilSimpleIcon, UsersIcon, WarningIcon } from '@/components/ui/icons';
+import { MapPinIcon, MoneyIcon, PencilSimpleIcon, UsersIcon, WarningIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
@@ -30,7 +31,8 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
     return <EndedJobCard job={{ ...job, status }} endedAt={job.closedAt ?? job.expiresAt} />;
 
   const isDraft = status === 'draft';
-  const payText = formatJobPay(job);
+  const payText = formatPayRange(job);
+  const extraPayText = formatExtraPay(job.extraPay);
   return (
     <SurfaceCard onPress={() => router.push(isDraft ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
       <Row wrap>
@@ -47,6 +49,7 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
       <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
       <Row wrap gap="md" rowGap="xs">
         <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
+        {extraPayText && <IconLabel icon={MoneyIcon} label={extraPayText} />}
         {isDraft && !job.syncState && (
           <IconLabel icon={PencilSimpleIcon} label={formatElapsedTime(job.updatedAt, now, timeZone)} />
         )}

@@ -4,6 +4,7 @@ import { formatCount } from '@hirebell/contracts/text';
 import { router } from 'expo-router';
 
 import { ApplicantRow } from '@/components/applicants/applicant-row';
+import { describeRowInterview } from '@/components/interviews/interview-status';
 import { UnreadPill } from '@/components/jobs/job-pills';
 import { UsersIcon } from '@/components/ui/icons';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
@@ -49,6 +50,7 @@ export function NewestApplicantsCard({ job }: { job: Job }) {
               applicant={applicant}
               questions={job.screeningQuestions}
               appliedText={formatElapsedTime(applicant.appliedAt, now, timeZone)}
+              interview={describeRowInterview(applicant, now, timeZone)}
               isSelected={undefined}
               onOpen={openApplicant}
               onToggle={openApplicant}

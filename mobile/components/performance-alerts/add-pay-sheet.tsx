@@ -9,9 +9,11 @@ import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { enqueueJobEdit, publishedEditWrite } from '@/lib/api/job-writes';
+import { useIsOnline } from '@/lib/offline/connectivity';
 
 /** Puts a line of pay at the top of a live job's description. */
 export function AddPaySheet({ job, visible, onClose }: { job: Job } & Pick<SheetProps, 'visible' | 'onClose'>) {
+  const isOnline = useIsOnline();
   const prependPay = (pay: string) => `Pay: ${pay}\n\n${job.description}`;
   const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: z.object({
@@ -25,7 +27,7 @@ export function AddPaySheet({ job, visible, onClose }: { job: Job } & Pick<Sheet
       enqueueJobEdit({ jobId: job.id, base: job, input: { description: prependPay(pay) } }, publishedEditWrite),
     onSaved() {
       onClose();
-      showToast('Pay added to your description.');
+      showToast(isOnline ? 'Pay added to your description.' : 'We’ll add the pay when you’re back online.');
     },
   });
 

@@ -15,16 +15,20 @@ interface ListGroupProps {
   children: ReactNode;
 }
 
+export function ListCaption({ text }: { text: string }) {
+  return (
+    <AppText role="heading" aria-level={2} variant="caption" color="onSurfaceVariant">
+      {text}
+    </AppText>
+  );
+}
+
 /** A caption over a card of rows with dividers between them. */
 export function ListGroup({ caption, inSheet, children }: ListGroupProps) {
   const styles = useStyles();
   return (
     <Column gap="sm">
-      {caption && (
-        <AppText role="heading" aria-level={2} variant="caption" color="onSurfaceVariant">
-          {caption}
-        </AppText>
-      )}
+      {caption && <ListCaption text={caption} />}
       <View style={[styles.card, inSheet && styles.tintedCard]}>
         {Children.toArray(children)
           .filter(isValidElement)

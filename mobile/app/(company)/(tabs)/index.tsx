@@ -7,7 +7,6 @@ import { ActionItemList } from '@/components/action-items/action-item-list';
 import { TrialStrip } from '@/components/billing/trial-strip';
 import { JobListEmptyState } from '@/components/jobs/job-list-empty-state';
 import { JobListItem } from '@/components/jobs/job-list-item';
-import { OtherTabLinks } from '@/components/jobs/other-tab-links';
 import { UnsavedEditNotice } from '@/components/jobs/unsaved-edit-notice';
 import { useJobList } from '@/components/jobs/use-job-list';
 import { useOfflinePrefetch } from '@/components/jobs/use-offline-prefetch';
@@ -51,13 +50,12 @@ export default function JobsRoute() {
     <>
       <AccountNotice style={styles.notice} />
       <TrialStrip />
-      {tab === 'active' && <ActionItemList style={styles.notice} />}
-      {tab === 'active' && <OtherTabLinks style={styles.notice} />}
       {failedJobs.map((job) => (
         <View key={job.id} style={styles.notice}>
           <UnsavedEditNotice job={job} />
         </View>
       ))}
+      {tab === 'active' && <ActionItemList hasJobs={jobs.length > 0} />}
     </>
   );
 

@@ -58,8 +58,8 @@ export default function JobDetailRoute() {
         {isPosted && (
           <Column gap="md">
             <LiveWindowCard job={job} onShare={() => setVisibleSheet('share')} />
-            {isEndingSoon && <ScheduledRepostRow job={job} />}
             <PerformanceAlertCard job={job} />
+            {isEndingSoon && <ScheduledRepostRow job={job} />}
             <HiringProgressCard job={job} onCloseJob={() => setVisibleSheet('close')} />
             <NewestApplicantsCard job={job} />
             {!isEndingSoon && <ScheduledRepostRow job={job} />}
