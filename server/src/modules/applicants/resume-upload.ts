@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 
 import type { ResumeUpload } from '@hirebell/contracts/applications';
 import type { FastifyRequest } from 'fastify';
+import type { LimitFunction } from 'p-limit';
 
 import { createValidationError, HttpError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
@@ -37,8 +38,12 @@ function parseBody(content: Buffer): unknown {
  * Replaces the body parsers of `app` with one for JSON that holds a résumé. `verifyBody` passes the chunks on, and
  * may throw after the last one.
  */
-export function registerResumeParser(app: HttpApp, verifyBody: BodyVerifier = (_request, chunks) => chunks): void {
-  const readUpload = registerUploadReader(app);
+export function registerResumeParser(
+  app: HttpApp,
+  limit?: LimitFunction,
+  verifyBody: BodyVerifier = (_request, chunks) => chunks,
+): void {
+  const readUpload = registerUploadReader(app, limit);
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', async (request: FastifyRequest, payload: IncomingMessage) =>
     parseBody(await readUpload(request, verifyBody(request, readBodyChunks(request, payload)))),

@@ -3,6 +3,7 @@ import type { Hmac } from 'node:crypto';
 import { MAX_STORED_PHONE_LENGTH } from '@hirebell/contracts/applications';
 import { truncateText } from '@hirebell/contracts/text';
 import { millisecondsInHour } from 'date-fns/constants';
+import pLimit from 'p-limit';
 
 import type { Context } from '../../platform/context';
 import { isEqualSecret } from '../../platform/crypto/secrets';
@@ -11,6 +12,8 @@ import { decodeBase64, receiveApplication } from '../applicants';
 import type { GatewayApplication } from './application-schema';
 
 export const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
+/** Parsing a request takes several times its size in memory, and a board can wait. */
+export const largeRequestLimit = pLimit(1);
 /** Boards remove ads late, so an ended job accepts their applicants for this long. */
 const GRACE_PERIOD_HOURS = 72;
 /** The lengths of the columns. */

@@ -10,6 +10,7 @@ import { registerResumeParser } from '../applicants';
 import { gatewayApplicationSchema } from './application-schema';
 import {
   createSignatureError,
+  largeRequestLimit,
   MAX_REQUEST_BYTES,
   receiveBoardApplication,
   verifyBodySignature,
@@ -35,7 +36,7 @@ function verifyHeaders(context: Context, request: FastifyRequest): void {
 
 export function registerGatewayRoute(app: HttpApp, context: Context): void {
   app.addHook('onRequest', async (request) => verifyHeaders(context, request));
-  registerResumeParser(app, (request, chunks) => {
+  registerResumeParser(app, largeRequestLimit, (request, chunks) => {
     const { headers } = request;
     const hmac = createBoardHmac(getSendingBoard(context, request).secret, String(headers[TIMESTAMP_HEADER]));
     const signature = String(headers[SIGNATURE_HEADER]).toLowerCase();

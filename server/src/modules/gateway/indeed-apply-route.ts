@@ -14,6 +14,7 @@ import { signalChange } from '../changes';
 import { gatewayApplicationSchema, type GatewayApplication } from './application-schema';
 import {
   createSignatureError,
+  largeRequestLimit,
   MAX_REQUEST_BYTES,
   receiveBoardApplication,
   verifyBodySignature,
@@ -99,7 +100,7 @@ async function insertBoardApplication({ database }: Context, row: BoardApplicati
 
 export function registerIndeedApplyRoute(app: HttpApp, context: Context): void {
   app.addHook('onRequest', async (request) => void getSendingBoard(context, request));
-  registerResumeParser(app, (request, chunks) =>
+  registerResumeParser(app, largeRequestLimit, (request, chunks) =>
     verifyBodySignature(chunks, createHmac('sha1', getSendingBoard(context, request).secret), {
       headerName: SIGNATURE_HEADER,
       signature: String(request.headers[SIGNATURE_HEADER]),
