@@ -19,6 +19,7 @@ import { reviewPastApplicants } from './seed-past-applicants';
 import { seedSavedReplies } from './seed-replies';
 import { seedSpanishApplicant } from './seed-spanish-applicant';
 import { seedInterviews } from './seed-interviews';
+import { seedWalkIn } from './seed-walk-in';
 import type { CafeLogins } from './test-logins';
 
 const CAFE = { name: 'Larkspur Coffee', city: 'Denver', region: 'CO', postcode: '80202', timeZone: 'America/Denver' };
@@ -120,6 +121,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
 
   await advanceToDay(HISTORY_DAYS);
   await seedInterviews(environment, owner, live, applicantIds.slice(4, 6));
+  await seedWalkIn(owner, endingSoon);
   const draft = (await createDraft(owner, 'Cashier', { employmentType: 'part_time' })).id;
   const pendingPayment = await createPendingJob(environment, owner);
   return { owner, member, applicantIds, jobIds: { draft, pendingPayment, live, endingSoon, closed, expired } };
