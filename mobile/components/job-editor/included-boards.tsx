@@ -27,7 +27,7 @@ export function IncludedBoards({ boards }: { boards: Board[] }) {
           icon={BroadcastIcon}
           tone="success"
           label={formatCount(boards.length, 'job board')}
-          description={['Plus your own page on Hirebell', ...emailNotices].join('\n')}
+          description={['Plus your own page on Hirebell', ...emailNotices].join('. ')}
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>
