@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { createSignatureHeaders } from '@hirebell/server/adapters/board-signature';
+import { removeJob, suspendCompany } from '@hirebell/server/modules/moderation/index';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 
@@ -360,6 +361,16 @@ describe('canned applicants', () => {
     await waitUntil(async () => (await owner.api.get(`/jobs/${jobId}`)).applicantCount).finally(stopAutoApplicants);
     expect(await owner.api.get(`/jobs/${job.id}`)).toMatchObject({ applicantCount });
   });
+});
+
+test.each([
+  ['a removed job', (context, { id }) => removeJob(context, id, 'Asks candidates for money')],
+  ['a suspended company', (context, { companyId }) => suspendCompany(context, companyId, 'Asks candidates for money')],
+])('%s gets no grace period', async (_name, applyDecision) => {
+  const reportedJob = await publishTestJob(await createTestCompany(environment));
+  await waitForIdleTasks(environment);
+  await applyDecision(environment.server.context, reportedJob);
+  expect((await sendApplication({ jobId: reportedJob.id })).status).toBe(410);
 });
 
 test.each([

@@ -42,12 +42,16 @@ async function getAcceptingJob({ database, clock }: Context, jobId: string, boar
   const job = await database
     .selectFrom('jobs')
     .innerJoin('distributions', 'distributions.jobId', 'jobs.id')
-    .select(['jobs.id', 'jobs.companyId', 'title', 'country', 'screeningQuestions', 'closedAt', 'jobs.expiresAt'])
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .select(['jobs.id', 'jobs.companyId', 'title', 'jobs.country', 'screeningQuestions'])
+    .select(['jobs.closedAt', 'jobs.expiresAt', 'jobs.removalReason', 'companies.suspendedAt'])
     .where('jobs.id', '=', jobId)
     .where('boardId', '=', boardId)
     .executeTakeFirst();
   const endsAt = job?.closedAt ?? job?.expiresAt;
   if (!job || !endsAt) throw createNotFoundError('Job', jobId);
+  // No grace period, because it would pass candidates' details to an employer that support has stopped.
+  if (job.removalReason || job.suspendedAt) throw new HttpError(410, 'job_ended', `Job ${jobId} has been taken down`);
   if (clock.now().getTime() >= endsAt.getTime() + GRACE_PERIOD_HOURS * millisecondsInHour)
     throw new HttpError(410, 'job_ended', `Job ${jobId} ended more than ${GRACE_PERIOD_HOURS} hours ago`);
   return job;
