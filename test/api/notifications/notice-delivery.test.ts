@@ -76,11 +76,13 @@ test('only a bounce of an invite’s latest email marks it as undelivered', asyn
   expect(await isDeliveryFailed()).toBe(true);
 });
 
-test('the notice address takes bounces of any size and auto-replies, and refers a person to support', async () => {
+test('the notice address takes bounces of any size, auto-replies and calendar replies, and refers a person to support', async () => {
   logLines.length = 0;
   await deliverReport(NOTICE_ADDRESS, undefined, [{ filename: 'receipt.pdf', content: Buffer.alloc(500_000) }]);
   const reply = { from: 'maya@example.com', to: NOTICE_ADDRESS, text: 'Back on Monday.' };
   await deliverInboundMail(environment, { ...reply, subject: 'Out of office' });
+  const icalEvent = { method: 'REPLY', content: 'BEGIN:VCALENDAR\r\nMETHOD:REPLY\r\nEND:VCALENDAR' };
+  await deliverInboundMail(environment, { ...reply, subject: 'Accepted: Interview', icalEvent });
   expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
     { msg: 'Notice bounced', reason: 'That email address doesn’t exist.' },
   ]);

@@ -79,8 +79,10 @@ async function forwardPostmasterMail(context: Context, mail: ReceivedMail): Prom
 
 async function receiveNoticeReport(context: Context, { source, envelopeSender }: ReceivedMail, bounceToken?: string) {
   const report = new ReceivedMail(source.subarray(0, MAX_NOTICE_REPORT_BYTES), envelopeSender);
-  const { classification } = await report.parseSource();
-  if (classification.type === 'reply')
+  const { classification, attachments } = await report.parseSource();
+  // A calendar app answers an event's organizer by itself, and a refusal would reach its user as a bounce.
+  const isCalendarReply = attachments.some(({ content }) => content.includes('METHOD:REPLY'));
+  if (classification.type === 'reply' && !isCalendarReply)
     throw new SmtpRefusal(550, `Nobody reads this address; write to ${context.settings.supportEmail}`);
   if (classification.type === 'bounce')
     await recordNoticeBounce(context, describeBounce(classification.diagnostic), bounceToken);
