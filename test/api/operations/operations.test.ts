@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
+import { documentsModule } from '@hirebell/server/modules/documents/index';
 import { createDatabase } from '@hirebell/server/platform/database/connection';
 import { createLogger } from '@hirebell/server/platform/logger';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -132,6 +133,8 @@ test('without its database an instance fails /health, and its errors hold no que
   const logLines = [];
   const missingDatabase = createDatabase(replaceDatabaseName(environment.databaseUrl, 'hirebell_test_missing'), 2);
   const logger = createLogger('error', { write: (line) => logLines.push(line) });
+  // The only step of start-up that needs the database.
+  vi.spyOn(documentsModule, 'migrateFiles').mockResolvedValueOnce();
   const backend = await startAdditionalBackend(environment, { dependencies: { database: missingDatabase, logger } });
   onTestFinished(() => backend.stop().then(() => missingDatabase.destroy()));
 
