@@ -8,11 +8,11 @@ import { ApiClient } from '../../dev/api-client';
 import { fetchFeedJobs } from '../../dev/boards/feed-crawler';
 import { applyOnIndeedBoard } from '../../dev/boards/indeed-apply';
 import { createReplyHeaders } from '../../dev/mail-reply';
-import { probePorts } from '../../dev/ports';
 import { createPdf } from '../support/document-fixtures';
 import { publishTestJob, VALID_CARD } from '../support/factories';
 import { createTestImage, uploadTestLogo } from '../support/logo-factories';
 import { listThread, postTestMessage, waitForMessageStatus } from '../support/message-factories';
+import { reservePorts } from '../support/ports';
 import { startProductionEnvironment } from '../support/production-server';
 import { submitApplyForm } from '../support/public-pages';
 import { extractCode, waitUntil } from '../support/wait';
@@ -30,7 +30,7 @@ let environment, bucket, postfix, instances, instanceDirectories, board, owner, 
 
 beforeAll(async () => {
   [environment, bucket] = await Promise.all([startProductionEnvironment(), createTestBucket()]);
-  const [listenerPort] = await probePorts([0]);
+  const [listenerPort] = await reservePorts();
   postfix = await startPostfix({
     mailDomain: environment.variables.MAIL_DOMAIN,
     listenerPort,

@@ -13,11 +13,12 @@ import { createConnection } from 'mysql2/promise';
 import { ApiClient } from '../../dev/api-client';
 import { dropDatabase, getDatabaseName, replaceDatabaseName } from '../../dev/database-admin';
 import { startFakePushRelay } from '../../dev/fake-push-relay';
-import { allocatePorts, LOOPBACK_HOST, probePorts } from '../../dev/ports';
+import { LOOPBACK_HOST } from '../../dev/ports';
 import { projectDirectory } from '../../dev/settings';
 import { startStandIns } from '../../dev/stand-ins';
 import { startFakeHyperswitch } from '../fake-payment-hyperswitch';
 import { startFakePaymentServer } from '../fake-payment-server';
+import { reserveEnvironmentPorts, reservePorts } from './ports';
 import { createTestDatabaseUrl } from './test-environment';
 import { waitUntil } from './wait';
 
@@ -57,7 +58,7 @@ export async function startProductionEnvironment(variableOverrides = {}) {
   const databaseUrl = createTestDatabaseUrl();
   await createEmptyDatabase(databaseUrl);
   const stateDirectory = await mkdtemp(join(tmpdir(), 'hirebell-production-'));
-  const standIns = await startStandIns(await allocatePorts(), stateDirectory);
+  const standIns = await startStandIns(await reserveEnvironmentPorts(), stateDirectory);
   const { ports, backendUrl } = standIns;
   const apiKey = randomBytes(16).toString('hex');
   const startPaymentServer =
@@ -141,7 +142,7 @@ export async function startProductionEnvironment(variableOverrides = {}) {
     startInstance,
     killInstances,
     async startAdditionalInstance(instanceVariables = {}) {
-      const [PORT, INBOUND_SMTP_PORT] = await probePorts([0, 0]);
+      const [PORT, INBOUND_SMTP_PORT] = await reservePorts();
       return startInstance({ PORT, INBOUND_SMTP_PORT, ...instanceVariables });
     },
     async stop() {

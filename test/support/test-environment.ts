@@ -7,8 +7,9 @@ import { ApiClient } from '../../dev/api-client';
 import { startBackend } from '../../dev/backend';
 import { dropDatabase, replaceDatabaseName } from '../../dev/database-admin';
 import { startEnvironment } from '../../dev/environment';
-import { allocatePorts, LOOPBACK_HOST, probePorts } from '../../dev/ports';
+import { LOOPBACK_HOST } from '../../dev/ports';
 import { readDevSettings } from '../../dev/settings';
+import { reserveEnvironmentPorts, reservePorts } from './ports';
 
 export function createTestDatabaseUrl() {
   return replaceDatabaseName(readDevSettings().databaseUrl, `hirebell_test_${randomBytes(6).toString('hex')}`);
@@ -17,7 +18,10 @@ export function createTestDatabaseUrl() {
 /** Starts an environment with a new database on ephemeral ports. `api` is a signed-out client. */
 export async function startTestEnvironment({ databaseUrl = createTestDatabaseUrl(), ...backendOptions } = {}) {
   const stateDirectory = await mkdtemp(join(tmpdir(), 'hirebell-test-'));
-  const environment = await startEnvironment(await allocatePorts(), stateDirectory, { databaseUrl, ...backendOptions });
+  const environment = await startEnvironment(await reserveEnvironmentPorts(), stateDirectory, {
+    databaseUrl,
+    ...backendOptions,
+  });
   const stopEnvironment = environment.stop;
 
   return Object.assign(environment, {
@@ -31,7 +35,7 @@ export async function startTestEnvironment({ databaseUrl = createTestDatabaseUrl
 
 /** Starts another backend instance on the environment's database and stand-ins. The caller stops it. */
 export async function startAdditionalBackend(environment, backendOptions = {}) {
-  const [port, inboundSmtpPort] = await probePorts([0, 0]);
+  const [port, inboundSmtpPort] = await reservePorts();
   const server = await startBackend(environment, {
     ...backendOptions,
     databaseUrl: environment.databaseUrl,

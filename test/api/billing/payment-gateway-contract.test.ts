@@ -11,19 +11,19 @@ import { createHttpPaymentGateway } from '@hirebell/server/adapters/http-payment
 import { createHyperswitchGateway } from '@hirebell/server/adapters/hyperswitch-gateway';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { allocatePorts } from '../../../dev/ports';
 import { FakePaymentGateway, TEST_CARD_NUMBERS } from '../../fake-payment-gateway';
 import { startFakeHyperswitch } from '../../fake-payment-hyperswitch';
 import { startFakePaymentServer } from '../../fake-payment-server';
 import { VALID_CARD } from '../../support/factories';
 import { createSaveCardOptions, startStubServer } from '../../support/payment-stubs';
+import { reserveEnvironmentPorts } from '../../support/ports';
 import { waitUntil } from '../../support/wait';
 
 const UNCONFIRMED = { status: 'declined', reason: 'authentication_required' };
 
 const apiKey = randomUUID();
 const stateDirectory = await mkdtemp(join(tmpdir(), 'hirebell-test-'));
-const fakeOptions = { stateDirectory, clock: systemClock, ports: await allocatePorts() };
+const fakeOptions = { stateDirectory, clock: systemClock, ports: await reserveEnvironmentPorts() };
 const fakeGateway = new FakePaymentGateway(fakeOptions);
 const ADAPTERS = [
   ['the HTTP adapter', createHttpPaymentGateway, await startFakePaymentServer(fakeGateway, { apiKey })],

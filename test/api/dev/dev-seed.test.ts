@@ -6,10 +6,10 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
 import { dropDatabase, selectExistingRows } from '../../../dev/database-admin';
-import { allocatePorts } from '../../../dev/ports';
 import { seedCafe } from '../../../dev/seed/seed-cafe';
 import { startSeededEnvironment } from '../../../dev/seed/seeded-environment';
 import { TEST_LOGINS } from '../../../dev/seed/test-logins';
+import { reserveEnvironmentPorts } from '../../support/ports';
 import { createTestDatabaseUrl } from '../../support/test-environment';
 
 vi.mock('../../../dev/seed/seed-cafe', () => ({ seedCafe: vi.fn() }));
@@ -36,7 +36,7 @@ async function runStartup(login, { isInterrupted = false } = {}) {
     await environment.stop();
     throw new Error('Interrupted');
   });
-  await (await startSeededEnvironment(await allocatePorts(), stateDirectory, { databaseUrl })).stop();
+  await (await startSeededEnvironment(await reserveEnvironmentPorts(), stateDirectory, { databaseUrl })).stop();
   return (await selectExistingRows(databaseUrl, 'SELECT email FROM ??.users')).map(({ email }) => email);
 }
 

@@ -6,8 +6,9 @@ import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test,
 
 import { ApiClient } from '../../../dev/api-client';
 import { replaceDatabaseName } from '../../../dev/database-admin';
-import { LOOPBACK_HOST, probePorts } from '../../../dev/ports';
+import { LOOPBACK_HOST } from '../../../dev/ports';
 import { createTestCompany, createTestDraft } from '../../support/factories';
+import { reservePorts } from '../../support/ports';
 import { runNodeProcess, startProductionEnvironment } from '../../support/production-server';
 import { waitUntil } from '../../support/wait';
 
@@ -19,7 +20,7 @@ afterEach(() => environment.killInstances());
 afterAll(() => environment.stop());
 
 async function createUnreachableDatabaseUrl() {
-  const [port] = await probePorts([0]);
+  const [port] = await reservePorts();
   return `mysql://hirebell:database-password@${LOOPBACK_HOST}:${port}/hirebell`;
 }
 

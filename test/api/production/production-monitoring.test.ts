@@ -6,8 +6,9 @@ import { join } from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
-import { LOOPBACK_HOST, probePorts } from '../../../dev/ports';
+import { LOOPBACK_HOST } from '../../../dev/ports';
 import { createTestCompany, createTestDraft, createTestEmail, publishTestJob } from '../../support/factories';
+import { reservePorts } from '../../support/ports';
 import { startProductionEnvironment } from '../../support/production-server';
 import { submitApplyForm } from '../../support/public-pages';
 import { waitUntil } from '../../support/wait';
@@ -43,7 +44,7 @@ async function startDatabaseProxy(databaseUrl) {
 beforeAll(async () => {
   environment = await startProductionEnvironment();
   databaseProxy = await startDatabaseProxy(environment.databaseUrl);
-  [metricsPort] = await probePorts([0]);
+  [metricsPort] = await reservePorts();
   temporaryDirectory = join(environment.stateDirectory, 'tmp');
   await mkdir(temporaryDirectory);
   instance = await environment.startInstance({

@@ -7,7 +7,8 @@ import { promisify } from 'node:util';
 import { simpleParser } from 'mailparser';
 import { createTransport } from 'nodemailer';
 
-import { LOOPBACK_HOST, probePorts } from '../../../dev/ports';
+import { LOOPBACK_HOST } from '../../../dev/ports';
+import { reservePorts } from '../../support/ports';
 import { waitUntil } from '../../support/wait';
 import { startServiceProcess } from './service-process';
 
@@ -83,7 +84,7 @@ smtpd_tls_chain_files = ${directory}/key.pem, ${directory}/cert.pem
  */
 export async function startPostfix(options) {
   const directory = await mkdtemp(join(tmpdir(), 'hirebell-postfix-'));
-  const [port] = await probePorts([0]);
+  const [port] = await reservePorts();
   const [configDirectory, keyPath, certPath] = ['config', 'key.pem', 'cert.pem'].map((name) => join(directory, name));
   await chmod(directory, 0o755);
   for (const name of ['config', 'queue', 'mailboxes']) await mkdir(join(directory, name));

@@ -3,7 +3,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { LOOPBACK_HOST, probePorts } from '../../../dev/ports';
+import { LOOPBACK_HOST } from '../../../dev/ports';
+import { reservePorts } from '../../support/ports';
 import { startServiceProcess } from './service-process';
 
 const SERVER_NAMES = ['s3', 'master', 'volume', 'filer'];
@@ -12,7 +13,7 @@ const PORT_OPTIONS = SERVER_NAMES.flatMap((name) => [`${name}.port`, `${name}.po
 /** Vitest's global set-up: one SeaweedFS for every test file. */
 export default async function startSeaweedFs(project) {
   const directory = await mkdtemp(join(tmpdir(), 'hirebell-seaweedfs-'));
-  const ports = await probePorts(PORT_OPTIONS.map(() => 0));
+  const ports = await reservePorts();
   const credentials = { accessKey: 'hirebell', secretKey: randomBytes(16).toString('hex') };
   const identities = [{ name: 'hirebell', credentials: [credentials], actions: ['Admin'] }];
   await writeFile(join(directory, 's3.json'), JSON.stringify({ identities }));

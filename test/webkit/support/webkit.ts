@@ -4,15 +4,16 @@ import { once } from 'node:events';
 import { Builder } from 'selenium-webdriver';
 import { waitForServer } from 'selenium-webdriver/http/util.js';
 
-import { LOOPBACK_HOST, probePorts } from '../../../dev/ports';
+import { LOOPBACK_HOST } from '../../../dev/ports';
 import { serveWebApp } from '../../e2e/support/web-app';
+import { reservePorts } from '../../support/ports';
 import { startTestEnvironment } from '../../support/test-environment';
 
 const DRIVER_START_TIMEOUT_MS = 30_000;
 
 /** Needs Debian's webkit2gtk-driver, xvfb and xauth. */
 async function startDriverService() {
-  const [port] = await probePorts([0]);
+  const [port] = await reservePorts();
   // A process group of its own, so that one signal also ends the X server and the browser.
   const service = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${port}`], { detached: true, stdio: 'ignore' });
   await once(service, 'spawn');
