@@ -96,7 +96,7 @@ export function formatJobPay(job: PayRange & Pick<JobTerms, 'extraPay'>): string
 }
 
 /** Returns "3 openings". An ad does not mention a single opening. */
-export function formatOpeningCount(openingCount: number): string | null {
+function formatOpeningCount(openingCount: number): string | null {
   return openingCount > 1 ? `${openingCount} openings` : null;
 }
 

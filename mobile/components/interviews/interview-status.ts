@@ -19,7 +19,7 @@ export function formatInterviewDay(time: string, now: Date, timeZone: string): s
 }
 
 /** Formats "Fri, Aug 13 at 2:30 PM PDT". */
-export function formatInterviewTime(time: string, now: Date, timeZone: string): string {
+function formatInterviewTime(time: string, now: Date, timeZone: string): string {
   return `${formatInterviewDay(time, now, timeZone)} at ${formatTime(time, timeZone)} ${formatTimeZoneName(time, timeZone)}`;
 }
 

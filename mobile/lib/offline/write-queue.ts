@@ -51,10 +51,6 @@ function filterWrites<Payload>(writes: QueuedWrite[], { type }: WriteDefinition<
   return writes.filter((write): write is QueuedWrite<Payload> => write.type === type);
 }
 
-export function listQueuedWrites<Payload>(definition: WriteDefinition<Payload>): QueuedWrite<Payload>[] {
-  return filterWrites(writeStore.getState(), definition);
-}
-
 /**
  * Returns the unsent and failed writes of one type, oldest first. A screen applies them over the server's
  * data, so a change shows at once and survives both a refetch and a restart.
