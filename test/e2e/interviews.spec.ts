@@ -86,6 +86,38 @@ test('rejecting, declining or deleting someone with a booking asks about it firs
   expect((await owner.api.get('/interviews')).items).toEqual([]);
 });
 
+test('offline, a decline warns of a booking that only the list has', async ({ page, environment }) => {
+  const { owner, job, applicants, startTimes } = await createInterviewScenario(environment);
+  await inviteTestApplicants(owner, applicants, startTimes);
+  await bookTestInterview(environment, owner, applicants[0], startTimes[0]);
+  await openApp(page, owner, `/jobs/${job.id}/applicants`);
+  for (const text of ['Ben Cole', job.title, 'lastSubmittedAt']) await waitForPersistedText(page, text);
+  await disconnectBackend(page);
+
+  await page.goto(`/applicants/${applicants[0].id}/conversation?jobId=${job.id}`);
+  await getButton(page, 'Decline kindly').click();
+  await expect(getVisibleText(page, 'also cancels your interview with Ana Ruiz')).toBeVisible();
+});
+
+test('Where defaults to the last one used for the job, after a restart too', async ({ page, environment }) => {
+  const { owner, job } = await createInterviewScenario(environment);
+  async function openInvitation(name) {
+    await startSelection(page);
+    await getVisibleText(page, name).click();
+    await getButton(page, 'Interview').click();
+  }
+  await openApp(page, owner, `/jobs/${job.id}/applicants`);
+  await openInvitation('Ana Ruiz');
+  await page.getByRole('group', { name: 'Days' }).getByRole('checkbox').nth(2).click();
+  await getField(page, 'Where').fill('12 Alder St');
+  await getButton(page, 'Invite 1 person').click();
+  await waitForPersistedText(page, 'last-interview-location');
+
+  await page.reload();
+  await openInvitation('Ben Cole');
+  await expect(getField(page, 'Where')).toHaveValue('12 Alder St');
+});
+
 test('Text gives an invited walk-in the booking link', async ({ page, context, environment }) => {
   const owner = await createTestCompany(environment);
   const job = await publishTestJob(owner);

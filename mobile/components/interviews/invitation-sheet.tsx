@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { invitationWrite } from '@/lib/api/interview-writes';
+import { saveLastLocation } from '@/lib/api/interviews';
 import { splitIntoBatches } from '@/lib/applicants/batches';
 import { formatNameList } from '@/lib/applicants/name-list';
 import { useIsOnline } from '@/lib/offline/connectivity';
@@ -100,6 +101,7 @@ export function InvitationSheet({ jobId, applicants, visible, onClose, onSent }:
     mutationFn: () =>
       Promise.all(splitIntoBatches(invitees).map((batch) => enqueueInvitation(jobId, batch, startTimes, draft))),
     onSuccess() {
+      saveLastLocation(jobId, draft.location);
       onClose();
       onSent?.();
       showToast(isOnline ? `Inviting ${audience}.` : `We’ll invite ${audience} when you’re back online.`);

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Sheet } from '@/components/ui/sheet';
 import { useMembership } from '@/context/session-provider';
 import { changeInterview } from '@/lib/api/interview-writes';
+import { saveLastLocation } from '@/lib/api/interviews';
 import { formatTime } from '@/lib/time-text';
 
 import { DayChips, DEFAULT_START_MINUTE, DetailFields, findLocationError, TimeChips } from './interview-fields';
@@ -54,6 +55,7 @@ export function ScheduleSheet({ jobId, applicant, pendingInterview, visible, onC
         location,
       }),
     onSuccess() {
+      saveLastLocation(jobId, location);
       onClose();
       resetDraft();
     },

@@ -36,6 +36,15 @@ export function findCachedApplicant(jobId: string, applicantId: string): Applica
   return listCachedItems<ApplicantSummary>(cacheKeys.applicantLists(jobId)).find(({ id }) => id === applicantId);
 }
 
+/** Returns every cached copy of these applicants, from any job's lists and from their details. */
+export function listCachedApplicants(applicantIds: string[]): ApplicantSummary[] {
+  const idSet = new Set(applicantIds);
+  return [
+    ...listCachedItems<ApplicantSummary>(cacheKeys.allApplicantLists).filter(({ id }) => idSet.has(id)),
+    ...applicantIds.flatMap((id) => queryClient.getQueryData(createApplicantQuery(id).queryKey) ?? []),
+  ];
+}
+
 export function createApplicantCountsQuery(jobId: string) {
   return queryOptions({
     queryKey: [...cacheKeys.applicants, 'counts', jobId],

@@ -19,6 +19,7 @@ export const cacheKeys = {
   job: (jobId: string) => ['jobs', 'detail', jobId],
 
   applicants: ['applicants'],
+  allApplicantLists: ['applicants', 'list'],
   applicantLists: (jobId: string) => ['applicants', 'list', jobId],
   applicant: (applicantId: string) => ['applicants', 'detail', applicantId],
 
