@@ -22,7 +22,7 @@ export function SubmissionNotices({ applicant }: { applicant: Applicant }) {
       {possibleSpam && (
         <Notice
           tone="warning"
-          text="A hidden field on the form was filled in. Spam programs do that, but so can autofill. We sent no confirmation email."
+          text="A hidden field on the form was filled in. Spam programs do that, but so can autofill. We sent no confirmation email. If they’re real, move them to Reviewing to clear this."
         />
       )}
       {otherPerson && (

@@ -33,6 +33,7 @@ const ERROR_TEXTS = {
   ...MESSAGE_ERROR_TEXTS,
   withdrawn: 'They withdrew their application, so we didn’t book the interview.',
   applicant_rejected: 'They were rejected in the meantime. To book anyway, change their stage and retry.',
+  job_removed: 'Support removed this ad, so we didn’t book the interview.',
   time_taken: 'Someone else has booked that time. Please choose another.',
   time_passed: 'That time has passed. Please choose a later one.',
   interview_not_started: 'Their interview was moved or canceled in the meantime.',

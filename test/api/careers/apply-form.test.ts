@@ -219,6 +219,20 @@ describe('abuse limits', () => {
     expect(await countMails(candidate.email)).toBe(0);
   });
 
+  test('advancing an applicant clears possible spam, unlike a rejection or its undo', async () => {
+    await submitForm({ homepage: 'https://autofill.example' });
+    const [{ id }] = await listApplicants();
+    for (const [stage, possibleSpam] of [
+      ['rejected', true],
+      ['new', true],
+      ['reviewing', false],
+      ['new', false],
+    ]) {
+      await owner.api.patch(`/applicants/${id}`, { stage });
+      expect(await listApplicants()).toMatchObject([{ stage, possibleSpam }]);
+    }
+  });
+
   test('a kept file is stored once, however often its form is rejected', async () => {
     const { html } = await submitForm({ email: '', resume: new File([RESUME_CONTENT], 'cv.pdf') });
     const writeFile = vi.spyOn(environment.server.context.fileStore, 'writeFile').mockClear();

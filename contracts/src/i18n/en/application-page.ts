@@ -3,7 +3,7 @@ export const applicationPage = {
   privateLink: 'This page is only for you. Anyone who has its link can use it, so don’t share it.',
   invalidLink: {
     heading: 'This link no longer works',
-    text: 'Use the link in your newest email from the employer. If that fails too, the application may have been deleted.',
+    text: 'Use the link in your newest email from the employer. If that fails too, the application may have been deleted or the job taken down.',
   },
   received: 'Received',
   jobStatus: 'Job',

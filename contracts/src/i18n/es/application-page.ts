@@ -5,7 +5,7 @@ export const applicationPage: typeof english.applicationPage = {
   privateLink: 'Esta página es solo para ti. Cualquiera que tenga el enlace puede usarla, así que no lo compartas.',
   invalidLink: {
     heading: 'Este enlace ya no funciona',
-    text: 'Usa el enlace del correo más reciente de la empresa. Si tampoco funciona, puede que la solicitud se haya eliminado.',
+    text: 'Usa el enlace del correo más reciente de la empresa. Si tampoco funciona, puede que la solicitud se haya eliminado o que el empleo se haya retirado.',
   },
   received: 'Recibida',
   jobStatus: 'Vacante',

@@ -37,6 +37,10 @@ export function correctContact(
       .execute();
     if (name !== row.name) await saveSearchWords(transaction, row, { ...parseSubmission(row), name });
     if (row.email && row.email !== email)
-      await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: id, reason: 'email_corrected' });
+      await publishEvent(transaction, 'applicantIdentityChanged', {
+        companyId,
+        applicantId: id,
+        reason: 'email_corrected',
+      });
   });
 }

@@ -32,8 +32,14 @@ export function changeStage(
     const movedIds = rows.filter((row) => !skippedRows.includes(row)).map((row) => row.id);
     // A rejection keeps the value.
     const reachedInterview = stage === 'rejected' ? undefined : STAGES_FROM_INTERVIEW.includes(stage);
+    // Not for `new`, which is also where undoing a rejection leads.
+    const possibleSpam = stage === 'rejected' || stage === 'new' ? undefined : false;
     if (movedIds.length > 0)
-      await database.updateTable('applicants').set({ stage, reachedInterview }).where('id', 'in', movedIds).execute();
+      await database
+        .updateTable('applicants')
+        .set({ stage, reachedInterview, possibleSpam })
+        .where('id', 'in', movedIds)
+        .execute();
     return skippedRows;
   });
 }

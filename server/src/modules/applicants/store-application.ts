@@ -15,7 +15,7 @@ import { lockJobRow } from '../jobs';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { createApplicantExistsError, lockApplicantByEmail, lockApplicantByPhone } from './applicant-matching';
 import type { ApplicantRow } from './applicant-rows';
-import { saveLanguage, setWithdrawal } from './candidate-changes';
+import { saveLanguage } from './candidate-changes';
 import { supersedeCandidateChanges } from './change-log';
 import { enqueueConfirmation, type Confirmation } from './confirmations';
 import { insertUnreadMarks } from './read-marks';
@@ -81,8 +81,8 @@ async function insertApplicant(
 }
 
 /**
- * Anyone can type another person's email address, so the replaced values are kept. Possible spam never replaces a
- * genuine record, and is kept beside it.
+ * Anyone can type another person's email address, so the replaced values and the same person's withdrawal are kept.
+ * Possible spam never replaces a genuine record, and is kept beside it.
  */
 async function updateApplicant(
   transaction: Context,
@@ -101,6 +101,13 @@ async function updateApplicant(
 
   const nextRecord = combineRecords(currentRecord, record);
   const isAnotherPerson = !hasSameFirstName(row.name, record.name);
+  // Before the update, so that an interview's cancellation names the earlier person.
+  if (isAnotherPerson)
+    await publishEvent(transaction, 'applicantIdentityChanged', {
+      companyId: row.companyId,
+      applicantId: row.id,
+      reason: 'person_changed',
+    });
   await database
     .updateTable('applicants')
     .set(createColumns(application, nextRecord))
@@ -109,6 +116,7 @@ async function updateApplicant(
         stage: row.stage === 'rejected' ? 'new' : row.stage,
         declinedAt: null,
         withdrawnAt: null,
+        shortlistedAt: null,
         language: application.language ?? DEFAULT_LANGUAGE,
       }),
     )
@@ -118,21 +126,19 @@ async function updateApplicant(
   if (!isAnotherPerson) return;
 
   await supersedeCandidateChanges(transaction, row.id);
-  await publishEvent(transaction, 'applicantIdentityChanged', { applicantId: row.id, reason: 'person_changed' });
   // The earlier person's link is now revoked. After possible spam, announceApplicant() sends the confirmation.
   if (application.confirmation && !currentRecord.possibleSpam)
     await enqueueConfirmation(transaction, row.companyId, row.id, application.confirmation);
 }
 
-/** Unlike a board's retry, a form that the same person sends again counts even when its content is unchanged. */
-async function renewInterest(
+/** A form that the same person sends again sets the language, even when its content is unchanged. */
+async function updateLanguage(
   transaction: Context,
   row: ApplicantRow,
   { language, content }: Application,
 ): Promise<void> {
   if (!language || content.possibleSpam || !hasSameFirstName(row.name, content.name)) return;
   if (language !== row.language) await saveLanguage(transaction, row.id, language);
-  if (row.withdrawnAt) await setWithdrawal(transaction, { ...row, applicantId: row.id }, false);
 }
 
 /** Only a member's entry is matched by phone, or a stranger could attach their own email address to a walk-in. */
@@ -176,7 +182,7 @@ export function storeApplication(context: Context, application: Application): Pr
     // The lock serializes a job's applications, so that submittedAt follows the commit order, as read marks assume.
     await lockJobRow(transaction, job.companyId, job.id);
     const row = await lockExistingApplicant(transaction, application);
-    if (row) await renewInterest(transaction, row, application);
+    if (row) await updateLanguage(transaction, row, application);
     const record = { ...content, submittedAt: transaction.clock.now() };
     const applicantId = row?.id ?? randomUUID();
 

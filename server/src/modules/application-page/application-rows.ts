@@ -7,7 +7,10 @@ function createInvalidTokenError(): HttpError {
   return new HttpError(404, 'not_found', 'token is invalid, revoked or lacks the scope of this route');
 }
 
-/** Selects nothing that the team has recorded, so a template cannot show a stage, rating or note. */
+/**
+ * Selects nothing that the team has recorded, so a template cannot show a stage, rating or note. The link of a
+ * suspended company or a removed job is invalid, so that it collects nothing more from candidates.
+ */
 export async function getApplication(context: Context, token: string, requiresFullScope: boolean) {
   const access = await findApplicationAccess(context, token);
   if (!access || (requiresFullScope && access.scope !== 'full')) throw createInvalidTokenError();
@@ -25,6 +28,8 @@ export async function getApplication(context: Context, token: string, requiresFu
     ])
     .select(['jobs.title as jobTitle', 'companies.name as companyName', 'slug as companySlug', 'logoId', 'timeZone'])
     .where('applicants.id', '=', access.applicantId)
+    .where('companies.suspendedAt', 'is', null)
+    .where('jobs.removalReason', 'is', null)
     .executeTakeFirstOrThrow(createInvalidTokenError);
   return { ...access, ...row, token };
 }

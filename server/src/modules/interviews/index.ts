@@ -4,7 +4,7 @@ import { sendInterviewMailTask } from './interview-mail';
 import { registerInterviewRoutes } from './interview-routes';
 import { interviewsMigrations } from './migrations';
 import { remindCandidateTask } from './reminders';
-import { cancelDeclinedInterviews } from './team-changes';
+import { cancelDeclinedInterviews, detachInterview } from './team-changes';
 
 export { listInterviewItems } from './action-items';
 export { findCalendarFile } from './calendar-file';
@@ -16,8 +16,9 @@ export const interviewsModule: ServerModule = {
   eventHandlers: {
     applicantsDeclined: (transaction, { companyId, applicantIds }) =>
       cancelDeclinedInterviews(transaction, companyId, applicantIds),
-    async applicantIdentityChanged(transaction, { applicantId, reason }) {
+    async applicantIdentityChanged(transaction, { companyId, applicantId, reason }) {
       if (reason === 'email_corrected') await enqueueCandidateMail(transaction, applicantId, 'booked');
+      else await detachInterview(transaction, { companyId, applicantId });
     },
   },
   registerRoutes: registerInterviewRoutes,

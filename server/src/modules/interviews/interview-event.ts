@@ -39,6 +39,8 @@ export function findBookedEvent({ database }: Context, applicantId: string) {
       'applicants.jobId',
       'jobs.title as jobTitle',
       'companies.name as companyName',
+      'companies.suspendedAt',
+      'jobs.removalReason',
       'timeZone',
       'startTime',
       'durationMinutes',

@@ -67,12 +67,16 @@ function composeTeamMail({ settings }: Context, mail: InterviewMail): NoticeMail
   };
 }
 
-/** While a mail waits for the relay, its interview can pass or be deleted, and its address can be corrected. */
+/**
+ * Before a mail is sent, its interview can pass or be deleted, its address can be corrected, and support can suspend
+ * the company or remove the job.
+ */
 async function isObsolete(context: Context, { audience, type, to, event }: InterviewMail): Promise<boolean> {
   if (type === 'canceled') return false;
   const currentEvent = await findBookedEvent(context, event.applicantId);
   if (!currentEvent || event.startTime <= context.clock.now()) return true;
-  return audience === 'candidate' && currentEvent.applicantEmail !== to;
+  const { applicantEmail, suspendedAt, removalReason } = currentEvent;
+  return audience === 'candidate' && (applicantEmail !== to || suspendedAt !== null || removalReason !== null);
 }
 
 export const sendInterviewMailTask = defineTask({

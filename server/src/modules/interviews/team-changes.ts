@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { HttpError } from '../../platform/http/http-error';
 import { changeStage, clearDeclines } from '../applicants';
-import { getJobRow } from '../jobs';
+import { createJobRemovedError, getJobRow } from '../jobs';
 import { enforceSendingLimits, type MessageSender } from '../messages';
 import { cancelPendingInterview, isSameBooking, saveBooking } from './bookings';
 import {
@@ -34,15 +34,17 @@ export function scheduleInterview(
   return runTransaction(context, async (transaction) => {
     const interviewee = await lockInterviewee(transaction, { companyId, applicantId });
     const { jobId, email, sourceBoardId, interview } = interviewee;
+    const job = await getJobRow(transaction, companyId, jobId);
     const booking = {
       startTime: new Date(request.startTime),
       durationMinutes: request.durationMinutes,
-      location: request.location || (await getJobRow(transaction, companyId, jobId)).location,
+      location: request.location || job.location,
       // A change must reach the calendar that has the event.
       interviewerId:
         interview && isUpcomingBooking(interview, transaction.clock.now()) ? interview.interviewerId : userId,
     };
     if (isSameBooking(interview, booking)) return;
+    if (job.removalReason) throw createJobRemovedError(jobId);
     assertSchedulable(interviewee, transaction.clock.now());
 
     if (email)
@@ -71,6 +73,14 @@ export async function cancelDeclinedInterviews(
 ): Promise<void> {
   for (const interviewee of await listInterviewees(transaction, companyId, applicantIds))
     await cancelPendingInterview(transaction, interviewee, { actor: 'team' });
+}
+
+/** Leaves the applicant without a latest interview. A pending one is canceled, and both sides are told of a booking. */
+export async function detachInterview(transaction: Context, key: ApplicantKey): Promise<void> {
+  const interviewee = await lockInterviewee(transaction, key);
+  if (!interviewee.interview) return;
+  await cancelPendingInterview(transaction, interviewee, { actor: 'team' });
+  await updateInterview(transaction, interviewee.interview.id, { latestFlag: null });
 }
 
 export function setNoShow(context: Context, key: ApplicantKey, isNoShow: boolean): Promise<void> {

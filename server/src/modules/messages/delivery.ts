@@ -25,6 +25,8 @@ const MAX_REFERENCE_COUNT = 10;
 
 const RELAY_FAULT_REASON = 'Our mail server couldn’t send it. Please try again.';
 const NO_EMAIL_REASON = 'They have no email address.';
+const SUSPENDED_COMPANY_REASON = 'We held this message back, because your company was suspended.';
+const REMOVED_JOB_REASON = 'We held this message back, because we removed the job.';
 const WITHDRAWN_APPLICANT_REASON = 'We held this decline back, because they withdrew.';
 const REVERSED_DECLINE_REASON = 'We held this decline back, because they’re no longer rejected.';
 
@@ -32,6 +34,7 @@ function listQueuedMessages({ database }: Context, applicantId: string) {
   return database
     .selectFrom('conversations')
     .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
+    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .innerJoin('companies', 'companies.id', 'conversations.companyId')
     .innerJoin('messages', 'messages.applicantId', 'conversations.applicantId')
     .leftJoin('users', 'users.id', 'senderUserId')
@@ -61,6 +64,8 @@ function listQueuedMessages({ database }: Context, applicantId: string) {
       'interviews.lastOfferedTime',
       'companies.name as companyName',
       'companies.slug as companySlug',
+      'companies.suspendedAt',
+      'jobs.removalReason',
       'users.name as senderName',
     ])
     .$narrowType<{ mailMessageId: string; bounceToken: string }>()
@@ -138,8 +143,11 @@ function failQueuedMessage(
   return failMessage(context, { ...failure, companyId, applicantId, messageId, expectedStatuses: ['queued'] });
 }
 
-/** Either side can change its mind while a decline waits for the relay or for a retry. */
-function findHoldReason({ declineType, stage, declinedAt, withdrawnAt }: QueuedMessage): string | undefined {
+/** While a message waits for the relay or for a retry, support can intervene, and a decline can become obsolete. */
+function findHoldReason(message: QueuedMessage): string | undefined {
+  const { suspendedAt, removalReason, declineType, stage, declinedAt, withdrawnAt } = message;
+  if (suspendedAt) return SUSPENDED_COMPANY_REASON;
+  if (removalReason) return REMOVED_JOB_REASON;
   if (!declineType) return undefined;
   if (withdrawnAt) return WITHDRAWN_APPLICANT_REASON;
   return declinedAt && DECLINABLE_STAGES.includes(stage) ? undefined : REVERSED_DECLINE_REASON;

@@ -28,7 +28,7 @@ export async function removeJob(transaction: Context, jobId: string, reason: str
   const notifiedEmail = await enqueueOwnerNotice(transaction, companyId, {
     subject: `We removed your ${job.title} ad`,
     paragraphs: [
-      'It’s coming off Hirebell and every job board, and it can’t be reposted. Its applicants stay in the app.',
+      'It’s coming off Hirebell and every job board, and it can’t be reposted. Its applicants stay in the app, but you can’t message them there.',
     ],
     quotes: [{ title: 'Why', text: reason }],
     action: { label: 'View job', url: getAppUrl(transaction.settings, `/jobs/${jobId}`) },
