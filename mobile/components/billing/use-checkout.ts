@@ -12,6 +12,8 @@ import { hasErrorCode, HttpRequestError } from '@/lib/api/http-error';
 
 const CHECKOUT_ERROR_TEXTS = {
   price_changed: 'The price has changed. You weren’t charged. Please check the new total.',
+  round_pending:
+    'A payment for another version of this ad is still being confirmed. This one wasn’t charged. Check that one in Jobs first.',
   card_changed:
     'Your card was just replaced on another device. You weren’t charged. Please check it and confirm again.',
   version_conflict:

@@ -48,3 +48,26 @@ test.each([true, false])(
     expect((await fetch(job.shortUrl)).url).toContain(draft.publicUrl);
   },
 );
+
+test.each([
+  ['replacement', 'repost'],
+  ['repost', 'replacement'],
+])('a %s is not charged while a %s awaits payment', async (refusedName, pendingName) => {
+  const owner = await createTestCompany(environment, { card: createCard(TEST_CARD_NUMBERS.chargeChallenge) });
+  const job = await publishTestJob(owner);
+  const replacement = await owner.api.post(`/jobs/${job.id}/replace`);
+  await owner.api.post(`/jobs/${job.id}/close`);
+  const secondRound = await publishDraft(owner, (await owner.api.post(`/jobs/${job.id}/repost`)).id);
+  await owner.api.post(`/jobs/${secondRound.id}/close`);
+  const drafts = { replacement, repost: await owner.api.post(`/jobs/${secondRound.id}/repost`) };
+  for (const { id } of Object.values(drafts))
+    await owner.api.put(`/jobs/${id}`, { premiumBoardIds: [PREMIUM_BOARD.id] });
+  const { body: posting } = await sendCheckout(owner, drafts[pendingName], { challengeReturn: 'app' });
+
+  await expect(publishDraft(owner, drafts[refusedName].id)).rejects.toThrow(/round_pending/);
+
+  environment.paymentGateway.answerChallenge(posting.id, true);
+  await owner.api.post(`/jobs/${posting.jobId}/payment/refresh`);
+  expect((await owner.api.get('/jobs?tab=active')).items.map(({ id }) => id)).toEqual([posting.jobId]);
+  expect(environment.paymentGateway.listCharges(owner.company.id)).toHaveLength(1);
+});

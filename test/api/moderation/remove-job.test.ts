@@ -1,5 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 
+import { TEST_CARD_NUMBERS } from '../../fake-payment-gateway';
+import { createCard, sendCheckout } from '../../support/billing-environment';
 import { findAd, restrictCatalog, STANDARD_BOARD_IDS } from '../../support/board-support';
 import { createTestCompany, publishDraft, publishTestJob, VALID_JOB_FIELDS } from '../../support/factories';
 import { applyOperatorCommand, runOperator } from '../../support/operator';
@@ -76,4 +78,22 @@ test('removing an ended round also removes the live round that its link leads to
   const repost = await publishDraft(owner, (await owner.api.post(`/jobs/${job.id}/repost`)).id);
   await applyOperatorCommand(environment, 'remove-job', job.id);
   expect((await fetch(repost.publicUrl)).status).toBe(404);
+});
+
+test('a replacement that awaits payment is removed with its source, and closes when the payment settles', async () => {
+  const owner = await createTestCompany(environment, { card: createCard(TEST_CARD_NUMBERS.chargeChallenge) });
+  const job = await publishTestJob(owner);
+  await environment.advanceClock(20 * 24);
+  const replacement = await owner.api.post(`/jobs/${job.id}/replace`);
+  const { total } = await owner.api.get(`/jobs/${replacement.id}/quote`);
+  const { body: posting } = await sendCheckout(owner, replacement, { expectedTotal: total, challengeReturn: 'app' });
+  expect(posting.status).toBe('pending');
+
+  await applyOperatorCommand(environment, 'remove-job', job.id, '--reason', REASON);
+  environment.paymentGateway.answerChallenge(posting.id, true);
+  await owner.api.post(`/jobs/${replacement.id}/payment/refresh`);
+
+  const settledJob = await owner.api.get(`/jobs/${replacement.id}`);
+  expect(settledJob).toMatchObject({ status: 'closed', removalReason: REASON });
+  expect((await fetch(settledJob.publicUrl)).status).toBe(404);
 });

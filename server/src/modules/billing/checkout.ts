@@ -10,7 +10,7 @@ import { HttpError, parseInput } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { assertNotSuspended, enforceTrialQuotas, lockOwnedCompany } from '../companies';
-import { lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
+import { assertNoPendingRound, lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
 import { screenDraft } from '../moderation';
 import { createDeclineError } from './billing-errors';
 import { findReturnUrl } from './challenges';
@@ -92,6 +92,7 @@ async function beginCheckout(
   assertNotSuspended(company);
   assertPublishable(job, expectedVersion);
   await screenDraft(transaction, job);
+  await assertNoPendingRound(transaction, job);
   const card = await findPaymentMethod(transaction, companyId);
   if (!card) throw new HttpError(409, 'card_required', `companyId ${companyId} has no saved card`);
   const quote = calculateJobQuote(transaction, calculatePricing(transaction, company.trialEndsAt), job);

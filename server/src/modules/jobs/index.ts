@@ -24,12 +24,14 @@ export { recordJobEvent } from './job-events';
 export { getJob } from './job-queries';
 export {
   assertJobLive,
+  assertNoPendingRound,
   assertRepostable,
   createJobRemovedError,
   findLatestRound,
   getJobRow,
   isDeletedDraft,
   listLaterRounds,
+  listPendingRounds,
   lockJobRow,
   parseJobFields,
   type JobRow,

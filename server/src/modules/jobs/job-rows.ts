@@ -75,6 +75,33 @@ export async function findLatestRound(context: Context, round: JobRow): Promise<
   return (await listLaterRounds(context, round)).at(-1) ?? round;
 }
 
+async function findFirstRound(context: Context, round: JobRow): Promise<JobRow> {
+  if (!round.repostOfJobId) return round;
+  return findFirstRound(context, await getJobRow(context, round.companyId, round.repostOfJobId));
+}
+
+/** Returns the reposts and replacements that await payment and would then be the latest round in the chain of `round`. */
+export async function listPendingRounds(context: Context, round: JobRow): Promise<Pick<JobRow, 'id'>[]> {
+  const firstRound = await findFirstRound(context, round);
+  const roundIds = [firstRound, ...(await listLaterRounds(context, firstRound))].map(({ id }) => id);
+  return context.database
+    .selectFrom('jobs')
+    .select('id')
+    .where((eb) => eb.and({ companyId: round.companyId, status: 'pending_payment' }))
+    .where((eb) => eb('repostOfJobId', 'in', roundIds).or('replacesJobId', 'in', roundIds))
+    .execute();
+}
+
+/** Throws a 409 error while another repost or replacement in the chain of `draft` awaits payment. */
+export async function assertNoPendingRound(context: Context, draft: JobRow): Promise<void> {
+  const previousJobId = draft.replacesJobId ?? draft.repostOfJobId;
+  if (!previousJobId) return;
+  const [pendingRound] = await listPendingRounds(context, await getJobRow(context, draft.companyId, previousJobId));
+  if (!pendingRound) return;
+  const message = `jobId ${pendingRound.id}, another round of jobId ${previousJobId}, has status pending_payment`;
+  throw new HttpError(409, 'round_pending', message);
+}
+
 export function createJobRemovedError(jobId: string): HttpError {
   return new HttpError(409, 'job_removed', `jobId ${jobId} has been removed by support`);
 }

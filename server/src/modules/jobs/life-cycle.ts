@@ -64,7 +64,7 @@ async function closeLiveJob(transaction: Context, job: JobRow): Promise<void> {
 
 /**
  * Ends the latest published round of a replaced job, which may have been reposted since, and returns that round's id.
- * A repost that is not yet published leaves the chain. The company's lock keeps the chain from growing meanwhile.
+ * A repost that is still a draft leaves the chain. The company's lock keeps the chain from growing meanwhile.
  */
 async function endReplacedRound(transaction: Context, companyId: string, replacedJobId: string): Promise<string> {
   const latestRound = await findLatestRound(transaction, await getJobRow(transaction, companyId, replacedJobId));

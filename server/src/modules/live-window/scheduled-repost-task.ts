@@ -26,6 +26,7 @@ const SKIP_REASONS_BY_ERROR_CODE: Partial<Record<string, RepostSkipReason>> = {
   owner_required: 'owner_changed',
   version_conflict: 'already_reposted',
   payment_pending: 'already_reposted',
+  round_pending: 'already_reposted',
   job_not_draft: 'already_reposted',
 };
 

@@ -2,7 +2,7 @@ import type { Context } from '../../platform/context';
 import { getAppUrl } from '../../platform/http/app-url';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { lockCompanyRow } from '../companies';
-import { createJobRemovedError, listLaterRounds, lockJobRow, markJobRemoved } from '../jobs';
+import { createJobRemovedError, listLaterRounds, listPendingRounds, lockJobRow, markJobRemoved } from '../jobs';
 import { enqueueOwnerNotice } from './owner-notices';
 
 /** Removes a published job and its later rounds, which its links lead to, and tells the owner `reason`. Nothing is refunded. */
@@ -17,10 +17,10 @@ export async function removeJob(transaction: Context, jobId: string, reason: str
   const job = await lockJobRow(transaction, companyId, jobId);
   if (job.removalReason) throw createJobRemovedError(jobId);
 
+  const publishedRounds = [job, ...(await listLaterRounds(transaction, job))].filter(({ postedAt }) => postedAt);
   const removedJobs = [];
-  for (const { id } of [job, ...(await listLaterRounds(transaction, job))]) {
+  for (const { id } of [...publishedRounds, ...(await listPendingRounds(transaction, job))]) {
     const round = await lockJobRow(transaction, companyId, id);
-    if (round.status === 'draft') continue;
     await markJobRemoved(transaction, round, reason);
     removedJobs.push({ jobId: id, title: round.title, previousStatus: round.status });
   }
