@@ -111,6 +111,8 @@ export function describeRefund(receipt: Receipt, { type, amount, status, complet
     return amount > 0
       ? `This payment was disputed, and the bank returned ${transfer} on ${date}.`
       : `The dispute is closed, and the bank restored the charge of ${transfer} on ${date}.`;
+  if (amount < 0)
+    return `The bank couldn’t deliver a refund of ${transfer}, so it was reversed on ${date}. Our support team has been told.`;
 
   const boardNames = listWithdrawnItems(receipt).map((item) => item.label);
   const subject = type === 'undelivered_boards' ? `The ad never went live on ${boardNames.join(' or ')}, so we` : 'We';

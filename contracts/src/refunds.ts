@@ -10,7 +10,7 @@ export type RefundStatus = z.output<typeof refundStatusSchema>;
 /** Money that returns to the card after a charge. `processor` is a refund that was issued outside Hirebell. */
 export const refundSchema = z.object({
   type: z.enum(['undelivered_boards', 'operator', 'processor', 'chargeback']),
-  /** Negative for the reversal of a chargeback. */
+  /** Negative for the reversal of a chargeback, or of a refund that failed after it had succeeded. */
   amount: z.number(),
   status: refundStatusSchema,
   completedAt: timestampSchema.nullable(),
@@ -24,7 +24,7 @@ export const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
 };
 
 export function getRefundLabel({ type, amount, status }: Omit<Refund, 'completedAt'>): string {
-  if (type !== 'chargeback') return REFUND_STATUS_LABELS[status];
+  if (type !== 'chargeback') return amount > 0 ? REFUND_STATUS_LABELS[status] : 'Refund reversed';
   return amount > 0 ? 'Chargeback' : 'Chargeback reversed';
 }
 

@@ -31,6 +31,7 @@ const receiptListResponseSchema = z.object({
       idempotencyKey: z.string(),
       amount: z.int(),
       refundedAmount: z.int(),
+      failedRefundAmount: z.int().optional(),
       chargebackAmount: z.int().optional(),
       currency: z.string(),
     }),

@@ -117,11 +117,15 @@ function isWithholdingFunds({ dispute_stage: stage, dispute_status: status }: z.
 export function mapReceipt({ payment_id: id, amount, currency, refunds, disputes }: Payment): ProcessorReceipt {
   const convertAmount = (value: number) => Math.round(value / getAmountScale(currency));
   const chargebackAmount = convertAmount(sumAmounts(disputes?.filter(isWithholdingFunds) ?? []));
+  const sumRefunds = (status: RefundStatus) =>
+    convertAmount(sumAmounts(refunds?.filter((refund) => refund.status === status) ?? []));
+  const failedRefundAmount = sumRefunds('failed');
   return {
     paymentRef: id,
     idempotencyKey: id,
     amount: convertAmount(amount),
-    refundedAmount: convertAmount(sumAmounts(refunds?.filter(({ status }) => status === 'succeeded') ?? [])),
+    refundedAmount: sumRefunds('succeeded'),
+    ...(failedRefundAmount > 0 && { failedRefundAmount }),
     ...(chargebackAmount > 0 && { chargebackAmount }),
     currency,
   };

@@ -40,6 +40,8 @@ export interface ProcessorReceipt {
   amount: number;
   /** Completed refunds only. */
   refundedAmount: number;
+  /** Refunds that have failed, also after they had succeeded. Without it, no recorded refund is reversed. */
+  failedRefundAmount?: number;
   /** What the cardholder's bank currently withholds through open or lost disputes. */
   chargebackAmount?: number;
   currency: string;

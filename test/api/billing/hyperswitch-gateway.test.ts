@@ -76,5 +76,7 @@ test('listReceipts counts only the refunds and disputes that moved money', async
   ].map(([amount, dispute_stage, dispute_status]) => ({ amount, dispute_stage, dispute_status }));
   const gateway = await createStubbedGateway([200, { data: [PAYMENT] }], [200, { ...PAYMENT, refunds, disputes }]);
 
-  expect(await gateway.listReceipts('customer')).toMatchObject([{ refundedAmount: 100, chargebackAmount: 300 }]);
+  expect(await gateway.listReceipts('customer')).toMatchObject([
+    { refundedAmount: 100, failedRefundAmount: 100, chargebackAmount: 300 },
+  ]);
 });

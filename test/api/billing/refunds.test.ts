@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sumAmounts } from '@hirebell/contracts/billing';
 import { listReceiptAmountRows } from '@hirebell/contracts/receipts';
 import { requestRefund } from '@hirebell/server/modules/billing/refunds';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
@@ -117,6 +118,29 @@ test('a refund made at the processor reaches the receipt and Results once, also 
   expect(listMails(environment, sale.owner.email, /refund/)).toHaveLength(1);
 });
 
+test('a refund that fails after succeeding is reversed once, but not while the list may lag', async () => {
+  const sale = await createPaidJob();
+  const [unrefundedReceipt] = await gateway.listReceipts(sale.owner.company.id);
+  await refundPosting(sale.posting, 400);
+  const failedReceipt = { ...unrefundedReceipt, failedRefundAmount: 400 };
+  const listSpy = vi.spyOn(gateway, 'listReceipts').mockResolvedValue([failedReceipt]);
+  await advanceClockAndWait(environment, 1);
+  expect(listSpy).toHaveBeenCalledWith(sale.owner.company.id);
+  await expectRefundRows(sale, ['Refund -$4.00'], 1100);
+
+  for (const durationHours of [6, 6]) await advanceClockAndWait(environment, durationHours);
+
+  await expectRefundRows(sale, ['Refund -$4.00', 'Refund reversed $4.00'], 1500);
+  const { statements } = await sale.owner.api.get('/billing/bookkeeping');
+  expect(sumAmounts(statements.flatMap(({ totals }) => totals))).toBe(1500);
+  expect(listSupportSubjects(sale.posting)).toEqual(['Refund reversed, $4.00']);
+  expect(listMails(environment, sale.owner.email, /Refund reversed: \$4\.00/)).toHaveLength(1);
+
+  listSpy.mockResolvedValue([{ ...failedReceipt, refundedAmount: 400 }]);
+  await advanceClockAndWait(environment, 6);
+  await expectRefundRows(sale, ['Refund -$4.00', 'Refund reversed $4.00', 'Refund -$4.00'], 1100);
+});
+
 test('a chargeback and its reversal reach the receipt, Results and support', async () => {
   const sale = await createPaidJob();
 
@@ -129,6 +153,49 @@ test('a chargeback and its reversal reach the receipt, Results and support', asy
 
   await expectRefundRows(sale, ['Chargeback -$15.00', 'Chargeback reversed $15.00'], 1500);
   expect(listSupportSubjects(sale.posting)).toEqual(['Chargeback, $15.00', 'Chargeback reversed, $15.00']);
+});
+
+test.each(['pending', 'failed'])('a chargeback cancels a %s refund, and its reversal restores it', async (status) => {
+  const sale = await createPaidJob();
+  gateway.refundStatus = status;
+  await refundPosting(sale.posting, 400);
+  const refundSpy = vi.spyOn(gateway, 'refundCharge');
+
+  gateway.setChargebackAmount(sale.posting.paymentRef, 1500);
+  await advanceClockAndWait(environment, 1);
+  await expectRefundRows(sale, ['Chargeback -$15.00'], 0);
+  expect(listMails(environment, sale.owner.email, /Chargeback: \$15\.00/)).toHaveLength(1);
+  const listSpy = vi.spyOn(gateway, 'listReceipts');
+  await advanceClockAndWait(environment, 1);
+  expect(listSpy).not.toHaveBeenCalledWith(sale.owner.company.id);
+
+  gateway.setChargebackAmount(sale.posting.paymentRef, 0);
+  await advanceClockAndWait(environment, 6);
+  const chargebackRows = ['Chargeback -$15.00', 'Chargeback reversed $15.00'];
+  await expectRefundRows(sale, ['Delayed refund -$4.00', ...chargebackRows], 1500);
+  expect(refundSpy).not.toHaveBeenCalled();
+  const supportMails = listMails(environment, 'support@hirebell.test', new RegExp(`reversed.*${sale.posting.id}`));
+  expect(supportMails[0].text).toContain('The refund of $4.00 is owed again.');
+
+  gateway.refundStatus = 'succeeded';
+  await refundAtProcessor(sale.posting, 400);
+  await advanceClockAndWait(environment, 6);
+  await expectRefundRows(sale, ['Refund -$4.00', ...chargebackRows], 1100);
+});
+
+test('an undelivered board is not refunded after a chargeback that no poll has found yet', async () => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner, { premiumBoardIds: [REJECTING_BOARD.id] });
+  await advanceClockAndWait(environment, 71);
+  const [{ paymentRef, amount }] = gateway.listCharges(owner.company.id);
+  gateway.setChargebackAmount(paymentRef, amount);
+  const refundSpy = vi.spyOn(gateway, 'refundCharge');
+
+  await advanceClockAndWait(environment, 1);
+
+  expect(refundSpy).not.toHaveBeenCalled();
+  await expectRefundRows({ owner, job }, ['Chargeback -$25.00'], 0);
+  expect((await owner.api.get(`/jobs/${job.id}/results`)).premiumBoards).toMatchObject([{ refundPending: false }]);
 });
 
 test('the refund of an undelivered board is limited to what an earlier refund has left', async () => {

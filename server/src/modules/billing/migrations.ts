@@ -140,4 +140,7 @@ export const billingMigrations = {
     email ${EMAIL} NOT NULL,
     FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '2750_add_canceled_refund_status': `ALTER TABLE refunds
+    MODIFY status ENUM('pending', 'succeeded', 'failed', 'canceled') NOT NULL`,
 };

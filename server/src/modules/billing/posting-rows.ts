@@ -8,6 +8,7 @@ import { isChallengeAbandoned } from './challenges';
 export type PostingRow = TableRow<'postings'>;
 type PostingLineRow = TableRow<'posting_lines'>;
 export type RefundRow = TableRow<'refunds'>;
+export type VisibleRefundRow = RefundRow & Pick<Refund, 'status'>;
 
 export function findPostingRow({ database }: Context, postingId: string): Promise<PostingRow | undefined> {
   return database.selectFrom('postings').selectAll().where('id', '=', postingId).executeTakeFirst();
@@ -59,7 +60,15 @@ export async function listRefunds({ database }: Context, postingIds: string[]): 
     .execute();
 }
 
-export function mapRefund({ type, amount, status, completedAt }: RefundRow): Refund {
+export function isRefundOwed({ status }: RefundRow): boolean {
+  return status === 'pending' || status === 'failed';
+}
+
+export function isRefundVisible(row: RefundRow): row is VisibleRefundRow {
+  return row.status !== 'canceled';
+}
+
+export function mapRefund({ type, amount, status, completedAt }: VisibleRefundRow): Refund {
   return { type, amount, status, completedAt: completedAt?.toISOString() ?? null };
 }
 
@@ -71,7 +80,7 @@ export async function listJobRefunds({ database }: Context, jobId: string): Prom
     .where('jobId', '=', jobId)
     .orderBy('refundIndex')
     .execute();
-  return rows.map(mapRefund);
+  return rows.filter(isRefundVisible).map(mapRefund);
 }
 
 function getPendingReason(row: PostingRow, now: Date): Posting['pendingReason'] {

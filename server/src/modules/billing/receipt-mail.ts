@@ -17,7 +17,7 @@ import { getAppUrl } from '../../platform/http/app-url';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { findOwner, MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from '../notifications';
 import { findReceiptEmail } from './bookkeeping';
-import type { PostingRow } from './posting-rows';
+import { isRefundVisible, listRefunds, mapRefund, type PostingRow } from './posting-rows';
 import { renderReceiptPdf } from './receipt-pdf';
 import { getReceipt } from './receipt-queries';
 
@@ -43,7 +43,7 @@ function createPaymentText(receipt: Receipt, isCopy: boolean): MailText {
 function createRefundText(receipt: Receipt, refund: Refund): MailText {
   const amount = formatMoney(Math.abs(refund.amount), receipt.currency, receipt.companyCountry);
   const paragraphs = [describeRefund(receipt, refund)];
-  if (refund.type === 'chargeback') {
+  if (refund.type === 'chargeback' || refund.amount < 0) {
     const heading = `${getRefundLabel(refund)}: ${amount}`;
     return { subject: `${heading} for ${receipt.jobTitle}`, heading, paragraphs };
   }
@@ -67,7 +67,8 @@ export const sendReceiptMailTask = defineTask({
   async run(context, { companyId, postingId, to, event, refundIndex = 0, isCopy = false }) {
     const { settings } = context;
     const receipt = await getReceipt(context, companyId, postingId);
-    const refund = event === 'refund' && receipt.refunds[refundIndex];
+    const refundRow = event === 'refund' && (await listRefunds(context, [postingId]))[refundIndex];
+    const refund = refundRow && isRefundVisible(refundRow) && mapRefund(refundRow);
     const mailKey = hashToken(`${event} ${refundIndex} ${to}`).toString('hex', 0, 8);
     await sendNoticeMail(
       context,

@@ -11,7 +11,7 @@ import type { Database } from '../../platform/database/connection';
 import type { TableRow } from '../../platform/database/schema';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
-import { listPostingLines, listRefunds, mapRefund } from './posting-rows';
+import { isRefundVisible, listPostingLines, listRefunds, mapRefund } from './posting-rows';
 
 const sortKeySchema = z.tuple([z.int()]);
 
@@ -49,7 +49,10 @@ async function loadReceiptMapper(context: Context, rows: ReceiptRow[]): Promise<
 
   return (row) => {
     const lines = allLines.filter(({ postingId }) => postingId === row.id);
-    const refunds = allRefunds.filter(({ postingId }) => postingId === row.id).map(mapRefund);
+    const refunds = allRefunds
+      .filter(({ postingId }) => postingId === row.id)
+      .filter(isRefundVisible)
+      .map(mapRefund);
     return {
       ...row,
       number: formatReceiptNumber(row),

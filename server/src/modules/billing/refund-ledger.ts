@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { sumAmounts } from '@hirebell/contracts/billing';
 import { formatMoney } from '@hirebell/contracts/money';
 import { describeRefund } from '@hirebell/contracts/receipts';
 import { getRefundLabel } from '@hirebell/contracts/refunds';
@@ -9,7 +10,14 @@ import { getRefundLabel } from '@hirebell/contracts/refunds';
 import type { Context } from '../../platform/context';
 import { recordJobEvent } from '../jobs';
 import { notifyOwner } from '../notifications';
-import { listRefunds, mapRefund, type PostingRow, type RefundRow } from './posting-rows';
+import {
+  isRefundVisible,
+  listRefunds,
+  mapRefund,
+  type PostingRow,
+  type RefundRow,
+  type VisibleRefundRow,
+} from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
 import { getReceipt } from './receipt-queries';
 import { isWithinReplayWindow } from './unresolved-payments';
@@ -29,6 +37,11 @@ export async function lockRefundLedger(transaction: Context, posting: PostingRow
 
 export type RefundLedger = Awaited<ReturnType<typeof lockRefundLedger>>;
 
+/** The total less what is refunded, owed as a refund or charged back. Negative if an owed refund exceeds what is left. */
+export function calculateBalance({ posting, refunds }: RefundLedger): number {
+  return posting.total - sumAmounts(refunds.filter(isRefundVisible));
+}
+
 /** Whether the refund's request is still being sent, so that the processor's answer to it decides its status. */
 export function isRefundInProgress(context: Context, { status, createdAt }: RefundRow): boolean {
   return status === 'pending' && isWithinReplayWindow(context, createdAt);
@@ -38,8 +51,8 @@ export async function insertRefund(
   { database, clock }: Context,
   { posting, refunds }: RefundLedger,
   { type, amount, id = randomUUID() }: Pick<RefundRow, 'type' | 'amount'> & { id?: string },
-): Promise<RefundRow> {
-  const refund: RefundRow = {
+): Promise<VisibleRefundRow> {
+  const refund: VisibleRefundRow = {
     id,
     postingId: posting.id,
     refundIndex: refunds.length,
@@ -55,7 +68,32 @@ export async function insertRefund(
   return refund;
 }
 
-async function announceRefund(transaction: Context, { posting, job }: RefundLedger, row: RefundRow): Promise<void> {
+/** Also changes `refund` itself, so that its ledger stays current. */
+export async function updateRefund(
+  { database }: Context,
+  refund: RefundRow,
+  changes: Partial<RefundRow>,
+): Promise<void> {
+  await database.updateTable('refunds').set(changes).where('id', '=', refund.id).execute();
+  Object.assign(refund, changes);
+}
+
+/** The refund is no longer itemized by board, so that no board shows it as on its way. */
+export async function cancelRefund(transaction: Context, refund: RefundRow): Promise<void> {
+  if (refund.type === 'undelivered_boards')
+    await transaction.database
+      .updateTable('posting_lines')
+      .set({ withdrawnAt: null })
+      .where('postingId', '=', refund.postingId)
+      .execute();
+  await updateRefund(transaction, refund, { type: 'operator', status: 'canceled' });
+}
+
+async function announceRefund(
+  transaction: Context,
+  { posting, job }: RefundLedger,
+  row: VisibleRefundRow,
+): Promise<void> {
   const { companyId, jobId, currency } = posting;
   await enqueueReceiptMail(transaction, posting, row.refundIndex);
   if (!job) return;

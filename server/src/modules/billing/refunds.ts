@@ -1,15 +1,28 @@
 // Refunds that Hirebell asks the processor for.
 
-import { sumAmounts } from '@hirebell/contracts/billing';
 import { formatMoney } from '@hirebell/contracts/money';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import { findPostingRow, getPostingRow, listRefunds, type PostingRow, type RefundRow } from './posting-rows';
-import { recordProcessorRefunds } from './processor-sync';
-import { completeRefund, insertRefund, isRefundInProgress, lockRefundLedger, type RefundLedger } from './refund-ledger';
+import {
+  findPostingRow,
+  getPostingRow,
+  isRefundOwed,
+  listRefunds,
+  type PostingRow,
+  type RefundRow,
+} from './posting-rows';
+import { recordProcessorReceipt } from './processor-sync';
+import {
+  calculateBalance,
+  completeRefund,
+  insertRefund,
+  isRefundInProgress,
+  lockRefundLedger,
+  type RefundLedger,
+} from './refund-ledger';
 import {
   ESCALATED_RECHECK_DELAY_MS,
   findProcessorReceipt,
@@ -51,15 +64,6 @@ async function sendRefund(context: Context, posting: PostingRow, refund: RefundR
   return status === 'succeeded';
 }
 
-/** Settles refunds that are no longer sent from the processor's list, and reports the rest. */
-async function recheckRefunds(context: Context, posting: PostingRow, refunds: RefundRow[]): Promise<void> {
-  const receipt = await findProcessorReceipt(context, posting);
-  await runTransaction(context, async (transaction) => {
-    if (receipt) await recordProcessorRefunds(transaction, await lockRefundLedger(transaction, posting), receipt);
-    for (const refund of refunds) await escalateRefund(transaction, posting, refund);
-  });
-}
-
 /** Runs until the Posting owes no refund. */
 export const refundPostingTask = defineTask({
   ...PAYMENT_TASK_OPTIONS,
@@ -67,20 +71,24 @@ export const refundPostingTask = defineTask({
   getUniqueKey: ({ postingId }) => postingId,
   async run(context, { postingId }) {
     const posting = await getPostingRow(context, postingId);
-    const owedRefunds = (await listRefunds(context, [postingId])).filter(({ status }) => status !== 'succeeded');
-    const stalledRefunds = owedRefunds.filter((refund) => !isRefundInProgress(context, refund));
-    if (stalledRefunds.length > 0) await recheckRefunds(context, posting, stalledRefunds);
+    // The processor's list settles the refunds that are no longer sent, and shows a chargeback since the last poll.
+    const receipt = await findProcessorReceipt(context, posting);
+    if (receipt) await recordProcessorReceipt(context, posting, receipt);
 
+    const owedRefunds = (await listRefunds(context, [postingId])).filter(isRefundOwed);
     let owedCount = owedRefunds.length;
-    for (const refund of owedRefunds)
-      if (isRefundInProgress(context, refund) && (await sendRefund(context, posting, refund))) owedCount -= 1;
+    for (const refund of owedRefunds) {
+      if (!isRefundInProgress(context, refund))
+        await runTransaction(context, (transaction) => escalateRefund(transaction, posting, refund));
+      else if (await sendRefund(context, posting, refund)) owedCount -= 1;
+    }
     if (owedCount > 0) return { deferMs: ESCALATED_RECHECK_DELAY_MS };
   },
 });
 
 /** The part of the total that is neither refunded, owed as a refund nor charged back. */
-export function getRefundableAmount({ posting, refunds }: RefundLedger): number {
-  return posting.status === 'succeeded' ? Math.max(0, posting.total - sumAmounts(refunds)) : 0;
+export function getRefundableAmount(ledger: RefundLedger): number {
+  return ledger.posting.status === 'succeeded' ? Math.max(0, calculateBalance(ledger)) : 0;
 }
 
 /** Queues a refund of `amount` minor units, or of all that is refundable. The job is not changed. */

@@ -55,11 +55,13 @@ declare module '../../platform/database/schema' {
       withdrawnAt: Date | null;
       refundedAt: Date | null;
     };
-    refunds: Omit<Refund, 'completedAt'> & {
+    refunds: Omit<Refund, 'status' | 'completedAt'> & {
       /** The idempotency key at the processor. */
       id: string;
       postingId: string;
       refundIndex: number;
+      /** `canceled` while a chargeback has returned the money instead. The API omits such a refund. */
+      status: Refund['status'] | 'canceled';
       /** When the failed or unresolved refund was reported to support. */
       escalatedAt: Date | null;
       createdAt: Date;
