@@ -1,4 +1,8 @@
 import { isBuiltInSourceId } from '@hirebell/contracts/sources';
+import { serverModules } from '@hirebell/server/modules/index';
+import { createDatabase } from '@hirebell/server/platform/database/connection';
+import { migrateDatabase } from '@hirebell/server/platform/database/migrate';
+import { platformMigrations } from '@hirebell/server/platform/database/migrations';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
@@ -19,6 +23,17 @@ function createResponseMatcher(response) {
   );
 }
 
+/** Applies each pending migration twice in a row, as after a crash between its statement and its record. */
+async function migrateWithRepeats(databaseUrl, lastAppliedName) {
+  const repeatedEntries = [platformMigrations, ...serverModules.map((module) => module.migrations ?? {})]
+    .flatMap((stepsByName) => Object.entries(stepsByName))
+    .filter(([name]) => name > lastAppliedName)
+    .map(([name, step]) => [`${name}_repeated`, step]);
+  const database = createDatabase(databaseUrl, 2);
+  const modules = [...serverModules, { migrations: Object.fromEntries(repeatedEntries) }];
+  await migrateDatabase(database, modules).finally(() => database.destroy());
+}
+
 describe.each(snapshotFileNames)('the data in %s', (fileName) => {
   const snapshot = readSnapshot(fileName);
   let environment;
@@ -26,6 +41,7 @@ describe.each(snapshotFileNames)('the data in %s', (fileName) => {
 
   beforeAll(async () => {
     const databaseUrl = await restoreSnapshotDatabase(snapshot);
+    await migrateWithRepeats(databaseUrl, snapshot.lastMigrationName);
 
     // The first start has a fixed clock, so that its scheduled jobs do not expire the snapshot's ads and sessions.
     const snapshotTime = new Date(snapshot.time);

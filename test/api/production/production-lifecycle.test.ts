@@ -56,7 +56,7 @@ test('a migration that ran but was not recorded before a crash runs again, and k
   const instance = await environment.startInstance();
   const owner = await createTestCompany(environment);
   await instance.stop('SIGKILL');
-  await environment.database.deleteFrom('kysely_migration').execute();
+  await environment.database.deleteFrom('kysely_migration').orderBy('name', 'desc').limit(1).execute();
   await environment.startInstance();
   expect((await owner.api.get('/company')).id).toBe(owner.company.id);
 });
