@@ -47,7 +47,9 @@ describe('the server build', () => {
       // esbuild starts each bundled module with a comment that holds its path.
       const modulePaths = listMatches(/^\/\/ (\S+)$/gm);
       expect(modulePaths).toContain('src/platform/startup/config.ts');
-      expect(modulePaths.filter((path) => !/^(src\/|\.\.\/contracts\/src\/|package\.json$)/.test(path))).toEqual([]);
+      expect(
+        modulePaths.filter((path) => !/^(src\/|assets\/|\.\.\/contracts\/src\/|package\.json$)/.test(path)),
+      ).toEqual([]);
 
       const packageNames = listMatches(/^(?:import |(?:import .*|\}) from )"((?:@[^/"]+\/)?[^/"]+)/gm).filter(
         (name) => !isBuiltin(name),

@@ -66,6 +66,7 @@ test('a repost three months after expiry has a new id and fresh dates, and leave
   expect(repost).toMatchObject({ postedAt: environment.clock.now().toISOString(), daysLeft: 30, applicantCount: 0 });
   expect(await owner.api.get(`/jobs/${job.id}`)).toEqual({
     ...expiredJob,
+    outcome: { ...expiredJob.outcome, activeRepostId: repost.id },
     applicantCount: 1,
     repostedAsJobId: draft.id,
   });

@@ -64,7 +64,7 @@ test('names, titles and bodies stay text in headers and HTML', async () => {
   const { mail } = await sendTestMessage(environment, owner, applicant, 'Bring <b>ID</b> & a pen 😂\n.\nThanks');
 
   expect(mail.subject).toBe(`Your application: Barista & Cashier - Part-time at ${owner.company.name}`);
-  expect(mail.parsed.from.value).toMatchObject([{ name: `Maya Bcc: copy@example.com at ${owner.company.name}` }]);
+  expect(mail.parsed.from.value).toMatchObject([{ name: `Maya Bcc: … at ${owner.company.name}` }]);
   expect(mail.parsed.to.value).toMatchObject([{ address: applicant.email, name: expect.stringContaining('李娜') }]);
   expect([mail.parsed.cc, mail.parsed.bcc]).toEqual([undefined, undefined]);
   expect(listReceivedLines(environment, { email: 'copy@example.com' })).toEqual([]);
