@@ -19,7 +19,7 @@ import type { ApplicantKey } from './interview-rows';
 import { inviteApplicants } from './invitations';
 import { cancelInterview, scheduleInterview, setNoShow } from './team-changes';
 
-function getApplicantKey(request: FastifyRequest<{ Params: { id: string } }>): ApplicantKey {
+function getApplicantKey(request: FastifyRequest & { params: { id: string } }): ApplicantKey {
   return { companyId: getMember(request).companyId, applicantId: request.params.id };
 }
 
