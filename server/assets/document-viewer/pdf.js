@@ -8,6 +8,8 @@ const LIBRARY_URL = new URL('../pdfjs/', import.meta.url).href;
 const MAX_PAGE_COUNT = 300;
 // iOS refuses a canvas of more than 16.7 million pixels.
 const MAX_CANVAS_PIXELS = 8_000_000;
+// A page is drawn in animation frames, which an iframe does not get until it is scrolled into view.
+const FIRST_PAGE_TIMEOUT_MS = 5000;
 
 GlobalWorkerOptions.workerSrc = `${LIBRARY_URL}legacy/build/pdf.worker.min.mjs`;
 
@@ -122,7 +124,7 @@ export async function renderPdf(data) {
   if (!firstView) throw new Error('pageCount is 0');
   document.body.append(...views.map((view) => view.element));
   firstView.isNearScreen = true;
-  await firstView.updateCanvas();
+  await Promise.race([firstView.updateCanvas(), new Promise((resolve) => setTimeout(resolve, FIRST_PAGE_TIMEOUT_MS))]);
   observePages(views);
 
   const textItemsByPage = await Promise.all(views.map((view) => view.appendTextLayer()));
