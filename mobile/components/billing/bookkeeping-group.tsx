@@ -29,7 +29,7 @@ function StatementRow({ year, totalText }: { year: number; totalText: string }) 
       <ListRow
         icon={FileTextIcon}
         label={title}
-        value={totalText}
+        description={totalText}
         trailing={download.isPending ? <LoadingIndicator size={16} /> : undefined}
         onPress={() => setIsChoosing(true)}
       />
