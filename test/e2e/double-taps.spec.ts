@@ -101,3 +101,13 @@ test('a double tap on Send invite sends one invite', async ({ page, environment 
   await expect(page.getByRole('button', { name: email })).toBeVisible();
   expect(requestCount).toBe(1);
 });
+
+test('a double tap on a role does not press Next', async ({ page, environment }) => {
+  await openApp(page, await createTestCompany(environment), '/post');
+  const role = getButton(page, /^Cashier/);
+  await role.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+
+  expect(await doubleTap(role, 'Job title')).toBeNull();
+
+  await expect(getField(page, 'Job title')).toHaveValue('Cashier');
+});
