@@ -97,7 +97,9 @@ test('a sheet calls the onDismiss of the render that hides it', () => {
 if (Platform.OS === 'android') {
   test('the back button ends a selection, then leads from a linked screen up to Jobs, then leaves the app', async () => {
     await renderApp(`/jobs/${screenData.applicant.jobId}/applicants`);
-    fireEvent(await findText(screenData.applicant.name), 'longPress');
+    // Without layout events, FlatList renders only its first rows.
+    const [firstRow] = await screen.findAllByRole('button', { name: /, unread, / }, WAIT_OPTIONS);
+    fireEvent(firstRow, 'longPress');
     await findText('1 selected');
 
     for (const expectedTitle of ['Applicants', 'Job details', 'Jobs']) {
