@@ -98,7 +98,7 @@ if (Platform.OS === 'android') {
   test('the back button ends a selection, then leads from a linked screen up to Jobs, then leaves the app', async () => {
     await renderApp(`/jobs/${screenData.applicant.jobId}/applicants`);
     // Without layout events, FlatList renders only its first rows.
-    const [firstRow] = await screen.findAllByRole('button', { name: /, unread, / }, WAIT_OPTIONS);
+    const [firstRow] = await screen.findAllByRole('link', { name: /, unread, / }, WAIT_OPTIONS);
     fireEvent(firstRow, 'longPress');
     await findText('1 selected');
 
