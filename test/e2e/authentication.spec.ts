@@ -95,6 +95,8 @@ test('the app goes back online while only the server’s file store is failing',
 test('a request without a response shows the loading state, then Retry after 15 s', async ({ page, environment }) => {
   const owner = await createTestCompany(environment, { card: null });
   await page.route('**/jobs?*', () => undefined);
+  // A successful change check would repeat the failed request before Retry is pressed.
+  await page.route('**/me/revision', (route) => route.fulfill({ status: 500 }));
   await openApp(page, owner);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(getVisibleText(page, 'That took too long')).toBeVisible({ timeout: 30_000 });
