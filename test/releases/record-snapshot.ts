@@ -1,4 +1,4 @@
-// Records what this release stores, and what its API answers, for test/api/upgrade.test.ts of every later release.
+// Records what this release stores, and what its API answers, for test/api/platform/upgrade.test.ts of later releases.
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
@@ -7,32 +7,16 @@ import { gzipSync } from 'node:zlib';
 import { createConnection } from 'mysql2/promise';
 
 import { seedCafe } from '../../dev/seed/seed-cafe';
-import { waitForIdleTasks } from '../../dev/wait';
+import { waitForIdleTasks, waitUntil } from '../../dev/wait';
 import packageJson from '../../package.json';
 import { createTestEmail } from '../support/factories';
-import { createTestImage, uploadTestLogo } from '../support/logo-factories';
-import { submitApplyForm } from '../support/public-pages';
 import { startTestEnvironment } from '../support/test-environment';
+import { queueTasks, seedRecords } from './seed-records';
 
-/** Performs writes whose tasks stay queued for 10 minutes, and returns the recipients of their mail. */
-async function queueTasks(connection, { owner, jobIds, applicantIds }) {
-  // A board task has a backdated runAt.
-  await connection.query(`
-    CREATE TRIGGER postpone BEFORE INSERT ON tasks FOR EACH ROW
-    SET NEW.runAt = GREATEST(NEW.runAt, NEW.createdAt) + INTERVAL 10 MINUTE`);
-  const [applicantEmail, inviteeEmail] = [createTestEmail(), createTestEmail()];
-  const { publicUrl } = await owner.patch(`/jobs/${jobIds.live}`, { title: 'Lead Barista' });
-  const resume = new File([await createTestImage().png().toBuffer()], 'résumé.png');
-  await submitApplyForm(publicUrl, { name: 'Nguyễn Thị An', email: applicantEmail, resume });
-  await owner.post(`/applicants/${applicantIds[0]}/messages`, { id: randomUUID(), body: 'See you then.' });
-  await owner.post('/invites', { email: inviteeEmail });
-  await owner.post('/support-requests', { id: randomUUID(), jobId: jobIds.live, body: 'How can I improve this ad?' });
-  return [
-    applicantEmail,
-    inviteeEmail,
-    (await owner.get(`/applicants/${applicantIds[0]}`)).email,
-    'support@hirebell.test',
-  ];
+/** The stand-in boards crawl at start-up, which would change a recorded `pending` status. */
+async function areFeedsCrawled({ owner, jobIds }) {
+  const { distributions } = await owner.get(`/jobs/${jobIds.live}`);
+  return !distributions.some(({ delivery, status }) => delivery === 'feed' && status === 'pending');
 }
 
 async function recordResponses({ owner, jobIds }) {
@@ -40,6 +24,7 @@ async function recordResponses({ owner, jobIds }) {
   const recordResponse = async (path) => (responses[path] = await owner.get(path));
   const paths = ['/me', '/me/unread-counts', '/members', '/billing', '/billing/receipts', '/support-requests'];
   paths.push('/jobs/counts', '/jobs?tab=active', '/jobs?tab=drafts', '/jobs?tab=closed');
+  paths.push('/saved-replies', '/interviews', '/billing/bookkeeping', `/jobs/${jobIds.endingSoon}/scheduled-repost`);
   for (const path of paths) await recordResponse(path);
 
   for (const { applicantName } of (await recordResponse('/conversations')).items)
@@ -66,6 +51,7 @@ async function createInsertStatements(connection) {
     const columns = columnList.split(',');
     const [rows] = await connection.query({ sql: 'SELECT ?? FROM ??', rowsAsArray: true }, [columns, name]);
     if (rows.length > 0) statements.push(connection.format('INSERT INTO ?? (??) VALUES ?', [name, columns, rows]));
+    else console.warn(`Table ${name} has no row, so the snapshot does not cover it`);
   }
   return statements;
 }
@@ -88,9 +74,10 @@ try {
     password: randomUUID(),
   }));
   const cafe = await seedCafe(environment, { owner, member });
-  await uploadTestLogo({ api: cafe.owner }, await createTestImage().png().toBuffer());
+  const applicationUrl = await seedRecords(environment, cafe);
   await waitForIdleTasks(environment);
-  const pendingRecipients = await queueTasks(connection, cafe);
+  const pendingRecipients = await queueTasks(environment, connection, cafe, owner);
+  await waitUntil(() => areFeedsCrawled(cafe));
   const [[{ lastMigrationName }]] = await connection.query(
     'SELECT MAX(name) AS lastMigrationName FROM kysely_migration',
   );
@@ -100,6 +87,7 @@ try {
     owner: { ...owner, token: cafe.owner.token },
     jobIds: cafe.jobIds,
     pendingRecipients,
+    applicationPath: new URL(applicationUrl).pathname,
     responses: await recordResponses(cafe),
     lastMigrationName,
     insertStatements: await createInsertStatements(connection),
