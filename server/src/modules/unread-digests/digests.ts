@@ -85,6 +85,8 @@ export const sendDigestTask = defineTask({
   payloadSchema: z.object({ recipientId: z.string() }),
   maxAttempts: 5,
   getUniqueKey: ({ recipientId }) => recipientId,
+  // An hourly run can queue thousands, which must not delay a message or a sign-in code.
+  getPartitionKey: () => 'digests',
   run: (context, { recipientId }) => sendDigest(context, recipientId),
   // An undeliverable digest counts as sent, or each hourly run would queue it again.
   handleExhaustion: (context, { recipientId }) => recordDigest(context, recipientId),
