@@ -100,6 +100,18 @@ test('a failing task is retried after its delay and kept after its last attempt'
   expect(await listTaskRows()).toMatchObject([{ attemptCount: 2, runAt: null, lastError: 'connection refused' }]);
 });
 
+test('a task that defers after a failed attempt no longer has a lastError', async () => {
+  const run = vi.fn().mockRejectedValueOnce(new Error('connection refused')).mockResolvedValue({ deferMs: 60_000 });
+  const task = createTestTask({ run });
+  startWorker(task);
+  await enqueueTasks(context, task, [1]);
+  await waitUntil(async () => (await listTaskRows())[0].lastError);
+
+  nowMs += 5000;
+  await waitUntil(async () => (await listTaskRows())[0].runAt.getTime() === nowMs + 60_000);
+  expect(await listTaskRows()).toMatchObject([{ lastError: null }]);
+});
+
 test('a task whose worker died runs again when its lease ends', async () => {
   await enqueueTasks(context, createTestTask(), [1]);
   expect(await claimMailTasks()).toHaveLength(1);

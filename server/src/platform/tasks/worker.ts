@@ -115,7 +115,8 @@ export class QueueWorker {
 
   /** Does not use an attempt. */
   private deferTask(task: ClaimedTask, delayMs: number): Promise<void> {
-    return releaseTask(this.context, task, { runAt: this.getTimeAfter(delayMs), attemptCount: task.attemptCount - 1 });
+    const runAt = this.getTimeAfter(delayMs);
+    return releaseTask(this.context, task, { runAt, attemptCount: task.attemptCount - 1, lastError: null });
   }
 
   private async recordFailure(
