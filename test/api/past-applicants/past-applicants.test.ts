@@ -84,3 +84,12 @@ test('a hired walk-in without an email address is not listed', async () => {
   await owner.api.post(`/jobs/${job.id}/close`);
   expect(await listNames({ title: job.title })).toEqual(['Second Choice']);
 });
+
+test('50 high ratings on a live job do not displace the applicants of an ended one', async () => {
+  const endedJob = await publishTestJob(owner);
+  await createReviewedApplicant(endedJob, { name: 'Ada Brook', stars: 4 });
+  await owner.api.post(`/jobs/${endedJob.id}/close`);
+  const liveJob = await publishTestJob(owner);
+  for (let index = 0; index < 50; index += 1) await createReviewedApplicant(liveJob, { stars: 5 });
+  expect(await listNames({ title: liveJob.title })).toEqual(['Ada Brook']);
+});

@@ -39,7 +39,10 @@ export async function listPastApplicants(
   const rounds = await listEarlierRounds(context, companyId, query);
   if (rounds.length === 0) return [];
   const jobIds = rounds.map(({ id }) => id);
-  const liveJobIds = rounds.flatMap((job) => (getEffectiveStatus(job, context.clock.now()) === 'live' ? job.id : []));
+  const endedJobIds = rounds.flatMap((job) => (getEffectiveStatus(job, context.clock.now()) === 'live' ? [] : job.id));
+  const isHighlyRated =
+    endedJobIds.length > 0 &&
+    sql`jobId IN (${sql.join(endedJobIds)}) AND ratingSum >= GREATEST(ratingCount, 1) * ${MIN_AVERAGE_RATING}`;
 
   const rows = await context.database
     .selectFrom('applicants')
@@ -53,7 +56,7 @@ export async function listPastApplicants(
     .where('jobId', 'in', jobIds)
     .where('withdrawnAt', 'is', null)
     .where('stage', 'not in', ['offer', 'hired'])
-    .where(sql<boolean>`(shortlistedAt IS NOT NULL OR ratingSum >= GREATEST(ratingCount, 1) * ${MIN_AVERAGE_RATING})`)
+    .where(sql<boolean>`(shortlistedAt IS NOT NULL OR ${isHighlyRated})`)
     .where(
       sql<boolean>`NOT EXISTS (
         SELECT 1 FROM applicants AS other
@@ -67,7 +70,6 @@ export async function listPastApplicants(
     .execute();
 
   return rows
-    .filter((row) => row.shortlistedAt ?? !liveJobIds.includes(row.jobId))
     .filter((row, index, allRows) => !row.email || allRows.findIndex(({ email }) => email === row.email) === index)
     .map((row) => ({
       id: row.id,
