@@ -1,9 +1,13 @@
+import { confirmResetSchema } from '@hirebell/contracts/accounts';
+import { confirmPasswordReset } from '@hirebell/server/modules/accounts/password-reset';
+import { runTransaction } from '@hirebell/server/platform/database/transaction';
+import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
 import { createTestEmail, createTestUser } from '../../support/factories';
 import { startAdditionalBackend, startTestEnvironment } from '../../support/test-environment';
-import { extractCode, waitForIdleTasks, waitForMail } from '../../support/wait';
+import { extractCode, waitForIdleTasks, waitForMail, waitUntil } from '../../support/wait';
 
 const environment = await startTestEnvironment();
 const { api } = environment;
@@ -115,6 +119,21 @@ describe('password reset', () => {
     expect((await account.api.sendRequest('GET', '/me')).status).toBe(401);
     expect((await api.sendRequest('POST', '/auth/login', request)).status).toBe(200);
     expect((await api.sendRequest('POST', '/auth/reset/confirm', request)).body.error.code).toBe('invalid_code');
+  });
+
+  test('a sign-in with the previous password that overlaps the reset gets no bearer token', async () => {
+    const { email, password } = await createTestUser(environment);
+    const reset = confirmResetSchema.parse({ email, code: await requestResetCode(email), password: 'a new password' });
+    const { signIn } = await runTransaction(environment.server.context, async (transaction) => {
+      await confirmPasswordReset(transaction, reset, '192.0.2.1');
+      const pendingSignIn = api.sendRequest('POST', '/auth/login', { email, password });
+      const blockedQueries = sql`
+        SELECT 1 FROM information_schema.processlist
+        WHERE db = DATABASE() AND info REGEXP '^insert into .sessions|^select .* for update$'`;
+      await waitUntil(async () => (await blockedQueries.execute(transaction.database)).rows.length > 0);
+      return { signIn: pendingSignIn };
+    });
+    expect((await signIn).status).toBe(401);
   });
 
   test('a code is invalid after 30 minutes or after a newer request', async () => {

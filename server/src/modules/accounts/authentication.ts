@@ -5,6 +5,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
 import { hashPassword, verifyPassword } from '../../platform/crypto/passwords';
+import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
 import { enforceEmailRateLimit, resetEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { HttpError } from '../../platform/http/http-error';
@@ -18,6 +19,10 @@ export const SIGN_IN_LIMIT: EmailRateLimit = {
   maxTotalCount: 100,
   windowMs: 15 * millisecondsInMinute,
 };
+
+function createCredentialsError(): HttpError {
+  return new HttpError(401, 'invalid_credentials', 'email and password do not match a user');
+}
 
 export async function startSession(context: Context, userId: string): Promise<Session> {
   return { token: await createSession(context, userId), user: await getUser(context, userId) };
@@ -60,9 +65,17 @@ export async function signIn(
     .executeTakeFirst();
   // An unknown email also costs one hash, so the response time does not distinguish it.
   if (!user) await hashPassword(password);
-  if (!user || !(await verifyPassword(user.passwordHash, password))) {
-    throw new HttpError(401, 'invalid_credentials', 'email and password do not match a user');
-  }
+  if (!user || !(await verifyPassword(user.passwordHash, password))) throw createCredentialsError();
+
   await resetEmailRateLimit(context, SIGN_IN_LIMIT, email, ipAddress);
-  return startSession(context, user.id);
+  return runTransaction(context, async (transaction) => {
+    // A password change that committed during the verification has already revoked the user's sessions.
+    await transaction.database
+      .selectFrom('users')
+      .select('id')
+      .where((eb) => eb.and(user))
+      .forUpdate()
+      .executeTakeFirstOrThrow(createCredentialsError);
+    return startSession(transaction, user.id);
+  });
 }
