@@ -80,7 +80,7 @@ test('removing an ended round also removes the live round that its link leads to
   expect((await fetch(repost.publicUrl)).status).toBe(404);
 });
 
-test('a replacement that awaits payment is removed with its source, and closes when the payment settles', async () => {
+test('a replacement that awaits payment is removed with its source, and is closed and refunded when the payment settles', async () => {
   const owner = await createTestCompany(environment, { card: createCard(TEST_CARD_NUMBERS.chargeChallenge) });
   const job = await publishTestJob(owner);
   await environment.advanceClock(20 * 24);
@@ -96,4 +96,6 @@ test('a replacement that awaits payment is removed with its source, and closes w
   const settledJob = await owner.api.get(`/jobs/${replacement.id}`);
   expect(settledJob).toMatchObject({ status: 'closed', removalReason: REASON });
   expect((await fetch(settledJob.publicUrl)).status).toBe(404);
+  await waitForIdleTasks(environment);
+  expect(environment.paymentGateway.listCharges(owner.company.id)).toMatchObject([{ refundedAmount: total }]);
 });

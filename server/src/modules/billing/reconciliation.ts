@@ -50,8 +50,9 @@ async function escalatePosting(transaction: Context, posting: PostingRow): Promi
 async function applyLateResult(transaction: Context, posting: PostingRow, result: PostingResult): Promise<void> {
   if (!(await applyPostingResult(transaction, posting, result)) || result.status === 'declined') return;
   const job = await getJobRow(transaction, posting.companyId, posting.jobId);
-  if (result.status === 'succeeded') await notifyPaymentSucceeded(transaction, job);
-  else if (!isChallengeAbandoned(posting, transaction.clock.now())) await notifyPaymentChallenged(transaction, job);
+  if (job.status === 'live') await notifyPaymentSucceeded(transaction, job);
+  if (result.status === 'requires_action' && !isChallengeAbandoned(posting, transaction.clock.now()))
+    await notifyPaymentChallenged(transaction, job);
 }
 
 export const reconcilePostingTask = defineTask({

@@ -18,6 +18,7 @@ import { enqueuePremiumBoardAudit } from './premium-audit';
 import { enqueueChargeSync } from './processor-sync';
 import { enqueueReceiptMail } from './receipt-mail';
 import { formatBillingAddress, formatSeller } from './receipt-queries';
+import { requestRefund } from './refunds';
 
 type PostingOutcome =
   { status: 'succeeded'; paymentRef: string | null } | { status: 'declined'; reason: FailureReason };
@@ -53,8 +54,6 @@ async function fulfillPosting(
 
   const paidBoardIds = (await listPostingLines(transaction, [posting.id])).map((line) => line.boardId);
   await publishJob(transaction, job, paidBoardIds, now);
-  // A payment can settle after a suspension or a removal. The board tasks then find the ad already withdrawn.
-  if (company.suspendedAt || job.removalReason) await closeJob(transaction, company.id, job.id);
   if (paidBoardIds.length > 0) await enqueuePremiumBoardAudit(transaction, posting.id);
   if (posting.total > 0) await enqueueChargeSync(transaction, company.id);
   const detail =
@@ -77,7 +76,11 @@ async function fulfillPosting(
       issuedAt: now,
     })
     .execute();
-  await enqueueReceiptMail(transaction, posting);
+  if (!company.suspendedAt && !job.removalReason) return enqueueReceiptMail(transaction, posting);
+
+  // The payment settled after a suspension or a removal, so no board gets the ad. The refund's email has the receipt.
+  await closeJob(transaction, company.id, job.id);
+  if (posting.total > 0) await requestRefund(transaction, posting.id);
 }
 
 async function failPosting(transaction: Context, job: JobRow, postingId: string, reason: FailureReason): Promise<void> {
