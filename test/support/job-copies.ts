@@ -29,6 +29,7 @@ export async function backUpJob(database, jobId) {
   const distributions = await database.selectFrom('distributions').selectAll().where('jobId', '=', jobId).execute();
   return async () => {
     await database.updateTable('jobs').set(jobRow).where('id', '=', jobId).execute();
-    await database.replaceInto('distributions').values(distributions).execute();
+    await database.deleteFrom('distributions').where('jobId', '=', jobId).execute();
+    if (distributions.length > 0) await database.insertInto('distributions').values(distributions).execute();
   };
 }

@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { TEST_CARD_NUMBERS } from '../../fake-payment-gateway';
 import { createTestApplicant } from '../../support/applicant-factories';
@@ -12,12 +12,21 @@ import {
   advanceClockAndWait,
   createCard,
   createPayableDraft,
+  listMails,
+  listPushTypes,
   listReceipts,
   sendCheckout,
   startBillingEnvironment,
 } from '../../support/billing-environment';
 import { listShownTitles, STANDARD_BOARD_IDS } from '../../support/board-support';
-import { createTestCompany, createTestEmail, publishDraft, publishTestJob } from '../../support/factories';
+import {
+  createTestCompany,
+  createTestDraft,
+  createTestEmail,
+  publishDraft,
+  publishTestJob,
+} from '../../support/factories';
+import { backUpJob } from '../../support/job-copies';
 import { postTestMessage } from '../../support/message-factories';
 import { applyOperatorCommand, runOperator } from '../../support/operator';
 import { serverBundleDirectory, startProductionServer } from '../../support/production-server';
@@ -69,13 +78,49 @@ test('a suspended company loses its live ads and reaches nobody, until it is res
   for (const sendAttempt of attempts) await sendAttempt();
 });
 
-test('a payment that settles after a suspension publishes nothing', async () => {
+test('a payment that settles after a suspension is refunded, and nothing says that the job is live', async () => {
   const { owner, job } = await createPayableDraft(environment, createCard(TEST_CARD_NUMBERS.timeout));
   expect((await sendCheckout(owner, job)).status).toBe(202);
   await applyOperatorCommand(environment, 'suspend-company', owner.company.id);
   await advanceClockAndWait(environment, 1);
   expect((await owner.api.get(`/jobs/${job.id}`)).status).toBe('closed');
   expect(listBoardTitles(job)).toEqual([]);
+  expect(environment.paymentGateway.listCharges(owner.company.id)).toMatchObject([{ refundedAmount: 1500 }]);
+  expect(listPushTypes(environment, owner)).toEqual(['refund']);
+  expect(listMails(environment, owner.email, /receipt|refund/)).toMatchObject([
+    { subject: `$15.00 refund for ${job.title}` },
+  ]);
+});
+
+test('remove-lost-ads removes the logged ads that a restore lost, and a restored draft can be published again', async () => {
+  const { database, logger } = environment.server.context;
+  const logSpy = vi.spyOn(logger, 'info');
+  onTestFinished(() => logSpy.mockRestore());
+  const owner = await createTestCompany(environment);
+  const [keptJob, lostJob] = [await publishTestJob(owner), await publishTestJob(owner)];
+  const draft = await createTestDraft(owner);
+  const restoreDraft = await backUpJob(database, draft.id);
+  await publishDraft(owner, draft.id);
+  await waitForIdleTasks(environment);
+  await restoreDraft();
+  await database.deleteFrom('jobs').where('id', '=', lostJob.id).execute();
+  await database.deleteFrom('receipts').where('companyId', '=', owner.company.id).execute();
+  await database.deleteFrom('postings').where('jobId', '=', draft.id).execute();
+  const countAds = () => [keptJob, lostJob, draft].map((job) => listBoardTitles(job).length);
+  expect(countAds()).toEqual([1, 1, 1]);
+
+  await advanceClockAndWait(environment, 1);
+  const jobIds = logSpy.mock.calls.flatMap(([fields, message]) => (message === 'Job distributed' ? fields.jobId : []));
+  expect(await applyOperatorCommand(environment, 'remove-lost-ads', ...jobIds)).toEqual({
+    lostJobIds: [lostJob.id, draft.id],
+  });
+  await waitForIdleTasks(environment);
+  expect(countAds()).toEqual([1, 0, 0]);
+
+  environment.clock.advanceTime(1000);
+  await publishDraft(owner, draft.id);
+  await waitForIdleTasks(environment);
+  expect(countAds()).toEqual([1, 0, 1]);
 });
 
 test('approving a company lifts its quota', async () => {

@@ -5,12 +5,11 @@ import { randomUUID } from 'node:crypto';
 import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { z } from 'zod';
 
 import type { CatalogBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import type { DatabaseSchema, TableRow } from '../../platform/database/schema';
-import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { enqueueTasks } from '../../platform/tasks/task';
 import { deliverDistributionTask } from './delivery-task';
 
 /** The boards queue runs its newest task first, so backdating puts an expiry behind every action of a user. */
@@ -25,11 +24,11 @@ type DistributionTarget = Pick<TableRow<'distributions'>, 'jobId' | 'boardId' | 
 type NewBoard = Pick<CatalogBoard, 'id' | 'name' | 'premium' | 'delivery'>;
 
 /** Revisions follow the clock, so that they keep increasing after the database is restored from a backup. */
-function getClockRevision({ clock }: Context): number {
+export function getClockRevision({ clock }: Context): number {
   return Math.max(1, differenceInSeconds(clock.now(), REVISION_EPOCH));
 }
 
-function calculateNextRevision(context: Context, status: 'pending' | 'removed') {
+export function calculateNextRevision(context: Context, status: 'pending' | 'removed') {
   return sql<number>`GREATEST(revision, ${getClockRevision(context)}) + ${REVISION_INCREMENTS[status]}`;
 }
 
@@ -59,19 +58,17 @@ async function incrementRevisions(transaction: Context, filter: DistributionFilt
   return rows;
 }
 
-/** Returns the number of distributions that it removed. */
 async function removeMatchingDistributions(
   transaction: Context,
   filter: DistributionFilter,
   delayMs = 0,
-): Promise<number> {
+): Promise<void> {
   const rows = await incrementRevisions(transaction, filter, 'removed');
   // A pending or failed board gets the removal too: it may have applied a request whose response was lost.
   const payloads = rows.flatMap(({ jobId, boardId, delivery, revision }) =>
     delivery === 'api' ? [{ jobId, boardId, removalRevision: revision }] : [],
   );
   await enqueueTasks(transaction, deliverDistributionTask, payloads, { delayMs });
-  return rows.length;
 }
 
 export async function insertDistributions(transaction: Context, jobId: string, boards: NewBoard[]): Promise<void> {
@@ -92,7 +89,9 @@ export async function insertDistributions(transaction: Context, jobId: string, b
 
 /** Sends a job that has just become live to every standard board and to its paid premium boards. */
 export function createDistributions(transaction: Context, jobId: string, premiumBoardIds: string[]): Promise<void> {
-  const { boardCatalog } = transaction;
+  const { boardCatalog, logger } = transaction;
+  // The restore procedure in docs/operations.md reads this line.
+  transaction.runAfterCommit(() => logger.info({ jobId }, 'Job distributed'));
   const catalogBoards = [...boardCatalog.values()].filter(({ id, premium, retired }) =>
     premium ? premiumBoardIds.includes(id) : !retired,
   );
@@ -121,37 +120,7 @@ export async function expireDistributions(transaction: Context, jobIds: string[]
   await removeMatchingDistributions(transaction, (eb) => eb('jobId', 'in', jobIds), EXPIRY_DELAY_MS);
 }
 
-/** Enqueues the removal calls of a job whose rows no longer exist. */
-export const removeDeletedJobTask = defineTask({
-  type: 'boards.remove_deleted_job',
-  queue: 'maintenance',
-  payloadSchema: z.object({ jobId: z.string(), revisionsByBoardId: z.record(z.string(), z.number()) }),
-  maxAttempts: Infinity,
-  run: (context, { jobId, revisionsByBoardId }) =>
-    enqueueTasks(
-      context,
-      deliverDistributionTask,
-      Object.entries(revisionsByBoardId).map(([boardId, removalRevision]) => ({ jobId, boardId, removalRevision })),
-    ),
-});
-
-/** For jobs that the transaction then deletes. It writes one row per job, and removeDistributions() two per board. */
-export async function enqueueDeletedJobRemovals(transaction: Context, jobIds: string[]): Promise<void> {
-  for (const jobId of jobIds) {
-    const rows = await transaction.database
-      .selectFrom('distributions')
-      .select(['boardId', calculateNextRevision(transaction, 'removed').as('revision')])
-      .where('jobId', '=', jobId)
-      .where('delivery', '=', 'api')
-      .where('status', '!=', 'removed')
-      .execute();
-    const revisionsByBoardId = Object.fromEntries(rows.map(({ boardId, revision }) => [boardId, revision]));
-    await enqueueTasks(transaction, removeDeletedJobTask, [{ jobId, revisionsByBoardId }]);
-  }
-}
-
-/** Removes a board that has never shown the ad. Returns false if it has, or if it is already removed. */
-export async function withdrawDistribution(transaction: Context, jobId: string, boardId: string): Promise<boolean> {
-  const filter: DistributionFilter = (eb) => eb.and({ jobId, boardId }).and('firstLiveAt', 'is', null);
-  return (await removeMatchingDistributions(transaction, filter)) > 0;
+/** Removes a board that has never shown the ad. */
+export async function withdrawDistribution(transaction: Context, jobId: string, boardId: string): Promise<void> {
+  await removeMatchingDistributions(transaction, (eb) => eb.and({ jobId, boardId }).and('firstLiveAt', 'is', null));
 }

@@ -9,21 +9,21 @@ import type { ServerModule } from '../../platform/server-module';
 import { parsePublicQuestions } from '../ads';
 import { selectBoardAds } from './board-ads';
 import { deliverDistributionTask } from './delivery-task';
-import { removeDeletedJobTask } from './distributions';
 import { sendFeed } from './feed';
 import { mapScreenerQuestions } from './indeed-format';
 import { boardsMigrations } from './migrations';
+import { removeDeletedJobTask } from './orphaned-ads';
 
 export { listDistributions } from './distribution-queries';
 export {
   createDistributions,
-  enqueueDeletedJobRemovals,
   expireDistributions,
   insertDistributions,
   removeDistributions,
   reviseDistributions,
   withdrawDistribution,
 } from './distributions';
+export { enqueueDeletedJobRemovals, removeLostAds } from './orphaned-ads';
 
 export const boardsModule: ServerModule = {
   migrations: boardsMigrations,

@@ -17,6 +17,11 @@ export const parseEmail = createParser(emailSchema, 'an email address');
 export const parseText = createParser(z.string().min(1).max(1000), '1 to 1000 characters');
 export const parseTaskSelector = createParser(z.string().regex(/^(?:all|\d+)$/), '"all" or a task id');
 
+/** Returns the parser of a variadic argument. */
+export function createListParser(parseItem: (text: string) => string) {
+  return (text: string, previousItems: string[] = []) => [...previousItems, parseItem(text)];
+}
+
 export function createReasonOption(description = 'why, for the audit log'): Option {
   return new Option('--reason <text>', description).argParser(parseText);
 }

@@ -4,7 +4,13 @@ import { ConfigurationError } from '../../platform/startup/startup-errors';
 import { listFailedTasks, retryFailedTasks, type OperatorContext } from '../../platform/tasks/failed-tasks';
 import { markPostingNotCharged } from '../billing';
 import { applyAction, previewAction, type AuditOptions, type Operation } from './actions';
-import { createOperatorNameOption, createReasonOption, parseId, parseTaskSelector } from './arguments';
+import {
+  createListParser,
+  createOperatorNameOption,
+  createReasonOption,
+  parseId,
+  parseTaskSelector,
+} from './arguments';
 import { listUnresolvedPayments } from './list-queries';
 import type { OperatorRuntime } from './runtime';
 
@@ -32,10 +38,7 @@ export function addRecoveryCommands(program: Command, { getDatabaseContext, prin
     .action(async () => printRows(await listFailedTasks(getDatabaseContext())));
 
   addCommand('retry-tasks', 'make failed tasks due now, with new attempts')
-    .argument('<taskIds...>', 'task ids, or "all"', (text, previous: string[] = []) => [
-      ...previous,
-      parseTaskSelector(text),
-    ])
+    .argument('<taskIds...>', 'task ids, or "all"', createListParser(parseTaskSelector))
     .action((selectors: string[], _options, command: Command) =>
       runAction(command, async (transaction) => ({
         retriedTaskCount: await retryFailedTasks(

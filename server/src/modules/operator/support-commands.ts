@@ -5,6 +5,7 @@ import type { Command } from 'commander';
 import type { Context } from '../../platform/context';
 import { ConfigurationError } from '../../platform/startup/startup-errors';
 import { findPostingRow, requestRefund } from '../billing';
+import { removeLostAds } from '../boards';
 import {
   approveAdText,
   approveCompany,
@@ -14,7 +15,7 @@ import {
   suspendCompany,
 } from '../moderation';
 import { applyAction, previewAction, type AuditOptions, type Operation } from './actions';
-import { createOperatorNameOption, createReasonOption, parseEmail, parseId } from './arguments';
+import { createListParser, createOperatorNameOption, createReasonOption, parseEmail, parseId } from './arguments';
 import type { OperatorRuntime } from './runtime';
 
 const EMAILED_REASON_DESCRIPTION = 'why; emailed to the owner, and kept in the audit log';
@@ -66,6 +67,12 @@ export function addSupportCommands(program: Command, runtime: OperatorRuntime): 
     .argument('<jobId>', 'from find-job or list-reports', parseId)
     .action((jobId: string, { reason }: SupportOptions, command: Command) =>
       runAction(command, (transaction) => removeJob(transaction, jobId, reason)),
+    );
+
+  addCommand('remove-lost-ads', 'after a restore, take the jobs that the backup lacks off the boards')
+    .argument('<jobIds...>', 'the jobs distributed since the backup', createListParser(parseId))
+    .action((jobIds: string[], _options, command: Command) =>
+      runAction(command, (transaction) => removeLostAds(transaction, jobIds)),
     );
 
   const companyCommands = [
