@@ -37,8 +37,8 @@ const REVIEWS: Review[] = [
     memberStars: 4,
     exchange: { message: 'which mornings are you usually free?', reply: 'Every day except Tuesday, from 6.' },
   },
+  { stage: 'hired', ownerStars: 5, memberStars: 5, note: 'Great trial shift. References checked.' },
   { stage: 'rejected', ownerStars: 2, memberStars: 3, note: 'Only free in the evenings, and we close at 4.' },
-  { stage: 'offer', ownerStars: 5, memberStars: 5, note: 'Great trial shift. References checked.' },
   { stage: 'reviewing', ownerStars: 3, memberStars: 4 },
 ];
 
@@ -92,4 +92,12 @@ export async function reviewApplicants(
     await waitForIdleTasks(environment);
     await replyToMail(environment, await waitForMail(environment, email), { text: exchange.reply });
   }
+}
+
+/** Writes to a walk-in whose address the mail server refuses, so that the message fails. */
+export async function sendBouncingMessage(environment: Environment, owner: ApiClient, jobId: string): Promise<void> {
+  const email = 'ben.carter@exmaple.test';
+  environment.smtpSink.refusedAddresses.add(email);
+  const { id } = await owner.post<{ id: string }>(`/jobs/${jobId}/applicants`, { name: 'Ben Carter', email });
+  await owner.post(`/applicants/${id}/messages`, { id: randomUUID(), body: 'Hi Ben, thanks for stopping by!' });
 }

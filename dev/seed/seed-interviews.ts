@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Company } from '@hirebell/contracts/companies';
-import { listDays, listStartTimes } from '@hirebell/contracts/interview-times';
+import { getZonedTime, listDays, listStartTimes } from '@hirebell/contracts/interview-times';
+import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInHour } from 'date-fns/constants';
+import { max } from 'date-fns/max';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import type { ApiClient } from '../api-client';
 import type { Environment } from '../environment';
 
 const AFTERNOON = { startMinute: 14 * minutesInHour, endMinute: 16 * minutesInHour, durationMinutes: 30 };
 
-/** Offers the applicants the next two afternoons, and books the first of them. */
+/** Offers the applicants the next two afternoons. Books the first of them for tomorrow and the second for today. */
 export async function seedInterviews(
   { clock }: Environment,
   owner: ApiClient,
@@ -19,6 +22,7 @@ export async function seedInterviews(
   const { timeZone } = await owner.get<Company>('/company');
   const { durationMinutes } = AFTERNOON;
   const startTimes = listStartTimes({ ...AFTERNOON, days: listDays(clock.now(), 3, timeZone).slice(1) }, timeZone);
+  for (const id of applicantIds) await owner.put(`/applicants/${id}/read`);
   await owner.post(`/jobs/${jobId}/interview-invitations`, {
     id: randomUUID(),
     applicantIds,
@@ -26,4 +30,8 @@ export async function seedInterviews(
     durationMinutes,
   });
   await owner.put(`/applicants/${applicantIds[0]}/interview`, { startTime: startTimes[1], durationMinutes });
+
+  const earliestTime = roundToNearestMinutes(addMinutes(clock.now(), durationMinutes), { nearestTo: 30 });
+  const startTime = max([earliestTime, getZonedTime(clock.now(), AFTERNOON.endMinute, timeZone)]);
+  await owner.put(`/applicants/${applicantIds[1]}/interview`, { startTime, durationMinutes });
 }

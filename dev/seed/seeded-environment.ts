@@ -6,9 +6,10 @@ import { dropDatabase, selectExistingRows } from '../database-admin';
 import { startEnvironment, type Environment } from '../environment';
 import type { Ports } from '../ports';
 import { seedCafe } from './seed-cafe';
+import { COMPETITORS, seedCompetitors } from './seed-competitors';
 import { TEST_LOGINS } from './test-logins';
 
-const SEED_EMAILS = Object.values(TEST_LOGINS).map(({ email }) => email);
+const SEED_EMAILS = [...Object.values(TEST_LOGINS), ...COMPETITORS].map(({ email }) => email);
 
 async function listUserEmails(databaseUrl: string): Promise<string[]> {
   return (await selectExistingRows(databaseUrl, 'SELECT email FROM ??.users')).map(({ email }) => email);
@@ -38,6 +39,7 @@ export async function startSeededEnvironment(
   if ((await listUserEmails(databaseUrl)).length === 0) {
     console.log('Seeding the empty database with a sample café.');
     await seedCafe(environment, TEST_LOGINS);
+    await seedCompetitors(environment);
   }
   rmSync(markerPath, { force: true });
   return environment;

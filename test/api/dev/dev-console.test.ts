@@ -2,6 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { ApiClient } from '../../../dev/api-client';
 import { startDevConsole } from '../../../dev/console/console-app';
+import { seedCompetitors } from '../../../dev/seed/seed-competitors';
 import { createScreenData } from '../../support/screen-data';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitUntil } from '../../support/wait';
@@ -19,7 +20,22 @@ test('the seeded café has a job in every status, and the page lists its live jo
     new Set(['draft', 'pending_payment', 'live', 'closed', 'expired']),
   );
   expect(await devConsole.get('/')).toMatch(/Barista, Larkspur Coffee.*\$64\.00/s);
-  expect((await devConsole.get('/charges')).items.map(({ amount }) => amount)).toEqual([4900, 4900, 6400, 4900]);
+  expect((await devConsole.get('/charges')).items.map(({ amount }) => amount)).toEqual([4900, 7400, 4900, 6400, 4900]);
+});
+
+test('the seeded café has a failed board, a check-up, a scheduled repost, a refund and the usual pay nearby', async () => {
+  const { distributions, city } = await owner.get(`/jobs/${jobIds.underperforming}`);
+  expect(city).toBe('Boulder');
+  expect(distributions.filter(({ status }) => status === 'failed')).toHaveLength(1);
+  expect((await owner.get('/action-items')).items.map(({ type }) => type)).toContain('performance_alert');
+  expect((await owner.get(`/jobs/${jobIds.live}/scheduled-repost`)).scheduledRepost.expectedTotal).toBe(6400);
+  expect((await owner.get('/billing/receipts')).items.flatMap(({ refunds }) => refunds)).toMatchObject([
+    { amount: 2500 },
+  ]);
+
+  await seedCompetitors(environment);
+  const nearbyPayPath = '/nearby-pay?title=Cashier&location=Denver, CO&payPeriod=hour&currency=USD';
+  expect((await waitUntil(async () => (await owner.get(nearbyPayPath)).range)).companyCount).toBe(5);
 });
 
 test('POST /applicants returns the response of the gateway and causes a push', async () => {
@@ -61,6 +77,7 @@ test('a rejecting board keeps its previous ad after an edit', async () => {
 });
 
 test('POST /clock/advance runs the expiry job', async () => {
+  await owner.delete(`/jobs/${jobIds.live}/scheduled-repost`);
   await devConsole.post('/clock/advance', { durationHours: 720 });
   await waitUntil(async () => (await devConsole.get('/boards/apron-ladle/jobs')).items.length === 0);
   expect((await owner.get(`/jobs/${jobIds.live}`)).status).toBe('expired');

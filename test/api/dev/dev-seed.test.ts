@@ -13,6 +13,7 @@ import { reserveEnvironmentPorts } from '../../support/ports';
 import { createTestDatabaseUrl } from '../../support/test-environment';
 
 vi.mock('../../../dev/seed/seed-cafe', () => ({ seedCafe: vi.fn() }));
+vi.mock('../../../dev/seed/seed-competitors', () => ({ COMPETITORS: [], seedCompetitors: vi.fn() }));
 vi.spyOn(console, 'log').mockImplementation(() => undefined);
 
 let databaseUrl;
