@@ -8,7 +8,7 @@ import { supportRequestsQuery } from './account';
 import { invalidateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { hasErrorCode } from './http-error';
-import { getJobOrderingKey } from './job-writes';
+import { getJobOrderingKey } from './ordering-keys';
 import { queryClient } from './query-client';
 
 export const profileWrite = defineWrite<ProfileChanges>({

@@ -8,6 +8,7 @@ import { updateCachedApplicants } from './applicant-writes';
 import { cacheKeys } from './cache-keys';
 import { requestJson } from './http-client';
 import { HttpRequestError } from './http-error';
+import { getConversationOrderingKey } from './ordering-keys';
 import { listCachedItems } from './query-client';
 
 const EMAIL_LOOKUP_TIMEOUT_MS = 3000;
@@ -43,8 +44,7 @@ export const contactWrite = defineWrite({
     applicantName: z.string(),
     changes: changesSchema,
   }),
-  // A message that is written after a correction must go to the corrected address.
-  getOrderingKey: ({ applicantId }) => `messages:${applicantId}`,
+  getOrderingKey: getConversationOrderingKey,
   async send({ jobId, applicantId, changes }) {
     const url = `/applicants/${applicantId}`;
     const { name, email, phone, formattedPhone } = await requestJson(applicantSchema, {

@@ -19,7 +19,7 @@ import { invalidateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { cancelInterview } from './interviews';
 import { MESSAGE_ERROR_TEXTS } from './messages';
-import { getStageOrderingKey } from './stage-write';
+import { getConversationOrderingKey, getStageOrderingKey } from './ordering-keys';
 
 const SKIP_REASON_TEXTS: Record<InvitationSkipReason, string> = {
   already_booked: 'they’ve already booked a time',
@@ -53,7 +53,8 @@ export const invitationWrite = defineWrite({
     startTimes: z.array(z.string()),
   }),
   errorTexts: ERROR_TEXTS,
-  getOrderingKey: ({ jobId }) => getStageOrderingKey(jobId),
+  getOrderingKey: getStageOrderingKey,
+  listRelatedKeys: ({ applicants }) => applicants.map(({ id }) => getConversationOrderingKey({ applicantId: id })),
   describeFailure: ({ applicants }) => ({
     title: `Interview invitation to ${formatNameList(applicants.map(({ name }) => name))}`,
   }),
@@ -92,7 +93,8 @@ export const interviewWrite = defineWrite({
   type: 'interviews.change',
   payloadSchema: optimisticSchema.extend({ applicantId: z.string(), applicantName: z.string(), action: actionSchema }),
   errorTexts: ERROR_TEXTS,
-  getOrderingKey: ({ jobId }) => getStageOrderingKey(jobId),
+  getOrderingKey: getStageOrderingKey,
+  listRelatedKeys: (payload) => [getConversationOrderingKey(payload)],
   describeFailure: ({ applicantName, action }) => ({ title: `${ACTIONS[action].label} for ${applicantName}` }),
   async send({ jobId, applicantId, action, changes }) {
     const url = `/applicants/${applicantId}/interview`;

@@ -15,10 +15,7 @@ import { sendRequest } from './http-client';
 import { hasErrorCode, HttpRequestError } from './http-error';
 import { getCachedJob, sendJobEdit } from './job-requests';
 import { removeJobFromLists, storeJobInCache } from './jobs';
-
-export function getJobOrderingKey({ jobId }: { jobId: string }): string {
-  return `job:${jobId}`;
-}
+import { getJobOrderingKey } from './ordering-keys';
 
 /** The sender skips a failed write, so the next write of the same job takes over its input. */
 async function mergeFailedWrites(edit: JobEdit, writeId: string): Promise<JobEdit> {

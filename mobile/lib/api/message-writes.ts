@@ -18,6 +18,7 @@ import { invalidateCachedQueries } from './cache-updates';
 import { requestJson, sendRequest } from './http-client';
 import { hasErrorCode } from './http-error';
 import { addMessageToCache, clearCachedUnreadCount, MESSAGE_ERROR_TEXTS } from './messages';
+import { getConversationOrderingKey } from './ordering-keys';
 
 // The names let the Inbox list a conversation that the server does not have yet.
 const addresseeSchema = z.object({ applicantId: z.string(), applicantName: z.string() });
@@ -52,7 +53,7 @@ export const messageWrite = defineWrite({
   ...SEND_OPTIONS,
   type: 'messages.send',
   payloadSchema: contentSchema.extend(addresseeSchema.shape),
-  getOrderingKey: ({ applicantId }) => `messages:${applicantId}`,
+  getOrderingKey: getConversationOrderingKey,
   describeFailure: ({ applicantName, body }) => ({ title: `Message to ${applicantName}`, text: body }),
   async send({ applicantId, body, isDecline }, id) {
     const url = `/applicants/${applicantId}/messages`;
@@ -67,6 +68,7 @@ export const bulkMessageWrite = defineWrite({
   type: 'messages.send_bulk',
   payloadSchema: contentSchema.extend({ recipients: z.array(addresseeSchema.extend({ messageId: z.string() })) }),
   getOrderingKey: () => 'bulk-messages',
+  listRelatedKeys: ({ recipients }) => recipients.map(getConversationOrderingKey),
   describeFailure: ({ recipients, body }) => ({
     title: `Message to ${formatCount(recipients.length, 'applicant')}`,
     text: body,

@@ -20,15 +20,11 @@ import { updateCachedApplicants } from './applicant-writes';
 import { createApplicantCountsQuery } from './applicants';
 import { updateCachedQueries } from './cache-updates';
 import { requestJson } from './http-client';
+import { getConversationOrderingKey, getStageOrderingKey } from './ordering-keys';
 
 /** Formats "Ana (Hired) and Ben (Offer)". */
 export function formatNamesWithStages(applicants: StageChangeResult['skippedApplicants']): string {
   return formatNameList(applicants.map(({ name, stage }) => `${name} (${STAGE_LABELS[stage]})`));
-}
-
-/** Shared by every write that can change a stage. */
-export function getStageOrderingKey(jobId: string): string {
-  return `applicant-stages:${jobId}`;
 }
 
 export const stageWrite = defineWrite({
@@ -42,7 +38,8 @@ export const stageWrite = defineWrite({
     /** Set when one applicant is moved. */
     applicantName: z.string().optional(),
   }),
-  getOrderingKey: ({ jobId }) => getStageOrderingKey(jobId),
+  getOrderingKey: getStageOrderingKey,
+  listRelatedKeys: ({ applicantIds }) => applicantIds.map((applicantId) => getConversationOrderingKey({ applicantId })),
   async send({ jobId, applicantIds, stage, previousStages = DECLINABLE_STAGES }) {
     const { skippedApplicants, ...counts } = await requestJson(stageChangeResultSchema, {
       method: 'PATCH',

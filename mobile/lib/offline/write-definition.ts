@@ -7,7 +7,9 @@ export interface WriteDefinition<Payload = unknown> {
   type: string;
   payloadSchema: z.ZodType<Payload>;
   /** Writes with one ordering key are sent in order. A write that waits for a retry delays no other key. */
-  getOrderingKey(payload: Payload): string;
+  getOrderingKey(payload: NoInfer<Payload>): string;
+  /** Other ordering keys within which the write also keeps its order. They are not stored. */
+  listRelatedKeys?(payload: Payload): string[];
   /**
    * Combines a new write with the last one of its ordering key, when that one has the same type and the
    * server cannot have applied it. Return `next` to replace it.

@@ -68,7 +68,13 @@ export function startWriteSender(definitions: WriteDefinition[]): () => void {
 
   function findDueWrite(): QueuedWrite | undefined {
     if (isStopped || !onlineManager.isOnline()) return undefined;
-    return writeStore.getState().find((write) => !write.failure && !retryTimersByOrderingKey.has(write.orderingKey));
+    const blockedKeys = new Set(retryTimersByOrderingKey.keys());
+    for (const write of writeStore.getState().filter(({ failure }) => !failure)) {
+      const keys = [write.orderingKey, ...(definitionsByType.get(write.type)?.listRelatedKeys?.(write.payload) ?? [])];
+      if (!keys.some((key) => blockedKeys.has(key))) return write;
+      for (const key of keys) blockedKeys.add(key);
+    }
+    return undefined;
   }
 
   async function sendDueWrites(): Promise<void> {
