@@ -1,26 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import { useMembership } from '@/context/session-provider';
-import { deviceStorage } from '@/lib/offline/device-storage';
-import { getUserStorageKey } from '@/lib/offline/user-storage';
+import { getTextStorageKey, saveStoredText, storedTextsStore } from '@/lib/offline/stored-texts';
 
-/** Text state that is stored on the device, so that leaving the screen or restarting the app keeps it. */
+/** Text state that survives leaving the screen and restarting the app. Every mounted field with `fieldId` shares it. */
 export function useStoredText(fieldId: string, defaultText = '') {
-  const storageKey = getUserStorageKey(useMembership().user.id, `text:${fieldId}`);
-  const [textsByKey, setTextsByKey] = useState<Record<string, string | null>>({});
-
-  useEffect(() => {
-    // Text typed before the stored value has loaded takes precedence.
-    void deviceStorage
-      .getItem(storageKey)
-      .then((storedText) => setTextsByKey((current) => ({ [storageKey]: storedText, ...current })));
-  }, [storageKey]);
+  const storageKey = getTextStorageKey(useMembership().user.id, fieldId);
+  const storedText = useSyncExternalStore(storedTextsStore.subscribe, () =>
+    storedTextsStore.getState().get(storageKey),
+  );
+  const [isEmptied, setIsEmptied] = useState(false);
 
   /** Null restores `defaultText`. */
   function setText(text: string | null): void {
-    setTextsByKey({ [storageKey]: text });
-    void (text ? deviceStorage.setItem(storageKey, text) : deviceStorage.removeItem(storageKey));
+    setIsEmptied(text === '');
+    void saveStoredText(storageKey, text);
   }
 
-  return [textsByKey[storageKey] ?? defaultText, setText] as const;
+  return [storedText ?? (isEmptied ? '' : defaultText), setText] as const;
 }

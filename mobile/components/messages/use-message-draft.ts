@@ -2,10 +2,13 @@ import { containsDeclineSentence } from '@hirebell/contracts/declines';
 
 import { useStoredText } from '@/hooks/use-stored-text';
 
+/** Starts the field id of a stored value that the user did not type. */
+export const DECLINE_FLAG_PREFIX = 'is-decline:';
+
 /** A message's stored text. A decline stays one while it is reworded, until its text is emptied or replaced. */
 export function useMessageDraft(fieldId: string, defaultText = '') {
   const [text, setText] = useStoredText(fieldId, defaultText);
-  const [declineFlag, setDeclineFlag] = useStoredText(`is-decline:${fieldId}`);
+  const [declineFlag, setDeclineFlag] = useStoredText(`${DECLINE_FLAG_PREFIX}${fieldId}`);
   const hasDeclineSentence = containsDeclineSentence(text);
   const isDecline = hasDeclineSentence || declineFlag === 'true';
 

@@ -1,13 +1,17 @@
 import { formatCount } from '@hirebell/contracts/text';
 
+import { DECLINE_FLAG_PREFIX } from '@/components/messages/use-message-draft';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
-import { useUnsentWriteCount } from '@/lib/offline/write-queue';
+import { storedTextsStore } from '@/lib/offline/stored-texts';
+import { writeStore } from '@/lib/offline/write-store';
 import { signOut } from '@/lib/session/session';
+import { useStore } from '@/lib/store';
 
 export function SignOutSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
-  const unsentCount = useUnsentWriteCount();
+  const textKeys = [...useStore(storedTextsStore).keys()].filter((key) => !key.includes(DECLINE_FLAG_PREFIX));
+  const unsentCount = useStore(writeStore).length + textKeys.length;
   const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
 
   return (

@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
-import { deviceStorage } from './device-storage';
-import { listUserStorageKeys } from './user-storage';
-import { deleteWrite, getQueueUserId, writeStore } from './write-store';
+import { saveStoredText, storedTextsStore } from './stored-texts';
+import { deleteWrite, writeStore } from './write-store';
 
-/** Deletes the queued writes whose payload has this `applicantId`, and the stored texts whose field id contains it. */
+/** Deletes the queued writes that concern only this applicant, and the stored texts whose field id contains its id. */
 export async function deleteUnsentApplicantData(applicantId: string): Promise<void> {
-  const payloadSchema = z.object({ applicantId: z.literal(applicantId) });
+  const idSchema = z.literal(applicantId);
+  const addresseeSchema = z.object({ applicantId: idSchema });
+  const payloadSchema = z.union([
+    addresseeSchema,
+    z.object({ applicantIds: z.tuple([idSchema]) }),
+    z.object({ applicants: z.tuple([z.object({ id: idSchema })]) }),
+    z.object({ recipients: z.tuple([addresseeSchema]) }),
+  ]);
   const writes = writeStore.getState().filter(({ payload }) => payloadSchema.safeParse(payload).success);
-  await Promise.all(writes.map(({ id }) => deleteWrite(id)));
-  const textKeys = await listUserStorageKeys(getQueueUserId(), 'text:');
-  await Promise.all(textKeys.filter((key) => key.includes(applicantId)).map(deviceStorage.removeItem));
+  const textKeys = [...storedTextsStore.getState().keys()].filter((key) => key.includes(applicantId));
+  await Promise.all([...writes.map(({ id }) => deleteWrite(id)), ...textKeys.map((key) => saveStoredText(key, null))]);
 }

@@ -72,7 +72,3 @@ export function useHasUnstoredWrites(): boolean {
     (write) => (!isOnline || write.attemptCount > 0) && unstoredKeys.includes(getEntryKey(write)),
   );
 }
-
-export function useUnsentWriteCount(): number {
-  return useStore(writeStore).length;
-}

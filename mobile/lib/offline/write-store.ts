@@ -13,7 +13,7 @@ export const writeStore = createStore<QueuedWrite[]>([]);
 let queueUserId: string | null = null;
 let queueDefinitions: WriteDefinition[] = [];
 
-export function getQueueUserId(): string {
+function getQueueUserId(): string {
   if (!queueUserId) throw new Error('The write queue is not loaded');
   return queueUserId;
 }

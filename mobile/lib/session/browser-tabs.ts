@@ -2,10 +2,11 @@ import { Platform } from 'react-native';
 
 import { queryClient } from '@/lib/api/query-client';
 import { clearPendingChange } from '@/lib/offline/device-storage';
+import { loadStoredTexts } from '@/lib/offline/stored-texts';
 import type { WriteDefinition } from '@/lib/offline/write-definition';
 import { isLoadedEntryKey, reloadWrites } from '@/lib/offline/write-store';
 
-import { restoreSession } from './session';
+import { restoreSession, sessionStore } from './session';
 
 /**
  * The tabs of a browser share the stored session and queue. A tab follows another's sign-in and sign-out, and never
@@ -26,6 +27,8 @@ export function monitorOtherTabs(writeDefinitions: WriteDefinition[]): (() => vo
   async function handleFocus(): Promise<void> {
     await restoreSession(writeDefinitions);
     await reloadWrites({ includeNewEntries: true });
+    const session = sessionStore.getState();
+    if (session) await loadStoredTexts(session.user.id);
   }
 
   const controller = new AbortController();
