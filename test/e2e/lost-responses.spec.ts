@@ -1,4 +1,5 @@
 import { createTestCompany, createTestEmail, createTestUser, publishTestJob } from '../support/factories';
+import { createJobWithApplicants } from './support/applicant-actions';
 import { submitCardForm } from './support/billing-actions';
 import {
   disconnectBackend,
@@ -105,4 +106,18 @@ test('a sheet says that its outcome is unknown, and then confirms it', async ({ 
   await expect(page.getByRole('dialog')).toContainText(UNKNOWN_OUTCOME_TEXT);
   await reconnectBackend(page);
   await expect(getVisibleText(page, 'Job closed.')).toBeVisible();
+});
+
+test('the sheet of an unconfirmed deletion can be left, and the deletion then ends', async ({ page, environment }) => {
+  const { owner, applicants, listPath } = await createJobWithApplicants(environment, [{ name: 'Ana Silva' }]);
+  const path = `/applicants/${applicants[0].id}`;
+  await openApp(page, owner, path);
+  await getButton(page, 'Delete applicant').click();
+  await dropNextResponse(page, environment, path, () => disconnectBackend(page));
+
+  for (const name of ['Delete for good', 'Go back']) await getButton(page, name).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await reconnectBackend(page);
+  await expect(page).toHaveURL(listPath);
 });

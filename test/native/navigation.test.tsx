@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
@@ -8,6 +8,7 @@ import { findButton, findText, renderApp, screenData, WAIT_OPTIONS } from './sup
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { AppThemeProvider } from '@/context/theme-provider';
+import { useSheetDismissal } from '@/hooks/use-sheet-dismissal';
 import { startSession } from '@/lib/session/session';
 
 const backListeners = new Set();
@@ -92,6 +93,12 @@ test('a sheet calls the onDismiss of the render that hides it', () => {
   render(<Sheet visible title="Sheet" onClose={jest.fn()} />, { wrapper: AppThemeProvider });
   screen.rerender(<Sheet visible={false} title="Sheet" onClose={jest.fn()} onDismiss={onDismiss} />);
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('runAfterDismissal runs its action at once when the sheet has already left', () => {
+  const action = jest.fn();
+  renderHook(() => useSheetDismissal(jest.fn())).result.current.runAfterDismissal(action);
+  expect(action).toHaveBeenCalledTimes(1);
 });
 
 if (Platform.OS === 'android') {

@@ -1,6 +1,7 @@
 import type { Applicant } from '@hirebell/contracts/applicants';
 import { isUpcomingBooking } from '@hirebell/contracts/interview-summary';
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { BookedDeletionChoice } from '@/components/interviews/booked-deletion-choice';
@@ -18,6 +19,7 @@ import { deleteUnsentApplicantData } from '@/lib/offline/applicant-data';
 
 export function DeleteApplicantButton({ applicant }: { applicant: Applicant }) {
   const { id, jobId, name, interview } = applicant;
+  const navigation = useNavigation();
   const isBooked = isUpcomingBooking(interview, useServerTime());
   const [notifyCandidate, setNotifyCandidate] = useState(true);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -30,7 +32,7 @@ export function DeleteApplicantButton({ applicant }: { applicant: Applicant }) {
     },
     onSuccess: () =>
       runAfterDismissal(() => {
-        navigateBack(`/jobs/${jobId}/applicants`);
+        if (navigation.isFocused()) navigateBack(`/jobs/${jobId}/applicants`);
         removeApplicantFromCache(jobId, id);
         showToast('Applicant deleted.');
       }),
@@ -49,7 +51,7 @@ export function DeleteApplicantButton({ applicant }: { applicant: Applicant }) {
         title="Delete this applicant?"
         text={`This erases the application from ${name}, with its files, notes, ratings and messages. It can’t be undone. To turn someone down, move them to Rejected instead.`}
         visible={isConfirming}
-        onClose={() => !deletion.isPending && setIsConfirming(false)}
+        onClose={() => setIsConfirming(false)}
         onDismiss={onDismiss}
         errorText={deletion.error ? getErrorText(deletion.error) : undefined}
         confirmButton={{

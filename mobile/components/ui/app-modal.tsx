@@ -21,7 +21,7 @@ export interface AppModalProps {
   children?: ReactNode;
 }
 
-const presentedModalIdsStore = createStore<string[]>([]);
+export const presentedModalIdsStore = createStore<string[]>([]);
 /** Tells the enclosing modal whether a modal among its children is on screen. */
 const NestedModalContext = createContext<((isPresented: boolean) => void) | null>(null);
 
