@@ -2,6 +2,7 @@ import type { ApplicantCriteria, ApplicantSummary } from '@hirebell/contracts/ap
 import { useEffect } from 'react';
 
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { applicantReadWrite } from '@/lib/api/applicant-writes';
 import { createApplicantListQuery, createApplicantQuery } from '@/lib/api/applicants';
 import { hasErrorCode } from '@/lib/api/http-error';
@@ -56,12 +57,14 @@ export function useApplicantReview(applicantId: string, listJobId: string | unde
   const { previous, current, next } = useSurroundingApplicants(applicantId, jobId, criteria);
   const summary: ApplicantSummary | undefined = isDeleted ? undefined : (detail ?? current);
 
-  const unreadName = summary?.unread ? summary.name : undefined;
-  const appliedUntil = summary?.submittedAt;
-  useEffect(() => {
-    if (unreadName)
-      void enqueueWrite(applicantReadWrite, { jobId, applicantId, applicantName: unreadName, appliedUntil });
-  }, [unreadName, jobId, applicantId, appliedUntil]);
+  const markRead = useStableCallback(() => {
+    // The unread badges subtract each queued mark.
+    if (!summary || !applyToApplicant(summary).unread) return;
+    const { name: applicantName, submittedAt: appliedUntil } = summary;
+    void enqueueWrite(applicantReadWrite, { jobId, applicantId, applicantName, appliedUntil });
+  });
+  // Depends on the server's state only, so that a mark that fails is not queued again.
+  useEffect(() => markRead(), [markRead, applicantId, summary?.unread, summary?.submittedAt]);
 
   const nextId = next?.id;
   useEffect(() => {

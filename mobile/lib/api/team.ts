@@ -55,6 +55,7 @@ export function createInvitePreviewQuery(code: string) {
     queryKey: [...cacheKeys.members, 'invite-preview', code],
     queryFn: () => requestJson(invitePreviewSchema, { method: 'POST', url: '/invites/preview', data: { code } }),
     enabled: code !== '',
+    staleTime: Infinity,
     gcTime: 0,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,

@@ -59,6 +59,8 @@ export function createLocalDraft(jobId: string, content: JobContent, company: Co
 
 /** Applies one job's queued edits. A published ad shows only the edits that are on their way to candidates. */
 export function applyEditWrites(serverJob: Job | undefined, writes: EditWrite[], company: Company): Job | undefined {
+  // Such a job is published, and only missing from the cache.
+  if (!serverJob && writes.some(({ type }) => type === publishedEditWrite.type)) return undefined;
   const isPublished = serverJob !== undefined && serverJob.status !== 'draft';
   const edit = mergeEditWrites(
     isPublished ? writes.filter(({ type, failure }) => type === publishedEditWrite.type && !failure) : writes,

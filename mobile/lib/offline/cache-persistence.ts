@@ -7,6 +7,7 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 
+import { hasErrorCode } from '@/lib/api/http-error';
 import { queryClient } from '@/lib/api/query-client';
 import { appVersion } from '@/lib/config';
 
@@ -69,7 +70,9 @@ export async function startCachePersistence(userId: string): Promise<() => Promi
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.isPersisted !== false,
+      // A stored query has no error, so a deleted record would reappear after a restart.
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.isPersisted !== false && !hasErrorCode(state.error, 'not_found'),
     },
   });
 
