@@ -4,8 +4,11 @@ import { useEffect, useState } from 'react';
 
 import { EmailCodeForm } from '@/components/account/email-code-form';
 import { NewEmailForm } from '@/components/account/new-email-form';
+import { CODE_LIFETIME_TEXT } from '@/components/auth/field-props';
+import { useCodeResend } from '@/components/auth/use-code-resend';
 import { showToast } from '@/components/ui/toast';
 import { useSessionUser } from '@/context/session-provider';
+import { requestEmailChange } from '@/lib/api/account';
 import { navigateBack } from '@/lib/navigation';
 import { setSessionUser } from '@/lib/session/session';
 
@@ -15,6 +18,11 @@ export default function ChangeEmailRoute() {
   const [request, setRequest] = useState<ChangeEmailRequest>({ email: user?.pendingEmail ?? '', password: '' });
   const [isCodeSent, setIsCodeSent] = useState(request.email !== '');
   const isChanged = user?.email === request.email;
+  const resendButton = useCodeResend(
+    () => requestEmailChange(request),
+    'We sent a new code. The old one no longer works.',
+  );
+  const showEmailForm = () => setIsCodeSent(false);
 
   useEffect(() => {
     if (!isChanged) return;
@@ -31,7 +39,14 @@ export default function ChangeEmailRoute() {
 
   if (!user) return <Redirect href="/welcome" />;
   return isCodeSent ? (
-    <EmailCodeForm request={request} onBack={() => setIsCodeSent(false)} />
+    <EmailCodeForm
+      title="Check your email"
+      subtitle={`We sent a code to ${request.email}. ${CODE_LIFETIME_TEXT}`}
+      submitLabel="Confirm new email"
+      // A new code needs the password, which a restart loses.
+      footerLink={request.password ? resendButton : { ...resendButton, onPress: showEmailForm }}
+      onBack={showEmailForm}
+    />
   ) : (
     <NewEmailForm currentEmail={user.email} defaultValues={request} onCodeSent={handleCodeSent} />
   );

@@ -1,9 +1,12 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
-import { VerificationForm } from '@/components/account/verification-form';
+import { EmailCodeForm } from '@/components/account/email-code-form';
+import { useCodeResend } from '@/components/auth/use-code-resend';
+import { AppButton } from '@/components/ui/app-button';
 import { showToast } from '@/components/ui/toast';
 import { useSessionUser } from '@/context/session-provider';
+import { requestVerificationCode } from '@/lib/api/account';
 import { navigateBack, setReturnHref } from '@/lib/navigation';
 
 export default function VerifyEmailRoute() {
@@ -11,6 +14,7 @@ export default function VerifyEmailRoute() {
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
   const isSignedIn = Boolean(user);
   const isVerified = user?.emailVerified;
+  const resendButton = useCodeResend(requestVerificationCode);
 
   // A link opened while signed out is resumed after sign-in.
   useEffect(
@@ -25,5 +29,23 @@ export default function VerifyEmailRoute() {
   }, [isVerified]);
 
   if (!user) return <Redirect href="/sign-in" />;
-  return isVerified ? null : <VerificationForm key={code} email={user.email} linkCode={code} />;
+  if (isVerified) return null;
+  return (
+    <EmailCodeForm
+      key={code}
+      linkCode={code}
+      title="Confirm your email"
+      subtitle={`Enter the code that we sent to ${user.email}.`}
+      submitLabel="Confirm email"
+      fallbackHref="/"
+      footerLink={resendButton}
+    >
+      <AppButton
+        compact
+        variant="text"
+        label="Wrong address? Change it"
+        onPress={() => router.replace('/change-email')}
+      />
+    </EmailCodeForm>
+  );
 }

@@ -1,8 +1,9 @@
 import { confirmResetSchema } from '@hirebell/contracts/accounts';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
-import { CodeForm } from '@/components/auth/code-form';
-import { EMAILED_CODE_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
+import { AuthForm } from '@/components/auth/auth-form';
+import { CODE_LIFETIME_TEXT, EMAILED_CODE_PROPS, NEW_PASSWORD_PROPS } from '@/components/auth/field-props';
+import { useCodeResend } from '@/components/auth/use-code-resend';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -21,16 +22,21 @@ export default function NewPasswordRoute() {
       router.dismissTo(getReturnHref());
     },
   });
+  const resendButton = useCodeResend(
+    () => requestPasswordReset(email),
+    'If that address has an account, a new code is on its way. Use the newest one.',
+  );
+
   if (!email) return <Redirect href="/reset-password" />;
 
   return (
-    <CodeForm
-      subtitle={`If ${email} has an account, a code is on its way.`}
+    <AuthForm
+      title="Check your email"
+      subtitle={`If ${email} has an account, a code is on its way. ${CODE_LIFETIME_TEXT}`}
       errorText={errorText}
       fallbackHref="/reset-password"
       submitButton={{ label: 'Save and sign in', loading: isSubmitting, onPress: submitForm }}
-      requestCode={() => requestPasswordReset(email)}
-      codeRequestedText="If that address has an account, a new code is on its way. Use the newest one."
+      footerLink={resendButton}
     >
       <FormTextField
         {...EMAILED_CODE_PROPS}
@@ -48,6 +54,6 @@ export default function NewPasswordRoute() {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-    </CodeForm>
+    </AuthForm>
   );
 }

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useCodeResend } from '@/components/auth/use-code-resend';
 import { AppButton } from '@/components/ui/app-button';
 import { EnvelopeSimpleIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { useMembership } from '@/context/session-provider';
-
-import { useVerificationResend } from './use-verification-resend';
+import { requestVerificationCode } from '@/lib/api/account';
 
 function VerificationNotice({ email }: { email: string }) {
-  const resendButton = useVerificationResend();
+  const resendButton = useCodeResend(requestVerificationCode);
   return (
     <Notice tone="neutral" icon={EnvelopeSimpleIcon} text={`Please confirm ${email}`}>
       <AppButton compact variant="inverse" label="Enter code" onPress={() => router.push('/verify-email')} />
-      <AppButton compact variant="inverse" label="Resend" aria-label="Resend the code" {...resendButton} />
+      <AppButton compact variant="inverse" {...resendButton} label="Resend" aria-label="Resend the code" />
       <AppButton
         compact
         variant="inverse"

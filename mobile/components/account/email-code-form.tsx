@@ -1,28 +1,40 @@
-import { confirmEmailChangeSchema, type ChangeEmailRequest } from '@hirebell/contracts/accounts';
+import { confirmEmailChangeSchema } from '@hirebell/contracts/accounts';
+import { useEffect, type ReactNode } from 'react';
 
-import { CodeForm } from '@/components/auth/code-form';
+import { AuthForm, type AuthFormProps } from '@/components/auth/auth-form';
 import { EMAILED_CODE_PROPS } from '@/components/auth/field-props';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { confirmEmailCode, requestEmailChange } from '@/lib/api/account';
+import { useStableCallback } from '@/hooks/use-stable-callback';
+import { confirmEmailCode } from '@/lib/api/account';
 import { refreshUserAfterWrite } from '@/lib/session/session';
 
-export function EmailCodeForm({ request, onBack }: { request: ChangeEmailRequest; onBack(): void }) {
+interface EmailCodeFormProps extends Omit<AuthFormProps, 'submitButton' | 'errorText' | 'children'> {
+  submitLabel: string;
+  /** A code that is not empty is submitted at once. */
+  linkCode?: string;
+  children?: ReactNode;
+}
+
+/** Confirms the user's current or new address with the code that was sent to it. */
+export function EmailCodeForm({ submitLabel, linkCode = '', children, ...formProps }: EmailCodeFormProps) {
   const { control, submitForm, isSubmitting, errorText } = useSchemaForm({
     schema: confirmEmailChangeSchema,
-    defaultValues: { code: '' },
-    // Refreshes after a failure too: the code is single-use, and an earlier response may have been lost.
+    defaultValues: { code: linkCode },
+    // Refreshes after a failure too: another device, or a request whose response was lost, may have used the code.
     onSubmit: ({ code }) => confirmEmailCode(code).finally(refreshUserAfterWrite),
   });
 
+  const submitLinkCode = useStableCallback(submitForm);
+  useEffect(() => {
+    if (linkCode) submitLinkCode();
+  }, [linkCode, submitLinkCode]);
+
   return (
-    <CodeForm
-      subtitle={`We sent a code to ${request.email}.`}
+    <AuthForm
+      {...formProps}
       errorText={errorText}
-      onBack={onBack}
-      submitButton={{ label: 'Confirm new email', loading: isSubmitting, onPress: submitForm }}
-      requestCode={request.password ? () => requestEmailChange(request) : undefined}
-      codeRequestedText="We sent a new code. The old one no longer works."
+      submitButton={{ label: submitLabel, loading: isSubmitting, onPress: submitForm }}
     >
       <FormTextField
         {...EMAILED_CODE_PROPS}
@@ -32,6 +44,7 @@ export function EmailCodeForm({ request, onBack }: { request: ChangeEmailRequest
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-    </CodeForm>
+      {children}
+    </AuthForm>
   );
 }

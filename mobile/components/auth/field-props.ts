@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@hirebell/contracts/accounts';
+import { ACCOUNT_CODE_LIFETIME_MINUTES, MIN_PASSWORD_LENGTH } from '@hirebell/contracts/accounts';
 
 import { EMAIL_INPUT_PROPS, type TextFieldProps } from '@/components/ui/text-field';
 
@@ -13,6 +13,8 @@ export const NEW_PASSWORD_PROPS = {
   secureTextEntry: true,
   autoComplete: 'new-password',
 } satisfies Partial<TextFieldProps>;
+
+export const CODE_LIFETIME_TEXT = `It works for ${ACCOUNT_CODE_LIFETIME_MINUTES} minutes.`;
 
 export const EMAILED_CODE_PROPS = {
   placeholder: 'XXXX-XXXX',
