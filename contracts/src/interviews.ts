@@ -34,7 +34,7 @@ export const interviewInvitationSchema = interviewDetailsSchema.extend({
 });
 export type InterviewInvitationRequest = z.output<typeof interviewInvitationSchema>;
 
-export const invitationSkipReasonSchema = z.enum([
+const invitationSkipReasonSchema = z.enum([
   'already_booked',
   'offered_or_hired',
   'stage_changed',

@@ -63,7 +63,7 @@ export const bulkMessageSchema = z.object({
 });
 export type BulkMessageRequest = z.output<typeof bulkMessageSchema>;
 
-export const skipReasonSchema = z.enum(['offered_or_hired', 'already_declined', 'withdrawn', 'no_email', 'not_found']);
+const skipReasonSchema = z.enum(['offered_or_hired', 'already_declined', 'withdrawn', 'no_email', 'not_found']);
 export type SkipReason = z.output<typeof skipReasonSchema>;
 
 const skippedRecipientSchema = z.object({ applicantId: z.string(), reason: skipReasonSchema });

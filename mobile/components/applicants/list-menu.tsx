@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { DeclineOthersSheet } from '@/components/messages/decline-others';
+import { useDeclineOthersSheet } from '@/components/messages/decline-others';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppIconButton } from '@/components/ui/app-icon-button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import {
   ChatTextIcon,
   ChecksIcon,
@@ -13,10 +14,7 @@ import {
   ExportIcon,
   UserPlusIcon,
 } from '@/components/ui/icons';
-import { showToast } from '@/components/ui/toast';
-import { useSheetItem } from '@/hooks/use-sheet-item';
 import { exportApplicants } from '@/lib/api/applicants';
-import { getErrorText } from '@/lib/api/error-text';
 import { useMarkAllRead } from '@/lib/applicants/queued-changes';
 
 interface ApplicantListMenuProps {
@@ -35,11 +33,11 @@ export function ApplicantListMenu({
   onSelect,
 }: ApplicantListMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const { item: declineOpenCount = 0, ...declineSheet } = useSheetItem<number>();
+  const { openDeclineSheet, declineSheet } = useDeclineOthersSheet(jobId);
   const markAllRead = useMarkAllRead(jobId, { enabled: false });
   const exportMutation = useMutation({
     mutationFn: () => exportApplicants(jobId, jobTitle),
-    onError: (error) => showToast(getErrorText(error)),
+    onError: showErrorToast,
   });
 
   return (
@@ -78,7 +76,7 @@ export function ApplicantListMenu({
             icon: ChatTextIcon,
             label: 'Tell the others',
             description: 'Job filled? Let everyone still waiting know',
-            onPress: () => declineSheet.openSheet(declineOpenCount + 1),
+            onPress: openDeclineSheet,
           },
           hasApplicants && {
             icon: ExportIcon,
@@ -88,7 +86,7 @@ export function ApplicantListMenu({
           },
         ]}
       />
-      {declineOpenCount > 0 && <DeclineOthersSheet key={declineOpenCount} {...declineSheet.sheetProps} jobId={jobId} />}
+      {declineSheet}
     </>
   );
 }

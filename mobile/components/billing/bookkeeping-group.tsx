@@ -3,15 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { EnvelopeSimpleIcon, FilePdfIcon, FileTextIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
-import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { bookkeepingQuery, downloadStatement } from '@/lib/api/billing';
-import { getErrorText } from '@/lib/api/error-text';
 
 import { ReceiptEmailSheet } from './receipt-email-sheet';
 
@@ -22,7 +21,7 @@ const STATEMENT_FORMATS = [
 
 function StatementRow({ year, totalText }: { year: number; totalText: string }) {
   const [isChoosing, setIsChoosing] = useState(false);
-  const download = useMutation({ mutationFn: downloadStatement, onError: (error) => showToast(getErrorText(error)) });
+  const download = useMutation({ mutationFn: downloadStatement, onError: showErrorToast });
   const title = `${year} statement`;
   return (
     <>

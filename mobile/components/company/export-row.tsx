@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { showErrorToast } from '@/components/ui/error-toast';
 import { DownloadSimpleIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
-import { showToast } from '@/components/ui/toast';
 import { createCompanyExport } from '@/lib/api/company';
-import { getErrorText } from '@/lib/api/error-text';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { downloadArchive } from '@/lib/platform/download';
 
@@ -13,7 +12,7 @@ export function CompanyExportRow() {
   const isOnline = useIsOnline();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => downloadArchive(await createCompanyExport()),
-    onError: (error) => showToast(getErrorText(error)),
+    onError: showErrorToast,
   });
 
   return (

@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { showErrorToast } from '@/components/ui/error-toast';
 import {
   ArrowCounterClockwiseIcon,
   CalendarBlankIcon,
@@ -17,10 +18,8 @@ import {
 } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useServerTime } from '@/hooks/use-server-time';
-import { getErrorText } from '@/lib/api/error-text';
 import { changeInterview } from '@/lib/api/interview-writes';
 import { downloadCalendarFile } from '@/lib/api/interviews';
 
@@ -37,7 +36,7 @@ export function InterviewCard({ jobId, applicant }: { jobId: string; applicant: 
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const download = useMutation({
     mutationFn: () => downloadCalendarFile(applicant.id),
-    onError: (error) => showToast(getErrorText(error)),
+    onError: showErrorToast,
   });
   const { interview, stage, withdrawnAt } = applicant;
   const isBooked = isUpcomingBooking(interview, now);

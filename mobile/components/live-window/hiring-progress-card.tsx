@@ -3,7 +3,7 @@ import type { Job } from '@hirebell/contracts/jobs';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { DeclineOthersSheet } from '@/components/messages/decline-others';
+import { useDeclineOthersSheet } from '@/components/messages/decline-others';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { CheckCircleIcon } from '@/components/ui/icons';
@@ -14,7 +14,6 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { useSheetItem } from '@/hooks/use-sheet-item';
 import { createApplicantCountsQuery } from '@/lib/api/applicants';
 import { formatNameList } from '@/lib/applicants/name-list';
 import { useHiredApplicantIds } from '@/lib/applicants/queued-changes';
@@ -28,7 +27,7 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
   const hiredIds = useHiredApplicantIds(job);
   const isFilled = hiredIds.size >= job.openingCount;
   const stages = useScreenQuery({ ...createApplicantCountsQuery(job.id), enabled: isFilled }).data?.stages;
-  const { item: declineOpenCount = 0, ...declineSheet } = useSheetItem<number>();
+  const { openDeclineSheet, declineSheet } = useDeclineOthersSheet(job.id);
   if (hiredIds.size === 0) return null;
 
   const hiredNames = (job.outcome?.hires ?? []).filter(({ id }) => hiredIds.has(id)).map(({ name }) => name);
@@ -54,17 +53,11 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
           <Row wrap style={styles.buttons}>
             {canClose && <AppButton {...buttonProps} label="Close the job" onPress={onCloseJob} />}
             {hasUndecidedApplicants && (
-              <AppButton
-                {...buttonProps}
-                label="Tell the others"
-                onPress={() => declineSheet.openSheet(declineOpenCount + 1)}
-              />
+              <AppButton {...buttonProps} label="Tell the others" onPress={openDeclineSheet} />
             )}
           </Row>
         )}
-        {declineOpenCount > 0 && (
-          <DeclineOthersSheet key={declineOpenCount} {...declineSheet.sheetProps} jobId={job.id} />
-        )}
+        {declineSheet}
       </Column>
     </ListGroup>
   );

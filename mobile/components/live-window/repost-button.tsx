@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 
 import { AppButton, type AppButtonProps } from '@/components/ui/app-button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { ArrowsClockwiseIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/toast';
-import { getErrorText } from '@/lib/api/error-text';
 import { repostJob } from '@/lib/api/live-window';
 
 interface RepostButtonProps extends Pick<AppButtonProps, 'compact' | 'variant' | 'style'> {
@@ -14,7 +14,7 @@ interface RepostButtonProps extends Pick<AppButtonProps, 'compact' | 'variant' |
 
 export function RepostButton({ job, ...buttonProps }: RepostButtonProps) {
   const navigation = useNavigation();
-  const repostMutation = useMutation({ mutationFn: repostJob, onError: (error) => showToast(getErrorText(error)) });
+  const repostMutation = useMutation({ mutationFn: repostJob, onError: showErrorToast });
   const activeRepostId = job.outcome?.activeRepostId;
 
   function openNextRound({ id, status }: Job): void {

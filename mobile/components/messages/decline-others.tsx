@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
+import { useSheetItem } from '@/hooks/use-sheet-item';
 import { getErrorText } from '@/lib/api/error-text';
 import { useIsOnline } from '@/lib/offline/connectivity';
 import { retryWrite } from '@/lib/offline/write-queue';
@@ -49,10 +50,18 @@ function DeclineMessageSheet({ list, ...sheetProps }: DeclineSheetProps & { list
   );
 }
 
-/** Mount it with a new `key` each time that it opens, so that it never shows the list of an earlier opening. */
-export function DeclineOthersSheet(props: DeclineSheetProps) {
+function DeclineOthersSheet(props: DeclineSheetProps) {
   const list = useWaitingApplicants(props.jobId, { enabled: props.visible });
   return <DeclineMessageSheet {...props} list={list} />;
+}
+
+/** Each opening mounts a new sheet, so that it never shows the list of an earlier one. */
+export function useDeclineOthersSheet(jobId: string) {
+  const { item: openCount = 0, openSheet, sheetProps } = useSheetItem<number>();
+  return {
+    openDeclineSheet: () => openSheet(openCount + 1),
+    declineSheet: openCount > 0 && <DeclineOthersSheet key={openCount} {...sheetProps} jobId={jobId} />,
+  };
 }
 
 export function DeclineOthersRow({ jobId, hiredApplicantId }: { jobId: string; hiredApplicantId: string }) {

@@ -3,9 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { Notice } from '@/components/ui/notice';
-import { showToast } from '@/components/ui/toast';
-import { getErrorText } from '@/lib/api/error-text';
 import { retryAllDeliveries } from '@/lib/api/messages';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -13,7 +12,7 @@ import { spacing } from '@/lib/theme/metrics';
 export function RetryAllNotice({ messageCount }: { messageCount: number }) {
   const retryMutation = useMutation({
     mutationFn: retryAllDeliveries,
-    onError: (error) => showToast(getErrorText(error)),
+    onError: showErrorToast,
   });
   if (messageCount === 0) return null;
 

@@ -1,5 +1,6 @@
-import { TRIAL_PRICE_LABEL, type Quote } from '@hirebell/contracts/billing';
+import { type Quote } from '@hirebell/contracts/billing';
 import { formatMoney } from '@hirebell/contracts/money';
+import { formatLineItemAmount } from '@hirebell/contracts/receipts';
 
 import { Column } from '@/components/ui/layout';
 import { SummaryRow } from '@/components/ui/summary-row';
@@ -10,17 +11,18 @@ import { radii, spacing } from '@/lib/theme/metrics';
 export function PriceSummary({ quote }: { quote: Quote }) {
   const styles = useStyles();
   const { company } = useMembership();
-  const formatPrice = (amount: number) => formatMoney(amount, quote.currency, company.country);
+
   return (
     <Column gap="sm" style={styles.summary}>
-      {quote.lineItems.map(({ boardId, label, amount }) => (
-        <SummaryRow
-          key={boardId}
-          label={label}
-          value={quote.trial && !boardId ? TRIAL_PRICE_LABEL : formatPrice(amount)}
-        />
+      {quote.lineItems.map((item) => (
+        <SummaryRow key={item.boardId} label={item.label} value={formatLineItemAmount(item, quote, company.country)} />
       ))}
-      <SummaryRow emphasized label="Total" value={formatPrice(quote.total)} valueColor="primary" />
+      <SummaryRow
+        emphasized
+        label="Total"
+        value={formatMoney(quote.total, quote.currency, company.country)}
+        valueColor="primary"
+      />
     </Column>
   );
 }

@@ -1,16 +1,11 @@
 import { stageSchema, type ApplicantSummary, type Stage } from '@hirebell/contracts/applicants';
 import { interviewSummarySchema, type InterviewSummary } from '@hirebell/contracts/interview-summary';
-import {
-  BOOKABLE_STAGES,
-  invitationResultSchema,
-  invitationSkipReasonSchema,
-  type InvitationSkipReason,
-} from '@hirebell/contracts/interviews';
+import { BOOKABLE_STAGES, invitationResultSchema, type InvitationSkipReason } from '@hirebell/contracts/interviews';
 import { z } from 'zod';
 
 import { formatNameList } from '@/lib/applicants/name-list';
+import { reportSkippedApplicants } from '@/lib/applicants/skip-notices';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
-import { addWriteNotice } from '@/lib/offline/write-notices';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 
 import { updateCachedApplicants } from './applicant-writes';
@@ -67,13 +62,10 @@ export const invitationWrite = defineWrite({
       url: `/jobs/${jobId}/interview-invitations`,
       data: { id, applicantIds, startTimes, durationMinutes, location, fromStages },
     });
-    const reasonsById = new Map(skippedApplicants.map(({ applicantId, reason }) => [applicantId, reason]));
-    for (const reason of invitationSkipReasonSchema.options) {
-      const names = applicants.filter((applicant) => reasonsById.get(applicant.id) === reason).map(({ name }) => name);
-      if (names.length > 0)
-        addWriteNotice(`We didn’t invite ${formatNameList(names)}, because ${SKIP_REASON_TEXTS[reason]}.`);
-    }
-    const invitedIds = applicantIds.filter((applicantId) => !reasonsById.has(applicantId));
+    reportSkippedApplicants('invite', SKIP_REASON_TEXTS, applicants, skippedApplicants);
+    const invitedIds = applicantIds.filter(
+      (applicantId) => !skippedApplicants.some((skipped) => skipped.applicantId === applicantId),
+    );
     await updateCachedApplicants(jobId, invitedIds, () => changes);
     invalidateCachedQueries(cacheKeys.applicants, cacheKeys.conversations);
   },

@@ -2,16 +2,13 @@ import {
   bulkMessageResultSchema,
   MAX_SEND_ATTEMPTS,
   messageSchema,
-  skipReasonSchema,
-  type SkippedRecipient,
   type SkipReason,
 } from '@hirebell/contracts/messages';
 import { formatCount } from '@hirebell/contracts/text';
 import { z } from 'zod';
 
-import { formatNameList } from '@/lib/applicants/name-list';
+import { reportSkippedApplicants } from '@/lib/applicants/skip-notices';
 import { defineWrite, type WriteDefinition } from '@/lib/offline/write-definition';
-import { addWriteNotice } from '@/lib/offline/write-notices';
 
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries } from './cache-updates';
@@ -34,20 +31,6 @@ const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   no_email: 'they have no email address. You can text or call them',
   not_found: 'their application was deleted',
 };
-
-function reportSkippedRecipients(
-  addressees: z.output<typeof addresseeSchema>[],
-  skippedRecipients: SkippedRecipient[],
-): void {
-  const reasonsById = new Map(skippedRecipients.map(({ applicantId, reason }) => [applicantId, reason]));
-  for (const reason of skipReasonSchema.options) {
-    const names = addressees
-      .filter(({ applicantId }) => reasonsById.get(applicantId) === reason)
-      .map(({ applicantName }) => applicantName);
-    if (names.length > 0)
-      addWriteNotice(`We didn’t send your message to ${formatNameList(names)}, because ${SKIP_REASON_TEXTS[reason]}.`);
-  }
-}
 
 export const messageWrite = defineWrite({
   ...SEND_OPTIONS,
@@ -80,8 +63,11 @@ export const bulkMessageWrite = defineWrite({
       url: '/messages/bulk',
       data: { body, isDecline, recipients },
     });
-    if (response.status !== 204)
-      reportSkippedRecipients(addressees, bulkMessageResultSchema.parse(response.data).skippedRecipients);
+    if (response.status !== 204) {
+      const applicants = addressees.map(({ applicantId, applicantName }) => ({ id: applicantId, name: applicantName }));
+      const { skippedRecipients } = bulkMessageResultSchema.parse(response.data);
+      reportSkippedApplicants('send your message to', SKIP_REASON_TEXTS, applicants, skippedRecipients);
+    }
     invalidateCachedQueries(
       cacheKeys.conversations,
       cacheKeys.applicants,

@@ -5,14 +5,13 @@ import { Platform } from 'react-native';
 import { ReceiptDetails } from '@/components/billing/receipt-details';
 import { NavigationHeader } from '@/components/navigation/headers';
 import { AppButton } from '@/components/ui/app-button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { DownloadSimpleIcon, ExportIcon } from '@/components/ui/icons';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
-import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createReceiptQuery, downloadReceipt } from '@/lib/api/billing';
-import { getErrorText } from '@/lib/api/error-text';
 
 const PDF_BUTTON =
   Platform.OS === 'web'
@@ -23,7 +22,7 @@ export default function ReceiptRoute() {
   const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
   const { isOwner } = useMembership();
   const query = useScreenQuery({ ...createReceiptQuery(receiptId), enabled: isOwner });
-  const download = useMutation({ mutationFn: downloadReceipt, onError: (error) => showToast(getErrorText(error)) });
+  const download = useMutation({ mutationFn: downloadReceipt, onError: showErrorToast });
   const receipt = query.data;
   if (!isOwner) return <Redirect href="/settings" />;
 
