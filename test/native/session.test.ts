@@ -15,8 +15,8 @@ import { apiUrl } from '@/lib/config';
 import { setOnline } from '@/lib/offline/connectivity';
 import { retryUnstoredChanges } from '@/lib/offline/device-storage';
 import { getUserStorageKey } from '@/lib/offline/user-storage';
-import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
-import { writeStore } from '@/lib/offline/write-store';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+import { deleteWrite, writeStore } from '@/lib/offline/write-store';
 import { endSession, restoreSession, sessionStore, setSessionUser, signOut, startSession } from '@/lib/session/session';
 
 import { screenData, WAIT_OPTIONS } from './support/render-app';
@@ -95,7 +95,7 @@ test('a session that ends during a change of company stays ended', async () => {
 test('a write that is discarded before its request starts is not sent', async () => {
   await restoreSession([textWrite]);
   await startSession(owner);
-  await Promise.all([enqueueWrite(textWrite, 'discarded'), discardWrite(writeStore.getState()[0].id)]);
+  await Promise.all([enqueueWrite(textWrite, 'discarded'), deleteWrite(writeStore.getState()[0].id)]);
   await enqueueWrite(textWrite, 'kept');
   await waitFor(() => expect(listQueuedPayloads()).toEqual([]), WAIT_OPTIONS);
   expect(textWrite.send.mock.calls.map(([payload]) => payload)).toEqual(['kept']);

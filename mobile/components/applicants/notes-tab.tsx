@@ -14,7 +14,8 @@ import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { useServerTime } from '@/hooks/use-server-time';
 import { noteDeletionWrite } from '@/lib/api/applicant-writes';
-import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+import { deleteWrite } from '@/lib/offline/write-store';
 
 import { NoteComposer } from './note-composer';
 import type { DisplayedNote } from './use-notes';
@@ -48,7 +49,7 @@ export function NotesTab({ applicant, notes, isLoaded }: NotesTabProps) {
   function deleteNote({ id, queuedWrite }: DisplayedNote): void {
     // A queued note may already have reached the server, so the deletion is sent in either case.
     void enqueueWrite(noteDeletionWrite, { ...subject, noteId: id });
-    if (queuedWrite) void discardWrite(queuedWrite.id);
+    if (queuedWrite) void deleteWrite(queuedWrite.id);
     setNoteToDelete(undefined);
   }
 

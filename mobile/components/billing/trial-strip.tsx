@@ -1,5 +1,4 @@
 import { TRIAL_DAYS } from '@hirebell/contracts/billing';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
@@ -16,7 +15,7 @@ import { radii, spacing } from '@/lib/theme/metrics';
 import { describeTrial } from './trial-status';
 
 /** Renders nothing once the trial has ended, so the gap below it is its own margin. */
-export function TrialStrip({ style }: { style?: StyleProp<ViewStyle> }) {
+export function TrialStrip() {
   const styles = useStyles();
   const { company } = useMembership();
   const now = useServerTime();
@@ -27,7 +26,7 @@ export function TrialStrip({ style }: { style?: StyleProp<ViewStyle> }) {
   if (!trial || (trial.daysLeft === null && hasPosted)) return null;
 
   return (
-    <Row style={[styles.strip, style]}>
+    <Row style={styles.strip}>
       <AppIcon icon={GiftIcon} color="onPrimaryContainer" />
       <AppText variant="label" color="onPrimaryContainer" style={flexStyles.fill}>
         {trial.daysLeft === null ? `Your first post starts a ${TRIAL_DAYS}-day free trial` : trial.title}

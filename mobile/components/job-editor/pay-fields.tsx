@@ -32,7 +32,7 @@ export function PayFields({ control, snapshotStore }: { control: JobFormControl;
   const isEdited = payMin !== savedInput.payMin || payMax !== savedInput.payMax;
   const payText = formatJobPay(applyJobInput(job, { ...(isEdited && { payMin, payMax }), payPeriod, extraPay }));
 
-  /** Text such as "$18-22/hr + tips" also sets the other controls. It is tidied only once the user leaves the input. */
+  /** Text such as "$18-22/hr + tips" also sets the other controls. It is reformatted only on blur. */
   function createAmountProps(
     { field, fieldState }: typeof minimum | typeof maximum,
     setOtherAmount: (text: string) => void,

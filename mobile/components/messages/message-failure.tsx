@@ -8,7 +8,8 @@ import { ArrowClockwiseIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { getErrorText } from '@/lib/api/error-text';
 import { MESSAGE_ERROR_TEXTS, retryDelivery } from '@/lib/api/messages';
-import { discardWrite, retryWrite } from '@/lib/offline/write-queue';
+import { retryWrite } from '@/lib/offline/write-queue';
+import { deleteWrite } from '@/lib/offline/write-store';
 
 import type { ThreadMessage } from './use-thread';
 
@@ -38,7 +39,7 @@ export function MessageFailure({ message: { id, isUnsent, failureReason } }: { m
         visible={isConfirmingDeletion}
         title="Delete this message?"
         text="You won’t be able to get its text back."
-        confirmButton={{ label: 'Delete message', variant: 'destructive', onPress: () => void discardWrite(id) }}
+        confirmButton={{ label: 'Delete message', variant: 'destructive', onPress: () => void deleteWrite(id) }}
         cancelLabel="Keep it"
         onClose={() => setIsConfirmingDeletion(false)}
       />

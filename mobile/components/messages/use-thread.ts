@@ -9,7 +9,8 @@ import { conversationReadWrite } from '@/lib/api/message-writes';
 import { createMessageListQuery } from '@/lib/api/messages';
 import { flattenPages } from '@/lib/api/query-client';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
-import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+import { deleteWrite } from '@/lib/offline/write-store';
 
 export interface ThreadMessage extends Omit<Message, 'position' | 'declineType'> {
   /** Set while the message is only in this device's write queue. */
@@ -35,7 +36,7 @@ export function useThread(applicantId: string) {
   const queuedMessages = useUnsentMessages().filter((message) => message.applicantId === applicantId);
   const redundantWriteId = queuedMessages.find(({ id, status }) => status === 'failed' && storedIds.has(id))?.id;
   useEffect(() => {
-    if (redundantWriteId) void discardWrite(redundantWriteId);
+    if (redundantWriteId) void deleteWrite(redundantWriteId);
   }, [redundantWriteId]);
 
   const unsentMessages = queuedMessages

@@ -4,8 +4,8 @@ import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { writeDefinitions } from '@/lib/api/write-definitions';
 import { isUnreadableWrite } from '@/lib/offline/stored-write';
-import { discardWrite, retryWrite } from '@/lib/offline/write-queue';
-import { writeStore } from '@/lib/offline/write-store';
+import { retryWrite } from '@/lib/offline/write-queue';
+import { deleteWrite, writeStore } from '@/lib/offline/write-store';
 import { useStore } from '@/lib/store';
 
 interface FailedWrite {
@@ -63,7 +63,7 @@ export function FailedWritesSheet({
               compact
               variant="destructive"
               label="Discard"
-              onPress={() => void discardWrite(id)}
+              onPress={() => void deleteWrite(id)}
               style={flexStyles.fill}
             />
           </Row>

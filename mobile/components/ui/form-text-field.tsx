@@ -9,7 +9,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
   /** Rewrites the text as the user types. */
-  formatText?(text: string, previousText: string): string;
+  formatText?(text: string): string;
 }
 
 /** A TextField bound to a form. A keystroke renders only this field. */
@@ -29,7 +29,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       {...fieldProps}
       ref={ref}
       value={text}
-      onChangeText={(nextText) => onChange(formatText ? formatText(nextText, text) : nextText)}
+      onChangeText={(nextText) => onChange(formatText ? formatText(nextText) : nextText)}
       onBlur={(event) => {
         onBlur();
         fieldProps.onBlur?.(event);

@@ -43,7 +43,7 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors();
   const [isRevealed, setIsRevealed] = useState(false);
-  const { value, multiline, readOnly } = inputProps;
+  const { value, multiline } = inputProps;
   const count = maxLength ? { length: countCodePoints(value ?? ''), maxLength } : undefined;
   const trailingElement = secureTextEntry ? (
     <AppIconButton
@@ -64,15 +64,15 @@ export function TextField({
           aria-invalid={Boolean(errorText)}
           error={Boolean(errorText)}
           placeholderTextColor={colors.placeholder}
-          textColor={readOnly ? colors.onSurfaceVariant : colors.onSurface}
-          outlineColor={readOnly ? colors.outlineVariant : colors.outline}
+          textColor={colors.onSurface}
+          outlineColor={colors.outline}
           {...(secureTextEntry && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
           // The default, a blur, would hide the keyboard before the next field shows it again.
           submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           {...inputProps}
           style={{
             height: multiline ? height : CONTROL_HEIGHT,
-            backgroundColor: readOnly ? colors.surfaceVariant : colors.surface,
+            backgroundColor: colors.surface,
           }}
           contentStyle={[
             multiline ? styles.multilineText : styles.singleLineText,

@@ -6,8 +6,8 @@ import { jobContentSchema, listInputNames, parseJobInput } from '@hirebell/contr
 import { z } from 'zod';
 
 import { defineWrite, type QueuedWrite, type WriteDefinition } from '@/lib/offline/write-definition';
-import { discardWrite, enqueueWrite } from '@/lib/offline/write-queue';
-import { findWrite, updateWrite, writeStore } from '@/lib/offline/write-store';
+import { enqueueWrite } from '@/lib/offline/write-queue';
+import { deleteWrite, findWrite, updateWrite, writeStore } from '@/lib/offline/write-store';
 
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries } from './cache-updates';
@@ -29,7 +29,7 @@ async function mergeFailedWrites(edit: JobEdit, writeId: string): Promise<JobEdi
 
   const mergedEdit = [...failedWrites.map(({ payload }) => payload), edit].reduce(mergeJobEdits);
   await updateWrite(writeId, { payload: mergedEdit });
-  await Promise.all(failedWrites.map(({ id }) => discardWrite(id)));
+  await Promise.all(failedWrites.map(({ id }) => deleteWrite(id)));
   return mergedEdit;
 }
 
@@ -104,7 +104,7 @@ export function enqueueJobEdit(edit: JobEdit, definition = autosaveWrite): Promi
 }
 
 export async function discardJobEdits(jobId: string): Promise<void> {
-  await Promise.all(filterEditWrites(writeStore.getState(), jobId).map(({ id }) => discardWrite(id)));
+  await Promise.all(filterEditWrites(writeStore.getState(), jobId).map(({ id }) => deleteWrite(id)));
 }
 
 export async function deleteDraft(jobId: string): Promise<void> {

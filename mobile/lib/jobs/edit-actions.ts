@@ -10,8 +10,7 @@ import {
   filterEditWrites,
   publishedEditWrite,
 } from '@/lib/api/job-writes';
-import { discardWrite } from '@/lib/offline/write-queue';
-import { writeStore } from '@/lib/offline/write-store';
+import { deleteWrite, writeStore } from '@/lib/offline/write-store';
 
 import { getSyncState, mergeEditWrites, type EditWrite, type JobSyncState } from './queued-edits';
 
@@ -31,7 +30,7 @@ function listUnconfirmedEdits(jobId: string): EditWrite[] {
 }
 
 export async function discardUnconfirmedEdits(jobId: string): Promise<void> {
-  await Promise.all(listUnconfirmedEdits(jobId).map(({ id }) => discardWrite(id)));
+  await Promise.all(listUnconfirmedEdits(jobId).map(({ id }) => deleteWrite(id)));
 }
 
 /** Resolves when the confirmed edits are saved or refused, or with `pending` when they must wait for a retry. */
@@ -60,7 +59,7 @@ export async function submitPublishedEdit(jobId: string): Promise<JobSyncState> 
   if (edit) {
     const lockedInput = filterInput(edit.input, (name) => !isEditableAfterPublishing(name));
     await Promise.all([
-      ...writes.map(({ id }) => discardWrite(id)),
+      ...writes.map(({ id }) => deleteWrite(id)),
       enqueueJobEdit({ ...edit, input: filterInput(edit.input, isEditableAfterPublishing) }, publishedEditWrite),
       listInputNames(lockedInput).length > 0 && enqueueJobEdit({ ...edit, input: lockedInput }),
     ]);

@@ -8,8 +8,6 @@ import { unstoredKeysStore } from './device-storage';
 import type { QueuedWrite, WriteDefinition } from './write-definition';
 import { getEntryKey, saveWrite, updateWrite, writeStore } from './write-store';
 
-export { deleteWrite as discardWrite } from './write-store';
-
 /**
  * Resolves once the write is stored on the device. Clear the user's input only after that. While the storage is full,
  * the write is sent from memory, and `useHasUnstoredWrites` reports it if it has to wait.
