@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatDate, formatDateTime, formatElapsedTime } from './dates';
+import { formatDate, formatDateTime, formatDayHeading, formatElapsedTime } from './dates';
 
 const TIME = '2027-08-14T02:30:00Z';
 
@@ -39,4 +39,14 @@ test.each([
   ['2028-08-14T02:30:00Z', 'Aug 13, 2027'],
 ])('formatElapsedTime at %s is %s', (now, expected) => {
   expect(formatElapsedTime(TIME, new Date(now), 'America/Denver')).toBe(expected);
+});
+
+test.each([
+  ['2027-03-15T06:10:00Z', 'Today'],
+  ['2027-03-15T05:50:00Z', 'Yesterday'],
+  ['2027-03-14T06:50:00Z', 'Saturday, Mar 13'],
+  ['2027-03-07T18:00:00Z', 'Sunday, Mar 7'],
+  ['2026-03-15T18:00:00Z', 'Mar 15, 2026'],
+])('formatDayHeading(%s) is %j in Denver just after a 23-hour day', (createdAt, expectedHeading) => {
+  expect(formatDayHeading(createdAt, new Date('2027-03-15T06:30:00Z'), 'America/Denver')).toBe(expectedHeading);
 });

@@ -1,6 +1,6 @@
 import { TZDateMini } from '@date-fns/tz/date/mini';
 import { tzName } from '@date-fns/tz/tzName';
-import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -119,4 +119,19 @@ export function formatElapsedTime(value: DateInput, now: Date, timeZone: string)
   if (minuteCount < minutesInDay) return `${differenceInHours(now, value)}h ago`;
   const dayCount = Math.floor(minuteCount / minutesInDay);
   return dayCount < daysInWeek ? `${dayCount}d ago` : formatDate(value, timeZone, dayCount < 300 ? 'day' : 'date');
+}
+
+const WEEKDAY_PREFIXES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** Formats a conversation's date separator: "Today", "Yesterday", "Friday, Aug 13", or the date with its year. */
+export function formatDayHeading(createdAt: string, now: Date, timeZone: string): string {
+  const elapsedDays = (now.getTime() - Date.parse(createdAt)) / millisecondsInDay;
+  const heading = formatDate(createdAt, timeZone, elapsedDays < 300 ? 'weekday' : 'date');
+  if (elapsedDays > 3) return heading;
+
+  // Weekdays are compared because subtracting 24 hours can skip or repeat a day at a daylight-saving change.
+  const todayHeading = formatDate(now, timeZone, 'weekday');
+  if (heading === todayHeading) return 'Today';
+  const yesterdayPrefix = WEEKDAY_PREFIXES.at(WEEKDAY_PREFIXES.indexOf(todayHeading.slice(0, 3)) - 1);
+  return heading.slice(0, 3) === yesterdayPrefix ? 'Yesterday' : heading;
 }

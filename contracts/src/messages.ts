@@ -1,9 +1,7 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { MAX_BULK_APPLICANTS, MAX_SEARCH_LENGTH, type ApplicantSummary } from './applicants';
 import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
-import { formatDate } from './dates';
 import { declineTypeSchema } from './declines';
 import { documentLinksSchema } from './documents';
 import { formErrors } from './i18n/en/form-errors';
@@ -148,18 +146,3 @@ export const conversationPageSchema = createPageSchema(conversationSummarySchema
 export type ConversationPage = z.output<typeof conversationPageSchema>;
 
 export type Recipient = Pick<ApplicantSummary, 'id' | 'name' | 'language' | 'shortlistedAt'>;
-
-const WEEKDAY_PREFIXES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-
-/** Formats a conversation's date separator: "Today", "Yesterday", "Friday, Aug 13", or the date with its year. */
-export function formatDayHeading(createdAt: string, now: Date, timeZone: string): string {
-  const elapsedDays = (now.getTime() - Date.parse(createdAt)) / millisecondsInDay;
-  const heading = formatDate(createdAt, timeZone, elapsedDays < 300 ? 'weekday' : 'date');
-  if (elapsedDays > 3) return heading;
-
-  // Weekdays are compared because subtracting 24 hours can skip or repeat a day at a daylight-saving change.
-  const todayHeading = formatDate(now, timeZone, 'weekday');
-  if (heading === todayHeading) return 'Today';
-  const yesterdayPrefix = WEEKDAY_PREFIXES.at(WEEKDAY_PREFIXES.indexOf(todayHeading.slice(0, 3)) - 1);
-  return heading.slice(0, 3) === yesterdayPrefix ? 'Yesterday' : heading;
-}

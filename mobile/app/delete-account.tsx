@@ -13,7 +13,7 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { showToast } from '@/components/ui/toast';
 import { useSessionUser } from '@/context/session-provider';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { deleteUserAccount } from '@/lib/api/company';
+import { deleteUserAccount } from '@/lib/api/account';
 import { signOut } from '@/lib/session/session';
 
 const header = <NavigationHeader title="Delete account" fallbackHref="/settings" />;

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { bookkeepingQuery, downloadStatement } from '@/lib/api/billing';
+import { bookkeepingQuery, downloadStatement } from '@/lib/api/receipts';
 
 import { ReceiptEmailSheet } from './receipt-email-sheet';
 

@@ -8,7 +8,8 @@ import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
-import { createJobPaymentQuery, createReceiptQuery } from '@/lib/api/billing';
+import { createJobPaymentQuery } from '@/lib/api/billing';
+import { createReceiptQuery } from '@/lib/api/receipts';
 import { formatDateTime } from '@/lib/time-text';
 
 function RefundWarning({ jobId, boards, deadline }: { jobId: string; boards: BoardDistribution[]; deadline: Date }) {

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { saveReceiptEmail } from '@/lib/api/billing';
+import { saveReceiptEmail } from '@/lib/api/receipts';
 
 const formSchema = z.object({
   receiptEmail: z

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { bookkeepingQuery } from '@/lib/api/billing';
+import { bookkeepingQuery } from '@/lib/api/receipts';
 
 export function SpendingSummary({ pricing }: { pricing: Pricing }) {
   const { country } = useMembership().company;

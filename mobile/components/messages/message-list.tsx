@@ -1,4 +1,4 @@
-import { formatDayHeading } from '@hirebell/contracts/messages';
+import { formatDayHeading } from '@hirebell/contracts/dates';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Ref } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';

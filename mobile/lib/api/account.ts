@@ -2,6 +2,7 @@ import type { ChangeEmailRequest, ChangePasswordRequest } from '@hirebell/contra
 import { legalUrlsSchema } from '@hirebell/contracts/legal';
 import type { PushTokenRequest } from '@hirebell/contracts/notifications';
 import { supportRequestPageSchema } from '@hirebell/contracts/support';
+import type { PasswordConfirmation } from '@hirebell/contracts/team';
 import { queryOptions } from '@tanstack/react-query';
 
 import { requestJson, sendRequest } from './http-client';
@@ -22,6 +23,10 @@ export async function requestVerificationCode(): Promise<void> {
 
 export async function confirmEmailCode(code: string): Promise<void> {
   await sendRequest({ method: 'POST', url: '/me/email/confirm', data: { code } });
+}
+
+export async function deleteUserAccount(data: PasswordConfirmation): Promise<void> {
+  await sendRequest({ method: 'DELETE', url: '/me', data });
 }
 
 export async function savePushToken(data: PushTokenRequest): Promise<void> {

@@ -7,23 +7,15 @@ import {
   type CardSetup,
   type CheckoutRequest,
 } from '@hirebell/contracts/billing';
-import {
-  bookkeepingSchema,
-  getStatementFileName,
-  STATEMENT_MIME_TYPES,
-  type StatementFormat,
-} from '@hirebell/contracts/bookkeeping';
 import type { CardDetails } from '@hirebell/contracts/cards';
-import { getReceiptFileName, receiptPageSchema, receiptSchema, type Receipt } from '@hirebell/contracts/receipts';
-import { infiniteQueryOptions, queryOptions, skipToken } from '@tanstack/react-query';
+import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { CHALLENGE_RETURN } from '@/lib/platform/bank-page';
-import { downloadFile } from '@/lib/platform/download';
 
 import { cacheKeys } from './cache-keys';
 import { invalidateCachedQueries } from './cache-updates';
 import { requestJson } from './http-client';
-import { cursorPaging, listCachedItems, queryClient } from './query-client';
+import { queryClient } from './query-client';
 
 export type ChallengeAction = 'refresh' | 'cancel';
 
@@ -36,28 +28,6 @@ export const billingSummaryQuery = queryOptions({
   queryKey: [...cacheKeys.ownerBilling, 'summary'],
   queryFn: () => requestJson(billingSummarySchema, { url: '/billing' }),
 });
-
-export const bookkeepingQuery = queryOptions({
-  queryKey: [...cacheKeys.ownerBilling, 'bookkeeping'],
-  queryFn: () => requestJson(bookkeepingSchema, { url: '/billing/bookkeeping' }),
-});
-
-export const receiptListQuery = infiniteQueryOptions({
-  queryKey: [...cacheKeys.ownerBilling, 'receipts'],
-  queryFn: ({ pageParam }) =>
-    requestJson(receiptPageSchema, { url: '/billing/receipts', params: { cursor: pageParam } }),
-  ...cursorPaging,
-});
-
-/** Starts from the list's copy, so that every listed receipt opens at once and offline. */
-export function createReceiptQuery(receiptId: string) {
-  return queryOptions({
-    queryKey: [...cacheKeys.ownerBilling, 'receipt', receiptId],
-    queryFn: () => requestJson(receiptSchema, { url: `/billing/receipts/${receiptId}` }),
-    initialData: () => listCachedItems<Receipt>(receiptListQuery.queryKey).find(({ id }) => id === receiptId),
-    initialDataUpdatedAt: 0,
-  });
-}
 
 /** Each `postingId` has one quote. It is never reused, and never refetched while the owner is reading it. */
 export function createQuoteQuery(jobId: string, postingId: string | undefined) {
@@ -128,29 +98,4 @@ export function refreshAfterPayment(jobId: string): Promise<void> {
 export async function sendPaymentAction(jobId: string, action: ChallengeAction): Promise<void> {
   await requestJson(postingSchema, { method: 'POST', url: `/jobs/${jobId}/payment/${action}` });
   await refreshAfterPayment(jobId);
-}
-
-export async function saveReceiptEmail(receiptEmail: string | null): Promise<void> {
-  const bookkeeping = await requestJson(bookkeepingSchema, {
-    method: 'PATCH',
-    url: '/billing/bookkeeping',
-    data: { receiptEmail },
-  });
-  queryClient.setQueryData(bookkeepingQuery.queryKey, bookkeeping);
-}
-
-export function downloadStatement({ year, format }: { year: number; format: StatementFormat }): Promise<void> {
-  return downloadFile({
-    url: `/billing/statement.${format}?year=${year}`,
-    fileName: getStatementFileName(year, format),
-    mimeType: STATEMENT_MIME_TYPES[format],
-  });
-}
-
-export function downloadReceipt(receipt: Receipt): Promise<void> {
-  return downloadFile({
-    url: `/billing/receipts/${receipt.id}/pdf`,
-    fileName: getReceiptFileName(receipt),
-    mimeType: 'application/pdf',
-  });
 }

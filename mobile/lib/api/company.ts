@@ -32,7 +32,3 @@ export function createCompanyExport() {
 export async function closeCompany(data: PasswordConfirmation): Promise<void> {
   await sendRequest({ method: 'DELETE', url: '/company', data });
 }
-
-export async function deleteUserAccount(data: PasswordConfirmation): Promise<void> {
-  await sendRequest({ method: 'DELETE', url: '/me', data });
-}

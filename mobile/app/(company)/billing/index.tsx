@@ -15,8 +15,9 @@ import { Screen } from '@/components/ui/screen';
 import { useMembership } from '@/context/session-provider';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useScreenInfiniteQuery, useScreenQuery } from '@/hooks/use-screen-query';
-import { billingSummaryQuery, receiptListQuery } from '@/lib/api/billing';
+import { billingSummaryQuery } from '@/lib/api/billing';
 import { flattenPages } from '@/lib/api/query-client';
+import { receiptListQuery } from '@/lib/api/receipts';
 import { spacing } from '@/lib/theme/metrics';
 
 export default function BillingRoute() {

@@ -11,7 +11,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { createReceiptQuery, downloadReceipt } from '@/lib/api/billing';
+import { createReceiptQuery, downloadReceipt } from '@/lib/api/receipts';
 
 const PDF_BUTTON =
   Platform.OS === 'web'
