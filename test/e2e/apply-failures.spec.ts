@@ -2,6 +2,7 @@ import { utimes, writeFile } from 'node:fs/promises';
 
 import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 
+import { listApplicantDetails } from '../support/applicant-factories';
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { expectNoAxeViolations } from './support/accessibility';
 import { expect, getButton, getField, test } from './support/fixtures';
@@ -17,15 +18,10 @@ test.beforeEach(async ({ page, environment }) => {
   await getField(page, 'Email').fill('sam@example.com');
 });
 
-async function listApplicants() {
-  const { items } = await owner.api.get(`/jobs/${job.id}/applicants`);
-  return Promise.all(items.map(({ id }) => owner.api.get(`/applicants/${id}`)));
-}
-
 async function sendApplication(page, buttonName = 'Send application') {
   await getButton(page, buttonName).click();
   await expect(page.getByRole('heading', { name: 'Application sent' })).toBeVisible();
-  return listApplicants();
+  return listApplicantDetails(owner, job.id);
 }
 
 test('a file that changed after it was chosen is sent as chosen', async ({ page }, testInfo) => {
@@ -46,7 +42,7 @@ test('a file that cannot be read is asked for again', async ({ page }) => {
   await page.getByLabel('Résumé').setInputFiles({ name: 'cv.txt', mimeType: 'text/plain', buffer: Buffer.from('CV') });
   await getButton(page, 'Send application').click();
   await expect(page.getByRole('alert')).toContainText('Choose it again');
-  expect(await listApplicants()).toEqual([]);
+  expect(await listApplicantDetails(owner, job.id)).toEqual([]);
 });
 
 test('a résumé over the limit is left out only after a question', async ({ page }) => {
@@ -58,7 +54,7 @@ test('a résumé over the limit is left out only after a question', async ({ pag
   await getButton(page, 'Send application').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Send without your résumé?' })).toBeFocused();
   await expectNoAxeViolations(page, { allRules: true });
-  expect(await listApplicants()).toEqual([]);
+  expect(await listApplicantDetails(owner, job.id)).toEqual([]);
   await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose a file').click()]);
 
   expect(await sendApplication(page, 'Send without it')).toMatchObject([{ name: 'Sam Rivera', resume: null }]);

@@ -118,7 +118,7 @@ test('Billing downloads the statement, and sets and removes the second address',
   }
 });
 
-test('Close early names the refund that it gives up', async ({ page, environment }) => {
+test('Close early names the refund that it forfeits', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
   environment.boards.setResponseMode('deskfinch', 'rejecting');
   try {

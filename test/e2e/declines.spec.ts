@@ -11,6 +11,7 @@ import {
   getField,
   getVisibleText,
   openApp,
+  pressButtons,
   reconnectBackend,
   test,
 } from './support/fixtures';
@@ -24,10 +25,6 @@ async function createHiringRound(environment) {
     listStages: async () => (await owner.api.get(`${listPath}?sort=name`)).items.map(({ stage }) => stage),
     listDeliveries: () => applicants.map((applicant) => listReceivedLines(environment, applicant)),
   };
-}
-
-async function pressButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).click();
 }
 
 test('an edited “Decline kindly” counts as a decline after a restart', async ({ page, environment }) => {

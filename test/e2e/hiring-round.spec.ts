@@ -10,16 +10,12 @@ import { readFlyer } from '../support/pdf-page';
 import { waitForMail } from '../support/wait';
 import { chooseOption, getApplicantRow } from './support/applicant-actions';
 import { submitCardForm } from './support/billing-actions';
-import { expect, getButton, getField, getVisibleText, test } from './support/fixtures';
+import { expect, getButton, getField, getVisibleText, pressButtons, test } from './support/fixtures';
 
 const HOURS_PER_DAY = 24;
 
 function createPerson(name) {
   return { name, email: createTestEmail() };
-}
-
-async function pressButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).click();
 }
 
 async function fillFields(page, valuesByName) {

@@ -20,3 +20,8 @@ export async function createTestApplicant(environment, job, fields = {}) {
 export function withdrawTestApplicant(environment, member, { id: applicantId, jobId }) {
   return setWithdrawal(environment.server.context, { companyId: member.company.id, jobId, applicantId }, true);
 }
+
+export async function listApplicantDetails({ api }, jobId) {
+  const { items } = await api.get(`/jobs/${jobId}/applicants`);
+  return Promise.all(items.map(({ id }) => api.get(`/applicants/${id}`)));
+}

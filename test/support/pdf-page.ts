@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { createCanvas } from '@napi-rs/canvas';
 import jsQR from 'jsqr';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -20,4 +22,12 @@ export async function readFlyer(content) {
   const { canvas, ...page } = await renderFirstPdfPage(content);
   const { data: pixels, width, height } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
   return { ...page, pixels, qrText: jsQR(pixels, width, height)?.data };
+}
+
+export async function fetchFlyer(environment, member, job, query = '') {
+  const response = await fetch(`${environment.backendUrl}/jobs/${job.id}/flyer.pdf${query}`, {
+    headers: { authorization: `Bearer ${member.token}` },
+  });
+  assert.equal(response.headers.get('content-type'), 'application/pdf');
+  return readFlyer(await response.arrayBuffer());
 }

@@ -6,6 +6,7 @@ import { SUBMISSION_LIMIT } from '@hirebell/server/modules/careers/submit-applic
 import { consumeRateLimit } from '@hirebell/server/platform/http/rate-limit';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { listApplicantDetails } from '../../support/applicant-factories';
 import { createTestCompany, createTestEmail, publishDraft, publishTestJob } from '../../support/factories';
 import { fetchPage, submitApplyForm } from '../../support/public-pages';
 import { startTestEnvironment } from '../../support/test-environment';
@@ -39,11 +40,6 @@ function submitForm(fields = {}, url = job.publicUrl) {
   return submitApplyForm(url, { ...candidate, ...fields }, { 'x-forwarded-for': ipAddress });
 }
 
-async function listApplicants(jobId = job.id) {
-  const { items } = await owner.api.get(`/jobs/${jobId}/applicants`);
-  return Promise.all(items.map(({ id }) => owner.api.get(`/applicants/${id}`)));
-}
-
 async function downloadResume(applicant) {
   return Buffer.from(await (await fetch(applicant.resumeFileUrl)).arrayBuffer());
 }
@@ -72,7 +68,7 @@ describe('a valid form', () => {
     expect(response.status).toBe(303);
     expect(await environment.api.get(response.location)).toContain('Application sent');
 
-    const [applicant] = await listApplicants();
+    const [applicant] = await listApplicantDetails(owner, job.id);
     expect(applicant).toMatchObject({
       ...candidate,
       sourceBoardId: 'flyer',
@@ -91,13 +87,15 @@ describe('a valid form', () => {
     const firstResponse = await submitForm();
     const { status, location } = await submitForm({ email: ` ${candidate.email.toUpperCase()} ` });
     expect(firstResponse).toMatchObject({ status, location });
-    expect(await listApplicants()).toMatchObject([{ sourceBoardId: 'hirebell', resumeFileUrl: null }]);
+    expect(await listApplicantDetails(owner, job.id)).toMatchObject([
+      { sourceBoardId: 'hirebell', resumeFileUrl: null },
+    ]);
     expect(await countMails(candidate.email)).toBe(1);
   });
 
   test('accepts a résumé of exactly MAX_RESUME_BYTES', async () => {
     await submitForm({ resume: new File([Buffer.alloc(MAX_RESUME_BYTES, 1)], 'Resume.pages') });
-    expect((await downloadResume((await listApplicants())[0])).length).toBe(MAX_RESUME_BYTES);
+    expect((await downloadResume((await listApplicantDetails(owner, job.id))[0])).length).toBe(MAX_RESUME_BYTES);
   });
 });
 
@@ -111,9 +109,9 @@ describe('a rejected form', () => {
     expect(first.html).toContain('>&lt;/textarea&gt; &amp; more</textarea>');
 
     const second = await submitForm({ email: 'an@', ...extractPendingResumeFields(first.html) });
-    expect(await listApplicants()).toEqual([]);
+    expect(await listApplicantDetails(owner, job.id)).toEqual([]);
     await submitForm(extractPendingResumeFields(second.html));
-    expect(await downloadResume((await listApplicants())[0])).toEqual(RESUME_CONTENT);
+    expect(await downloadResume((await listApplicantDetails(owner, job.id))[0])).toEqual(RESUME_CONTENT);
   });
 
   test('keeps the fields before and after a résumé that is over the limit', async () => {
@@ -125,7 +123,7 @@ describe('a rejected form', () => {
     expect(extractFieldError(html, 'resume')).toContain('over 10 MB');
     expect(html).toContain(`value="${candidate.email}"`);
     expect(html).toContain('>I can start Monday.</textarea>');
-    expect(await listApplicants()).toEqual([]);
+    expect(await listApplicantDetails(owner, job.id)).toEqual([]);
   });
 
   test('asks again for a kept file that was deleted after a day', async () => {
@@ -134,7 +132,7 @@ describe('a rejected form', () => {
     await waitForIdleTasks(environment);
     for (const fields of [extractPendingResumeFields(html), { pendingResumeId: '../documents' }])
       expect(extractFieldError((await submitForm(fields)).html, 'resume')).toContain('Choose it again');
-    expect(await listApplicants()).toEqual([]);
+    expect(await listApplicantDetails(owner, job.id)).toEqual([]);
   });
 
   test('requires only the questions that are marked required', async () => {
@@ -149,7 +147,9 @@ describe('a rejected form', () => {
     expect(extractFieldError(html, 'question-0')).toBe('Choose an answer.');
     expect(html).toContain('value="Closing" checked');
     await submitForm({ [weekendField]: 'Yes' });
-    expect(await listApplicants()).toMatchObject([{ answers: [{ answer: 'Yes' }, { answer: null }] }]);
+    expect(await listApplicantDetails(owner, job.id)).toMatchObject([
+      { answers: [{ answer: 'Yes' }, { answer: null }] },
+    ]);
   });
 
   test('moves to the repost when the job was reposted after the page was opened', async () => {
@@ -162,8 +162,10 @@ describe('a rejected form', () => {
     expect(status).toBe(409);
 
     await submitForm(extractPendingResumeFields(html), environment.backendUrl + /action="([^"]+)/.exec(html)[1]);
-    expect(await listApplicants()).toEqual([]);
-    expect(await listApplicants(repost.id)).toMatchObject([{ sourceBoardId: 'share', resume: { fileName: 'cv.pdf' } }]);
+    expect(await listApplicantDetails(owner, job.id)).toEqual([]);
+    expect(await listApplicantDetails(owner, repost.id)).toMatchObject([
+      { sourceBoardId: 'share', resume: { fileName: 'cv.pdf' } },
+    ]);
   });
 
   test('shows the new terms when the job was reposted at lower pay after the page was opened', async () => {
@@ -177,7 +179,7 @@ describe('a rejected form', () => {
     expect(text).toContain('Pay is now $18 an hour (was $22 an hour)');
     expect(text).not.toContain('Location is now');
     expect(text).toContain('Weekends only.');
-    expect(await listApplicants(id)).toEqual([]);
+    expect(await listApplicantDetails(owner, id)).toEqual([]);
   });
 
   test('says that nothing was sent when the company closed after the page was opened', async () => {
@@ -215,13 +217,13 @@ describe('a rejected form', () => {
 describe('abuse limits', () => {
   test('an application with a filled honeypot is kept as possible spam, without a mail', async () => {
     expect((await submitForm({ homepage: 'https://spam.example' })).status).toBe(303);
-    expect(await listApplicants()).toMatchObject([{ ...candidate, possibleSpam: true }]);
+    expect(await listApplicantDetails(owner, job.id)).toMatchObject([{ ...candidate, possibleSpam: true }]);
     expect(await countMails(candidate.email)).toBe(0);
   });
 
   test('advancing an applicant clears possible spam, unlike a rejection or its undo', async () => {
     await submitForm({ homepage: 'https://autofill.example' });
-    const [{ id }] = await listApplicants();
+    const [{ id }] = await listApplicantDetails(owner, job.id);
     for (const [stage, possibleSpam] of [
       ['rejected', true],
       ['new', true],
@@ -229,7 +231,7 @@ describe('abuse limits', () => {
       ['new', false],
     ]) {
       await owner.api.patch(`/applicants/${id}`, { stage });
-      expect(await listApplicants()).toMatchObject([{ stage, possibleSpam }]);
+      expect(await listApplicantDetails(owner, job.id)).toMatchObject([{ stage, possibleSpam }]);
     }
   });
 
@@ -276,7 +278,7 @@ describe('abuse limits', () => {
       const subject = { address: ipAddress, recipient: candidate.email, company: owner.company.id }[scope];
       await consumeRateLimit(environment.server.context, limit, subject, limit.maxCount);
       await submitForm();
-      expect(await listApplicants()).toMatchObject([candidate]);
+      expect(await listApplicantDetails(owner, job.id)).toMatchObject([candidate]);
       expect(await countMails(candidate.email)).toBe(0);
     },
   );

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createTestCompany, createTestDraft, publishDraft, publishTestJob } from '../../support/factories';
 import { createTestImage, uploadTestLogo } from '../../support/logo-factories';
-import { readFlyer } from '../../support/pdf-page';
+import { fetchFlyer } from '../../support/pdf-page';
 import { startTestEnvironment } from '../../support/test-environment';
 
 let environment;
@@ -12,18 +12,10 @@ beforeAll(async () => {
 });
 afterAll(() => environment.stop());
 
-async function fetchFlyer(member, job, query = '') {
-  const response = await fetch(`${environment.backendUrl}/jobs/${job.id}/flyer.pdf${query}`, {
-    headers: { authorization: `Bearer ${member.token}` },
-  });
-  expect(response.headers.get('content-type')).toBe('application/pdf');
-  return readFlyer(await response.arrayBuffer());
-}
-
 test('the QR code leads to the job with the flyer as its source, and later to the repost', async () => {
   const owner = await createTestCompany(environment);
   const job = await publishTestJob(owner, { title: 'Barista & Cashier - Part-time', payMin: 2550, payMax: 2550 });
-  const { text, qrText } = await fetchFlyer(owner, job);
+  const { text, qrText } = await fetchFlyer(environment, owner, job);
   expect(text).toContain('We’re hiring Barista & Cashier - Part-time $25.50 an hour');
   expect(await fetch(qrText)).toMatchObject({ status: 200, url: `${job.publicUrl}?source=flyer` });
 
@@ -36,7 +28,7 @@ test.each(['Łukasz & Nguyễn', '李记 Noodle House', '서울 김밥', 'Ελλ
   'the flyer has a glyph for every character of "%s"',
   async (name) => {
     const owner = await createTestCompany(environment, { name });
-    expect((await fetchFlyer(owner, await publishTestJob(owner))).text).toContain(name);
+    expect((await fetchFlyer(environment, owner, await publishTestJob(owner))).text).toContain(name);
   },
 );
 
@@ -45,7 +37,7 @@ test('a logo and the longest name, title and location fit on one page with a rea
   await uploadTestLogo(owner, await createTestImage({ background: '#ff0000' }).png().toBuffer());
   const job = await publishTestJob(owner, { title: 'W'.repeat(100), location: 'Denver '.repeat(28), payMin: 1e12 });
 
-  const { pageCount, text, pixels, qrText } = await fetchFlyer(owner, job);
+  const { pageCount, text, pixels, qrText } = await fetchFlyer(environment, owner, job);
   expect(pageCount).toBe(1);
   expect(text.replaceAll(' ', '')).toContain(job.title);
   expect(Buffer.from(pixels).includes(Buffer.from('ff0000ff'.repeat(20), 'hex'))).toBe(true);
@@ -55,7 +47,7 @@ test('a logo and the longest name, title and location fit on one page with a rea
 test('a bilingual flyer has its own wording and the facts in both languages, and the title once', async () => {
   const owner = await createTestCompany(environment);
   const job = await publishTestJob(owner, { title: 'Line Cook', payMin: 1800, payMax: 1800, schedule: ['mornings'] });
-  const { pageCount, text, qrText } = await fetchFlyer(owner, job, '?bilingual=true');
+  const { pageCount, text, qrText } = await fetchFlyer(environment, owner, job, '?bilingual=true');
   expect(pageCount).toBe(1);
   expect(text).toMatch(/We’re hiring Estamos contratando Line Cook \$18 an hour .*Mornings \$18 por hora .*Mañanas/);
   expect(text).toContain('Escanea y postúlate en un minuto');

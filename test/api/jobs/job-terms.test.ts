@@ -5,7 +5,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 
 import { PREMIUM_BOARD_IDS, restrictCatalog } from '../../support/board-support';
 import { createTestCompany, createTestDraft, publishTestJob } from '../../support/factories';
-import { readFlyer } from '../../support/pdf-page';
+import { fetchFlyer } from '../../support/pdf-page';
 import { fetchPage, parseJsonLd } from '../../support/public-pages';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitForIdleTasks } from '../../support/wait';
@@ -66,12 +66,6 @@ test('a board receives the terms as fields and in the description, and no prefer
   );
 });
 
-async function fetchFlyer(job) {
-  const headers = { authorization: `Bearer ${owner.token}` };
-  const response = await fetch(`${environment.backendUrl}/jobs/${job.id}/flyer.pdf`, { headers });
-  return readFlyer(await response.arrayBuffer());
-}
-
 test('the public page, listing card, flyer and JSON-LD state the terms', async () => {
   const job = await publishTestJob(owner, {
     ...TERMS,
@@ -83,7 +77,11 @@ test('the public page, listing card, flyer and JSON-LD state the terms', async (
   const { html } = await fetchPage(job.publicUrl);
   const listing = await fetchPage(`${environment.backendUrl}/careers?q=weekend+sommelier`);
 
-  for (const text of [html.replace(/<(script|head)\b.*?<\/\1>/gs, ''), listing.html, (await fetchFlyer(job)).text]) {
+  for (const text of [
+    html.replace(/<(script|head)\b.*?<\/\1>/gs, ''),
+    listing.html,
+    (await fetchFlyer(environment, owner, job)).text,
+  ]) {
     expect(text).toContain('$16.27 an hour plus tips and bonus');
     expect(text).toContain('Evenings and weekends');
     expect(text).toContain('Paid sick leave and free meals');
@@ -102,7 +100,10 @@ test('the public page, listing card, flyer and JSON-LD state the terms', async (
 test('a flyer with every term fits on one page with a readable QR code', async () => {
   const terms = { extraPay: extraPaySchema.options, schedule: scheduleSchema.options, benefits: benefitSchema.options };
   const job = await publishTestJob(owner, { ...terms, title: 'W'.repeat(100), payMin: 1800, openingCount: 99 });
-  expect(await fetchFlyer(job)).toMatchObject({ pageCount: 1, qrText: expect.stringContaining(job.shortUrl) });
+  expect(await fetchFlyer(environment, owner, job)).toMatchObject({
+    pageCount: 1,
+    qrText: expect.stringContaining(job.shortUrl),
+  });
 });
 
 test('isTownConfirmed makes an unlisted town the city, until the location changes', async () => {

@@ -70,6 +70,10 @@ export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export async function pressButtons(page, ...names) {
+  for (const name of names) await getButton(page, name).click();
+}
+
 export function getField(scope, name) {
   return scope.getByRole('textbox', { name, exact: true });
 }
