@@ -18,9 +18,8 @@ import type { MemberActor } from '../../platform/sessions/sessions';
 import { getUserContact } from '../../platform/sessions/user-rows';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { assertCurrentOwner, getCompanyRow, lockOwnedCompany } from '../companies';
-import { createDeclineError } from './billing-errors';
 import { cancelAbandonedChallenge, CHALLENGE_POLL_INTERVAL_MS, findReturnUrl } from './challenges';
-import { deleteCardTask, replacePaymentMethod } from './payment-methods';
+import { createDeclineError, deleteCardTask, replacePaymentMethod } from './payment-methods';
 import { isWithinReplayWindow, PAYMENT_TASK_OPTIONS } from './unresolved-payments';
 
 // Both limits keep the route from being used to test stolen card numbers; one client can create many companies.

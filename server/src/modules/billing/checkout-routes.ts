@@ -2,7 +2,7 @@ import { checkoutQuoteSchema, checkoutRequestSchema, postingSchema, pricingSchem
 import { idParamsSchema } from '@hirebell/contracts/common';
 
 import type { Context } from '../../platform/context';
-import { getMember } from '../../platform/http/access';
+import { getMember, getSender } from '../../platform/http/access';
 import type { HttpApp } from '../../platform/server-module';
 import { confirmCheckout } from './checkout';
 import { cancelJobPayment, getJobPayment, refreshJobPayment } from './job-payments';
@@ -34,8 +34,7 @@ export function registerCheckoutRoutes(app: HttpApp, context: Context): void {
       },
     },
     async (request, reply) => {
-      const payer = { ...getMember(request), ipAddress: request.ip };
-      const posting = await confirmCheckout(context, payer, request.params.id, request.body);
+      const posting = await confirmCheckout(context, getSender(request), request.params.id, request.body);
       return reply.code(posting.status === 'pending' ? 202 : 200).send(posting);
     },
   );

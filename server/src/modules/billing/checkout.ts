@@ -12,11 +12,10 @@ import type { MemberActor } from '../../platform/sessions/sessions';
 import { assertNotSuspended, enforceTrialQuotas, lockOwnedCompany } from '../companies';
 import { assertNoPendingRound, lockJobRow, markJobPendingPayment, parseJobFields, type JobRow } from '../jobs';
 import { screenDraft } from '../moderation';
-import { createDeclineError } from './billing-errors';
 import { findReturnUrl } from './challenges';
-import { findPaymentMethod } from './payment-methods';
+import { createDeclineError, getPaymentMethod } from './payment-methods';
 import { findPostingRow, getPostingRow, mapPosting, type PostingRow } from './posting-rows';
-import { calculateJobQuote, calculatePricing } from './quotes';
+import { assertExpectedPrice, calculateJobQuote, calculatePricing } from './quotes';
 import { enqueueReconciliation } from './reconciliation';
 import { advancePosting, settlePosting } from './settlement';
 
@@ -93,15 +92,9 @@ async function beginCheckout(
   assertPublishable(job, expectedVersion);
   await screenDraft(transaction, job);
   await assertNoPendingRound(transaction, job);
-  const card = await findPaymentMethod(transaction, companyId);
-  if (!card) throw new HttpError(409, 'card_required', `companyId ${companyId} has no saved card`);
+  const card = await getPaymentMethod(transaction, companyId);
   const quote = calculateJobQuote(transaction, calculatePricing(transaction, company.trialEndsAt), job);
-  if (quote.total !== expectedTotal) {
-    const message = `expectedTotal ${expectedTotal} does not match quote total ${quote.total} for jobId ${jobId}`;
-    throw new HttpError(409, 'price_changed', message);
-  }
-  if (expectedCurrency && quote.currency !== expectedCurrency)
-    throw new HttpError(409, 'price_changed', `expectedCurrency ${expectedCurrency} does not match ${quote.currency}`);
+  assertExpectedPrice(quote, { expectedTotal, expectedCurrency }, jobId);
   if (expectedCard && quote.total > 0 && !isSameCard(expectedCard, card))
     throw new HttpError(409, 'card_changed', `expectedCard is not the saved card of companyId ${companyId}`);
   await enforceRateLimit(transaction, CHECKOUT_LIMIT, jobId);

@@ -14,11 +14,12 @@ import { refundPostingTask } from './refunds';
 
 export { findReceiptEmail } from './bookkeeping';
 export { confirmCheckout } from './checkout';
-export { findPaymentMethod } from './payment-methods';
-export { findPostingRow, listJobRefunds, markPostingNotCharged } from './posting-rows';
-export { calculateFutureQuote } from './quotes';
+export { getPaymentMethod } from './payment-methods';
+export { findPostingRow, markPostingNotCharged } from './posting-rows';
+export { assertExpectedPrice, calculateJobQuote, calculatePricing } from './quotes';
 export { renderReceiptPdf } from './receipt-pdf';
 export { formatReceiptNumber, listReceipts } from './receipt-queries';
+export { listJobRefunds } from './refund-rows';
 export { requestRefund } from './refunds';
 
 export const billingModule: ServerModule = {

@@ -1,9 +1,11 @@
+import type { FailureReason } from '@hirebell/contracts/billing';
 import { getCardExpiryStatus, type SavedCard } from '@hirebell/contracts/cards';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
+import { HttpError } from '../../platform/http/http-error';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 
 const DELETION_RECHECK_DELAY_MS = 5 * millisecondsInMinute;
@@ -12,11 +14,18 @@ const MAX_DELETION_ATTEMPTS = 180;
 
 type PaymentMethodRow = TableRow<'payment_methods'>;
 
-export async function findPaymentMethod({ database }: Context, companyId: string): Promise<PaymentMethodRow | null> {
-  return (
-    (await database.selectFrom('payment_methods').selectAll().where('companyId', '=', companyId).executeTakeFirst()) ??
-    null
-  );
+export function findPaymentMethod({ database }: Context, companyId: string): Promise<PaymentMethodRow | undefined> {
+  return database.selectFrom('payment_methods').selectAll().where('companyId', '=', companyId).executeTakeFirst();
+}
+
+export async function getPaymentMethod(context: Context, companyId: string): Promise<PaymentMethodRow> {
+  const card = await findPaymentMethod(context, companyId);
+  if (!card) throw new HttpError(409, 'card_required', `companyId ${companyId} has no saved card`);
+  return card;
+}
+
+export function createDeclineError(reason: FailureReason): HttpError {
+  return new HttpError(402, 'card_declined', `The card was declined with reason ${reason}`, { details: { reason } });
 }
 
 export function mapSavedCard(row: PaymentMethodRow, now: Date): SavedCard {
@@ -56,7 +65,7 @@ export const deleteCardTask = defineTask({
   },
 });
 
-/** Forgets the card of a locked company, cancels its unfinished setups, and queues the deletion at the processor. */
+/** Deletes the card of a locked company, cancels its unfinished setups, and queues the deletion at the processor. */
 export async function removePaymentMethod(transaction: Context, { companyId }: { companyId: string }): Promise<void> {
   const { database, clock } = transaction;
   await database

@@ -1,4 +1,4 @@
-// What the owner is told about a charge. She may have left Checkout at any point after Confirm.
+// Notices about a charge. The owner may have left Checkout at any point after Confirm.
 
 import { FAILURE_REASON_TEXTS, type FailureReason } from '@hirebell/contracts/billing';
 

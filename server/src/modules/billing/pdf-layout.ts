@@ -43,7 +43,7 @@ function drawHeader(document: PdfDocument, { title, figures }: BillingDocument):
   return panel.y + panel.height;
 }
 
-function isRowFitting(document: PdfDocument, cells: Cell[], top: number): boolean {
+function canFitRow(document: PdfDocument, cells: Cell[], top: number): boolean {
   const availableHeight = document.page.height - PAGE_MARGIN - FOOTER_HEIGHT - top;
   return cells.every((cell) => measureText(document, cell.text, cell).height + ROW_PADDING <= availableHeight);
 }
@@ -82,7 +82,7 @@ function drawTable(
         align: 'right',
       },
     ];
-    if (!isRowFitting(document, cells, y)) {
+    if (!canFitRow(document, cells, y)) {
       document.addPage();
       y = drawCaption(document, `${caption}, continued`, PAGE_MARGIN);
     }

@@ -1,5 +1,4 @@
 import type { Posting } from '@hirebell/contracts/billing';
-import type { Refund } from '@hirebell/contracts/refunds';
 
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
@@ -7,8 +6,6 @@ import { isChallengeAbandoned } from './challenges';
 
 export type PostingRow = TableRow<'postings'>;
 type PostingLineRow = TableRow<'posting_lines'>;
-export type RefundRow = TableRow<'refunds'>;
-export type VisibleRefundRow = RefundRow & Pick<Refund, 'status'>;
 
 export function findPostingRow({ database }: Context, postingId: string): Promise<PostingRow | undefined> {
   return database.selectFrom('postings').selectAll().where('id', '=', postingId).executeTakeFirst();
@@ -48,39 +45,6 @@ export async function listPostingLines({ database }: Context, postingIds: string
     .where('postingId', 'in', postingIds)
     .orderBy('lineIndex')
     .execute();
-}
-
-export async function listRefunds({ database }: Context, postingIds: string[]): Promise<RefundRow[]> {
-  if (postingIds.length === 0) return [];
-  return database
-    .selectFrom('refunds')
-    .selectAll()
-    .where('postingId', 'in', postingIds)
-    .orderBy('refundIndex')
-    .execute();
-}
-
-export function isRefundOwed({ status }: RefundRow): boolean {
-  return status === 'pending' || status === 'failed';
-}
-
-export function isRefundVisible(row: RefundRow): row is VisibleRefundRow {
-  return row.status !== 'canceled';
-}
-
-export function mapRefund({ type, amount, status, completedAt }: VisibleRefundRow): Refund {
-  return { type, amount, status, completedAt: completedAt?.toISOString() ?? null };
-}
-
-export async function listJobRefunds({ database }: Context, jobId: string): Promise<Refund[]> {
-  const rows = await database
-    .selectFrom('refunds')
-    .innerJoin('postings', 'postings.id', 'refunds.postingId')
-    .selectAll('refunds')
-    .where('jobId', '=', jobId)
-    .orderBy('refundIndex')
-    .execute();
-  return rows.filter(isRefundVisible).map(mapRefund);
 }
 
 function getPendingReason(row: PostingRow, now: Date): Posting['pendingReason'] {

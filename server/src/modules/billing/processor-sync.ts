@@ -10,7 +10,7 @@ import type { ProcessorReceipt } from '../../adapters/payment-gateway';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import { isRefundOwed, listRefunds, type PostingRow, type RefundRow } from './posting-rows';
+import type { PostingRow } from './posting-rows';
 import {
   calculateBalance,
   cancelRefund,
@@ -21,6 +21,7 @@ import {
   updateRefund,
   type RefundLedger,
 } from './refund-ledger';
+import { isRefundOwed, listRefunds, type RefundRow } from './refund-rows';
 import { reportToSupport } from './unresolved-payments';
 
 const RECENT_SYNC_INTERVAL_MS = 6 * millisecondsInHour;

@@ -17,9 +17,10 @@ import { getAppUrl } from '../../platform/http/app-url';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { findOwner, MAX_MAIL_ATTEMPTS, sendNoticeMail, type NoticeMail } from '../notifications';
 import { findReceiptEmail } from './bookkeeping';
-import { isRefundVisible, listRefunds, mapRefund, type PostingRow } from './posting-rows';
+import type { PostingRow } from './posting-rows';
 import { renderReceiptPdf } from './receipt-pdf';
 import { getReceipt } from './receipt-queries';
+import { isRefundVisible, listRefunds, mapRefund } from './refund-rows';
 
 type MailText = Pick<NoticeMail, 'subject' | 'heading' | 'paragraphs'>;
 

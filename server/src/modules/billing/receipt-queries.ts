@@ -11,7 +11,8 @@ import type { Database } from '../../platform/database/connection';
 import type { TableRow } from '../../platform/database/schema';
 import { createNotFoundError } from '../../platform/http/http-error';
 import { createPage, decodeCursor } from '../../platform/http/pagination';
-import { isRefundVisible, listPostingLines, listRefunds, mapRefund } from './posting-rows';
+import { listPostingLines } from './posting-rows';
+import { isRefundVisible, listRefunds, mapRefund } from './refund-rows';
 
 const sortKeySchema = z.tuple([z.int()]);
 

@@ -46,7 +46,7 @@ async function escalatePosting(transaction: Context, posting: PostingRow): Promi
   await notifyPaymentEscalated(transaction, await getJobRow(transaction, posting.companyId, posting.jobId));
 }
 
-/** No request is waiting for this result, so the owner gets a push. A failure notifies her in any case. */
+/** No request is waiting for this result, so the owner gets a push. failPosting() sends that of a decline. */
 async function applyLateResult(transaction: Context, posting: PostingRow, result: PostingResult): Promise<void> {
   if (!(await applyPostingResult(transaction, posting, result)) || result.status === 'declined') return;
   const job = await getJobRow(transaction, posting.companyId, posting.jobId);

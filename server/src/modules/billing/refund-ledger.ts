@@ -10,16 +10,10 @@ import { getRefundLabel } from '@hirebell/contracts/refunds';
 import type { Context } from '../../platform/context';
 import { recordJobEvent } from '../jobs';
 import { notifyOwner } from '../notifications';
-import {
-  isRefundVisible,
-  listRefunds,
-  mapRefund,
-  type PostingRow,
-  type RefundRow,
-  type VisibleRefundRow,
-} from './posting-rows';
+import type { PostingRow } from './posting-rows';
 import { enqueueReceiptMail } from './receipt-mail';
 import { getReceipt } from './receipt-queries';
+import { isRefundVisible, listRefunds, mapRefund, type RefundRow, type VisibleRefundRow } from './refund-rows';
 import { isWithinReplayWindow } from './unresolved-payments';
 
 /** Locks the job, then the Posting. `job` is undefined after the company has been closed, which keeps only its Postings. */

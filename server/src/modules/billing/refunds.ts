@@ -4,16 +4,9 @@ import { formatMoney } from '@hirebell/contracts/money';
 
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { createNotFoundError, HttpError } from '../../platform/http/http-error';
+import { HttpError } from '../../platform/http/http-error';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import {
-  findPostingRow,
-  getPostingRow,
-  isRefundOwed,
-  listRefunds,
-  type PostingRow,
-  type RefundRow,
-} from './posting-rows';
+import { getPostingRow, type PostingRow } from './posting-rows';
 import { recordProcessorReceipt } from './processor-sync';
 import {
   calculateBalance,
@@ -23,6 +16,7 @@ import {
   lockRefundLedger,
   type RefundLedger,
 } from './refund-ledger';
+import { isRefundOwed, listRefunds, type RefundRow } from './refund-rows';
 import {
   ESCALATED_RECHECK_DELAY_MS,
   findProcessorReceipt,
@@ -91,15 +85,10 @@ export function getRefundableAmount(ledger: RefundLedger): number {
   return ledger.posting.status === 'succeeded' ? Math.max(0, calculateBalance(ledger)) : 0;
 }
 
-/** Queues a refund of `amount` minor units, or of all that is refundable. The job is not changed. */
-export function requestRefund(
-  context: Context,
-  postingId: string,
-  requestedAmount?: number,
-): Promise<{ postingId: string; amount: number; currency: string }> {
+/** Queues a refund of `requestedAmount`, or of all that is refundable, and returns its minor units. */
+export function requestRefund(context: Context, postingId: string, requestedAmount?: number): Promise<number> {
   return runTransaction(context, async (transaction) => {
-    const posting = await findPostingRow(transaction, postingId);
-    if (!posting) throw createNotFoundError('Posting', postingId);
+    const posting = await getPostingRow(transaction, postingId);
     const ledger = await lockRefundLedger(transaction, posting);
     const refundableAmount = getRefundableAmount(ledger);
     const amount = requestedAmount ?? refundableAmount;
@@ -109,6 +98,6 @@ export function requestRefund(
     }
     await insertRefund(transaction, ledger, { type: 'operator', amount });
     await enqueueTasks(transaction, refundPostingTask, [{ postingId }]);
-    return { postingId, amount, currency: posting.currency };
+    return amount;
   });
 }

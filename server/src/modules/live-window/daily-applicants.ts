@@ -8,8 +8,6 @@ import type { JobRow } from '../jobs';
 /** Every time zone's midnight falls on a multiple of this. CONVERT_TZ() needs tables that many servers lack. */
 const INTERVAL_SECONDS = 15 * secondsInMinute;
 
-export type JobDates = Pick<JobRow, 'id' | 'postedAt' | 'expiresAt' | 'closedAt'>;
-
 /** Returns a function that gives the calendar date in `timeZone` as YYYY-MM-DD. */
 function createLocalDateFormatter(timeZone: string): (time: Date | number) => string {
   const dateFormat = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
@@ -21,7 +19,7 @@ function createLocalDateFormatter(timeZone: string): (time: Date | number) => st
 
 export async function countDailyApplicants(
   { database, clock }: Context,
-  { id, postedAt, expiresAt, closedAt }: JobDates,
+  { id, postedAt, expiresAt, closedAt }: JobRow,
   timeZone: string,
 ): Promise<JobResults['dailyApplicants']> {
   if (!postedAt || !expiresAt) return [];

@@ -5,13 +5,14 @@ import { timelineSchema } from '@hirebell/contracts/timeline';
 
 import { getMember } from '../../platform/http/access';
 import type { ServerModule } from '../../platform/server-module';
-import { closeJob, getJob } from '../jobs';
+import { getCompanyRow } from '../companies';
+import { closeJob, getJob, getJobRow } from '../jobs';
 import { expireDueJobs } from './expiry';
 import { enqueueDueReminders, sendExpiryNoticeTask } from './expiry-notices';
 import { liveWindowMigrations } from './migrations';
 import { registerRedistributionRoutes } from './redistribution-routes';
 import { registerRepostRoutes } from './repost-routes';
-import { getJobResults } from './results';
+import { calculateJobResults } from './results';
 import { runScheduledRepostTask } from './scheduled-repost-task';
 import { cancelScheduledReposts } from './scheduled-reposts';
 import { listTimelineEvents } from './timeline';
@@ -56,8 +57,14 @@ export const liveWindowModule: ServerModule = {
       }),
     );
 
-    app.get('/jobs/:id/results', { config, schema: { params, response: { 200: jobResultsSchema } } }, (request) =>
-      getJobResults(context, getMember(request).companyId, request.params.id),
+    app.get(
+      '/jobs/:id/results',
+      { config, schema: { params, response: { 200: jobResultsSchema } } },
+      async (request) => {
+        const { companyId } = getMember(request);
+        const job = await getJobRow(context, companyId, request.params.id);
+        return calculateJobResults(context, job, (await getCompanyRow(context, companyId)).timeZone);
+      },
     );
   },
 };

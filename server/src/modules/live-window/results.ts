@@ -3,9 +3,9 @@ import { calculateCostPerPerson, type JobResults } from '@hirebell/contracts/res
 
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
-import { createNotFoundError } from '../../platform/http/http-error';
 import { listJobRefunds } from '../billing';
-import { countDailyApplicants, type JobDates } from './daily-applicants';
+import type { JobRow } from '../jobs';
+import { countDailyApplicants } from './daily-applicants';
 
 type SourceResult = JobResults['sources'][number];
 
@@ -46,7 +46,7 @@ function compareSources(left: SourceResult, right: SourceResult): number {
   );
 }
 
-export async function calculateJobResults(context: Context, job: JobDates, timeZone: string): Promise<JobResults> {
+export async function calculateJobResults(context: Context, job: JobRow, timeZone: string): Promise<JobResults> {
   const { database, boardCatalog, settings } = context;
   const [sourceRows, viewRows, postingRows, refunds, dailyApplicants] = await Promise.all([
     countApplicantsBySource(context, job.id),
@@ -94,15 +94,4 @@ export async function calculateJobResults(context: Context, job: JobDates, timeZ
     sources: sources.sort(compareSources),
     premiumBoards,
   };
-}
-
-export async function getJobResults(context: Context, companyId: string, jobId: string): Promise<JobResults> {
-  const job = await context.database
-    .selectFrom('jobs')
-    .innerJoin('companies', 'companies.id', 'jobs.companyId')
-    .select(['jobs.id', 'postedAt', 'expiresAt', 'closedAt', 'timeZone'])
-    .where('jobs.id', '=', jobId)
-    .where('companyId', '=', companyId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Job', jobId));
-  return calculateJobResults(context, job, job.timeZone);
 }

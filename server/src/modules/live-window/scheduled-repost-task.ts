@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { HttpError } from '../../platform/http/http-error';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import { confirmCheckout } from '../billing';
+import { confirmCheckout, findPostingRow } from '../billing';
 import { lockCompanyRow } from '../companies';
 import { getJobRow, lockJobRow } from '../jobs';
 import { notifyOwner } from '../notifications';
@@ -78,14 +78,10 @@ async function attemptRepost(context: Context, payload: Payload): Promise<Repost
 /** A Posting from any attempt overrides `refusal`. The billing module reports one that is failed or pending. */
 function reportOutcome(context: Context, { companyId, jobId }: Payload, refusal: RepostSkipReason | null) {
   return runTransaction(context, async (transaction) => {
-    const { database, settings } = transaction;
+    const { settings } = transaction;
     const row = await findScheduledRepost(transaction, jobId);
     if (!row) return;
-    const posting = await database
-      .selectFrom('postings')
-      .select(['status', 'jobId', 'total', 'currency'])
-      .where('id', '=', row.postingId)
-      .executeTakeFirst();
+    const posting = await findPostingRow(transaction, row.postingId);
     const skipReason = posting ? null : (refusal ?? 'refused');
     if (!(await finishScheduledRepost(transaction, jobId, skipReason))) return;
 

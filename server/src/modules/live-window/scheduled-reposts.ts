@@ -7,7 +7,7 @@ import { runTransaction } from '../../platform/database/transaction';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getUserContact } from '../../platform/sessions/user-rows';
-import { calculateFutureQuote, findPaymentMethod } from '../billing';
+import { assertExpectedPrice, calculateJobQuote, calculatePricing, getPaymentMethod } from '../billing';
 import { lockOwnedCompany } from '../companies';
 import { assertJobLive, lockJobRow } from '../jobs';
 import { enqueueNoticeMail, notifyOwner } from '../notifications';
@@ -31,7 +31,7 @@ export async function getRepostSchedule(context: Context, companyId: string, job
   return {
     scheduledRepost: row && !row.finishedAt ? { expectedTotal: row.expectedTotal, currency: row.currency } : null,
     skipReason: row?.skipReason ?? null,
-    quote: calculateFutureQuote(context, job, job.trialEndsAt, job.expiresAt ?? context.clock.now()),
+    quote: calculateJobQuote(context, calculatePricing(context, job.trialEndsAt, job.expiresAt ?? undefined), job),
     isFilled: Boolean(job.isFilled),
   };
 }
@@ -41,20 +41,16 @@ export function scheduleRepost(
   context: Context,
   owner: MemberActor,
   jobId: string,
-  { expectedTotal, expectedCurrency }: ScheduleRepostRequest,
+  request: ScheduleRepostRequest,
 ): Promise<void> {
   const { companyId, userId } = owner;
   return runTransaction(context, async (transaction) => {
     await lockOwnedCompany(transaction, owner);
     assertJobLive(transaction, await lockJobRow(transaction, companyId, jobId));
-    if (!(await findPaymentMethod(transaction, companyId)))
-      throw new HttpError(409, 'card_required', `companyId ${companyId} has no saved card`);
-    const { total, currency } = (await getRepostSchedule(transaction, companyId, jobId)).quote;
-    if (total !== expectedTotal || currency !== (expectedCurrency ?? currency)) {
-      const message = `expectedTotal ${expectedTotal} does not match total ${total} ${currency} at expiry of jobId ${jobId}`;
-      throw new HttpError(409, 'price_changed', message);
-    }
-
+    await getPaymentMethod(transaction, companyId);
+    const { quote } = await getRepostSchedule(transaction, companyId, jobId);
+    assertExpectedPrice(quote, request, jobId);
+    const { total: expectedTotal, currency } = quote;
     await transaction.database
       .replaceInto('scheduled_reposts')
       .values({ jobId, userId, expectedTotal, currency, postingId: randomUUID(), createdAt: transaction.clock.now() })
@@ -68,7 +64,7 @@ export function unscheduleRepost(context: Context, companyId: string, jobId: str
     const job = await lockJobRow(transaction, companyId, jobId);
     const row = await findScheduledRepost(transaction, jobId);
     if (!row || row.skipReason) return;
-    // The stored status, so that she can still cancel while the expiry job is late.
+    // The stored status, so that the owner can still cancel while the expiry job is late.
     if (job.status !== 'live') throw new HttpError(409, 'job_not_live', `The repost of jobId ${jobId} has started`);
     await transaction.database.deleteFrom('scheduled_reposts').where('jobId', '=', jobId).execute();
   });

@@ -34,7 +34,7 @@ async function refundPosting(transaction: Context, postingId: string, amountText
   const parsedAmount = amountText === undefined ? undefined : parseMoney(amountText, currency);
   if (parsedAmount && 'errorText' in parsedAmount)
     throw new ConfigurationError(`--amount "${amountText}" is invalid: ${parsedAmount.errorText}`);
-  const { amount } = await requestRefund(transaction, postingId, parsedAmount?.minorUnits);
+  const amount = await requestRefund(transaction, postingId, parsedAmount?.minorUnits);
   return { refund: formatMoney(amount, currency), charge: formatMoney(total, currency), cardLast4, companyId, jobId };
 }
 
