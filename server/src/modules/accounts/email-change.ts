@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { createOneTimeCode, hashCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
 import { enforceEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
@@ -54,11 +54,11 @@ export const sendEmailChangeCodeTask = defineTask({
       .executeTakeFirst();
     if (!change) return;
 
-    const code = generateCode();
+    const { code, codeHash } = createOneTimeCode(settings);
     // The condition on email keeps this code from confirming an address that was requested after the read above.
     await database
       .updateTable('email_changes')
-      .set({ codeHash: hashCode(settings, code), expiresAt: calculateCodeExpiry(context) })
+      .set({ codeHash, expiresAt: calculateCodeExpiry(context) })
       .where('userId', '=', userId)
       .where('email', '=', change.email)
       .execute();
@@ -67,7 +67,7 @@ export const sendEmailChangeCodeTask = defineTask({
       subject: 'Confirm your new email for Hirebell',
       heading: 'Confirm your new email',
       paragraphs: [CODE_INSTRUCTION],
-      code: formatCode(code),
+      code,
       footnote: 'If you didn’t ask for this, ignore this email. Without the code, nothing changes.',
     });
   },

@@ -4,7 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
-import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { createOneTimeCode, hashCode } from '../../platform/crypto/secrets';
 import { getAppUrl } from '../../platform/http/app-url';
 import { consumeRateLimit, enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import { defineTask, enqueueTasks, PermanentTaskError } from '../../platform/tasks/task';
@@ -36,12 +36,9 @@ export const sendVerificationCodeTask = defineTask({
     const email = await findUnverifiedEmail(context, userId);
     if (!email) return;
 
-    const code = generateCode();
+    const { code, codeHash } = createOneTimeCode(settings);
     const expiresAt = addDays(clock.now(), VERIFICATION_CODE_LIFETIME_DAYS);
-    await database
-      .replaceInto('email_verifications')
-      .values({ userId, codeHash: hashCode(settings, code), expiresAt })
-      .execute();
+    await database.replaceInto('email_verifications').values({ userId, codeHash, expiresAt }).execute();
     await sendNoticeMail(context, {
       to: email,
       subject: 'Confirm your email for Hirebell',
@@ -49,8 +46,8 @@ export const sendVerificationCodeTask = defineTask({
       paragraphs: [
         'Confirm that this address is yours, so that your receipts and reminders reach you. Use the button, or enter this code in the app.',
       ],
-      code: formatCode(code),
-      action: { label: 'Confirm email', url: getAppUrl(settings, `/verify-email?code=${formatCode(code)}`) },
+      code,
+      action: { label: 'Confirm email', url: getAppUrl(settings, `/verify-email?code=${code}`) },
       footnote: `The code works for ${VERIFICATION_CODE_LIFETIME_DAYS} days. If you didn’t sign up, ignore this email.`,
     }).catch((error: unknown) => {
       // A mistyped address is not a fault for the operator: the app offers to correct it.

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../platform/context';
 import { hashPassword } from '../../platform/crypto/passwords';
-import { formatCode, generateCode, hashCode } from '../../platform/crypto/secrets';
+import { createOneTimeCode, hashCode } from '../../platform/crypto/secrets';
 import { runTransaction } from '../../platform/database/transaction';
 import { enforceEmailRateLimit, resetEmailRateLimit, type EmailRateLimit } from '../../platform/http/email-rate-limit';
 import { deleteUserSessions } from '../../platform/sessions/sessions';
@@ -40,8 +40,8 @@ export const sendResetCodeTask = defineTask({
     const userId = await findUserId(context, email);
     if (!userId) return;
 
-    const code = generateCode();
-    const reset = { codeHash: hashCode(settings, code), expiresAt: calculateCodeExpiry(context) };
+    const { code, codeHash } = createOneTimeCode(settings);
+    const reset = { codeHash, expiresAt: calculateCodeExpiry(context) };
     await database
       .insertInto('password_resets')
       .values({ userId, ...reset })
@@ -52,7 +52,7 @@ export const sendResetCodeTask = defineTask({
       subject: 'Your Hirebell password reset code',
       heading: 'Reset your password',
       paragraphs: [CODE_INSTRUCTION],
-      code: formatCode(code),
+      code,
       footnote: 'If you didn’t ask for this, ignore this email. Your password stays the same.',
     });
   },

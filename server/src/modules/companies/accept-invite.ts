@@ -37,14 +37,9 @@ async function getValidInvite({ database, settings, clock }: Context, email: str
     });
   }
   if (invite.inviteExpiresAt <= clock.now()) {
-    throw new HttpError(
-      400,
-      'invite_expired',
-      `Invite ${invite.id} expired at ${invite.inviteExpiresAt.toISOString()}`,
-      {
-        fields: { code: 'This invite has expired. Ask the owner to resend it.' },
-      },
-    );
+    const fields = { code: 'This invite has expired. Ask the owner to resend it.' };
+    const message = `Invite ${invite.id} expired at ${invite.inviteExpiresAt.toISOString()}`;
+    throw new HttpError(400, 'invite_expired', message, { fields });
   }
   return invite;
 }
@@ -56,7 +51,7 @@ async function getInvitingCompanyId(context: Context, userId: string, code: stri
   return (await getValidInvite(context, email, code)).companyId;
 }
 
-async function describeInvitingCompany(context: Context, companyId: string): Promise<InvitePreview> {
+async function getInvitePreview(context: Context, companyId: string): Promise<InvitePreview> {
   const company = await getCompany(context, companyId);
   const owner = await getUserContact(context, company.ownerId);
   return {
@@ -69,7 +64,7 @@ async function describeInvitingCompany(context: Context, companyId: string): Pro
 
 /** Describes the inviting company without using up the code. */
 export async function previewInvite(context: Context, userId: string, code: string): Promise<InvitePreview> {
-  return describeInvitingCompany(context, await getInvitingCompanyId(context, userId, code));
+  return getInvitePreview(context, await getInvitingCompanyId(context, userId, code));
 }
 
 /** Describes the company of a pending invite. It takes no code, so it cannot be used to test one. */
@@ -81,7 +76,7 @@ export async function previewInviteLink(context: Context, inviteId: string): Pro
     .where('status', '=', 'invited')
     .where('inviteExpiresAt', '>', context.clock.now())
     .executeTakeFirstOrThrow(() => createNotFoundError('Invite', inviteId));
-  return describeInvitingCompany(context, companyId);
+  return getInvitePreview(context, companyId);
 }
 
 /** Makes `userId` a member of the inviting company and returns that company's id. */

@@ -53,14 +53,6 @@ async function notifyMembers(transaction: Context, company: TableRow<'companies'
   }
 }
 
-async function notifyOwner(transaction: Context, ownerId: string): Promise<void> {
-  await enqueueDeletionNotice(transaction, {
-    to: (await getUserContact(transaction, ownerId)).email,
-    subject: 'Your company on Hirebell was closed',
-    text: 'Its ads are coming down, and its jobs and applicants were deleted. Your own account stays.',
-  });
-}
-
 /** Deletes the company with everything that references it. Postings and receipts have no such reference, and remain. */
 export async function closeCompany(context: Context, owner: MemberActor, password: string): Promise<void> {
   await confirmPassword(context, owner.userId, password);
@@ -72,7 +64,11 @@ export async function closeCompany(context: Context, owner: MemberActor, passwor
     assertNotSuspended(company);
     await assertNoPendingPayment(transaction, company.id);
 
-    await notifyOwner(transaction, owner.userId);
+    await enqueueDeletionNotice(transaction, {
+      to: (await getUserContact(transaction, owner.userId)).email,
+      subject: 'Your company on Hirebell was closed',
+      text: 'Its ads are coming down, and its jobs and applicants were deleted. Your own account stays.',
+    });
     await notifyMembers(transaction, company);
     await publishEvent(transaction, 'companyClosing', { companyId: company.id });
     await database.deleteFrom('companies').where('id', '=', company.id).execute();

@@ -42,7 +42,7 @@ export function createCompany(context: Context, userId: string, fields: CreateCo
       })
       .execute();
     await deleteClosureNotice(transaction, userId);
-    await inheritOwnerTrial(transaction, company);
+    await inheritOwnerTrial(transaction, company.id, userId);
     return company.id;
   });
 }

@@ -1,7 +1,7 @@
 import { deleteFilesTask } from '../../platform/files/file-deletion';
 import type { HttpApp, ServerModule } from '../../platform/server-module';
 import { registerCompanyRoutes } from './company-routes';
-import { recordInviteBounce, sendInviteTask } from './invites';
+import { recordInviteBounce, sendInviteTask } from './invite-mail';
 import { registerLogoRoutes } from './logo-routes';
 import { companiesMigrations } from './migrations';
 import { registerTeamRoutes } from './team-routes';

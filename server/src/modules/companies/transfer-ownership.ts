@@ -34,7 +34,7 @@ export async function transferOwnership(
       .set({ ownerId: userId, updatedAt: clock.now() })
       .where('id', '=', company.id)
       .execute();
-    await inheritOwnerTrial(transaction, { id: company.id, ownerId: userId });
+    await inheritOwnerTrial(transaction, company.id, userId);
     await publishEvent(transaction, 'ownershipTransferred', { companyId: company.id });
 
     await enqueueNoticeMail(transaction, {

@@ -4,11 +4,6 @@ import { calculateTrialEndsAt } from '@hirebell/contracts/billing';
 
 import type { Context } from '../../platform/context';
 
-interface OwnedCompany {
-  id: string;
-  ownerId: string;
-}
-
 /** Starts the trial of a locked company, unless it has had one. */
 export async function startCompanyTrial({ database }: Context, companyId: string, trialStartedAt: Date): Promise<void> {
   await database
@@ -20,11 +15,11 @@ export async function startCompanyTrial({ database }: Context, companyId: string
 }
 
 /** Gives a company without a trial the dates of the one that its owner started earlier, if any. */
-export async function inheritOwnerTrial(transaction: Context, company: OwnedCompany): Promise<void> {
+export async function inheritOwnerTrial(transaction: Context, companyId: string, ownerId: string): Promise<void> {
   const { trialStartedAt } = await transaction.database
     .selectFrom('users')
     .select('trialStartedAt')
-    .where('id', '=', company.ownerId)
+    .where('id', '=', ownerId)
     .executeTakeFirstOrThrow();
-  if (trialStartedAt) await startCompanyTrial(transaction, company.id, trialStartedAt);
+  if (trialStartedAt) await startCompanyTrial(transaction, companyId, trialStartedAt);
 }

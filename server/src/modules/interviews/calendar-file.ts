@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import createCalendar, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 
 import type { Context } from '../../platform/context';
+import { getNoticeAddress } from '../notifications';
 import { findBookedEvent, type InterviewEvent } from './interview-event';
 import type { ApplicantKey } from './interview-rows';
 
@@ -44,7 +45,7 @@ function renderCalendar(
     summary: removeContactDetails(formatEventTitle(event, audience)),
     location: event.location || null,
     status: method === ICalCalendarMethod.CANCEL ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    organizer: { name: 'Hirebell', email: addresses?.organizerEmail ?? `notifications@${settings.mailDomain}` },
+    organizer: { name: 'Hirebell', email: addresses?.organizerEmail ?? getNoticeAddress(settings) },
     attendees: addresses ? [{ email: addresses.attendeeEmail, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }] : [],
   });
   return calendar.toString();

@@ -10,11 +10,6 @@ export function generateCode(length = ONE_TIME_CODE_LENGTH): string {
   return Array.from({ length }, () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)]).join('');
 }
 
-/** Groups a one-time code for reading: "7K2M-9QXD". */
-export function formatCode(code: string): string {
-  return `${code.slice(0, 4)}-${code.slice(4)}`;
-}
-
 /** Hashes a value that has too much entropy to enumerate. */
 export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -23,6 +18,12 @@ export function hashToken(token: string): Buffer {
 /** Keyed, because a copy of the database would otherwise allow enumerating the 40-bit code space. */
 export function hashCode({ signingSecret }: ServerSettings, code: string): Buffer {
   return createHmac('sha256', signingSecret).update(`code:${code}`).digest();
+}
+
+/** Returns a new code as its email shows it, "7K2M-9QXD", and the hash to store. */
+export function createOneTimeCode(settings: ServerSettings): { code: string; codeHash: Buffer } {
+  const code = generateCode();
+  return { code: `${code.slice(0, 4)}-${code.slice(4)}`, codeHash: hashCode(settings, code) };
 }
 
 export function isEqualSecret(actual: string, expected: string): boolean {
