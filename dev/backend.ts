@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import { createHttpBoardClient } from '@hirebell/server/adapters/board-client';
-import { createDirectoryFileStore } from '@hirebell/server/adapters/file-store';
+import { createDirectoryFileStore } from '@hirebell/server/adapters/directory-file-store';
 import { createSmtpTransport } from '@hirebell/server/adapters/mail-transport';
 import { buildServer, type Server } from '@hirebell/server/app';
 import type { ServerDependencies, ServerSettings } from '@hirebell/server/platform/context';

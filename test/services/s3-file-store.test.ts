@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createDirectoryFileStore } from '@hirebell/server/adapters/file-store';
+import { createDirectoryFileStore } from '@hirebell/server/adapters/directory-file-store';
 import { createS3FileStore } from '@hirebell/server/adapters/s3-file-store';
 import { copyFileDirectory } from '@hirebell/server/modules/operator/copy-files';
 import { createDatabase } from '@hirebell/server/platform/database/connection';

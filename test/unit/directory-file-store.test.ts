@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createDirectoryFileStore } from '@hirebell/server/adapters/file-store';
+import { createDirectoryFileStore } from '@hirebell/server/adapters/directory-file-store';
 import { afterAll } from 'vitest';
 
 import { defineFileStoreTests } from '../support/file-store-contract';

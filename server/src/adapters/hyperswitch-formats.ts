@@ -60,22 +60,24 @@ export const paymentListSchema = z.object({
   data: z.array(paymentSchema.pick({ payment_id: true, status: true, amount: true })),
 });
 
-function getErrorCode({ body }: ProcessorResponse): string | undefined {
+function getResponseErrorCode({ body }: ProcessorResponse): string | undefined {
   return errorSchema.safeParse(body).data?.error.code;
 }
 
 /** The code distinguishes Hyperswitch's own answer from the 404 of a proxy or a wrong URL. */
 export function isNotFound(response: ProcessorResponse): boolean {
-  return response.status === 404 && getErrorCode(response) === 'HE_02';
+  return response.status === 404 && getResponseErrorCode(response) === 'HE_02';
 }
 
 /** Whether Hyperswitch refused the request for its content, as it would refuse any copy that is still in flight. */
 export function isRefused(response: ProcessorResponse): boolean {
-  return isNotFound(response) || ([400, 422].includes(response.status) && /^IR_/.test(getErrorCode(response) ?? ''));
+  return (
+    isNotFound(response) || ([400, 422].includes(response.status) && /^IR_/.test(getResponseErrorCode(response) ?? ''))
+  );
 }
 
 export function isDuplicate(response: ProcessorResponse): boolean {
-  return getErrorCode(response) === 'HE_01';
+  return getResponseErrorCode(response) === 'HE_01';
 }
 
 /** Returns how many of Hyperswitch's minor units make one of Hirebell's: 1 for USD, 100 for HUF. */

@@ -13,7 +13,7 @@ const RELAY_TIMEOUT_MS = 10_000;
 // APNs and FCM refuse a payload over 4 KB.
 const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 240;
-const DEAD_TOKEN_ERRORS = { ios: ['Unregistered'], android: ['Requested entity was not found.', 'NotRegistered'] };
+const INVALID_TOKEN_ERRORS = { ios: ['Unregistered'], android: ['Requested entity was not found.', 'NotRegistered'] };
 
 // The relay answers 200 even when a send fails, and lists the failure in `logs`.
 const relayResponseSchema = z.object({
@@ -72,7 +72,7 @@ export function createPushRelayService({ url, iosBundleId, database }: PushRelay
       throw new Error(`Push relay accepted no token: set ${device.platform}.enabled in its configuration`);
     const failure = logs?.find(({ type }) => type === 'failed-push');
     if (!failure) return;
-    if (!DEAD_TOKEN_ERRORS[device.platform].some((error) => failure.error.includes(error)))
+    if (!INVALID_TOKEN_ERRORS[device.platform].some((error) => failure.error.includes(error)))
       throw new Error(`Push relay failed for platform ${device.platform}: ${failure.error}`);
     await clearPushToken(database, device.token);
   }

@@ -3,7 +3,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 
-import { createDirectoryFileStore } from '@hirebell/server/adapters/file-store';
+import { createDirectoryFileStore } from '@hirebell/server/adapters/directory-file-store';
 import { documentsModule } from '@hirebell/server/modules/documents/index';
 import { createDatabase } from '@hirebell/server/platform/database/connection';
 import { sql } from 'kysely';

@@ -72,21 +72,21 @@ test('an operator sees an unresolved payment, and can release it only after it i
   const draft = await createTestDraft(owner, { premiumBoardIds: [boardId] });
   const postingId = randomUUID();
   await owner.api.post(`/jobs/${draft.id}/checkout`, { postingId, expectedTotal: price });
-  expect(await readOperatorRows('stuck-payments')).toEqual([]);
+  expect(await readOperatorRows('unresolved-payments')).toEqual([]);
 
   // The command uses the system clock.
   await database
     .updateTable('postings')
     .set({ createdAt: new Date(Date.now() - 11 * 60_000) })
     .execute();
-  expect(await readOperatorRows('stuck-payments')).toMatchObject([{ postingId, total: price, escalatedAt: null }]);
+  expect(await readOperatorRows('unresolved-payments')).toMatchObject([{ postingId, total: price, escalatedAt: null }]);
   expect((await runOperatorCommand('release-payment', postingId)).exitCode).toBe(1);
 
   await advanceClockAndRunTasks(25);
   expect(await readOperatorRows('release-payment', postingId)).toEqual([{ releasedPostingId: postingId }]);
   await advanceClockAndRunTasks(2);
   expect((await owner.api.get(`/jobs/${draft.id}`)).status).toBe('draft');
-  expect(await readOperatorRows('stuck-payments')).toEqual([]);
+  expect(await readOperatorRows('unresolved-payments')).toEqual([]);
 });
 
 test.each(['', 'retry-tasks', 'retry-tasks abc', 'release-payment 1'])(

@@ -40,9 +40,8 @@ function monitorBoards({ boardClient }: ServerDependencies, registry: Registry):
     registers: [registry],
   });
   return {
-    ...boardClient,
-    async sendBoardMessage(board, ...otherArguments) {
-      const result = await boardClient.sendBoardMessage(board, ...otherArguments);
+    async sendBoardMessage(board, message) {
+      const result = await boardClient.sendBoardMessage(board, message);
       requestCounter.inc({ board: board.id, outcome: result.outcome });
       return result;
     },

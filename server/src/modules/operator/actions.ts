@@ -1,6 +1,6 @@
 import { runTransaction } from '../../platform/database/transaction';
-import type { OperatorContext } from '../../platform/tasks/failed-tasks';
 import { getLoginName } from './arguments';
+import type { OperatorContext } from './runtime';
 
 export interface AuditOptions {
   by?: string;

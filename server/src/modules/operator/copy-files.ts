@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { COMPANIES_KEY, createDirectoryFileStore, isFileKey } from '../../adapters/file-store';
+import { createDirectoryFileStore } from '../../adapters/directory-file-store';
+import { COMPANIES_KEY, isFileKey } from '../../adapters/file-store';
 import type { S3FileStore } from '../../adapters/s3-file-store';
 import { ConfigurationError } from '../../platform/startup/startup-errors';
 import { getMigratedKey, readMigratedFile } from '../documents';

@@ -16,7 +16,7 @@ export function createOperatorProgram(runtime: OperatorRuntime): Command {
     .showHelpAfterError();
   addLookupCommands(program.commandsGroup('Look up:'), runtime);
   addSupportCommands(program.commandsGroup('Change, after a preview:'), runtime);
-  addRecoveryCommands(program.commandsGroup('Tasks and payments:'), runtime);
+  addRecoveryCommands(program.commandsGroup('Change at once:'), runtime);
   addFileCommands(program.commandsGroup('Files:'), runtime);
   return program;
 }

@@ -2,10 +2,23 @@ import { findScamPhrases } from '@hirebell/contracts/ad-check/scam-rules';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { parseJsonColumn } from '../../platform/database/columns';
-import { MAX_LISTED_ROWS, type OperatorContext } from '../../platform/tasks/failed-tasks';
 import { mapSupportRequest } from '../support';
+import type { OperatorContext } from './runtime';
 
+export const MAX_LISTED_ROWS = 200;
 const OVERDUE_PAYMENT_MINUTES = 10;
+
+/** Returns tasks whose last attempt failed: those that have stopped first, then those that are still retried. */
+export function listFailedTasks({ database }: OperatorContext) {
+  return database
+    .selectFrom('tasks')
+    .select(['id', 'type', 'uniqueKey', 'attemptCount', 'lastError', 'failedAt', 'runAt as nextAttemptAt'])
+    .where('lastError', 'is not', null)
+    .orderBy('failedAt', 'desc')
+    .orderBy('attemptCount', 'desc')
+    .limit(MAX_LISTED_ROWS)
+    .execute();
+}
 
 export function listUnresolvedPayments({ database, clock }: OperatorContext) {
   return database

@@ -2,7 +2,14 @@ import type { Command } from 'commander';
 
 import { listCandidateApplications } from '../moderation';
 import { parseEmail, parseText } from './arguments';
-import { listJobReports, listOperatorActions, listPendingReviews, listSupportRequests } from './list-queries';
+import {
+  listFailedTasks,
+  listJobReports,
+  listOperatorActions,
+  listPendingReviews,
+  listSupportRequests,
+  listUnresolvedPayments,
+} from './list-queries';
 import type { OperatorRuntime } from './runtime';
 import { searchCompanies, searchJobs, searchReceipts } from './search-queries';
 
@@ -18,6 +25,8 @@ const LIST_COMMANDS = [
   ['list-reviews', 'list the newest review requests that are not approved', listPendingReviews],
   ['list-support-requests', 'list the newest support requests', listSupportRequests],
   ['list-actions', 'list the newest entries of the audit log', listOperatorActions],
+  ['failed-tasks', 'list the tasks whose last attempt failed', listFailedTasks],
+  ['unresolved-payments', 'list the Postings that have been pending for over 10 minutes', listUnresolvedPayments],
 ] as const;
 
 export function addLookupCommands(program: Command, { getDatabaseContext, printRows }: OperatorRuntime): void {

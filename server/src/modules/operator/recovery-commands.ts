@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 
 import { ConfigurationError } from '../../platform/startup/startup-errors';
-import { listFailedTasks, retryFailedTasks, type OperatorContext } from '../../platform/tasks/failed-tasks';
+import { retryFailedTasks } from '../../platform/tasks/failed-tasks';
 import { markPostingNotCharged } from '../billing';
 import { applyAction, previewAction, type AuditOptions, type Operation } from './actions';
 import {
@@ -11,8 +11,7 @@ import {
   parseId,
   parseTaskSelector,
 } from './arguments';
-import { listUnresolvedPayments } from './list-queries';
-import type { OperatorRuntime } from './runtime';
+import type { OperatorContext, OperatorRuntime } from './runtime';
 
 /** Scripts run these, so they need only DATABASE_URL and ask for no confirmation. */
 export function addRecoveryCommands(program: Command, { getDatabaseContext, printRows }: OperatorRuntime): void {
@@ -32,11 +31,6 @@ export function addRecoveryCommands(program: Command, { getDatabaseContext, prin
     printRows([await (dryRun ? previewAction(context, operation) : applyAction(context, entry, operation))]);
   }
 
-  program
-    .command('failed-tasks')
-    .description('list the tasks whose last attempt failed')
-    .action(async () => printRows(await listFailedTasks(getDatabaseContext())));
-
   addCommand('retry-tasks', 'make failed tasks due now, with new attempts')
     .argument('<taskIds...>', 'task ids, or "all"', createListParser(parseTaskSelector))
     .action((selectors: string[], _options, command: Command) =>
@@ -47,12 +41,6 @@ export function addRecoveryCommands(program: Command, { getDatabaseContext, prin
         ),
       })),
     );
-
-  program
-    .command('unresolved-payments')
-    .alias('stuck-payments')
-    .description('list the Postings that have been pending for over 10 minutes')
-    .action(async () => printRows(await listUnresolvedPayments(getDatabaseContext())));
 
   addCommand('release-payment', 'record that an unresolved charge never happened')
     .argument('<postingId>', 'from unresolved-payments', parseId)

@@ -1,5 +1,6 @@
 import type { Context } from '../../platform/context';
-import type { OperatorContext } from '../../platform/tasks/failed-tasks';
+
+export type OperatorContext = Pick<Context, 'database' | 'clock'>;
 
 /** What the commands need from their process. */
 export interface OperatorRuntime {

@@ -1,6 +1,7 @@
 import { createContainsPattern } from '../../platform/database/columns';
-import { MAX_LISTED_ROWS, type OperatorContext } from '../../platform/tasks/failed-tasks';
 import { formatReceiptNumber } from '../billing';
+import { MAX_LISTED_ROWS } from './list-queries';
+import type { OperatorContext } from './runtime';
 
 /** Returns the id, slug or short code that `query` is or links to. Their ASCII columns cannot be compared with other text. */
 function extractKey(query: string): string {

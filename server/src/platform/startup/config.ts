@@ -10,6 +10,11 @@ const originSchema = secureUrlSchema
 
 const portSchema = z.coerce.number('must be a port number').int().min(1).max(65_535);
 
+function createChoiceSchema<Choice extends string>(choices: Choice[]) {
+  const message = `must be ${new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(choices)}`;
+  return z.string().toLowerCase().pipe(z.enum(choices, message));
+}
+
 function createUrlSchema(protocol: RegExp, expectedForm: string) {
   return z.url({
     protocol,
@@ -80,11 +85,7 @@ export const configSchema = z
       .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must not trust every address')
       .default(['127.0.0.0/8', '::1']),
     SIGNING_SECRET: z.string().min(32, 'must have at least 32 characters'),
-    FILE_STORE_TYPE: z
-      .string()
-      .toLowerCase()
-      .pipe(z.enum(['directory', 's3'], 'must be directory or s3'))
-      .default('directory'),
+    FILE_STORE_TYPE: createChoiceSchema(['directory', 's3']).default('directory'),
     FILE_DIRECTORY: z.string().default(''),
     BOARD_CATALOG_FILE: z.string(),
     BILLING_CURRENCY: z
@@ -100,11 +101,7 @@ export const configSchema = z
     SELLER_NAME: z.string().max(100, 'must have at most 100 characters').default('Hirebell'),
     SELLER_ADDRESS: z.string().max(200, 'must have at most 200 characters').optional(),
     SELLER_TAX_ID: z.string().max(50, 'must have at most 50 characters').optional(),
-    PAYMENT_GATEWAY_TYPE: z
-      .string()
-      .toLowerCase()
-      .pipe(z.enum(['hyperswitch', 'custom'], 'must be hyperswitch or custom'))
-      .default('custom'),
+    PAYMENT_GATEWAY_TYPE: createChoiceSchema(['hyperswitch', 'custom']).default('custom'),
     PAYMENT_GATEWAY_URL: secureUrlSchema,
     PAYMENT_GATEWAY_API_KEY: z.string(),
     PUSH_RELAY_URL: createUrlSchema(/^https?$/, 'http://host:8088'),
@@ -121,11 +118,7 @@ export const configSchema = z
     METRICS_HOST: listenHostSchema.default('127.0.0.1'),
     // No default, because instances on one machine would compete for it.
     METRICS_PORT: portSchema.optional(),
-    LOG_LEVEL: z
-      .string()
-      .toLowerCase()
-      .pipe(z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug'))
-      .default('info'),
+    LOG_LEVEL: createChoiceSchema(['error', 'warn', 'info', 'debug']).default('info'),
   })
   .refine((config) => config.FILE_STORE_TYPE !== 'directory' || config.FILE_DIRECTORY, {
     path: ['FILE_DIRECTORY'],

@@ -1,6 +1,7 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 
-import { createDirectoryFileStore, probeFileStore, type FileStore } from '../../adapters/file-store';
+import { createDirectoryFileStore } from '../../adapters/directory-file-store';
+import { probeFileStore, type FileStore } from '../../adapters/file-store';
 import { createS3FileStore } from '../../adapters/s3-file-store';
 import { parseEnvironment, s3ConfigSchema, type Config } from './config';
 import { loadSetting, throwSettingError } from './startup-errors';
