@@ -77,6 +77,7 @@ export const ROUTES_BY_AUDIENCE = {
     'POST /applications/:token/message': invalidToken,
     'POST /applications/:token/withdrawal': invalidToken,
     'POST /applications/:token/reinstatement': invalidToken,
+    'POST /applications/:token/person': invalidToken,
     'GET /documents/:companyId/:id/file': document,
     'GET /documents/:companyId/:id/text': document,
     'GET /documents/:companyId/:id/viewer': document,

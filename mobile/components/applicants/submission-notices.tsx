@@ -13,6 +13,9 @@ export function SubmissionNotices({ applicant }: { applicant: Applicant }) {
   const isReapplied = submittedAt > (candidateChanges[0]?.createdAt ?? appliedAt);
   const submittedText = formatDateTime(submittedAt, timeZone);
   const laterSpam = earlierSubmissions.find((other) => other.possibleSpam && other.submittedAt > submittedAt);
+  const laterPerson = earlierSubmissions.find(
+    (other) => !other.possibleSpam && other.submittedAt > submittedAt && !hasSameFirstName(other.name, name),
+  );
   const otherPerson = earlierSubmissions.find(
     (other) => other.submittedAt <= submittedAt && !hasSameFirstName(other.name, name),
   );
@@ -30,6 +33,13 @@ export function SubmissionNotices({ applicant }: { applicant: Applicant }) {
           tone="warning"
           title={`${name} and ${otherPerson.name} share this email`}
           text={`${name} applied on ${submittedText}. Older notes, ratings and messages, and the stage, may be about ${otherPerson.name}, whose application is kept below.`}
+        />
+      )}
+      {laterPerson && (
+        <Notice
+          tone="warning"
+          title={`${laterPerson.name} also applied with this email`}
+          text={`That changed nothing, because ${name} had an interview or had withdrawn. The application is kept below, and whoever reads that mailbox can switch to it.`}
         />
       )}
       {!otherPerson && isReapplied && (

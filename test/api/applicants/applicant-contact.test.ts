@@ -147,5 +147,5 @@ test('applicantIdentityChanged is published when another person applies from the
   await createTestApplicant(environment, job, { name: 'Ana Reyes', email, coverLetter: 'Again' });
   expect(listEventReasons(id)).toEqual([]);
   await createTestApplicant(environment, job, { name: 'Luis Reyes', email });
-  expect(listEventReasons(id)).toEqual(['person_changed']);
+  expect(listEventReasons(id)).toEqual(['person_changed_unverified']);
 });

@@ -52,14 +52,23 @@ test('findApplicationUrl returns no link for another recipientEmail', async () =
   expect(await findApplicationUrl(context, applicant.id, 'other@example.com')).toBeUndefined();
 });
 
-test('a corrected email address, a change of person and a deletion each invalidate both tokens', async () => {
+test('an unverified change of person invalidates only the booking token', async () => {
+  const { job, applicant } = await createTestRecipient(environment);
+  const tokens = await getTokens(applicant);
+  await createTestApplicant(environment, job, { email: applicant.email, name: 'Noor Haddad' });
+
+  expect(await getScopes(tokens)).toEqual(['full', undefined]);
+  expect(await getScopes(await getTokens(applicant))).toEqual(['full', 'booking']);
+});
+
+test('a corrected email address, a member’s change of person and a deletion each invalidate both tokens', async () => {
   const { owner, job, applicant } = await createTestRecipient(environment);
   const path = `/applicants/${applicant.id}`;
   const email = 'corrected@example.com';
 
   for (const changeApplicant of [
     () => owner.api.patch(path, { email }),
-    () => createTestApplicant(environment, job, { email, name: 'Noor Haddad' }),
+    () => owner.api.post(`/jobs/${job.id}/applicants`, { email, name: 'Noor Haddad', updateApplicantId: applicant.id }),
     () => owner.api.delete(path),
   ]) {
     const tokens = await getTokens(await owner.api.get(path));

@@ -44,6 +44,14 @@ export const applicationPage = {
     status: 'You withdrew this application',
     formatStatus: (date: string) => `We told the team on ${date}. Changed your mind?`,
   },
+  person: {
+    heading: 'Someone else applied with this email',
+    formatText: (name: string) =>
+      `The team can read each application, but this page is for one person at a time. It’s now for ${name}. If that’s right, there’s nothing to do.`,
+    interviewWarning: 'Switching cancels the interview.',
+    formatSwitch: (name: string) => `Switch to ${name}`,
+    saved: 'This page is now yours, and it has a new link.',
+  },
   reinstatement: {
     confirm: 'I’m still interested',
     saved: 'The team has your application again.',

@@ -46,6 +46,14 @@ export const applicationPage: typeof english.applicationPage = {
     status: 'Retiraste esta solicitud',
     formatStatus: (date) => `Le avisamos al equipo el ${date}. ¿Cambiaste de opinión?`,
   },
+  person: {
+    heading: 'Otra persona envió una solicitud con este correo',
+    formatText: (name) =>
+      `El equipo puede leer cada solicitud, pero esta página es para una sola persona a la vez. Ahora es para ${name}. Si es correcto, no tienes que hacer nada.`,
+    interviewWarning: 'Si cambias de persona, se cancela la entrevista.',
+    formatSwitch: (name) => `Cambiar a ${name}`,
+    saved: 'Ahora esta página es tuya y tiene un enlace nuevo.',
+  },
   reinstatement: {
     confirm: 'Todavía me interesa',
     saved: 'El equipo vuelve a tener tu solicitud.',

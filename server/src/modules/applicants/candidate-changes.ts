@@ -19,12 +19,13 @@ import { saveSearchWords } from './search-words';
 import {
   createPhoneFields,
   hasEqualContent,
+  insertEarlierSubmission,
   parseSubmission,
   serializeSubmission,
   type SubmissionRecord,
 } from './submissions';
 
-interface ApplicationKey {
+export interface ApplicationKey {
   companyId: string;
   jobId: string;
   applicantId: string;
@@ -103,10 +104,7 @@ async function reviseSubmission(
   const record = { ...currentRecord, ...fields };
   if (await hasEqualContent(transaction, currentRecord, record)) return false;
 
-  await transaction.database
-    .insertInto('earlier_submissions')
-    .values({ ...serializeSubmission(currentRecord), applicantId: row.id })
-    .execute();
+  await insertEarlierSubmission(transaction, row.id, currentRecord);
   const searchText = createSearchText({ ...record, email: row.email });
   await updateApplicantRow(transaction, row.id, { ...serializeSubmission(record), searchText });
   if (fields.resume) await saveSearchWords(transaction, row, record);

@@ -3,9 +3,13 @@ export {};
 declare module '../../platform/context' {
   interface ServerEvents {
     /**
-     * The team corrected or removed the email address, or another person applied from it. Whoever holds a link that
-     * was sent earlier may not be this applicant. Published with the applicant's row locked.
+     * The team corrected or removed the email address, or the record became another person's. That change is unverified
+     * unless a member or the holder of the mailed link made it. Published with the applicant's row locked.
      */
-    applicantIdentityChanged: { companyId: string; applicantId: string; reason: 'email_corrected' | 'person_changed' };
+    applicantIdentityChanged: {
+      companyId: string;
+      applicantId: string;
+      reason: 'email_corrected' | 'person_changed' | 'person_changed_unverified';
+    };
   }
 }

@@ -15,6 +15,7 @@ export { createApplicantCsvStream } from './csv-export';
 export { deleteApplicant } from './delete-applicant';
 export { receiveApplication } from './receive-application';
 export { decodeBase64, registerResumeParser } from './resume-upload';
+export { listOtherPeople, switchPerson } from './shared-address';
 export { changeStage, clearDeclines, recordDeclines } from './stages';
 export type { SubmissionColumns } from './tables';
 

@@ -5,7 +5,8 @@ import { parseJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
 import { HttpError } from '../../platform/http/http-error';
 import { deleteDocument, storeDocument, type NamedFile } from '../documents';
-import { storeApplication, type Application } from './store-application';
+import type { Application } from './application';
+import { storeApplication } from './store-application';
 import { createPhoneFields } from './submissions';
 
 export type ReceivingJob = Pick<TableRow<'jobs'>, 'id' | 'companyId' | 'title' | 'country' | 'screeningQuestions'>;

@@ -42,6 +42,17 @@ export function parseSubmission(row: Selectable<SubmissionColumns>): SubmissionR
   };
 }
 
+export async function insertEarlierSubmission(
+  { database }: Context,
+  applicantId: string,
+  record: SubmissionRecord,
+): Promise<void> {
+  await database
+    .insertInto('earlier_submissions')
+    .values({ ...serializeSubmission(record), applicantId })
+    .execute();
+}
+
 export function mapSubmission(context: Context, userId: string, row: Selectable<SubmissionColumns>): Submission {
   const record = parseSubmission(row);
   return {

@@ -31,7 +31,7 @@ declare module '../../platform/database/schema' {
       reachedInterview: BooleanColumn;
       /** When a decline was queued. Null while the applicant awaits a decision, also after being reconsidered. */
       declinedAt: Date | null;
-      /** When the candidate withdrew. Applying again clears it. */
+      /** When the candidate withdrew. Only their page or a verified change of person clears it. */
       withdrawnAt: Date | null;
       /** Of the automatic emails: the language in which the candidate last sent a form. */
       language: Generated<Language>;

@@ -8,6 +8,8 @@ export { redactApplicationLinks } from './redaction';
 export const applicationLinksModule: ServerModule = {
   migrations: applicationLinksMigrations,
   eventHandlers: {
-    applicantIdentityChanged: (transaction, { applicantId }) => revokeApplicationLinks(transaction, applicantId),
+    // A stranger can cause an unverified change. It leaves the mailbox that has the full link, but replaces the phone.
+    applicantIdentityChanged: (transaction, { applicantId, reason }) =>
+      revokeApplicationLinks(transaction, applicantId, reason === 'person_changed_unverified' ? 'booking' : 'full'),
   },
 };

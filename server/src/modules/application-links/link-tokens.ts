@@ -23,7 +23,7 @@ function findLinkSubject({ database }: Context, applicantId: string) {
   return database
     .selectFrom('applicants')
     .leftJoin('application_links', 'application_links.applicantId', 'applicants.id')
-    .select(['id', 'jobId', 'companyId', 'email', 'generation'])
+    .select(['id', 'jobId', 'companyId', 'email', 'generation', 'bookingGeneration'])
     .where('id', '=', applicantId)
     .executeTakeFirst();
 }
@@ -31,9 +31,11 @@ function findLinkSubject({ database }: Context, applicantId: string) {
 type LinkSubject = NonNullable<Awaited<ReturnType<typeof findLinkSubject>>>;
 
 /** The applicant's id and a signature under `signingSecret`. No table holds a token, or enough to compute one. */
-function createToken({ settings }: Context, { id, generation }: LinkSubject, scope: LinkScope): string {
+function createToken({ settings }: Context, subject: LinkSubject, scope: LinkScope): string {
+  const { id, generation, bookingGeneration } = subject;
+  const revocationCount = (generation ?? 0) + (scope === 'booking' ? (bookingGeneration ?? 0) : 0);
   const signature = createHmac('sha256', settings.signingSecret)
-    .update(`application:${scope}:${id}:${generation ?? 0}`)
+    .update(`application:${scope}:${id}:${revocationCount}`)
     .digest()
     .subarray(0, SIGNATURE_BYTES);
   return Buffer.concat([Buffer.from(id.replaceAll('-', ''), 'hex'), signature]).toString('base64url');
@@ -73,11 +75,16 @@ export async function findApplicationAccess(context: Context, token: string): Pr
   return scope && { applicantId, jobId: subject.jobId, companyId: subject.companyId, scope };
 }
 
-/** Invalidates the links of both scopes. */
-export async function revokeApplicationLinks({ database }: Context, applicantId: string): Promise<void> {
+/** Invalidates the link of `scope`. Revoking the full link also revokes the booking link. */
+export async function revokeApplicationLinks(
+  { database }: Context,
+  applicantId: string,
+  scope: LinkScope,
+): Promise<void> {
+  const column = scope === 'full' ? 'generation' : 'bookingGeneration';
   await database
     .insertInto('application_links')
-    .values({ applicantId, generation: 1 })
-    .onDuplicateKeyUpdate({ generation: sql`generation + 1` })
+    .values({ applicantId, generation: 0, [column]: 1 })
+    .onDuplicateKeyUpdate({ [column]: sql`${sql.ref(column)} + 1` })
     .execute();
 }

@@ -6,4 +6,7 @@ export const applicationLinksMigrations = {
     generation INT NOT NULL,
     FOREIGN KEY (applicantId) REFERENCES applicants (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '2830_add_booking_link_generation':
+    'ALTER TABLE application_links ADD COLUMN bookingGeneration INT NOT NULL DEFAULT 0',
 };

@@ -1,8 +1,8 @@
-export {};
+import type { Generated } from 'kysely';
 
 declare module '../../platform/database/schema' {
   interface DatabaseSchema {
-    /** `generation` counts revocations. An applicant without a row is at generation 0. */
-    application_links: { applicantId: string; generation: number };
+    /** Counts the revocations of both links, and of the booking link alone. An applicant without a row has had none. */
+    application_links: { applicantId: string; generation: number; bookingGeneration: Generated<number> };
   }
 }

@@ -20,6 +20,7 @@ export async function getApplication(context: Context, token: string, requiresFu
     .innerJoin('companies', 'companies.id', 'applicants.companyId')
     .select([
       'applicants.name',
+      'applicants.email',
       'formattedPhone',
       'resume',
       'applicants.language',

@@ -12,6 +12,7 @@ import { registerFormBodyParser } from '../../platform/http/form-body';
 import type { HttpError } from '../../platform/http/http-error';
 import type { HttpApp, ServerModule } from '../../platform/server-module';
 import { registerUploadReader } from '../../platform/uploads/request-uploads';
+import { findApplicationUrl } from '../application-links';
 import {
   createPageContext,
   localizeUrl,
@@ -39,8 +40,8 @@ async function openApplication(context: Context, request: PageRequest, { require
   return { application, pageContext: createPageContext(context, request, knownLanguage) };
 }
 
-function redirectToPage(context: Context, request: PageRequest, reply: FastifyReply, query = ''): FastifyReply {
-  const url = localizeUrl(createPageContext(context, request), `/applications/${request.params.token}${query}`);
+function redirectToPage(context: Context, request: PageRequest, reply: FastifyReply): FastifyReply {
+  const url = localizeUrl(createPageContext(context, request), `/applications/${request.params.token}`);
   return reply.redirect(url, 303);
 }
 
@@ -82,7 +83,12 @@ async function registerFormRoutes(app: HttpApp, context: Context): Promise<void>
       const failure = await submitForm(pageContext, application, formName, { ...form, ipAddress: request.ip }).catch(
         (error: FastifyError | HttpError) => convertToHttpError(error, request),
       );
-      if (!failure) return redirectToPage(context, request, reply, `?saved=${formName}`);
+      if (!failure) {
+        const { applicantId, email } = application;
+        const newUrl = formName === 'person' && email && (await findApplicationUrl(context, applicantId, email));
+        const pageUrl = newUrl || `/applications/${application.token}`;
+        return reply.redirect(localizeUrl(createPageContext(context, request), `${pageUrl}?saved=${formName}`), 303);
+      }
 
       const rejection = { formName, text: describeFailure(pageContext, failure), values: form.values };
       void reply.code(failure.statusCode).headers(failure.options.headers ?? {});

@@ -8,8 +8,15 @@ import { z } from 'zod';
 import { runTransaction } from '../../platform/database/transaction';
 import { createValidationError, HttpError, parseInput } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
-import { addCertificate, changePhone, replaceResume, saveLanguage, setWithdrawal } from '../applicants';
-import { consumeFileAllowance, SUBMISSION_LIMIT, type ApplicationRequest, type PageContext } from '../careers';
+import { addCertificate, changePhone, replaceResume, saveLanguage, setWithdrawal, switchPerson } from '../applicants';
+import {
+  consumeFileAllowance,
+  createConfirmationMail,
+  getPublicJob,
+  SUBMISSION_LIMIT,
+  type ApplicationRequest,
+  type PageContext,
+} from '../careers';
 import { signalChange } from '../changes';
 import type { NamedFile } from '../documents';
 import { bookInterview, cancelBooking } from '../interviews';
@@ -33,6 +40,7 @@ export const formNameSchema = z.enum([
   'message',
   'withdrawal',
   'reinstatement',
+  'person',
 ]);
 export type FormName = z.output<typeof formNameSchema>;
 
@@ -81,6 +89,14 @@ const FORM_HANDLERS: Record<FormName, FormHandler> = {
       await cancelBooking(transaction, application);
     }),
   reinstatement: (context, application) => setWithdrawal(context, application, false),
+  async person(context, application, { values, ipAddress }) {
+    const { submissionId } = parseInput(z.object({ submissionId: z.coerce.number().int() }), values);
+    const { email, jobId } = application;
+    // The switch revokes this page's link, so the mail carries the new one.
+    const mail = email && createConfirmationMail(context, await getPublicJob(context, jobId), email);
+    const confirmation = mail ? { mail, ipAddress } : undefined;
+    await switchPerson(context, application, submissionId, { language: context.language, confirmation });
+  },
 };
 
 export async function submitForm(

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { formatDate } from '@hirebell/contracts/dates';
 
 import { parseJsonColumn } from '../../platform/database/columns';
-import { listCertificates } from '../applicants';
+import { listCertificates, listOtherPeople } from '../applicants';
 import {
   createCompanyCard,
   findLiveJobPath,
@@ -24,12 +24,14 @@ interface FormOutcome {
 /** What a booking-only link does not show. */
 async function createDetailsView(context: PageContext, application: LinkedApplication) {
   const { applicantId, jobId, name, formattedPhone, resume, appliedAt, withdrawnAt, timeZone } = application;
-  const [liveJobPath, certificates] = await Promise.all([
+  const [liveJobPath, certificates, otherPeople] = await Promise.all([
     findLiveJobPath(context, jobId),
     listCertificates(context, applicantId),
+    listOtherPeople(context, { id: applicantId, name }),
   ]);
   return {
     name,
+    otherPeople,
     liveJobPath,
     phone: formattedPhone,
     resumeName: resume && parseJsonColumn(resume).fileName,
@@ -62,6 +64,7 @@ export async function renderApplicationPage(
       isErrorInForm:
         rejectedFormName &&
         !isBookingForm(rejectedFormName) &&
+        rejectedFormName !== 'person' &&
         (withdrawnAt ? rejectedFormName === 'message' : rejectedFormName !== 'reinstatement'),
       jobTitle,
       company: createCompanyCard(settings, application),

@@ -22,11 +22,13 @@ import { flyerQuerySchema } from './route-schemas';
 import { registerSitemapRoutes } from './sitemap';
 
 export { readApplicationRequest, type ApplicationRequest, type FormValues } from './application-request';
+export { createConfirmationMail } from './confirmation-mail';
 export { sendErrorPage } from './error-page';
 export { createCompanyCard } from './job-cards';
 export { findLiveJobPath } from './job-pages';
 export { createPageContext, localizeUrl, type PageContext } from './page-context';
 export { renderPage, sendPage } from './page-response';
+export { getPublicJob } from './public-jobs';
 export { consumeFileAllowance, SUBMISSION_LIMIT } from './submit-application';
 
 function registerFlyerRoute(app: HttpApp, context: Context): void {
