@@ -38,8 +38,6 @@ export async function findMailDestination(
   const destinations = database
     .selectFrom('conversations')
     .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
-    // A closed company's conversations outlive its jobs until they are purged.
-    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .select([
       'conversations.applicantId',
       'applicants.name as applicantName',
