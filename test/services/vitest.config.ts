@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/services/*.test.ts'],
-    globalSetup: 'test/services/support/seaweedfs.ts',
+    globalSetup: `${import.meta.dirname}/support/seaweedfs.ts`,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     maxWorkers: 1,
