@@ -10,7 +10,7 @@ import { createPage, decodeCursor } from '../../platform/http/pagination';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { getJobRow } from '../jobs';
 import { mapApplicantSummary, selectApplicantSummaries } from './applicant-rows';
-import { createKeysetCondition, getSortExpression, INTERVIEW_TIME, SORT_ORDERS } from './sort-orders';
+import { createKeysetCondition, getSortExpression, SORT_ORDERS, UNBOOKED_TIME } from './sort-orders';
 
 const RATING_SCORE_SCALE = 1_000_000;
 /** The first letter of a name would otherwise find each cover letter with "a" or "I". */
@@ -67,21 +67,27 @@ export async function listApplicants(
   if (unread !== undefined) query = query.where('mark.userId', unread ? 'is not' : 'is', null);
   if (search) query = query.where(createSearchCondition(jobId, search));
   if (cursor) query = query.where(createKeysetCondition(sort, decodeCursor(cursor, keySchema)));
-  for (const column of columns) {
-    const value = getSortExpression(column);
-    // No index serves an expression, so a search scans the rows and sorts its matches. By byDate it is 1.7 times slower.
-    query = query.orderBy(search ? sql`COALESCE(${value})` : value, direction);
+  // No index serves an expression, so a search scans the rows and sorts its matches. By byDate it is 1.7 times slower.
+  const sortValues = columns.map(getSortExpression).map((value) => (search ? sql`COALESCE(${value})` : value));
+  const sortQuery = (unsortedQuery: typeof query) =>
+    sortValues.reduce((sortedQuery, value) => sortedQuery.orderBy(value, direction), unsortedQuery);
+  query = sortQuery(query).limit(limit + 1);
+  if (sort === 'interview') {
+    // A sort by a joined column copies every match to a temporary table, which is several times faster for ids alone.
+    const page = query.clearSelect().select('applicants.id').as('page');
+    query = sortQuery(
+      selectApplicantSummaries(context, member).where('applicants.id', 'in', (eb) =>
+        eb.selectFrom(page).select('page.id'),
+      ),
+    );
   }
 
-  const rows = await query
-    .select(INTERVIEW_TIME.as('interviewTime'))
-    .limit(limit + 1)
-    .execute();
+  const rows = await query.execute();
   if (rows.length === 0) await getJobRow(context, member.companyId, jobId);
   return createPage(
     rows,
     limit,
-    (row) => columns.map((column) => row[column]),
+    (row) => columns.map((column) => (column === 'interviewTime' ? (row.startTime ?? UNBOOKED_TIME) : row[column])),
     (row) => mapApplicantSummary(context, row),
   );
 }

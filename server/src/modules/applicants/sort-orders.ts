@@ -15,7 +15,8 @@ const SORT_VALUE_SCHEMAS = {
 type SortColumn = keyof typeof SORT_VALUE_SCHEMAS;
 
 /** Those without a booked time come last. */
-export const INTERVIEW_TIME = sql<Date>`COALESCE(interviews.startTime, TIMESTAMP '9999-01-01 00:00:00')`;
+export const UNBOOKED_TIME = new Date('9999-01-01T00:00:00Z');
+const INTERVIEW_TIME = sql`COALESCE(interviews.startTime, TIMESTAMP ${UNBOOKED_TIME})`;
 
 export function getSortExpression(column: SortColumn | undefined): RawBuilder<unknown> {
   return column === 'interviewTime' ? INTERVIEW_TIME : sql.ref(`applicants.${column}`);
