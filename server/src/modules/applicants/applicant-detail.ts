@@ -19,7 +19,6 @@ function getDetailRow(context: Context, member: MemberActor, applicantId: string
       'applicants.jobId',
       'jobs.title as jobTitle',
       'coverLetter',
-      'answers',
       'resume',
       'resumeTooLarge',
       sql<0 | 1>`EXISTS (SELECT 1 FROM notes WHERE applicantId = applicants.id)`.as('hasNotes'),
@@ -69,9 +68,7 @@ export async function getApplicant(context: Context, member: MemberActor, applic
   const row = await getDetailRow(context, member, applicantId);
   const submission = mapSubmission(context, userId, row);
   const changes = row.hasChanges ? await listCandidateChanges(context, [applicantId]) : [];
-  return {
-    ...mapApplicantSummary(context, row),
-    ...submission,
+  return Object.assign(mapApplicantSummary(context, row), submission, {
     jobId: row.jobId,
     jobTitle: row.jobTitle,
     bookingUrl: (row.interviewStatus && (await findBookingUrl(context, applicantId))) ?? null,
@@ -86,5 +83,5 @@ export async function getApplicant(context: Context, member: MemberActor, applic
       certificate: change.certificate && createDocumentLinks(context, userId, change.certificate),
     })),
     otherApplications: row.hasOtherApplications ? await listOtherApplications(context, companyId, row) : [],
-  };
+  });
 }

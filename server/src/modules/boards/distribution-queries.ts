@@ -49,15 +49,28 @@ export async function listDistributions(
     .where('jobId', '=', jobId)
     .orderBy('boardId')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    jobId,
-    premium: row.premium === 1,
-    hasBeenLive: row.hasBeenLive === 1,
-    refundPending: row.refundPending === 1 || undefined,
-    removalFailed: (hasEnded && row.status === 'removed' && row.failureType !== null) || undefined,
-    ...(hasEnded || row.status === 'removed'
-      ? REMOVED_DISTRIBUTION_STATE
-      : getCatalogState(context.boardCatalog.get(row.boardId), row.hasBeenLive === 1, isOwnerVerified)),
-  }));
+  return rows.map((row) => {
+    const hasBeenLive = row.hasBeenLive === 1;
+    const distribution: BoardDistribution = {
+      id: row.id,
+      jobId,
+      boardId: row.boardId,
+      boardName: row.boardName,
+      premium: row.premium === 1,
+      delivery: row.delivery,
+      status: row.status,
+      externalRef: row.externalRef,
+      error: row.error,
+      failureType: row.failureType,
+      hasBeenLive,
+      refundPending: row.refundPending === 1 || undefined,
+      removalFailed: (hasEnded && row.status === 'removed' && row.failureType !== null) || undefined,
+    };
+    return Object.assign(
+      distribution,
+      hasEnded || row.status === 'removed'
+        ? REMOVED_DISTRIBUTION_STATE
+        : getCatalogState(context.boardCatalog.get(row.boardId), hasBeenLive, isOwnerVerified),
+    );
+  });
 }

@@ -49,7 +49,7 @@ export function createJobCard(
     location: row.location,
     remoteLabel: row.remote === 1 ? jobFacts.remote : null,
     employmentType: jobFacts.employmentTypes[row.employmentType],
-    pay: jobFacts.formatPay({ ...row, ...terms }),
+    pay: jobFacts.formatPay({ ...row, extraPay: terms.extraPay }),
     schedule,
     benefits,
     openings: openingCount,

@@ -31,7 +31,7 @@ async function loadJobCards<Item extends { jobId: string }>(
     .execute();
   const cards = items.flatMap((item) => {
     const row = rows.find(({ id }) => id === item.jobId);
-    return row ? [{ ...createJobCard(context, row), ...item }] : [];
+    return row ? [Object.assign(createJobCard(context, row), item)] : [];
   });
   return { items: cards, nextCursor };
 }

@@ -67,9 +67,8 @@ function createJobPageData(context: PageContext, job: PublicJob) {
 export function renderJobPage(context: PageContext, job: PublicJob): string {
   const pageData = createJobPageData(context, job);
   const { job: card, descriptionHtml } = pageData;
-  const summary = [card.pay, formatJobFacts(card), normalizeSingleLineText(job.description)]
-    .filter(Boolean)
-    .join(' · ');
+  const excerpt = normalizeSingleLineText(job.description.slice(0, 2 * MAX_PREVIEW_LENGTH));
+  const summary = [card.pay, formatJobFacts(card), excerpt].filter(Boolean).join(' · ');
   const head = {
     title: formatPageTitle(context, job),
     jobPath: card.path,
@@ -79,10 +78,8 @@ export function renderJobPage(context: PageContext, job: PublicJob): string {
       imageUrl: card.company.logoUrl,
     },
   };
-  return renderPage(context, 'job', head, {
-    ...pageData,
-    jsonLd: serializeJobPosting(context.settings, job, descriptionHtml),
-  });
+  const jsonLd = serializeJobPosting(context.settings, job, descriptionHtml);
+  return renderPage(context, 'job', head, { jsonLd, ...pageData });
 }
 
 function listTerms({ texts: { jobFacts, jobPage } }: PageContext, card: JobCard): Record<string, string> {

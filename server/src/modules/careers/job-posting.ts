@@ -40,8 +40,8 @@ export function serializeJobPosting(settings: ServerSettings, job: PublicJob, de
     description: descriptionHtml + renderTermsHtml(terms),
     url: getJobPageUrl(settings, job.companySlug, job.id),
     identifier: { '@type': 'PropertyValue', name: job.companyName, value: job.id },
-    datePosted: job.postedAt,
-    validThrough: job.expiresAt,
+    datePosted: job.postedAt.toISOString(),
+    validThrough: job.expiresAt.toISOString(),
     employmentType: SCHEMA_EMPLOYMENT_TYPES[job.employmentType],
     directApply: true,
     hiringOrganization: {
@@ -60,10 +60,8 @@ export function serializeJobPosting(settings: ServerSettings, job: PublicJob, de
         addressCountry: job.country,
       },
     },
-    ...(job.remote === 1 && {
-      jobLocationType: 'TELECOMMUTE',
-      applicantLocationRequirements: { '@type': 'Country', name: job.country },
-    }),
+    jobLocationType: job.remote ? 'TELECOMMUTE' : undefined,
+    applicantLocationRequirements: job.remote ? { '@type': 'Country', name: job.country } : undefined,
     baseSalary: createBaseSalary(job),
     incentiveCompensation: termTexts.extraPay ?? undefined,
     workHours: termTexts.schedule ?? undefined,

@@ -26,7 +26,7 @@ export function createPageContext(context: Context, request: FastifyRequest, kno
   const searchParams = new URLSearchParams(/\?.*/.exec(request.url)?.[0]);
   const selectedLanguage = languageSchema.options.find((option) => option === searchParams.get('lang'));
   const language = selectedLanguage ?? knownLanguage ?? negotiateLanguage(request);
-  return { ...context, language, texts: getCatalog(language), selectedLanguage, searchParams };
+  return Object.assign({}, context, { language, texts: getCatalog(language), selectedLanguage, searchParams });
 }
 
 export function localizeUrl({ selectedLanguage }: PageContext, url: string): string {

@@ -4,6 +4,8 @@ import type { FastifyReply } from 'fastify';
 
 import { renderTemplate } from '../../platform/assets/asset-files';
 import type { ServerSettings } from '../../platform/context';
+import { setContentSecurityPolicy } from '../../platform/http/security-headers';
+import { ICONS } from './icons';
 import { pageAssets } from './page-assets';
 import { listLanguageLinks, localizeUrl, type PageContext } from './page-context';
 
@@ -29,9 +31,10 @@ interface PageHead {
 /** Renders server/assets/templates/careers/<templateName>.eta inside the layout. */
 export function renderPage(context: PageContext, templateName: string, head: PageHead, data: object): string {
   const { settings, language, selectedLanguage, texts } = context;
-  const { publicUrl, appUrl, supportEmail } = settings;
+  const { publicUrl, appUrl, supportEmail, termsUrl, privacyUrl } = settings;
   const commonData = {
     assets: pageAssets,
+    icons: ICONS,
     publicUrl,
     appUrl,
     supportEmail,
@@ -40,22 +43,21 @@ export function renderPage(context: PageContext, templateName: string, head: Pag
     texts,
     localizeUrl: (url: string) => localizeUrl(context, url),
   };
-  const body = renderTemplate(`careers/${templateName}`, { ...commonData, ...data });
+  const body = renderTemplate(`careers/${templateName}`, Object.assign({}, commonData, data));
+  const languageLinks = listLanguageLinks(context);
   return renderTemplate('careers/layout', {
+    templateName,
+    termsUrl,
+    privacyUrl,
+    languageLinks,
+    body,
     ...commonData,
     ...head,
-    templateName,
-    termsUrl: settings.termsUrl,
-    privacyUrl: settings.privacyUrl,
-    languageLinks: listLanguageLinks(context),
-    body,
   });
 }
 
 export function sendPage({ publicUrl }: ServerSettings, reply: FastifyReply, html: string): FastifyReply {
-  const directives = { ...POLICY_DIRECTIVES, imgSrc: ['data:', publicUrl] };
-  // Helmet's default directives include upgrade-insecure-requests, which breaks every asset on plain HTTP.
-  reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
+  setContentSecurityPolicy(reply, { imgSrc: ['data:', publicUrl], ...POLICY_DIRECTIVES });
   const vary = [reply.getHeader('vary') ?? [], 'Accept-Language'].flat().join(', ');
   return reply.type('text/html; charset=utf-8').headers({ vary, 'cache-control': 'no-cache' }).send(html);
 }

@@ -155,9 +155,7 @@ export async function getJob(context: Context, member: MemberActor, jobId: strin
         getOutcomesByJobId(context, [jobId]),
       ])
     : [[]];
-  return {
-    ...summary,
-    ...parseJobFields(row),
+  return Object.assign(summary, parseJobFields(row), {
     companyId: row.companyId,
     version: row.version,
     postedAt: row.postedAt?.toISOString() ?? null,
@@ -168,5 +166,5 @@ export async function getJob(context: Context, member: MemberActor, jobId: strin
     shortUrl: getShortUrl(context.settings, row.shortCode),
     outcome: outcomes?.get(jobId),
     distributions,
-  };
+  });
 }

@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { Context, ServerSettings } from '../../platform/context';
+import { setContentSecurityPolicy } from '../../platform/http/security-headers';
 import { renderMailHtml } from '../../platform/mail/mail-html';
 import type { HttpApp } from '../../platform/server-module';
 import { createUnsubscribeUrl, isValidSignature, setSubscribed } from './subscriptions';
@@ -46,14 +47,13 @@ function createPages(url: string) {
 
 /** The page looks like the email that links to it. */
 function sendPage(settings: ServerSettings, reply: FastifyReply, { heading, text, submitButton }: PageText) {
-  const directives = {
+  setContentSecurityPolicy(reply, {
     defaultSrc: "'self'",
     scriptSrc: "'none'",
     styleSrc: ["'self'", "'unsafe-inline'"],
     formAction: "'self'",
     frameAncestors: "'none'",
-  };
-  reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
+  });
   const html = renderMailHtml(settings, 'notice', { subject: heading, heading, paragraphs: [text], submitButton });
   return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import { MAX_JSON_BYTES, SERVER_TIME_HEADER } from '@hirebell/contracts/common';
 import fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -16,7 +15,7 @@ import { HttpError } from './http-error';
 import { registerOpenApi } from './openapi';
 import { registerRequestOutcomes } from './request-outcomes';
 import { compileResponseSerializer } from './response-serializer';
-import { helmetOptions } from './security-headers';
+import { setSecurityHeaders } from './security-headers';
 
 /** Long enough for a 10 MB résumé on a slow connection. Without it, a stalled upload would hold its buffer forever. */
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -43,7 +42,7 @@ export async function createHttpApp(context: Context, modules: ServerModule[]): 
     throw new HttpError(404, 'not_found', `No ${request.method} route matches this path`);
   });
 
-  await app.register(helmet, helmetOptions);
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(cors, {
     origin: [settings.appUrl],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

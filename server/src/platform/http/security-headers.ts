@@ -1,7 +1,8 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyReply, onRequestHookHandler } from 'fastify';
+import helmet, { contentSecurityPolicy } from 'helmet';
 
-/** Sends a content security policy, `no-referrer`, HSTS and `nosniff`. A route that serves HTML sets its own policy. */
-export const helmetOptions: FastifyHelmetOptions = {
+// Helmet itself, because @fastify/helmet parses the options again for every request.
+const applyHelmet = helmet({
   contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
   // The operator's other subdomains are not ours to restrict.
   strictTransportSecurity: { includeSubDomains: false },
@@ -16,4 +17,14 @@ export const helmetOptions: FastifyHelmetOptions = {
   xDownloadOptions: false,
   xPermittedCrossDomainPolicies: false,
   xXssProtection: false,
-};
+});
+
+/** Sends a content security policy, `no-referrer`, HSTS and `nosniff`. */
+export const setSecurityHeaders: onRequestHookHandler = (request, reply, done) =>
+  applyHelmet(request.raw, reply.raw, () => done());
+
+/** Replaces the default policy, for a route that serves HTML. */
+export function setContentSecurityPolicy(reply: FastifyReply, directives: Record<string, string | string[]>): void {
+  // Helmet's default directives include upgrade-insecure-requests, which breaks every asset on plain HTTP.
+  contentSecurityPolicy({ useDefaults: false, directives })(reply.request.raw, reply.raw, () => undefined);
+}
