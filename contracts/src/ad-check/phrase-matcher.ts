@@ -13,6 +13,12 @@ export interface AdText {
  */
 export interface PhrasePattern {
   source: string;
+  /** Must be found in the title or the description. */
+  ifInAd?: string;
+  /** Cancels every match when it is found in the title or the description. */
+  unlessInAd?: string;
+  /** Must be found in the sentence before the match. */
+  ifBefore?: string;
   /** Cancels a match when it is found in the sentence before the match. */
   unlessBefore?: string;
   /** Cancels a match when it is found in the sentence after the match. */
@@ -21,7 +27,14 @@ export interface PhrasePattern {
   field?: keyof AdText;
 }
 
-export interface PhraseMatch {
+export interface PhraseRule {
+  ruleId: string;
+  /** An explanation for the employer. */
+  reason: string;
+  patterns: PhrasePattern[];
+}
+
+export interface PhraseMatch extends Omit<PhraseRule, 'patterns'> {
   field: keyof AdText;
   /** The matched text as typed. */
   phrase: string;
@@ -54,17 +67,20 @@ function normalizeWithOffsets(typedText: string): { text: string; offsets: numbe
   return { text: codeUnits.join(''), offsets };
 }
 
-function findRanges(text: string, { source, unlessBefore, unlessAfter }: PhrasePattern): TextSelection[] {
-  const matchesContext = (contextSource: string | undefined, context = '') =>
-    contextSource !== undefined && new RegExp(contextSource, 'i').test(context);
+function matchesContext(context: string | undefined, ifSource?: string, unlessSource?: string): boolean {
+  const isFound = (source: string) => new RegExp(source, 'i').test(context ?? '');
+  return (ifSource === undefined || isFound(ifSource)) && (unlessSource === undefined || !isFound(unlessSource));
+}
+
+function findRanges(text: string, { source, ifBefore, unlessBefore, unlessAfter }: PhrasePattern): TextSelection[] {
   return [...text.matchAll(new RegExp(String.raw`(?<!\w)(?:${source})(?!\w)`, 'gi'))]
     .map((match) => ({ start: match.index, end: match.index + match[0].length }))
     .filter(({ start, end }) => {
       const textBefore = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
       const textAfter = text.slice(end, end + CONTEXT_LENGTH);
       return (
-        !matchesContext(unlessBefore, textBefore.split(SENTENCE_BOUNDARY).at(-1)) &&
-        !matchesContext(unlessAfter, textAfter.split(SENTENCE_BOUNDARY)[0])
+        matchesContext(textBefore.split(SENTENCE_BOUNDARY).at(-1), ifBefore, unlessBefore) &&
+        matchesContext(textAfter.split(SENTENCE_BOUNDARY)[0], undefined, unlessAfter)
       );
     });
 }
@@ -93,19 +109,19 @@ function listTexts(ad: AdText): { field: keyof AdText; typedText: string; questi
 }
 
 /** Returns the matches of each rule in the title, description and questions. Matches of one rule never overlap. */
-export function findPhrases<Rule extends { patterns: PhrasePattern[] }>(
-  ad: AdText,
-  rules: readonly Rule[],
-): (PhraseMatch & { rule: Rule })[] {
-  return listTexts(ad).flatMap(({ field, typedText, ...question }) => {
-    const { text, offsets } = normalizeWithOffsets(typedText);
-    return rules.flatMap((rule) => {
-      const patterns = rule.patterns.filter((pattern) => (pattern.field ?? field) === field);
-      return mergeRanges(patterns.flatMap((pattern) => findRanges(text, pattern))).map((range) => {
+export function findPhrases(ad: AdText, rules: PhraseRule[]): PhraseMatch[] {
+  const texts = listTexts(ad).map((entry) => ({ ...entry, ...normalizeWithOffsets(entry.typedText) }));
+  const adText = texts.flatMap(({ field, text }) => (field === 'screeningQuestions' ? [] : text)).join('\n');
+  return texts.flatMap(({ field, typedText, text, offsets, ...question }) =>
+    rules.flatMap(({ patterns, ...rule }) => {
+      const activePatterns = patterns.filter(
+        (pattern) => (pattern.field ?? field) === field && matchesContext(adText, pattern.ifInAd, pattern.unlessInAd),
+      );
+      return mergeRanges(activePatterns.flatMap((pattern) => findRanges(text, pattern))).map((range) => {
         const start = offsets[range.start] ?? 0;
         const end = offsets[range.end] ?? typedText.length;
-        return { rule, field, phrase: typedText.slice(start, end), selection: { start, end, ...question } };
+        return { ...rule, field, phrase: typedText.slice(start, end), selection: { start, end, ...question } };
       });
-    });
-  });
+    }),
+  );
 }

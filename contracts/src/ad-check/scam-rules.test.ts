@@ -24,6 +24,8 @@ test.each([
   ['Cash the check, take your pay and wire the rest.', 'forwarding'],
   ['Keep 10% and forward the balance.', 'forwarding'],
   ['Receive packages at your home and send them on.', 'forwarding'],
+  ['Earn $300 to $450 extra a day. Work in your spare time.', 'easy_money'],
+  ['Home typing jobs for all. No experience needed.', 'easy_money'],
 ])('findScamPhrases reports %j as %s', (description, ruleId) => {
   expect(findInAd({ description })).toMatchObject([{ ruleId, field: 'description' }]);
 });
@@ -35,6 +37,9 @@ test.each([
   'We will never ask you to send your Social Security number.',
   'Once hired, provide your bank details for payroll.',
   'There is no application fee.',
+  'Our movers earn $250 to $300 a day. No experience needed.',
+  'Licensed therapists earn $400 a day and work from home.',
+  'Work from home as our typist. You need two years of legal experience.',
   'We cover the $45 background check fee.',
   'The $60 training fee is paid by us.',
   'Collect the $40 application fee from tenants.',

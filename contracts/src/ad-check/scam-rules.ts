@@ -1,4 +1,4 @@
-import { findPhrases, type AdText, type PhraseMatch, type PhrasePattern } from './phrase-matcher';
+import { findPhrases, type AdText, type PhraseMatch, type PhrasePattern, type PhraseRule } from './phrase-matcher';
 
 const { raw } = String;
 
@@ -42,7 +42,7 @@ function createRequestPatterns(details: string): PhrasePattern[] {
   ];
 }
 
-export const SCAM_RULES = [
+export const SCAM_RULES: PhraseRule[] = [
   {
     ruleId: 'candidate_fee',
     reason: 'An ad can’t ask applicants to pay for anything. Boards treat it as a scam.',
@@ -102,15 +102,23 @@ export const SCAM_RULES = [
       },
     ],
   },
-] as const satisfies { ruleId: string; reason: string; patterns: PhrasePattern[] }[];
+  {
+    ruleId: 'easy_money',
+    reason: 'An ad can’t promise easy money for spare-time work or typing at home. Boards treat it as a scam.',
+    patterns: [
+      {
+        source: raw`(?:earn|make) (?:easily |up to )?\$[2-9]\d\d(?: ?(?:-|to) ?\$?\d[\d,]{2,4})?\+? (?:extra )?(?:(?:per|a|every) ?day|daily)`,
+        ifInAd: raw`\b(?:(?:free|spare) time|free to join|(?:1|one) ?(?:-|to|or) ?(?:2|two) (?:hours|hrs) (?:daily|(?:a|per) day))\b`,
+      },
+      {
+        source: 'home(?:[ -]based)? typi(?:ng|sts?)|typi(?:ng|sts?) (?:jobs? |work )?(?:from|at) home',
+        ifInAd: raw`\bno (?:prior |previous )?experience\b`,
+      },
+    ],
+  },
+];
 
-export interface ScamPhrase extends PhraseMatch {
-  ruleId: (typeof SCAM_RULES)[number]['ruleId'];
-  /** An explanation for the employer. */
-  reason: string;
-}
-
-/** Returns the phrases that ask applicants for money, gift cards, bank details or identity numbers, or to forward checks or parcels. */
-export function findScamPhrases(ad: AdText): ScamPhrase[] {
-  return findPhrases(ad, SCAM_RULES).map(({ rule: { ruleId, reason }, ...match }) => ({ ruleId, reason, ...match }));
+/** Returns the phrases for which the server refuses an ad. */
+export function findScamPhrases(ad: AdText): PhraseMatch[] {
+  return findPhrases(ad, SCAM_RULES);
 }

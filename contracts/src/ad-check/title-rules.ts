@@ -6,28 +6,32 @@ import type { AdFinding } from './finding';
 
 const MAX_BOARD_TITLE_LENGTH = 80;
 
-/** A word in capitals of up to this length may be an acronym, and keeps its case unless SHORT_WORDS has it. */
+/** A word in capitals of up to this length may be an acronym, and keeps its case unless COMMON_WORDS has it. */
 const MAX_ACRONYM_LENGTH = 4;
-const SHORT_WORDS = new Set(
-  `AIDE AN AND ARE AREA ART AS AT AUTO AWAY BACK BAR BASE BEER BEST BIG BIKE BODY BOX BUS BUSY BY CAFE CAFÉ CAKE CALL CAR CARE
-  CASH CHEF CLUB COOK CREW DATA DAY DAYS DELI DESK DISH DOG DOOR DRY EARN EASY FARM FAST FINE FOOD FOR FREE FROM FRY FULL
-  FUN GAS GET GOOD GYM HAIR HAND HEAD HELP HIGH HIRE HOME HOST HOT HOUR JOB JOBS JOIN LAB LAW LAWN LEAD LINE LIVE LOT LUBE
-  MAID MAKE MEAT MORE MOVE NAIL NEED NEW NO NOW OF OFF OIL ON ONLY OPEN OUR OUT OVER OWN PAID PART PAY PER PEST PET POOL PREP REAL REP
-  ROOF ROOM SAME SHOP SIGN SITE SOUS SPA TAX TEAM TECH THE THIS TILE TIME TIPS TIRE TO TOP TOW TREE UP VAN VET WAIT WASH WE
-  WEB WEEK WINE WITH WORK YARD YEAR YOGA YOU YOUR`.split(/\s+/),
+const COMMON_WORDS = new Set(
+  `AIDE ALL AN AND ARE AREA ART AS AT AUTO AWAY BACK BAR BASE BEER BEST BIG BIKE BODY BONUS BOX BUS BUSY BY CAFE CAFÉ
+  CAKE CALL CAR CARE CASH CHEF CLUB COOK CREW DATA DAY DAYS DELI DESK DISH DOG DOOR DRY EARN EASY END FAIR FARM FAST
+  FINE FOOD FOR FREE FROM FRY FULL FUN GAS GET GOOD GYM HAIR HAND HEAD HELP HIGH HIRE HIRING HOME HOST HOT HOUR IS
+  JOB JOBS JOIN LAB LAW LAWN LEAD LINE LIVE LOT LUBE MAID MAKE MEAT MORE MOVE NAIL NEED NEEDED NEW NO NOW OF OFF OIL
+  ON ONLY OPEN OUR OUT OVER OWN PAID PARK PART PAY PER PEST PET POOL PREP REAL REP REQUIRED ROOF ROOM SAME SET SHOP
+  SIDE SIGN SITE SOUS SPA TAX TEAM TECH THAT THE THIS TILE TIME TIPS TIRE TO TODAY TOP TOW TREE UP URGENT VAN VET
+  WAIT WANTED WASH WE WEB WEEK WINE WITH WORK YARD YEAR YOGA YOU YOUR`.split(/\s+/),
 );
-const LONG_ACRONYMS = new Set('CISSP COBOL HIPAA HVACR SCADA TESOL'.split(' '));
+const LONG_ACRONYMS = new Set('CISSP COBOL FINRA HACCP HIPAA HVACR LATAM LICSW SCADA STEAM TESOL'.split(' '));
+/** Letters beside a digit or a lower-case letter are part of a name or a code. */
+const UPPER_CASE_WORD = /(?<![\p{L}\d])\p{Lu}[\p{Lu}'’]+(?![\p{Lu}\d])(?!\p{Ll}{2})/gu;
 const ROLE_NOUN =
   '(?:[a-z]{2,}(?:er|or|ist|ian|ant|man|person)|barista|cook|chef|host|nurse|aide|clerk|associate|mechanic|nanny|tech|agent|guard|representative)';
 const ENDS_WITH_ROLE = new RegExp(`\\b${ROLE_NOUN}$`, 'i');
 // These end like an agent noun but name a department or a product.
 const NON_ROLE_NOUN =
-  /\b(?:counter|floor|door|indoor|outdoor|interior|exterior|water|sewer|beer|liquor|summer|winter|dinner|senior|junior|infant|toddler|restaurant|plant|color|computer|gutter|power|motor|tractor|flower|customer|order|labor|trailer|career|offer)$/i;
+  /\b(?:counter|floor|door|indoor|outdoor|interior|exterior|water|sewer|beer|liquor|summer|winter|dinner|senior|junior|infant|toddler|restaurant|plant|color|computer|gutter|power|motor|tractor|flower|customer|order|labor|trailer|career|offer|applicant)$/i;
 const QUALIFIER_START = /\s+[-–—|]\s|\s*[(,:!]/;
 const SEPARATORS = String.raw`[-–—|,:!*\s]`;
 const PAY_PERIOD = String.raw`(?: ?(?:\/ ?|per |an? )?(?:hour|hr|day|week|wk|month|mo|year|yr|h)\b\.?)`;
-const PAY = String.raw`(?:\b(?:pays? |earn )?(?:up to |from |starting at )?)?(?:[$€£¥] ?\d[\d,.]*k?(?: ?(?:[-–]|to) ?[$€£¥]?\d[\d,.]*k?)?\+?${PAY_PERIOD}?|\b\d[\d,.]*k?(?: ?[-–] ?\d[\d,.]*k?)? ?(?:\/|per |an )(?:hour|hr|year|yr)\b)`;
+const PAY = String.raw`(?:\b(?:pays? |earn |make )?(?:up to |from |starting at )?)?(?:[$€£¥] ?\d[\d,.]*k?(?:${PAY_PERIOD}? ?(?:[-–]|to) ?[$€£¥]?\d[\d,.]*k?)?\+?${PAY_PERIOD}?|\b\d[\d,.]*k?(?: ?[-–] ?\d[\d,.]*k?)? ?(?:\/|per |an )(?:hour|hr|year|yr)\b)`;
 const PROMOTION = String.raw`\b(?:hiring (?:now|immediately)|(?:we['’]re |we are )?(?:now|urgently) hiring|(?:we['’]re|we are) hiring|^help wanted|apply (?:now|today))\b`;
+const SYMBOL = /[!?*]|\$(?! ?\d)/;
 const VACANCY_SUFFIX = /(?: (?:is|are))? (?:wanted|needed)\b!*/i;
 
 function endsWithRole(text: string): boolean {
@@ -53,12 +57,23 @@ function removeSegment(title: string, source: string): string {
   return endsWithRoles(role) ? role : remainder;
 }
 
+/** Among lower-case words, a lone word in capitals is a credential or a brand, unless it is a known word. */
+function isAcronym(word: string, index: number, title: string): boolean {
+  if (COMMON_WORDS.has(word)) return false;
+  if (word.length <= MAX_ACRONYM_LENGTH || LONG_ACRONYMS.has(word)) return true;
+  if (endsWithRoles(word)) return false;
+  const hasUpperCaseNeighbor =
+    /\p{Lu}{2}(?:[ /-]| [/&] )$/u.test(title.slice(0, index)) ||
+    /^(?:[ /-]| [/&] )\p{Lu}{2}/u.test(title.slice(index + word.length));
+  return /\p{Ll}/u.test(title) && !hasUpperCaseNeighbor;
+}
+
 function convertCapitals(title: string): string | undefined {
-  const isAcronym = (word: string) =>
-    word.length <= MAX_ACRONYM_LENGTH ? !SHORT_WORDS.has(word) : LONG_ACRONYMS.has(word);
-  if ((title.match(/\p{Lu}{4,}/gu) ?? []).every(isAcronym)) return undefined;
-  return title.replace(/\p{Lu}[\p{Lu}'’]+/gu, (word) =>
-    isAcronym(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+  const words = [...title.matchAll(UPPER_CASE_WORD)];
+  if (words.every(({ 0: word, index }) => word.length < MAX_ACRONYM_LENGTH || isAcronym(word, index, title)))
+    return undefined;
+  return title.replace(UPPER_CASE_WORD, (word, index: number) =>
+    isAcronym(word, index, title) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
   );
 }
 
@@ -69,7 +84,25 @@ function removePromotion(title: string): string | undefined {
   if (!hasSuffix && !new RegExp(PROMOTION, 'i').test(title)) return undefined;
   const remainder = hasSuffix && /^(?:$| [-–—|(]|[,:])/.test(rest) ? title.replace(VACANCY_SUFFIX, '') : title;
   const prefix = new RegExp(`^${PROMOTION}${SEPARATORS}+(?:an? )?(?!${SEPARATORS}|(?:for|in|at|to|and)\\b)`, 'i');
-  return removeSegment(remainder, PROMOTION).replace(prefix, '');
+  const fixedTitle = removeSegment(remainder, PROMOTION);
+  // "Now hiring great people" says nothing without its first words.
+  const namesRole = fixedTitle.split(/[^a-z]/i).some(endsWithRoles);
+  return namesRole ? fixedTitle.replace(prefix, '') : fixedTitle;
+}
+
+function removePay(title: string): string | undefined {
+  const pattern = new RegExp(PAY, 'i');
+  if (!pattern.test(title)) return undefined;
+  const remainder = removeSegment(title, PAY);
+  // An amount that is left may be one end of a range.
+  return pattern.test(remainder) ? title : remainder;
+}
+
+function removeSymbols(title: string): string | undefined {
+  if (!SYMBOL.test(title)) return undefined;
+  // An asterisk after a digit is a rating, and any other symbol within the title separates or replaces words.
+  const remainder = title.replace(/^[!* ]+|(?<!\d)[!* ]+$/g, '').replace(/(?<= [-–—|] )\*+/, '');
+  return SYMBOL.test(remainder) ? title : remainder;
 }
 
 function removeLocality(title: string, locality: Locality): string | undefined {
@@ -95,10 +128,11 @@ function hasPluralRole(title: string): boolean {
 }
 
 function hasMultipleRoles(title: string): boolean {
-  const [firstRole = '', ...otherRoles] = extractRole(title).split(/ ?[/&+] ?| (?:and|or) /i);
-  // In "Washer & Dryer Technician", the single word modifies the last noun.
-  const sharesLastNoun = !firstRole.includes(' ') && otherRoles.at(-1)?.includes(' ');
-  return otherRoles.length > 0 && !sharesLastNoun && [firstRole, ...otherRoles].every(endsWithRole);
+  const roles = extractRole(title).split(/ ?[/&+] ?| (?:and|or) /i);
+  // A single word shares the other role's words: "Washer & Dryer Technician", "Software Engineer / Developer".
+  const sharesWords = roles[0]?.includes(' ') !== roles.at(-1)?.includes(' ');
+  const lastNouns = new Set(roles.map((role) => role.toLowerCase().split(' ').at(-1)));
+  return lastNouns.size > 1 && !sharesWords && roles.every(endsWithRole);
 }
 
 interface TitleRule extends Pick<AdFinding, 'ruleId' | 'summary' | 'reason'> {
@@ -123,7 +157,7 @@ const TITLE_RULES: TitleRule[] = [
     ruleId: 'pay_in_title',
     summary: 'Take the pay out of the title',
     reason: 'Boards show pay from the pay fields, and may reject a title that includes it.',
-    checkTitle: (title) => (new RegExp(PAY, 'i').test(title) ? removeSegment(title, PAY) : undefined),
+    checkTitle: removePay,
   },
   {
     ruleId: 'location_in_title',
@@ -135,7 +169,7 @@ const TITLE_RULES: TitleRule[] = [
     ruleId: 'symbols',
     summary: 'Remove symbols from the title',
     reason: 'Boards may reject a title that contains $, !, ? or *.',
-    checkTitle: (title) => (/[!?*]|\$(?! ?\d)/.test(title) ? title.replace(/^[!* ]+|(?<!\d)[!* ]+$/g, '') : undefined),
+    checkTitle: removeSymbols,
   },
   {
     ruleId: 'plural',

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
-import type { AdText } from '@hirebell/contracts/ad-check/phrase-matcher';
-import { findScamPhrases, type ScamPhrase } from '@hirebell/contracts/ad-check/scam-rules';
+import type { AdText, PhraseMatch } from '@hirebell/contracts/ad-check/phrase-matcher';
+import { findScamPhrases } from '@hirebell/contracts/ad-check/scam-rules';
 import type { ReviewRequest } from '@hirebell/contracts/moderation';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 
@@ -52,7 +52,7 @@ async function assertNotRemovedText({ database }: Context, companyId: string, ad
   if (removedJob) throw createJobRemovedError(removedJob.id);
 }
 
-async function assertPhrasesApproved(context: Context, job: JobRow, ad: AdText, phrases: ScamPhrase[]): Promise<void> {
+async function assertPhrasesApproved(context: Context, job: JobRow, ad: AdText, phrases: PhraseMatch[]): Promise<void> {
   if (phrases.length === 0 || (await findAdReview(context, job.companyId, ad))?.approvedAt) return;
   const ruleIds = [...new Set(phrases.map(({ ruleId }) => ruleId))];
   throw new HttpError(422, 'ad_needs_review', `The text of jobId ${job.id} matches ${ruleIds.join(', ')}`, {
