@@ -72,7 +72,7 @@ test('an operator sees an unresolved payment, and can release it only after it i
   const draft = await createTestDraft(owner, { premiumBoardIds: [boardId] });
   const postingId = randomUUID();
   await owner.api.post(`/jobs/${draft.id}/checkout`, { postingId, expectedTotal: price });
-  expect(await readOperatorRows('unresolved-payments')).toEqual([]);
+  expect(await readOperatorRows('stuck-payments')).toEqual([]);
 
   // The command uses the system clock.
   await database

@@ -40,6 +40,7 @@ export function addLookupCommands(program: Command, { getDatabaseContext, printR
   for (const [name, description, listRows] of LIST_COMMANDS) {
     program
       .command(name)
+      .aliases(name === 'unresolved-payments' ? ['stuck-payments'] : [])
       .description(description)
       .action(async () => printRows(await listRows(getDatabaseContext())));
   }
