@@ -151,7 +151,7 @@ test('sort=interview pages by interview time, and ends with those who have not b
   ]);
 });
 
-test('deleting an applicant, and closing the company, erase their interviews', async () => {
+test('deleting an applicant, and closing the company, cancel and erase their interviews', async () => {
   const { owner, applicants, startTimes } = await createInterviewScenario(environment);
   const [ana, ben] = applicants;
   const { id: invitationId } = await inviteTestApplicants(owner, applicants, startTimes, {
@@ -166,6 +166,7 @@ test('deleting an applicant, and closing the company, erase their interviews', a
 
   await owner.api.delete('/company', { password: owner.password });
   await waitForIdleTasks(environment);
+  expect(environment.smtpSink.mails.findLast(({ to }) => to === ben.email).subject).toMatch(/canceled/);
   expect(await listTablesContaining(environment, ben.id, invitationId, 'The old boathouse')).toEqual([]);
   expect(await listTablesContaining(environment, owner.company.id)).not.toContain('interview_locks');
 });

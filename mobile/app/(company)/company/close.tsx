@@ -65,7 +65,7 @@ export default function CloseCompanyRoute() {
           icon={TrashIcon}
           tone="neutral"
           label="Jobs and applicants are deleted"
-          description="So are résumés, notes and messages."
+          description="So are résumés, notes and messages. Anyone with a booked interview is told it’s canceled."
         />
         <ListRow
           icon={UsersIcon}

@@ -4,7 +4,7 @@ import { sendInterviewMailTask } from './interview-mail';
 import { registerInterviewRoutes } from './interview-routes';
 import { interviewsMigrations } from './migrations';
 import { remindCandidateTask } from './reminders';
-import { cancelDeclinedInterviews, detachInterview } from './team-changes';
+import { cancelCompanyInterviews, cancelDeclinedInterviews, detachInterview } from './team-changes';
 
 export { listInterviewItems } from './action-items';
 export { findCalendarFile } from './calendar-file';
@@ -16,6 +16,7 @@ export const interviewsModule: ServerModule = {
   eventHandlers: {
     applicantsDeclined: (transaction, { companyId, applicantIds }) =>
       cancelDeclinedInterviews(transaction, companyId, applicantIds),
+    companyClosing: cancelCompanyInterviews,
     async applicantIdentityChanged(transaction, { companyId, applicantId, reason }) {
       if (reason === 'email_corrected') await enqueueCandidateMail(transaction, applicantId, 'booked');
       else await detachInterview(transaction, { companyId, applicantId });

@@ -7,6 +7,7 @@ import { HttpError } from '../../platform/http/http-error';
 import { changeStage, clearDeclines } from '../applicants';
 import { createJobRemovedError, getJobRow } from '../jobs';
 import { enforceSendingLimits, type MessageSender } from '../messages';
+import { selectBookedInterviews } from './booked-interviews';
 import { cancelPendingInterview, isSameBooking, saveBooking } from './bookings';
 import {
   listInterviewees,
@@ -73,6 +74,15 @@ export async function cancelDeclinedInterviews(
 ): Promise<void> {
   for (const interviewee of await listInterviewees(transaction, companyId, applicantIds))
     await cancelPendingInterview(transaction, interviewee, { actor: 'team' });
+}
+
+/** Nobody must travel to an interview whose booking is about to be deleted with its company. */
+export async function cancelCompanyInterviews(
+  transaction: Context,
+  { companyId }: { companyId: string },
+): Promise<void> {
+  for (const { applicantId } of await selectBookedInterviews(transaction, companyId).execute())
+    await cancelInterview(transaction, { companyId, applicantId }, true);
 }
 
 /** Leaves the applicant without a latest interview. A pending one is canceled, and both sides are told of a booking. */
