@@ -61,14 +61,14 @@ test('an unverified change of person invalidates only the booking token', async 
   expect(await getScopes(await getTokens(applicant))).toEqual(['full', 'booking']);
 });
 
-test('a corrected email address, a member’s change of person and a deletion each invalidate both tokens', async () => {
+test('a corrected email address, a verified change of person and a deletion each invalidate both tokens', async () => {
   const { owner, job, applicant } = await createTestRecipient(environment);
   const path = `/applicants/${applicant.id}`;
   const email = 'corrected@example.com';
 
   for (const changeApplicant of [
     () => owner.api.patch(path, { email }),
-    () => owner.api.post(`/jobs/${job.id}/applicants`, { email, name: 'Noor Haddad', updateApplicantId: applicant.id }),
+    () => createTestApplicant(environment, job, { email, name: 'Noor Haddad', isEmailVerified: true }),
     () => owner.api.delete(path),
   ]) {
     const tokens = await getTokens(await owner.api.get(path));
