@@ -7,9 +7,9 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message || (getErrorCode(error) ?? error.name) : String(error);
 }
 
-/** For logs, because an SMTP response quotes the recipient's address. */
+/** For logs, because an SMTP response quotes the recipient's address, or the link that a spam filter refused. */
 export function getRedactedErrorMessage(error: unknown): string {
-  return getErrorMessage(error).replace(/\S+/g, (word) => (/.@/.test(word) ? '<address>' : word));
+  return getErrorMessage(error).replace(/\S+/g, (word) => (/.@|\/applications\//.test(word) ? '<address>' : word));
 }
 
 export function isDuplicateKeyError(error: unknown): boolean {

@@ -2,8 +2,8 @@ import type { ServerModule } from '../../platform/server-module';
 import { revokeApplicationLinks } from './link-tokens';
 import { applicationLinksMigrations } from './migrations';
 
+export { APPLICATION_LINK_PATTERNS } from './link-pattern';
 export { findApplicationAccess, findApplicationUrl, findBookingUrl, type ApplicationAccess } from './link-tokens';
-export { redactApplicationLinks } from './redaction';
 
 export const applicationLinksModule: ServerModule = {
   migrations: applicationLinksMigrations,

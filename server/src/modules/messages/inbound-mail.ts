@@ -147,7 +147,7 @@ async function storeInboundMessage(context: Context, destination: MailDestinatio
           status: 'delivered',
           isAutoReply: mail.classification.type === 'auto_reply',
           mailMessageId: mail.messageId,
-          deduplicationHash: hashToken(`${applicantId}:${mail.identity}`),
+          deduplicationHash: hashToken(`${applicantId}:${mail.deduplicationKey}`),
         },
       ]);
       await recordReply(transaction, destination, mail, body);

@@ -1,20 +1,19 @@
 import { emailSchema } from '@hirebell/contracts/common';
 import { normalizeMultilineText } from '@hirebell/contracts/text';
 import { compile as compileHtmlConverter } from 'html-to-text';
-import { simpleParser, type ParsedMail } from 'mailparser';
+import type { ParsedMail } from 'mailparser';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
 
-import { redactApplicationLinks } from '../application-links';
 import type { NamedFile } from '../documents';
 import { classifyMail, type MailClassification } from './mail-classification';
+import { parseMimeMessage } from './mime-message';
 import { isQuotedSubject } from './quoted-history';
+import { redactAttachments, redactText } from './redaction';
 import { extractWords } from './reply-text';
 
 // Longer content is kept whole as an attachment, so that the time and row size per email stay bounded.
 const MAX_TEXT_LENGTH = 100_000;
 const MAX_HTML_LENGTH = 500_000;
-/** Beyond this, the email itself is attached, and no decoded copy of its text. */
-const MAX_DECODED_COPY_LENGTH = 4 * 1024 * 1024;
 // The HTML parser's time is quadratic in the number of unclosed tags.
 const MAX_HTML_TAG_COUNT = 5000;
 const COMPARED_WORD_COUNT = 20;
@@ -27,7 +26,7 @@ export interface InboundMail {
   senderEmail: string | null;
   messageId: string | null;
   /** Equal for repeated deliveries of one email. */
-  identity: string;
+  deduplicationKey: string;
   /** The Message-IDs that the email answers or reports on. */
   references: string[];
   text: string;
@@ -51,7 +50,7 @@ const convertHtmlToText = compileHtmlConverter({
   ],
 });
 
-function getIdentity({ messageId, headerLines, from, text, html, attachments }: ParsedMail): string {
+function createDeduplicationKey({ messageId, headerLines, from, text, html, attachments }: ParsedMail): string {
   const dateLine = headerLines.find(({ key }) => key === 'date')?.line;
   return messageId ?? JSON.stringify([dateLine, from?.text, text, html, attachments.map((part) => part.checksum)]);
 }
@@ -64,23 +63,14 @@ function isPlainTextVersion(plainText: string, htmlText: string): boolean {
   return plainText.trim() !== '' && sharedWordCount >= firstHtmlWords.length * MIN_SHARED_WORD_FRACTION;
 }
 
-/** Rejects when `source` is not a MIME message within the parser's limits. */
 export async function parseInboundMail(source: Buffer, hasNullSender: boolean): Promise<InboundMail> {
-  const mail = await simpleParser(source, {
-    // mailparser's own conversion skips HTML that has an attachment beside it, and wraps lines.
-    skipHtmlToText: true,
-    skipTextToHtml: true,
-    keepCidLinks: true,
-    keepDeliveryStatus: true,
-    ignoreEmbedded: true,
-    maxChildNodes: 200,
-  });
-  const attachments: NamedFile[] = mail.attachments.map(({ filename, contentType, content }, index) => ({
-    fileName: filename ?? `Attachment ${index + 1}.${detectExtension(contentType)}`,
-    content,
-  }));
-  const isSourceAttached = (mail.text ?? '').length + (mail.html || '').length > MAX_DECODED_COPY_LENGTH;
-  if (isSourceAttached) attachments.push({ fileName: 'Full email.eml', content: source });
+  const mail = await parseMimeMessage(source);
+  const attachments: NamedFile[] = (await redactAttachments(mail.attachments)).map(
+    ({ filename, contentType, content }, index) => ({
+      fileName: filename ?? `Attachment ${index + 1}.${detectExtension(contentType)}`,
+      content,
+    }),
+  );
 
   let wholeText = mail.text ?? '';
   if (mail.html) {
@@ -88,22 +78,21 @@ export async function parseInboundMail(source: Buffer, hasNullSender: boolean): 
     const htmlText = convertHtmlToText(html);
     if (!isPlainTextVersion(wholeText, htmlText)) {
       wholeText = `${htmlText}\n\n${wholeText.trim()}`;
-      if (html.length < mail.html.length && !isSourceAttached)
-        attachments.push({ fileName: 'Full email.html', content: Buffer.from(redactApplicationLinks(mail.html)) });
+      if (html.length < mail.html.length)
+        attachments.push({ fileName: 'Full email.html', content: Buffer.from(redactText(mail.html)) });
     }
   }
-  wholeText = redactApplicationLinks(wholeText);
-  if (wholeText.length > MAX_TEXT_LENGTH && !isSourceAttached)
+  wholeText = redactText(wholeText);
+  if (wholeText.length > MAX_TEXT_LENGTH)
     attachments.push({ fileName: 'Full email.txt', content: Buffer.from(wholeText) });
   const text = normalizeMultilineText(wholeText.slice(0, MAX_TEXT_LENGTH));
-
-  const subject = normalizeMultilineText(mail.subject ?? '');
+  const subject = normalizeMultilineText(redactText(mail.subject ?? ''));
 
   return {
     classification: classifyMail(mail, text, hasNullSender),
     senderEmail: emailSchema.safeParse(mail.from?.value[0]?.address).data ?? null,
     messageId: mail.messageId && MESSAGE_ID_PATTERN.test(mail.messageId) ? mail.messageId : null,
-    identity: getIdentity(mail),
+    deduplicationKey: createDeduplicationKey(mail),
     references: [mail.references ?? [], mail.inReplyTo ?? []]
       .flat()
       .filter((messageId) => MESSAGE_ID_PATTERN.test(messageId))

@@ -105,4 +105,8 @@ export const messagesMigrations = {
     PRIMARY KEY (companyId, id),
     FOREIGN KEY (companyId) REFERENCES companies (id) ON DELETE CASCADE
   ) ${TABLE_OPTIONS}`,
+
+  '2831_redact_quoted_reply_addresses': `UPDATE messages JOIN conversations USING (applicantId)
+    SET body = REPLACE(body, replyToken, REPEAT('x', 24)), fullEmailText = REPLACE(fullEmailText, replyToken, REPEAT('x', 24))
+    WHERE direction = 'in'`,
 };

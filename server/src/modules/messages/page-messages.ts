@@ -9,13 +9,16 @@ import type { ApplicationAccess } from '../application-links';
 import { lockActiveMemberIds } from '../notifications';
 import { appendMessages, createMissingConversations, incrementUnreadCounts, lockConversations } from './conversations';
 import { enqueueMessagePushes } from './inbound-mail';
+import { redactText } from './redaction';
 
 /** Stores a message written on the candidate's page. The same `body` from the same `formId` is stored once. */
 export async function receivePageMessage(
   context: Context,
   { applicantId }: ApplicationAccess,
-  { body, formId = randomUUID() }: { body: string; formId?: string },
+  form: { body: string; formId?: string },
 ): Promise<void> {
+  const { formId = randomUUID() } = form;
+  const body = redactText(form.body);
   await runTransaction(context, async (transaction) => {
     const { name: applicantName, companyId, jobId } = await lockApplicantRow(transaction, applicantId);
     await createMissingConversations(transaction, [applicantId]);

@@ -9,6 +9,11 @@ const MAX_SLUG_LENGTH = 64 - TOKEN_LENGTH - 1;
 // A slug has no dot, so no company's address has the bounce prefix.
 const LOCAL_PART_PATTERN = new RegExp(`^(?:(bounce\\.)|[a-z0-9-]+\\+)([a-z0-9]{${TOKEN_LENGTH}})$`);
 export const REPLY_ADDRESS_PATTERN = new RegExp(`\\+[a-z0-9]{${TOKEN_LENGTH}}@`, 'i');
+/** Matches a reply or bounce address, also wrapped or percent-encoded, with the text before its token in the first group. */
+export const RELAY_TOKEN_PATTERN = new RegExp(
+  `(\\+|%2B|bounce\\.)(?:[a-z0-9](?:\\r?\\n[> ]{0,20})?){${TOKEN_LENGTH}}(?=@|%40)`,
+  'gi',
+);
 
 /** Lower case, because some mail servers change the case of a local part. */
 export function generateRelayToken(): string {
