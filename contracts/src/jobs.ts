@@ -257,6 +257,19 @@ export function formatJobTitle({ title }: Pick<JobSummary, 'title'>): string {
   return title.trim() || 'Untitled job';
 }
 
+type LocatedJob = Pick<JobSummary, 'title' | 'location'>;
+
+/** Returns the title, with the first part of the location if one of `otherJobs` has that title at another location. */
+export function formatJobLabel(job: LocatedJob, otherJobs: LocatedJob[]): string {
+  const getShortLocation = ({ location }: LocatedJob) => location.replace(/,.*/s, '').trim();
+  const isSameText = (first: string, second: string) => first.toLowerCase() === second.toLowerCase();
+  const shortLocation = getShortLocation(job);
+  const isAmbiguous = otherJobs.some(
+    (other) => isSameText(other.title, job.title) && !isSameText(getShortLocation(other), shortLocation),
+  );
+  return isAmbiguous && shortLocation ? `${job.title} (${shortLocation})` : job.title;
+}
+
 export function formatJobLocation({ location, remote }: Pick<JobSummary, 'location' | 'remote'>): string {
   return (
     [remote && !/\bremote\b/i.test(location) && 'Remote', location].filter(Boolean).join(' · ') || 'No location yet'

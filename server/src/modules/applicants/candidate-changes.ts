@@ -10,7 +10,7 @@ import type { DatabaseSchema, TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { HttpError } from '../../platform/http/http-error';
 import { deleteDocument, hashDocument, storeDocument, type NamedFile, type StoredDocument } from '../documents';
-import { lockJobRow } from '../jobs';
+import { getJobLabel, lockJobRow } from '../jobs';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { lockApplicantRow, type ApplicantRow } from './applicant-rows';
 import { insertCandidateChange, listCertificates } from './change-log';
@@ -68,7 +68,7 @@ function commitChange(
         jobId,
         applicantId,
         title: `${row.name} withdrew`,
-        body: `No longer applying for ${job.title}`,
+        body: `No longer applying for ${await getJobLabel(transaction, job)}`,
       });
     }
     return true;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getSourceName } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { lockJobRow } from '../jobs';
+import { getJobLabel, lockJobRow } from '../jobs';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { lockApplicantByEmail, lockApplicantByPhone } from './applicant-matching';
 import type { ApplicantRow } from './applicant-rows';
@@ -56,13 +56,14 @@ async function announceApplicant(
   transaction: Context,
   userIds: string[],
   applicantId: string,
+  jobLabel: string,
   { job, content, sourceBoardId, confirmation }: Application,
 ): Promise<void> {
   await enqueuePushes(transaction, job.companyId, userIds, {
     type: 'new_applicant',
     jobId: job.id,
     applicantId,
-    title: `New applicant for ${job.title}`,
+    title: `New applicant for ${jobLabel}`,
     body: `${content.name} applied · ${getSourceName(transaction.boardCatalog, sourceBoardId)}`,
   });
   if (confirmation) await enqueueConfirmation(transaction, job.companyId, applicantId, confirmation);
@@ -73,7 +74,7 @@ export function storeApplication(context: Context, application: Application): Pr
   const { job, content, enteredByUserId } = application;
   return runTransaction(context, async (transaction) => {
     // The lock serializes a job's applications, so that submittedAt follows the commit order, as read marks assume.
-    await lockJobRow(transaction, job.companyId, job.id);
+    const jobRow = await lockJobRow(transaction, job.companyId, job.id);
     const row = await lockExistingApplicant(transaction, application);
     const record = { ...content, submittedAt: transaction.clock.now() };
     const applicantId = row?.id ?? randomUUID();
@@ -85,7 +86,7 @@ export function storeApplication(context: Context, application: Application): Pr
     await insertUnreadMarks(transaction, userIds, job.id, applicantId);
     const isAlreadyAnnounced = row?.possibleSpam === 0;
     if (!isAlreadyAnnounced && !record.possibleSpam)
-      await announceApplicant(transaction, userIds, applicantId, application);
+      await announceApplicant(transaction, userIds, applicantId, await getJobLabel(transaction, jobRow), application);
     return { applicantId, isNew: !row, isStored: true };
   });
 }

@@ -21,6 +21,7 @@ import { requestPublication } from './publish-request';
 
 export { insertJobCopy, refreshJobCopy } from './job-copies';
 export { recordJobEvent } from './job-events';
+export { getJobLabel } from './job-label';
 export { getJob } from './job-queries';
 export {
   assertJobLive,

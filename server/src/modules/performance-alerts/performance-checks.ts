@@ -9,12 +9,12 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { getAppUrl } from '../../platform/http/app-url';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
-import type { JobRow } from '../jobs';
+import { getJobLabel, type JobRow } from '../jobs';
 import { notifyOwner } from '../notifications';
 import { findPerformanceAlert } from './alert-queries';
 
-function sendAlert(transaction: Context, job: JobRow, alert: PerformanceAlert): Promise<void> {
-  const subject = `Check-up on your ${job.title} ad`;
+async function sendAlert(transaction: Context, job: JobRow, alert: PerformanceAlert): Promise<void> {
+  const subject = `Check-up on your ${await getJobLabel(transaction, job)} ad`;
   const heading = formatAlertHeading(alert);
   const { evidence, advice } = describeAlert(alert, job.title);
   return notifyOwner(transaction, job.companyId, {
@@ -25,7 +25,7 @@ function sendAlert(transaction: Context, job: JobRow, alert: PerformanceAlert): 
       paragraphs: [evidence, advice],
       amountRows: [
         { label: 'Applicants', value: formatInteger(alert.applicantCount) },
-        { label: 'Page views', value: formatInteger(alert.pageViewCount) },
+        { label: 'Views on Hirebell', value: formatInteger(alert.pageViewCount) },
         { label: 'Boards showing it', value: formatInteger(alert.liveBoardCount) },
       ],
       action: { label: 'Take the next step', url: getAppUrl(transaction.settings, `/jobs/${job.id}`) },
