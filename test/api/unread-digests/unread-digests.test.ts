@@ -20,18 +20,30 @@ afterAll(() => environment.stop());
 
 const listDigests = (user = owner) => listMails(environment, user.email, /waiting for you$/);
 
-test('an applicant unread for 24 hours brings one email a day, three in all', async () => {
-  await createTestApplicant(environment, job);
+async function countDigestsAfterEach(durationsHours) {
   const digestCounts = [];
-  for (const durationHours of [23, 1, 0, 23, 1, 24, 24, 24]) {
+  for (const durationHours of durationsHours) {
     await advanceClockAndWait(environment, durationHours);
     digestCounts.push(listDigests().length);
   }
-  expect(digestCounts).toEqual([0, 1, 1, 1, 2, 3, 3, 3]);
+  return digestCounts;
+}
+
+test('an applicant unread for 24 hours brings one email, and one more a week later', async () => {
+  await createTestApplicant(environment, job);
+  expect(await countDigestsAfterEach([23, 1, 0, 24, 143, 1, 24, 168])).toEqual([0, 1, 1, 1, 1, 2, 2, 2]);
   expect(listDigests()[0].text).toContain(`/jobs/${job.id}/applicants`);
+});
+
+test('a new applicant brings the next email after a day if the listed ones are read, and otherwise after a week', async () => {
+  const firstApplicant = await createTestApplicant(environment, job);
+  await advanceClockAndWait(environment, 24);
+  await owner.api.put(`/applicants/${firstApplicant.id}/read`);
+  await createTestApplicant(environment, job);
+  expect(await countDigestsAfterEach([23, 1])).toEqual([1, 2]);
 
   await createTestApplicant(environment, job);
-  await advanceClockAndWait(environment, 24);
+  expect(await countDigestsAfterEach([24, 143, 1])).toEqual([2, 2, 3]);
   expect(listDigests().at(-1).text).toContain('Morning Barista: 2 unread');
 });
 
@@ -56,14 +68,15 @@ test('only a POST to the signed List-Unsubscribe URL unsubscribes, and it can be
 
   expect(await (await fetch(url)).text()).toContain('<form method="post"');
   expect((await fetch(url.slice(0, -1), { method: 'POST' })).status).toBe(403);
-  await advanceClockAndWait(environment, 24);
+  await advanceClockAndWait(environment, 168);
   expect(listDigests()).toHaveLength(2);
 
+  await createTestApplicant(environment, job);
   for (const body of [new URLSearchParams(), new FormData()]) {
     body.set('List-Unsubscribe', 'One-Click');
     expect((await fetch(url, { method: 'POST', body })).status).toBe(200);
   }
-  await advanceClockAndWait(environment, 24);
+  await advanceClockAndWait(environment, 168);
   expect(listDigests()).toHaveLength(2);
   expect((await owner.api.get('/me')).notifyNewApplicant).toBe(true);
 
@@ -72,7 +85,8 @@ test('only a POST to the signed List-Unsubscribe URL unsubscribes, and it can be
   expect(listDigests()).toHaveLength(3);
 });
 
-test('neither a withdrawn applicant nor possible spam counts as waiting', async () => {
+test('withdrawn applicants, possible spam and those whom the team has moved on do not count as waiting', async () => {
+  await owner.api.patch(`/applicants/${(await createTestApplicant(environment, job)).id}`, { stage: 'interview' });
   await withdrawTestApplicant(environment, owner, await createTestApplicant(environment, job));
   await createTestApplicant(environment, job, { possibleSpam: true });
   await createTestApplicant(environment, job);

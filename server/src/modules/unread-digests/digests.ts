@@ -7,14 +7,15 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { getAppUrl } from '../../platform/http/app-url';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
+import { getJobLabel } from '../jobs';
 import { sendNoticeMail } from '../notifications';
 import { createUnsubscribeUrl } from './subscriptions';
 
-/** An applicant causes no digest after this many, but is still counted in those that newer applicants cause. */
-const MAX_DIGESTS_PER_APPLICANT = 3;
+/** The minimum interval between digests while an applicant of the previous one is still unread. */
+const REPEAT_INTERVAL_DAYS = 7;
 const MAX_APPLICANT_AGE_DAYS = 30;
 
-/** Selects each subscribed user's undecided applicants that have been unread for a day, unless a digest is as recent. */
+/** Selects each subscribed user's applicants in the stage `new` that have been unread for a day, unless a digest is as recent. */
 function selectOverdueApplicants({ database, clock }: Context) {
   const getTimeBefore = (days: number) => new Date(clock.now().getTime() - days * millisecondsInDay);
   return database
@@ -28,7 +29,7 @@ function selectOverdueApplicants({ database, clock }: Context) {
     .where('digest.unsubscribedAt', 'is', null)
     .where((eb) => eb('sentAt', 'is', null).or('sentAt', '<=', getTimeBefore(1)))
     .where((eb) => eb.between('submittedAt', getTimeBefore(MAX_APPLICANT_AGE_DAYS), getTimeBefore(1)))
-    .where('stage', 'not in', ['hired', 'rejected'])
+    .where('stage', '=', 'new')
     .where('withdrawnAt', 'is', null)
     .where('possibleSpam', '=', 0);
 }
@@ -46,18 +47,23 @@ async function recordDigest({ database, clock }: Context, userId: string): Promi
 
 async function sendDigest(context: Context, userId: string): Promise<void> {
   const { database, settings } = context;
+  const groupColumns = ['jobs.id', 'jobs.companyId', 'title', 'location', 'users.email', 'sentAt'] as const;
   const jobs = await selectOverdueApplicants(context)
     .innerJoin('jobs', 'jobs.id', 'mark.jobId')
-    .select(['jobs.id', 'title', 'users.email', 'sentAt', database.fn.countAll<number>().as('applicantCount')])
+    .select([...groupColumns, database.fn.countAll<number>().as('applicantCount')])
     .where('mark.userId', '=', userId)
-    .groupBy(['jobs.id', 'title', 'users.email', 'sentAt'])
+    .groupBy(groupColumns)
     .orderBy('title')
+    .orderBy('location')
     .execute();
   const [firstJob] = jobs;
   if (!firstJob) return;
 
   const totalCount = jobs.reduce((sum, { applicantCount }) => sum + applicantCount, 0);
   const subject = `${formatCount(totalCount, 'applicant is', 'applicants are')} waiting for you`;
+  const amountRows = await Promise.all(
+    jobs.map(async (job) => ({ label: await getJobLabel(context, job), value: `${job.applicantCount} unread` })),
+  );
   await sendNoticeMail(
     context,
     {
@@ -65,12 +71,13 @@ async function sendDigest(context: Context, userId: string): Promise<void> {
       subject,
       heading: subject,
       paragraphs: ['They applied at least a day ago and are still unread. A quick reply helps you hire them first.'],
-      amountRows: jobs.map(({ title, applicantCount }) => ({ label: title, value: `${applicantCount} unread` })),
+      amountRows,
       action: {
         label: 'Review applicants',
         url: getAppUrl(settings, jobs.length === 1 ? `/jobs/${firstJob.id}/applicants` : '/'),
       },
-      footnote: 'You get this at most once a day, while “New applicant” is on in Settings.',
+      footnote:
+        'You get this while “New applicant” is on in Settings. If these stay unread, we’ll wait a week before the next one.',
       unsubscribeUrl: createUnsubscribeUrl(settings, userId),
     },
     // Constant until sentAt is stored, so that the recipient's server can discard a repeat after a crash.
@@ -92,11 +99,18 @@ export const sendDigestTask = defineTask({
   handleExhaustion: (context, { recipientId }) => recordDigest(context, recipientId),
 });
 
+/** An applicant causes a digest and one repeat, and afterward is only counted in those that newer applicants cause. */
 export async function enqueueDueDigests(context: Context): Promise<void> {
   const payloads = await selectOverdueApplicants(context)
     .select('mark.userId as recipientId')
-    .distinct()
-    .where(sql<boolean>`(sentAt IS NULL OR submittedAt > sentAt - INTERVAL ${MAX_DIGESTS_PER_APPLICANT} DAY)`)
+    .groupBy('mark.userId')
+    // MAX(sentAt) is the user's only sentAt. A digest lists what was submitted at least a day before it.
+    .having(
+      sql<boolean>`MAX(sentAt) IS NULL OR MIN(submittedAt) > MAX(sentAt) - INTERVAL 1 DAY OR (
+        MAX(sentAt) + INTERVAL ${REPEAT_INTERVAL_DAYS} DAY <= ${context.clock.now()}
+        AND MAX(submittedAt) + INTERVAL ${REPEAT_INTERVAL_DAYS} DAY > MAX(sentAt)
+      )`,
+    )
     .execute();
   await runTransaction(context, (transaction) => enqueueTasks(transaction, sendDigestTask, payloads));
 }
