@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatMoney } from './money';
+import { PERFORMANCE_CHECKPOINTS } from './performance-alerts';
 import { REFUND_STATUS_LABELS, refundSchema } from './refunds';
 import { formatCount } from './text';
 
@@ -66,4 +67,15 @@ export function formatPremiumBoardResult(
   if (costPerApplicant === null) return 'No applicants';
   const cost = formatMoney(costPerApplicant, currency, country);
   return applicantCount === 1 ? `1 applicant for ${cost}` : `${formatCount(applicantCount, 'applicant')}, ${cost} each`;
+}
+
+/** As many as a healthy job has by its last PerformanceAlert checkpoint. */
+const MIN_HEALTHY_APPLICANT_COUNT = Math.max(...PERFORMANCE_CHECKPOINTS.map((point) => point.minApplicantCount));
+
+/** Whether the round suggests changing the ad before paying for another. */
+export function isUnderperforming({
+  applicantCount,
+  hiredCount,
+}: Pick<JobResults, 'applicantCount' | 'hiredCount'>): boolean {
+  return hiredCount === 0 && applicantCount < MIN_HEALTHY_APPLICANT_COUNT;
 }

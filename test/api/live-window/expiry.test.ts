@@ -71,8 +71,28 @@ test('the owner alone is notified 5 days before, 1 day before and at expiry, onc
     'Your Barista & Cashier - Part-time ad has expired',
   ]);
   for (const mail of mails) expect(mail.text).toContain('Aug 13, 8:30 PM');
-  expect(mails[2].text).toContain('Applicants: 1\nPage views: 0\nTop source: Flyer');
+  expect(mails[2].text).toContain('Applicants: 1\nViews on Hirebell: 0\nTop source: Flyer');
   expect(mails[2].text).toContain(`Repost this job: ${environment.server.context.settings.appUrl}/jobs/${job.id}`);
+});
+
+test('a job with its openings filled gets no reminder, and no offer to repost at expiry', async () => {
+  const job = await publishDeliveredJob();
+  await owner.api.patch(`/applicants/${(await createTestApplicant(environment, job)).id}`, { stage: 'hired' });
+  for (const durationHours of [600, 96, 24]) await advanceAndSettle(durationHours);
+
+  expect(listNoticeMails()).toMatchObject([{ text: expect.stringContaining('Hired: 1') }]);
+  expect(listNoticePushes(job.id)).toHaveLength(1);
+  expect(listNoticeMails()[0].text + listNoticePushes(job.id)[0].payload.body).not.toMatch(/repost|still hiring/i);
+});
+
+test.each([
+  [4, true],
+  [5, false],
+])('with %i applicants, the notices advise changing the ad before a repost: %s', async (applicantCount, isAdvised) => {
+  const job = await publishDeliveredJob();
+  for (let index = 0; index < applicantCount; index += 1) await createTestApplicant(environment, job);
+  for (const durationHours of [600, 120]) await advanceAndSettle(durationHours);
+  expect(listNoticeMails().map(({ text }) => text.includes('changing the ad before'))).toEqual([isAdvised, isAdvised]);
 });
 
 test.each([

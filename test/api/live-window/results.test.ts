@@ -158,6 +158,20 @@ test('the expiry email names no top source when the largest sources tie', async 
   expect(text).not.toContain('Top source');
 });
 
+test('the expiry email of a company outside the United States qualifies its dollar amounts', async () => {
+  const canadianOwner = await createTestCompany(environment, {
+    country: 'CA',
+    city: 'Toronto',
+    region: 'ON',
+    postcode: 'M5V 2T6',
+  });
+  await createTestApplicant(environment, await publishTestJob(canadianOwner, { premiumBoardIds: ['apron-ladle'] }));
+  await environment.advanceClock(720);
+  expect((await waitForMail(environment, canadianOwner.email, /has expired/)).text).toContain(
+    'Cost per applicant: US$15.00',
+  );
+});
+
 test('the timeline lists a whole round in order', async () => {
   const job = await publishPartlyRefundedJob();
   await owner.api.patch(`/jobs/${job.id}`, { title: 'Weekend Barista' });

@@ -76,13 +76,18 @@ test('concurrent runs repost once, with the latest text, and the new round does 
   expect((await listReceipts(owner)).map(({ jobId }) => jobId)).toEqual([repost.id, job.id]);
 });
 
-test('the reminder states the schedule, and the outcome replaces the expiry notice', async () => {
+test('one reminder states the schedule, and a push and the receipt replace the expiry notice', async () => {
   await advanceClockAndWait(environment, 600);
-  expect(listMailTexts(/5 days left/)).toEqual([expect.stringContaining('We’ll repost it then for $64.00')]);
   expect((await owner.api.get('/action-items')).items).toEqual([]);
+  await advanceClockAndWait(environment, 96);
+  expect(listMailTexts(/left for/)).toEqual([expect.stringContaining('We’ll repost it then for $64.00')]);
 
-  await advanceClockAndWait(environment, 120);
-  expect(listMailTexts(/another 30 days|has expired/)).toEqual([expect.stringContaining('as you asked, for $64.00')]);
+  await advanceClockAndWait(environment, 24);
+  expect(listMailTexts(/another 30 days|has expired/)).toEqual([]);
+  expect(listMailTexts(/receipt/)).toHaveLength(2);
+  expect(environment.pushService.sentPushes.findLast(({ userId }) => userId === owner.user.id).payload.body).toContain(
+    'as you asked, for $64.00',
+  );
   for (const [method, body] of [['DELETE'], ['PUT', { expectedTotal: EXPECTED_TOTAL }]])
     expect((await owner.api.sendRequest(method, url, body)).body.error.code).toBe('job_not_live');
 });
@@ -134,6 +139,12 @@ test.each([
     expect(await listJobs('drafts')).toHaveLength(expectedDraftCount);
   },
 );
+
+test('closing the job sends its owner no push about the repost', async () => {
+  await owner.api.post(`/jobs/${job.id}/close`);
+  await waitForIdleTasks(environment);
+  expect(environment.pushService.sentPushes.filter(({ userId }) => userId === owner.user.id)).toEqual([]);
+});
 
 test('replacing the job cancels its scheduled repost', async () => {
   await publishDraft(owner, (await owner.api.post(`/jobs/${job.id}/replace`)).id);

@@ -1,4 +1,5 @@
 import { ENDING_SOON_DAYS, getDaysLeft } from '@hirebell/contracts/live-window';
+import type { RepostSchedule } from '@hirebell/contracts/scheduled-reposts';
 import { formatCount } from '@hirebell/contracts/text';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
@@ -7,7 +8,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { defineTask, enqueueTasks } from '../../platform/tasks/task';
 import { getCompanyRow } from '../companies';
-import { recordJobEvent, type JobRow } from '../jobs';
+import { getJobLabel, recordJobEvent, type JobRow } from '../jobs';
 import { notifyOwner } from '../notifications';
 import { createExpiredNotice, createReminderNotice, type HiringRound } from './notice-content';
 import { calculateJobResults } from './results';
@@ -17,10 +18,16 @@ import { getRepostSchedule } from './scheduled-reposts';
 const REMINDER_DAYS = [1, ENDING_SOON_DAYS];
 
 export async function getHiringRound(context: Context, job: JobRow): Promise<HiringRound> {
-  const { id: jobId, title, expiresAt } = job;
+  const { id: jobId, expiresAt } = job;
   if (!expiresAt) throw new Error(`jobId ${jobId} has no expiresAt`);
   const { timeZone, country } = await getCompanyRow(context, job.companyId);
+  const title = await getJobLabel(context, job);
   return { jobId, title, expiresAt, timeZone, country, results: await calculateJobResults(context, job, timeZone) };
+}
+
+/** A filled job leaves nothing to decide, and a confirmed repost needs only the last reminder before its charge. */
+function isReminderNeeded({ isFilled, scheduledRepost, quote }: RepostSchedule, daysLeft: number): boolean {
+  return !isFilled && (daysLeft === 1 || scheduledRepost?.expectedTotal !== quote.total);
 }
 
 /** Sends only the latest notice that is due, and only once. */
@@ -39,9 +46,11 @@ async function sendDueNotice(transaction: Context, jobId: string): Promise<void>
     .executeTakeFirstOrThrow();
   if (!numInsertedOrUpdatedRows) return;
 
-  const round = await getHiringRound(transaction, job);
-  if (daysLeft === 0) return notifyOwner(transaction, job.companyId, createExpiredNotice(settings, round));
   const schedule = await getRepostSchedule(transaction, job.companyId, jobId);
+  if (daysLeft > 0 && !isReminderNeeded(schedule, daysLeft)) return;
+  const round = await getHiringRound(transaction, job);
+  if (daysLeft === 0)
+    return notifyOwner(transaction, job.companyId, createExpiredNotice(settings, round, schedule.isFilled));
   await notifyOwner(transaction, job.companyId, createReminderNotice(settings, round, daysLeft, schedule));
   await recordJobEvent(transaction, jobId, 'reminded', `${formatCount(daysLeft, 'day')} left`);
 }

@@ -1,17 +1,18 @@
 import { formatDateTime } from '@hirebell/contracts/dates';
 import { formatMoney } from '@hirebell/contracts/money';
-import type { JobResults } from '@hirebell/contracts/results';
+import { isUnderperforming, type JobResults } from '@hirebell/contracts/results';
 import type { RepostSchedule } from '@hirebell/contracts/scheduled-reposts';
 import { formatCount, formatInteger } from '@hirebell/contracts/text';
 
 import type { ServerSettings } from '../../platform/context';
 import { getAppUrl } from '../../platform/http/app-url';
-import { notifyOwner } from '../notifications';
+import type { NoticeMail, notifyOwner } from '../notifications';
 
 export type OwnerNotice = Parameters<typeof notifyOwner>[2];
 
 export interface HiringRound {
   jobId: string;
+  /** See getJobLabel(). */
   title: string;
   expiresAt: Date;
   timeZone: string;
@@ -19,11 +20,18 @@ export interface HiringRound {
   results: JobResults;
 }
 
+function listAdvice({ results }: HiringRound): string[] {
+  if (!isUnderperforming(results)) return [];
+  return [
+    'Few people have applied, so it’s worth changing the ad before another round. Reply to this email, and we’ll look it over with you for free.',
+  ];
+}
+
 export function listResultRows({ results, country }: HiringRound) {
   const { applicantCount, pageViewCount, hiredCount, costPerApplicant, currency, sources } = results;
   const rows = [
     { label: 'Applicants', value: formatInteger(applicantCount) },
-    { label: 'Page views', value: formatInteger(pageViewCount) },
+    { label: 'Views on Hirebell', value: formatInteger(pageViewCount) },
   ];
   if (hiredCount > 0) rows.push({ label: 'Hired', value: formatInteger(hiredCount) });
   const [firstSource, secondSource] = sources;
@@ -34,9 +42,8 @@ export function listResultRows({ results, country }: HiringRound) {
   return rows;
 }
 
-function describeNextRound({ scheduledRepost, quote, isFilled }: RepostSchedule, country: string): string {
+function describeNextRound({ scheduledRepost, quote }: RepostSchedule, country: string): string {
   const price = formatMoney(quote.total, quote.currency, country);
-  if (isFilled) return `You’ve filled every opening${scheduledRepost ? ', so we won’t repost it' : ''}.`;
   if (!scheduledRepost) return `Still hiring? We can repost it when it ends, for ${price}.`;
   return scheduledRepost.expectedTotal === quote.total
     ? `We’ll repost it then for ${price}, as you asked. You can cancel until it ends.`
@@ -53,7 +60,6 @@ export function createReminderNotice(
   const subject = `${formatCount(daysLeft, 'day')} left for ${title}`;
   const endTime = formatDateTime(expiresAt, timeZone);
   const nextRoundText = describeNextRound(schedule, round.country);
-  const jobUrl = getAppUrl(settings, `/jobs/${jobId}`);
   const repostLabel = schedule.scheduledRepost ? 'Review the repost' : 'Repost when it ends';
   return {
     push: {
@@ -68,37 +74,46 @@ export function createReminderNotice(
       paragraphs: [
         `Your ad expires ${endTime}, and then comes down from Hirebell and every board.`,
         nextRoundText,
+        ...listAdvice(round),
         'Here’s what it has brought so far.',
       ],
       amountRows: listResultRows(round),
-      action: schedule.isFilled
-        ? { label: 'View job', url: jobUrl }
-        : { label: repostLabel, url: `${jobUrl}?sheet=repost` },
+      action: { label: repostLabel, url: getAppUrl(settings, `/jobs/${jobId}?sheet=repost`) },
       footnote: 'You only pay for a round that you confirm, and you always keep your applicants.',
     },
   };
 }
 
-export function createExpiredNotice(settings: ServerSettings, round: HiringRound): OwnerNotice {
+export function createExpiredNotice(settings: ServerSettings, round: HiringRound, isFilled: boolean): OwnerNotice {
   const { jobId, title, expiresAt, timeZone, results } = round;
   const subject = `Your ${title} ad has expired`;
-  return {
+  const endText = `It ended ${formatDateTime(expiresAt, timeZone)}. Your applicants, notes and messages stay in Hirebell.`;
+  const url = getAppUrl(settings, `/jobs/${jobId}`);
+  const createNotice = (
+    nextStep: string,
+    mail: Pick<NoticeMail, 'paragraphs' | 'action' | 'footnote'>,
+  ): OwnerNotice => ({
     push: {
       type: 'job_expired',
       jobId,
       title: subject,
-      body: `It brought ${formatCount(results.applicantCount, 'applicant')}. Still hiring? Repost it in three taps.`,
+      body: `It brought ${formatCount(results.applicantCount, 'applicant')}. ${nextStep}`,
     },
-    mail: {
-      subject,
-      heading: subject,
+    mail: { ...mail, subject, heading: subject, amountRows: listResultRows(round) },
+  });
+
+  if (isFilled)
+    return createNotice('You’ve filled every opening.', { paragraphs: [endText], action: { label: 'View job', url } });
+  return createNotice(
+    `Still hiring? ${isUnderperforming(results) ? 'Improve the ad, then repost it' : 'Repost it in three taps'}.`,
+    {
       paragraphs: [
-        `It ended ${formatDateTime(expiresAt, timeZone)}. Your applicants, notes and messages stay in Hirebell.`,
-        'Still hiring? Repost the same ad, and your old links and flyers will lead to it.',
+        endText,
+        'Still hiring? Repost it, and your old links and flyers will lead to the new ad.',
+        ...listAdvice(round),
       ],
-      amountRows: listResultRows(round),
-      action: { label: 'Repost this job', url: getAppUrl(settings, `/jobs/${jobId}`) },
+      action: { label: 'Repost this job', url },
       footnote: 'Nothing renews by itself. You’ll see the price before you confirm a repost.',
     },
-  };
+  );
 }

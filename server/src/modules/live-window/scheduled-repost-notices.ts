@@ -6,24 +6,14 @@ import type { ServerSettings } from '../../platform/context';
 import { getAppUrl } from '../../platform/http/app-url';
 import { listResultRows, type HiringRound, type OwnerNotice } from './notice-content';
 
+/** The receipt is the email for this outcome. */
 export function createRepostedNotice(
-  settings: ServerSettings,
   round: HiringRound,
   { jobId, total, currency }: { jobId: string; total: number; currency: string },
 ): OwnerNotice {
-  const subject = `Your ${round.title} ad is live for another ${LIVE_WINDOW_DAYS} days`;
+  const title = `Your ${round.title} ad is live for another ${LIVE_WINDOW_DAYS} days`;
   const body = `We reposted it as you asked, for ${formatMoney(total, currency, round.country)}. Your links and flyers still work.`;
-  return {
-    push: { type: 'payment_succeeded', jobId, title: subject, body },
-    mail: {
-      subject,
-      heading: subject,
-      paragraphs: [body, 'Here’s what the last round brought. Its applicants stay in Hirebell.'],
-      amountRows: listResultRows(round),
-      action: { label: 'View job', url: getAppUrl(settings, `/jobs/${jobId}`) },
-      footnote: 'That was one repost. The new round doesn’t renew by itself.',
-    },
-  };
+  return { push: { type: 'payment_succeeded', jobId, title, body } };
 }
 
 /** For a cancellation before the job expires. */

@@ -89,7 +89,7 @@ function reportOutcome(context: Context, { companyId, jobId }: Payload, refusal:
     if (skipReason)
       await notifyOwner(transaction, companyId, createRepostSkippedNotice(settings, round, skipReason, row.draftId));
     if (posting?.status === 'succeeded')
-      await notifyOwner(transaction, companyId, createRepostedNotice(settings, round, posting));
+      await notifyOwner(transaction, companyId, createRepostedNotice(round, posting));
   });
 }
 

@@ -9,7 +9,7 @@ import type { MemberActor } from '../../platform/sessions/sessions';
 import { getUserContact } from '../../platform/sessions/user-rows';
 import { assertExpectedPrice, calculateJobQuote, calculatePricing, getPaymentMethod } from '../billing';
 import { lockOwnedCompany } from '../companies';
-import { assertJobLive, lockJobRow } from '../jobs';
+import { assertJobLive, getJobLabel, lockJobRow } from '../jobs';
 import { enqueueNoticeMail, notifyOwner } from '../notifications';
 import { IS_FILLED_EXPRESSION } from './openings';
 import { createRepostCancelledNotice } from './scheduled-repost-notices';
@@ -94,14 +94,16 @@ export async function cancelScheduledReposts(
   const rows = await transaction.database
     .selectFrom('jobs')
     .innerJoin('scheduled_reposts', 'jobId', 'jobs.id')
-    .select(['jobId', 'title', 'userId'])
+    .select(['jobId', 'companyId', 'title', 'location', 'userId'])
     .where(({ and }) => and({ companyId, jobId }))
     .where('draftId', 'is', null)
     .execute();
   for (const row of rows) {
     if (!(await finishScheduledRepost(transaction, row.jobId, reason))) continue;
-    const notice = createRepostCancelledNotice(transaction.settings, row, reason);
-    await notifyOwner(transaction, companyId, notice);
+    const title = await getJobLabel(transaction, row);
+    const notice = createRepostCancelledNotice(transaction.settings, { ...row, title }, reason);
+    // The owner closed the job, or has support's own notice, so the email serves only as a record.
+    await notifyOwner(transaction, companyId, reason === 'job_closed' ? { mail: notice.mail } : notice);
     if (reason !== 'owner_changed') continue;
     const formerOwner = await getUserContact(transaction, row.userId);
     await enqueueNoticeMail(transaction, { ...notice.mail, to: formerOwner.email });

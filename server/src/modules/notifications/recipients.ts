@@ -31,10 +31,10 @@ export function findOwner({ database }: Context, companyId: string) {
 export async function notifyOwner(
   context: Context,
   companyId: string,
-  { push, mail }: { push: PushPayload; mail?: Omit<NoticeMail, 'to' | 'code'> },
+  { push, mail }: { push?: PushPayload; mail?: Omit<NoticeMail, 'to' | 'code'> },
 ): Promise<void> {
   const owner = await findOwner(context, companyId);
   if (!owner) return;
-  await enqueuePushes(context, companyId, [owner.id], push);
+  if (push) await enqueuePushes(context, companyId, [owner.id], push);
   if (mail) await enqueueNoticeMail(context, { ...mail, to: owner.email });
 }
