@@ -4,6 +4,7 @@ import { cancelBooking } from '@hirebell/server/modules/interviews/index';
 import { addHours, nextSunday } from 'date-fns';
 import { afterAll, expect, test } from 'vitest';
 
+import { withdrawTestApplicant } from '../../support/applicant-factories';
 import { createTestEmail } from '../../support/factories';
 import {
   bookTestInterview,
@@ -92,6 +93,18 @@ test('both sides get one calendar event whose SEQUENCE rises with each change, a
   );
 });
 
+test('a withdrawal that cancels a booking sends the interviewer one push', async () => {
+  const { owner, applicant } = await createBooking();
+  const startIndex = environment.pushService.sentPushes.length;
+  await withdrawTestApplicant(environment, owner, applicant);
+  await cancelBooking(environment.server.context, getApplicantKey(owner, applicant));
+
+  expect((await listCalendarMails(owner.email)).at(-1).METHOD).toBe('CANCEL');
+  expect(environment.pushService.sentPushes.slice(startIndex)).toMatchObject([
+    { payload: { type: 'applicant_withdrawn' } },
+  ]);
+});
+
 test('the candidate is reminded once, a day before the current time of a booking', async () => {
   const { owner, applicant, startTimes } = await createBooking();
   const canceled = await createBooking();
@@ -106,6 +119,7 @@ test('the candidate is reminded once, a day before the current time of a booking
   await advanceClockTo(addHours(startTimes[3], -1));
 
   expect(await listReminders(applicant)).toMatchObject([{ DTSTART: formatCalendarTime(startTimes[3]) }]);
+  expect((await listReminders(applicant))[0].text).not.toContain('update your calendar');
   expect(await listReminders(canceled.applicant)).toEqual([]);
 });
 

@@ -69,7 +69,8 @@ export async function announceChange(
   const interviewer = await findInterviewer(transaction, event);
   if (!interviewer) return;
   await enqueueMail(transaction, event, { audience: 'team', type, to: interviewer.email });
-  if (actor === 'team') return;
+  // A withdrawal has a push of its own.
+  if (actor === 'team' || event.withdrawnAt) return;
   await enqueuePushes(transaction, companyId, [interviewer.id], {
     type: 'interview_changed',
     jobId,

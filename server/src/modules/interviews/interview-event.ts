@@ -37,6 +37,7 @@ export function findBookedEvent({ database }: Context, applicantId: string) {
       'applicants.email as applicantEmail',
       'applicants.language',
       'applicants.jobId',
+      'applicants.withdrawnAt',
       'jobs.title as jobTitle',
       'companies.name as companyName',
       'companies.suspendedAt',

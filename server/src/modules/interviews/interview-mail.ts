@@ -22,6 +22,7 @@ export type InterviewMail = z.output<typeof interviewMailSchema>;
 
 function composeDetails({
   audience,
+  type,
   to,
   event,
 }: InterviewMail): Pick<NoticeMail, 'to' | 'paragraphs' | 'rows' | 'verbatimTexts'> {
@@ -29,7 +30,7 @@ function composeDetails({
   const texts = getCatalog(language).interviews;
   return {
     to,
-    paragraphs: [formatEventTitle(event, audience), texts.calendarHint],
+    paragraphs: [formatEventTitle(event, audience), ...(type === 'reminder' ? [] : [texts.calendarHint])],
     rows: [
       { label: texts.time, value: formatEventTime(event, language) },
       { label: texts.duration, value: texts.formatDuration(event.durationMinutes) },
