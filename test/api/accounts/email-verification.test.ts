@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { createTestCompany, createTestEmail, createTestUser } from '../../support/factories';
-import { createTestMember } from '../../support/team-factories';
+import { createTestInvite, createTestMember } from '../../support/team-factories';
 import { startTestEnvironment } from '../../support/test-environment';
 import { extractCode, waitForIdleTasks, waitForMail } from '../../support/wait';
 
@@ -22,6 +22,17 @@ test('sign-up emails a code and a link, which verify only their own user', async
   expect((await confirmCode(otherUser, code)).status).toBe(400);
   expect(await user.api.get('/me')).toMatchObject({ emailVerified: false, pendingEmail: null });
   expect((await confirmCode(user, code.toLowerCase())).body).toMatchObject({ email: user.email, emailVerified: true });
+});
+
+test('sign-up sends no code to an address with a pending invite, whose own code verifies it', async () => {
+  const email = createTestEmail();
+  const { code } = await createTestInvite(environment, await createTestCompany(environment), email);
+  const user = await signUpUser({ email });
+  await waitForIdleTasks(environment);
+  await user.api.post('/invites/accept', { code });
+
+  expect(environment.smtpSink.mails.filter(({ to }) => to === email)).toHaveLength(1);
+  expect((await user.api.get('/me')).emailVerified).toBe(true);
 });
 
 test('a code expires after 7 days, and a resent one replaces it', async () => {

@@ -28,6 +28,17 @@ export async function startSession(context: Context, userId: string): Promise<Se
   return { token: await createSession(context, userId), user: await getUser(context, userId) };
 }
 
+async function hasPendingInvite({ database, clock }: Context, email: string): Promise<boolean> {
+  const invite = await database
+    .selectFrom('memberships')
+    .select('id')
+    .where('invitedEmail', '=', email)
+    .where('status', '=', 'invited')
+    .where('inviteExpiresAt', '>', clock.now())
+    .executeTakeFirst();
+  return invite !== undefined;
+}
+
 export async function signUp(
   context: Context,
   { name, email, password }: SignUpRequest,
@@ -48,7 +59,8 @@ export async function signUp(
       fields: { email: 'This email already has an account. Sign in instead.' },
     });
   }
-  await enqueueSignUpVerification(context, user, ipAddress);
+  // Accepting an invite verifies the address, so a second code would be redundant.
+  if (!(await hasPendingInvite(context, email))) await enqueueSignUpVerification(context, user, ipAddress);
   return startSession(context, user.id);
 }
 
