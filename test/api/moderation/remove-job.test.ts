@@ -1,9 +1,12 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { TEST_CARD_NUMBERS } from '../../fake-payment-gateway';
+import { createTestApplicant } from '../../support/applicant-factories';
 import { createCard, sendCheckout } from '../../support/billing-environment';
 import { findAd, restrictCatalog, STANDARD_BOARD_IDS } from '../../support/board-support';
 import { createTestCompany, publishDraft, publishTestJob, VALID_JOB_FIELDS } from '../../support/factories';
+import { createStartTimes, inviteTestApplicants } from '../../support/interview-factories';
+import { createBulkRequest, listThread, postTestMessage } from '../../support/message-factories';
 import { applyOperatorCommand, runOperator } from '../../support/operator';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitForIdleTasks, waitForMail, waitUntil } from '../../support/wait';
@@ -98,4 +101,21 @@ test('a replacement that awaits payment is removed with its source, and is close
   expect((await fetch(settledJob.publicUrl)).status).toBe(404);
   await waitForIdleTasks(environment);
   expect(environment.paymentGateway.listCharges(owner.company.id)).toMatchObject([{ refundedAmount: total }]);
+});
+
+test('the applicants of a removed job get no message or invitation, and are not offered for a new round', async () => {
+  const owner = await createTestCompany(environment);
+  const job = await publishTestJob(owner);
+  const applicant = await createTestApplicant(environment, job);
+  await owner.api.put(`/applicants/${applicant.id}/shortlist`);
+  await applyOperatorCommand(environment, 'remove-job', job.id, '--reason', REASON);
+
+  for (const sendRequest of [
+    () => postTestMessage(owner, applicant, 'Hello'),
+    () => owner.api.post('/messages/bulk', createBulkRequest([applicant])),
+    () => inviteTestApplicants(owner, [applicant], createStartTimes(environment)),
+  ])
+    await expect(sendRequest()).rejects.toThrow(/409.*job_removed/);
+  expect(await listThread(owner, applicant)).toEqual([]);
+  expect((await owner.api.get('/past-applicants?title=Barista')).items).toEqual([]);
 });

@@ -16,6 +16,7 @@ async function listEarlierRounds({ database }: Context, companyId: string, query
     .select(['id', 'title', 'repostOfJobId', 'status', 'expiresAt'])
     .where('companyId', '=', companyId)
     .where('postedAt', 'is not', null)
+    .where('removalReason', 'is', null)
     .orderBy('listedAt', 'desc')
     .limit(MAX_JOB_COUNT)
     .execute();
