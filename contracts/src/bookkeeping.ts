@@ -10,8 +10,10 @@ export type StatementTotal = z.output<typeof statementTotalSchema>;
 export const bookkeepingSchema = z.object({
   /** A second address that receives each receipt. */
   receiptEmail: z.string().nullable(),
-  /** The current year, then each earlier year with a charge or a refund. */
-  statements: z.array(z.object({ year: z.number(), totals: z.array(statementTotalSchema) })),
+  /** The current year, then each earlier year with a charge or a refund. `isEmpty` marks a year with neither. */
+  statements: z.array(
+    z.object({ year: z.number(), totals: z.array(statementTotalSchema), isEmpty: z.boolean().optional() }),
+  ),
 });
 export type Bookkeeping = z.output<typeof bookkeepingSchema>;
 

@@ -96,8 +96,10 @@ test('correcting digits in the middle of a card field keeps the cursor there', a
 
 test('Billing downloads the statement, and sets and removes the second address', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
-  await publishTestJob(owner, { premiumBoardIds: ['apron-ladle'] });
   await openApp(page, owner, '/billing');
+  await expect(getButton(page, /^Receipt copies/)).toBeVisible();
+  await expect(getButton(page, /statement/)).toBeHidden();
+  await publishTestJob(owner, { premiumBoardIds: ['apron-ladle'] });
 
   await page.getByRole('button', { name: /^\d{4} statement.*\$15\.00/ }).click();
   const [download] = await Promise.all([

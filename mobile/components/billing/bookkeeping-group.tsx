@@ -55,9 +55,11 @@ export function BookkeepingGroup() {
   return (
     <>
       <ListGroup>
-        {statements.map(({ year, totals }) => (
-          <StatementRow key={year} year={year} totalText={formatStatementTotals(totals, country)} />
-        ))}
+        {statements
+          .filter(({ isEmpty }) => !isEmpty)
+          .map(({ year, totals }) => (
+            <StatementRow key={year} year={year} totalText={formatStatementTotals(totals, country)} />
+          ))}
         <ListRow
           icon={EnvelopeSimpleIcon}
           label="Receipt copies"

@@ -52,7 +52,7 @@ test('the CSV has a row per charge and per refund, in the year of the company’
 
 test('Billing has the total of each year, and of the current year without a charge', async () => {
   const otherOwner = await createTestCompany(environment);
-  const createSummary = (year, amount) => ({ year, totals: [{ currency: 'USD', amount }] });
+  const createSummary = (year, amount) => ({ year, totals: [{ currency: 'USD', amount }], isEmpty: amount === 0 });
 
   expect((await owner.api.get('/billing/bookkeeping')).statements).toEqual([
     createSummary(YEAR + 1, -450),

@@ -28,5 +28,8 @@ export async function getBookkeeping(context: Context, companyId: string): Promi
     findReceiptEmail(context, companyId),
     listStatements(context, companyId),
   ]);
-  return { receiptEmail, statements: statements.map(({ year, totals }) => ({ year, totals })) };
+  return {
+    receiptEmail,
+    statements: statements.map(({ year, totals, entries }) => ({ year, totals, isEmpty: entries.length === 0 })),
+  };
 }
