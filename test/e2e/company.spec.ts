@@ -30,18 +30,23 @@ async function fillCompanyFields(page) {
   await getField(page, 'ZIP or postcode').fill('02134');
 }
 
-test('Acceptance check 1: a new user signs up, creates a company and sees the empty Jobs screen', async ({
-  page,
-  environment,
-}) => {
-  const credentials = { email: createTestEmail(), password: 'a long passphrase' };
+test('Acceptance check 1: a new user signs up, creates a company and sees the empty Jobs screen', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Create account').click();
   await getField(page, 'Your name').fill('Maya Okafor');
-  await getField(page, 'Email').fill(credentials.email);
-  await getField(page, 'Password').fill(credentials.password);
+  await getField(page, 'Email').fill(createTestEmail());
+  await getField(page, 'Password').fill('a long passphrase');
   await getButton(page, 'Create account').click();
+  await fillCompanyFields(page);
+  await getButton(page, 'Create company').click();
 
+  await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
+  await expect(getButton(page, 'Post a job')).toBeVisible();
+});
+
+test('Create Company names its missing fields, and saves a logo', async ({ page, environment }) => {
+  const user = await createTestUser(environment);
+  await openApp(page, user);
   await getButton(page, 'Create company').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Enter your company’s name.',
@@ -54,8 +59,7 @@ test('Acceptance check 1: a new user signs up, creates a company and sees the em
   await getButton(page, 'Create company').click();
 
   await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
-  await expect(getButton(page, 'Post a job')).toBeVisible();
-  expect((await environment.api.post('/auth/login', credentials)).user).toMatchObject({
+  expect(await user.api.get('/me')).toMatchObject({
     role: 'owner',
     company: { name: 'Larkspur Coffee', postcode: '02134', region: 'MA', logoUrl: expect.stringMatching(/\.png$/) },
   });

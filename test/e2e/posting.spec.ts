@@ -3,6 +3,7 @@ import { createTestMember } from '../support/team-factories';
 import { waitForMail } from '../support/wait';
 import { expectNoAxeViolations } from './support/accessibility';
 import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
+import { startInputCounter } from './support/input-counter';
 import {
   closeDetailSheet,
   fillLocation,
@@ -14,17 +15,13 @@ import {
 
 test('an owner with a saved card publishes an ad in 5 taps and no keystroke', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
+  const inputCounts = await startInputCounter(page);
   await openApp(page, owner);
-  const eventCounts = await page.evaluateHandle(() => {
-    const counts = { pointerdown: 0, keydown: 0, input: 0 };
-    for (const type of Object.keys(counts)) addEventListener(type, () => (counts[type] += 1), true);
-    return counts;
-  });
 
   for (const name of ['Post', 'Barista', 'Next', 'Publish', /^Confirm/]) await getButton(page, name).click();
   await page.waitForURL(/published/);
 
-  expect(await eventCounts.jsonValue()).toEqual({ pointerdown: 5, keydown: 0, input: 0 });
+  expect(inputCounts).toEqual({ tapCount: 5, keyCount: 0 });
   const [{ id }] = (await owner.api.get('/jobs')).items;
   expect(await owner.api.get(`/jobs/${id}`)).toMatchObject({
     status: 'live',

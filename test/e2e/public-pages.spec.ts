@@ -15,6 +15,7 @@ import { waitForMail } from '../support/wait';
 import { expectNoAxeViolations } from './support/accessibility';
 import { getLaunchOptions } from './support/chromium';
 import { expect, getButton, getField, test } from './support/fixtures';
+import { startInputCounter } from './support/input-counter';
 import { TEST_API_HOST } from './support/web-app';
 
 const SCREENING_QUESTIONS = [
@@ -54,6 +55,7 @@ async function expectAccessibleInBothThemes(page, { allRules = true } = {}) {
 test('a candidate applies from the short link in 3 taps', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
   const job = await publishTestJob(owner);
+  const inputCounts = await startInputCounter(page);
   await page.goto(job.shortUrl);
 
   await page.getByRole('link', { name: 'Apply now' }).click();
@@ -63,6 +65,7 @@ test('a candidate applies from the short link in 3 taps', async ({ page, environ
   await getButton(page, 'Send application').click();
 
   await expect(page.getByRole('heading', { name: 'Application sent' })).toBeVisible();
+  expect(inputCounts.tapCount).toBe(3);
   expect(await getOnlyApplicant(owner, job)).toMatchObject({
     name: 'Sam Rivera',
     sourceBoardId: 'link',
