@@ -2,78 +2,15 @@ import {
   createExperienceQuestion,
   createRequiredExperienceQuestion,
   createTextQuestion,
-  createYesNoQuestion,
   type JobTemplate,
 } from './job-template';
 
 export const BUSINESS_TEMPLATES: JobTemplate[] = [
   {
-    title: 'Sales Representative',
-    aliases:
-      'sales rep, inside sales, outside sales, account executive, account manager, account rep, account representative, sales manager, business development, telemarketer, appointment setter, sales professional, sales trainee, sales agent',
-    keywords: 'rep inside outside account executive manager development b2b appointment setter',
-    introduction:
-      'You’ll find the people who need what we offer, earn their business and look after them once they’ve said yes.',
-    duties: [
-      'Research prospects and make the first call',
-      'Follow up on every inquiry promptly',
-      'Ask questions, then present what fits',
-      'Prepare quotes and close agreements',
-      'Keep the pipeline current and check in with existing accounts',
-    ],
-    requirements: [
-      'More listening than talking',
-      'Persistence that stays polite',
-      'Clear writing in emails and proposals',
-      'The integrity to promise only what we can deliver',
-    ],
-    questions: [createExperienceQuestion('sales'), createTextQuestion('What have you sold, and to whom?')],
-  },
-  {
-    title: 'Marketing Coordinator',
-    aliases: 'marketing assistant, marketing manager, social media manager, copywriter',
-    keywords: 'social media content seo communications digital',
-    introduction:
-      'You’ll tell our story to the people nearby who haven’t found us yet, and keep our regulars in the loop.',
-    duties: [
-      'Plan and publish social posts and email newsletters',
-      'Shoot simple photos and videos of our work',
-      'Keep our website and business listings accurate',
-      'Reply to comments and reviews',
-      'Measure what each campaign brought in',
-    ],
-    requirements: [
-      'Lively, accurate writing',
-      'Comfort with basic design and scheduling tools',
-      'Ideas that work on a small budget',
-      'The organization to keep a calendar on track',
-    ],
-    questions: [createExperienceQuestion('marketing'), createTextQuestion('Where can we see examples of your work?')],
-  },
-  {
-    title: 'Graphic Designer',
-    keywords: 'design multimedia illustrator',
-    introduction: 'You’ll make things that look good and say what they need to, in print and on screen.',
-    duties: [
-      'Turn a rough brief into a few clear concepts',
-      'Lay out signs, packaging, ads and web graphics',
-      'Revise designs in response to feedback',
-      'Prepare files that print correctly the first time',
-      'Keep logos, fonts and artwork organized',
-    ],
-    requirements: [
-      'A portfolio that shows strong type and layout',
-      'Fluency in professional design software',
-      'A proofreader’s eye',
-      'The ability to juggle several small deadlines',
-    ],
-    questions: [createTextQuestion('Where can we see your portfolio?'), createExperienceQuestion('design')],
-  },
-  {
     title: 'General Manager',
     aliases:
-      'operations manager, branch manager, director of operations, business manager, club manager, hotel manager',
-    keywords: 'operations gm branch',
+      'branch manager, business manager, club manager, gm, district manager, regional manager, area manager, center manager, location manager, managing director',
+    keywords: 'gym club cinema carwash casino fitness',
     introduction:
       'You’ll run the business day to day, with responsibility for its people, its customers and its results.',
     duties: [
@@ -95,9 +32,76 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Operations Manager',
+    aliases: 'operations director, operations supervisor, coo, head of operations, chief operating officer',
+    keywords: 'operations',
+    introduction: 'You’ll make the daily work of the business run smoothly, and keep finding ways to make it simpler.',
+    duties: [
+      'Match staffing and equipment to the work coming in',
+      'Supervise the leads who deliver it',
+      'Measure cost, quality and turnaround',
+      'Write procedures and see that they are used',
+      'Manage vendors, safety and compliance',
+    ],
+    requirements: [
+      'Experience managing day-to-day operations',
+      'Comfort with budgets and metrics',
+      'A habit of going to see the problem',
+      'Direct, respectful feedback',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('operations management'),
+      createTextQuestion('How large a team have you led?'),
+    ],
+  },
+  {
+    title: 'Service Manager',
+    aliases:
+      'automotive service manager, service director, shop service manager, field service manager, repair shop manager, body shop manager, auto body shop manager',
+    keywords: 'automotive auto repair hvac plumbing',
+    introduction: 'You’ll lead our technicians and advisors, and stand behind every repair that leaves here.',
+    duties: [
+      'Balance the day’s jobs against each technician’s skills',
+      'Review estimates and finished repair orders',
+      'Resolve comebacks and warranty claims',
+      'Track productivity and parts margins',
+      'Arrange training and keep the shop safe',
+    ],
+    requirements: [
+      'Experience in a repair business',
+      'Enough technical depth to question a diagnosis',
+      'A record of leading a team',
+      'Fairness with an upset customer',
+    ],
+    questions: [createRequiredExperienceQuestion('service management'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Operations Coordinator',
+    aliases:
+      'operations specialist, logistics coordinator, order processor, order entry, operations associate, operations administrator, order management, order processing, logistics associate, logistics specialist, order coordinator, export agent, import agent, freight forwarder, production coordinator, operations analyst, order administrator, logistics assistant, order specialist, customs broker, order desk, operations support, operations intern',
+    keywords: 'logistics import export operations ecommerce customs supplychain',
+    introduction:
+      'You’ll keep orders, supplies and paperwork moving between our customers, our vendors and our own team, and notice first when something stalls.',
+    duties: [
+      'Enter orders and follow each one through to delivery',
+      'Book carriers and prepare shipping documents',
+      'Keep contracts, licenses and vendor records current',
+      'Sort out delays, shortages and billing mismatches',
+      'Write down our routines and suggest better ones',
+    ],
+    requirements: [
+      'Experience coordinating orders or schedules',
+      'Confidence with spreadsheets and order systems',
+      'A cool head when plans change',
+      'Brief, clear messages',
+    ],
+    questions: [createRequiredExperienceQuestion('operations'), createTextQuestion('When could you start?')],
+  },
+  {
     title: 'Project Coordinator',
-    aliases: 'project manager, project assistant, project administrator',
-    keywords: 'manager',
+    aliases:
+      'project assistant, project administrator, construction administrator, project admin, project manager assistant, assistant project manager, project engineer, construction coordinator, construction scheduler',
+    keywords: 'project',
     introduction:
       'You’ll keep track of who owes what by when, so that our projects finish on time and clients are never left guessing.',
     duties: [
@@ -119,104 +123,53 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Event Coordinator',
-    aliases: 'event planner, event manager, wedding planner, catering manager, catering coordinator',
-    keywords: 'planner wedding',
-    introduction: 'You’ll take an event from the first inquiry to the last guest, so that the hosts can enjoy it.',
+    title: 'Project Manager',
+    aliases: 'project director, project lead, construction project manager',
+    keywords: 'project',
+    introduction: 'You’ll answer for each project from the signed agreement to the final invoice.',
     duties: [
-      'Meet clients and shape a plan within their budget',
-      'Book vendors and confirm every detail in writing',
-      'Draw up floor plans and a running order',
-      'Direct setup and keep the event on time',
-      'Settle invoices and ask for feedback afterward',
+      'Define the scope, schedule and budget with the client',
+      'Assign the work and contract for outside help',
+      'Spot risks early and decide how to meet them',
+      'Price and negotiate changes',
+      'Report progress and close out with lessons learned',
     ],
     requirements: [
-      'Experience organizing events of any size',
-      'A love of checklists',
-      'A backup plan for rain and late deliveries',
-      'Grace with nervous hosts',
+      'A record of delivering projects on time',
+      'Firm control of costs',
+      'Skill in leading people who don’t report to you',
+      'Candor when a date is at risk',
     ],
     questions: [
-      createRequiredExperienceQuestion('event planning'),
-      createTextQuestion('Which days and times can you work?'),
+      createRequiredExperienceQuestion('project management'),
+      createTextQuestion('What is the largest project you have led?'),
     ],
   },
   {
-    title: 'Property Manager',
-    aliases:
-      'leasing agent, leasing consultant, apartment manager, resident manager, property management assistant, property administrator',
-    keywords: 'leasing consultant apartment real estate landlord',
-    introduction: 'You’ll keep our properties occupied and well kept, and be the person residents know they can reach.',
-    duties: [
-      'Advertise vacancies and give tours',
-      'Review applications consistently and prepare leases',
-      'Track rent and follow up on late accounts',
-      'Schedule repairs and confirm that they were done',
-      'Inspect units at move-in and move-out',
-    ],
-    requirements: [
-      'Knowledge of fair housing and landlord and tenant rules',
-      'A real estate license, where one is required',
-      'Firmness and courtesy in a difficult conversation',
-      'Orderly records',
-    ],
-    questions: [
-      createExperienceQuestion('leasing or property management'),
-      createYesNoQuestion('Do you have a valid driver’s license?'),
-    ],
-  },
-  {
-    title: 'Insurance Agent',
-    aliases: 'insurance producer, insurance sales',
-    keywords: 'producer claims broker underwriter',
+    title: 'Purchasing Coordinator',
+    aliases: 'buyer, purchasing agent, purchasing assistant, purchasing manager, purchaser, purchasing analyst',
+    keywords: 'purchasing procurement sourcing',
     introduction:
-      'You’ll help our clients understand what they’re covered for, and be on their side when they need to use it.',
+      'You’ll make sure that we have the materials and products that we need, at a fair price and before anyone runs out of them.',
     duties: [
-      'Ask about a client’s risks and prepare quotes',
-      'Explain limits, deductibles and exclusions plainly',
-      'Process new policies, changes and renewals',
-      'Take first reports of claims and follow their progress',
-      'Document every coverage conversation',
+      'Request quotes and compare suppliers',
+      'Raise purchase orders and confirm delivery dates',
+      'Set reorder points from stock levels and demand',
+      'Chase late, short or damaged shipments',
+      'Approve supplier invoices against what was delivered',
     ],
     requirements: [
-      'The license required for the lines you’ll handle',
-      'Attention to the fine print',
-      'Comfort asking for business and referrals',
-      'Steadiness with someone who has just had a loss',
+      'Experience ordering for a business',
+      'Confidence in negotiating prices and terms',
+      'Accurate work in spreadsheets and inventory systems',
+      'A habit of following up until it arrives',
     ],
-    questions: [
-      createYesNoQuestion('Do you hold a current insurance license?'),
-      createTextQuestion('Which lines have you worked with?'),
-    ],
-  },
-  {
-    title: 'Photographer',
-    aliases: 'videographer',
-    keywords: 'photography video',
-    introduction: 'You’ll put people at ease in front of the camera and deliver pictures that they want to keep.',
-    duties: [
-      'Agree on a shot list before each session',
-      'Set up lighting in the studio or on location',
-      'Pose and direct individuals and groups',
-      'Select, edit and deliver images on time',
-      'Back up every file and look after the gear',
-    ],
-    requirements: [
-      'A portfolio with consistent exposure and color',
-      'Command of manual settings and flash',
-      'An efficient editing workflow',
-      'Warmth with people who dislike being photographed',
-    ],
-    questions: [
-      createTextQuestion('Where can we see your portfolio?'),
-      createTextQuestion('Which days and times can you work?'),
-    ],
+    questions: [createRequiredExperienceQuestion('purchasing'), createTextQuestion('When could you start?')],
   },
   {
     title: 'Human Resources Coordinator',
     aliases:
-      'human resources, hr assistant, hr coordinator, hr manager, hr generalist, recruiter, recruiting coordinator, staffing coordinator',
-    keywords: 'hr recruiting talent staffing generalist',
+      'human resources, hr, hr generalist, benefits administrator, benefits assistant, benefits specialist, benefits coordinator, personnel assistant, people operations, hr assistant, hr admin, human resources assistant, people operations associate, human resources administrative assistant',
     introduction:
       'You’ll help us find good people, get them off to a good start and be someone they can bring a question to.',
     duties: [
@@ -235,27 +188,94 @@ export const BUSINESS_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('recruiting or human resources'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Software Developer',
-    aliases: 'software engineer, web developer, programmer',
-    keywords: 'web application app frontend backend',
+    title: 'Human Resources Manager',
+    aliases:
+      'hr manager, hr director, human resources director, hr business partner, head of people, human resources supervisor, hr supervisor',
+    keywords: 'hr',
     introduction:
-      'You’ll build and look after the software that our business runs on, working directly with the people who use it.',
+      'You’ll shape how we hire, develop and treat our people, and keep us on the right side of employment law.',
     duties: [
-      'Turn requests into small changes that can ship',
-      'Write readable code and the tests that go with it',
-      'Reproduce bugs and fix them at their cause',
-      'Deploy, monitor and patch our applications',
-      'Document how things work for whoever comes next',
+      'Keep the handbook and our practices lawful and current',
+      'Advise managers on performance and conduct',
+      'Investigate complaints impartially',
+      'Run reviews and set pay ranges',
+      'Oversee hiring, leave and departures',
     ],
     requirements: [
-      'Software that you’ve built and can talk us through',
-      'Comfort with databases and version control',
-      'A preference for the simple solution',
-      'The ability to explain a trade-off to someone who doesn’t code',
+      'Broad experience in human resources',
+      'Knowledge of state and federal employment law',
+      'Discretion and fairness',
+      'The confidence to disagree with an owner',
     ],
     questions: [
-      createTextQuestion('Which languages and frameworks do you know best?'),
-      createTextQuestion('Where can we see something that you built?'),
+      createRequiredExperienceQuestion('human resources'),
+      createTextQuestion('Which certifications do you hold, if any?'),
+    ],
+  },
+  {
+    title: 'Recruiter',
+    aliases:
+      'recruiting coordinator, staffing coordinator, recruiting assistant, talent acquisition, sourcer, staffing specialist, placement coordinator, recruitment coordinator, staffing manager, recruiting manager, recruitment specialist',
+    keywords: 'recruiting staffing',
+    introduction: 'You’ll find the people we need and treat every candidate in a way that reflects well on us.',
+    duties: [
+      'Agree with managers on what each opening requires',
+      'Write postings and search out candidates',
+      'Hold screening calls and schedule interviews',
+      'Check references and present offers',
+      'Keep every applicant informed of where they stand',
+    ],
+    requirements: [
+      'Experience in hiring or sales',
+      'Good questions and better listening',
+      'Organized follow-up',
+      'Knowledge of fair hiring rules',
+    ],
+    questions: [createExperienceQuestion('recruiting'), createTextQuestion('Which kinds of roles have you filled?')],
+  },
+  {
+    title: 'Training Specialist',
+    aliases:
+      'corporate trainer, training coordinator, training manager, software trainer, technical trainer, training and development, systems trainer, professional development coordinator',
+    introduction: 'You’ll help our people learn their jobs faster and do them with more confidence.',
+    duties: [
+      'Ask managers where skills fall short',
+      'Build workshops, guides and short videos',
+      'Lead sessions for new and current staff',
+      'Check whether the lessons show up in the work',
+      'Track required courses and certificates',
+    ],
+    requirements: [
+      'Experience teaching adults',
+      'An engaging way of presenting',
+      'Clear step-by-step writing',
+      'Ease with learning software',
+      'Patience with people who learn at different speeds',
+    ],
+    questions: [createRequiredExperienceQuestion('training'), createTextQuestion('Which topics have you taught?')],
+  },
+  {
+    title: 'Event Coordinator',
+    aliases:
+      'event planner, event manager, wedding planner, catering manager, catering coordinator, catering director, catering sales, wedding coordinator, event assistant, event sales, conference coordinator, event director, meeting planner, event specialist, banquet coordinator, catering sales manager',
+    keywords: 'wedding event conference catering',
+    introduction: 'You’ll take an event from the first inquiry to the last guest, so that the hosts can enjoy it.',
+    duties: [
+      'Meet clients and shape a plan within their budget',
+      'Book vendors and confirm every detail in writing',
+      'Draw up floor plans and a running order',
+      'Direct setup and keep the event on time',
+      'Settle invoices and ask for feedback afterward',
+    ],
+    requirements: [
+      'Experience organizing events of any size',
+      'A love of checklists',
+      'A backup plan for rain and late deliveries',
+      'Grace with nervous hosts',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('event planning'),
+      createTextQuestion('Which days and times can you work?'),
     ],
   },
 ];

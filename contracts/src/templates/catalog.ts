@@ -1,47 +1,93 @@
 import type { Company } from '../companies';
 import { normalizeSingleLineText } from '../text';
+import { ANIMALS_TEMPLATES } from './animals';
+import { AUTOMOTIVE_TEMPLATES } from './automotive';
 import { BUSINESS_TEMPLATES } from './business';
 import { CARE_TEMPLATES } from './care';
+import { CHILDCARE_TEMPLATES } from './childcare';
 import { CLEANING_TEMPLATES } from './cleaning';
 import { COMMUNITY_TEMPLATES } from './community';
 import { CONSTRUCTION_TEMPLATES } from './construction';
+import { COUNTER_SERVICE_TEMPLATES } from './counter-service';
+import { COUNTERS_TEMPLATES } from './counters';
+import { CREATIVE_TEMPLATES } from './creative';
+import { CUSTOMER_SERVICE_TEMPLATES } from './customer-service';
 import { DRIVING_TEMPLATES } from './driving';
 import { EDUCATION_TEMPLATES } from './education';
 import { FINANCE_TEMPLATES } from './finance';
+import { FITNESS_TEMPLATES } from './fitness';
+import { FOOD_MANAGEMENT_TEMPLATES } from './food-management';
 import { FOOD_SERVICE_TEMPLATES } from './food-service';
 import { HEALTH_TEMPLATES } from './health';
+import { HOSPITALITY_TEMPLATES } from './hospitality';
+import { INSTRUCTION_TEMPLATES } from './instruction';
 import type { JobTemplate } from './job-template';
 import { KITCHEN_TEMPLATES } from './kitchen';
+import { MANUFACTURING_TEMPLATES } from './manufacturing';
 import { OFFICE_TEMPLATES } from './office';
-import { OPERATIONS_TEMPLATES } from './operations';
+import { OUTDOOR_TEMPLATES } from './outdoor';
+import { PROPERTY_TEMPLATES } from './property';
 import { RETAIL_TEMPLATES } from './retail';
 import { createRoleSearch } from './role-search';
 import { SALON_TEMPLATES } from './salon';
+import { SITE_WORK_TEMPLATES } from './site-work';
 import { SPECIALTY_FOOD_TEMPLATES } from './specialty-food';
 import { THERAPY_TEMPLATES } from './therapy';
 import { TRADES_TEMPLATES } from './trades';
+import { WAREHOUSE_TEMPLATES } from './warehouse';
 
 const MAX_TITLE_SUGGESTIONS = 3;
 
+function createCategory<Name extends string>(name: Name, templatesByGroup: Record<string, JobTemplate[]>) {
+  const groups = Object.entries(templatesByGroup).map(([groupName, templates]) => ({ name: groupName, templates }));
+  return { name, groups, templates: groups.flatMap(({ templates }) => templates) };
+}
+
+/** Of two templates that fit a search equally, the earlier one is listed first. */
 export const TEMPLATE_CATEGORIES = [
-  { name: 'Food', templates: [...FOOD_SERVICE_TEMPLATES, ...KITCHEN_TEMPLATES, ...SPECIALTY_FOOD_TEMPLATES] },
-  { name: 'Retail', templates: RETAIL_TEMPLATES },
-  { name: 'Trades', templates: [...TRADES_TEMPLATES, ...CONSTRUCTION_TEMPLATES] },
-  { name: 'Care', templates: [...CARE_TEMPLATES, ...EDUCATION_TEMPLATES, ...HEALTH_TEMPLATES, ...THERAPY_TEMPLATES] },
-  { name: 'Cleaning', templates: CLEANING_TEMPLATES },
-  { name: 'Driving', templates: DRIVING_TEMPLATES },
-  { name: 'Salon', templates: SALON_TEMPLATES },
-  {
-    name: 'Office',
-    templates: [
-      ...OFFICE_TEMPLATES,
-      ...FINANCE_TEMPLATES,
-      ...BUSINESS_TEMPLATES,
-      ...OPERATIONS_TEMPLATES,
-      ...COMMUNITY_TEMPLATES,
-    ],
-  },
-] as const;
+  createCategory('Food', {
+    'Dining room and bar': FOOD_SERVICE_TEMPLATES,
+    'Counter and cafeteria': COUNTER_SERVICE_TEMPLATES,
+    Kitchen: KITCHEN_TEMPLATES,
+    'Bakery and beverages': SPECIALTY_FOOD_TEMPLATES,
+    Management: FOOD_MANAGEMENT_TEMPLATES,
+  }),
+  createCategory('Retail', {
+    Stores: RETAIL_TEMPLATES,
+    Warehouse: WAREHOUSE_TEMPLATES,
+    'Service counters': COUNTERS_TEMPLATES,
+    'Hotels and recreation': HOSPITALITY_TEMPLATES,
+  }),
+  createCategory('Trades', {
+    'Electrical, plumbing and service': TRADES_TEMPLATES,
+    Construction: CONSTRUCTION_TEMPLATES,
+    'Site work and planning': SITE_WORK_TEMPLATES,
+    'Landscaping and farms': OUTDOOR_TEMPLATES,
+    Vehicles: AUTOMOTIVE_TEMPLATES,
+    Manufacturing: MANUFACTURING_TEMPLATES,
+  }),
+  createCategory('Care', {
+    'Home and community care': CARE_TEMPLATES,
+    'Childcare and youth': CHILDCARE_TEMPLATES,
+    Schools: EDUCATION_TEMPLATES,
+    'Lessons and coaching': INSTRUCTION_TEMPLATES,
+    'Medical and dental': HEALTH_TEMPLATES,
+    Therapy: THERAPY_TEMPLATES,
+    Animals: ANIMALS_TEMPLATES,
+  }),
+  createCategory('Cleaning', { Cleaning: CLEANING_TEMPLATES }),
+  createCategory('Driving', { 'Driving and delivery': DRIVING_TEMPLATES }),
+  createCategory('Salon', { 'Hair and beauty': SALON_TEMPLATES, 'Fitness and wellness': FITNESS_TEMPLATES }),
+  createCategory('Office', {
+    Administration: OFFICE_TEMPLATES,
+    'Customer service and sales': CUSTOMER_SERVICE_TEMPLATES,
+    'Accounting and finance': FINANCE_TEMPLATES,
+    'Management and operations': BUSINESS_TEMPLATES,
+    'Real estate': PROPERTY_TEMPLATES,
+    'Marketing and technology': CREATIVE_TEMPLATES,
+    Nonprofits: COMMUNITY_TEMPLATES,
+  }),
+];
 export type TemplateCategoryName = (typeof TEMPLATE_CATEGORIES)[number]['name'];
 
 export const JOB_TEMPLATES = TEMPLATE_CATEGORIES.flatMap(({ templates }) => templates);
@@ -62,14 +108,15 @@ const COMMON_TITLES = [
 /** Offered until a category is chosen or a role is searched. */
 export const COMMON_TEMPLATES = JOB_TEMPLATES.filter(({ title }) => COMMON_TITLES.includes(title));
 
-/** Longer forms of short titles that no template has. */
+/** Longer forms of short titles that the search does not give. */
 const TITLE_EXPANSIONS = new Map([
   ['chef', ['Head Chef', 'Sous Chef', 'Pastry Chef']],
+  ['cook', ['Line Cook', 'Prep Cook']],
   ['host', ['Restaurant Host', 'Event Host']],
   ['aide', ['Home Health Aide', 'Classroom Aide']],
   ['rn', ['Registered Nurse']],
   ['lpn', ['Licensed Practical Nurse']],
-  ['emt', ['Emergency Medical Technician']],
+  ['cna', ['Certified Nursing Assistant']],
   ['cpa', ['Certified Public Accountant']],
   ['vet', ['Veterinarian', 'Veterinary Technician']],
 ]);

@@ -9,8 +9,9 @@ import {
 export const CLEANING_TEMPLATES: JobTemplate[] = [
   {
     title: 'House Cleaner',
-    aliases: 'cleaner, maid, home cleaner',
-    keywords: 'residential domestic home cleaning clean household',
+    aliases:
+      'cleaner, maid, home cleaner, house cleaning, residential cleaner, cleaning technician, cleaning lady, cleaning person, cleaning professional, limpieza de casas',
+    keywords: 'cleaning clean limpieza housecleaning',
     introduction:
       'You’ll give our clients the pleasure of coming home to a clean house, and earn the trust that comes with holding their keys.',
     duties: [
@@ -34,8 +35,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   {
     title: 'Janitor',
     aliases:
-      'custodian, janitorial, day porter, night porter, office cleaner, commercial cleaner, locker room attendant, cleaning crew, facility attendant, office cleaning',
-    keywords: 'commercial cleaner cleaning porter sanitation',
+      'custodian, janitorial, day porter, night porter, office cleaner, commercial cleaner, locker room attendant, cleaning crew, facility attendant, office cleaning, porter, building cleaner, public area attendant, sanitation worker, sanitation technician, commercial cleaning, bank cleaner, locker room, lobby attendant, kitchen cleaner, general cleaner, night cleaner, limpieza comercial, restaurant cleaner, school cleaner, gym cleaner, industrial cleaner, floor cleaner, locker attendant, evening cleaner, facility cleaner, janitorial technician, hood cleaning',
+    keywords: 'sanitation custodial',
     introduction: 'You’ll keep the buildings in our care clean, safe and ready for the people who use them every day.',
     duties: [
       'Sweep, mop and vacuum floors, and run floor machines when needed',
@@ -57,8 +58,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Housekeeper',
-    aliases: 'housekeeping, room attendant, houseperson, houseman',
-    keywords: 'hotel attendant inn',
+    aliases:
+      'housekeeping, room attendant, houseperson, houseman, recamarera, hotel cleaner, room cleaner, house attendant, turndown attendant, recamarero',
     introduction:
       'You’ll prepare the rooms that our guests walk into, and your attention to detail will shape their whole stay.',
     duties: [
@@ -78,8 +79,9 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Car Detailer',
-    aliases: 'detailer, car washer, car wash attendant',
-    keywords: 'auto wash vehicle detailing',
+    aliases:
+      'detailer, car washer, car wash attendant, car wash, auto detail, vehicle cleaner, bus cleaner, car cleaner, vehicle service attendant, fleet washer, truck washer, coach cleaner, auto prep, car wash technician, detail technician',
+    keywords: 'detailing carwash',
     introduction:
       'You’ll hand customers back a vehicle that looks, feels and smells better than they thought it could.',
     duties: [
@@ -99,8 +101,9 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Laundry Attendant',
-    aliases: 'presser, dry cleaner',
-    keywords: 'laundromat dry folder garment',
+    aliases:
+      'presser, dry cleaner, laundry worker, laundry aide, dry cleaning, dry cleaner counter, dry cleaner counter help',
+    keywords: 'laundry laundromat linen',
     introduction: 'You’ll return every load clean, neatly folded and to the right owner, down to the last sock.',
     duties: [
       'Tag incoming orders and check pockets and care labels',
@@ -119,8 +122,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Window Cleaner',
-    aliases: 'window washer, pressure washer',
-    keywords: 'pressure power washing exterior',
+    aliases:
+      'window washer, pressure washer, window cleaning, pressure washing, power washer, window washing, power washing, gutter cleaner, gutter cleaning',
     introduction:
       'You’ll leave glass without a streak and exteriors looking new, with results that customers can see from the street.',
     duties: [
@@ -143,8 +146,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Pool Technician',
-    aliases: 'pool cleaner, pool service',
-    keywords: 'swimming',
+    aliases: 'pool cleaner, pool service, pool cleaning, pool maintenance',
+    keywords: 'pool',
     introduction: 'You’ll keep our customers’ pools clear, balanced and ready to jump into.',
     duties: [
       'Test the water and dose chemicals',
@@ -163,8 +166,9 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Carpet Cleaner',
-    aliases: 'carpet cleaning, floor technician',
-    keywords: 'upholstery rug steam',
+    aliases:
+      'carpet cleaning, carpet technician, carpet care, floor care, floor cleaning, tile cleaning, upholstery cleaning, floor care technician, floor technician',
+    keywords: 'carpet rug',
     introduction:
       'You’ll take our van to homes and businesses and leave their carpets, rugs and hard floors looking years newer than you found them.',
     duties: [
@@ -187,7 +191,8 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Restoration Technician',
-    keywords: 'mold remediation mitigation damage disaster',
+    aliases: 'water damage, abatement worker',
+    keywords: 'restoration mold remediation mitigation asbestos abatement',
     introduction:
       'You’ll arrive after a flood or a fire, stop the damage from spreading, and get the building dry, clean and ready for repair.',
     duties: [
@@ -210,8 +215,9 @@ export const CLEANING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Cleaning Supervisor',
-    aliases: 'housekeeping supervisor, housekeeping manager, janitorial supervisor',
-    keywords: 'custodial',
+    aliases:
+      'housekeeping supervisor, housekeeping manager, janitorial supervisor, executive housekeeper, custodial supervisor, cleaning team lead, housekeeping director, housekeeping inspector, head housekeeper, sanitation manager, sanitation supervisor',
+    keywords: 'custodial cleaning housekeeping janitorial laundry',
     introduction:
       'You’ll lead our cleaning crew, set the standard for a finished room, and check that every space meets it before anyone else sees it.',
     duties: [

@@ -3,8 +3,9 @@ import { createRequiredExperienceQuestion, createTextQuestion, type JobTemplate 
 export const COMMUNITY_TEMPLATES: JobTemplate[] = [
   {
     title: 'Program Coordinator',
-    aliases: 'program assistant, program associate, volunteer coordinator',
-    keywords: 'nonprofit community',
+    aliases:
+      'program assistant, program associate, volunteer coordinator, program specialist, outreach coordinator, community engagement, program administrator, community coordinator, program staff, community outreach, outreach specialist, partnerships coordinator, community liaison, volunteer manager, exchange coordinator, local coordinator, community builder, community associate',
+    keywords: 'program nonprofit outreach volunteer',
     introduction:
       'You’ll keep one of our programs running from day to day, so that participants, staff and partners all know what happens next.',
     duties: [
@@ -23,54 +24,9 @@ export const COMMUNITY_TEMPLATES: JobTemplate[] = [
     questions: [createRequiredExperienceQuestion('program coordination'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Fundraiser',
-    aliases: 'development associate, development coordinator, grant writer',
-    keywords: 'fundraising donor donation grant campaign',
-    introduction:
-      'You’ll tell people why our work matters, ask them to support it, and make sure that they hear what their gift achieved.',
-    duties: [
-      'Speak with supporters in person and by phone',
-      'Research likely donors and grant makers',
-      'Write appeals, applications and thank-you letters',
-      'Record gifts and pledges in the donor database',
-      'Help run campaigns and benefit events',
-    ],
-    requirements: [
-      'Confidence in asking for a donation',
-      'Persuasive, honest speaking and writing',
-      'Good humor after hearing no',
-      'A real interest in our cause and the people behind it',
-    ],
-    questions: [createTextQuestion('What draws you to our cause?'), createTextQuestion('When could you start?')],
-  },
-  {
-    title: 'Admissions Coordinator',
-    aliases: 'registrar, enrollment coordinator, enrollment counselor, admissions counselor',
-    keywords: 'enrollment',
-    introduction:
-      'You’ll guide students and families from their first question to their first day, and help them decide whether we are the right fit.',
-    duties: [
-      'Answer inquiries promptly and follow up on each one',
-      'Lead tours and information sessions',
-      'Collect applications, transcripts and forms',
-      'Arrange interviews and placement assessments',
-      'Keep enrollment records and reports accurate',
-    ],
-    requirements: [
-      'A warm manner with people making a big decision',
-      'Experience in a school office, sales or customer service',
-      'Order in tracking many applications at once',
-      'Discretion with student records',
-    ],
-    questions: [
-      createTextQuestion('Tell us about a time that you guided someone through a decision.'),
-      createTextQuestion('When could you start?'),
-    ],
-  },
-  {
     title: 'Program Director',
-    aliases: 'program supervisor, camp director, program manager',
-    keywords: 'nonprofit',
+    aliases: 'program supervisor, program manager',
+    keywords: 'program outreach',
     introduction:
       'You’ll be responsible for one of our programs as a whole: its staff, its budget and the difference that it makes to participants.',
     duties: [
@@ -89,24 +45,48 @@ export const COMMUNITY_TEMPLATES: JobTemplate[] = [
     questions: [createRequiredExperienceQuestion('program management'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Academic Advisor',
-    aliases: 'college counselor, guidance counselor, academic counselor, school counselor',
-    keywords: 'college guidance advising',
+    title: 'Fundraiser',
+    aliases:
+      'development associate, development coordinator, grant writer, development assistant, development director, development manager, development officer, advancement associate, major gifts, grants manager, donor relations, grants coordinator, annual fund',
+    keywords: 'fundraising grant philanthropy',
     introduction:
-      'You’ll help students work out where they want to go next, and which courses, applications and deadlines will get them there.',
+      'You’ll tell people why our work matters, ask them to support it, and make sure that they hear what their gift achieved.',
     duties: [
-      'Meet students to discuss their goals and progress',
-      'Plan course choices that meet graduation requirements',
-      'Guide college, scholarship and job applications',
-      'Spot students who are falling behind and arrange support',
-      'Run workshops for students and their families',
+      'Speak with supporters in person and by phone',
+      'Research likely donors and grant makers',
+      'Write appeals, applications and thank-you letters',
+      'Record gifts and pledges in the donor database',
+      'Help run campaigns and benefit events',
     ],
     requirements: [
-      'Experience advising or teaching students',
-      'Current knowledge of admissions and financial aid',
-      'Attentive listening',
-      'Willingness to complete a background check',
+      'Confidence in asking for a donation',
+      'Persuasive, honest speaking and writing',
+      'Good humor after hearing no',
+      'A real interest in our cause and the people behind it',
     ],
-    questions: [createRequiredExperienceQuestion('student advising'), createTextQuestion('When could you start?')],
+    questions: [createTextQuestion('What draws you to our cause?'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Executive Director',
+    aliases: 'nonprofit director, deputy director',
+    introduction: 'You’ll lead our organization, keeping it true to its mission and sound in its finances.',
+    duties: [
+      'Set strategy with the board and report on results',
+      'Lead fundraising and meet major supporters',
+      'Hire and guide the senior staff',
+      'Oversee the budget and legal filings',
+      'Speak for us in the community',
+    ],
+    requirements: [
+      'Senior leadership experience in a nonprofit',
+      'A record of raising money',
+      'Fluency with financial statements',
+      'Commitment to our cause',
+      'Experience working with a volunteer board',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('nonprofit leadership'),
+      createTextQuestion('What draws you to our mission?'),
+    ],
   },
 ];

@@ -8,33 +8,10 @@ import {
 
 export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   {
-    title: 'Carpenter',
-    aliases: 'framer, cabinet maker, woodworker, remodeler',
-    keywords: 'carpentry framing builder joiner remodel remodeling deck',
-    introduction:
-      'You’ll build things that are square, solid and meant to last, from the framing nobody sees to the trim everybody does.',
-    duties: [
-      'Measure, lay out and cut from drawings and site conditions',
-      'Frame walls, floors and roofs',
-      'Hang doors and fit windows, cabinets and trim',
-      'Work out material lists and flag problems before they cost time',
-      'Coordinate with other trades and keep the site safe and orderly',
-    ],
-    requirements: [
-      'Experience in rough or finish carpentry',
-      'Skill and care with hand and power tools',
-      'The ability to read plans and do jobsite math',
-      'High standards for your own work, whether or not anyone is checking it',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('carpentry'),
-      createTextQuestion('What kinds of projects have you worked on?'),
-    ],
-  },
-  {
     title: 'General Laborer',
-    aliases: 'laborer, general labor, construction worker',
-    keywords: 'labor construction helper demolition jobsite manual cleanup',
+    aliases:
+      'laborer, general labor, construction worker, construction labor, construction helper, skilled labor, day labor, general helper, manual labor, obrero, construction crew, shop helper, general worker, labor worker',
+    keywords: 'labor construction demolition construccion scaffolding',
     introduction:
       'You’ll do the hands-on work that keeps a job moving, and make the day easier for every trade on the site.',
     duties: [
@@ -56,8 +33,33 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Carpenter',
+    aliases: 'framer, cabinet maker, woodworker, remodeler, carpintero, deck builder',
+    keywords: 'carpentry framing joiner remodel remodeling deck cabinet woodworking woodshop millwork truss',
+    introduction:
+      'You’ll build things that are square, solid and meant to last, from the framing nobody sees to the trim everybody does.',
+    duties: [
+      'Measure, lay out and cut from drawings and site conditions',
+      'Frame walls, floors and roofs',
+      'Hang doors and fit windows, cabinets and trim',
+      'Work out material lists and flag problems before they cost time',
+      'Coordinate with other trades and keep the site safe and orderly',
+    ],
+    requirements: [
+      'Experience in rough or finish carpentry',
+      'Skill and care with hand and power tools',
+      'The ability to read plans and do jobsite math',
+      'High standards for your own work, whether or not anyone is checking it',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('carpentry'),
+      createTextQuestion('What kinds of projects have you worked on?'),
+    ],
+  },
+  {
     title: 'Painter',
-    keywords: 'paint painting',
+    aliases: 'pintor',
+    keywords: 'painting paint',
     introduction:
       'You’ll give our customers crisp lines and even finishes, knowing that most of a good paint job is the preparation.',
     duties: [
@@ -79,30 +81,9 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Installer',
-    aliases: 'installation technician',
-    keywords: 'installation install furniture cabinet shelving blinds solar insulation fence cable voltage',
-    introduction:
-      'You’ll take our products the last step, from boxes on the truck to fitted, level and working at the customer’s place.',
-    duties: [
-      'Check parts and measurements before you leave the shop',
-      'Assemble, mount and anchor to the drawings',
-      'Adjust for walls and floors that aren’t square',
-      'Test the finished work and show the customer how it operates',
-      'Remove packaging and get the job signed off',
-    ],
-    requirements: [
-      'Skill with a tape, level and power tools',
-      'The ability to follow a manufacturer’s instructions',
-      'A knack for solving fit problems on the spot',
-      'A considerate manner on other people’s property',
-    ],
-    questions: [createExperienceQuestion('installation'), createYesNoQuestion('Do you have a valid driver’s license?')],
-  },
-  {
     title: 'Flooring Installer',
-    aliases: 'tile setter, tile installer, carpet installer, floor installer',
-    keywords: 'tile setter carpet laminate vinyl hardwood lvp tiler sander',
+    aliases: 'tile setter, tile installer, carpet installer, floor installer, tiler, floor layer, floor sander',
+    keywords: 'flooring tile laminate hardwood lvp',
     introduction: 'You’ll lay floors that look right on the first day and still lie flat years later.',
     duties: [
       'Measure rooms and plan the layout and seams',
@@ -124,8 +105,8 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Drywall Finisher',
-    aliases: 'drywall installer',
-    keywords: 'sheetrock taper hanger plasterer',
+    aliases: 'drywall installer, taper, drywall hanger, plasterer',
+    keywords: 'drywall sheetrock stucco plaster',
     introduction: 'You’ll leave walls and ceilings so smooth that nobody can find a seam once the paint is on.',
     duties: [
       'Measure, cut and hang board around openings and boxes',
@@ -144,7 +125,8 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Roofer',
-    keywords: 'roof roofing shingle gutter siding',
+    aliases: 'roofing installer, roofing laborer, roofing foreman',
+    keywords: 'roof roofing shingle waterproofing',
     introduction:
       'You’ll keep the weather out of our customers’ buildings, with the details done properly where leaks like to start.',
     duties: [
@@ -163,115 +145,92 @@ export const CONSTRUCTION_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('roofing'), createYesNoQuestion('Are you comfortable working at height?')],
   },
   {
-    title: 'Concrete Finisher',
-    aliases: 'mason, bricklayer',
-    keywords: 'masonry cement paving asphalt',
-    introduction:
-      'You’ll place and finish slabs, walks and footings, where there is one chance to get it right before it sets.',
+    title: 'Siding and Gutter Installer',
+    aliases: 'siding installer, gutter installer',
+    keywords: 'siding gutter',
+    introduction: 'You’ll give houses an exterior that sheds water and looks straight from the street.',
     duties: [
-      'Grade the base and set forms to the right slope',
-      'Tie rebar and lay mesh',
-      'Place, screed and float each pour',
-      'Edge, joint and trowel or broom the surface',
-      'Cure the work, strip the forms and wash down tools',
+      'Strip old cladding and repair the sheathing',
+      'Install house wrap and flash every opening',
+      'Cut and hang siding, soffit and trim',
+      'Form seamless gutters and set them to the right pitch',
+      'Run downspouts and clear the site of scraps',
     ],
     requirements: [
-      'A feel for when concrete is ready to finish',
-      'The ability to read a level and a string line',
-      'Urgency and teamwork when the truck arrives',
-      'Care around wet cement and silica dust',
-    ],
-    questions: [createExperienceQuestion('concrete or masonry'), createTextQuestion('When could you start?')],
-  },
-  {
-    title: 'Welder',
-    aliases: 'fabricator',
-    keywords: 'welding fabrication tig mig metal fitter',
-    introduction: 'You’ll turn drawings and raw stock into parts that fit the first time and hold for good.',
-    duties: [
-      'Read prints and weld symbols',
-      'Cut, bevel, fit and tack assemblies',
-      'Set up the machine for the metal and the joint',
-      'Inspect welds and grind them to the required finish',
-      'Look after torches, leads and gas cylinders',
-    ],
-    requirements: [
-      'Sound welds in at least one process',
-      'Accurate measuring and control of distortion',
-      'Strict habits around fumes, fire and eye protection',
-      'The honesty to cut out a bad weld and redo it',
+      'Accurate measuring and cutting',
+      'Comfort on ladders and planks',
+      'Skill with snips and a brake',
+      'Willingness to work outdoors',
     ],
     questions: [
-      createExperienceQuestion('welding'),
-      createTextQuestion('Which processes and metals have you worked with?'),
+      createExperienceQuestion('exterior construction'),
+      createYesNoQuestion('Are you comfortable working at heights?'),
     ],
   },
   {
-    title: 'Construction Supervisor',
-    aliases: 'construction foreman, superintendent',
-    keywords: 'foreman site',
-    introduction:
-      'You’ll run the job site, so that the right people and materials are there each morning and the work passes inspection.',
+    title: 'Glazier',
+    aliases:
+      'glass installer, window installer, shower door installer, glass technician, auto glass, door installer, window technician, window and door',
+    keywords: 'glass glazing windshield',
+    introduction: 'You’ll measure, cut and set glass so that it fits the first time and never leaks.',
     duties: [
-      'Lay out the day’s work for the crew',
-      'Sequence subcontractors, deliveries and inspections',
-      'Check the work against plans and specifications',
-      'Lead safety talks and correct hazards on the spot',
-      'Keep a daily log and raise changes before they’re built',
+      'Measure openings and make templates',
+      'Cut, edge and carry glass safely',
+      'Remove broken panes and old frames',
+      'Set, shim and seal windows, mirrors and enclosures',
+      'Adjust hardware and clean the finished work',
     ],
     requirements: [
-      'Field experience and time spent leading a crew',
-      'Confidence reading a full set of drawings',
-      'The foresight to plan several weeks ahead',
-      'Straight talk with owners, inspectors and trades',
+      'Precision with a tape and a level',
+      'Steady handling of heavy, fragile loads',
+      'A neat bead of sealant',
+      'A valid driver’s license',
+      'Patience with openings that are out of square',
+    ],
+    questions: [createExperienceQuestion('glass'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
+    title: 'Fence Installer',
+    aliases: 'fence builder, fence erector, fence laborer',
+    keywords: 'fence fencing',
+    introduction: 'You’ll build fences that stay plumb, with gates that still latch years later.',
+    duties: [
+      'Mark the line and check for buried utilities',
+      'Tear out and haul away old fencing',
+      'Dig holes and set posts in concrete',
+      'Fit rails, boards, panels or chain link to the slope',
+      'Hang and adjust gates',
+    ],
+    requirements: [
+      'Stamina for digging and lifting outdoors',
+      'Skill with saws, augers and a string line',
+      'Care for the customer’s yard',
+      'A valid driver’s license',
+      'An eye for a straight line over uneven ground',
     ],
     questions: [
-      createRequiredExperienceQuestion('crew leadership'),
-      createTextQuestion('What is the largest project you have run?'),
-    ],
-  },
-  {
-    title: 'Estimator',
-    keywords: 'estimating takeoff appraiser',
-    introduction:
-      'You’ll work out what a job will really take, so that our quotes win the work and still cover the cost of doing it well.',
-    duties: [
-      'Inspect the job and pin down its scope',
-      'Work out quantities from plans and measurements',
-      'Gather prices from suppliers and subcontractors',
-      'Write quotes that say what is and isn’t included',
-      'Compare finished jobs with their estimates',
-    ],
-    requirements: [
-      'Firsthand knowledge of how the work gets done',
-      'Careful arithmetic and good spreadsheet habits',
-      'A nose for hidden costs',
-      'Confidence in walking a customer through a price',
-    ],
-    questions: [createExperienceQuestion('estimating'), createTextQuestion('What kinds of jobs have you priced?')],
-  },
-  {
-    title: 'Tree Trimmer',
-    aliases: 'tree climber, arborist',
-    keywords: 'pruning',
-    introduction:
-      'You’ll prune and remove trees close to houses, fences and wires, bringing every limb down exactly where the crew planned it.',
-    duties: [
-      'Check each tree and drop zone for hazards',
-      'Climb with rope and saddle, or work from a bucket',
-      'Prune for health, shape and clearance',
-      'Rig and lower heavy limbs in sections',
-      'Run the chipper and stump grinder, and rake the site',
-    ],
-    requirements: [
-      'Experience with chainsaws and rigging',
-      'A good head for heights',
-      'Strict habits with ropes and protective gear',
-      'Clear signals to the crew on the ground',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('tree work'),
+      createExperienceQuestion('fencing or carpentry'),
       createYesNoQuestion('Do you have a valid driver’s license?'),
     ],
+  },
+  {
+    title: 'Insulation Installer',
+    aliases: 'weatherization technician, spray foam installer, insulator, attic technician',
+    keywords: 'insulation weatherization attic',
+    introduction: 'You’ll make buildings warmer, quieter and cheaper to run by sealing the places that nobody sees.',
+    duties: [
+      'Remove old or soiled material from attics and crawl spaces',
+      'Seal gaps around pipes, ducts and fixtures',
+      'Fit batts and blow loose fill to the specified depth',
+      'Install baffles and vapor barriers',
+      'Protect living areas from dust',
+    ],
+    requirements: [
+      'Comfort in tight, hot spaces',
+      'Willingness to wear a respirator',
+      'Thoroughness where the work will be hidden',
+      'Skill with basic hand tools',
+    ],
+    questions: [createExperienceQuestion('construction'), createTextQuestion('When could you start?')],
   },
 ];

@@ -9,8 +9,9 @@ import {
 export const DRIVING_TEMPLATES: JobTemplate[] = [
   {
     title: 'Delivery Driver',
-    aliases: 'driver, courier, class c driver',
-    keywords: 'van route parcel drive',
+    aliases:
+      'driver, courier, class c driver, chofer, repartidor, delivery person, delivery staff, box truck driver, bike messenger, delivery associate, newspaper carrier, parts runner, delivery technician, non cdl driver, food truck driver, delivery expert, delivery team member, delivery specialist, vehicle transporter, bike delivery, food delivery',
+    keywords: 'delivery deliver route driving messenger drive delivering',
     introduction:
       'You’ll get our orders to customers on time and in good condition, and be the face of our business at their door.',
     duties: [
@@ -30,8 +31,9 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Truck Driver',
-    aliases: 'cdl, cdl driver, class a driver, class b driver, commercial driver, otr driver, trucker',
-    keywords: 'otr hgv hauling',
+    aliases:
+      'cdl, cdl driver, class a driver, class b driver, commercial driver, otr driver, trucker, class a, class b, owner operator, flatbed driver, tanker driver',
+    keywords: 'otr hauling trucking',
     introduction: 'You’ll move our loads safely and on schedule, and be trusted to make good decisions on the road.',
     duties: [
       'Complete pre-trip and post-trip inspections',
@@ -53,8 +55,9 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Shuttle Driver',
-    aliases: 'bus driver, chauffeur, limo driver, taxi driver, paratransit driver, tram driver',
-    keywords: 'bus passenger van transport taxi',
+    aliases:
+      'bus driver, chauffeur, limo driver, taxi driver, paratransit driver, tram driver, passenger driver, wheelchair driver, medical transport driver, personal driver, rideshare driver, passenger van driver',
+    keywords: 'shuttle paratransit limo limousine',
     introduction: 'You’ll give our passengers a smooth, punctual ride and a friendly start and end to their trip.',
     duties: [
       'Pick up and drop off passengers according to the schedule',
@@ -75,8 +78,30 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Driver Helper',
+    aliases: 'delivery helper',
+    keywords: 'swamper',
+    introduction:
+      'You’ll ride along on the route and do the carrying, so that every delivery ends up in the right room, undamaged and on time.',
+    duties: [
+      'Load the truck in stop order and strap everything down',
+      'Carry or wheel goods from the truck to the customer',
+      'Guide the driver when backing into tight spots',
+      'Check items against the delivery slip and collect signatures',
+      'Take away packaging and returns',
+    ],
+    requirements: [
+      'Strength and stamina for repeated lifting',
+      'Punctuality for an early start',
+      'Courtesy at every door',
+      'Willingness to work in all weather',
+    ],
+    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
+  },
+  {
     title: 'Mover',
-    keywords: 'moving removals junk loading unloading move load unload',
+    aliases: 'moving helper, moving crew, moving labor, loading help, unloading help',
+    keywords: 'moving unload unloading load loading move',
     introduction:
       'Moving day is stressful for our customers. You’ll be part of the crew that gets everything they own there in one piece.',
     duties: [
@@ -95,9 +120,101 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('moving'), createYesNoQuestion('Do you have a valid driver’s license?')],
   },
   {
+    title: 'Junk Removal Worker',
+    aliases:
+      'junk removal, junk hauler, hauler, trash collector, garbage collector, truck team member, hauling junk, junk hauling',
+    keywords: 'junk garbage haul hauled dumpster',
+    introduction: 'You’ll clear out what people no longer want and give them their space back the same day.',
+    duties: [
+      'Look over each load and confirm the price',
+      'Carry furniture, appliances and debris out without marking walls',
+      'Pack the truck tightly and tarp it',
+      'Separate what can be donated or recycled',
+      'Sweep up and unload at the transfer station',
+    ],
+    requirements: [
+      'Strength and safe lifting technique',
+      'Tact in a cluttered home',
+      'Tolerance for dust and dirt',
+      'A valid driver’s license',
+    ],
+    questions: [
+      createExperienceQuestion('hauling or moving'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
+  },
+  {
+    title: 'Tow Truck Operator',
+    aliases: 'tow truck driver, tow driver, tow operator, roadside assistance, tow truck, roadside technician',
+    keywords: 'tow towing wrecker roadside',
+    introduction:
+      'You’ll turn up when someone is having a bad day, and get them and their vehicle safely off the road.',
+    duties: [
+      'Respond to calls and make the scene safe',
+      'Winch, load and secure vehicles without damage',
+      'Help with jump starts, lockouts and flat tires',
+      'Document each vehicle before and after the tow',
+      'Inspect chains, straps and warning lights',
+    ],
+    requirements: [
+      'The license required for the truck you’ll drive',
+      'Alertness beside moving traffic',
+      'Basic mechanical know-how',
+      'An even temper with upset motorists',
+    ],
+    questions: [createYesNoQuestion('Do you have a valid driver’s license?'), createExperienceQuestion('towing')],
+  },
+  {
+    title: 'Valet Attendant',
+    aliases:
+      'valet, valet driver, parking attendant, valet parker, garage attendant, parking lot attendant, guest service parking, guest service valet, guest service parking lot',
+    keywords: 'parking',
+    introduction: 'You’ll greet our guests at the curb and look after their cars as carefully as they would.',
+    duties: [
+      'Open doors, welcome guests and issue claim tickets',
+      'Note each vehicle’s condition on arrival',
+      'Park and retrieve cars in tight spaces',
+      'Keep keys secure and in order',
+      'Direct traffic so that the entrance stays clear',
+    ],
+    requirements: [
+      'A valid driver’s license and a safe driving record',
+      'Hustle on foot and patience behind the wheel',
+      'A gracious manner in any weather',
+      'Complete honesty around guests’ belongings',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+      createTextQuestion('Which transmissions can you drive?'),
+    ],
+  },
+  {
+    title: 'Lot Porter',
+    aliases:
+      'lot attendant, service porter, car porter, auto porter, dealership porter, lot person, body shop porter, automotive porter, lot technician, fleet assistant, car runner, shuttler, lot driver, service greeter, service lane greeter',
+    keywords: 'dealership',
+    introduction:
+      'You’ll keep our vehicles clean, fueled and exactly where the sales and service teams expect to find them.',
+    duties: [
+      'Move vehicles between the lot, the shop and the front door',
+      'Check new arrivals for damage and tag their keys',
+      'Wash and vacuum cars before handover',
+      'Line up the display rows and pick up litter',
+      'Give customers a ride when their car stays with us',
+    ],
+    requirements: [
+      'A valid driver’s license and a clean record',
+      'Care when parking in tight rows',
+      'Willingness to be outdoors and on the move',
+      'A polite manner',
+    ],
+    questions: [createExperienceQuestion('driving'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
     title: 'Dispatcher',
-    aliases: 'service coordinator',
-    keywords: 'dispatch routing fleet',
+    aliases:
+      'dispatch, dispatch coordinator, service coordinator, transportation coordinator, fleet coordinator, route coordinator',
+    keywords: 'routing dispatching',
     introduction:
       'You’ll know where everyone is and where they need to be next, and reshuffle the day when it doesn’t go to plan.',
     duties: [
@@ -119,120 +236,54 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Valet Attendant',
-    aliases: 'valet, valet driver, parking attendant, lot attendant, lot porter, service porter',
-    keywords: 'parking garage lot',
-    introduction: 'You’ll greet our guests at the curb and look after their cars as carefully as they would.',
+    title: 'Fleet Manager',
+    aliases:
+      'transportation manager, transportation supervisor, dispatch manager, dispatch supervisor, delivery manager, route manager, route supervisor, driver supervisor, driver manager',
+    keywords: 'fleet transportation dispatch',
+    introduction: 'You’ll answer for our drivers and vehicles, and for getting every route covered safely.',
     duties: [
-      'Open doors, welcome guests and issue claim tickets',
-      'Note each vehicle’s condition on arrival',
-      'Park and retrieve cars in tight spaces',
-      'Keep keys secure and in order',
-      'Direct traffic so that the entrance stays clear',
+      'Hire, schedule and ride along with drivers',
+      'Design routes and review on-time results',
+      'Plan vehicle service, registration and replacement',
+      'Keep driver files and logs ready for an audit',
+      'Investigate accidents and control fuel costs',
     ],
     requirements: [
-      'A valid driver’s license and a safe driving record',
-      'Hustle on foot and patience behind the wheel',
-      'A gracious manner in any weather',
-      'Complete honesty around guests’ belongings',
+      'Experience supervising drivers',
+      'Knowledge of transport safety rules',
+      'Quick decisions when a vehicle is down',
+      'Comfort with tracking software',
     ],
     questions: [
-      createYesNoQuestion('Do you have a valid driver’s license?'),
-      createTextQuestion('Which transmissions can you drive?'),
+      createRequiredExperienceQuestion('transportation management'),
+      createTextQuestion('How large a fleet have you managed?'),
     ],
   },
   {
-    title: 'Forklift Operator',
-    aliases: 'forklift driver',
-    keywords: 'reach lift',
-    introduction:
-      'You’ll move heavy loads through busy aisles without a scratch on the product, the racking or anyone nearby.',
+    title: 'Driving Instructor',
+    aliases:
+      'driver instructor, driver education, driving teacher, driving school instructor, behind wheel instructor, cdl instructor',
+    keywords: 'driving driver',
+    introduction: 'You’ll turn nervous beginners into drivers you would be glad to share the road with.',
     duties: [
-      'Inspect your truck before each shift',
-      'Load and unload trailers with the wheels chocked',
-      'Put pallets away and bring them down from height',
-      'Rewrap or restack loads that aren’t stable',
-      'Record every move so that stock can be found',
+      'Give lessons in a car with dual controls',
+      'Build from parking lots to highways at each student’s pace',
+      'Teach road rules and how to spot hazards',
+      'Run practice road tests',
+      'Record progress and tell families what to practice',
     ],
     requirements: [
-      'Experience on a sit-down or stand-up forklift',
-      'An understanding of load limits and balance',
-      'Constant awareness of people on foot',
-      'The honesty to report even a small bump',
+      'A clean driving record',
+      'An instructor’s license, or eligibility for one',
+      'A calm voice and quick reactions',
+      'Patience with repeated mistakes',
     ],
-    questions: [
-      createYesNoQuestion('Have you completed forklift operator training?'),
-      createRequiredExperienceQuestion('forklift'),
-    ],
-  },
-  {
-    title: 'Heavy Equipment Operator',
-    keywords: 'excavator backhoe skid steer dozer crane',
-    introduction:
-      'You’ll dig, grade and load with precision, so that everything built afterward starts from the right place.',
-    duties: [
-      'Excavate trenches and foundations to the stakes',
-      'Cut and fill to finished grade',
-      'Confirm utility markings before breaking ground',
-      'Check fluids, tracks and pins every day',
-      'Load and chain down machines for transport',
-    ],
-    requirements: [
-      'Seat time on excavators, loaders or similar machines',
-      'The ability to read grade stakes and site plans',
-      'Close attention to spotters and ground crew',
-      'An ear for a machine that needs service',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('heavy equipment'),
-      createTextQuestion('Which machines have you operated?'),
-    ],
-  },
-  {
-    title: 'Tow Truck Operator',
-    aliases: 'tow truck driver, tow driver',
-    keywords: 'towing wrecker roadside',
-    introduction:
-      'You’ll turn up when someone is having a bad day, and get them and their vehicle safely off the road.',
-    duties: [
-      'Respond to calls and make the scene safe',
-      'Winch, load and secure vehicles without damage',
-      'Help with jump starts, lockouts and flat tires',
-      'Document each vehicle before and after the tow',
-      'Inspect chains, straps and warning lights',
-    ],
-    requirements: [
-      'The license required for the truck you’ll drive',
-      'Alertness beside moving traffic',
-      'Basic mechanical know-how',
-      'An even temper with upset motorists',
-    ],
-    questions: [createYesNoQuestion('Do you have a valid driver’s license?'), createExperienceQuestion('towing')],
-  },
-  {
-    title: 'Event Setup Crew',
-    keywords: 'stagehand av audio visual tent',
-    introduction:
-      'You’ll arrive at an empty room or field and leave it ready for a crowd, then make it all disappear again.',
-    duties: [
-      'Pull gear from the list and secure it in the truck',
-      'Put up tents, staging, tables and seating to the plan',
-      'Run and tape down cables for sound and lighting',
-      'Test everything before the doors open',
-      'Strike, count and return the equipment',
-    ],
-    requirements: [
-      'The ability to move bulky gear, with or without accommodation',
-      'Urgency when the start time can’t move',
-      'Care for the venue’s floors and doorways',
-      'Good humor about last-minute changes',
-    ],
-    questions: [createExperienceQuestion('event setup'), createTextQuestion('Which days and times can you work?')],
+    questions: [createExperienceQuestion('teaching'), createYesNoQuestion('Do you have a clean driving record?')],
   },
   {
     title: 'Flyer Distributor',
-    aliases: 'sign waving',
-    keywords: 'leaflet doorhanger signholder signwaver signwalker',
+    aliases: 'sign waving, sign waver, sign holder, sign spinner, door hanger, sign walker, sign twirler, sign person',
+    keywords: 'flyer leaflet waver',
     introduction: 'You’ll get our name in front of the neighborhood, one doorstep and one street corner at a time.',
     duties: [
       'Cover a mapped route with flyers and door hangers',
@@ -253,47 +304,66 @@ export const DRIVING_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Tour Guide',
-    keywords: 'docent excursion',
-    introduction:
-      'You’ll show visitors a place that you know well, and tell the stories that they’ll repeat when they get home.',
+    title: 'Ramp Agent',
+    aliases: 'aircraft fueler, line service technician, baggage handler, fueler, ground handler',
+    keywords: 'aircraft',
+    introduction: 'You’ll turn aircraft around safely and on time, working as part of a crew on the apron.',
     duties: [
-      'Check in each group and give the safety briefing',
-      'Lead the route at a pace that suits everyone',
-      'Share accurate history and local color',
-      'Adapt to weather, closures and questions',
-      'Bring everyone back on time and check the gear in',
+      'Marshal arriving aircraft and set chocks and cones',
+      'Load and unload bags and cargo to the plan',
+      'Test fuel and pump the quantity ordered',
+      'Drive tugs, belt loaders and service carts',
+      'Check the ramp for debris and report any damage',
     ],
     requirements: [
-      'A voice that carries and a gift for storytelling',
-      'Curiosity about the area',
-      'An eye on the person at the back of the group',
-      'Fresh energy for a route that you’ve done many times',
+      'Strict attention to safety procedures',
+      'The ability to lift heavy bags in any weather',
+      'A valid driver’s license',
+      'Eligibility for an airport security badge',
     ],
-    questions: [
-      createExperienceQuestion('guiding or public speaking'),
-      createTextQuestion('Which days and times can you work?'),
-    ],
+    questions: [createExperienceQuestion('airport'), createYesNoQuestion('Do you have a valid driver’s license?')],
   },
   {
-    title: 'Driver Helper',
-    aliases: 'driver assistant, delivery helper',
-    keywords: 'swamper',
-    introduction:
-      'You’ll ride along on the route and do the carrying, so that every delivery ends up in the right room, undamaged and on time.',
+    title: 'Deckhand',
+    aliases: 'boat crew, sailing crew, dock hand, dock attendant, marina attendant',
+    keywords: 'marina boat',
+    introduction: 'You’ll handle the lines and look after the boat and everyone aboard, from casting off to tying up.',
     duties: [
-      'Load the truck in stop order and strap everything down',
-      'Carry or wheel goods from the truck to the customer',
-      'Guide the driver when backing into tight spots',
-      'Check items against the delivery slip and collect signatures',
-      'Take away packaging and returns',
+      'Rig fenders and work the lines when docking',
+      'Help passengers board and give the safety briefing',
+      'Stand lookout and follow the captain’s orders',
+      'Scrub decks and keep gear stowed',
+      'Fuel, pump out and help with routine upkeep',
     ],
     requirements: [
-      'Strength and stamina for repeated lifting',
-      'Punctuality for an early start',
-      'Courtesy at every door',
-      'Willingness to work in all weather',
+      'Steady footing on the water',
+      'The ability to swim',
+      'Knowledge of basic knots, or readiness to learn them',
+      'Quick reactions in an emergency drill',
     ],
-    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
+    questions: [createExperienceQuestion('boating'), createYesNoQuestion('Can you swim?')],
+  },
+  {
+    title: 'Valet Supervisor',
+    aliases: 'valet manager, parking manager, parking supervisor, valet captain, garage manager',
+    keywords: 'parking valet',
+    introduction: 'You’ll run the curb, keeping the line of cars short and every key accounted for.',
+    duties: [
+      'Schedule attendants and assign their posts',
+      'Plan where cars go when the lot fills',
+      'Train new hires in safe driving and guest greeting',
+      'Reconcile tickets, keys and cash after each shift',
+      'Investigate damage claims and speak with the owner',
+    ],
+    requirements: [
+      'Experience in valet or parking operations',
+      'A clean driving record',
+      'Composure when everyone leaves at once',
+      'Fairness in directing a team',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('valet or parking'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
   },
 ];

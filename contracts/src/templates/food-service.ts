@@ -9,7 +9,7 @@ import {
 export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Barista',
-    keywords: 'coffee cafe espresso',
+    keywords: 'coffee cafe espresso boba',
     introduction:
       'You’ll be the first person many of our customers talk to each day, and the reason their coffee tastes right every time.',
     duties: [
@@ -32,8 +32,9 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Restaurant Server',
-    aliases: 'server, waiter, waitress, waitresses, wait staff, waitperson',
-    keywords: 'waitstaff wait staff serving front house',
+    aliases:
+      'server, waiter, waitress, wait staff, waitperson, waiting staff, front of house, foh, mesero, mesera, cocktail server, dining room attendant, dining staff, room service, in room dining, cocktailer, beverage cart, drink server',
+    keywords: 'restaurant serving dining cocktail',
     introduction:
       'You’ll look after a section of tables from the first hello to the check, and give guests a reason to come back.',
     duties: [
@@ -53,8 +54,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Bartender',
-    aliases: 'mixologist',
-    keywords: 'bar cocktail pub drinks',
+    aliases: 'mixologist, bartending, beertender, barkeep, cantinero',
+    keywords: 'bar cocktail pub tavern',
     introduction:
       'You’ll set the mood at the bar, make drinks quickly and well, and see that every guest has a good and safe visit.',
     duties: [
@@ -77,8 +78,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Restaurant Host',
-    aliases: 'host, hostess, hostesses, greeter, maitre d',
-    keywords: 'seating reservations maitre',
+    aliases: 'host, hostess, greeter, maitre d',
+    keywords: 'seating maitre hosting',
     introduction:
       'You’ll be the first hello and the last goodbye for our guests, and you’ll set the pace of the whole dining room.',
     duties: [
@@ -98,8 +99,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Busser',
-    aliases: 'busboy, bus person, server assistant, back server, back waiter',
-    keywords: 'bussing table',
+    aliases:
+      'busboy, bus person, server assistant, back server, back waiter, bus staff, bussing, assistant server, support server, polisher, bus girl, garrotero, waiter assistant, assistant waiter',
     introduction:
       'You’ll turn a table that has just been left into one that is ready for the next party, quickly and without fuss.',
     duties: [
@@ -120,7 +121,6 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Food Runner',
     aliases: 'runner, expo, expediter, expeditor',
-    keywords: '',
     introduction:
       'You’ll be the link between the kitchen and the dining room, getting each plate to the right seat while it’s still hot.',
     duties: [
@@ -140,7 +140,8 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Barback',
-    keywords: 'bar porter',
+    aliases: 'bar assistant, bar porter',
+    keywords: 'bar',
     introduction: 'You’ll keep the bar stocked and clean so that our bartenders never have to step away from a guest.',
     duties: [
       'Keep ice wells, coolers and the back bar full',
@@ -161,83 +162,33 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Restaurant Manager',
-    aliases:
-      'restaurant general manager, cafe manager, bar manager, floor manager, foh manager, front of house manager, dining room manager, beverage manager, dining room supervisor',
-    keywords: 'foh dining cafe bar food beverage hospitality management',
+    title: 'Sommelier',
+    aliases: 'wine steward, wine director, wine captain',
     introduction:
-      'You’ll run the floor and the business behind it, so that guests want to come back and staff want to stay.',
+      'You’ll look after our wine list and help each table find a bottle that suits both the food and the budget.',
     duties: [
-      'Lead service from the floor and visit tables',
-      'Put things right when a guest is unhappy',
-      'Recruit, train and schedule the front of house',
-      'Reconcile the day’s sales and watch labor and beverage costs',
-      'Keep us in line with health and liquor rules',
+      'Recommend wines and pairings at the table',
+      'Open, decant and serve each bottle at the right temperature',
+      'Taste with suppliers and keep the list current',
+      'Count the cellar and store it in good order',
+      'Teach the servers about new pours',
     ],
     requirements: [
-      'Experience managing or supervising in a restaurant',
-      'Composure when the kitchen is behind and the door is busy',
-      'A working knowledge of point of sale reports',
-      'Readiness to clear a table or run a plate yourself',
+      'Broad knowledge of regions, grapes and producers',
+      'A way of describing wine that puts guests at ease',
+      'Experience in table service',
+      'The legal age to serve alcohol',
     ],
     questions: [
-      createRequiredExperienceQuestion('restaurant management'),
-      createTextQuestion('What kinds of restaurants have you run?'),
-    ],
-  },
-  {
-    title: 'Shift Lead',
-    aliases: 'shift leader, shift supervisor, shift manager, key holder',
-    keywords: 'leader supervisor keyholder key holder team manager',
-    introduction:
-      'You’ll work alongside the team and be the person they turn to when the manager isn’t in the building.',
-    duties: [
-      'Open up or lock up, following the checklist',
-      'Assign positions and make sure that everyone gets their breaks',
-      'Approve refunds and settle customer complaints',
-      'Count the registers and prepare the deposit',
-      'Leave clear notes for whoever leads the next shift',
-    ],
-    requirements: [
-      'Experience in food service or retail',
-      'Sound judgment about what to decide and when to call',
-      'Trustworthiness with keys and cash',
-      'A way of giving direction that coworkers respect',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('food service or retail'),
-      createTextQuestion('Which days and times can you work?'),
-    ],
-  },
-  {
-    title: 'Counter Crew Member',
-    aliases:
-      'crew member, counter help, counter person, counter staff, counter server, counter service, sandwich maker, deli clerk, food service worker, cafeteria worker, scooper, snack bar attendant, food service assistant, cheesemonger, deli server',
-    keywords: 'fast food service worker team deli sandwich attendant concession smoothie juice ice cream',
-    introduction:
-      'You’ll take orders, put them together and hand them over with a smile, keeping the line moving at our busiest.',
-    duties: [
-      'Take orders at the counter and read them back',
-      'Assemble food and drinks to the recipe',
-      'Pack takeout and delivery orders with nothing missing',
-      'Refill ingredients, cups and condiments',
-      'Wipe down the counter and seating between rushes',
-    ],
-    requirements: [
-      'Friendliness that lasts through a rush',
-      'Careful hand washing and glove habits',
-      'Willingness to switch stations as the day demands',
-      'Attention to special requests and allergies',
-    ],
-    questions: [
-      createYesNoQuestion('Do you have a current food handler card?'),
-      createTextQuestion('Which days and times can you work?'),
+      createRequiredExperienceQuestion('wine service'),
+      createTextQuestion('Which wine certifications do you hold, if any?'),
     ],
   },
   {
     title: 'Catering Assistant',
-    aliases: 'banquet server, catering server, event server, catering staff, banquet captain',
-    keywords: 'banquet caterer event staff',
+    aliases:
+      'banquet server, catering server, event server, catering staff, banquet captain, banquet staff, catering lead, catering attendant, catering captain, caterer, event staff, banquet attendant, event captain, catering help',
+    keywords: 'banquet catering catered',
     introduction:
       'You’ll help bring our food to weddings, meetings and parties, and make it look effortless in someone else’s space.',
     duties: [
@@ -255,6 +206,30 @@ export const FOOD_SERVICE_TEMPLATES: JobTemplate[] = [
     ],
     questions: [
       createExperienceQuestion('catering or serving'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
+  },
+  {
+    title: 'Tasting Room Associate',
+    aliases: 'tasting room host, wine educator, tasting room, wine pourer, wine club associate',
+    keywords: 'wine winery taproom tasting',
+    introduction:
+      'You’ll pour for our visitors, tell the story behind each glass, and help them choose something to take home and come back for.',
+    duties: [
+      'Welcome visitors and lead them through a tasting',
+      'Describe how each drink is made and what it goes with',
+      'Sell bottles and sign up club members',
+      'Check identification and serve responsibly',
+      'Polish glassware and restock the bar and shelves',
+    ],
+    requirements: [
+      'The legal minimum age to serve alcohol',
+      'Curiosity about what we make',
+      'An easy way with both beginners and enthusiasts',
+      'The ability to carry a full case',
+    ],
+    questions: [
+      createYesNoQuestion('Are you old enough to serve alcohol here?'),
       createTextQuestion('Which days and times can you work?'),
     ],
   },

@@ -6,10 +6,10 @@ export type TemplateQuestion = Pick<ScreeningQuestion, 'type' | 'prompt' | 'opti
 export interface JobTemplate {
   /** Unique among the templates. */
   title: string;
-  /** Other titles that the text fits, separated by commas. */
+  /** Other titles of the same job, separated by commas. */
   aliases?: string;
   /** Words that suggest the role without naming it, separated by spaces. A phrase is written as one word. */
-  keywords: string;
+  keywords?: string;
   introduction: string;
   duties: string[];
   requirements: string[];

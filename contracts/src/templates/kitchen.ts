@@ -9,8 +9,9 @@ import {
 export const KITCHEN_TEMPLATES: JobTemplate[] = [
   {
     title: 'Line Cook',
-    aliases: 'cook, chef de partie',
-    keywords: 'grill saute fry breakfast short order',
+    aliases:
+      'cook, chef de partie, cocinero, cocinera, line chef, grill master, back of house, boh, heart of house, line staff, saute, station chef, griller, cosinero, cosinera',
+    keywords: 'grill fry cocina cooking wok broiler',
     introduction:
       'You’ll run a station during service and send out plates that look and taste the same on the busiest night as on the quietest.',
     duties: [
@@ -34,8 +35,8 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   {
     title: 'Prep Cook',
     aliases:
-      'kitchen helper, kitchen help, kitchen staff, kitchen assistant, kitchen worker, kitchen crew, kitchen prep, food prep, kitchen team, garde manger',
-    keywords: 'kitchen food preparation',
+      'kitchen helper, kitchen help, kitchen staff, kitchen worker, kitchen crew, kitchen prep, food prep, kitchen team, garde manger, prep person, prep worker, prep staff, prep chef, cook assistant, chef assistant, assistant cook, salad prep, pantry cook, food preparer, food preparation, kitchen position, ayudante de cocina, preparador, kitchen hand, prep position, sushi helper, pantry chef, culinary aide, culinary staff, culinary intern',
+    keywords: 'kitchen prep pantry commissary',
     introduction:
       'Good service starts long before the first order, and you’ll be the one who makes sure the line has everything it needs.',
     duties: [
@@ -58,8 +59,9 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Dishwasher',
-    aliases: 'kitchen porter, steward, dishwashing',
-    keywords: 'dishwashing dish kitchen porter utility',
+    aliases:
+      'kitchen porter, dishwashing, lavaplatos, lavavajillas, lavaloza, pot washer, kitchen utility, dish machine operator, utility worker, kitchen steward, porter dishwasher, dishwasher porter',
+    keywords: 'dish porter steward',
     introduction:
       'The whole kitchen depends on clean plates and pans arriving on time, and you’ll be the person who makes that happen.',
     duties: [
@@ -78,29 +80,8 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
     questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Baker',
-    aliases: 'pastry cook, pastry chef, pastry assistant',
-    keywords: 'bakery pastry bread dough baking',
-    introduction:
-      'You’ll turn flour, water and time into the breads and pastries that our customers make a special trip for.',
-    duties: [
-      'Scale, mix, shape and proof doughs from our formulas',
-      'Load and watch the ovens, and judge when each batch is done',
-      'Fill, glaze and finish pastries for the display case',
-      'Plan your bakes around the production list and special orders',
-      'Keep allergens apart, rotate ingredients and clean mixers and benches',
-    ],
-    requirements: [
-      'Experience baking in quantity, at work or in training',
-      'Precision with weights, temperatures and timing',
-      'A feel for how dough changes with the weather',
-      'Pride in making the last tray as good as the first',
-    ],
-    questions: [createRequiredExperienceQuestion('baking'), createTextQuestion('What do you most like to bake?')],
-  },
-  {
     title: 'Sous Chef',
-    keywords: 'culinary',
+    aliases: 'chef tournant',
     introduction:
       'You’ll be second in command in our kitchen, running service and making sure that the food is right whoever cooks it.',
     duties: [
@@ -123,8 +104,8 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Head Chef',
-    aliases: 'chef, executive chef, chef de cuisine, exec chef',
-    keywords: 'executive cuisine culinary',
+    aliases: 'chef, executive chef, chef de cuisine, culinary director',
+    keywords: 'cuisine',
     introduction: 'You’ll decide what our food tastes like, and build a kitchen that can deliver it plate after plate.',
     duties: [
       'Create menus that suit our guests and the season',
@@ -145,33 +126,80 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Kitchen Manager',
-    aliases: 'kitchen supervisor, chef manager, food service manager',
-    keywords: 'boh supervisor cafeteria',
+    title: 'Personal Chef',
+    aliases: 'private chef, family chef, household cook, family cook, private cook',
     introduction:
-      'You’ll keep our kitchen staffed, stocked and ready for inspection, so that the cooks can concentrate on cooking.',
+      'You’ll cook for one household, learning what each person loves and building the week’s meals around it.',
     duties: [
-      'Set par levels, place orders and count inventory',
-      'Schedule and train cooks and dishwashers',
-      'Keep temperature logs and cleaning routines up to date',
-      'Watch portions, waste and ticket times',
-      'Arrange equipment repairs and cover a station in a rush',
+      'Agree on menus that fit the household’s tastes and diets',
+      'Shop for ingredients and keep the pantry in order',
+      'Cook meals to serve fresh or to reheat later',
+      'Prepare dinners for guests and celebrations',
+      'Leave the kitchen cleaner than you found it',
     ],
     requirements: [
-      'Experience supervising a commercial kitchen',
-      'A food safety manager certificate, where one is required',
-      'Comfort with invoices and food cost figures',
-      'Fairness and consistency in holding people to a standard',
+      'Professional cooking experience across several cuisines',
+      'Knowledge of allergies and special diets',
+      'Discretion in a private home',
+      'The ability to plan and work alone',
     ],
     questions: [
-      createYesNoQuestion('Do you hold a food safety manager certificate?'),
-      createRequiredExperienceQuestion('kitchen management'),
+      createRequiredExperienceQuestion('professional cooking'),
+      createTextQuestion('Which cuisines do you cook best?'),
+    ],
+  },
+  {
+    title: 'Sushi Chef',
+    aliases: 'sushi cook, sushi maker, sushi roller, sushi man',
+    keywords: 'sushi sashimi nigiri',
+    introduction:
+      'You’ll work the sushi bar in full view of our guests, turning carefully handled fish and rice into clean, consistent plates.',
+    duties: [
+      'Break down, portion and store whole fish',
+      'Cook and season the rice for each service',
+      'Make nigiri, sashimi and rolls to order',
+      'Talk guests at the bar through the day’s selection',
+      'Keep temperature logs and a spotless station',
+    ],
+    requirements: [
+      'Experience behind a sushi bar',
+      'Precise knife work and well-kept knives',
+      'A thorough knowledge of raw fish safety',
+      'Speed that does not spoil the presentation',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('sushi'),
+      createYesNoQuestion('Do you have a current food handler card?'),
+    ],
+  },
+  {
+    title: 'Pizza Maker',
+    aliases: 'pizza cook, pizza chef, pizzaiolo, pizzero, pizza making',
+    keywords: 'pizzeria pizza',
+    introduction:
+      'You’ll run the bench and the oven, sending out pies with an even crust and the right toppings however long the tickets get.',
+    duties: [
+      'Mix, portion and proof the dough',
+      'Stretch and top each pie to our recipes',
+      'Manage the oven and turn pies for an even bake',
+      'Prepare sauce, cheese and toppings before the rush',
+      'Cut, box and check orders against the ticket',
+    ],
+    requirements: [
+      'Quick hands and a feel for dough',
+      'Comfort working beside a hot oven',
+      'Attention to allergy notes and special orders',
+      'Clean habits at a floury, busy station',
+    ],
+    questions: [
+      createTextQuestion('Which kinds of oven have you worked with, if any?'),
+      createTextQuestion('Which days and times can you work?'),
     ],
   },
   {
     title: 'Butcher',
-    aliases: 'meat cutter',
-    keywords: 'meat cutter fishmonger',
+    aliases: 'meat cutter, meat clerk, fishmonger, fish cutter, carnicero, meat counter',
+    keywords: 'meat butchery',
     introduction:
       'You’ll turn whole cuts into a case that people stop to look at, and tell them how to cook what they buy.',
     duties: [
@@ -188,28 +216,5 @@ export const KITCHEN_TEMPLATES: JobTemplate[] = [
       'Comfort working in a cold room',
     ],
     questions: [createExperienceQuestion('meat cutting'), createTextQuestion('When could you start?')],
-  },
-  {
-    title: 'Cake Decorator',
-    keywords: 'pastry decorating dessert',
-    introduction:
-      'You’ll make the centerpiece of our customers’ celebrations, and keep our display case worth a second look.',
-    duties: [
-      'Level, fill, stack and frost cakes',
-      'Pipe borders, flowers and lettering',
-      'Work with fondant, ganache and color',
-      'Talk through custom designs and confirm every spelling',
-      'Box finished orders so that they travel safely',
-    ],
-    requirements: [
-      'Clean, even piping and smooth finishes',
-      'A good sense of color and proportion',
-      'The planning to have every order ready for pickup',
-      'Care with allergens and labeling',
-    ],
-    questions: [
-      createExperienceQuestion('cake decorating'),
-      createTextQuestion('Where can we see photos of your work?'),
-    ],
   },
 ];

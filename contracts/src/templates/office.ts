@@ -10,8 +10,8 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Receptionist',
     aliases:
-      'reception, front office, front office assistant, front desk receptionist, front desk coordinator, medical front desk, dental front desk, office front desk, salon front desk, patient coordinator, patient care coordinator, patient service representative, scheduler, scheduling coordinator, treatment coordinator, appointment coordinator, scheduling assistant',
-    keywords: 'front office desk phone medical dental salon',
+      'reception, front office, front office assistant, front desk receptionist, front desk coordinator, medical front desk, dental front desk, office front desk, salon front desk, patient coordinator, patient care coordinator, patient service representative, scheduler, scheduling coordinator, treatment coordinator, appointment coordinator, scheduling assistant, recepcionista, patient service, medical secretary, switchboard operator, phone operator, telephone operator, pbx operator, front desk administrator, medical office assistant, veterinary front desk, spa front desk, front desk assistant, intake coordinator, referral coordinator, salon coordinator, patient representative, clinic front desk, answering service, director of first impressions, lobby ambassador, school front desk, front desk administrative, front desk admin, chiropractic front desk, dentistry front desk, dental front office, medical front office',
+    keywords: 'phone scheduling switchboard pbx',
     introduction:
       'You’ll be the first voice and face of our business, and the person who keeps the day’s appointments on track.',
     duties: [
@@ -32,8 +32,8 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
   {
     title: 'Administrative Assistant',
     aliases:
-      'admin, administrative, secretary, executive assistant, personal assistant, office assistant, office clerk, office help, office support, general office, real estate assistant, operations assistant, sales administrator, ea, assistant to the, assistant to ceo, office staff, executive asst, office asst',
-    keywords: 'clerk office executive personal virtual',
+      'admin, administrative, secretary, office assistant, office clerk, office help, office support, general office, real estate assistant, operations assistant, sales administrator, office staff, clerical, office worker, office work, office associate, office specialist, virtual assistant, office position, office person, general clerk, staff assistant, parish administrator, church administrator, office intern, business assistant, team assistant, department assistant, administrative analyst, manager assistant, real estate services coordinator, real estate coordinator, clerk, business office, office personnel, branch assistant',
+    keywords: 'office administration administrativa',
     introduction:
       'You’ll take care of the details that keep a small business running, so that nothing is late, lost or forgotten.',
     duties: [
@@ -52,58 +52,50 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('office'), createTextQuestion('Which office software do you know well?')],
   },
   {
-    title: 'Bookkeeper',
+    title: 'Executive Assistant',
     aliases:
-      'bookkeeping, accounts payable, accounts receivable, payroll, billing, accounting clerk, accounting assistant, accounting associate, accounting specialist, finance assistant',
-    keywords: 'accounts payable receivable finance ar ap collections',
-    introduction: 'You’ll keep our books accurate and current, so that we always know where the business stands.',
+      'assistant to ceo, assistant to president, ea, executive administrative assistant, executive secretary, executive admin, executive coordinator, executive support, assistant to executive, assistant to owner, assistant to director',
+    keywords: 'ceo',
+    introduction:
+      'You’ll protect our leader’s time and attention, and see that what is promised in a meeting gets done.',
     duties: [
-      'Record and categorize income and expenses',
-      'Reconcile bank and card accounts',
-      'Send invoices, follow up on late payments and schedule bills',
-      'Prepare payroll and sales tax figures on time',
-      'Close each month, explain the reports to the owner and get records ready for the accountant',
+      'Run a crowded calendar and settle its conflicts',
+      'Sort the inbox and draft replies',
+      'Book travel and prepare itineraries and expense reports',
+      'Assemble briefings, agendas and board materials',
+      'Track decisions and follow up with their owners',
     ],
     requirements: [
-      'Bookkeeping experience, ideally in a small business',
-      'Fluency with accounting software and spreadsheets',
-      'The persistence to find out why two numbers don’t match',
-      'Complete discretion with financial and employee information',
+      'Experience supporting a senior leader',
+      'Complete discretion',
+      'Polished writing',
+      'The foresight to solve a problem before it is raised',
     ],
-    questions: [
-      createRequiredExperienceQuestion('bookkeeping'),
-      createTextQuestion('Which accounting software have you used?'),
-    ],
+    questions: [createRequiredExperienceQuestion('executive support'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Customer Service Representative',
-    aliases:
-      'customer service, customer support, customer care, customer success, client service, member service, call center, csr, reservationist, reservations agent, service agent, service representative, service associate, service specialist, support representative, support specialist, support associate, support agent, telephone operator',
-    keywords: 'support call center agent phone client',
-    introduction:
-      'When customers have a question or a problem, you’ll be the person who listens, sorts it out and follows up.',
+    title: 'Personal Assistant',
+    introduction: 'You’ll take the details off one busy person’s plate, at work and outside it.',
     duties: [
-      'Answer customers by phone, email and chat',
-      'Place and change orders and give accurate updates',
-      'Resolve complaints, returns and billing questions',
-      'Keep notes so that nobody has to tell their story twice',
-      'Spot problems that keep coming up and suggest how we can prevent them',
+      'Keep the calendar and give timely reminders',
+      'Make calls, reservations and travel plans',
+      'Run errands and handle returns and gifts',
+      'Sort mail, bills and personal paperwork',
+      'Research options and come back with a recommendation',
     ],
     requirements: [
-      'Patience and empathy, especially with someone who is upset',
-      'Clear, friendly speaking and writing',
-      'The ability to look things up and type while you talk',
-      'A sense of ownership that lasts until the customer has an answer',
+      'Trustworthiness with private matters',
+      'Flexibility when the day changes',
+      'Resourcefulness with an unfamiliar task',
+      'Reliable transportation',
     ],
-    questions: [
-      createExperienceQuestion('customer service'),
-      createTextQuestion('Which languages can you help customers in?'),
-    ],
+    questions: [createExperienceQuestion('assistant'), createTextQuestion('When could you start?')],
   },
   {
     title: 'Office Manager',
-    aliases: 'office administrator, office coordinator, practice manager, administrative manager, front office manager',
-    keywords: 'administrator coordinator practice',
+    aliases:
+      'office administrator, office coordinator, practice manager, administrative manager, front office manager, office supervisor, administrative services manager, practice administrator, clinic administrator, clinic manager, business office manager, administrative director, studio manager, administrative supervisor, director of administration, studio administrator, business office director, office director',
+    keywords: 'office administrative administration dental medical admin',
     introduction:
       'You’ll run the business side of our workplace, and leave the rest of the team free to concentrate on customers.',
     duties: [
@@ -122,58 +114,10 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
     questions: [createRequiredExperienceQuestion('office management'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Front Desk Agent',
-    aliases: 'front desk, guest service, concierge, night auditor, night audit, innkeeper',
-    keywords: 'hotel guest member services night auditor',
-    introduction:
-      'You’ll welcome our guests, sort out whatever they need and make arriving and leaving the easiest parts of their visit.',
-    duties: [
-      'Check guests in and out and settle their accounts',
-      'Make and change bookings',
-      'Give directions and local recommendations',
-      'Pass requests to the right coworker and see that they’re done',
-      'Balance the desk and brief the next shift',
-    ],
-    requirements: [
-      'A welcoming manner with tired or hurried people',
-      'Quickness in learning a booking system',
-      'The initiative to solve a problem on your own',
-      'Care with keys, cards and guest information',
-    ],
-    questions: [
-      createExperienceQuestion('front desk or hospitality'),
-      createTextQuestion('Which days and times can you work?'),
-    ],
-  },
-  {
-    title: 'Accountant',
-    aliases:
-      'controller, accounting manager, accounting supervisor, tax preparer, tax manager, tax senior, tax professional, staff auditor, enrolled agent',
-    keywords: 'cpa tax preparer accounting',
-    introduction:
-      'You’ll make sure that the numbers are right, and explain what they mean to the people who have to act on them.',
-    duties: [
-      'Close the books each month and post adjusting entries',
-      'Prepare financial statements and explain variances',
-      'Prepare tax filings and meet their deadlines',
-      'Build budgets and cash forecasts',
-      'Keep workpapers that someone else could follow',
-    ],
-    requirements: [
-      'An accounting qualification or equivalent experience',
-      'Strong spreadsheet skills',
-      'Up-to-date knowledge of the tax rules for small businesses',
-      'The independence to question a figure',
-    ],
-    questions: [
-      createExperienceQuestion('accounting'),
-      createTextQuestion('Which accounting credentials do you hold, if any?'),
-    ],
-  },
-  {
     title: 'Data Entry Clerk',
-    aliases: 'data entry, file clerk, records clerk, typist, word processor',
-    keywords: 'records filing clerical',
+    aliases:
+      'data entry, file clerk, records clerk, typist, word processor, data input, filer, filing clerk, scanner, scanning clerk, document imaging, document clerk, data clerk, data processor, transcriptionist, records technician, document specialist, records specialist, data associate, document processing, records coordinator, records management, medical records, document assistant, data coordinator, data specialist, data administrator, document control, imaging clerk, document formatting, word processing',
+    keywords: 'filing scanning typing records',
     introduction: 'You’ll turn stacks of forms and files into records that the rest of us can rely on.',
     duties: [
       'Key in information from paper and digital sources',
@@ -191,9 +135,31 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('data entry'), createTextQuestion('How many words a minute do you type?')],
   },
   {
+    title: 'Mailroom Clerk',
+    aliases: 'mail clerk, mailroom, mail center, office services, mail sorter',
+    keywords: 'mail',
+    introduction: 'You’ll see that every letter and parcel reaches the right desk, and that ours go out on time.',
+    duties: [
+      'Sort and deliver incoming mail',
+      'Log packages and collect signatures',
+      'Weigh, meter and ship outgoing items',
+      'Copy, stuff and send bulk mailings',
+      'Keep supply rooms and copiers stocked',
+    ],
+    requirements: [
+      'Accuracy with names and addresses',
+      'Care with confidential documents',
+      'The ability to lift boxes and push a cart',
+      'A helpful attitude',
+      'Familiarity with postal and courier services',
+    ],
+    questions: [createExperienceQuestion('office'), createTextQuestion('When could you start?')],
+  },
+  {
     title: 'Legal Assistant',
-    aliases: 'paralegal, legal secretary',
-    keywords: 'law',
+    aliases:
+      'paralegal, legal secretary, law clerk, legal administrator, legal clerk, litigation assistant, litigation secretary, legal admin, legal administrative assistant, law firm assistant',
+    keywords: 'law legal litigation',
     introduction:
       'You’ll keep our cases organized and our deadlines met, and be a steady point of contact for clients.',
     duties: [
@@ -212,68 +178,136 @@ export const OFFICE_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('law office'), createTextQuestion('Which practice areas have you worked in?')],
   },
   {
-    title: 'IT Support Technician',
-    aliases: 'help desk, technical support, tech support, desktop support',
-    keywords: 'helpdesk computer desktop network system technical',
+    title: 'Attorney',
+    aliases: 'lawyer, legal counsel',
     introduction:
-      'You’ll get people working again when their technology stops, without making them feel foolish for asking.',
+      'You’ll carry your own matters from the first consultation to the result, with direct contact with clients.',
     duties: [
-      'Troubleshoot computers, printers, phones and wireless networks',
-      'Set up devices and accounts for new users',
-      'Apply updates and test that backups restore',
-      'Track each request until it’s resolved',
-      'Write short guides for the problems that recur',
+      'Advise clients on their options, risks and costs',
+      'Research the law and draft pleadings and agreements',
+      'Negotiate with the other side',
+      'Appear at hearings and depositions',
+      'Direct support staff and meet every deadline',
     ],
     requirements: [
-      'A working knowledge of common operating systems and networking',
-      'A step-by-step approach to diagnosis',
-      'Good security habits',
-      'Patience with people of every skill level',
-    ],
-    questions: [createExperienceQuestion('IT support'), createTextQuestion('Which systems have you supported?')],
-  },
-  {
-    title: 'Security Guard',
-    aliases: 'security officer, bouncer',
-    keywords: 'officer patrol doorman loss prevention',
-    introduction: 'You’ll keep our people and property safe, mostly by being present, observant and easy to talk to.',
-    duties: [
-      'Patrol the premises and check doors and gates',
-      'Control entry and sign in visitors',
-      'Watch cameras and respond to alarms',
-      'Defuse conflicts and call emergency services when needed',
-      'Write factual incident reports',
-    ],
-    requirements: [
-      'A guard license, where one is required',
-      'Alertness through quiet stretches',
-      'The self-control to settle things with words',
-      'Equal courtesy toward everyone who comes in',
+      'Active admission to the state bar',
+      'Clear, persuasive writing',
+      'Practical judgment',
+      'Prompt replies to clients',
     ],
     questions: [
-      createYesNoQuestion('Do you hold a current security guard license?'),
-      createTextQuestion('Which days and times can you work?'),
+      createYesNoQuestion('Are you admitted to the state bar?'),
+      createTextQuestion('Which areas of law have you practiced?'),
     ],
   },
   {
-    title: 'Bell Attendant',
-    aliases: 'bellman, bellperson, bellhop',
-    keywords: 'luggage bell',
+    title: 'Contracts Administrator',
+    aliases:
+      'contract specialist, contract coordinator, contracts admin, contract manager, compliance coordinator, compliance administrator, compliance specialist, compliance assistant, permit coordinator, licensing coordinator, compliance associate, compliance analyst, compliance officer, compliance manager, compliance consultant',
+    keywords: 'compliance',
     introduction:
-      'You’ll be the first to greet our guests and the last to wave them off, and you’ll make sure that their bags are never their problem.',
+      'You’ll know what we have signed and what the rules require, and make sure that no obligation is missed.',
     duties: [
-      'Open doors and unload luggage at the entrance',
-      'Show guests to their rooms and point out the amenities',
-      'Tag and store bags for early and late travelers',
-      'Call taxis and keep the driveway moving',
-      'Deliver parcels and requests to rooms',
+      'Prepare agreements and applications from our standard forms',
+      'Check terms and flag anything unusual',
+      'Collect signatures, certificates and permits',
+      'Track renewals and reporting dates',
+      'Keep files that would satisfy an auditor',
     ],
     requirements: [
-      'A gracious, attentive manner',
-      'Strength to lift heavy suitcases all shift',
-      'Good knowledge of the neighborhood',
-      'Care with other people’s belongings',
+      'Experience with contracts or regulatory paperwork',
+      'Close reading',
+      'Polite persistence',
+      'An orderly tracking system',
     ],
-    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
+    questions: [
+      createRequiredExperienceQuestion('contract or compliance'),
+      createTextQuestion('When could you start?'),
+    ],
+  },
+  {
+    title: 'Title Clerk',
+    aliases:
+      'dmv clerk, registration clerk, dmv title, tag and title, automotive contracts clerk, dealership clerk, vehicle registration',
+    keywords: 'dmv',
+    introduction:
+      'You’ll get the paperwork for every vehicle we sell through the motor vehicle office without a rejection.',
+    duties: [
+      'Check deal files for signatures and odometer statements',
+      'Calculate taxes and registration fees',
+      'Submit transfers and registrations on time',
+      'Chase lien releases and missing titles',
+      'Tell customers when their plates arrive',
+    ],
+    requirements: [
+      'Knowledge of state vehicle paperwork',
+      'Exactness with identification numbers',
+      'Persistence with lenders and agencies',
+      'Good control of deadlines',
+    ],
+    questions: [createRequiredExperienceQuestion('vehicle paperwork'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Interpreter',
+    aliases: 'translator',
+    keywords: 'translation interpreting',
+    introduction: 'You’ll let people who share no language understand each other fully.',
+    duties: [
+      'Interpret in person, by phone and by video',
+      'Convey meaning and tone without adding or omitting',
+      'Translate forms and short documents',
+      'Prepare the terms for each assignment',
+      'Point out a cultural misunderstanding when it arises',
+    ],
+    requirements: [
+      'Fluency in English and another language',
+      'Impartiality and confidentiality',
+      'A strong short-term memory',
+      'Any certification that the setting requires',
+    ],
+    questions: [createTextQuestion('Which languages do you work in?'), createExperienceQuestion('interpreting')],
+  },
+  {
+    title: 'Survey Interviewer',
+    aliases:
+      'interviewer, market research, survey taker, phone surveyor, bilingual surveyor, research interviewer, surveyor',
+    keywords: 'survey',
+    introduction: 'You’ll ask people what they think and record it faithfully, with nothing to sell.',
+    duties: [
+      'Invite people to take part by phone or in person',
+      'Screen them against the study’s criteria',
+      'Read each question exactly as written',
+      'Probe neutrally and enter answers word for word',
+      'Track completed interviews against the quota',
+    ],
+    requirements: [
+      'A clear, pleasant voice',
+      'Resilience after a refusal',
+      'Accurate typing',
+      'Respect for confidentiality',
+      'The discipline to keep your own opinions out of it',
+    ],
+    questions: [createExperienceQuestion('interviewing'), createTextQuestion('Which languages do you speak?')],
+  },
+  {
+    title: 'Research Assistant',
+    aliases: 'research associate, research coordinator, researcher, research analyst',
+    keywords: 'research',
+    introduction: 'You’ll gather and check the evidence that our conclusions rest on.',
+    duties: [
+      'Search sources and summarize what they show',
+      'Recruit and schedule study participants',
+      'Collect data to the protocol',
+      'Clean spreadsheets and prepare tables',
+      'Help draft reports and check their citations',
+    ],
+    requirements: [
+      'Coursework or experience in research methods',
+      'Careful record keeping',
+      'Concise writing',
+      'Skepticism about a surprising number',
+      'Ease with spreadsheets and reference databases',
+    ],
+    questions: [createExperienceQuestion('research'), createTextQuestion('Which research tools have you used?')],
   },
 ];

@@ -2,14 +2,16 @@ import {
   createExperienceQuestion,
   createRequiredExperienceQuestion,
   createTextQuestion,
+  createYesNoQuestion,
   type JobTemplate,
 } from './job-template';
 
 export const RETAIL_TEMPLATES: JobTemplate[] = [
   {
     title: 'Sales Associate',
-    aliases: 'retail associate, retail sales, salesperson',
-    keywords: 'retail shop store assistant floor bookseller',
+    aliases:
+      'retail associate, retail sales, salesperson, store associate, sales clerk, store clerk, retail clerk, sales staff, retail staff, bookseller, counter sales, sales floor, showroom assistant, retail assistant, sales people, fashion stylist, beauty advisor, shop clerk, store attendant, market sales, vendedor, wine sales associate, wine clerk, gallery assistant, gallery associate, shop associate, floor staff, retail representative, retail team, retail position, counter clerk, retail help, hardware clerk, cell phone sales, fashion consultant, sales crew',
+    keywords: 'retail shop store boutique showroom apparel clothing jewelry',
     introduction: 'You’ll help people find what they came in for, and often something they didn’t know we had.',
     duties: [
       'Greet customers, ask what they need and suggest products that suit them',
@@ -28,8 +30,8 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Cashier',
-    aliases: 'gas station attendant',
-    keywords: 'register checkout till clerk counter store',
+    aliases: 'gas station attendant, checker, cajero, cajera, gas attendant, fuel attendant',
+    keywords: 'register checkout',
     introduction:
       'You’ll be the last person our customers see on each visit, so you’ll make checkout quick, accurate and friendly.',
     duties: [
@@ -48,32 +50,10 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('cash handling'), createTextQuestion('Which days and times can you work?')],
   },
   {
-    title: 'Store Manager',
-    keywords: 'retail shop boutique',
-    introduction:
-      'You’ll take charge of the store from day to day: the team, the stock, the numbers and how it feels to walk in the door.',
-    duties: [
-      'Hire, train and coach the team, and write the schedule',
-      'Lead by example on the floor and resolve customer problems',
-      'Order stock, run counts and keep losses low',
-      'Track sales and costs, and tell the owner what you would change',
-      'Oversee opening, closing, cash handling and store safety',
-    ],
-    requirements: [
-      'Experience leading people in retail or hospitality',
-      'Confidence reading a sales report and acting on it',
-      'A fair, direct way of giving feedback',
-      'The organization to keep small tasks from slipping on a busy day',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('management'),
-      createTextQuestion('What is the largest team you have led?'),
-    ],
-  },
-  {
     title: 'Stock Associate',
-    aliases: 'stocker, inventory clerk, produce clerk, grocery clerk',
-    keywords: 'stocking inventory stockroom grocery',
+    aliases:
+      'stocker, inventory clerk, produce clerk, grocery clerk, stock clerk, stock person, produce assistant, produce associate, grocery associate, courtesy clerk, bagger, stock assistant',
+    keywords: 'stock stocking stockroom grocery produce backroom',
     introduction:
       'You’ll keep products moving from the delivery door to the shelf, so that customers find what they need and our counts are right.',
     duties: [
@@ -92,79 +72,8 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('stockroom or warehouse'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Assistant Manager',
-    aliases: 'assistant general manager, assistant store manager',
-    keywords: 'trainee department floor',
-    introduction:
-      'You’ll be the manager’s right hand, turning the week’s plan into what actually happens on the floor.',
-    duties: [
-      'Set the day’s priorities and follow up on them',
-      'Show new hires how we do things',
-      'Find cover when someone calls out',
-      'Handle returns and complaints that need a decision',
-      'Run the business when the manager is away',
-    ],
-    requirements: [
-      'Experience as a lead or supervisor',
-      'An instinct for what customers need',
-      'Comfort with schedules, cash reports and stock counts',
-      'The follow-through to finish what was started',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('supervisory'),
-      createTextQuestion('Which days and times can you work?'),
-    ],
-  },
-  {
-    title: 'Warehouse Worker',
-    aliases:
-      'warehouse associate, warehouseman, material handler, package handler, picker, packer, shipping clerk, receiving clerk, warehouse clerk, warehouse assistant, unloader',
-    keywords:
-      'warehousing associate material handler package shipping receiving freight loader dock fulfillment sorter',
-    introduction:
-      'You’ll make sure that what leaves our warehouse is what the customer ordered, and that it arrives in one piece.',
-    duties: [
-      'Receive inbound freight and note shortages or damage',
-      'Scan goods into the right bin locations',
-      'Pull orders from pick lists and double-check quantities',
-      'Box, label and palletize outgoing shipments',
-      'Keep aisles and the loading dock clear',
-    ],
-    requirements: [
-      'Accuracy that holds up at a steady pace',
-      'Comfort with a handheld scanner',
-      'Alertness around forklifts and dock edges',
-      'The ability to move freight, with or without accommodation',
-    ],
-    questions: [createExperienceQuestion('warehouse'), createTextQuestion('When could you start?')],
-  },
-  {
-    title: 'Warehouse Manager',
-    aliases: 'warehouse supervisor, warehouse lead',
-    keywords: 'supervisor logistics distribution',
-    introduction:
-      'You’ll be responsible for orders going out on time, counts that match the shelves and a crew that goes home safe.',
-    duties: [
-      'Plan each day’s receiving, picking and shipping',
-      'Train and direct the warehouse crew',
-      'Run cycle counts and track down discrepancies',
-      'Book carriers and follow up on freight claims',
-      'Inspect racking and equipment and enforce safe practice',
-    ],
-    requirements: [
-      'Experience leading a warehouse team',
-      'Fluency with inventory software',
-      'Ideas for a layout that saves steps',
-      'A steady head when a truck is early and an order is late',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('warehouse leadership'),
-      createTextQuestion('Which inventory systems have you used?'),
-    ],
-  },
-  {
     title: 'Merchandiser',
-    keywords: 'visual display signage merchandising',
+    keywords: 'merchandising merchandise',
     introduction: 'You’ll arrange our products so that shoppers notice them, understand them and pick them up.',
     duties: [
       'Build window, table and end cap displays',
@@ -183,8 +92,9 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Brand Ambassador',
-    aliases: 'demonstrator, promoter',
-    keywords: 'promotion promotional demo sampling canvasser street',
+    aliases:
+      'demonstrator, promoter, product ambassador, wine ambassador, promotional model, demo specialist, demo representative, brand representative, street team, promo representative, promotions representative, promotional staff, pitch person',
+    keywords: 'promotion promotional demo sampling ambassador',
     introduction: 'You’ll introduce people to what we make, face to face, and give them a reason to remember it.',
     duties: [
       'Set up an inviting table at stores and events',
@@ -206,8 +116,8 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Florist',
-    aliases: 'floral designer',
-    keywords: 'floral designer flower',
+    aliases: 'floral designer, floral assistant',
+    keywords: 'floral flower',
     introduction:
       'You’ll arrange flowers for the happiest and hardest days of our customers’ lives, and for plenty of ordinary ones.',
     duties: [
@@ -226,65 +136,111 @@ export const RETAIL_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('floral design'), createTextQuestion('Where can we see photos of your work?')],
   },
   {
-    title: 'Teller',
-    aliases: 'banking associate',
-    keywords: 'bank banker union',
-    introduction: 'You’ll handle people’s money with care, and know many of them by name before long.',
+    title: 'Market Vendor',
+    aliases: 'farmers market, market seller, farm stand attendant, farmers market sales',
+    introduction: 'You’ll be our whole shop on market days, from the first tent pole to the last sale.',
     duties: [
-      'Process deposits, withdrawals and loan payments',
-      'Verify identity before every transaction',
-      'Balance your drawer to the cent',
-      'Notice signs of fraud and raise them quietly',
-      'Introduce services that would be of real use to the customer',
+      'Load the van and set up the stall before the market opens',
+      'Arrange an abundant display and refill it as it sells',
+      'Offer samples and tell shoppers how our goods are made',
+      'Take cash and card payments and tally the day',
+      'Pack down and report what sold out and what came back',
     ],
     requirements: [
-      'Speed and accuracy in counting cash',
-      'The discipline to follow procedure with a line waiting',
-      'Discretion about people’s finances',
-      'A patient way of explaining a hold or a charge',
+      'An outgoing manner with a passing crowd',
+      'Quick mental arithmetic',
+      'Willingness to work outdoors in any weather',
+      'The ability to lift crates and a canopy',
     ],
-    questions: [createExperienceQuestion('cash handling'), createTextQuestion('Which days and times can you work?')],
+    questions: [createExperienceQuestion('selling'), createYesNoQuestion('Do you have a valid driver’s license?')],
   },
   {
-    title: 'Service Advisor',
-    aliases: 'service writer',
-    keywords: 'writer dealership',
+    title: 'Donation Attendant',
+    aliases: 'donation processor, donation sorter, thrift store associate, donation ambassador',
+    keywords: 'donation thrift',
     introduction:
-      'You’ll translate between our customers and our technicians, so that people understand what they’re paying for and why.',
+      'You’ll be the first to thank the people who give to us, and you’ll turn what they bring into stock for the store.',
     duties: [
-      'Hear out each concern and write a clear repair order',
-      'Price parts and labor and get approval before work begins',
-      'Book appointments to match the shop’s capacity',
-      'Call with updates before the customer has to ask',
-      'Walk through the invoice at pickup',
+      'Greet donors and unload their cars',
+      'Explain kindly what we can’t accept',
+      'Write donation receipts',
+      'Sort goods by kind and condition, then price them',
+      'Clear the drop-off area and recycle what we can’t sell',
     ],
     requirements: [
-      'Enough mechanical knowledge to ask the right questions',
-      'Honesty about which repairs are urgent',
-      'The ability to keep many open jobs straight',
-      'Calm when delivering an expensive estimate',
+      'A gracious way with the public',
+      'An eye for what will sell',
+      'The ability to lift boxes and small furniture',
+      'Dependability when you work alone',
     ],
-    questions: [createExperienceQuestion('service desk'), createTextQuestion('Which shop software have you used?')],
+    questions: [createExperienceQuestion('retail'), createTextQuestion('When could you start?')],
   },
   {
-    title: 'Rental Agent',
-    aliases: 'rental associate, rental clerk',
-    keywords: 'storage reservation',
+    title: 'Personal Shopper',
+    aliases: 'grocery shopper, order shopper',
     introduction:
-      'You’ll match customers with the right rental, send them off knowing the terms, and check everything carefully when it comes back.',
+      'You’ll shop for customers who can’t come in, choosing each item as if it were going to your own kitchen.',
     duties: [
-      'Quote rates and take bookings by phone and at the counter',
-      'Write up agreements and explain deposits',
-      'Record the condition of each rental, going out and coming in',
-      'Follow up on late returns and overdue accounts',
-      'Keep the availability calendar accurate',
+      'Work through each list by the quickest path in the store',
+      'Pick ripe produce and check dates',
+      'Message the customer about substitutions',
+      'Bag cold, fragile and heavy goods separately',
+      'Hand over orders on time and confirm they are complete',
     ],
     requirements: [
-      'A friendly, clear way of explaining terms',
-      'Accuracy with contracts and payments',
-      'Comfort with booking software',
-      'Calm when a charge is disputed',
+      'Good judgment about fresh food',
+      'Ease with a phone app and a scanner',
+      'A brisk pace through a whole shift',
+      'Polite, clear messages',
     ],
-    questions: [createTextQuestion('Which days and times can you work?'), createTextQuestion('When could you start?')],
+    questions: [createExperienceQuestion('grocery'), createTextQuestion('When could you start?')],
+  },
+  {
+    title: 'Store Manager',
+    aliases: 'retail manager, shop manager, store supervisor, retail supervisor, store director, store leader',
+    keywords: 'retail shop boutique store grocery showroom',
+    introduction:
+      'You’ll take charge of the store from day to day: the team, the stock, the numbers and how it feels to walk in the door.',
+    duties: [
+      'Hire, train and coach the team, and write the schedule',
+      'Lead by example on the floor and resolve customer problems',
+      'Order stock, run counts and keep losses low',
+      'Track sales and costs, and tell the owner what you would change',
+      'Oversee opening, closing, cash handling and store safety',
+    ],
+    requirements: [
+      'Experience leading people in retail or hospitality',
+      'Confidence reading a sales report and acting on it',
+      'A fair, direct way of giving feedback',
+      'The organization to keep small tasks from slipping on a busy day',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('management'),
+      createTextQuestion('What is the largest team you have led?'),
+    ],
+  },
+  {
+    title: 'Assistant Manager',
+    aliases:
+      'assistant general manager, assistant store manager, management trainee, manager trainee, manager in training, department manager, agm, assistant gm, assistant business manager',
+    introduction:
+      'You’ll be the manager’s right hand, turning the week’s plan into what actually happens on the floor.',
+    duties: [
+      'Set the day’s priorities and follow up on them',
+      'Show new hires how we do things',
+      'Find cover when someone calls out',
+      'Handle returns and complaints that need a decision',
+      'Run the business when the manager is away',
+    ],
+    requirements: [
+      'Experience as a lead or supervisor',
+      'An instinct for what customers need',
+      'Comfort with schedules, cash reports and stock counts',
+      'The follow-through to finish what was started',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('supervisory'),
+      createTextQuestion('Which days and times can you work?'),
+    ],
   },
 ];

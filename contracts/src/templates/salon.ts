@@ -1,10 +1,16 @@
-import { createExperienceQuestion, createTextQuestion, createYesNoQuestion, type JobTemplate } from './job-template';
+import {
+  createExperienceQuestion,
+  createRequiredExperienceQuestion,
+  createTextQuestion,
+  createYesNoQuestion,
+  type JobTemplate,
+} from './job-template';
 
 export const SALON_TEMPLATES: JobTemplate[] = [
   {
     title: 'Hair Stylist',
-    aliases: 'hairdresser, cosmetologist',
-    keywords: 'colorist beauty',
+    aliases: 'hairdresser, cosmetologist, stylist, colorist, estilista',
+    keywords: 'hair salon',
     introduction:
       'You’ll listen to what clients want, tell them honestly what will work, and send them out feeling like themselves on a very good day.',
     duties: [
@@ -27,7 +33,7 @@ export const SALON_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Barber',
-    keywords: 'barbershop haircut fade shave beard',
+    keywords: 'barbershop',
     introduction: 'You’ll give sharp, consistent cuts and the kind of welcome that turns a walk-in into a regular.',
     duties: [
       'Talk through the cut with each client before you start',
@@ -49,8 +55,8 @@ export const SALON_TEMPLATES: JobTemplate[] = [
   },
   {
     title: 'Nail Technician',
-    aliases: 'manicurist',
-    keywords: 'pedicure manicure gel beauty spa',
+    aliases: 'manicurist, nail artist',
+    keywords: 'nail pedicure manicure',
     introduction: 'You’ll give clients beautiful, long-lasting nails and an appointment that they look forward to.',
     duties: [
       'Perform manicures and pedicures with careful preparation',
@@ -71,52 +77,9 @@ export const SALON_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Massage Therapist',
-    keywords: 'spa bodywork lmt wellness masseuse',
-    introduction:
-      'You’ll help our clients move more easily and leave calmer than they arrived, with treatments fitted to each person.',
-    duties: [
-      'Review health history and goals before each session',
-      'Give relaxation and deep tissue massage, adjusting pressure to feedback',
-      'Recognize when massage isn’t advisable and refer clients on',
-      'Write session notes and suggest simple aftercare',
-      'Change linens and reset the room between appointments',
-    ],
-    requirements: [
-      'A current massage license, where one is required',
-      'A solid grounding in anatomy and body mechanics',
-      'Clear professional boundaries and careful draping',
-      'A calm presence and the habit of listening before you begin',
-    ],
-    questions: [
-      createYesNoQuestion('Do you hold a current massage license?'),
-      createTextQuestion('Which techniques are you trained in?'),
-    ],
-  },
-  {
-    title: 'Pet Groomer',
-    aliases: 'groomer',
-    keywords: 'dog cat grooming bather animal',
-    introduction:
-      'You’ll send pets home clean, comfortable and looking their best, and treat each one as kindly as its owner would.',
-    duties: [
-      'Agree on the style with the owner and check the coat and skin',
-      'Bathe, dry, brush and de-shed coats of all kinds',
-      'Clip and scissor to breed patterns or the owner’s wishes',
-      'Trim nails, clean ears and mention anything that a vet should see',
-      'Disinfect tables, tubs and tools between appointments',
-    ],
-    requirements: [
-      'Grooming experience or formal training',
-      'Gentle, confident handling of nervous animals',
-      'The ability to read stress signals and pause when a pet needs it',
-      'Tact when you explain matting or coat care to an owner',
-    ],
-    questions: [createExperienceQuestion('grooming'), createTextQuestion('Which breeds are you most confident with?')],
-  },
-  {
     title: 'Esthetician',
-    keywords: 'aesthetician facial skin lash brow waxing makeup',
+    aliases: 'aesthetician, lash technician, lash artist, waxer, wax specialist',
+    keywords: 'facial skincare lash brow waxing',
     introduction: 'You’ll help clients understand their skin and feel good in it, with treatments chosen for them.',
     duties: [
       'Analyze skin and ask about sensitivities and medications',
@@ -137,8 +100,29 @@ export const SALON_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Makeup Artist',
+    aliases: 'mua',
+    keywords: 'makeup cosmetics',
+    introduction: 'You’ll help clients look the way they hoped to, in the mirror and in every photograph.',
+    duties: [
+      'Talk through the occasion and the look before you begin',
+      'Prepare skin and match shades for every complexion',
+      'Apply makeup that lasts through the day',
+      'Hold trials for weddings and note the products used',
+      'Sanitize brushes and keep your kit stocked',
+    ],
+    requirements: [
+      'A portfolio of varied faces and styles',
+      'Any license that local law requires',
+      'Strict hygiene',
+      'Good timekeeping with a group to get ready',
+    ],
+    questions: [createRequiredExperienceQuestion('makeup'), createTextQuestion('Where can we see your work?')],
+  },
+  {
     title: 'Salon Assistant',
-    keywords: 'shampoo',
+    aliases: 'stylist assistant, assistant stylist, shampoo assistant, spa attendant',
+    keywords: 'shampoo salon spa',
     introduction: 'You’ll keep our stylists on time and our clients comfortable, from the shampoo bowl to the door.',
     duties: [
       'Welcome clients and get them settled',
@@ -156,32 +140,30 @@ export const SALON_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('salon'), createTextQuestion('Which days and times can you work?')],
   },
   {
-    title: 'Personal Trainer',
-    aliases: 'fitness instructor, fitness coach, yoga instructor, yoga teacher, pilates instructor',
-    keywords: 'fitness gym coach yoga pilates training',
+    title: 'Salon Manager',
+    aliases: 'spa manager, spa director, barbershop manager',
+    keywords: 'salon spa',
     introduction:
-      'You’ll help people get stronger than they thought they could, at a pace that keeps them coming back.',
+      'You’ll run the business side of our studio so that the team can concentrate on the client in the chair.',
     duties: [
-      'Assess movement, health history and goals',
-      'Write programs and adjust them as clients progress',
-      'Demonstrate exercises and correct form',
-      'Lead individual and small group sessions',
-      'Rerack, wipe down and check the equipment',
+      'Build schedules that keep the appointment book full',
+      'Recruit service providers and check their licenses',
+      'Order color, supplies and retail products',
+      'Make things right when a client is unhappy',
+      'Track rebooking and sales and plan promotions',
     ],
     requirements: [
-      'A recognized training or teaching certification',
-      'Current CPR certification',
-      'The skill to adapt a workout around an injury',
-      'Encouragement for beginners as well as athletes',
+      'Experience leading a beauty or service team',
+      'Knowledge of sanitation rules',
+      'Ease with booking software',
+      'Tact with creative people',
     ],
-    questions: [
-      createYesNoQuestion('Do you hold a current fitness certification?'),
-      createTextQuestion('Which kinds of training do you specialize in?'),
-    ],
+    questions: [createRequiredExperienceQuestion('salon or spa'), createTextQuestion('When could you start?')],
   },
   {
     title: 'Tailor',
-    keywords: 'seamstress alterations sewing dressmaker',
+    aliases: 'seamstress, sewer, sewing machine operator, dressmaker, costurera',
+    keywords: 'alterations sewing',
     introduction: 'You’ll make our customers’ clothes fit as though they were made for them.',
     duties: [
       'Pin and mark garments at fittings',

@@ -1,4 +1,5 @@
 import {
+  createExperienceQuestion,
   createRequiredExperienceQuestion,
   createTextQuestion,
   createYesNoQuestion,
@@ -9,8 +10,8 @@ export const THERAPY_TEMPLATES: JobTemplate[] = [
   {
     title: 'Behavior Technician',
     aliases:
-      'behavior therapist, behavioral therapist, behavior interventionist, aba therapist, aba tutor, rbt, behavioral tutor, autism therapist',
-    keywords: 'aba autism behavioral intervention',
+      'behavior therapist, behavior interventionist, aba therapist, aba tutor, rbt, autism therapist, behavior specialist, behavior aide, behavior support, behavior instructor, aba instructor, behavior tutor, behavior coach, aba technician, behavior intervention',
+    keywords: 'aba autism autistic behavior interventionist',
     introduction:
       'You’ll work one to one with children who have autism or related needs, practicing the skills that make their days easier.',
     duties: [
@@ -32,9 +33,33 @@ export const THERAPY_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Behavior Analyst',
+    aliases:
+      'bcba, aba supervisor, aba program manager, aba program supervisor, behavior consultant, behavior supervisor, bcaba',
+    keywords: 'aba autism behavior',
+    introduction: 'You’ll design each client’s behavior program and coach the people who carry it out.',
+    duties: [
+      'Conduct functional and skills assessments',
+      'Write treatment plans with goals that matter to the family',
+      'Observe and supervise technicians in sessions',
+      'Graph the data and change what isn’t working',
+      'Train parents and write progress reports',
+    ],
+    requirements: [
+      'Board certification in behavior analysis',
+      'Experience supervising direct staff',
+      'Ethical, compassionate practice',
+      'Plain language with families',
+    ],
+    questions: [
+      createYesNoQuestion('Are you board certified in behavior analysis?'),
+      createRequiredExperienceQuestion('applied behavior analysis'),
+    ],
+  },
+  {
     title: 'Speech Therapist',
-    aliases: 'speech pathologist, speech language pathologist',
-    keywords: 'slp pathology',
+    aliases: 'speech pathologist, speech language pathologist, slp, speech language therapist',
+    keywords: 'speech',
     introduction:
       'You’ll help clients speak, understand and be understood, from the first assessment to the day that they no longer need you.',
     duties: [
@@ -56,8 +81,31 @@ export const THERAPY_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Speech Therapy Assistant',
+    aliases: 'slpa, slp assistant, speech language pathology assistant, speech assistant',
+    introduction: 'You’ll give clients the regular practice that turns a speech plan into everyday communication.',
+    duties: [
+      'Run sessions from the supervising clinician’s plan',
+      'Practice sounds, vocabulary and social language through play',
+      'Prepare picture cards and communication devices',
+      'Record responses for every goal',
+      'Tell your supervisor about progress and plateaus',
+    ],
+    requirements: [
+      'The assistant license that your state requires',
+      'A good ear for speech sounds',
+      'Inventiveness in holding a child’s attention',
+      'Accurate session data',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a current assistant license?'),
+      createExperienceQuestion('speech therapy'),
+    ],
+  },
+  {
     title: 'Occupational Therapist',
-    keywords: 'sensory',
+    aliases: 'ot, otr l',
+    keywords: 'occupational',
     introduction:
       'You’ll help clients manage the everyday tasks that matter to them, whether that is holding a pencil or cooking a meal again.',
     duties: [
@@ -79,9 +127,52 @@ export const THERAPY_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Physical Therapist',
+    aliases: 'physiotherapist, dpt',
+    introduction:
+      'You’ll help our patients get back to the work, sports and everyday movement that pain has taken from them.',
+    duties: [
+      'Evaluate strength, mobility and function',
+      'Build treatment plans around each patient’s goals',
+      'Provide manual therapy and guided exercise',
+      'Teach home programs that fit real life',
+      'Document outcomes and update referring providers',
+    ],
+    requirements: [
+      'A current physical therapy license',
+      'Clinical reasoning grounded in evidence',
+      'The ability to motivate through a slow recovery',
+      'Clear direction for assistants and aides',
+    ],
+    questions: [
+      createYesNoQuestion('Do you hold a current physical therapy license?'),
+      createTextQuestion('Which conditions do you treat most often?'),
+    ],
+  },
+  {
+    title: 'Physical Therapy Aide',
+    aliases: 'rehab aide, physical therapist aide, rehab technician, physical therapy technician, therapy aide',
+    introduction: 'You’ll keep our clinic moving and cheer patients through the exercises that get them better.',
+    duties: [
+      'Bring patients back and set up their equipment',
+      'Count repetitions as the therapist directs',
+      'Prepare heat and ice packs',
+      'Wipe down tables and keep linens washed',
+      'Help with scheduling when the desk is busy',
+    ],
+    requirements: [
+      'An interest in movement and recovery',
+      'An encouraging manner',
+      'Care to stay within your instructions',
+      'Energy for a day on your feet',
+    ],
+    questions: [createExperienceQuestion('clinic or fitness'), createTextQuestion('When could you start?')],
+  },
+  {
     title: 'Mental Health Counselor',
-    aliases: 'psychotherapist, psychologist, family therapist, clinician, mft, lcsw',
-    keywords: 'counseling psychotherapy',
+    aliases:
+      'psychotherapist, psychologist, family therapist, clinician, mft, lcsw, therapist, mental health therapist, art therapist, substance abuse counselor, addiction counselor, lmft, lpc',
+    keywords: 'counseling psychotherapy mentalhealth',
     introduction:
       'You’ll carry your own caseload and give each client a steady, confidential setting in which to work on what troubles them.',
     duties: [
@@ -100,6 +191,30 @@ export const THERAPY_TEMPLATES: JobTemplate[] = [
     questions: [
       createTextQuestion('Which license or registration do you hold?'),
       createRequiredExperienceQuestion('counseling'),
+    ],
+  },
+  {
+    title: 'Clinical Supervisor',
+    aliases:
+      'clinical director, clinical manager, nurse manager, nursing director, nursing supervisor, clinical program manager',
+    keywords: 'clinical nursing nurse',
+    introduction: 'You’ll answer for the quality of our care, and help each clinician do their best work.',
+    duties: [
+      'Hold regular supervision and case reviews',
+      'Assign caseloads and approve care plans',
+      'Audit charts against licensing and payer standards',
+      'Advise on emergencies and ethical questions',
+      'Hire and train clinical staff',
+    ],
+    requirements: [
+      'A current clinical license',
+      'Experience supervising practitioners',
+      'Knowledge of the regulations in your field',
+      'Calm, fair judgment',
+    ],
+    questions: [
+      createYesNoQuestion('Do you have a current clinical license?'),
+      createRequiredExperienceQuestion('clinical supervision'),
     ],
   },
 ];

@@ -9,7 +9,8 @@ import {
 export const TRADES_TEMPLATES: JobTemplate[] = [
   {
     title: 'Electrician',
-    keywords: 'electrical wiring journeyman',
+    aliases: 'electricista, wireman, electrical technician, electrical foreman',
+    keywords: 'electrical electric wiring',
     introduction:
       'You’ll install and repair electrical systems for our customers, with work that is safe, neat and ready for inspection.',
     duties: [
@@ -31,8 +32,28 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Apprentice Electrician',
+    aliases: 'electrician apprentice, electrical apprentice, electrician helper, electrical helper',
+    introduction: 'You’ll learn the electrical trade on real jobs, beside someone who will explain why as well as how.',
+    duties: [
+      'Pull wire and bend and hang conduit',
+      'Mount boxes, fixtures and devices under supervision',
+      'Dig trenches and drill paths for cable',
+      'Keep the van stocked and tools accounted for',
+      'Log your training and study the code',
+    ],
+    requirements: [
+      'A serious interest in earning a license',
+      'Basic math and skill with hand tools',
+      'Comfort on ladders and in crawl spaces',
+      'The habit of asking before you guess',
+    ],
+    questions: [createExperienceQuestion('construction'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
     title: 'Plumber',
-    keywords: 'plumbing pipe drain pipefitter journeyman',
+    aliases: 'plomero, pipefitter, drain technician, plumbing technician, sewer technician, rooter technician',
+    keywords: 'plumbing pipe drain sewer',
     introduction:
       'People call us when water is where it shouldn’t be. You’ll find the cause, fix it properly and leave them confident in the repair.',
     duties: [
@@ -54,9 +75,29 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
+    title: 'Apprentice Plumber',
+    aliases: 'plumber apprentice, plumbing apprentice, plumber helper, plumbing helper, plumbing laborer',
+    introduction: 'You’ll start with the digging and carrying, and work up to running a plumbing call of your own.',
+    duties: [
+      'Bring in tools and materials and protect the customer’s floors',
+      'Measure, cut and prepare pipe',
+      'Help set fixtures and water heaters',
+      'Expose buried lines and run the drain machine',
+      'Clean up and restock the truck after each call',
+    ],
+    requirements: [
+      'The wish to make plumbing your career',
+      'Willingness to get wet and dirty',
+      'Mechanical sense',
+      'Good manners in other people’s homes',
+    ],
+    questions: [createExperienceQuestion('construction'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
     title: 'HVAC Technician',
-    aliases: 'hvac installer, hvac mechanic, hvac',
-    keywords: 'heating cooling air conditioning furnace refrigeration ac duct',
+    aliases:
+      'hvac installer, hvac mechanic, refrigeration technician, refrigeration mechanic, ac technician, ac repair, duct cleaning',
+    keywords: 'hvac heating cooling conditioning furnace refrigeration duct boiler ac ducting',
     introduction:
       'You’ll keep our customers warm in winter and cool in summer by servicing, repairing and installing their equipment.',
     duties: [
@@ -75,55 +116,10 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     questions: [createYesNoQuestion('Are you certified to handle refrigerants?'), createExperienceQuestion('HVAC')],
   },
   {
-    title: 'Landscaper',
-    aliases: 'gardener, groundskeeper, landscape maintenance, landscape laborer, grounds maintenance',
-    keywords:
-      'landscape landscaping gardening lawn care grounds yard mowing grass irrigation yardwork weeding planting',
-    introduction:
-      'You’ll work outdoors with a crew to keep our customers’ lawns and gardens healthy, and see the difference at the end of every job.',
-    duties: [
-      'Mow, edge, trim and clear lawns and paths',
-      'Plant, prune, weed and mulch beds',
-      'Lay sod and help with paving and irrigation repairs',
-      'Load the trailer and look after mowers and hand tools',
-      'Notice pests, disease or damage and tell the crew lead',
-    ],
-    requirements: [
-      'A liking for physical work in all kinds of weather',
-      'Safe handling of powered equipment, or willingness to learn it',
-      'Respect for customers’ property, pets and neighbors',
-      'An eye for the straight edge and the swept path that finish a job',
-    ],
-    questions: [createExperienceQuestion('landscaping'), createYesNoQuestion('Do you have a valid driver’s license?')],
-  },
-  {
-    title: 'Auto Mechanic',
-    aliases: 'mechanic, auto technician, automotive technician, lube technician, tire technician',
-    keywords: 'automotive car technician diesel lube tire',
-    introduction:
-      'You’ll find out what is really wrong with a vehicle, fix it right the first time and help us keep our customers’ trust.',
-    duties: [
-      'Diagnose engine, electrical and drivability problems',
-      'Repair brakes, steering, suspension and cooling systems',
-      'Carry out scheduled maintenance and inspections',
-      'Road test vehicles before and after a repair',
-      'Write up findings and parts so that customers get an accurate estimate',
-    ],
-    requirements: [
-      'Hands-on repair experience across several makes',
-      'Confidence with scan tools and service manuals',
-      'Honesty about what needs doing now and what can wait',
-      'A valid driver’s license and safe habits around lifts and fluids',
-    ],
-    questions: [
-      createRequiredExperienceQuestion('auto repair'),
-      createTextQuestion('Which certifications do you hold, if any?'),
-    ],
-  },
-  {
     title: 'Maintenance Technician',
-    aliases: 'handyman, handyperson, maintenance worker, maintenance mechanic, maintenance tech, facilities technician',
-    keywords: 'repair facilities building apartment home improvement handymen handy',
+    aliases:
+      'handyman, handyperson, maintenance worker, maintenance mechanic, facilities technician, maintenance person, maintenance engineer, building engineer, maintenance man, maintenance assistant, maintenance staff, handywoman, caretaker, facilities assistant, building maintenance, apartment maintenance, general maintenance, maintenance lead, tradesman, facilities staff, facilities specialist, facilities worker, hotel engineer, maintenance specialist, home improvement technician, home repair, make ready, turnover technician, property preservation',
+    keywords: 'maintenance facility handy mantenimiento',
     introduction:
       'You’ll be the one who fixes the drip, the door and the light that won’t come on, often all in the same morning.',
     duties: [
@@ -142,9 +138,34 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     questions: [createExperienceQuestion('maintenance'), createTextQuestion('Which kinds of repairs are you best at?')],
   },
   {
+    title: 'Maintenance Supervisor',
+    aliases:
+      'maintenance manager, facilities manager, maintenance director, facilities director, facilities supervisor, chief engineer, building manager, facilities coordinator, building superintendent, building services coordinator',
+    keywords: 'maintenance facility',
+    introduction: 'You’ll keep our buildings safe and working, and plan the upkeep that prevents emergencies.',
+    duties: [
+      'Rank work orders and assign them to the crew',
+      'Schedule preventive service for roofs, boilers and alarms',
+      'Get bids from contractors and check their work',
+      'Keep inspection and safety records current',
+      'Manage the repair budget and the parts room',
+    ],
+    requirements: [
+      'Hands-on knowledge of building systems',
+      'Experience directing a crew or vendors',
+      'Sound judgment in an emergency',
+      'Clear updates for the people affected',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('building maintenance'),
+      createTextQuestion('Which trade certificates do you hold, if any?'),
+    ],
+  },
+  {
     title: 'Field Service Technician',
-    aliases: 'field technician, appliance technician',
-    keywords: 'appliance washer dryer equipment repair locksmith',
+    aliases:
+      'field technician, appliance technician, service technician, repair technician, appliance repair, equipment technician, vending technician, pump technician, field service, appliance installer, espresso technician, coffee technician',
+    keywords: 'appliance repair vending',
     introduction:
       'You’ll go to our customers when their equipment stops working, and aim to have it running before you leave.',
     duties: [
@@ -166,71 +187,143 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Production Worker',
-    aliases: 'assembler, machine operator',
-    keywords: 'assembly manufacturing factory machine operator machinist cnc packaging',
-    introduction: 'You’ll make the products that carry our name, and catch the faulty one before a customer does.',
+    title: 'Installer',
+    aliases:
+      'installation technician, furniture installer, cabinet installer, closet installer, window covering installer, blind installer, awning installer, sign installer, modular installer, countertop installer',
+    keywords: 'installation install shelving blinds awning cubicle',
+    introduction:
+      'You’ll take our products the last step, from boxes on the truck to fitted, level and working at the customer’s place.',
     duties: [
-      'Load materials and run machines to the work order',
-      'Assemble parts in the specified sequence',
-      'Measure samples and set aside anything out of tolerance',
-      'Record output, scrap and downtime',
-      'Clean and change over your station between runs',
+      'Check parts and measurements before you leave the shop',
+      'Assemble, mount and anchor to the drawings',
+      'Adjust for walls and floors that aren’t square',
+      'Test the finished work and show the customer how it operates',
+      'Remove packaging and get the job signed off',
     ],
     requirements: [
-      'Concentration through repeated tasks',
-      'The ability to read gauges and written instructions',
-      'Respect for machine guards and lockout rules',
-      'Readiness to stop the line when something looks wrong',
+      'Skill with a tape, level and power tools',
+      'The ability to follow a manufacturer’s instructions',
+      'A knack for solving fit problems on the spot',
+      'A considerate manner on other people’s property',
     ],
-    questions: [createExperienceQuestion('manufacturing'), createTextQuestion('Which days and times can you work?')],
+    questions: [createExperienceQuestion('installation'), createYesNoQuestion('Do you have a valid driver’s license?')],
   },
   {
-    title: 'Auto Body Technician',
-    aliases: 'auto painter',
-    keywords: 'collision dent refinisher',
-    introduction: 'You’ll take a damaged vehicle and return it with no sign that anything ever happened.',
+    title: 'Solar Installer',
+    aliases: 'solar technician, pv installer, solar installation',
+    keywords: 'solar photovoltaic pv',
+    introduction: 'You’ll put solar systems on roofs and leave each one watertight, tidy and producing power.',
     duties: [
-      'Tear down damaged areas and document what is hidden',
-      'Straighten, repair or replace panels',
-      'Fill, block and prime for refinishing',
-      'Follow the manufacturer’s structural repair procedures',
-      'Reassemble and check gaps, lights and sensors',
+      'Lay out arrays from the plan set',
+      'Anchor and flash the racking',
+      'Set modules and manage the wiring beneath them',
+      'Help mount inverters, batteries and conduit',
+      'Photograph the finished system for inspection',
     ],
     requirements: [
-      'Hands-on collision repair experience',
-      'An eye and a hand for a true body line',
-      'Skill with steel, aluminum and plastics',
-      'Careful use of respirators and shop chemicals',
+      'Comfort on steep roofs in the heat',
+      'Strict use of fall protection',
+      'Skill with power tools',
+      'Some roofing or electrical knowledge',
     ],
     questions: [
-      createRequiredExperienceQuestion('auto body'),
-      createTextQuestion('Which certifications do you hold, if any?'),
+      createExperienceQuestion('solar or roofing'),
+      createYesNoQuestion('Are you comfortable working at heights?'),
     ],
   },
   {
-    title: 'Farm Worker',
-    keywords: 'farmhand ranch hand harvest greenhouse stable barn agricultural',
-    introduction:
-      'You’ll work with the seasons, doing the daily jobs that keep everything on our land growing and healthy.',
+    title: 'Low Voltage Technician',
+    aliases:
+      'cable installer, cable technician, alarm installer, alarm technician, satellite installer, satellite technician, cabling technician, tv installer, security installer, telecom technician, fiber technician, satellite installation',
+    keywords: 'voltage cable cabling alarm satellite cctv fiber telecom',
+    introduction: 'You’ll install the cabling and devices behind our customers’ networks, cameras and alarms.',
     duties: [
-      'Sow, transplant, water and weed',
-      'Harvest, wash and pack for market',
-      'Feed and check on any animals in your care',
-      'Mend fences, hoses and shelters',
-      'Run and grease tractors and small equipment',
+      'Route and label cable through walls and ceilings',
+      'Terminate and test copper, coax and fiber',
+      'Mount and aim cameras, sensors and access points',
+      'Configure the equipment and trace signal faults',
+      'Show customers how to use the system',
     ],
     requirements: [
-      'Willingness to work in mud, heat and cold',
-      'Gentle handling of plants and animals',
-      'Caution around machinery',
-      'The dependability that living things need every day',
+      'Neat cable work',
+      'A basic grasp of networking',
+      'Comfort in attics and on ladders',
+      'A valid driver’s license',
     ],
-    questions: [createExperienceQuestion('farm or ranch'), createTextQuestion('When could you start?')],
+    questions: [createExperienceQuestion('cabling'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
+    title: 'Audio Visual Technician',
+    aliases:
+      'av technician, av installer, audio technician, sound technician, sound engineer, home theater installer, lighting technician',
+    keywords: 'av audiovisual audio',
+    introduction:
+      'You’ll make sure that everyone in the room can see and hear, and that nobody has to think about the equipment.',
+    duties: [
+      'Set up microphones, speakers, displays and projectors',
+      'Run sound checks and test each presenter’s laptop',
+      'Mix audio and switch video during events',
+      'Trace hum, feedback and lost signals quickly',
+      'Maintain and inventory the gear',
+    ],
+    requirements: [
+      'An understanding of signal flow',
+      'Calm troubleshooting in front of an audience',
+      'Tidy, safe cable runs',
+      'The ability to move heavy cases',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('audio or video'),
+      createTextQuestion('Which consoles and systems have you used?'),
+    ],
+  },
+  {
+    title: 'Garage Door Technician',
+    aliases: 'garage door, gate installer, gate technician, overhead door, automatic gate, door technician',
+    introduction:
+      'You’ll install and repair the doors and gates that our customers count on every time they leave home.',
+    duties: [
+      'Hang door sections and set tracks level',
+      'Wind and replace springs and cables safely',
+      'Install and program openers and gate operators',
+      'Test photo eyes and reversing systems',
+      'Explain repair options and collect payment',
+    ],
+    requirements: [
+      'Strong mechanical sense',
+      'Respect for parts under tension',
+      'Basic wiring skills',
+      'A valid driver’s license',
+    ],
+    questions: [createExperienceQuestion('door or gate'), createYesNoQuestion('Do you have a valid driver’s license?')],
+  },
+  {
+    title: 'Locksmith',
+    aliases: 'lock technician',
+    keywords: 'lock',
+    introduction: 'You’ll get people back through their own doors and make those doors harder for anyone else to open.',
+    duties: [
+      'Confirm ownership and open locks without damage',
+      'Cut keys and rekey cylinders',
+      'Install deadbolts, closers and exit hardware',
+      'Program car keys and electronic locks',
+      'Keep master key records secure',
+    ],
+    requirements: [
+      'Fine skill with small mechanisms',
+      'Any license that local law requires',
+      'A reassuring manner on an urgent call',
+      'A valid driver’s license',
+    ],
+    questions: [
+      createRequiredExperienceQuestion('locksmithing'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
   },
   {
     title: 'Pest Control Technician',
-    keywords: 'exterminator termite',
+    aliases: 'pest control, exterminator, wildlife control',
+    keywords: 'pest termite fumigation',
     introduction:
       'You’ll work out how pests are getting in, deal with them safely and help our customers keep them out.',
     duties: [
@@ -252,23 +345,25 @@ export const TRADES_TEMPLATES: JobTemplate[] = [
     ],
   },
   {
-    title: 'Screen Printer',
-    keywords: 'printing print press embroidery',
-    introduction:
-      'You’ll put our customers’ designs on shirts and signs, with the last piece of a run as sharp as the first.',
+    title: 'Fire Sprinkler Fitter',
+    aliases: 'fire sprinkler, sprinkler fitter, fire protection technician, fire extinguisher technician',
+    introduction: 'You’ll install and test the systems that have to work perfectly on the one day they are needed.',
     duties: [
-      'Coat, expose and reclaim screens',
-      'Mix inks to match the approved proof',
-      'Register each color and pull a test print',
-      'Run the press and check the cure',
-      'Count and pack orders by size and style',
+      'Lay out mains and branch lines from approved drawings',
+      'Cut, thread, groove and hang pipe',
+      'Set heads, valves and risers to code',
+      'Pressure test and flush finished systems',
+      'Inspect existing systems and repair what fails',
     ],
     requirements: [
-      'An eye for slight shifts in color or alignment',
-      'A consistent rhythm over a long run',
-      'Safe handling of inks and solvents',
-      'The habit of reading the whole work order first',
+      'Pipe fitting experience',
+      'Knowledge of fire protection codes',
+      'Any certificate that your state requires',
+      'Comfort on lifts and ladders',
     ],
-    questions: [createExperienceQuestion('printing'), createTextQuestion('Which presses have you run?')],
+    questions: [
+      createRequiredExperienceQuestion('pipe fitting'),
+      createYesNoQuestion('Do you have a valid driver’s license?'),
+    ],
   },
 ];

@@ -27,7 +27,7 @@ function openEditor(origin: DraftOrigin): void {
 
 function listTemplateGroups(query: string, categoryName?: TemplateCategoryName) {
   if (query) return [{ name: 'Ready-made ads', templates: searchTemplates(query) }];
-  if (categoryName) return TEMPLATE_CATEGORIES.filter(({ name }) => name === categoryName);
+  if (categoryName) return TEMPLATE_CATEGORIES.flatMap(({ name, groups }) => (name === categoryName ? groups : []));
   return [{ name: 'Common roles', templates: COMMON_TEMPLATES }];
 }
 
