@@ -40,6 +40,7 @@ test('step 1 filters and searches roles, and an untouched editor leaves no draft
   await getButton(page, 'Post a job').click();
   await page.getByRole('radio', { name: 'Trades' }).click();
   await expect(getButton(page, 'Barista')).toBeHidden();
+  await expect(page.getByText('Landscaping and farms')).toBeVisible();
   await expectNoAxeViolations(page);
   await getButton(page, 'Plumber').click();
   await getButton(page, 'Preview').click();
