@@ -5,15 +5,6 @@ import type { PerformanceAlert } from './performance-alerts';
 import { getShareAdvice } from './share-advice';
 import { formatCount } from './text';
 
-/** Formats as "No applicants after 3 days". */
-export function formatAlertHeading({
-  applicantCount,
-  elapsedDays,
-}: Pick<PerformanceAlert, 'applicantCount' | 'elapsedDays'>): string {
-  const applicants = applicantCount === 0 ? 'No applicants' : `Only ${formatCount(applicantCount, 'applicant')}`;
-  return `${applicants} after ${formatCount(elapsedDays, 'day')}`;
-}
-
 function describePay(alert: PerformanceAlert): string {
   const pay = formatPayRange(alert);
   const { nearbyPay } = alert;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { describeAlert, formatAlertHeading } from './performance-alert-text';
-import { evaluateJobPerformance, type JobPerformance } from './performance-alerts';
+import { describeAlert } from './performance-alert-text';
+import { evaluateJobPerformance, formatAlertHeading, type JobPerformance } from './performance-alerts';
 
 const getTime = (day: number) => new Date(Date.UTC(2027, 0, 1) + day * 86_400_000);
 const NO_PAY = { payMin: null, payMax: null };

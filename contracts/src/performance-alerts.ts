@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { jobSchema } from './jobs';
 import { nearbyPaySchema } from './nearby-pay';
+import { formatCount } from './text';
 
 /** In ascending order. A job is healthy with `minApplicantCount` applicants once `day` days have passed. */
 export const PERFORMANCE_CHECKPOINTS = [
@@ -95,4 +96,13 @@ export function evaluateJobPerformance(job: JobPerformance, now: Date): Performa
     checkpoint.isEditedSince && untried.find((candidate) => ['improve_text', 'add_benefits'].includes(candidate));
   const recommendation = untried.find((candidate) => candidate !== followed) ?? 'contact_support';
   return performanceAlertSchema.parse({ ...job, ...checkpoint, recommendation });
+}
+
+/** Formats as "No applicants after 3 days". */
+export function formatAlertHeading({
+  applicantCount,
+  elapsedDays,
+}: Pick<PerformanceAlert, 'applicantCount' | 'elapsedDays'>): string {
+  const applicants = applicantCount === 0 ? 'No applicants' : `Only ${formatCount(applicantCount, 'applicant')}`;
+  return `${applicants} after ${formatCount(elapsedDays, 'day')}`;
 }

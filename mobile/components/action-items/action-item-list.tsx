@@ -1,6 +1,6 @@
 import type { ActionItem } from '@hirebell/contracts/action-items';
 import { getDaysLeft } from '@hirebell/contracts/live-window';
-import { formatAlertHeading } from '@hirebell/contracts/performance-alert-text';
+import { formatAlertHeading } from '@hirebell/contracts/performance-alerts';
 import { formatCount } from '@hirebell/contracts/text';
 import { router, type Href } from 'expo-router';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import type { Job } from '@hirebell/contracts/jobs';
-import { describeAlert, formatAlertHeading } from '@hirebell/contracts/performance-alert-text';
-import type { PerformanceAlert, Recommendation } from '@hirebell/contracts/performance-alerts';
+import { describeAlert } from '@hirebell/contracts/performance-alert-text';
+import { formatAlertHeading, type PerformanceAlert, type Recommendation } from '@hirebell/contracts/performance-alerts';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';

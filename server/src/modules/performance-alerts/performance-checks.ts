@@ -1,6 +1,10 @@
 import { ENDING_SOON_DAYS, LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
-import { describeAlert, formatAlertHeading } from '@hirebell/contracts/performance-alert-text';
-import { PERFORMANCE_CHECKPOINTS, type PerformanceAlert } from '@hirebell/contracts/performance-alerts';
+import { describeAlert } from '@hirebell/contracts/performance-alert-text';
+import {
+  formatAlertHeading,
+  PERFORMANCE_CHECKPOINTS,
+  type PerformanceAlert,
+} from '@hirebell/contracts/performance-alerts';
 import { formatInteger } from '@hirebell/contracts/text';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
