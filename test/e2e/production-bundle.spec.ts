@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { JOB_TEMPLATES } from '@hirebell/contracts/templates/catalog';
 import { expect, test } from '@playwright/test';
 
 import {
@@ -22,4 +26,13 @@ test('the web build holds no unused font and no translation', () => {
 test('the web build holds no library that only a phone needs, and no unused Paper component', () => {
   const markers = ['[Reanimated]', 'Hammer', 'useKeyboardHandler', 'scheduleNotification', 'bottom-navigation-bar'];
   expect(findTextsInDirectory(webAppDirectory, markers)).toEqual([]);
+});
+
+test('the first script holds no role template, phone number metadata, time zone list or form library', () => {
+  const markers = [JOB_TEMPLATES.at(-1).title, 'country_calling_codes', 'mainCities', 'shouldUnregister'];
+  expect(findTextsInDirectory(webAppDirectory, markers)).toEqual(markers);
+  const scriptPaths = [...readFileSync(join(webAppDirectory, 'index.html'), 'utf8').matchAll(/<script src="(.+?)"/g)];
+  expect(scriptPaths).toHaveLength(1);
+  const script = readFileSync(join(webAppDirectory, scriptPaths[0][1]), 'utf8');
+  expect(markers.filter((marker) => script.includes(marker))).toEqual([]);
 });
