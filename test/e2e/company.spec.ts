@@ -6,6 +6,7 @@ import sharp from 'sharp';
 
 import { createTestCompany, createTestDraft, createTestEmail, createTestUser } from '../support/factories';
 import { createTestImage } from '../support/logo-factories';
+import { chooseOption } from './support/applicant-actions';
 import {
   disconnectBackend,
   expect,
@@ -166,6 +167,20 @@ test('company details follow a change from another device, except in an edited f
     city: 'Boulder',
     timeZone: 'America/Phoenix',
   });
+});
+
+test('a stored currency that the server now refuses shows its error at the field', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment, { card: null });
+  const { id } = await owner.api.get('/company');
+  const { database } = environment.server.context;
+  await database.updateTable('companies').set({ currency: 'ABC' }).where('id', '=', id).execute();
+  await openApp(page, owner, '/company/details');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Choose a currency.');
+  await chooseOption(page, /^Currency/, 'Australian Dollar');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('an owner exports the data, closes the company and then deletes the account', async ({ page, environment }) => {

@@ -1,5 +1,5 @@
 import type { CompanyFields, LocaleFields } from '@hirebell/contracts/companies';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -8,17 +8,18 @@ import { Column, Row } from '@/components/ui/layout';
 import { CompanyLocaleFields } from './locale-fields';
 import { useZipCodeLookup } from './use-zip-code-lookup';
 
+const LOCALE_NAMES = ['country', 'timeZone', 'currency'] as const;
 const REGION_LABELS: Record<string, string> = { US: 'State', AU: 'State', CA: 'Province' };
 
 export function CompanyFormFields({ form }: { form: UseFormReturn<CompanyFields> }) {
   const { control } = form;
-  const [country, timeZone, currency] = useWatch({ control, name: ['country', 'timeZone', 'currency'] });
+  const [country, timeZone, currency] = useWatch({ control, name: LOCALE_NAMES });
+  const { errors } = useFormState({ control, name: LOCALE_NAMES });
   const { fillFromZipCode, clearFilledFields } = useZipCodeLookup(form);
 
   function setLocale(locale: LocaleFields): void {
     if (locale.country !== country) clearFilledFields();
-    for (const name of ['country', 'timeZone', 'currency'] as const)
-      form.setValue(name, locale[name], { shouldDirty: true });
+    for (const name of LOCALE_NAMES) form.setValue(name, locale[name], { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -71,7 +72,7 @@ export function CompanyFormFields({ form }: { form: UseFormReturn<CompanyFields>
           />
         </Column>
       </Row>
-      <CompanyLocaleFields value={{ country, timeZone, currency }} onChange={setLocale} />
+      <CompanyLocaleFields value={{ country, timeZone, currency }} errors={errors} onChange={setLocale} />
     </>
   );
 }

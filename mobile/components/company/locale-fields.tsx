@@ -1,5 +1,6 @@
 import type { LocaleFields } from '@hirebell/contracts/companies';
 import { useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 
 import { GlobeIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
@@ -13,9 +14,16 @@ import {
   listTimeZoneOptions,
 } from '@/lib/company-locale';
 
-/** One summary row, which expands to the three fields. */
-export function CompanyLocaleFields({ value, onChange }: { value: LocaleFields; onChange(value: LocaleFields): void }) {
+interface CompanyLocaleFieldsProps {
+  value: LocaleFields;
+  errors: FieldErrors<LocaleFields>;
+  onChange(value: LocaleFields): void;
+}
+
+/** One summary row, which expands to the three fields on a tap or an error. */
+export function CompanyLocaleFields({ value, errors, onChange }: CompanyLocaleFieldsProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && (errors.country ?? errors.timeZone ?? errors.currency)) setIsExpanded(true);
 
   if (!isExpanded) {
     return (
@@ -36,6 +44,7 @@ export function CompanyLocaleFields({ value, onChange }: { value: LocaleFields; 
     <>
       <SelectField
         label="Country"
+        errorText={errors.country?.message}
         options={listCountryOptions(value.country)}
         value={value.country}
         onChange={(country) => country !== value.country && onChange(getCountryLocale(country, value.timeZone))}
@@ -43,6 +52,7 @@ export function CompanyLocaleFields({ value, onChange }: { value: LocaleFields; 
       <SelectField
         label="Time zone"
         helperText="Used for every date your team sees."
+        errorText={errors.timeZone?.message}
         options={listTimeZoneOptions(value)}
         value={value.timeZone}
         onChange={(timeZone) => onChange({ ...value, timeZone })}
@@ -50,6 +60,7 @@ export function CompanyLocaleFields({ value, onChange }: { value: LocaleFields; 
       <SelectField
         label="Currency"
         helperText="Used for the pay in new job ads."
+        errorText={errors.currency?.message}
         options={listCurrencyOptions(value.currency)}
         value={value.currency}
         onChange={(currency) => onChange({ ...value, currency })}
