@@ -1,7 +1,8 @@
 import { createTestCompany, createTestDraft } from '../support/factories';
+import { postTestMessage } from '../support/message-factories';
 import { createTestMember } from '../support/team-factories';
-import { createJobWithApplicants } from './support/applicant-actions';
-import { expect, getButton, getField, getVisibleText, openApp, test } from './support/fixtures';
+import { chooseOption, createJobWithApplicants } from './support/applicant-actions';
+import { expect, getButton, getField, getVisibleText, openApp, test, waitForPersistedText } from './support/fixtures';
 
 function serializeEntry(entryId, type, payload) {
   const state = { createdAt: new Date().toISOString(), attemptCount: 0, mayBeApplied: false, failure: null };
@@ -39,12 +40,21 @@ test('unreadable queue entries show their text until they are discarded', async 
   expect(await readStorage(page)).not.toContain(':write:');
 });
 
-test('deleting an applicant deletes their unsent note and queued writes', async ({ page, environment }) => {
+test('deleting an applicant deletes their unsent note, queued writes and cached conversation', async ({
+  page,
+  environment,
+}) => {
   const { owner, applicants } = await createJobWithApplicants(environment, [{ name: 'Ana Silva' }]);
-  await page.route(/\/(read|notes)$/, (route) =>
-    route.fulfill({ status: 503, headers: { 'access-control-allow-origin': '*' } }),
+  await postTestMessage(owner, applicants[0], 'Sent remark');
+  await page.route(/\/(read|notes|applicants)$/, (route) =>
+    route.request().method() === 'GET'
+      ? route.fallback()
+      : route.fulfill({ status: 503, headers: { 'access-control-allow-origin': '*' } }),
   );
-  await openApp(page, owner, `/applicants/${applicants[0].id}`);
+  await openApp(page, owner, '/inbox');
+  await waitForPersistedText(page, 'Sent remark');
+  await page.goto(`/applicants/${applicants[0].id}`);
+  await chooseOption(page, /^Stage/, 'Reviewing');
   await page.getByRole('tab', { name: 'Notes' }).click();
   await getField(page, 'Note').fill('Queued remark');
   await getButton(page, 'Add note').click();
@@ -55,7 +65,7 @@ test('deleting an applicant deletes their unsent note and queued writes', async 
   for (const name of ['Delete applicant', 'Delete for good']) await getButton(page, name).click();
 
   await expect(getVisibleText(page, 'Applicant deleted.')).toBeVisible();
-  expect(await readStorage(page)).not.toMatch(/remark|:write:/);
+  await expect.poll(() => readStorage(page)).not.toMatch(/remark|:write:/);
 });
 
 test('a repeated publish request says that the owner was already asked', async ({ page, environment }) => {

@@ -1,13 +1,14 @@
 import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 
+import { deleteLocalApplicantData } from '@/lib/offline/applicant-data';
 import { downloadFile } from '@/lib/platform/download';
 import { pickLogo } from '@/lib/platform/logo-picker';
 import { pickResume } from '@/lib/platform/resume-picker';
@@ -63,6 +64,15 @@ test('downloadFile resolves when the share sheet reports no result, and rejects 
 
   Sharing.shareAsync.mockRejectedValueOnce(new Error('The file is not readable'));
   await expect(downloadFlyer(screenData.jobIds.live)).rejects.toThrow('The file is not readable');
+});
+
+test('deleting an applicant deletes the downloaded files', async () => {
+  await startSession(screenData.sessions.owner);
+  // The mocked file system stores nothing.
+  Object.defineProperty(Directory.prototype, 'exists', { configurable: true, get: () => true, set: () => undefined });
+  const deleteDirectory = jest.spyOn(Directory.prototype, 'delete');
+  await deleteLocalApplicantData(screenData.applicant.id);
+  expect(deleteDirectory.mock.contexts.map(({ uri }) => uri)).toEqual([expect.stringContaining('/downloads')]);
 });
 
 test('downloadFile rejects with the error code of the response', async () => {

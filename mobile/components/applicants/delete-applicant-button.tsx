@@ -15,7 +15,7 @@ import { deleteApplicant, removeApplicantFromCache } from '@/lib/api/applicants'
 import { getErrorText } from '@/lib/api/error-text';
 import { cancelInterview } from '@/lib/api/interviews';
 import { navigateBack } from '@/lib/navigation';
-import { deleteUnsentApplicantData } from '@/lib/offline/applicant-data';
+import { deleteLocalApplicantData } from '@/lib/offline/applicant-data';
 
 export function DeleteApplicantButton({ applicant }: { applicant: Applicant }) {
   const { id, jobId, name, interview } = applicant;
@@ -28,7 +28,7 @@ export function DeleteApplicantButton({ applicant }: { applicant: Applicant }) {
     async mutationFn() {
       if (isBooked) await cancelInterview(id, notifyCandidate);
       await deleteApplicant(id);
-      await deleteUnsentApplicantData(id);
+      await deleteLocalApplicantData(id);
     },
     onSuccess: () =>
       runAfterDismissal(() => {
