@@ -80,7 +80,7 @@ for (const [screenName, { getPath, sheets }] of Object.entries(SHEETS_BY_SCREEN)
   });
 }
 
-test('the public pages pass axe', async ({ page, environment }) => {
+test('the public pages pass axe and fit large text', async ({ page, environment }) => {
   const { publicUrl } = screenData.sessions.owner.user.company;
   const listingUrl = `${environment.backendUrl}/careers`;
   const { live, expired } = screenData.jobIds;
@@ -93,5 +93,8 @@ test('the public pages pass axe', async ({ page, environment }) => {
   ]) {
     await page.goto(url);
     await expectAccessiblePage(page);
+    await page.setViewportSize({ width: 360, height: 740 });
+    await page.locator('html').evaluate(({ style }) => style.setProperty('font-size', '200%'));
+    await expect.poll(() => listTextLayoutDefects(page.locator('html'))).toEqual([]);
   }
 });

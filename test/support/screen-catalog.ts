@@ -42,6 +42,7 @@ export const SCREENS = [
   defineJobScreen('index', 'pendingPayment', /Confirming payment/),
   defineJobScreen('index', 'expired', /Removed from 126 boards/),
   defineJobScreen('distribution', 'live', /Standard boards/),
+  defineJobScreen('distribution', 'underperforming', /posting guidelines/),
   defineJobScreen('results', 'live', /Applicants per day/),
   defineJobScreen('applicants', 'live', /\dd ago/),
   defineJobScreen('add-applicant', 'live', /Phone/),

@@ -10,7 +10,6 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { useMembership } from '@/context/session-provider';
 
 import { CandidatePills } from './candidate-pills';
-import { SpamPill } from './spam-pill';
 
 interface ApplicantHeadingProps {
   applicant: ApplicantSummary;
@@ -32,7 +31,6 @@ export function ApplicantHeading({ applicant, otherApplications = [] }: Applican
           {`Applied ${formatDate(appliedAt, timeZone)} · ${sourceName}`}
         </AppText>
         <CandidatePills applicant={applicant} />
-        {applicant.possibleSpam && <SpamPill />}
         {otherApplications.some((other) => other.appliedAt < appliedAt && hasSameFirstName(other.name, name)) && (
           <Row>
             <StatusPill tone="info" icon={ClockCounterClockwiseIcon} label="Applied before" />

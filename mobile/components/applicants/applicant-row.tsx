@@ -1,7 +1,6 @@
 import { formatAverageRating, STAGE_LABELS, type ApplicantSummary } from '@hirebell/contracts/applicants';
 import type { ScreeningQuestion } from '@hirebell/contracts/jobs';
 import { listScreeningFacts, type ScreeningFact } from '@hirebell/contracts/screening';
-import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import type { InterviewDescription } from '@/components/interviews/interview-status';
@@ -14,10 +13,10 @@ import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { createStylesHook, TONE_COLORS } from '@/lib/theme/colors';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 import { radii, spacing } from '@/lib/theme/metrics';
 
 import { CandidatePills, listCandidatePills } from './candidate-pills';
-import { POSSIBLE_SPAM_LABEL, SpamPill } from './spam-pill';
 import { StagePill } from './stage-pill';
 
 const AVATAR_SIZE = 44;
@@ -33,18 +32,24 @@ interface ApplicantRowProps {
   onToggle(applicantId: string): void;
 }
 
+const FACT_SEPARATOR = '\u00a0·\u00a0';
+
+/** Wraps between facts, so that each stays on one line where it fits. */
 function FactLine({ facts }: { facts: ScreeningFact[] }) {
+  const styles = useStyles();
   return (
-    <AppText variant="metadata" color="onSurfaceVariant">
+    <Row wrap style={styles.factLine}>
       {facts.map(({ questionId, label, isUnmet }, index) => (
-        <Fragment key={questionId}>
-          {index > 0 && ' · '}
-          <AppText variant="metadata" color={isUnmet ? 'warning' : 'onSurface'}>
-            {label}
-          </AppText>
-        </Fragment>
+        <AppText
+          key={questionId}
+          variant="metadata"
+          color={isUnmet ? 'warning' : 'onSurface'}
+          style={flexStyles.shrink}
+        >
+          {index < facts.length - 1 ? label + FACT_SEPARATOR : label}
+        </AppText>
       ))}
-    </AppText>
+    </Row>
   );
 }
 
@@ -58,8 +63,10 @@ export function ApplicantRow({
   onToggle,
 }: ApplicantRowProps) {
   const styles = useStyles();
-  const { id, name, unread, stage, sourceName, averageRating, possibleSpam } = applicant;
+  const hasLargeText = useHasLargeText();
+  const { id, name, unread, stage, sourceName, averageRating } = applicant;
   const facts = listScreeningFacts(questions, applicant.answers);
+  const hasAnswers = applicant.answers.some(({ answer }) => answer);
   const isSelecting = isSelected !== undefined;
   const ratingText = averageRating !== null && formatAverageRating(averageRating);
   const labelParts = [
@@ -72,7 +79,6 @@ export function ApplicantRow({
     ratingText && `rated ${ratingText}`,
     ...facts.map(({ description }) => description),
     ...listCandidatePills(applicant).map(({ label }) => label),
-    possibleSpam && POSSIBLE_SPAM_LABEL,
   ];
 
   return (
@@ -84,17 +90,24 @@ export function ApplicantRow({
       onLongPress={() => onToggle(id)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={styles.leading}>
-        {isSelecting ? (
-          <SelectionMark role="checkbox" checked={isSelected} />
-        ) : (
-          <InitialsAvatar name={name} size={AVATAR_SIZE} />
-        )}
-        {unread && !isSelecting && <View style={styles.unreadDot} />}
-      </View>
+      {(!hasLargeText || isSelecting || unread) && (
+        <View style={[styles.leading, hasLargeText && styles.narrowLeading]}>
+          {isSelecting ? (
+            <SelectionMark role="checkbox" checked={isSelected} />
+          ) : (
+            <InitialsAvatar name={name} size={AVATAR_SIZE} />
+          )}
+          {unread && !isSelecting && <View style={[styles.unreadDot, !hasLargeText && styles.avatarDot]} />}
+        </View>
+      )}
       <Column fill gap="xs">
-        <Row wrap rowGap="xs" justify="space-between">
-          <AppText variant="cardTitle" weight={unread ? 'bold' : 'medium'} numberOfLines={2} style={flexStyles.shrink}>
+        <Row wrap rowGap="xs" align="flex-start" justify="space-between">
+          <AppText
+            variant="cardTitle"
+            weight={unread ? 'bold' : 'medium'}
+            numberOfLines={2}
+            style={hasLargeText ? flexStyles.shrink : flexStyles.fill}
+          >
             {name}
           </AppText>
           <StagePill stage={stage} />
@@ -102,7 +115,7 @@ export function ApplicantRow({
         {interview && (
           <IconLabel icon={CalendarBlankIcon} label={interview.text} color={TONE_COLORS[interview.tone].foreground} />
         )}
-        {facts.length > 0 && <FactLine facts={facts} />}
+        {facts.length > 0 && hasAnswers && <FactLine facts={facts} />}
         <Row wrap gap="xs">
           <AppText variant="metadata" weight="regular" color="onSurfaceVariant" style={styles.details}>
             {`${appliedText} · ${sourceName}`}
@@ -117,7 +130,6 @@ export function ApplicantRow({
           )}
         </Row>
         <CandidatePills applicant={applicant} />
-        {possibleSpam && <SpamPill />}
       </Column>
     </Touchable>
   );
@@ -126,7 +138,7 @@ export function ApplicantRow({
 const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.md,
@@ -138,11 +150,11 @@ const useStyles = createStylesHook((colors) => ({
   // At a large font size, the rating moves to its own line instead of squeezing this text.
   details: { flexGrow: 1, flexShrink: 1, flexBasis: '72%' },
   selectedRow: { borderColor: colors.primary },
-  leading: { width: AVATAR_SIZE, alignItems: 'center' },
+  factLine: { gap: 0 },
+  leading: { width: AVATAR_SIZE, height: AVATAR_SIZE, alignItems: 'center', justifyContent: 'center' },
+  narrowLeading: { width: 'auto' },
+  avatarDot: { position: 'absolute', top: -2, left: -2 },
   unreadDot: {
-    position: 'absolute',
-    top: -2,
-    left: -2,
     width: 16,
     height: 16,
     borderRadius: radii.full,

@@ -16,6 +16,7 @@ import { getServerTime } from '@/lib/api/server-time';
 import { composeTextMessage } from '@/lib/messages/text-message';
 import { openDialer, openMailApp, openMessagingApp } from '@/lib/platform/contact';
 import { spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 /** Long enough to dial the number on another phone. */
 const CONTACT_TOAST_MS = 12_000;
@@ -27,7 +28,11 @@ interface ContactActionsProps {
 }
 
 function ContactButton(props: AppButtonProps) {
-  return <AppButton compact variant="secondary" {...props} style={styles.button} />;
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+      <AppButton compact variant="secondary" {...props} style={styles.button} />
+    </MaxFontScaleContext>
+  );
 }
 
 export function ContactActions({ jobId, applicant, detail }: ContactActionsProps) {

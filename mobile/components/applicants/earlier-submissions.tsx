@@ -13,7 +13,7 @@ import { spacing } from '@/lib/theme/metrics';
 import { formatDateTime } from '@/lib/time-text';
 
 import { AnswerList, LabeledText } from './answer-list';
-import { POSSIBLE_SPAM_LABEL } from './spam-pill';
+import { POSSIBLE_SPAM_LABEL } from './candidate-pills';
 
 function SubmissionRow({ submission }: { submission: Submission }) {
   const { timeZone } = useMembership().company;

@@ -3,15 +3,19 @@ import { formatInteger } from '@hirebell/contracts/text';
 import { useState, type ReactNode } from 'react';
 
 import { AppButton } from '@/components/ui/app-button';
-import { AppChip } from '@/components/ui/app-chip';
+import { AppChip, ChipGroup } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
 import { CaretDownIcon } from '@/components/ui/icons';
 import { Column, flexStyles, Row } from '@/components/ui/layout';
+import { ListCaption } from '@/components/ui/list-group';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 
 import { FLAG_LABELS, formatMinRating, SORT_LABELS } from './criteria-labels';
 
-const MIN_RATINGS = [5, 4, 3, 2, 1];
+const RATING_OPTIONS = [undefined, 5, 4, 3, 2, 1].map((value) => ({
+  value,
+  label: value ? formatMinRating(value) : 'Any rating',
+}));
 const COLLAPSED_SOURCE_COUNT = 4;
 
 export interface FilterProps {
@@ -25,9 +29,7 @@ export interface FilterProps {
 function ChipSection({ title, role, children }: { title: string; role: 'group' | 'radiogroup'; children: ReactNode }) {
   return (
     <Column gap="sm">
-      <AppText variant="caption" color="onSurfaceVariant">
-        {title}
-      </AppText>
+      <ListCaption text={title} />
       <Row wrap role={role} aria-label={title}>
         {children}
       </Row>
@@ -51,21 +53,18 @@ export function FilterSheet({
     ({ id }, index) => !isCollapsed || index < COLLAPSED_SOURCE_COUNT || id === criteria.sourceBoardId,
   );
 
-  const sorts = applicantSortSchema.options.filter((sort) => sort !== 'interview' || criteria.stage === 'interview');
+  const sortOptions = applicantSortSchema.options
+    .filter((sort) => sort !== 'interview' || criteria.stage === 'interview')
+    .map((value) => ({ value, label: SORT_LABELS[value] }));
 
-  function renderOption<Name extends keyof ApplicantCriteria>(
-    name: Name,
-    value: ApplicantCriteria[Name],
-    label: string,
-  ) {
-    const isSelected = criteria[name] === value;
+  function renderSource(sourceBoardId: string | undefined, label: string) {
     return (
       <AppChip
-        key={String(value)}
+        key={String(sourceBoardId)}
         role="radio"
         label={label}
-        selected={isSelected}
-        onPress={() => onChange({ [name]: value })}
+        selected={criteria.sourceBoardId === sourceBoardId}
+        onPress={() => onChange({ sourceBoardId })}
       />
     );
   }
@@ -102,18 +101,28 @@ export function FilterSheet({
           </AppText>
         )}
       </Column>
-      <ChipSection title="Sort by" role="radiogroup">
-        {sorts.map((sort) => renderOption('sort', sort, SORT_LABELS[sort]))}
-      </ChipSection>
-      <ChipSection title="Team average" role="radiogroup">
-        {renderOption('minRating', undefined, 'Any rating')}
-        {MIN_RATINGS.map((minRating) => renderOption('minRating', minRating, formatMinRating(minRating)))}
-      </ChipSection>
+      <Column gap="sm">
+        <ListCaption text="Sort by" />
+        <ChipGroup
+          label="Sort by"
+          options={sortOptions}
+          value={criteria.sort}
+          onChange={(sort) => onChange({ sort })}
+        />
+      </Column>
+      <Column gap="sm">
+        <ListCaption text="Team average" />
+        <ChipGroup
+          label="Team average"
+          columnCount={3}
+          options={RATING_OPTIONS}
+          value={criteria.minRating}
+          onChange={(minRating) => onChange({ minRating })}
+        />
+      </Column>
       <ChipSection title="Source" role="radiogroup">
-        {renderOption('sourceBoardId', undefined, 'Any source')}
-        {shownSources.map(({ id, name, count }) =>
-          renderOption('sourceBoardId', id, `${name} (${formatInteger(count)})`),
-        )}
+        {renderSource(undefined, 'Any source')}
+        {shownSources.map(({ id, name, count }) => renderSource(id, `${name} (${formatInteger(count)})`))}
         {shownSources.length < sources.length && (
           <AppChip
             label={`${formatInteger(sources.length - shownSources.length)} more`}

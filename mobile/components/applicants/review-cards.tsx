@@ -12,7 +12,7 @@ import { SurfaceCard } from '@/components/ui/surface-card';
 import { ratingWrite } from '@/lib/api/applicant-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
-import { MAX_FONT_SCALES } from '@/lib/theme/typography';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 import { RatingInput } from './rating-input';
 import { ShortlistSwitch } from './shortlist-controls';
@@ -25,37 +25,39 @@ export function ApplicantReviewCards({ jobId, applicant }: { jobId: string; appl
 
   return (
     <Column gap="md">
-      <Row gap="md" align="stretch">
-        <SurfaceCard onPress={() => setIsStageSheetOpen(true)} style={styles.tile}>
-          <AppText variant="metadata" color="onSurfaceVariant">
-            Stage
-          </AppText>
-          <Row gap="xs">
-            <AppText variant="cardTitle" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
-              {STAGE_LABELS[stage]}
+      <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+        <Row gap="md" align="stretch">
+          <SurfaceCard onPress={() => setIsStageSheetOpen(true)} style={styles.tile}>
+            <AppText variant="metadata" color="onSurfaceVariant">
+              Stage
             </AppText>
-            <AppIcon icon={CaretDownIcon} size={14} color="primary" weight="bold" />
-          </Row>
-        </SurfaceCard>
-        <SurfaceCard style={styles.tile}>
-          <AppText variant="metadata" color="onSurfaceVariant" align="center">
-            Team average
-          </AppText>
-          {averageRating === null ? (
-            <AppText variant="control" color="onSurfaceVariant" align="center">
-              Not rated
-            </AppText>
-          ) : (
-            <Row wrap gap="xs" justify="center">
-              <AppIcon icon={StarIcon} size={16} color="star" weight="fill" />
-              <AppText variant="cardTitle">{formatAverageRating(averageRating)}</AppText>
-              <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
-                {`(${formatCount(ratingCount, 'rating')})`}
+            <Row gap="xs">
+              <AppText variant="cardTitle" color="primary">
+                {STAGE_LABELS[stage]}
               </AppText>
+              <AppIcon icon={CaretDownIcon} size={14} color="primary" weight="bold" />
             </Row>
-          )}
-        </SurfaceCard>
-      </Row>
+          </SurfaceCard>
+          <SurfaceCard style={styles.tile}>
+            <AppText variant="metadata" color="onSurfaceVariant" align="center">
+              Team average
+            </AppText>
+            {averageRating === null ? (
+              <AppText variant="control" color="onSurfaceVariant" align="center">
+                Not rated
+              </AppText>
+            ) : (
+              <Row wrap gap="xs" justify="center">
+                <AppIcon icon={StarIcon} size={16} color="star" weight="fill" />
+                <AppText variant="cardTitle">{formatAverageRating(averageRating)}</AppText>
+                <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+                  {`(${formatCount(ratingCount, 'rating')})`}
+                </AppText>
+              </Row>
+            )}
+          </SurfaceCard>
+        </Row>
+      </MaxFontScaleContext>
       <ListGroup>
         <Row wrap justify="space-between" style={styles.ratingRow}>
           <AppText variant="label" style={styles.ratingLabel}>

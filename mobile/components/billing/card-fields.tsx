@@ -3,14 +3,16 @@ import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { AppIcon } from '@/components/ui/app-icon';
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { CheckCircleIcon, CreditCardIcon } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/layout';
 import type { TextFieldProps } from '@/components/ui/text-field';
 
 export const EMPTY_CARD_FORM = { number: '', expiry: '', cvc: '' };
 type CardForm = UseFormReturn<typeof EMPTY_CARD_FORM, unknown, CardDetails>;
 
+/** Keeps all 16 digits visible on the narrowest phone. */
+const MAX_CARD_NUMBER_SCALE = 1.2;
 const COMPLETE_NUMBER_PATTERN = /^(\d *){16}/;
 // "/20" may be the start of a four-digit year.
 const COMPLETE_EXPIRY_PATTERN = /\/((?!20)\d{2}|\d{4,})$/;
@@ -59,6 +61,7 @@ export function CardFields({ form, onSubmit }: { form: CardForm; onSubmit(): voi
         form={form}
         name="number"
         label="Card number"
+        maxFontSizeMultiplier={MAX_CARD_NUMBER_SCALE}
         placeholder="0000 0000 0000 0000"
         autoComplete="cc-number"
         helperText={brand ?? 'Credit or debit'}
@@ -70,33 +73,30 @@ export function CardFields({ form, onSubmit }: { form: CardForm; onSubmit(): voi
         onBlur={() => isValid && form.setValue('number', formatCardNumber(number))}
         onSubmitEditing={() => form.setFocus('expiry')}
       />
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <CardField
-            form={form}
-            name="expiry"
-            label="Expiration date"
-            placeholder="MM/YY"
-            autoComplete="cc-exp"
-            isComplete={COMPLETE_EXPIRY_PATTERN.test(expiry)}
-            formatText={formatExpiryInput}
-            onSubmitEditing={() => form.setFocus('cvc')}
-          />
-        </Column>
-        <Column fill>
-          <CardField
-            form={form}
-            name="cvc"
-            label="Security code"
-            placeholder={`${cvcLength} digits`}
-            autoComplete="cc-csc"
-            helperText={cvcLength === 4 ? 'On the front' : 'On the back'}
-            isComplete={cvc.length >= cvcLength}
-            enterKeyHint="done"
-            onSubmitEditing={onSubmit}
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <CardField
+          form={form}
+          name="expiry"
+          label="Expiration date"
+          placeholder="MM/YY"
+          autoComplete="cc-exp"
+          isComplete={COMPLETE_EXPIRY_PATTERN.test(expiry)}
+          formatText={formatExpiryInput}
+          onSubmitEditing={() => form.setFocus('cvc')}
+        />
+
+        <CardField
+          form={form}
+          name="cvc"
+          label="Security code"
+          placeholder={`${cvcLength} digits`}
+          autoComplete="cc-csc"
+          helperText={cvcLength === 4 ? 'On the front' : 'On the back'}
+          isComplete={cvc.length >= cvcLength}
+          enterKeyHint="done"
+          onSubmitEditing={onSubmit}
+        />
+      </FieldPair>
     </>
   );
 }

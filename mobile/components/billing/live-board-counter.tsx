@@ -46,9 +46,9 @@ export function LiveBoardCounter({ job: { id, distributions } }: { job: Job }) {
       <Row>
         <AppText variant="label" color="onSurfaceVariant" style={[flexStyles.fill, styles.countLine]}>
           <AppText variant="amount" color="primary">
-            {liveCount}
+            {`${liveCount} `}
           </AppText>
-          {` of ${formatCount(boardCount, 'board')} live`}
+          {`of ${formatCount(boardCount, 'board')} live`}
         </AppText>
         <AppIcon icon={CaretRightIcon} size={16} />
       </Row>

@@ -1,9 +1,8 @@
 import type { CompanyFields, LocaleFields } from '@hirebell/contracts/companies';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Column, Row } from '@/components/ui/layout';
 
 import { CompanyLocaleFields } from './locale-fields';
 import { useZipCodeLookup } from './use-zip-code-lookup';
@@ -46,37 +45,30 @@ export function CompanyFormFields({ form }: { form: UseFormReturn<CompanyFields>
         onChange={({ nativeEvent }) => void fillFromZipCode(nativeEvent.text)}
         onSubmitEditing={() => form.setFocus('city')}
       />
-      <Row wrap gap="lg" align="flex-start">
-        <Column style={styles.halfField}>
-          <FormTextField
-            selectTextOnFocus
-            control={control}
-            name="city"
-            label="City"
-            textContentType="addressCity"
-            autoCapitalize="words"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('region')}
-          />
-        </Column>
-        <Column style={styles.halfField}>
-          <FormTextField
-            optional
-            control={control}
-            name="region"
-            label={REGION_LABELS[country] ?? 'Region'}
-            textContentType="addressState"
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <FormTextField
+          selectTextOnFocus
+          control={control}
+          name="city"
+          label="City"
+          textContentType="addressCity"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('region')}
+        />
+
+        <FormTextField
+          optional
+          control={control}
+          name="region"
+          label={REGION_LABELS[country] ?? 'Region'}
+          textContentType="addressState"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </FieldPair>
       <CompanyLocaleFields value={{ country, timeZone, currency }} errors={errors} onChange={setLocale} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  halfField: { flexGrow: 1, flexBasis: 130 },
-});

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { createStylesHook } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 import { DocumentLabel } from './document-label';
 import { useDocumentDownload } from './use-document-download';
@@ -26,7 +27,9 @@ export function DocumentHeader({ document, viewer, children }: DocumentHeaderPro
     <Column gap="sm" style={styles.header}>
       <Row gap="xs" style={styles.titleRow}>
         <Row fill>
-          <DocumentLabel document={document} pageCount={viewer.rendering?.pageCount} />
+          <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
+            <DocumentLabel document={document} pageCount={viewer.rendering?.pageCount} />
+          </MaxFontScaleContext>
         </Row>
         {!viewer.failure && <AppIconButton {...download.buttonProps} icon={DownloadSimpleIcon} color="onSurface" />}
         {children}

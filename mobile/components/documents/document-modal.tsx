@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/layout';
 import { ToastHost } from '@/components/ui/toast';
 import { createStylesHook } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { DocumentContent } from './document-content';
 import { DocumentHeader } from './document-header';
@@ -62,7 +63,13 @@ function FullScreenViewer({ document, onClose }: Omit<DocumentModalProps, 'visib
               disabled={zoom === 1}
               onPress={() => setSettings({ isTextMode, zoom: zoom - ZOOM_STEP })}
             />
-            <AppText variant="label" align="center" aria-live="polite" style={styles.zoomLabel}>
+            <AppText
+              variant="label"
+              align="center"
+              aria-live="polite"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+              style={styles.zoomLabel}
+            >
               {`${zoom * 100}%`}
             </AppText>
             <AppIconButton

@@ -63,7 +63,7 @@ export function AmountInput({ label, currency, isInvalid, onBlur, ...inputProps 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  box: { flexGrow: 1, flexBasis: 92, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  box: { flexGrow: 4, flexBasis: 92, paddingLeft: spacing.md, paddingRight: spacing.xs },
   wideBox: { flexBasis: 130 },
   input: {
     ...textStyles.control,

@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { useMembership } from '@/context/session-provider';
 import { enqueueJobEdit } from '@/lib/api/job-writes';
 
+import { getBoardAppearance } from './category-appearance';
 import { IncludedBoards } from './included-boards';
 
 export function BoardPicker({ job, boards }: { job: Job; boards: Board[] }) {
@@ -31,9 +32,10 @@ export function BoardPicker({ job, boards }: { job: Job; boards: Board[] }) {
       {premiumBoards.length > 0 && (
         <ListGroup caption="Premium boards (optional)">
           {rankBoards(premiumBoards, job.title).map(
-            ({ board: { id, name, audience, price, currency }, matchedCategory }) => (
+            ({ board: { id, name, audience, categories, price, currency }, matchedCategory }) => (
               <ChoiceRow
                 key={id}
+                {...getBoardAppearance(categories)}
                 role="checkbox"
                 label={name}
                 badge={

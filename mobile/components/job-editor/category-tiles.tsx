@@ -3,31 +3,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
-import {
-  BroomIcon,
-  DesktopIcon,
-  ForkKnifeIcon,
-  HandHeartIcon,
-  ScissorsIcon,
-  StorefrontIcon,
-  TruckIcon,
-  WrenchIcon,
-  type IconComponent,
-} from '@/components/ui/icons';
 import { Touchable } from '@/components/ui/touchable';
-import { createStylesHook, type Tone } from '@/lib/theme/colors';
+import { createStylesHook } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
 
-const CATEGORY_APPEARANCE: Record<TemplateCategoryName, { icon: IconComponent; tone: Tone }> = {
-  Food: { icon: ForkKnifeIcon, tone: 'primary' },
-  Retail: { icon: StorefrontIcon, tone: 'info' },
-  Trades: { icon: WrenchIcon, tone: 'warning' },
-  Care: { icon: HandHeartIcon, tone: 'success' },
-  Cleaning: { icon: BroomIcon, tone: 'success' },
-  Driving: { icon: TruckIcon, tone: 'warning' },
-  Salon: { icon: ScissorsIcon, tone: 'primary' },
-  Office: { icon: DesktopIcon, tone: 'info' },
-};
+import { CATEGORY_APPEARANCE } from './category-appearance';
 
 interface CategoryTilesProps {
   value: TemplateCategoryName | undefined;
@@ -47,7 +27,7 @@ export function CategoryTiles({ value, onChange }: CategoryTilesProps) {
           onPress={() => onChange(name === value ? undefined : name)}
           style={[styles.tile, name === value && styles.selectedTile]}
         >
-          <IconTile {...CATEGORY_APPEARANCE[name]} size={44} />
+          <IconTile standalone {...CATEGORY_APPEARANCE[name]} size={44} />
           <AppText
             variant="metadata"
             color={name === value ? 'primary' : 'onSurfaceVariant'}

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { InlineIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import { CaretDownIcon } from '@/components/ui/icons';
 import { Touchable } from '@/components/ui/touchable';
+import { useFontScale } from '@/lib/theme/font-scale';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES, textStyles } from '@/lib/theme/typography';
 
@@ -30,7 +31,7 @@ interface CollapsibleInputProps {
 /** Shows only the first `lineCount` lines of a long input, until the user edits it or asks for the rest. */
 export function CollapsibleInput({ text, lineCount, isActive, children }: CollapsibleInputProps) {
   const inputStyles = useInputStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.control);
+  const fontScale = useFontScale(MAX_FONT_SCALES.control);
   const [isExpanded, setIsExpanded] = useState(false);
   if (isActive && !isExpanded) setIsExpanded(true);
 

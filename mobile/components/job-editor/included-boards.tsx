@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import { BroadcastIcon, CheckIcon } from '@/components/ui/icons';
-import { flexStyles, Row } from '@/components/ui/layout';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
@@ -17,20 +17,27 @@ export function IncludedBoards({ boards }: { boards: Board[] }) {
   const query = normalizeSearchText(searchText);
   const matches = boards.filter(({ name }) => normalizeSearchText(name).includes(query));
   const emailNotices = boards.flatMap(({ name, requiresOwnerEmail }) =>
-    requiresOwnerEmail ? `${name} gets the owner’s email, once confirmed` : [],
+    requiresOwnerEmail ? `${name} gets the owner’s email, once confirmed.` : [],
   );
 
   return (
     <>
-      <ListGroup caption="Included">
-        <ListRow
-          icon={BroadcastIcon}
-          tone="success"
-          label={formatCount(boards.length, 'job board')}
-          description={['Plus your own page on Hirebell', ...emailNotices].join('. ')}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListGroup>
+      <Column gap="sm">
+        <ListGroup caption="Included">
+          <ListRow
+            icon={BroadcastIcon}
+            tone="success"
+            label={formatCount(boards.length, 'job board')}
+            description="Plus your own page on Hirebell"
+            onPress={() => setIsOpen(true)}
+          />
+        </ListGroup>
+        {emailNotices.length > 0 && (
+          <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
+            {emailNotices.join(' ')}
+          </AppText>
+        )}
+      </Column>
       <Sheet
         title="Included boards"
         visible={isOpen}

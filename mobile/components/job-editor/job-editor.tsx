@@ -158,7 +158,7 @@ export function JobEditor({ job, serverJob, queryError }: JobEditorProps) {
     <NavigationHeader title="Edit ad" onBack={leavePublishedAd} />
   );
   const footer = (
-    <Row>
+    <Row align="stretch">
       <AppButton variant="secondary" label="Preview" onPress={() => openSheet('preview')} />
       <AppButton
         label={isDraft ? 'Next' : 'Save changes'}

@@ -7,7 +7,7 @@ import { useController } from 'react-hook-form';
 
 import { MultiChipGroup } from '@/components/ui/app-chip';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { SelectField } from '@/components/ui/select-field';
 import { useStore } from '@/lib/store';
 
@@ -74,13 +74,15 @@ export function PayFields({ control, snapshotStore }: { control: JobFormControl;
           <Row wrap>
             <AmountInput {...createAmountProps(minimum, setPayMax)} placeholder="Amount" />
             <AmountInput {...createAmountProps(maximum, setPayMin)} placeholder="Up to" />
-            <SelectField
-              hideLabel
-              label="Pay period"
-              options={PERIOD_OPTIONS}
-              value={payPeriod}
-              onChange={setPayPeriod}
-            />
+            <Column style={flexStyles.grow}>
+              <SelectField
+                hideLabel
+                label="Pay period"
+                options={PERIOD_OPTIONS}
+                value={payPeriod}
+                onChange={setPayPeriod}
+              />
+            </Column>
           </Row>
           <MultiChipGroup label="Extra pay" options={EXTRA_PAY_OPTIONS} values={extraPay} onChange={setExtraPay} />
         </Column>

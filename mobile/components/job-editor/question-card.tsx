@@ -109,9 +109,9 @@ export function QuestionCard({
         onChange={(required) => onChange({ ...question, required })}
         style={styles.switchRow}
       />
-      <Row>
-        <AppButton compact variant="destructive" label="Remove" onPress={onRemove} style={flexStyles.fill} />
-        <AppButton compact variant="secondary" label="Collapse" onPress={onToggle} style={flexStyles.fill} />
+      <Row wrap>
+        <AppButton compact variant="destructive" label="Remove" onPress={onRemove} style={flexStyles.grow} />
+        <AppButton compact variant="secondary" label="Collapse" onPress={onToggle} style={flexStyles.grow} />
       </Row>
     </Column>
   );

@@ -37,7 +37,7 @@ export function ScheduleRow({ control, ...sheetState }: FormRowProps) {
   return (
     <SheetRow {...sheetState} icon={ClockIcon} label="Type and schedule" summary={summary}>
       <FieldFrame label="Employment type">
-        <ChipGroup label="Employment type" options={TYPE_OPTIONS} value={type} onChange={setType} />
+        <ChipGroup label="Employment type" columnCount={2} options={TYPE_OPTIONS} value={type} onChange={setType} />
       </FieldFrame>
       <FieldFrame optional label="Schedule" helperText="Choose every shift you’re hiring for.">
         <MultiChipGroup

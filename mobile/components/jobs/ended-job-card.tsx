@@ -11,7 +11,7 @@ import { AppIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
 import { MapPinIcon, ReceiptIcon, UsersIcon } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Touchable } from '@/components/ui/touchable';
 import { useMembership } from '@/context/session-provider';
@@ -58,7 +58,7 @@ export function EndedJobCard({ job, endedAt }: { job: ListedJob; endedAt: string
   const { company, isOwner } = useMembership();
   const { outcome } = job;
   const hiredNames = outcome?.hires.map(({ name }) => name) ?? [];
-  const buttonProps = { compact: true, variant: 'secondary', style: styles.button } as const;
+  const buttonProps = { compact: true, variant: 'secondary', style: flexStyles.grow } as const;
 
   return (
     <Column role="group" aria-label={formatJobTitle(job)} style={styles.card}>
@@ -113,5 +113,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -10,10 +10,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconLabel } from '@/components/ui/icon-label';
 import { MapPinIcon, MoneyIcon, PencilSimpleIcon, UsersIcon, WarningIcon } from '@/components/ui/icons';
-import { Row } from '@/components/ui/layout';
+import { flexStyles, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { AvatarStack } from './avatar-stack';
 import { DaysLeftBar } from './days-left-bar';
@@ -35,25 +36,25 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
   const extraPayText = formatExtraPay(job.extraPay);
   return (
     <SurfaceCard onPress={() => router.push(isDraft ? `/jobs/${job.id}/edit` : `/jobs/${job.id}`)}>
-      <Row wrap>
+      <Row wrap justify="space-between">
         <JobStatusPill status={status} />
-        {job.paymentFailed && <StatusPill tone="error" icon={WarningIcon} label="Payment failed" />}
-        {isDraft && <PublishRequestPill job={job} />}
-        <SyncStatePill syncState={job.syncState} />
         {payText && (
-          <AppText weight="semibold" align="right" numberOfLines={1} style={styles.pay}>
+          <AppText weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALES.control} style={flexStyles.shrink}>
             {payText}
           </AppText>
         )}
       </Row>
       <AppText variant="cardTitle">{formatJobTitle(job)}</AppText>
-      <Row wrap gap="md" rowGap="xs">
+      <Row wrap gap="md" rowGap="sm">
         <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
         {extraPayText && <IconLabel icon={MoneyIcon} label={extraPayText} />}
         {isDraft && !job.syncState && (
           <IconLabel icon={PencilSimpleIcon} label={formatElapsedTime(job.updatedAt, now, timeZone)} />
         )}
         {expiresAt && job.applicantCount === 0 && <IconLabel icon={UsersIcon} label="No applicants yet" />}
+        {job.paymentFailed && <StatusPill tone="error" icon={WarningIcon} label="Payment failed" />}
+        {isDraft && <PublishRequestPill job={job} />}
+        <SyncStatePill syncState={job.syncState} />
       </Row>
       {job.applicantCount > 0 && (
         <Row style={styles.applicants}>
@@ -75,6 +76,5 @@ export function JobListItem({ job, now, timeZone }: { job: ListedJob; now: Date;
 }
 
 const styles = StyleSheet.create({
-  pay: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   applicants: { marginVertical: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AppIcon } from '@/components/ui/app-icon';
+import { InlineIcon } from '@/components/ui/app-icon';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { CaretRightIcon, type IconComponent } from '@/components/ui/icons';
@@ -25,7 +25,7 @@ export function CardTitleRow({ icon, tone, title, children }: CardTitleRowProps)
         </AppText>
         {children}
       </Row>
-      <AppIcon icon={CaretRightIcon} size={16} />
+      <InlineIcon icon={CaretRightIcon} size={16} />
     </Row>
   );
 }

@@ -7,10 +7,11 @@ import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { CrownIcon, GlobeIcon, PencilSimpleIcon } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { useMembership } from '@/context/session-provider';
 import { createStylesHook, TONE_COLORS } from '@/lib/theme/colors';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 import { radii, spacing } from '@/lib/theme/metrics';
 
 import { getDistributionAppearance } from './distribution-appearance';
@@ -35,6 +36,7 @@ interface DistributionRowProps {
 
 export function DistributionRow({ distribution, retry, isJobLive, isFirst, isLast, onRetry }: DistributionRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { isOwner } = useMembership();
   const { jobId, boardName, premium, status, error, failureType, ownerEmailStatus } = distribution;
   const explanation = explainDistribution(distribution, isJobLive);
@@ -51,7 +53,12 @@ export function DistributionRow({ distribution, retry, isJobLive, isFirst, isLas
         <Row gap="md">
           <IconTile icon={premium ? CrownIcon : GlobeIcon} tone={premium ? 'warning' : 'neutral'} size={TILE_SIZE} />
           <Column fill>
-            <AppText variant="label">{boardName}</AppText>
+            <Row wrap rowGap="xs" justify="space-between">
+              <AppText variant="label" style={flexStyles.shrink}>
+                {boardName}
+              </AppText>
+              <StatusPill {...appearance} />
+            </Row>
             {retryText && (
               <AppText role="alert" variant="metadata" color={TONE_COLORS[appearance.tone].foreground}>
                 {retryText}
@@ -63,10 +70,9 @@ export function DistributionRow({ distribution, retry, isJobLive, isFirst, isLas
               </AppText>
             )}
           </Column>
-          <StatusPill {...appearance} />
         </Row>
         {hasProblem(distribution) && (
-          <Column gap="xs" style={styles.failure}>
+          <Column gap="xs" style={!hasLargeText && styles.failure}>
             {error && <AppText>{error}</AppText>}
             <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
               {explanation}

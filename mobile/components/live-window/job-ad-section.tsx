@@ -1,11 +1,15 @@
 import type { Job, ScreeningQuestion } from '@hirebell/contracts/jobs';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { DescriptionText } from '@/components/jobs/description-text';
+import { JobFacts } from '@/components/jobs/job-facts';
 import { QuestionIcon } from '@/components/ui/icons';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SurfaceCard } from '@/components/ui/surface-card';
+import { spacing } from '@/lib/theme/metrics';
 
 function describeQuestion({ type, options, required }: ScreeningQuestion): string {
   const answerTexts = { yes_no: 'Yes or no', single_choice: options.join(' / '), short_text: 'Short answer' };
@@ -16,7 +20,9 @@ export function JobAdSection({ job }: { job: Job }) {
   return (
     <>
       <Section title="Description">
-        <SurfaceCard>
+        <SurfaceCard style={styles.card}>
+          <JobFacts hideLocation hidePay job={job} />
+          <Divider />
           <DescriptionText description={job.description} />
         </SurfaceCard>
       </Section>
@@ -37,3 +43,7 @@ export function JobAdSection({ job }: { job: Job }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -1,20 +1,25 @@
-import type { Job } from '@hirebell/contracts/jobs';
+import { formatJobPay } from '@hirebell/contracts/job-terms';
+import { formatJobLocation, type Job } from '@hirebell/contracts/jobs';
 
-import { JobFacts } from '@/components/jobs/job-facts';
 import { JobStatusPill } from '@/components/jobs/job-status-pill';
 import { AppText } from '@/components/ui/app-text';
-import { Column, Row } from '@/components/ui/layout';
+import { IconLabel } from '@/components/ui/icon-label';
+import { MapPinIcon } from '@/components/ui/icons';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
 
+/** The job's other terms are in JobAdSection, so that the applicants start on the first screen. */
 export function JobHeading({ job }: { job: Job }) {
+  const payText = formatJobPay(job);
   return (
-    <Column gap="sm">
-      <Row>
+    <Column gap="xs">
+      <Row wrap rowGap="xs" justify="space-between">
+        <AppText role="heading" aria-level={2} variant="title" style={flexStyles.shrink}>
+          {job.title}
+        </AppText>
         <JobStatusPill status={job.status} />
       </Row>
-      <AppText role="heading" aria-level={2} variant="title">
-        {job.title}
-      </AppText>
-      <JobFacts job={job} />
+      {payText && <AppText variant="label">{payText}</AppText>}
+      <IconLabel icon={MapPinIcon} label={formatJobLocation(job)} />
     </Column>
   );
 }

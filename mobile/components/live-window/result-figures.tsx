@@ -9,6 +9,7 @@ import { CalendarBlankIcon, CheckCircleIcon, MoneyIcon, UsersIcon } from '@/comp
 import { Column, Row } from '@/components/ui/layout';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 const MISSING_VALUE = '–';
@@ -42,10 +43,11 @@ function useFigures(results: JobResults | undefined) {
 
 /** Shows dashes until `results` has loaded, so the layout does not shift. */
 export function ResultFigureRow({ results }: { results: JobResults | undefined }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row wrap align="flex-start" justify="space-between">
       {useFigures(results).map(({ tone, label, value }) => (
-        <Column key={tone}>
+        <Column key={tone} style={hasLargeText && styles.cell}>
           <AppText variant="section">{value}</AppText>
           <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
             {label}
@@ -62,7 +64,7 @@ export function ResultFigureGrid({ results }: { results: JobResults }) {
       {useFigures(results).map(({ icon, tone, label, value }) => (
         <Column key={tone} role="listitem" style={styles.cell}>
           <SurfaceCard style={styles.card}>
-            <IconTile icon={icon} tone={tone} />
+            <IconTile standalone icon={icon} tone={tone} />
             <Column>
               <AppText variant="metadata" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
                 {label}

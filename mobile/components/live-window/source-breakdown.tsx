@@ -30,7 +30,8 @@ export function HireSourcesNotice({ results: { hiredCount, sources } }: { result
 
 export function SourceBreakdown({ sources }: Pick<JobResults, 'sources'>) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSources = sortByHires(sources).slice(0, isExpanded ? undefined : COLLAPSED_SOURCE_COUNT);
+  const isCollapsed = !isExpanded && sources.length > COLLAPSED_SOURCE_COUNT + 1;
+  const visibleSources = sortByHires(sources).slice(0, isCollapsed ? COLLAPSED_SOURCE_COUNT : undefined);
   const maxCount = Math.max(1, ...sources.map((source) => source.applicantCount));
 
   return (
@@ -50,7 +51,7 @@ export function SourceBreakdown({ sources }: Pick<JobResults, 'sources'>) {
           <ProgressTrack height={6} fraction={applicantCount / maxCount} />
         </Column>
       ))}
-      {visibleSources.length < sources.length && (
+      {isCollapsed && (
         <AppButton
           compact
           variant="secondary"

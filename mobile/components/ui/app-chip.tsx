@@ -1,6 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '@/lib/theme/colors';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
@@ -8,6 +9,7 @@ import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import type { IconComponent } from './icons';
 import { flexStyles } from './layout';
+import { ScrollingRow } from './scrolling-row';
 import { Touchable } from './touchable';
 
 interface AppChipProps {
@@ -40,7 +42,13 @@ export function AppChip({
       style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <InlineIcon icon={icon} size={16} color={color} />}
-      <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.control} style={flexStyles.shrink}>
+      <AppText
+        variant="label"
+        align="center"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={flexStyles.shrink}
+      >
         {label}
       </AppText>
       {trailingIcon && <InlineIcon icon={trailingIcon} size={14} color={color} />}
@@ -48,58 +56,76 @@ export function AppChip({
   );
 }
 
-interface ChipGroupProps<Value> {
+interface ChipOptionsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
+  /** Aligns the chips in equal columns. Otherwise they form one line that scrolls. Large text gets fewer columns. */
+  columnCount?: 2 | 3;
+}
+
+interface ChipLayoutProps<Value> extends ChipOptionsProps<Value> {
+  role: 'radio' | 'checkbox';
+  values: Value[];
+  onPress(value: Value): void;
+}
+
+function ChipLayout<Value>({ label, options, role, values, onPress, ...props }: ChipLayoutProps<Value>) {
+  const styles = useStyles();
+  const columnCount = useHasLargeText() ? (props.columnCount === 2 ? 1 : 2) : props.columnCount;
+  const groupProps = { role: role === 'radio' ? 'radiogroup' : 'group', 'aria-label': label } as const;
+  const chips = options.map((option) => (
+    <AppChip
+      key={option.label}
+      role={role}
+      label={option.label}
+      selected={values.includes(option.value)}
+      onPress={() => onPress(option.value)}
+      style={[styles.option, columnCount !== undefined && styles.cellOption]}
+    />
+  ));
+
+  if (columnCount === undefined)
+    return (
+      <View {...groupProps}>
+        <ScrollingRow contentContainerStyle={styles.line}>{chips}</ScrollingRow>
+      </View>
+    );
+
+  // A label that is too long for its column widens its cell, so that no word breaks.
+  const minWidth = `${Math.floor(100 / columnCount)}%` as const;
+  return (
+    <View {...groupProps} style={styles.grid}>
+      {chips.map((chip) => (
+        <View key={chip.key} style={[styles.cell, { minWidth }]}>
+          {chip}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface ChipGroupProps<Value> extends ChipOptionsProps<Value> {
   value: Value;
   onChange(value: Value): void;
 }
 
 /** A single choice among a few short options. */
-export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
-        <AppChip
-          key={option.label}
-          role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.option, options.length % 2 === 0 && styles.pairedOption]}
-        />
-      ))}
-    </View>
-  );
+export function ChipGroup<Value>({ value, onChange, ...layoutProps }: ChipGroupProps<Value>) {
+  return <ChipLayout {...layoutProps} role="radio" values={[value]} onPress={onChange} />;
 }
 
-interface MultiChipGroupProps<Value> extends Pick<ChipGroupProps<Value>, 'label' | 'options'> {
+interface MultiChipGroupProps<Value> extends ChipOptionsProps<Value> {
   values: Value[];
-  /** Aligns the chips in columns while their labels fit. Otherwise each line holds as many as fit. */
-  columnCount?: number;
   /** Receives the selected values in the order of `options`. */
   onChange(values: Value[]): void;
 }
 
 /** Any number of choices among a few short options. */
-export function MultiChipGroup<Value>({ label, options, values, columnCount, onChange }: MultiChipGroupProps<Value>) {
-  const styles = useStyles();
-  const allValues = options.map(({ value }) => value);
-  return (
-    <View role="group" aria-label={label} style={styles.group}>
-      {options.map((option) => (
-        <AppChip
-          key={option.label}
-          role="checkbox"
-          label={option.label}
-          selected={values.includes(option.value)}
-          onPress={() => onChange(allValues.filter((value) => values.includes(value) !== (value === option.value)))}
-          style={[styles.option, columnCount !== undefined && { minWidth: `${90 / columnCount}%` }]}
-        />
-      ))}
-    </View>
-  );
+export function MultiChipGroup<Value>({ onChange, ...layoutProps }: MultiChipGroupProps<Value>) {
+  const { options, values } = layoutProps;
+  const toggleValue = (pressedValue: Value) =>
+    onChange(options.map(({ value }) => value).filter((value) => values.includes(value) !== (value === pressedValue)));
+  return <ChipLayout {...layoutProps} role="checkbox" onPress={toggleValue} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -116,8 +142,9 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  line: { flexGrow: 1 },
   option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  // Two to a line, so that no option is left alone on the last one.
-  pairedOption: { flexBasis: '40%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { maxWidth: '100%', padding: spacing.xs },
+  cellOption: { paddingHorizontal: spacing.xs },
 }));

@@ -1,9 +1,9 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
-import { use } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useColors } from '@/lib/theme/colors';
-import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
+import { useFontScale } from '@/lib/theme/font-scale';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import type { IconComponent } from './icons';
 
@@ -26,6 +26,6 @@ export function AppIcon({ icon: Icon, size = 20, color = 'onSurfaceVariant', wei
 
 /** An icon beside text, which grows with the phone's font size setting. */
 export function InlineIcon({ size = 20, ...iconProps }: AppIconProps) {
-  const scale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext), MAX_FONT_SCALES.control);
+  const scale = useFontScale(MAX_FONT_SCALES.control);
   return <AppIcon {...iconProps} size={size * scale} />;
 }

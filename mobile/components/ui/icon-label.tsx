@@ -1,5 +1,8 @@
 import type { ColorName } from '@hirebell/contracts/design-tokens';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useFontScale } from '@/lib/theme/font-scale';
+import { textStyles } from '@/lib/theme/typography';
 
 import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -16,9 +19,11 @@ export function IconLabel({
   label: string;
   color?: ColorName;
 }) {
+  // Centers the icon on the label's first line.
+  const height = textStyles.metadata.lineHeight * useFontScale();
   return (
     <Row gap="xs" align="flex-start" style={flexStyles.shrink}>
-      <View style={styles.icon}>
+      <View style={{ height, justifyContent: 'center' }}>
         <InlineIcon icon={icon} size={16} color={color} />
       </View>
       <AppText variant="metadata" color={color} style={flexStyles.shrink}>
@@ -27,8 +32,3 @@ export function IconLabel({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  // Centers the icon on the label's first line.
-  icon: { marginTop: 1 },
-});

@@ -1,12 +1,23 @@
 import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 import { radii } from '@/lib/theme/metrics';
 
 import { AppIcon } from './app-icon';
 import type { IconComponent } from './icons';
 import { Column } from './layout';
 
-export function IconTile({ icon, tone = 'primary', size = 32 }: { icon: IconComponent; tone?: Tone; size?: number }) {
+interface IconTileProps {
+  icon: IconComponent;
+  tone?: Tone;
+  size?: number;
+  /** Keeps the tile with large text, because no text is beside it. */
+  standalone?: boolean;
+}
+
+export function IconTile({ icon, tone = 'primary', size = 32, standalone }: IconTileProps) {
   const colors = useColors();
+  if (useHasLargeText() && !standalone) return null;
+
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Column

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -16,7 +17,7 @@ const AVATAR_TONES: Tone[] = ['primary', 'info', 'success', 'warning'];
 interface InitialsAvatarProps {
   name: string;
   size?: number;
-  /** People are round; a company is a rounded square. */
+  /** People are round, and are left out with large text. A company is a rounded square. */
   shape?: 'circle' | 'square';
   imageUrl?: string | null;
 }
@@ -24,6 +25,8 @@ interface InitialsAvatarProps {
 export function InitialsAvatar({ name, size = 44, shape = 'circle', imageUrl }: InitialsAvatarProps) {
   const colors = useColors();
   const [failedImageUrl, setFailedImageUrl] = useState<string>();
+  if (useHasLargeText() && shape === 'circle') return null;
+
   const toneIndex = shape === 'square' ? 0 : (name.length + (name.codePointAt(0) ?? 0)) % AVATAR_TONES.length;
   const { foreground, background } = TONE_COLORS[AVATAR_TONES[toneIndex] ?? 'primary'];
   const frame = {

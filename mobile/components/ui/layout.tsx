@@ -40,8 +40,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1, minWidth: 0 },
 });
 
-/** For a child of a Row, typically text: `fill` takes the remaining width, and `shrink` wraps when there is too little. */
-export const flexStyles = { fill: styles.fill, shrink: styles.shrink };
+/**
+ * For a child of a Row: `fill` takes the remaining width, `grow` adds a share of it to its own, and `shrink` wraps its
+ * text when there is too little.
+ */
+export const flexStyles = { fill: styles.fill, grow: styles.grow, shrink: styles.shrink };

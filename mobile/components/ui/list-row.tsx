@@ -9,7 +9,7 @@ import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import { IconTile } from './icon-tile';
 import { CaretRightIcon, type IconComponent } from './icons';
-import { Column, Row } from './layout';
+import { Column, flexStyles, Row } from './layout';
 import { Touchable } from './touchable';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -19,7 +19,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   truncateDescription?: boolean;
   /** Shown below the description, such as a StatusPill. */
   badge?: ReactNode;
-  /** Shown at the right, before the chevron. */
+  /** Shown at the right of the label, or below it if both do not fit. */
   value?: string;
   icon?: IconComponent;
   tone?: Tone;
@@ -60,9 +60,12 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Column fill>
-        <AppText variant="label" color={tone === 'error' ? 'error' : 'onSurface'}>
-          {label}
-        </AppText>
+        <Row wrap justify="space-between" style={styles.labelLine}>
+          <AppText variant="label" color={tone === 'error' ? 'error' : 'onSurface'} style={flexStyles.shrink}>
+            {label}
+          </AppText>
+          {Boolean(value) && <AppText variant="label">{value}</AppText>}
+        </Row>
         {Boolean(description) && (
           <AppText
             variant="metadata"
@@ -75,16 +78,6 @@ export function ListRow({
         )}
         {Boolean(badge) && <Row style={styles.badge}>{badge}</Row>}
       </Column>
-      {Boolean(value) && (
-        <AppText
-          color="onSurfaceVariant"
-          align="right"
-          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
       {trailing ?? (onPress && indicator)}
     </>
   );
@@ -106,6 +99,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  labelLine: { rowGap: 0 },
   badge: { marginTop: spacing.xs },
-  value: { maxWidth: '45%' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TONE_COLORS, useColors, type Tone } from '@/lib/theme/colors';
+import { useHasLargeText } from '@/lib/theme/font-scale';
 import { radii, spacing } from '@/lib/theme/metrics';
 
 import { InlineIcon } from './app-icon';
@@ -28,6 +29,7 @@ interface NoticeProps {
 
 export function Notice({ tone, title, text, icon, children }: NoticeProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Row
@@ -38,7 +40,7 @@ export function Notice({ tone, title, text, icon, children }: NoticeProps) {
         { backgroundColor: colors[background], borderColor: `${colors[foreground]}${BORDER_ALPHA_HEX}` },
       ]}
     >
-      <InlineIcon icon={icon ?? TONE_ICONS[tone] ?? InfoIcon} color={foreground} weight="fill" />
+      {!hasLargeText && <InlineIcon icon={icon ?? TONE_ICONS[tone] ?? InfoIcon} color={foreground} weight="fill" />}
       <Column fill gap="xs">
         {title && (
           <AppText weight="semibold" color={foreground}>

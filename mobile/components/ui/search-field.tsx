@@ -4,7 +4,7 @@ import { createStylesHook, useColors } from '@/lib/theme/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/metrics';
 import { FONT_FAMILIES, MAX_FONT_SCALES } from '@/lib/theme/typography';
 
-import { InlineIcon } from './app-icon';
+import { AppIcon } from './app-icon';
 import { AppIconButton } from './app-icon-button';
 import { MagnifyingGlassIcon, XIcon } from './icons';
 import { Column } from './layout';
@@ -35,7 +35,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         style={[styles.input, value !== '' && styles.clearableInput]}
       />
       <Column style={styles.icon}>
-        <InlineIcon icon={MagnifyingGlassIcon} />
+        <AppIcon icon={MagnifyingGlassIcon} />
       </Column>
       {value !== '' && (
         <Column style={styles.clearButton}>

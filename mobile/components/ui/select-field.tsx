@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { createStylesHook } from '@/lib/theme/colors';
 import { CONTROL_HEIGHT, radii, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
@@ -29,7 +30,12 @@ export function SelectField<Value>({ options, value, onChange, ...frameProps }: 
         onPress={() => setIsOpen(true)}
         style={styles.field}
       >
-        <AppText variant="control" color={selectedLabel ? 'onSurface' : 'placeholder'} style={flexStyles.shrink}>
+        <AppText
+          variant="control"
+          color={selectedLabel ? 'onSurface' : 'placeholder'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          style={flexStyles.shrink}
+        >
           {selectedLabel ?? 'Choose'}
         </AppText>
         <InlineIcon icon={CaretDownIcon} size={16} />

@@ -58,6 +58,9 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(onClose);
   const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
   const bottomInset = Math.max(insets.bottom, floating ? FLOATING_MARGIN : spacing.lg);
   // A sheet sized by its results would move its search field on every keystroke.
   const heightStyle = Boolean(header) && styles.fullHeight;
@@ -93,9 +96,17 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           style={[styles.scrollView, heightStyle]}
-          onLayout={revealFocusedInput}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onLayout={(event) => {
+            setViewportHeight(event.nativeEvent.layout.height);
+            revealFocusedInput(event);
+          }}
         >
-          <View ref={contentRef} collapsable={false} style={styles.content}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
+          >
             {/* A sheet that opens from a header or a bottom bar would inherit that bar's limit. */}
             <MaxFontScaleContext value={MAX_FONT_SCALES.content}>
               {children}
@@ -104,7 +115,7 @@ function SheetPanel({ title, onClose, floating, header, footer, children }: Shee
           </View>
         </ScrollView>
         {footer && (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" style={[styles.footer, isOverflowing && styles.separatedFooter]}>
             <MaxFontScaleContext value={MAX_FONT_SCALES.control}>{footer}</MaxFontScaleContext>
           </Column>
         )}
@@ -159,5 +170,8 @@ const useStyles = createStylesHook((colors) => ({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.surface },
+  // Shows that the content continues behind the footer.
+  separatedFooter: { borderTopColor: colors.outlineVariant },
 }));

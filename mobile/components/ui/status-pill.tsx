@@ -7,7 +7,7 @@ import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { InlineIcon } from './app-icon';
 import { AppText } from './app-text';
 import type { IconComponent } from './icons';
-import { Row } from './layout';
+import { flexStyles, Row } from './layout';
 
 /** Sized by its label when its parent is a Row. */
 export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconComponent }) {
@@ -16,7 +16,12 @@ export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; i
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <InlineIcon icon={icon} size={14} color={foreground} />}
-      <AppText variant="pill" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
+      <AppText
+        variant="pill"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={flexStyles.shrink}
+      >
         {label}
       </AppText>
     </Row>
@@ -24,5 +29,5 @@ export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; i
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.full },
+  pill: { maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.full },
 });

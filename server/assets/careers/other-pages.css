@@ -1,13 +1,17 @@
 .identity {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
+}
+.identity > :last-child {
+  flex: 1 7rem;
 }
 .identity .logo {
   align-self: start;
 }
 .large .logo {
-  font-size: 1.5rem;
+  font-size: 24px;
 }
 .spread {
   justify-content: space-between;
@@ -98,17 +102,17 @@
 }
 .search {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(max(8rem, 40%), 1fr));
   align-items: end;
   gap: 12px;
 }
 .search .button {
-  grid-column: span 2;
+  grid-column: 1 / -1;
 }
 
 @media (max-width: 22.5rem) {
   .search > :nth-child(-n + 2) {
-    grid-column: span 2;
+    grid-column: 1 / -1;
   }
 }
 

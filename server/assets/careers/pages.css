@@ -114,6 +114,9 @@ footer a,
   font-weight: 500;
   text-decoration: none;
 }
+footer.container {
+  justify-content: center;
+}
 footer a {
   color: var(--onSurfaceVariant);
   font-size: 0.8125rem;
@@ -137,6 +140,7 @@ header {
 }
 .company-link {
   justify-self: start;
+  min-height: auto;
   color: var(--onSurface);
 }
 .logo,
@@ -152,6 +156,7 @@ header {
   width: 2.75em;
   height: 2.75em;
   border-radius: 25%;
+  font-size: 16px;
   font-weight: 600;
   object-fit: contain;
 }
@@ -238,17 +243,16 @@ a:active,
 }
 .summary div {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
-  gap: 16px;
+  gap: 0 16px;
 }
 dt {
-  flex: none;
   color: var(--onSurfaceVariant);
 }
 dd {
   font-weight: 500;
-  text-align: end;
 }
 .description {
   display: grid;
@@ -336,6 +340,9 @@ textarea {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
+}
+fieldset .choices:has(> :nth-child(3)) {
+  flex-direction: column;
 }
 .choice {
   display: flex;
