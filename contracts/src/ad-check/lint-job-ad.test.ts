@@ -92,6 +92,7 @@ describe('title', () => {
     'After-school STEAM Teacher',
     'Case Manager (LCSW, LICSW)',
     'TIBCO Developer',
+    'LPC, LAMFT',
     'Nurse - RN - CVICU',
     'Host - Hostess',
     'New Graduate Nurse Residency',

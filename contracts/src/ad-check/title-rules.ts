@@ -8,6 +8,7 @@ const MAX_BOARD_TITLE_LENGTH = 80;
 
 /** A word in capitals of up to this length may be an acronym, and keeps its case unless COMMON_WORDS has it. */
 const MAX_ACRONYM_LENGTH = 4;
+const MAX_CREDENTIAL_LENGTH = 5;
 const COMMON_WORDS = new Set(
   `AIDE ALL AN AND ARE AREA ART AS AT AUTO AWAY BACK BAR BASE BEER BEST BIG BIKE BODY BONUS BOX BUS BUSY BY CAFE CAFÉ
   CAKE CALL CAR CARE CASH CHEF CLUB COOK CREW DATA DAY DAYS DELI DESK DISH DOG DOOR DRY EARN EASY END FAIR FARM FAST
@@ -57,7 +58,7 @@ function removeSegment(title: string, source: string): string {
   return endsWithRoles(role) ? role : remainder;
 }
 
-/** Among lower-case words, a lone word in capitals is a credential or a brand, unless it is a known word. */
+/** An unknown word with no neighbor in capitals is a credential if it is short, or a brand among lower-case words. */
 function isAcronym(word: string, index: number, title: string): boolean {
   if (COMMON_WORDS.has(word)) return false;
   if (word.length <= MAX_ACRONYM_LENGTH || LONG_ACRONYMS.has(word)) return true;
@@ -65,7 +66,7 @@ function isAcronym(word: string, index: number, title: string): boolean {
   const hasUpperCaseNeighbor =
     /\p{Lu}{2}(?:[ /-]| [/&] )$/u.test(title.slice(0, index)) ||
     /^(?:[ /-]| [/&] )\p{Lu}{2}/u.test(title.slice(index + word.length));
-  return /\p{Ll}/u.test(title) && !hasUpperCaseNeighbor;
+  return !hasUpperCaseNeighbor && (/\p{Ll}/u.test(title) || word.length <= MAX_CREDENTIAL_LENGTH);
 }
 
 function convertCapitals(title: string): string | undefined {
