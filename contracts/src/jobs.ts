@@ -9,7 +9,7 @@ import { createTextSchema } from './text';
 
 export const TITLE_LENGTH = { minLength: 5, maxLength: 100 };
 export const DESCRIPTION_LENGTH = { minLength: 100, maxLength: 10_000 };
-const MAX_LOCATION_LENGTH = 200;
+export const MAX_LOCATION_LENGTH = 200;
 export const MAX_SCREENING_QUESTIONS = 5;
 export const MAX_PROMPT_LENGTH = 200;
 export const MAX_CHOICE_COUNT = 8;

@@ -18,6 +18,12 @@ export const locationQuerySchema = z.object({
 
 export const postcodeQuerySchema = z.object({ postcode: z.string().max(32) });
 
+const locationChoiceSchema = localitySchema.extend({
+  /** Text for the Location field that resolves to this city alone. */
+  location: z.string(),
+});
+export type LocationChoice = z.output<typeof locationChoiceSchema>;
+
 /** `city` is empty when the text names only a state or country other than the company's. */
 export const resolvedLocationSchema = localitySchema.extend({
   coordinates: coordinatesSchema.nullable(),
@@ -27,6 +33,8 @@ export const resolvedLocationSchema = localitySchema.extend({
   isFound: z.boolean(),
   /** The text read as a town that the gazetteer lacks. A job's `isTownConfirmed` makes it the city. */
   unlistedTown: localitySchema.nullable(),
+  /** For ambiguous text, the resolved city and then the other one that it can mean. Otherwise empty. */
+  choices: z.array(locationChoiceSchema).default([]),
 });
 export type ResolvedLocation = z.output<typeof resolvedLocationSchema>;
 

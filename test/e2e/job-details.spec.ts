@@ -93,9 +93,12 @@ test('Pay shows the nearby range, keeps a stored minimum, and reads a typed rang
   await expect(getField(page, 'Maximum pay')).toHaveValue('850');
 });
 
-test('"Remote" turns the switch on, and an unlisted town can be confirmed', async ({ page, environment }) => {
+test('"Remote" turns the switch on, and an unlisted or ambiguous town can be confirmed', async ({
+  page,
+  environment,
+}) => {
   const owner = await createTestCompany(environment);
-  const draft = await createTestDraft(owner);
+  const draft = await createTestDraft(owner, { title: 'Barista - Quillby Flats' });
   await openJobEditor(page, owner, draft);
   await fillLocation(page, 'Remote');
   await expect(page.getByRole('switch', { name: /^Remote/ })).toBeChecked();
@@ -105,6 +108,15 @@ test('"Remote" turns the switch on, and an unlisted town can be confirmed', asyn
   await page.getByRole('checkbox', { name: /^Use “Quillby Flats”/ }).click();
   await expect(getVisibleText(page, 'Boards will list it in Quillby Flats, CO.')).toBeVisible();
   await waitForServerJob(owner, draft.id, { city: 'Quillby Flats', region: 'CO', remote: false });
+  await closeDetailSheet(page);
+  await getButton(page, /^Ad check/).click();
+  await getButton(page, 'Use “Barista”').click();
+  await getButton(page, 'Dismiss').click();
+
+  await fillLocation(page, 'Berkeley');
+  await expect(getVisibleText(page, 'Boards will list it in Denver, CO.')).toBeVisible();
+  await getButton(page, 'Berkeley, CA').click();
+  await waitForServerJob(owner, draft.id, { location: 'Berkeley, CA', city: 'Berkeley', region: 'CA' });
 });
 
 test('nine choices in one question do not keep the others off the server', async ({ page, environment }) => {

@@ -47,6 +47,7 @@ test.each([
     'Main Store',
     'Store 10234',
     'Remote (USA)',
+    'Locations in: Greater Denver',
   ].map((text) => [text, 'Denver', 'CO', 'US']),
   ...[
     'Boulder',
@@ -130,6 +131,48 @@ test.each([
   expect(resolveLocation(text, company)).toMatchObject(company);
 });
 
+const ATLANTA = { city: 'Atlanta', region: 'GA', country: 'US' };
+const SAN_FRANCISCO = { city: 'San Francisco', region: 'CA', country: 'US' };
+
+test.each([
+  ['Berkeley', DENVER, ['Denver', 'Berkeley']],
+  ['Buckhead store', ATLANTA, ['Atlanta', 'Buckhead']],
+  ['the Marina', SAN_FRANCISCO, ['San Francisco', 'Marina']],
+  ['Marina / Cow Hollow', SAN_FRANCISCO, ['San Francisco', 'Marina']],
+  ['Vail', DENVER, ['Vail', 'Denver']],
+  ['Pasadena', DENVER, ['Pasadena', 'Denver']],
+  ['Lakewood Belmar', DENVER, ['Lakewood', 'Denver']],
+  ['Golden Corral', DENVER, ['Denver', 'Golden']],
+])('resolveLocation offers two choices for %j, each of which is unambiguous', (text, company, expectedCities) => {
+  const { city, choices } = resolveLocation(text, company);
+  expect(city).toBe(expectedCities[0]);
+  expect(choices.map((choice) => choice.city)).toEqual(expectedCities);
+  for (const { location, ...locality } of choices)
+    expect(resolveLocation(location, company)).toMatchObject({ ...locality, choices: [] });
+});
+
+test('a choice keeps the typed words', () => {
+  expect(resolveLocation('Berkeley', DENVER).choices).toMatchObject([
+    { location: 'Berkeley, Denver, CO' },
+    { location: 'Berkeley, CA' },
+  ]);
+  expect(resolveLocation('Marina / Cow Hollow', SAN_FRANCISCO).choices[0].location).toBe(
+    'San Francisco, CA (Marina / Cow Hollow)',
+  );
+});
+
+test.each([
+  ['Chicago', DENVER, 'Chicago'],
+  ['Colorado Springs', DENVER, 'Colorado Springs'],
+  ['Golden', DENVER, 'Golden'],
+  ['Golden Triangle', DENVER, 'Denver'],
+  ['Highland', DENVER, 'Denver'],
+  ['Berkeley, CA', DENVER, 'Berkeley'],
+  ['Berkeley', SAN_FRANCISCO, 'Berkeley'],
+])('resolveLocation offers no choice for %j', (text, company, city) => {
+  expect(resolveLocation(text, company)).toMatchObject({ city, choices: [] });
+});
+
 test.each([
   ['Remote', true],
   ['Denver or remote', true],
@@ -145,6 +188,7 @@ test.each([
   ['smallville', 'Denver', { city: 'Smallville', region: 'CO', country: 'US' }],
   ['12 Oak St, Smallville, KS', '', { city: 'Smallville', region: 'KS', country: 'US' }],
   ['Boulder, TX', '', { city: 'Boulder', region: 'TX', country: 'US' }],
+  ['Golden Meadows', 'Denver', { city: 'Golden Meadows', region: 'CO', country: 'US' }],
   ['Main Store', 'Denver', null],
   ['1400 Larimer St', 'Denver', null],
 ])('resolveLocation finds no city in %j, uses %j and offers %j', (text, city, unlistedTown) => {

@@ -4,17 +4,18 @@ import { AD_RULES_DATE } from '@hirebell/contracts/ad-check/pay-rules';
 import { SCAM_RULES } from '@hirebell/contracts/ad-check/scam-rules';
 import type { JobInput, JobInputName } from '@hirebell/contracts/job-input';
 import type { Job } from '@hirebell/contracts/jobs';
+import { getBoardLocality } from '@hirebell/contracts/location';
 import { formatCount } from '@hirebell/contracts/text';
 import { useState } from 'react';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { ArrowCounterClockwiseIcon, LifebuoyIcon, LightbulbIcon, MagnifyingGlassIcon } from '@/components/ui/icons';
+import { flexStyles } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { flexStyles } from '@/components/ui/layout';
 import { useMembership } from '@/context/session-provider';
 import { useListedJobs } from '@/hooks/use-listed-jobs';
 import { useResolvedLocation } from '@/hooks/use-resolved-location';
@@ -37,7 +38,9 @@ interface AdCheckProps {
 function useFindings(job: Job, { title, description, screeningQuestions }: JobInput): AdFinding[] {
   const { company } = useMembership();
   const now = useServerTime();
-  const locality = useResolvedLocation(job.location);
+  const resolved = useResolvedLocation(job.location);
+  // The stored city of a draft is behind a queued edit, but that of a published job is final.
+  const locality = resolved && job.status === 'draft' ? getBoardLocality(resolved, job.isTownConfirmed) : undefined;
   const activeJobs = useListedJobs('active');
   const liveJobs = job.status === 'draft' || job.status === 'live' ? activeJobs.filter(({ id }) => id !== job.id) : [];
   // A selection refers to the text as typed, which may differ from the saved text.

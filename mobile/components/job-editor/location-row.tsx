@@ -1,5 +1,6 @@
+import { formatCompanyLocation } from '@hirebell/contracts/companies';
 import { formatJobLocation } from '@hirebell/contracts/jobs';
-import { getBoardLocality, isRemoteLocation } from '@hirebell/contracts/location';
+import { getBoardLocality, isRemoteLocation, type Locality } from '@hirebell/contracts/location';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 import { useController } from 'react-hook-form';
 
@@ -13,8 +14,19 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useResolvedLocation } from '@/hooks/use-resolved-location';
 
 import { AutoHeightField } from './auto-height-field';
-import { SheetRow, type FormRowProps } from './sheet-row';
+import { LocationChoices } from './location-choices';
 import { LocationSuggestions } from './location-suggestions';
+import { SheetRow, type FormRowProps } from './sheet-row';
+
+/** Names the boards' city when the typed location does not show it. */
+function formatCityNote(location: string, locality: Locality | undefined, isAmbiguous: boolean): string {
+  if (!locality) return '';
+  if (isAmbiguous) return ` · In ${formatCompanyLocation(locality)}? Tap to check`;
+  if (locality.city === '') return ' · No city for boards';
+  return normalizeSearchText(location).includes(normalizeSearchText(locality.city))
+    ? ''
+    : ` · Listed in ${locality.city}`;
+}
 
 export function LocationRow({ control, onCopy, ...sheetState }: FormRowProps & { onCopy?(): void }) {
   const {
@@ -30,13 +42,18 @@ export function LocationRow({ control, onCopy, ...sheetState }: FormRowProps & {
   const latestResult = useResolvedLocation(location);
   const resolved = isEmpty ? undefined : latestResult;
   const locality = resolved && getBoardLocality(resolved, isTownConfirmed);
-  const isCityImplied = locality && !normalizeSearchText(location).includes(normalizeSearchText(locality.city));
+  const choices = resolved && !isTownConfirmed ? resolved.choices : [];
   const errorText = fieldState.error?.message;
 
   function changeLocation(text: string, isConfirmed = false): void {
     setLocation(text);
     setIsTownConfirmed(isConfirmed);
     if (isRemoteLocation(text) !== isRemoteLocation(location)) setRemote(isRemoteLocation(text));
+  }
+
+  function selectLocation(text: string, isConfirmed?: boolean): void {
+    changeLocation(text, isConfirmed);
+    sheetState.onClose();
   }
 
   const header = (
@@ -61,14 +78,13 @@ export function LocationRow({ control, onCopy, ...sheetState }: FormRowProps & {
       {...{ ...sheetState, isEmpty, errorText, header }}
       icon={MapPinIcon}
       label="Location"
-      summary={formatJobLocation({ location, remote }) + (isCityImplied ? ` · Listed in ${locality.city}` : '')}
+      summary={formatJobLocation({ location, remote }) + formatCityNote(location, locality, choices.length > 0)}
     >
+      {choices.length > 0 && <LocationChoices choices={choices} onSelect={selectLocation} />}
       <LocationSuggestions
         location={location}
-        onSelect={(suggestion) => {
-          changeLocation(suggestion.label, suggestion.isTownConfirmed);
-          sheetState.onClose();
-        }}
+        excludedLabels={choices.map((choice) => choice.location)}
+        onSelect={({ label, isTownConfirmed }) => selectLocation(label, isTownConfirmed)}
       />
       <ListGroup inSheet>
         {resolved?.unlistedTown && (

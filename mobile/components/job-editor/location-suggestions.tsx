@@ -10,15 +10,18 @@ import { createLocationSuggestionsQuery } from '@/lib/api/locations';
 
 interface LocationSuggestionsProps {
   location: string;
+  /** Locations that the sheet already offers. */
+  excludedLabels: string[];
   onSelect(suggestion: LocationSuggestion): void;
 }
 
 /** Lists the company's earlier locations and, once the user types, the matching cities. */
-export function LocationSuggestions({ location, onSelect }: LocationSuggestionsProps) {
+export function LocationSuggestions({ location, excludedLabels, onSelect }: LocationSuggestionsProps) {
   const [initialLocation] = useState(location);
   const text = useDebouncedValue(location === initialLocation ? '' : location);
   const { data } = useQuery({ ...createLocationSuggestionsQuery(text), placeholderData: keepPreviousData });
-  const suggestions = data?.items.filter(({ label }) => text !== '' || label !== location) ?? [];
+  const suggestions =
+    data?.items.filter(({ label }) => (text !== '' || label !== location) && !excludedLabels.includes(label)) ?? [];
 
   return (
     suggestions.length > 0 && (

@@ -37,6 +37,7 @@ describe('lookup routes', () => {
       isRemote: true,
       isFound: true,
       unlistedTown: null,
+      choices: [],
     });
   });
 

@@ -1,8 +1,8 @@
 import type { Locality } from '@hirebell/contracts/location';
 
+import { createNameKey } from '../../../assets/name-key.js';
 import { findToponyms, findZipCode, type Toponym } from './gazetteer';
 import { LocationText } from './location-text';
-import { createNameKey } from '../../../assets/name-key.js';
 import { findAddressCity, isInArea, measureMiles, type Address } from './proximity';
 
 /** A ZIP code this close to a town's center can belong to it under another postal name. */

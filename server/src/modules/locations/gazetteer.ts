@@ -7,8 +7,8 @@ import type { Coordinates, Locality } from '@hirebell/contracts/location';
 import { findRegion } from '@hirebell/contracts/regions';
 import { normalizeParserInput } from '@hirebell/contracts/text';
 
-import { resolveAssetPath } from '../../platform/assets/asset-files';
 import { createNameKey } from '../../../assets/name-key.js';
+import { resolveAssetPath } from '../../platform/assets/asset-files';
 
 export interface Toponym extends Locality {
   coordinates: Coordinates;

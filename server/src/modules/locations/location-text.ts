@@ -29,10 +29,12 @@ const isCrossingConnector = createWordTest('and &');
 const isLandmarkPreposition = createWordTest('near to from outside');
 const isStreetSuffix = createWordTest(`st street ave avenue rd road blvd boulevard dr drive ln lane way pkwy parkway
   hwy highway ct court pl plaza mall broadway`);
+const isDistrictWord = createWordTest(`park square heights hills? creek lakes? valley triangle village gate point
+  river beach bay gardens? yards?`);
 const isUnitWord = createWordTest('suite ste unit store box room apt');
 /** Words that stand beside a city without changing which one it is. */
 export const isGenericWord = createWordTest(`the our all greater metro metropolitan area region city downtown uptown
-  midtown central center centre (north|south)?(east|west)(ern)? (north|south)(ern)? [ns][ew]? [ew] side suburbs?
+  midtown central center centre (north|south)?(east|west)(ern)? (north|south)(ern)? [ns][ew]? [ew] side shore suburbs?
   surrounding main stores? shop cafe restaurant office branch campus warehouse hq locations? various multiple remote
   remotely fully only hybrid onsite site person based anywhere work home wfh olde? town airport kitchen bakery salon clinic`);
 
@@ -75,6 +77,11 @@ export class LocationText {
     return isStreetSuffix(this.tokens[index]) || this.tokens[index]?.toLowerCase() === 'county';
   }
 
+  /** Whether the word at `index` makes a district of the name before it, as in "Golden Triangle". */
+  isDistrictSuffix(index: number): boolean {
+    return isDistrictWord(this.tokens[index]);
+  }
+
   /** Whether the name from `start` to `end` is joined to another name, as the streets in "Colfax and Madison" are. */
   isPairedName(start: number, end: number): boolean {
     const isPair = (connector?: string, word?: string) => isCrossingConnector(connector) && !isGenericWord(word);
@@ -105,8 +112,9 @@ export class LocationText {
       if (country) areas.push({ region: null, country });
       if (areas.length === 0) continue;
       const nextToken = this.tokens[end];
-      // In "Portland or remote", "or" is not Oregon.
-      const isComplete = isConnector(phrase) ? isPunctuation(nextToken) || isPostcode(nextToken) : this.isNameEnd(end);
+      // In "Portland or remote", "or" is not Oregon, and "in:" is not Indiana.
+      const endsAddress = (isPunctuation(nextToken) && nextToken !== ':') || isPostcode(nextToken);
+      const isComplete = isConnector(phrase) ? endsAddress : this.isNameEnd(end);
       if (isComplete || this.readAreas(end).some((area) => !area.region)) return areas;
     }
     return [];

@@ -2,9 +2,9 @@ import { findCountryName } from '@hirebell/contracts/countries';
 import type { Locality, LocationSuggestion } from '@hirebell/contracts/location';
 import { findRegion } from '@hirebell/contracts/regions';
 
+import { createNameKey } from '../../../assets/name-key.js';
 import type { Context } from '../../platform/context';
 import { findToponyms, findToponymsByPrefix, findZipCode, type Toponym } from './gazetteer';
-import { createNameKey } from '../../../assets/name-key.js';
 import { createOrigin, rankToponyms, type Address } from './proximity';
 
 const MAX_SUGGESTION_COUNT = 6;
