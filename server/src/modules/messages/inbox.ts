@@ -18,17 +18,22 @@ const IS_UNANSWERED_DECLINE = sql<0 | 1>`(declineType <=> 'bulk' AND messages.st
 
 const sortKeySchema = z.tuple([z.literal([0, 1]), z.coerce.date(), idSchema]);
 
-function selectConversations({ database }: Context, { companyId, userId }: MemberActor) {
+function selectLastMessages({ database }: Context, { companyId, userId }: MemberActor) {
   return database
     .selectFrom('conversations')
-    .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
-    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .innerJoin('messages', (join) =>
-      join.onRef('messages.applicantId', '=', 'applicants.id').onRef('messages.position', '=', 'lastPosition'),
+      join.onRef('messages.applicantId', '=', 'conversations.applicantId').onRef('position', '=', 'lastPosition'),
     )
     .leftJoin('unread_conversations as unread', (join) =>
-      join.onRef('unread.applicantId', '=', 'applicants.id').on('unread.userId', '=', userId),
+      join.onRef('unread.applicantId', '=', 'conversations.applicantId').on('unread.userId', '=', userId),
     )
+    .where('conversations.companyId', '=', companyId);
+}
+
+function selectConversations(context: Context, member: MemberActor) {
+  return selectLastMessages(context, member)
+    .innerJoin('applicants', 'applicants.id', 'conversations.applicantId')
+    .innerJoin('jobs', 'jobs.id', 'applicants.jobId')
     .select([
       'conversations.applicantId',
       'applicants.name as applicantName',
@@ -43,8 +48,7 @@ function selectConversations({ database }: Context, { companyId, userId }: Membe
       'messages.status',
       'isAutoReply',
       sql<0 | 1>`attachments IS NOT NULL`.as('hasAttachments'),
-    ])
-    .where('conversations.companyId', '=', companyId);
+    ]);
 }
 
 function createSearchCondition(search: string) {
@@ -78,8 +82,7 @@ function mapConversation(row: InferResult<ReturnType<typeof selectConversations>
 }
 
 async function countUnansweredDeclines(context: Context, member: MemberActor): Promise<number> {
-  const { conversationCount } = await selectConversations(context, member)
-    .clearSelect()
+  const { conversationCount } = await selectLastMessages(context, member)
     .select(({ fn }) => fn.countAll<number>().as('conversationCount'))
     .where(IS_UNANSWERED_DECLINE, '=', 1)
     .executeTakeFirstOrThrow();
@@ -92,20 +95,39 @@ export async function listConversations(
   member: MemberActor,
   { search, isUnansweredDecline, cursor, limit }: ConversationListQuery,
 ): Promise<ConversationPage> {
+  const { database } = context;
   const isFiltered = isUnansweredDecline !== undefined;
   let query = selectConversations(context, member);
   if (isFiltered) query = query.where(IS_UNANSWERED_DECLINE, '=', isUnansweredDecline ? 1 : 0);
   if (search) query = query.where(createSearchCondition(search));
   if (cursor) query = query.where(createCursorCondition(cursor));
-  const rows = await query
-    .orderBy(IS_UNREAD, 'desc')
+  query = query
     .orderBy('lastMessageAt', 'desc')
     .orderBy('conversations.applicantId', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit + 1);
+  // Sorting by IS_UNREAD would read every conversation. STRAIGHT_JOIN takes the read ones in the order of byActivity.
+  const unreadPage = query.where('unreadCount', 'is not', null).as('unreadPage');
+  const readPage = query
+    .where('unreadCount', 'is', null)
+    .modifyFront(sql`STRAIGHT_JOIN`)
+    .as('readPage');
+
+  const [rows, retryableMessageCount, unansweredDeclineCount] = await Promise.all([
+    database
+      .selectFrom(unreadPage)
+      .selectAll()
+      .unionAll(database.selectFrom(readPage).selectAll())
+      .orderBy(IS_UNREAD, 'desc')
+      .orderBy('lastMessageAt', 'desc')
+      .orderBy('applicantId', 'desc')
+      .limit(limit + 1)
+      .execute(),
+    countRetryableMessages(context, member.companyId),
+    isFiltered && !cursor ? countUnansweredDeclines(context, member) : undefined,
+  ]);
   return {
     ...createPage(rows, limit, (row) => [row.unreadCount ? 1 : 0, row.lastMessageAt, row.applicantId], mapConversation),
-    retryableMessageCount: await countRetryableMessages(context, member.companyId),
-    unansweredDeclineCount: isFiltered && !cursor ? await countUnansweredDeclines(context, member) : undefined,
+    retryableMessageCount,
+    unansweredDeclineCount,
   };
 }
