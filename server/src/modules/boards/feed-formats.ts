@@ -7,7 +7,7 @@ import type { BoardAd } from '../../adapters/board-client';
 import type { ServerSettings } from '../../platform/context';
 import { renderDescriptionHtml } from '../ads';
 import { formatAdLocation, mapBoardAd, type BoardAdRow } from './board-ads';
-import { FeedWriter, type ElementValues } from './feed-xml';
+import { renderEnvelope, type ElementValues } from './feed-xml';
 import { createApplyData, restrictHtml } from './indeed-format';
 
 type JobMapper = (ad: BoardAd, row: BoardAdRow, board: FeedBoard, settings: ServerSettings) => ElementValues;
@@ -158,10 +158,10 @@ const JOB_MAPPERS: Record<NonNullable<FeedBoard['feedFormat']>, JobMapper> = {
   }),
 };
 
-export function createFeedWriter(settings: ServerSettings, board: FeedBoard): FeedWriter {
+export function renderFeedEnvelope(settings: ServerSettings, board: FeedBoard) {
   return board.feedFormat === 'adzuna'
-    ? new FeedWriter('jobs', {})
-    : new FeedWriter('source', { publisher: 'Hirebell', publisherurl: `${settings.publicUrl}/careers` });
+    ? renderEnvelope('jobs', {})
+    : renderEnvelope('source', { publisher: 'Hirebell', publisherurl: `${settings.publicUrl}/careers` });
 }
 
 export function mapFeedJob(settings: ServerSettings, board: FeedBoard, row: BoardAdRow): ElementValues {

@@ -1,40 +1,28 @@
 import { normalizeMultilineText } from '@hirebell/contracts/text';
-import { createCB } from 'xmlbuilder2';
+import { fragment } from 'xmlbuilder2';
 
 /** Keyed by element name. A null value has no element. */
 export type ElementValues = Record<string, string | null>;
 
-/** Writes one feed in chunks. Each method returns the XML that no earlier call has returned. */
-export class FeedWriter {
-  private readonly chunks: string[] = [];
-  private readonly builder = createCB({ data: (chunk: string) => this.chunks.push(chunk) });
-
-  constructor(rootName: string, headerValues: ElementValues) {
-    this.builder.dec({ version: '1.0', encoding: 'utf-8' }).ele(rootName);
-    this.writeElements(headerValues);
+function appendElements(parent: ReturnType<typeof fragment>, values: ElementValues) {
+  for (const [name, value] of Object.entries(values)) {
+    if (value === null) continue;
+    const element = parent.ele(name);
+    // A section cannot hold "]]>". Normalization comes first: dropping a character that XML forbids can form one.
+    for (const section of normalizeMultilineText(value).split(/(?<=\]\])(?=>)/)) element.dat(section);
   }
+  return parent;
+}
 
-  writeJobs(jobs: ElementValues[]): string {
-    for (const job of jobs) {
-      this.builder.ele('job');
-      this.writeElements(job);
-      this.builder.up();
-    }
-    return this.chunks.splice(0).join('');
-  }
+/** Returns the XML before and after a feed's jobs. */
+export function renderEnvelope(rootName: string, headerValues: ElementValues) {
+  const header = appendElements(fragment(), headerValues).end();
+  return { start: `<?xml version="1.0" encoding="utf-8"?><${rootName}>${header}`, end: `</${rootName}>` };
+}
 
-  endFeed(): string {
-    this.builder.end();
-    return this.chunks.splice(0).join('');
-  }
-
-  private writeElements(values: ElementValues): void {
-    for (const [name, value] of Object.entries(values)) {
-      if (value === null) continue;
-      this.builder.ele(name);
-      // A section cannot hold "]]>". Normalization comes first: dropping a character that XML forbids can form one.
-      for (const section of normalizeMultilineText(value).split(/(?<=\]\])(?=>)/)) this.builder.dat(section);
-      this.builder.up();
-    }
-  }
+/** One fragment for each batch, because the library's callback API creates a document for every node. */
+export function renderJobElements(jobs: ElementValues[]): string {
+  const batch = fragment();
+  for (const job of jobs) appendElements(batch.ele('job'), job);
+  return batch.end();
 }

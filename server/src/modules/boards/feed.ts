@@ -13,7 +13,8 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { signalChange } from '../changes';
 import { selectBoardAds } from './board-ads';
-import { createFeedWriter, mapFeedJob } from './feed-formats';
+import { mapFeedJob, renderFeedEnvelope } from './feed-formats';
+import { renderJobElements } from './feed-xml';
 
 export const FEED_BATCH_SIZE = 200;
 
@@ -23,13 +24,16 @@ type JobRevision = { jobId: string; revision: number };
 async function* generateFeed(context: Context, board: FeedBoard, pendingBatches: JobRevision[][]) {
   const { settings } = context;
   const now = context.clock.now();
-  const writer = createFeedWriter(settings, board);
+  const envelope = renderFeedEnvelope(settings, board);
+  yield envelope.start;
 
   // A job's expiresAt never changes, so concurrent writes cannot make this keyset skip or repeat one.
   let cursor: { expiresAt: Date; jobId: string } | undefined = { expiresAt: now, jobId: '' };
   while (cursor) {
     const { expiresAt, jobId }: NonNullable<typeof cursor> = cursor;
     const rows = await selectBoardAds(context, board.id, now)
+      // Starts from byExpiry of `jobs`. Starting from `companies`, each batch would sort every live job.
+      .modifyFront(sql`STRAIGHT_JOIN`)
       .where((eb) => eb('expiresAt', '>', expiresAt).or(eb('expiresAt', '=', expiresAt).and('jobs.id', '>', jobId)))
       .orderBy('expiresAt')
       .orderBy('jobs.id')
@@ -38,10 +42,10 @@ async function* generateFeed(context: Context, board: FeedBoard, pendingBatches:
     const pendingRows = rows.filter((row) => row.status === 'pending');
     if (pendingRows.length > 0)
       pendingBatches.push(pendingRows.map((row) => ({ jobId: row.jobId, revision: row.revision })));
-    yield writer.writeJobs(rows.map((row) => mapFeedJob(settings, board, row)));
+    yield renderJobElements(rows.map((row) => mapFeedJob(settings, board, row)));
     cursor = rows[FEED_BATCH_SIZE - 1];
   }
-  yield writer.endFeed();
+  yield envelope.end;
 }
 
 /** A job that was edited or ended during the fetch has a newer revision, and keeps its status. */
