@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { hasInterviewStarted, type InterviewStatus } from '@hirebell/contracts/interview-summary';
 import { findOverlappingBooking } from '@hirebell/contracts/interview-times';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -6,7 +8,7 @@ import type { Context } from '../../platform/context';
 import { HttpError } from '../../platform/http/http-error';
 import { announceChange, type ChangeOrigin } from './announcements';
 import { selectBookedInterviews } from './booked-interviews';
-import { savePendingInterview, updateInterview, type Interviewee, type InterviewRow } from './interview-rows';
+import { savePendingInterviews, updateInterviews, type Interviewee, type InterviewRow } from './interview-rows';
 import { enqueueReminder } from './reminders';
 
 interface Booking extends Pick<InterviewRow, 'interviewerId' | 'durationMinutes' | 'location'> {
@@ -45,7 +47,9 @@ export async function saveBooking(
     throw new HttpError(409, 'time_taken', `startTime ${startTime.toISOString()} overlaps another interview`);
 
   const endTime = addMinutes(startTime, durationMinutes);
-  const interviewId = await savePendingInterview(transaction, interviewee, { ...booking, endTime, status: 'booked' });
+  const fields = { ...booking, endTime, status: 'booked' } as const;
+  const [interviewId] = await savePendingInterviews(transaction, [interviewee], fields);
+  assert.ok(interviewId);
   const isChange = interview?.id === interviewId && interview.status === 'booked';
   await announceChange(transaction, interviewee.id, isChange ? 'changed' : 'booked', origin);
   await enqueueReminder(transaction, interviewId, startTime);
@@ -61,7 +65,7 @@ export async function cancelPendingInterview(
   // First, because the cancellation names the time.
   await announceChange(transaction, interview.applicantId, 'canceled', origin);
   const status: InterviewStatus = origin.actor === 'candidate' ? 'candidate_canceled' : 'canceled';
-  await updateInterview(transaction, interview.id, {
+  await updateInterviews(transaction, [interview.id], {
     status,
     startTime: null,
     endTime: null,

@@ -61,33 +61,38 @@ export async function lockInterviewee(
   return interviewee;
 }
 
-export async function updateInterview(
+export async function updateInterviews(
   { database }: Context,
-  interviewId: string,
+  interviewIds: string[],
   changes: Updateable<DatabaseSchema['interviews']>,
 ): Promise<void> {
-  await database.updateTable('interviews').set(changes).where('id', '=', interviewId).execute();
+  if (interviewIds.length === 0) return;
+  await database.updateTable('interviews').set(changes).where('id', 'in', interviewIds).execute();
 }
 
 /**
- * Writes `fields` to the applicant's pending interview, and returns its id. One that has started stays as it is,
+ * Writes `fields` to each applicant's pending interview, and returns their ids. One that has started stays as it is,
  * in the export and in both calendars, and a new one follows it.
  */
-export async function savePendingInterview(
+export async function savePendingInterviews(
   transaction: Context,
-  { id: applicantId, companyId, interview }: Interviewee,
+  interviewees: Interviewee[],
   fields: Pick<InterviewRow, 'status' | 'interviewerId' | 'durationMinutes' | 'location'> & Partial<InterviewRow>,
-): Promise<string> {
+): Promise<string[]> {
   const createdAt = transaction.clock.now();
-  if (interview && !hasInterviewStarted(interview, createdAt)) {
-    await updateInterview(transaction, interview.id, fields);
-    return interview.id;
+  const pendingIds = [];
+  const startedIds = [];
+  const newRows = [];
+  for (const { id: applicantId, companyId, interview } of interviewees) {
+    if (interview && !hasInterviewStarted(interview, createdAt)) {
+      pendingIds.push(interview.id);
+      continue;
+    }
+    if (interview) startedIds.push(interview.id);
+    newRows.push({ ...fields, id: randomUUID(), applicantId, companyId, createdAt });
   }
-  if (interview) await updateInterview(transaction, interview.id, { latestFlag: null });
-  const id = randomUUID();
-  await transaction.database
-    .insertInto('interviews')
-    .values({ ...fields, id, applicantId, companyId, createdAt })
-    .execute();
-  return id;
+  await updateInterviews(transaction, pendingIds, fields);
+  await updateInterviews(transaction, startedIds, { latestFlag: null });
+  if (newRows.length > 0) await transaction.database.insertInto('interviews').values(newRows).execute();
+  return [...pendingIds, ...newRows.map(({ id }) => id)];
 }

@@ -20,7 +20,7 @@ import { createNotFoundError, createValidationError } from '../../platform/http/
 import { changeStage } from '../applicants';
 import { getJobRow } from '../jobs';
 import { createBulkMessages, type MessageSender } from '../messages';
-import { listInterviewees, savePendingInterview, type Interviewee } from './interview-rows';
+import { listInterviewees, savePendingInterviews, type Interviewee } from './interview-rows';
 
 /** Returns false for a replay. */
 async function insertInvitation(
@@ -98,7 +98,7 @@ export function inviteApplicants(
 
     const details = { durationMinutes: request.durationMinutes, location: request.location || job.location };
     const offer = { ...details, invitationId: request.id, lastOfferedTime, interviewerId: userId };
-    for (const invitee of invitees) await savePendingInterview(transaction, invitee, { ...offer, status: 'invited' });
+    await savePendingInterviews(transaction, invitees, { ...offer, status: 'invited' });
     await changeStage(transaction, companyId, jobId, {
       applicantIds: invitees.map(({ id }) => id),
       stage: 'interview',

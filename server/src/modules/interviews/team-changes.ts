@@ -12,7 +12,7 @@ import { cancelPendingInterview, isSameBooking, saveBooking } from './bookings';
 import {
   listInterviewees,
   lockInterviewee,
-  updateInterview,
+  updateInterviews,
   type ApplicantKey,
   type Interviewee,
 } from './interview-rows';
@@ -90,7 +90,7 @@ export async function detachInterview(transaction: Context, key: ApplicantKey): 
   const interviewee = await lockInterviewee(transaction, key);
   if (!interviewee.interview) return;
   await cancelPendingInterview(transaction, interviewee, { actor: 'team' });
-  await updateInterview(transaction, interviewee.interview.id, { latestFlag: null });
+  await updateInterviews(transaction, [interviewee.interview.id], { latestFlag: null });
 }
 
 export function setNoShow(context: Context, key: ApplicantKey, isNoShow: boolean): Promise<void> {
@@ -102,6 +102,6 @@ export function setNoShow(context: Context, key: ApplicantKey, isNoShow: boolean
         'interview_not_started',
         `applicantId ${key.applicantId} has no interview that has started`,
       );
-    await updateInterview(transaction, interview.id, { status: isNoShow ? 'no_show' : 'booked' });
+    await updateInterviews(transaction, [interview.id], { status: isNoShow ? 'no_show' : 'booked' });
   });
 }
