@@ -1,3 +1,4 @@
+import { createTestApplicant } from '../support/applicant-factories';
 import { createTestCompany, createTestDraft, publishDraft, publishTestJob } from '../support/factories';
 import { waitForIdleTasks } from '../support/wait';
 import {
@@ -10,7 +11,8 @@ import {
   waitForPersistedText,
 } from './support/fixtures';
 
-const SERVER_FAILURE = { status: 503, headers: { 'access-control-allow-origin': '*' } };
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+const SERVER_FAILURE = { status: 503, headers: CORS_HEADERS };
 
 test('an open job sends only the change check, and after a change receives only what differs', async ({
   page,
@@ -29,6 +31,37 @@ test('an open job sends only the change check, and after a change receives only 
   await owner.api.patch('/me', { name: 'Maya Lind' });
   await expect.poll(() => responses).toEqual(expect.arrayContaining(['200 /me', `304 /jobs/${job.id}`]));
   await expect(getVisibleText(page, job.title)).toBeVisible();
+});
+
+test('on an untouched screen, time alone renews only signed URLs, and a touch refetches the rest', async ({
+  page,
+  environment,
+}) => {
+  const owner = await createTestCompany(environment);
+  const applicant = await createTestApplicant(environment, await publishTestJob(owner));
+  const applicantPath = `/applicants/${applicant.id}`;
+  const revisions = { revision: '1', idleRevision: '1' };
+  await page.route('**/me/revision', (route) => route.fulfill({ headers: CORS_HEADERS, json: revisions }));
+  const paths = [];
+  page.on('response', (response) => paths.push(new URL(response.url()).pathname));
+  async function listPathsAfter(durationMs) {
+    paths.length = 0;
+    await expect(async () => {
+      await page.clock.fastForward(durationMs);
+      expect(paths.slice(-2)).toEqual(['/me/revision', '/me/revision']);
+    }).toPass({ intervals: [200] });
+    return paths;
+  }
+  await page.clock.install();
+  await openApp(page, owner, applicantPath);
+  await expect(getVisibleText(page, applicant.name)).toBeVisible();
+  await listPathsAfter(1000);
+  await page.clock.fastForward('03:00');
+
+  revisions.revision = '2';
+  expect(new Set(await listPathsAfter(10_000))).toEqual(new Set(['/me/revision', applicantPath]));
+  await page.mouse.move(100, 100);
+  expect(await listPathsAfter(1000)).toContain('/me');
 });
 
 test('a screen that failed to load recovers without a change or a tap', async ({ page, environment }) => {

@@ -56,6 +56,7 @@ export function createApplicantQuery(applicantId: string) {
   return queryOptions({
     queryKey: cacheKeys.applicant(applicantId),
     queryFn: () => requestJson(applicantSchema, { url: `/applicants/${applicantId}` }),
+    meta: { hasSignedUrls: true },
   });
 }
 

@@ -1,7 +1,8 @@
 // The app's only poll. When the company's revision differs, every query on screen is refetched and the others become
-// stale. A query opts out with `staleTime: Infinity`.
+// stale. A query opts out with `staleTime: Infinity`. While nobody touches the app, the revision's periodic change
+// refetches only the queries with `meta: { hasSignedUrls: true }`, and the next touch refetches the others.
 
-import { revisionSchema } from '@hirebell/contracts/changes';
+import { revisionSchema, type Revisions } from '@hirebell/contracts/changes';
 import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 
 import { createStore } from '@/lib/store';
@@ -22,8 +23,16 @@ export function recordInteraction(): void {
   interactionTimeStore.setState(Date.now());
 }
 
+function isUserIdle(): boolean {
+  return Date.now() - interactionTimeStore.getState() > IDLE_TIMEOUT_MS;
+}
+
 function isRefreshable({ observers }: Query): boolean {
   return observers.length === 0 || observers.some(({ options }) => options.staleTime !== Infinity);
+}
+
+function hasSignedUrls({ meta }: Query): boolean {
+  return meta?.hasSignedUrls === true;
 }
 
 function hasTransientError({ state: { error } }: Query): boolean {
@@ -40,7 +49,8 @@ async function refreshQueries(predicate: (query: Query) => boolean): Promise<voi
 /** Checks for changes while the app is online and in the foreground. Returns the function that stops checking. */
 export function startChangeCheck(): () => void {
   // Unknown at first, so the first check also covers a change since the first screen loaded.
-  let knownRevision: string | undefined;
+  let knownRevisions: Revisions | undefined;
+  let refreshedRevision: string | undefined;
   let delayMs = MAX_ACTIVE_DELAY_MS;
   let lastCheckTimeMs = Date.now();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -49,10 +59,12 @@ export function startChangeCheck(): () => void {
 
   async function checkRevision(): Promise<void> {
     if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
-    const { revision } = await requestJson(revisionSchema, { url: '/me/revision' });
-    const isChanged = revision !== knownRevision;
-    knownRevision = revision;
-    await refreshQueries((query) => isChanged || hasTransientError(query));
+    const { revision, idleRevision } = await requestJson(revisionSchema, { url: '/me/revision' });
+    const isChanged = isUserIdle() ? idleRevision !== knownRevisions?.idleRevision : revision !== refreshedRevision;
+    const mayUrlsExpire = revision !== knownRevisions?.revision;
+    knownRevisions = { revision, idleRevision };
+    if (isChanged) refreshedRevision = revision;
+    await refreshQueries((query) => isChanged || (mayUrlsExpire && hasSignedUrls(query)) || hasTransientError(query));
   }
 
   async function runCheck(): Promise<void> {
@@ -68,8 +80,7 @@ export function startChangeCheck(): () => void {
   function scheduleCheck(): void {
     clearTimeout(timer);
     if (isChecking || isStopped) return;
-    const isIdle = Date.now() - interactionTimeStore.getState() > IDLE_TIMEOUT_MS;
-    const intervalMs = isIdle ? delayMs : Math.min(delayMs, MAX_ACTIVE_DELAY_MS);
+    const intervalMs = isUserIdle() ? delayMs : Math.min(delayMs, MAX_ACTIVE_DELAY_MS);
     // The elapsed time is negative after the device's clock has been set back.
     timer = setTimeout(runCheck, intervalMs - Math.max(0, Date.now() - lastCheckTimeMs));
   }

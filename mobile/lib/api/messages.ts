@@ -50,6 +50,7 @@ export function createMessageListQuery(applicantId: string) {
     queryKey: cacheKeys.messages(applicantId),
     queryFn: ({ pageParam }) =>
       requestJson(messagePageSchema, { url: `/applicants/${applicantId}/messages`, params: { cursor: pageParam } }),
+    meta: { hasSignedUrls: true },
     ...cursorPaging,
   });
 }

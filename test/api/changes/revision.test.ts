@@ -116,6 +116,24 @@ test('the revision changes within the 10 minutes that a signed URL lasts', async
   expect(await changesRevision(owner, () => environment.clock.advanceTime(9 * 60_000))).toBe(true);
 });
 
+test('the idle revision changes with a write, and otherwise once an hour', async () => {
+  const owner = await createTestCompany(environment);
+  await getSettledRevision(owner);
+  const idleRevisions = new Set();
+  const recordIdleRevision = async () => idleRevisions.add((await owner.api.get('/me/revision')).idleRevision);
+  await recordIdleRevision();
+  for (let index = 0; index < 6; index += 1) {
+    environment.clock.advanceTime(10 * 60_000);
+    await recordIdleRevision();
+  }
+  expect(idleRevisions.size).toBe(2);
+
+  await createTestDraft(owner);
+  await getSettledRevision(owner);
+  await recordIdleRevision();
+  expect(idleRevisions.size).toBe(3);
+});
+
 test('a signal waits for no lock on the company, and a rolled-back transaction signals nothing', async () => {
   const owner = await createTestCompany(environment);
   const subject = { companyId: owner.company.id };

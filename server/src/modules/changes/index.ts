@@ -1,5 +1,5 @@
-import { revisionSchema } from '@hirebell/contracts/changes';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { revisionSchema, type Revisions } from '@hirebell/contracts/changes';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Context } from '../../platform/context';
 import { getActor } from '../../platform/http/access';
@@ -12,17 +12,23 @@ export { RevisionWriter } from './revision-writer';
 
 /** Covers what changes without a signal: days left, page views, and signed URLs, which last at least 10 minutes. */
 const REFRESH_PERIOD_MS = 9 * millisecondsInMinute;
+const IDLE_REFRESH_PERIOD_MS = millisecondsInHour;
 
-async function getRevision({ database, clock }: Context, { companyId, tokenHash }: Actor): Promise<string> {
-  // Each session has its own phase, so that the apps do not all refetch at once.
-  const periodIndex = Math.floor((clock.now().getTime() + tokenHash.readUInt32BE()) / REFRESH_PERIOD_MS);
-  if (!companyId) return String(periodIndex);
+async function getCompanyRevision({ database }: Context, companyId: string): Promise<number> {
   const row = await database
     .selectFrom('company_revisions')
     .select('revision')
     .where('companyId', '=', companyId)
     .executeTakeFirst();
-  return `${periodIndex}.${row?.revision ?? 0}`;
+  return row?.revision ?? 0;
+}
+
+async function getRevisions(context: Context, { companyId, tokenHash }: Actor): Promise<Revisions> {
+  // Each session has its own phase, so that the apps do not all refetch at once.
+  const timeMs = context.clock.now().getTime() + tokenHash.readUInt32BE();
+  const suffix = companyId ? `.${await getCompanyRevision(context, companyId)}` : '';
+  const formatRevision = (periodMs: number) => `${Math.floor(timeMs / periodMs)}${suffix}`;
+  return { revision: formatRevision(REFRESH_PERIOD_MS), idleRevision: formatRevision(IDLE_REFRESH_PERIOD_MS) };
 }
 
 /** Not part of closing a company, because a batch in progress can insert the row again. */
@@ -39,7 +45,7 @@ export const changesModule: ServerModule = {
       '/me/revision',
       // Every open app repeats this request, which would fill the log.
       { config: { access: 'user' }, logLevel: 'warn', schema: { response: { 200: revisionSchema } } },
-      async (request) => ({ revision: await getRevision(context, getActor(request)) }),
+      (request) => getRevisions(context, getActor(request)),
     );
   },
 };
