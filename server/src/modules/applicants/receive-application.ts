@@ -20,6 +20,8 @@ interface ApplicationSubmission extends Omit<Application, 'job' | 'content'> {
   answers?: Record<string, string> | null;
   /** A file over MAX_RESUME_BYTES is not stored, and the applicant is marked `resumeTooLarge`. */
   resume?: NamedFile | null;
+  /** The caller left out a file that it knows to be over that limit. */
+  isResumeOmitted?: boolean;
   /** Marks the submission, which then causes no confirmation or push, and replaces no genuine record. */
   possibleSpam?: boolean;
 }
@@ -27,10 +29,10 @@ interface ApplicationSubmission extends Omit<Application, 'job' | 'content'> {
 async function createContent(
   context: Context,
   job: ReceivingJob,
-  { name, phone, coverLetter, answers, resume, possibleSpam = false }: ApplicationSubmission,
+  { name, phone, coverLetter, answers, resume, isResumeOmitted = false, possibleSpam = false }: ApplicationSubmission,
 ): Promise<Application['content']> {
   const resumeByteCount = resume?.content.length ?? 0;
-  const resumeTooLarge = resumeByteCount > MAX_RESUME_BYTES;
+  const resumeTooLarge = isResumeOmitted || resumeByteCount > MAX_RESUME_BYTES;
   return {
     name,
     ...createPhoneFields(phone, job.country),

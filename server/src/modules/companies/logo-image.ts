@@ -1,11 +1,11 @@
 import { LOGO_SIZE, MAX_AVIF_LOGO_PIXELS, MAX_LOGO_PIXELS } from '@hirebell/contracts/companies';
 import { lightColors } from '@hirebell/contracts/design-tokens';
 import { fileTypeFromBuffer } from 'file-type';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { getErrorMessage } from '../../platform/errors';
 import { HttpError } from '../../platform/http/http-error';
+import { highMemoryLimit } from '../../platform/uploads/memory-limit';
 
 const NEAR_WHITE_LEVEL = 235;
 // SVG is excluded because its rendering cost is not bounded by its byte or pixel count.
@@ -15,15 +15,13 @@ const SUPPORTED_EXTENSIONS = ['png', 'apng', 'jpg', 'webp', 'gif', 'avif', 'tif'
 sharp.cache(false);
 // Each further thread holds rows of its own.
 sharp.concurrency(1);
-// libvips holds every pixel of a progressive JPEG, an interlaced PNG, a GIF or an AVIF, however small its file.
-const decodingLimit = pLimit(1);
 
 function throwUnsupportedImage(cause: unknown): never {
   throw new HttpError(400, 'unsupported_image', `The logo cannot be decoded: ${getErrorMessage(cause)}`);
 }
 
-/** Reads only the header, so no pixel of an image over the limit is decoded. */
-async function assertSupportedImage(content: Buffer): Promise<void> {
+/** Throws for an unsupported image. Reads only the header, so no pixel of an image over the limit is decoded. */
+async function readPixelCount(content: Buffer): Promise<number> {
   const fileType = await fileTypeFromBuffer(content).catch(throwUnsupportedImage);
   if (!SUPPORTED_EXTENSIONS.includes(fileType?.ext ?? ''))
     throwUnsupportedImage(`its format is not one of ${SUPPORTED_EXTENSIONS.join(', ')}`);
@@ -36,6 +34,7 @@ async function assertSupportedImage(content: Buffer): Promise<void> {
     const message = `The logo is ${width}x${height}, over the limit of ${maxPixelCount} pixels`;
     throw new HttpError(413, 'too_many_pixels', message);
   }
+  return width * height;
 }
 
 function resizeToSquare(content: Buffer): Promise<Buffer> {
@@ -58,6 +57,8 @@ async function addBackground(square: Buffer): Promise<Buffer> {
 
 /** Returns a square PNG without metadata. */
 export async function convertLogo(content: Buffer): Promise<Buffer> {
-  await assertSupportedImage(content);
-  return addBackground(await decodingLimit(resizeToSquare, content));
+  // libvips holds every pixel of a progressive JPEG, an interlaced PNG, a GIF or an AVIF, however small its file.
+  // The app sends at most LOGO_SIZE pixels a side.
+  const isLarge = (await readPixelCount(content)) > LOGO_SIZE ** 2;
+  return addBackground(await (isLarge ? highMemoryLimit(resizeToSquare, content) : resizeToSquare(content)));
 }

@@ -8,6 +8,7 @@ import pLimit from 'p-limit';
 import { resolveAssetPath } from '../../platform/assets/asset-files';
 import type { Context } from '../../platform/context';
 import { HttpError } from '../../platform/http/http-error';
+import { highMemoryLimit } from '../../platform/uploads/memory-limit';
 import { readDocument } from './document-files';
 import type { StoredDocument } from './stored-document';
 
@@ -63,7 +64,6 @@ export function hasSearchableText({ mimeType }: StoredDocument): boolean {
 
 /**
  * Returns the start of a document's text, or '' when it cannot be parsed. It rejects only when the file store does.
- * Call it from the `documents` queue, which bounds the number of processes apart from the viewer's.
  */
 export async function extractSearchableText(context: Context, document: StoredDocument): Promise<string> {
   const format = getDocumentFormat(document.mimeType);
@@ -72,7 +72,12 @@ export async function extractSearchableText(context: Context, document: StoredDo
     const text =
       format === 'text'
         ? content.toString()
-        : await runExtraction(Readable.from(content), format === 'pdf' ? 'pdf' : 'word', BACKGROUND_TIMEOUT_MS);
+        : await highMemoryLimit(
+            runExtraction,
+            Readable.from(content),
+            format === 'pdf' ? 'pdf' : 'word',
+            BACKGROUND_TIMEOUT_MS,
+          );
     return text.slice(0, MAX_SEARCHABLE_LENGTH);
   } catch {
     context.logger.info({ documentId: document.id }, 'Text extraction failed, so the document is not searchable');

@@ -1,9 +1,9 @@
 import type { Hmac } from 'node:crypto';
 
+import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import { MAX_STORED_PHONE_LENGTH } from '@hirebell/contracts/applications';
 import { truncateText } from '@hirebell/contracts/text';
 import { millisecondsInHour } from 'date-fns/constants';
-import pLimit from 'p-limit';
 
 import type { Context } from '../../platform/context';
 import { isEqualSecret } from '../../platform/crypto/secrets';
@@ -12,8 +12,8 @@ import { decodeBase64, receiveApplication } from '../applicants';
 import type { GatewayApplication } from './application-schema';
 
 export const MAX_REQUEST_BYTES = 30 * 1024 * 1024;
-/** Parsing a request takes several times its size in memory, and a board can wait. */
-export const largeRequestLimit = pLimit(1);
+/** Base64 adds a third, and its line breaks a few percent. */
+const MAX_ENCODED_RESUME_LENGTH = MAX_RESUME_BYTES * 1.5;
 /** Boards remove ads late, so an ended job accepts their applicants for this long. */
 const GRACE_PERIOD_HOURS = 72;
 /** The lengths of the columns. */
@@ -57,6 +57,13 @@ async function getAcceptingJob({ database, clock }: Context, jobId: string, boar
   return job;
 }
 
+function decodeResumeFile({ fileName, base64 }: { fileName: string; base64: string }) {
+  // Decoding takes several times the file's size in memory.
+  if (base64.length > MAX_ENCODED_RESUME_LENGTH) return { isResumeOmitted: true };
+  // A file that the board failed to encode is stored as it was sent.
+  return { resume: { fileName, content: decodeBase64(base64) ?? Buffer.from(base64) } };
+}
+
 /** Text that does not fit its own field is appended to the cover letter, so that all of it stays readable. */
 function createSubmission({ name, email, phone = '', coverLetter, answers, resume }: GatewayApplication) {
   const storedName = truncateText(name, MAX_STORED_LENGTHS.name);
@@ -74,11 +81,7 @@ function createSubmission({ name, email, phone = '', coverLetter, answers, resum
     phone: storedPhone,
     coverLetter: paragraphs.filter(Boolean).join('\n\n'),
     answers: typeof answers === 'object' ? answers : null,
-    // A file that the board failed to encode is stored as it was sent.
-    resume:
-      typeof resume === 'object'
-        ? { fileName: resume.fileName, content: decodeBase64(resume.base64) ?? Buffer.from(resume.base64) }
-        : null,
+    ...(typeof resume === 'object' && decodeResumeFile(resume)),
   };
 }
 

@@ -6,11 +6,11 @@ import type { CatalogBoard } from '../../adapters/board-catalog';
 import { BOARD_ID_HEADER, createBoardHmac, SIGNATURE_HEADER, TIMESTAMP_HEADER } from '../../adapters/board-signature';
 import type { Context } from '../../platform/context';
 import type { HttpApp } from '../../platform/server-module';
+import { highMemoryLimit } from '../../platform/uploads/memory-limit';
 import { registerResumeParser } from '../applicants';
 import { gatewayApplicationSchema } from './application-schema';
 import {
   createSignatureError,
-  largeRequestLimit,
   MAX_REQUEST_BYTES,
   receiveBoardApplication,
   verifyBodySignature,
@@ -36,7 +36,7 @@ function verifyHeaders(context: Context, request: FastifyRequest): void {
 
 export function registerGatewayRoute(app: HttpApp, context: Context): void {
   app.addHook('onRequest', async (request) => verifyHeaders(context, request));
-  registerResumeParser(app, largeRequestLimit, (request, chunks) => {
+  registerResumeParser(app, highMemoryLimit, (request, chunks) => {
     const { headers } = request;
     const hmac = createBoardHmac(getSendingBoard(context, request).secret, String(headers[TIMESTAMP_HEADER]));
     const signature = String(headers[SIGNATURE_HEADER]).toLowerCase();

@@ -9,12 +9,12 @@ import type { FeedBoard } from '../../adapters/board-catalog';
 import type { Context } from '../../platform/context';
 import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import type { HttpApp } from '../../platform/server-module';
+import { highMemoryLimit } from '../../platform/uploads/memory-limit';
 import { registerResumeParser } from '../applicants';
 import { signalChange } from '../changes';
 import { gatewayApplicationSchema, type GatewayApplication } from './application-schema';
 import {
   createSignatureError,
-  largeRequestLimit,
   MAX_REQUEST_BYTES,
   receiveBoardApplication,
   verifyBodySignature,
@@ -100,7 +100,7 @@ async function insertBoardApplication({ database }: Context, row: BoardApplicati
 
 export function registerIndeedApplyRoute(app: HttpApp, context: Context): void {
   app.addHook('onRequest', async (request) => void getSendingBoard(context, request));
-  registerResumeParser(app, largeRequestLimit, (request, chunks) =>
+  registerResumeParser(app, highMemoryLimit, (request, chunks) =>
     verifyBodySignature(chunks, createHmac('sha1', getSendingBoard(context, request).secret), {
       headerName: SIGNATURE_HEADER,
       signature: String(request.headers[SIGNATURE_HEADER]),

@@ -1,8 +1,8 @@
-import pLimit from 'p-limit';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 
 import type { Context } from '../../platform/context';
 import { getRedactedErrorMessage } from '../../platform/errors';
+import { highMemoryLimit } from '../../platform/uploads/memory-limit';
 import { processUpload } from '../../platform/uploads/process-upload';
 import { findMailbox, ReceivedMail, SmtpRefusal, type Mailbox } from './mailboxes';
 
@@ -21,8 +21,6 @@ async function* readMailChunks(stream: SMTPServerDataStream): AsyncIterable<Buff
 
 class MailReceiver {
   private readonly mailboxes = new WeakMap<SMTPServerAddress, Mailbox>();
-  /** The parser holds several copies of an email, so parsing one large email at a time bounds the memory. */
-  private readonly largeMailLimit = pLimit(1);
 
   constructor(private readonly context: Context) {}
 
@@ -33,7 +31,7 @@ class MailReceiver {
   }
 
   acceptData(stream: SMTPServerDataStream, envelope: SMTPServerEnvelope): Promise<void> {
-    return processUpload(readMailChunks(stream), (source) => this.storeMail(source, envelope), this.largeMailLimit);
+    return processUpload(readMailChunks(stream), (source) => this.storeMail(source, envelope), highMemoryLimit);
   }
 
   private async storeMail(source: Buffer, { mailFrom, rcptTo }: SMTPServerEnvelope) {
