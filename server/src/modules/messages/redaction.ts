@@ -15,8 +15,9 @@ const CHUNK_OVERLAP_BYTES = 4096;
 const MAX_DECODED_MAIL_COUNT = 20;
 const MAIL_CONTENT_TYPES = ['message/rfc822', 'message/global'];
 
+/** Also masks a line break within the token, whose second line would otherwise read as the candidate's words. */
 function maskToken(match: string, prefix: string): string {
-  return prefix + match.slice(prefix.length).replace(/[\w-]/g, 'x');
+  return prefix.padEnd(match.length, 'x');
 }
 
 /** Keeps the length, so that the offsets within a file stay valid. */
