@@ -9,6 +9,7 @@ import { resolveAssetPath } from '../../platform/assets/asset-files';
 import type { Context } from '../../platform/context';
 import { HttpError } from '../../platform/http/http-error';
 import { highMemoryLimit } from '../../platform/uploads/memory-limit';
+import { largeUploadLimit } from '../../platform/uploads/process-upload';
 import { readDocument } from './document-files';
 import type { StoredDocument } from './stored-document';
 
@@ -20,6 +21,8 @@ const BACKGROUND_TIMEOUT_MS = 30_000;
 const MAX_SEARCHABLE_LENGTH = 50_000;
 const SEARCHABLE_FORMATS = ['pdf', 'docx', 'doc', 'text'];
 
+type Parser = 'pdf' | 'word';
+
 const executeFile = promisify(execFile);
 // One process at a time bounds the memory.
 const viewerLimit = pLimit(1);
@@ -28,7 +31,7 @@ const viewerLimit = pLimit(1);
  * A parser can loop and allocate without bound on a crafted file, so it runs in a child process: exhausting a worker
  * thread's heap can abort the whole server.
  */
-async function runExtraction(content: Readable, parser: 'pdf' | 'word', timeoutMs: number): Promise<string> {
+async function runExtraction(content: Readable, parser: Parser, timeoutMs: number): Promise<string> {
   try {
     const execution = executeFile(process.execPath, [resolveAssetPath('processes/extract-text.js'), parser], {
       env: {},
@@ -58,6 +61,11 @@ export async function extractWordText(openContent: () => Promise<Readable>): Pro
   return viewerLimit(async () => runExtraction(await openContent(), 'word', VIEWER_TIMEOUT_MS));
 }
 
+/** Queues behind the waiting uploads, so that its process does not add to the memory of a burst. */
+function runBackgroundExtraction(content: Buffer, parser: Parser): Promise<string> {
+  return largeUploadLimit(() => highMemoryLimit(runExtraction, Readable.from(content), parser, BACKGROUND_TIMEOUT_MS));
+}
+
 export function hasSearchableText({ mimeType }: StoredDocument): boolean {
   return SEARCHABLE_FORMATS.includes(getDocumentFormat(mimeType) ?? '');
 }
@@ -72,12 +80,7 @@ export async function extractSearchableText(context: Context, document: StoredDo
     const text =
       format === 'text'
         ? content.toString()
-        : await highMemoryLimit(
-            runExtraction,
-            Readable.from(content),
-            format === 'pdf' ? 'pdf' : 'word',
-            BACKGROUND_TIMEOUT_MS,
-          );
+        : await runBackgroundExtraction(content, format === 'pdf' ? 'pdf' : 'word');
     return text.slice(0, MAX_SEARCHABLE_LENGTH);
   } catch {
     context.logger.info({ documentId: document.id }, 'Text extraction failed, so the document is not searchable');

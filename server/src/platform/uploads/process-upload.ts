@@ -9,7 +9,7 @@ const MAX_BUFFERED_BYTES = 256 * 1024;
 /** A body sent one byte at a time would otherwise hold an object per byte. */
 const MAX_BUFFERED_CHUNK_COUNT = 512;
 
-const largeUploadLimit = pLimit(2);
+export const largeUploadLimit = pLimit(2);
 
 /** The file is unlinked, so its space is freed when it is closed or the process ends. */
 async function openTemporaryFile(): Promise<FileHandle> {
