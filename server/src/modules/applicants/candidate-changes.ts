@@ -9,7 +9,13 @@ import type { Context } from '../../platform/context';
 import type { DatabaseSchema, TableRow } from '../../platform/database/schema';
 import { runTransaction } from '../../platform/database/transaction';
 import { HttpError } from '../../platform/http/http-error';
-import { deleteDocument, hashDocument, storeDocument, type NamedFile, type StoredDocument } from '../documents';
+import {
+  commitOrDeleteDocument,
+  findContentHash,
+  storeDocument,
+  type NamedFile,
+  type StoredDocument,
+} from '../documents';
 import { getJobLabel, lockJobRow } from '../jobs';
 import { enqueuePushes, lockActiveMemberIds } from '../notifications';
 import { lockApplicantRow, type ApplicantRow } from './applicant-rows';
@@ -82,16 +88,9 @@ async function commitFileChange(
   createChange: (document: StoredDocument) => Change,
 ): Promise<void> {
   const document = await storeDocument(context, key.companyId, file);
-  let isUnused = false;
-  try {
-    isUnused = !(await commitChange(context, key, createChange(document)));
-  } catch (error) {
-    // After a database error the commit may have succeeded, so the file must stay.
-    isUnused = error instanceof HttpError;
-    throw error;
-  } finally {
-    if (isUnused) await deleteDocument(context, document);
-  }
+  await commitOrDeleteDocument(context, document, async () => ({
+    isStored: await commitChange(context, key, createChange(document)),
+  }));
 }
 
 /** Keeps the replaced values as an earlier submission. */
@@ -133,7 +132,7 @@ export function addCertificate(context: Context, key: ApplicationKey, file: Name
     certificate,
     async applyChange(transaction, { id }) {
       const documents = [certificate, ...(await listCertificates(transaction, id))];
-      const hashes = await Promise.all(documents.map((document) => hashDocument(transaction, document)));
+      const hashes = await Promise.all(documents.map((document) => findContentHash(transaction, document)));
       if (new Set(hashes).size < documents.length) return false;
       if (documents.length > MAX_CERTIFICATE_COUNT)
         throw new HttpError(409, 'certificate_limit', `applicantId ${id} has ${MAX_CERTIFICATE_COUNT} certificates`);

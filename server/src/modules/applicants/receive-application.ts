@@ -3,8 +3,7 @@ import { MAX_RESUME_BYTES } from '@hirebell/contracts/applicants';
 import type { Context } from '../../platform/context';
 import { parseJsonColumn } from '../../platform/database/columns';
 import type { TableRow } from '../../platform/database/schema';
-import { HttpError } from '../../platform/http/http-error';
-import { deleteDocument, storeDocument, type NamedFile } from '../documents';
+import { commitOrDeleteDocument, storeDocument, type NamedFile } from '../documents';
 import type { Application } from './application';
 import { storeApplication } from './store-application';
 import { createPhoneFields } from './submissions';
@@ -59,16 +58,8 @@ export async function receiveApplication(
   submission: ApplicationSubmission,
 ): Promise<{ applicantId: string; isNew: boolean }> {
   const content = await createContent(context, job, submission);
-  let isResumeUnused = false;
-  try {
-    const { isStored, ...result } = await storeApplication(context, { ...submission, job, content });
-    isResumeUnused = !isStored;
-    return result;
-  } catch (error) {
-    // After a database error the commit may have succeeded, so the file must stay.
-    isResumeUnused = error instanceof HttpError;
-    throw error;
-  } finally {
-    if (isResumeUnused && content.resume) await deleteDocument(context, content.resume);
-  }
+  const { applicantId, isNew } = await commitOrDeleteDocument(context, content.resume, () =>
+    storeApplication(context, { ...submission, job, content }),
+  );
+  return { applicantId, isNew };
 }

@@ -7,7 +7,7 @@ import type { Selectable } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { parseJsonColumn, serializeJsonColumn } from '../../platform/database/columns';
-import { createDocumentLinks, hashDocument, type StoredDocument } from '../documents';
+import { createDocumentLinks, findContentHash, type StoredDocument } from '../documents';
 import type { SubmissionColumns } from './tables';
 
 /** The fields of an applicant that a repeated application can replace. */
@@ -95,5 +95,5 @@ export async function hasEqualContent(
   if (!isDeepStrictEqual(omitIdentity(first), omitIdentity(second))) return false;
   if (!first.resume || !second.resume || first.resume.id === second.resume.id) return true;
 
-  return (await hashDocument(context, first.resume)) === (await hashDocument(context, second.resume));
+  return (await findContentHash(context, first.resume)) === (await findContentHash(context, second.resume));
 }

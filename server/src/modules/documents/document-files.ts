@@ -7,7 +7,7 @@ import { getCompanyFileKey } from '../../adapters/file-store';
 import type { Context } from '../../platform/context';
 import type { TableRow } from '../../platform/database/schema';
 import { enqueueFileDeletions } from '../../platform/files/file-deletion';
-import { createNotFoundError } from '../../platform/http/http-error';
+import { createNotFoundError, HttpError } from '../../platform/http/http-error';
 import type { DocumentKey, StoredDocument } from './stored-document';
 
 export function getDocumentFileKey({ companyId, id }: DocumentKey): string {
@@ -34,7 +34,7 @@ export function getDocument(context: Context, key: DocumentKey): Promise<StoredD
 }
 
 /** Returns the SHA-256 of the content, or undefined when the document is missing. */
-export async function hashDocument(context: Context, key: DocumentKey): Promise<string | undefined> {
+export async function findContentHash(context: Context, key: DocumentKey): Promise<string | undefined> {
   return (await selectDocument(context, key).select('contentHash').executeTakeFirst())?.contentHash;
 }
 
@@ -57,6 +57,21 @@ async function deleteRows({ database }: Context, keys: DocumentKey[]): Promise<v
 export async function deleteDocument(context: Context, key: DocumentKey): Promise<void> {
   await deleteRows(context, [key]);
   await context.fileStore.deleteFiles(getDocumentFileKey(key));
+}
+
+/** Runs `commit`, which may reference the new `document`, and deletes the document when it certainly did not. */
+export async function commitOrDeleteDocument<Result extends { isStored: boolean }>(
+  context: Context,
+  document: DocumentKey | null,
+  commit: () => Promise<Result>,
+): Promise<Result> {
+  const result = await commit().catch(async (error: unknown) => {
+    // After a database error the commit may have succeeded, so the file must stay.
+    if (document && error instanceof HttpError) await deleteDocument(context, document);
+    throw error;
+  });
+  if (document && !result.isStored) await deleteDocument(context, document);
+  return result;
 }
 
 /** Call it in the transaction that drops the last reference to the documents. */

@@ -14,7 +14,14 @@ import { documentsMigrations } from './migrations';
 import { registerViewerAssets } from './viewer-assets';
 import { sendViewerPage } from './viewer-page';
 
-export { deleteDocument, enqueueDocumentDeletions, hashDocument, openDocument, readDocument } from './document-files';
+export {
+  commitOrDeleteDocument,
+  deleteDocument,
+  enqueueDocumentDeletions,
+  findContentHash,
+  openDocument,
+  readDocument,
+} from './document-files';
 export { extractSearchableText, hasSearchableText } from './document-text';
 export { createDocumentLinks, storeDocument, type NamedFile } from './documents';
 export { getMigratedKey, readMigratedFile } from './legacy-files';

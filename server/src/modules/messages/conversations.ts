@@ -11,7 +11,7 @@ import { createNotFoundError } from '../../platform/http/http-error';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { generateRelayToken, getReplyAddress } from './relay-addresses';
 
-type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
+export type NewMessage = Omit<Insertable<DatabaseSchema['messages']>, 'position' | 'createdAt'>;
 
 function formatSubject(language: Language, jobTitle: string, companyName: string): string {
   const { mail, jobPage } = getCatalog(language);

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { normalizeSingleLineText, truncateText } from '@hirebell/contracts/text';
+import { truncateText } from '@hirebell/contracts/text';
 
 import type { Context } from '../../platform/context';
 import { hashToken } from '../../platform/crypto/secrets';
@@ -8,16 +6,14 @@ import { serializeJsonColumn } from '../../platform/database/columns';
 import { runTransaction } from '../../platform/database/transaction';
 import { getErrorCode, isDuplicateKeyError } from '../../platform/errors';
 import { deleteDocument, storeDocument } from '../documents';
-import { enqueuePushes, lockActiveMemberIds } from '../notifications';
-import { appendMessages, incrementUnreadCounts, lockConversations } from './conversations';
 import { describeBounce, failMessage } from './delivery-status';
+import { appendInboundMessage } from './inbound-messages';
 import type { InboundMail } from './mail-parsing';
 import { parseRelayAddress } from './relay-addresses';
 import { extractReplyText } from './reply-text';
 
 const MAX_BODY_LENGTH = 10_000;
 const MAX_COMPARED_MESSAGES = 20;
-const PUSH_PREVIEW_LENGTH = 140;
 
 export interface MailDestination {
   applicantId: string;
@@ -80,39 +76,16 @@ function createDeliveredUpdate({ database }: Context) {
   return database.updateTable('messages').set({ status: 'delivered', failureReason: null });
 }
 
-export async function enqueueMessagePushes(
-  transaction: Context,
-  { applicantId, applicantName, companyId, jobId }: Omit<MailDestination, 'applicantEmail'>,
-  memberIds: string[],
-  body: string,
-): Promise<void> {
-  await enqueuePushes(transaction, companyId, memberIds, {
-    type: 'new_message',
-    jobId,
-    applicantId,
-    title: applicantName,
-    body: truncateText(normalizeSingleLineText(body), PUSH_PREVIEW_LENGTH) || 'Replied to your message',
-  });
-}
-
-async function recordReply(transaction: Context, destination: MailDestination, mail: InboundMail, body: string) {
-  const { applicantId, companyId } = destination;
-  const memberIds = await lockActiveMemberIds(transaction, companyId);
-  await incrementUnreadCounts(transaction, applicantId, memberIds);
-  // An auto-reply may say that the mailbox is no longer read, so it proves no delivery.
-  if (mail.classification.type === 'auto_reply') return;
-
+/** A reply proves the delivery of the message that it answers, and of those before it. */
+async function markAnsweredMessages(transaction: Context, destination: MailDestination, mail: InboundMail) {
   const originalMessage = await findOriginalMessage(transaction, destination, mail);
-  if (originalMessage) {
-    await createDeliveredUpdate(transaction).where('id', '=', originalMessage.id).execute();
-    await createDeliveredUpdate(transaction)
-      .where('applicantId', '=', applicantId)
-      .where('status', '=', 'sent')
-      .where('position', '<', originalMessage.position)
-      .execute();
-  }
-
-  await enqueueMessagePushes(transaction, destination, memberIds, body);
+  if (!originalMessage) return;
+  await createDeliveredUpdate(transaction).where('id', '=', originalMessage.id).execute();
+  await createDeliveredUpdate(transaction)
+    .where('applicantId', '=', destination.applicantId)
+    .where('status', '=', 'sent')
+    .where('position', '<', originalMessage.position)
+    .execute();
 }
 
 async function listSentBodies({ database }: Context, applicantId: string): Promise<string[]> {
@@ -129,28 +102,24 @@ async function listSentBodies({ database }: Context, applicantId: string): Promi
 
 async function storeInboundMessage(context: Context, destination: MailDestination, mail: InboundMail): Promise<void> {
   const { applicantId, applicantEmail, companyId } = destination;
+  const isAutoReply = mail.classification.type === 'auto_reply';
   const sentBodies = await listSentBodies(context, applicantId);
   const body = truncateText(extractReplyText(mail.text, sentBodies, mail.attachments.length > 0), MAX_BODY_LENGTH);
   const documents = await Promise.all(mail.attachments.map((file) => storeDocument(context, companyId, file)));
 
   try {
     await runTransaction(context, async (transaction) => {
-      await appendMessages(transaction, await lockConversations(transaction, [applicantId]), [
-        {
-          id: randomUUID(),
-          applicantId,
-          direction: 'in',
-          senderEmail: mail.senderEmail === applicantEmail ? null : mail.senderEmail,
-          body,
-          fullEmailText: body === mail.text ? null : mail.text,
-          attachments: documents.length > 0 ? serializeJsonColumn(documents) : null,
-          status: 'delivered',
-          isAutoReply: mail.classification.type === 'auto_reply',
-          mailMessageId: mail.messageId,
-          deduplicationHash: hashToken(`${applicantId}:${mail.deduplicationKey}`),
-        },
-      ]);
-      await recordReply(transaction, destination, mail, body);
+      await appendInboundMessage(transaction, destination, {
+        senderEmail: mail.senderEmail === applicantEmail ? null : mail.senderEmail,
+        body,
+        fullEmailText: body === mail.text ? null : mail.text,
+        attachments: documents.length > 0 ? serializeJsonColumn(documents) : null,
+        isAutoReply,
+        mailMessageId: mail.messageId,
+        deduplicationHash: hashToken(`${applicantId}:${mail.deduplicationKey}`),
+      });
+      // An auto-reply may say that the mailbox is no longer read, so it proves no delivery.
+      if (!isAutoReply) await markAnsweredMessages(transaction, destination, mail);
     });
   } catch (error) {
     const isApplicantDeleted = getErrorCode(error) === 'ER_NO_REFERENCED_ROW_2';

@@ -6,9 +6,8 @@ import { runTransaction } from '../../platform/database/transaction';
 import { isDuplicateKeyError } from '../../platform/errors';
 import { lockApplicantRow } from '../applicants';
 import type { ApplicationAccess } from '../application-links';
-import { lockActiveMemberIds } from '../notifications';
-import { appendMessages, createMissingConversations, incrementUnreadCounts, lockConversations } from './conversations';
-import { enqueueMessagePushes } from './inbound-mail';
+import { createMissingConversations } from './conversations';
+import { appendInboundMessage } from './inbound-messages';
 import { redactText } from './redaction';
 
 /** Stores a message written on the candidate's page. The same `body` from the same `formId` is stored once. */
@@ -23,12 +22,11 @@ export async function receivePageMessage(
     const { name: applicantName, companyId, jobId } = await lockApplicantRow(transaction, applicantId);
     await createMissingConversations(transaction, [applicantId]);
     const deduplicationHash = hashToken(`${applicantId}:${formId}:${body}`);
-    await appendMessages(transaction, await lockConversations(transaction, [applicantId]), [
-      { id: randomUUID(), applicantId, direction: 'in', body, status: 'delivered', deduplicationHash },
-    ]);
-    const memberIds = await lockActiveMemberIds(transaction, companyId);
-    await incrementUnreadCounts(transaction, applicantId, memberIds);
-    await enqueueMessagePushes(transaction, { applicantId, applicantName, companyId, jobId }, memberIds, body);
+    await appendInboundMessage(
+      transaction,
+      { applicantId, applicantName, companyId, jobId },
+      { body, deduplicationHash },
+    );
   }).catch((error: unknown) => {
     if (!isDuplicateKeyError(error)) throw error;
   });
