@@ -16,7 +16,6 @@ import { isDuplicateKeyError } from '../../platform/errors';
 import { publishEvent } from '../../platform/events';
 import { createNotFoundError, HttpError, parseInput } from '../../platform/http/http-error';
 import { clearDeclines, recordDeclines } from '../applicants';
-import { createJobRemovedError } from '../jobs';
 import { appendMessages, createMissingConversations, lockConversations } from './conversations';
 import { enqueueDeliveries } from './delivery';
 import { generateRelayToken } from './relay-addresses';
@@ -67,18 +66,6 @@ function findSkipReason(
   return declinedAt && 'already_declined';
 }
 
-async function assertNoRemovedJob({ database }: Context, applicantIds: string[]): Promise<void> {
-  const removedJob = await database
-    .selectFrom('applicants')
-    .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select('jobId')
-    .where('applicants.id', 'in', applicantIds)
-    .where('removalReason', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
-  if (removedJob) throw createJobRemovedError(removedJob.jobId);
-}
-
 async function storeMessages(
   transaction: Context,
   sender: MessageSender,
@@ -86,7 +73,6 @@ async function storeMessages(
   { declineType, getBody }: OutboundContent,
 ): Promise<void> {
   const applicantIds = recipients.map(({ applicantId }) => applicantId);
-  await assertNoRemovedJob(transaction, applicantIds);
   await createMissingConversations(transaction, applicantIds);
   const lastPositions = await lockConversations(transaction, applicantIds);
   await enforceSendingLimits(

@@ -32,7 +32,7 @@ export function retryMessage(context: Context, member: MemberActor, messageId: s
       .where('id', '=', messageId)
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) return;
-    await enforceRetryLimits(transaction, member.companyId, messageId);
+    await enforceRetryLimits(transaction, member.companyId, applicantId, messageId);
     await enqueueDeliveries(transaction, [applicantId]);
   });
 }

@@ -7,6 +7,7 @@ import { HttpError } from '../../platform/http/http-error';
 import { enforceRateLimit, type RateLimit } from '../../platform/http/rate-limit';
 import type { MemberActor } from '../../platform/sessions/sessions';
 import { assertNotSuspended, enforceQuota, getCompanyRow } from '../companies';
+import { createJobRemovedError } from '../jobs';
 
 const COMPANY_LIMIT: RateLimit = { name: 'messages_per_company', maxCount: 3000, windowMs: millisecondsInDay };
 // A company can enter any address as a walk-in or on its own public form. It cannot forge a board's applicant.
@@ -23,6 +24,18 @@ const MAX_DAILY_MESSAGES_PER_CONVERSATION = 150;
 
 export interface MessageSender extends MemberActor {
   ipAddress: string;
+}
+
+async function assertNoRemovedJob({ database }: Context, applicantIds: string[]): Promise<void> {
+  const removedJob = await database
+    .selectFrom('applicants')
+    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .select('jobId')
+    .where('applicants.id', 'in', applicantIds)
+    .where('removalReason', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (removedJob) throw createJobRemovedError(removedJob.jobId);
 }
 
 /** Only outbound messages count, so that a candidate's mail cannot block the company's. */
@@ -66,10 +79,9 @@ export async function enforceSendingLimits(
   { companyId, ipAddress }: MessageSender,
   recipients: { applicantId: string; sourceBoardId: string; isFirstMessage: boolean }[],
 ): Promise<void> {
-  await enforceConversationLimit(
-    transaction,
-    recipients.map(({ applicantId }) => applicantId),
-  );
+  const applicantIds = recipients.map(({ applicantId }) => applicantId);
+  await assertNoRemovedJob(transaction, applicantIds);
+  await enforceConversationLimit(transaction, applicantIds);
   const sourceIds = recipients.flatMap(({ isFirstMessage, sourceBoardId }) => (isFirstMessage ? [sourceBoardId] : []));
   const directCount = sourceIds.filter(isBuiltInSourceId).length;
   await enforceQuota(transaction, companyId, 'first_messages', { cost: directCount });
@@ -84,8 +96,14 @@ export async function enforceSendingLimits(
   }
 }
 
-export async function enforceRetryLimits(transaction: Context, companyId: string, messageId: string): Promise<void> {
+export async function enforceRetryLimits(
+  transaction: Context,
+  companyId: string,
+  applicantId: string,
+  messageId: string,
+): Promise<void> {
   assertNotSuspended(await getCompanyRow(transaction, companyId));
+  await assertNoRemovedJob(transaction, [applicantId]);
   await enforceRateLimit(transaction, COMPANY_LIMIT, companyId);
   await enforceRateLimit(transaction, RETRY_LIMIT, messageId);
 }
