@@ -73,6 +73,14 @@ test('a candidate applies from the short link in 3 taps', async ({ page, environ
   });
 });
 
+test('a search on a small phone scrolls to its results', async ({ page, environment }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(`${environment.backendUrl}/careers`);
+  await page.getByRole('searchbox', { name: 'Keyword' }).fill('zzz');
+  await getButton(page, 'Search').click();
+  await expect(page.getByRole('heading', { name: 'No jobs match' })).toBeInViewport();
+});
+
 test('a lost connection, a proxy error and a field error each keep the text and the file', async ({
   page,
   environment,
