@@ -1,4 +1,5 @@
-import { createTestCompany, publishTestJob } from '../support/factories';
+import { createTestApplicant } from '../support/applicant-factories';
+import { createTestCompany, publishDraft, publishTestJob, VALID_CARD } from '../support/factories';
 import {
   bookTestInterview,
   createInterviewScenario,
@@ -99,7 +100,10 @@ test('offline, a decline warns of a booking that only the list has', async ({ pa
   await expect(getVisibleText(page, 'also cancels your interview with Ana Ruiz')).toBeVisible();
 });
 
-test('Where defaults to the last one used for the job, after a restart too', async ({ page, environment }) => {
+test('the location, hours and length default to the last ones used, after a restart too', async ({
+  page,
+  environment,
+}) => {
   const { owner, job } = await createInterviewScenario(environment);
   async function openInvitation(name) {
     await startSelection(page);
@@ -109,12 +113,24 @@ test('Where defaults to the last one used for the job, after a restart too', asy
   await openApp(page, owner, `/jobs/${job.id}/applicants`);
   await openInvitation('Ana Ruiz');
   await page.getByRole('group', { name: 'Days' }).getByRole('checkbox').nth(2).click();
+  await chooseChip(page, 'From', '1:30 PM');
+  await chooseChip(page, 'Length', '20 min');
   await getField(page, 'Where').fill('12 Alder St');
   await getButton(page, 'Invite 1 person').click();
   await waitForPersistedText(page, 'last-interview-location');
 
   await page.reload();
   await openInvitation('Ben Cole');
+  await expect(getField(page, 'Where')).toHaveValue('12 Alder St');
+  await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toHaveText([/1:30/, /5:00/, '20 min']);
+
+  await owner.api.put('/billing/card', VALID_CARD);
+  await publishDraft(owner, job.id);
+  await owner.api.post(`/jobs/${job.id}/close`);
+  const repost = await owner.api.post(`/jobs/${job.id}/repost`);
+  await createTestApplicant(environment, repost, { name: 'Cleo Park' });
+  await page.goto(`/jobs/${repost.id}/applicants`);
+  await openInvitation('Cleo Park');
   await expect(getField(page, 'Where')).toHaveValue('12 Alder St');
 });
 

@@ -4,7 +4,7 @@ import { isUpcomingBooking } from '@hirebell/contracts/interview-summary';
 import { findOverlappingBooking, listStartTimes } from '@hirebell/contracts/interview-times';
 import { MAX_OFFERED_TIMES } from '@hirebell/contracts/interviews';
 import { formatCount } from '@hirebell/contracts/text';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { minutesInHour } from 'date-fns/constants';
 
 import { AppButton } from '@/components/ui/app-button';
@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { invitationWrite } from '@/lib/api/interview-writes';
-import { saveLastLocation } from '@/lib/api/interviews';
+import { lastOfferedHoursQuery, saveLastLocation, saveLastOfferedHours } from '@/lib/api/interviews';
 import { splitIntoBatches } from '@/lib/applicants/batches';
 import { formatNameList } from '@/lib/applicants/name-list';
 import { useIsOnline } from '@/lib/offline/connectivity';
@@ -77,8 +77,10 @@ function enqueueInvitation(
 export function InvitationSheet({ jobId, applicants, visible, onClose, onSent }: InvitationSheetProps) {
   const isOnline = useIsOnline();
   const location = applicants[0]?.interview?.location;
+  const { data: lastHours } = useQuery(lastOfferedHoursQuery);
   const { timeZone, now, bookings, draft, editDraft } = useInterviewDraft(jobId, visible, {
     ...DEFAULT_RANGE,
+    ...lastHours,
     ...(location && { location }),
   });
   const { days, startMinute, endMinute, durationMinutes } = draft;
@@ -102,6 +104,7 @@ export function InvitationSheet({ jobId, applicants, visible, onClose, onSent }:
       Promise.all(splitIntoBatches(invitees).map((batch) => enqueueInvitation(jobId, batch, startTimes, draft))),
     onSuccess() {
       saveLastLocation(jobId, draft.location);
+      saveLastOfferedHours({ startMinute, endMinute, durationMinutes });
       onClose();
       onSent?.();
       showToast(isOnline ? `Inviting ${audience}.` : `We’ll invite ${audience} when you’re back online.`);

@@ -16,7 +16,8 @@ export function useInterviewDraft<Fields extends object>(jobId: string, visible:
   const { job } = useJob(jobId, { enabled: visible });
   const { data: bookings = [] } = useScreenQuery({ ...bookedInterviewsQuery, enabled: visible });
   const { data: lastLocation } = useQuery(createLastLocationQuery(jobId));
-  const location = lastLocation || (job?.location ?? '');
+  const { data: previousRoundLocation } = useQuery(createLastLocationQuery(job?.repostOfJobId ?? jobId));
+  const location = lastLocation || previousRoundLocation || (job?.location ?? '');
   const [edits, setEdits] = useState<Partial<Fields> | Partial<InterviewDetails>>({});
 
   return {

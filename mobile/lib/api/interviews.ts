@@ -24,6 +24,22 @@ export function saveLastLocation(jobId: string, location: string): void {
   queryClient.setQueryData(createLastLocationQuery(jobId).queryKey, location.trim());
 }
 
+interface OfferedHours {
+  startMinute: number;
+  endMinute: number;
+  durationMinutes: number;
+}
+
+/** The hours and length of the user's last invitation, for any job. It exists only in this device's cache. */
+export const lastOfferedHoursQuery = queryOptions<OfferedHours>({
+  queryKey: ['last-offered-hours'],
+  queryFn: skipToken,
+});
+
+export function saveLastOfferedHours(hours: OfferedHours): void {
+  queryClient.setQueryData(lastOfferedHoursQuery.queryKey, hours);
+}
+
 export async function cancelInterview(applicantId: string, notifyCandidate = true): Promise<void> {
   await sendRequest({ method: 'DELETE', url: `/applicants/${applicantId}/interview`, params: { notifyCandidate } });
 }
