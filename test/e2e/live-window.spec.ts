@@ -24,6 +24,7 @@ import {
   test,
   waitForPersistedText,
 } from './support/fixtures';
+import { startInputCounter } from './support/input-counter';
 
 test.afterEach(({ environment }) => {
   environment.clock.resumeTime();
@@ -113,12 +114,16 @@ test('hiring again from the expiry email takes three taps', async ({ page, envir
     await createTestApplicant(environment, job, { sourceBoardId });
   await environment.advanceClock(720);
   const mail = await waitForMail(environment, owner.email, /has expired/);
+  const inputCounts = await startInputCounter(page);
   await openApp(page, owner, /Repost this job: (\S+)/.exec(mail.text)[1]);
 
   await getButton(page, 'Repost').click();
   await expect(getVisibleText(page, 'Last time: 2 applicants, $7.50 each')).toBeVisible();
+  await expect(getVisibleText(page, 'Last time: 3 applicants. Add the pay')).toBeVisible();
   await getButton(page, 'Publish').click();
   await page.getByRole('button', { name: /^Confirm.*\$64/ }).click();
+  await expect(getVisibleText(page, 'Your job is live')).toBeVisible();
+  expect(inputCounts).toEqual({ tapCount: 3, keyCount: 0 });
 
   await getButton(page, 'View job').click();
   await expect(getVisibleText(page, /^30 days left$/)).toBeVisible();

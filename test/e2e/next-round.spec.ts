@@ -52,10 +52,15 @@ test('a failing ad goes from its day-3 alert to a replacement with pay', async (
 test('a repost scheduled from the reminder runs at expiry with exactly one receipt', async ({ page, environment }) => {
   const owner = await createTestCompany(environment);
   const job = await publishTestJob(owner, { payMin: 1900 });
+  const applicant = await createTestApplicant(environment, job, { name: 'Ana Silva' });
+  await owner.api.put(`/applicants/${applicant.id}/shortlist`);
   await advanceClockAndWait(environment, 600);
   const reminder = await waitForMail(environment, owner.email, /5 days left/);
   await openApp(page, owner, /Repost when it ends: (\S+)/.exec(reminder.text)[1]);
 
+  for (const name of [/^Ask people you liked first Ana Silva/, 'Review', 'Send to 1 applicant'])
+    await getButton(page, name).click();
+  expect((await waitForMail(environment, applicant.email)).text).toContain('Are you still interested?');
   await getButton(page, 'Confirm $49.00 repost').click();
   await getButton(page, /^Repost scheduled/).click();
   await getButton(page, 'Cancel the repost').click();

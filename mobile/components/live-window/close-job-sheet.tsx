@@ -2,9 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { ForfeitedRefundNotice } from '@/components/billing/forfeited-refund-notice';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
+import { useScreenQuery } from '@/hooks/use-screen-query';
 import { getErrorText } from '@/lib/api/error-text';
 import { closeJob } from '@/lib/api/live-window';
+import { createRepostScheduleQuery } from '@/lib/api/scheduled-reposts';
 
 const ERROR_TEXTS = { job_not_live: 'This job has already ended.' };
 
@@ -15,6 +18,7 @@ interface CloseJobSheetProps {
 }
 
 export function CloseJobSheet({ jobId, visible, onClose }: CloseJobSheetProps) {
+  const { data: schedule } = useScreenQuery({ ...createRepostScheduleQuery(jobId), enabled: visible });
   const closeMutation = useMutation({
     mutationFn: () => closeJob(jobId),
     onSuccess() {
@@ -44,6 +48,7 @@ export function CloseJobSheet({ jobId, visible, onClose }: CloseJobSheetProps) {
       cancelLabel="Keep it live"
       onClose={dismissSheet}
     >
+      {schedule?.scheduledRepost && <Notice tone="info" text="This also cancels your scheduled repost." />}
       <ForfeitedRefundNotice jobId={jobId} />
     </ConfirmSheet>
   );

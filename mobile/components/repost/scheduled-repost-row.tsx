@@ -61,7 +61,7 @@ export function ScheduledRepostRow({ job }: { job: Job }) {
         />
       </ListGroup>
       <ScheduledRepostSheet
-        jobId={job.id}
+        job={job}
         expiresAt={job.expiresAt}
         schedule={schedule}
         visible={isOwner && (isSheetOpen || isOpenedByLink)}

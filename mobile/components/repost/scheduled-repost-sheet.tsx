@@ -1,4 +1,5 @@
 import { formatCardLabel } from '@hirebell/contracts/cards';
+import type { Job } from '@hirebell/contracts/jobs';
 import { LIVE_WINDOW_DAYS } from '@hirebell/contracts/live-window';
 import { formatMoney } from '@hirebell/contracts/money';
 import type { RepostSchedule, ScheduleRepostRequest } from '@hirebell/contracts/scheduled-reposts';
@@ -18,6 +19,7 @@ import { getErrorText } from '@/lib/api/error-text';
 import { updateRepostSchedule } from '@/lib/api/scheduled-reposts';
 import { formatDateTime } from '@/lib/time-text';
 
+import { PastApplicantSummary } from './past-applicant-summary';
 import { PriceSummary } from './price-summary';
 
 const ERROR_TEXTS = {
@@ -27,17 +29,17 @@ const ERROR_TEXTS = {
 };
 
 interface ScheduledRepostSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
-  jobId: string;
+  job: Job;
   expiresAt: string;
   schedule: RepostSchedule;
 }
 
-export function ScheduledRepostSheet({ jobId, expiresAt, schedule, visible, onClose }: ScheduledRepostSheetProps) {
+export function ScheduledRepostSheet({ job, expiresAt, schedule, visible, onClose }: ScheduledRepostSheetProps) {
   const { company } = useMembership();
   const card = useScreenQuery({ ...billingSummaryQuery, enabled: visible }).data?.card;
   const { runAfterDismissal, onDismiss } = useSheetDismissal(onClose);
   const { mutate, reset, isPending, variables, error } = useMutation({
-    mutationFn: (request: ScheduleRepostRequest | undefined) => updateRepostSchedule(jobId, request),
+    mutationFn: (request: ScheduleRepostRequest | undefined) => updateRepostSchedule(job.id, request),
     onSuccess(_result, request) {
       onClose();
       showToast(request ? 'We’ll repost it when it ends.' : 'Repost canceled. Nothing will be charged.');
@@ -88,6 +90,7 @@ export function ScheduledRepostSheet({ jobId, expiresAt, schedule, visible, onCl
       <AppText color="onSurfaceVariant">
         {`On ${formatDateTime(expiresAt, company.timeZone)}, we’ll charge ${card ? formatCardLabel(card) : 'your card'} and run this ad for ${LIVE_WINDOW_DAYS} more days. Your links and flyers keep working.`}
       </AppText>
+      <PastApplicantSummary job={job} />
       <PriceSummary quote={quote} />
       <AppText variant="metadata" weight="regular" color="onSurfaceVariant">
         It happens once, and you can cancel until then. You pay nothing if you fill or close the job, or if the price

@@ -1,5 +1,4 @@
-import { formatJobPay } from '@hirebell/contracts/job-terms';
-import { formatJobLocation, formatJobTitle, publishableJobSchema, type Job } from '@hirebell/contracts/jobs';
+import { publishableJobSchema, type Job } from '@hirebell/contracts/jobs';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { BoardPicker } from '@/components/job-editor/board-picker';
@@ -7,10 +6,8 @@ import { describeUnfinishedJob } from '@/components/job-editor/field-text';
 import { RunningTotal } from '@/components/job-editor/running-total';
 import { StepHeader } from '@/components/navigation/headers';
 import { PastApplicantList } from '@/components/repost/past-applicant-list';
+import { RepostedAdRow } from '@/components/repost/reposted-ad-row';
 import { AppButton } from '@/components/ui/app-button';
-import { NotePencilIcon } from '@/components/ui/icons';
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { PageHeading } from '@/components/ui/page-heading';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -50,21 +47,6 @@ function PublishButton({ job }: { job: Job }) {
     />
   ) : (
     <AppButton label="Ask the owner to publish" onPress={requestPublication} />
-  );
-}
-
-/** A repost opens at this step, so Back does not lead to its details. */
-function RepostedAdRow({ job }: { job: Job }) {
-  return (
-    <ListGroup caption="Your ad">
-      <ListRow
-        icon={NotePencilIcon}
-        label={formatJobTitle(job)}
-        description={formatJobPay(job) ?? formatJobLocation(job)}
-        actionLabel="Edit"
-        onPress={() => router.dismissTo(`/jobs/${job.id}/edit`)}
-      />
-    </ListGroup>
   );
 }
 
