@@ -1,4 +1,4 @@
-import { createTestApplicant } from '../support/applicant-factories';
+import { createTestApplicant, withdrawTestApplicant } from '../support/applicant-factories';
 import { resetResponseModes } from '../support/board-support';
 import { createTestCompany, publishTestJob } from '../support/factories';
 import { createTestMember } from '../support/team-factories';
@@ -39,7 +39,28 @@ test('closing and telling the others are offered only once the openings are fill
   await expect(getButton(page, 'Repost')).toBeVisible();
   await getButton(page, 'Tell the others').click();
   await getButton(page, 'Review').click();
-  await expect(getButton(page, 'Send to 1 applicant')).toBeVisible();
+  await withdrawTestApplicant(environment, owner, await createTestApplicant(environment, job));
+  await getButton(page, 'Send to 1 applicant').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getButton(page, 'Tell the others')).toBeHidden();
+});
+
+test('two jobs with one title are told apart by their location', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment);
+  await publishTestJob(owner);
+  await createTestApplicant(environment, await publishTestJob(owner, { location: 'Boulder, CO' }), {
+    name: 'Ana Ruiz',
+  });
+  await openApp(page, owner);
+  await getButton(page, /Boulder, CO/).click();
+  for (const target of [
+    getButton(page, 'View applicants'),
+    getApplicantRow(page, 'Ana Ruiz'),
+    getButton(page, 'Message'),
+  ]) {
+    await target.click();
+    await expect(getVisibleText(page, 'Morning Barista (Boulder)')).toBeVisible();
+  }
 });
 
 test('a closed job shows its hire, cost, receipt and unconfirmed removal', async ({ page, environment }) => {

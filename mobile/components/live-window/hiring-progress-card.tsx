@@ -14,7 +14,7 @@ import { StatusPill } from '@/components/ui/status-pill';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { useMembership } from '@/context/session-provider';
 import { useScreenQuery } from '@/hooks/use-screen-query';
-import { createApplicantCountsQuery } from '@/lib/api/applicants';
+import { createWaitingCountQuery } from '@/lib/api/waiting-applicants';
 import { formatNameList } from '@/lib/applicants/name-list';
 import { useHiredApplicantIds } from '@/lib/applicants/queued-changes';
 import { spacing } from '@/lib/theme/metrics';
@@ -26,13 +26,13 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
   const { isOwner } = useMembership();
   const hiredIds = useHiredApplicantIds(job);
   const isFilled = hiredIds.size >= job.openingCount;
-  const stages = useScreenQuery({ ...createApplicantCountsQuery(job.id), enabled: isFilled }).data?.stages;
+  const { data: waitingCount = 0 } = useScreenQuery({ ...createWaitingCountQuery(job.id), enabled: isFilled });
   const { openDeclineSheet, declineSheet } = useDeclineOthersSheet(job.id);
   if (hiredIds.size === 0) return null;
 
   const hiredNames = (job.outcome?.hires ?? []).filter(({ id }) => hiredIds.has(id)).map(({ name }) => name);
   const canClose = isOwner && job.status === 'live';
-  const hasUndecidedApplicants = stages !== undefined && stages.new + stages.reviewing + stages.interview > 0;
+  const canDecline = waitingCount > 0 && !job.removalReason;
   const buttonProps = { compact: true, variant: 'secondary', style: styles.button } as const;
 
   return (
@@ -49,12 +49,10 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
           {!isFilled && <ProgressTrack height={6} color="success" fraction={hiredIds.size / job.openingCount} />}
           {hiredNames.length > 0 && <AppText color="onSurfaceVariant">{formatNameList(hiredNames)}</AppText>}
         </SurfaceCard>
-        {isFilled && (canClose || hasUndecidedApplicants) && (
+        {isFilled && (canClose || canDecline) && (
           <Row wrap style={styles.buttons}>
             {canClose && <AppButton {...buttonProps} label="Close the job" onPress={onCloseJob} />}
-            {hasUndecidedApplicants && (
-              <AppButton {...buttonProps} label="Tell the others" onPress={openDeclineSheet} />
-            )}
+            {canDecline && <AppButton {...buttonProps} label="Tell the others" onPress={openDeclineSheet} />}
           </Row>
         )}
         {declineSheet}

@@ -22,10 +22,10 @@ function formatPreview({ body, status, isAutoReply, hasAttachments }: InboxEntry
   return isAutoReply ? `Automatic reply: ${text}` : text;
 }
 
-export function InboxRow({ entry, now }: { entry: InboxEntry; now: Date }) {
+export function InboxRow({ entry, jobLabel, now }: { entry: InboxEntry; jobLabel: string; now: Date }) {
   const styles = useStyles();
   const { timeZone } = useMembership().company;
-  const { applicantId, applicantName, jobTitle, unreadCount, lastMessage } = entry;
+  const { applicantId, applicantName, unreadCount, lastMessage } = entry;
   const isUnread = unreadCount > 0;
   const preview = formatPreview(lastMessage);
   const elapsedTime = formatElapsedTime(lastMessage.createdAt, now, timeZone);
@@ -33,7 +33,7 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: Date }) {
 
   return (
     <Touchable
-      aria-label={[applicantName, isUnread && `${unreadCount} unread`, jobTitle, preview, elapsedTime]
+      aria-label={[applicantName, isUnread && `${unreadCount} unread`, jobLabel, preview, elapsedTime]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.push(`/applicants/${applicantId}/conversation`)}
@@ -55,7 +55,7 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: Date }) {
           </AppText>
         </Row>
         <AppText variant="metadata" color="primary" numberOfLines={1}>
-          {jobTitle}
+          {jobLabel}
         </AppText>
         <Row gap="xs">
           {lastMessage.direction === 'out' && <AppIcon icon={icon} color={color} size={16} />}

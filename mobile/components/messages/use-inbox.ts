@@ -11,6 +11,8 @@ import { useIsOnline } from '@/lib/offline/connectivity';
 import { useQueuedWrites } from '@/lib/offline/write-queue';
 
 export interface InboxEntry extends Omit<ConversationSummary, 'jobId' | 'lastMessage'> {
+  /** Undefined for a conversation that the server does not have yet. */
+  jobId?: string;
   lastMessage: Omit<ConversationSummary['lastMessage'], 'position'>;
 }
 
@@ -41,11 +43,12 @@ function applyQueuedWrites(
     createdAt,
     isBulkDecline = false,
   } of unsentMessages) {
-    const { unreadCount = 0, lastMessage } = entries.get(applicantId) ?? {};
+    const { jobId, unreadCount = 0, lastMessage } = entries.get(applicantId) ?? {};
     const hasLaterMessage = lastMessage && lastMessage.createdAt > createdAt;
     entries.set(applicantId, {
       applicantId,
       applicantName,
+      jobId,
       jobTitle,
       // The server too marks a conversation as unread for the sender of a failed message.
       unreadCount: Math.max(unreadCount, status === 'failed' ? 1 : 0),

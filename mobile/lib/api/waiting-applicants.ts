@@ -3,6 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { MAX_SELECTED_APPLICANTS } from '@/lib/applicants/batches';
 
+import { cacheKeys } from './cache-keys';
 import { requestJson } from './http-client';
 
 async function listWaitingApplicants(jobId: string, hiredApplicantId?: string): Promise<WaitingApplicants> {
@@ -25,5 +26,13 @@ export function createWaitingApplicantsQuery(jobId: string, sendCount: number, h
     staleTime: 0,
     gcTime: 0,
     meta: { isPersisted: false },
+  });
+}
+
+export function createWaitingCountQuery(jobId: string) {
+  return queryOptions({
+    queryKey: [...cacheKeys.applicants, 'waiting-count', jobId],
+    queryFn: async () =>
+      (await requestJson(waitingApplicantsSchema, { url: `/jobs/${jobId}/waiting-applicants` })).totalCount,
   });
 }

@@ -14,11 +14,13 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useMembership } from '@/context/session-provider';
+import { useJobLabel } from '@/hooks/use-job-label';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useServerTime } from '@/hooks/use-server-time';
 
 export default function InboxRoute() {
   const { company } = useMembership();
+  const getJobLabel = useJobLabel();
   const now = useServerTime();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<'conversations' | 'declined'>('conversations');
@@ -64,7 +66,7 @@ export default function InboxRoute() {
         query={query}
         data={entries}
         keyExtractor={(entry) => entry.applicantId}
-        renderItem={({ item }) => <InboxRow entry={item} now={now} />}
+        renderItem={({ item }) => <InboxRow entry={item} jobLabel={getJobLabel(item.jobId, item.jobTitle)} now={now} />}
         ListHeaderComponent={<RetryAllNotice messageCount={query.data?.pages[0]?.retryableMessageCount ?? 0} />}
         emptyState={emptyState}
       />

@@ -16,6 +16,7 @@ import { CaretDownIcon, CaretUpIcon } from '@/components/ui/icons';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useJobLabel } from '@/hooks/use-job-label';
 import { useRefresh } from '@/hooks/use-refresh';
 import { parseCriteriaParams } from '@/lib/applicants/criteria';
 
@@ -27,6 +28,7 @@ export default function ApplicantDetailRoute() {
     params.jobId,
     parseCriteriaParams(params),
   );
+  const getJobLabel = useJobLabel();
   const notes = useNotes(applicantId, detail?.notes);
   const refresh = useRefresh(query.refetch);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -41,7 +43,7 @@ export default function ApplicantDetailRoute() {
   const header = (
     <NavigationHeader
       title="Applicant"
-      subtitle={detail?.jobTitle}
+      subtitle={detail && getJobLabel(jobId, detail.jobTitle)}
       fallbackHref={jobId ? `/jobs/${jobId}/applicants` : '/'}
       actions={
         <>

@@ -27,6 +27,7 @@ import { SkeletonCards } from '@/components/ui/skeleton';
 import { useMembership } from '@/context/session-provider';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useJob } from '@/hooks/use-job';
+import { useJobLabel } from '@/hooks/use-job-label';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useServerTime } from '@/hooks/use-server-time';
 import {
@@ -47,6 +48,7 @@ export default function ApplicantListRoute() {
   const { timeZone } = useMembership().company;
   const now = useServerTime();
   const { job } = useJob(jobId);
+  const getJobLabel = useJobLabel();
 
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(truncateText(searchText.trim(), MAX_SEARCH_LENGTH)) || undefined;
@@ -114,7 +116,7 @@ export default function ApplicantListRoute() {
   const header = (
     <NavigationHeader
       title={selection.isActive ? `${selectedCount} selected` : 'Applicants'}
-      subtitle={job?.title}
+      subtitle={job && getJobLabel(jobId, job.title)}
       fallbackHref={`/jobs/${jobId}`}
       onBack={selection.isActive ? selection.endSelection : undefined}
       actions={(job !== undefined || hasApplicants) && headerActions}
