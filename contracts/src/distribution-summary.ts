@@ -70,7 +70,7 @@ export function explainDistribution(distribution: BoardDistribution, isJobLive: 
     }
     case 'pending': {
       if (ownerEmailStatus === 'unverified')
-        return 'Waiting for the owner to confirm their email address. This board gets it, to verify your business.';
+        return 'Waiting for the owner to confirm their email address. This board uses that address to verify your business.';
       const subject = hasBeenLive ? 'your changes' : 'your ad';
       return delivery === 'feed' ? `Picks up ${subject} within a few hours${emailText}` : `Sending ${subject}`;
     }
