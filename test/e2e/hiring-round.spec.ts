@@ -141,7 +141,7 @@ test('a new owner hires two baristas with a shift lead, and reposts an expired a
     await pressButtons(page, 'Message');
     await expectText(page, 'Start the conversation');
     await page.context().setOffline(true);
-    await page.getByText('Invite to interview').click();
+    await page.getByText('Ask availability').click();
     await pressButtons(page, 'Send');
     await expectText(page, /^Queued$/);
     await page.context().setOffline(false);

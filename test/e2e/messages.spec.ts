@@ -1,5 +1,5 @@
 import { createReplyHeaders, deliverInboundMail, replyToMail } from '../../dev/mail-reply';
-import { createTestApplicant } from '../support/applicant-factories';
+import { createTestApplicant, withdrawTestApplicant } from '../support/applicant-factories';
 import {
   createTestConversation,
   createTestRecipient,
@@ -196,13 +196,32 @@ test('a reply moves to the top of the Inbox with a badge until it is read', asyn
 
 test('a reply chip fills in the names, and an over-long message is kept and flagged', async ({ page, environment }) => {
   await openConversation(page, await createTestRecipient(environment));
-  await getButton(page, 'Invite to interview').click();
-  await expect(getField(page, 'Message')).toHaveValue(/^Hi Sam,.*Larkspur Coffee.*Morning Barista.*interview.*Maya$/s);
+  await getButton(page, 'Ask availability').click();
+  await expect(getField(page, 'Message')).toHaveValue(/^Hi Sam,.*Larkspur Coffee.*Morning Barista.*Which days.*Maya$/s);
 
   await getField(page, 'Message').fill('a'.repeat(5002));
   await expect(page.getByRole('alert')).toHaveText('Use at most 5,000 characters. That’s 2 too many.');
   await expect(getButton(page, 'Send')).toBeDisabled();
-  await expect(getButton(page, 'Invite to interview')).toBeHidden();
+  await expect(getButton(page, 'Ask availability')).toBeHidden();
+});
+
+test('“Invite to interview” offers times to book, and a withdrawn applicant has no such chip', async ({
+  page,
+  environment,
+}) => {
+  const { owner, applicant } = await createTestRecipient(environment);
+  await openConversation(page, { owner, applicant });
+  await getButton(page, 'Invite to interview').click();
+  await page.getByRole('group', { name: 'Days' }).getByRole('checkbox').nth(2).click();
+  await getButton(page, 'Invite 1 person').click();
+  await expect(getMessageItem(page, 'Please pick a time')).toBeVisible();
+  expect((await waitForMail(environment, applicant.email)).text).toContain('Pick a time: http');
+  await expect(getButton(page, /Offer new times|Decline kindly/)).toHaveCount(2);
+
+  await withdrawTestApplicant(environment, owner, applicant);
+  await page.reload();
+  await expect(getButton(page, 'Ask availability')).toBeVisible();
+  await expect(getButton(page, /Offer new times|Decline kindly/)).toHaveCount(0);
 });
 
 test('a long conversation opens at its newest message and loads earlier ones on scrolling', async ({

@@ -1,3 +1,4 @@
+import { createTestApplicant } from '../support/applicant-factories';
 import { createTestCompany, createTestDraft, publishTestJob, VALID_JOB_FIELDS } from '../support/factories';
 import { applyOperatorCommand, runOperator } from '../support/operator';
 import { extractCode, waitForMail } from '../support/wait';
@@ -60,7 +61,11 @@ test('a refused edit is reviewed and saved, and a removed job says why', async (
   await getButton(page, 'Save changes').click();
   await expect(getVisibleText(page, 'Changes saved')).toBeVisible();
 
+  const applicant = await createTestApplicant(environment, job);
   await applyOperatorCommand(environment, 'remove-job', job.id, '--reason', 'It uses another company’s name.');
   await expect(getVisibleText(page, 'It uses another company’s name.')).toBeVisible();
   await expect(getButton(page, /^Repost/)).toHaveCount(0);
+  await page.goto(`/applicants/${applicant.id}/conversation`);
+  await expect(getVisibleText(page, 'you can’t message its applicants')).toBeVisible();
+  await expect(getField(page, 'Message')).toBeHidden();
 });

@@ -1,20 +1,26 @@
+import type { ApplicantSummary } from '@hirebell/contracts/applicants';
+import { DECLINABLE_STAGES } from '@hirebell/contracts/declines';
 import type { Language } from '@hirebell/contracts/i18n/language';
+import { isUpcomingBooking } from '@hirebell/contracts/interview-summary';
+import { canBookInterview } from '@hirebell/contracts/interviews';
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@hirebell/contracts/messages';
 import { getGreetingName } from '@hirebell/contracts/names';
 import { countCodePoints } from '@hirebell/contracts/text';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { Platform, TextInput, useWindowDimensions } from 'react-native';
 
 import { ShortlistChip } from '@/components/applicants/shortlist-controls';
 import { DeclinedBookingsNotice } from '@/components/interviews/declined-bookings-notice';
+import { InvitationSheet } from '@/components/interviews/invitation-sheet';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { PaperPlaneTiltIcon, PencilSimpleIcon } from '@/components/ui/icons';
+import { CalendarBlankIcon, PaperPlaneTiltIcon, PencilSimpleIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
-import { createApplicantQuery } from '@/lib/api/applicants';
+import { useServerTime } from '@/hooks/use-server-time';
 import { messageWrite } from '@/lib/api/message-writes';
 import { enqueueWrite } from '@/lib/offline/write-queue';
 import { createStylesHook, useColors } from '@/lib/theme/colors';
@@ -34,17 +40,27 @@ interface MessageComposerProps {
   applicantName: string;
   jobTitle: string;
   language?: Language;
+  /** Undefined offline, for someone who is known only from the Inbox. */
+  applicant?: ApplicantSummary & { jobId: string };
   onQueued(): void;
 }
 
-export function MessageComposer({ applicantId, applicantName, jobTitle, language, onQueued }: MessageComposerProps) {
+export function MessageComposer({
+  applicantId,
+  applicantName,
+  jobTitle,
+  language,
+  applicant,
+  onQueued,
+}: MessageComposerProps) {
   const styles = useStyles();
   const colors = useColors();
   const { height: windowHeight } = useWindowDimensions();
   const names = useTemplateNames(getGreetingName(applicantName), jobTitle);
   const draft = useMessageDraft(applicantId);
   const { text, isDecline } = draft;
-  const { jobId, shortlistedAt } = useQuery({ ...createApplicantQuery(applicantId), enabled: false }).data ?? {};
+  const [isInviting, setIsInviting] = useState(false);
+  const now = useServerTime();
   const queueMutation = useMutation({
     mutationFn: (body: string) => enqueueWrite(messageWrite, { applicantId, applicantName, jobTitle, body, isDecline }),
     onSuccess() {
@@ -58,11 +74,19 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, language
   const count = length >= MIN_COUNTED_LENGTH ? { length, maxLength: MAX_MESSAGE_LENGTH } : undefined;
   const helperText = isDecline ? 'Sending this moves them to Rejected.' : undefined;
   const errorText = count && error?.issues[0]?.message;
+  const canDecline = !applicant || (!applicant.withdrawnAt && DECLINABLE_STAGES.includes(applicant.stage));
+  const invitationChip = applicant && canBookInterview(applicant) && !isUpcomingBooking(applicant.interview, now) && (
+    <AppChip
+      icon={CalendarBlankIcon}
+      label={applicant.interview ? 'Offer new times' : 'Invite to interview'}
+      onPress={() => setIsInviting(true)}
+    />
+  );
 
   return (
     <BottomBar>
       {isDecline && <DeclinedBookingsNotice applicantIds={[applicantId]} />}
-      <ReplyChips names={names} draft={draft} language={language}>
+      <ReplyChips {...{ names, draft, language, canDecline }} leadingChip={invitationChip}>
         <AppChip icon={PencilSimpleIcon} label="Saved replies" onPress={() => router.push('/saved-replies')} />
       </ReplyChips>
       <FieldFrame hideLabel label="Message" count={count} helperText={helperText} errorText={errorText}>
@@ -89,8 +113,17 @@ export function MessageComposer({ applicantId, applicantName, jobTitle, language
       </FieldFrame>
       {isDecline && (
         <Row>
-          <ShortlistChip jobId={jobId} applicant={{ id: applicantId, name: applicantName, shortlistedAt }} />
+          <ShortlistChip jobId={applicant?.jobId} applicant={applicant ?? { id: applicantId, name: applicantName }} />
         </Row>
+      )}
+      {applicant && (
+        <InvitationSheet
+          jobId={applicant.jobId}
+          applicants={[applicant]}
+          visible={isInviting}
+          onClose={() => setIsInviting(false)}
+          onSent={onQueued}
+        />
       )}
     </BottomBar>
   );

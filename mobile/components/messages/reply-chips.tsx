@@ -1,3 +1,4 @@
+import { containsDeclineSentence } from '@hirebell/contracts/declines';
 import { DEFAULT_LANGUAGE, type Language } from '@hirebell/contracts/i18n/language';
 import type { ReactNode } from 'react';
 
@@ -15,12 +16,23 @@ interface ReplyChipsProps {
   names: TemplateNames;
   draft: MessageDraft;
   language?: Language;
+  /** False for a recipient to whom the server would send no decline. */
+  canDecline?: boolean;
+  /** Precedes the replies. */
+  leadingChip?: ReactNode;
   /** Chips that follow the replies. */
   children?: ReactNode;
 }
 
 /** Hidden once `text` holds the user's own words, which a chip would replace. Spans its parent's gutters. */
-export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE, children }: ReplyChipsProps) {
+export function ReplyChips({
+  names,
+  draft,
+  language = DEFAULT_LANGUAGE,
+  canDecline = true,
+  leadingChip,
+  children,
+}: ReplyChipsProps) {
   const { text, isRewordedDecline, replaceText } = draft;
   const { templates, isSpanish, toggleSpanish } = useReplyTemplates(names, draft, language);
   const savedReplies = useFilledReplies(names);
@@ -45,15 +57,18 @@ export function ReplyChips({ names, draft, language = DEFAULT_LANGUAGE, children
   return (
     <ScrollingRow>
       {language === 'es' && spanishChip}
-      <SavedReplyChips replies={savedReplies} draft={draft} />
-      {templates.map(({ label, body }) => (
-        <AppChip
-          key={label}
-          label={label}
-          selected={body === text}
-          onPress={() => replaceText(body === text ? '' : body)}
-        />
-      ))}
+      {leadingChip}
+      <SavedReplyChips replies={savedReplies.filter(({ isDecline }) => canDecline || !isDecline)} draft={draft} />
+      {templates
+        .filter(({ body }) => canDecline || !containsDeclineSentence(body))
+        .map(({ label, body }) => (
+          <AppChip
+            key={label}
+            label={label}
+            selected={body === text}
+            onPress={() => replaceText(body === text ? '' : body)}
+          />
+        ))}
       {language !== 'es' && spanishChip}
       {children}
     </ScrollingRow>

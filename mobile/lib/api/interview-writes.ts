@@ -28,7 +28,7 @@ const ERROR_TEXTS = {
   ...MESSAGE_ERROR_TEXTS,
   withdrawn: 'They withdrew their application, so we didn’t book the interview.',
   applicant_rejected: 'They were rejected in the meantime. To book anyway, change their stage and retry.',
-  job_removed: 'Support removed this ad, so we didn’t book the interview.',
+  job_removed: 'Support removed this ad, so you can’t set up interviews for it.',
   time_taken: 'Someone else has booked that time. Please choose another.',
   time_passed: 'That time has passed. Please choose a later one.',
   interview_not_started: 'Their interview was moved or canceled in the meantime.',
@@ -67,7 +67,7 @@ export const invitationWrite = defineWrite({
       (applicantId) => !skippedApplicants.some((skipped) => skipped.applicantId === applicantId),
     );
     await updateCachedApplicants(jobId, invitedIds, () => changes);
-    invalidateCachedQueries(cacheKeys.applicants, cacheKeys.conversations);
+    invalidateCachedQueries(cacheKeys.applicants, cacheKeys.conversations, ...invitedIds.map(cacheKeys.messages));
   },
 });
 

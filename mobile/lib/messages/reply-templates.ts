@@ -22,7 +22,6 @@ export function composeLetters(
   const composeLetter = (sentences: string[], closing = replies.closing) =>
     `${replies.formatGreeting(greetingName)}\n\n${sentences.join(' ')}\n\n${closing},\n${senderName}`;
   return {
-    invitation: composeLetter([thanks, replies.invitation]),
     availability: composeLetter([thanks, replies.availabilityQuestion]),
     decline: composeLetter([thanks, replies.declineSentence, replies.declineWishes], replies.declineClosing),
     newRound: composeLetter([replies.formatNewRound(jobTitle, companyName)]),
@@ -36,9 +35,8 @@ export function translateLetter(body: string, names: TemplateNames, language: La
 }
 
 export function listReplyTemplates(names: TemplateNames, language: Language): ReplyTemplate[] {
-  const { invitation, availability, decline } = composeLetters(names, language);
+  const { availability, decline } = composeLetters(names, language);
   return [
-    { label: 'Invite to interview', body: invitation },
     { label: 'Ask availability', body: availability },
     { label: 'Decline kindly', body: decline },
   ];

@@ -2,7 +2,6 @@ export const replies = {
   formatGreeting: (name: string) => `Hi ${name},`,
   formatThanks: (jobTitle: string, companyName: string) =>
     `Thank you for applying to ${companyName} for the ${jobTitle} job.`,
-  invitation: 'We’d like to invite you to an interview. Which days and times work for you in the coming week?',
   availabilityQuestion: 'Which days and hours can you work, and when could you start?',
   declineSentence: 'We’ve decided to move forward with someone else this time.',
   declineWishes: 'We appreciate the time you took, and wish you the best in your search.',

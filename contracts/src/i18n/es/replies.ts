@@ -3,7 +3,6 @@ import type * as english from '../en';
 export const replies: typeof english.replies = {
   formatGreeting: (name) => `Hola, ${name}:`,
   formatThanks: (jobTitle, companyName) => `Gracias por postularte al puesto de ${jobTitle} en ${companyName}.`,
-  invitation: 'Nos gustaría invitarte a una entrevista. ¿Qué días y horarios te quedan bien la próxima semana?',
   availabilityQuestion: '¿Qué días y horarios puedes trabajar, y cuándo podrías empezar?',
   declineSentence: 'En esta ocasión decidimos continuar con otra persona.',
   declineWishes: 'Te agradecemos tu tiempo y te deseamos lo mejor en tu búsqueda.',

@@ -1,3 +1,4 @@
+import type { ApplicantSummary } from '@hirebell/contracts/applicants';
 import type { Language } from '@hirebell/contracts/i18n/language';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
@@ -18,10 +19,11 @@ import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { useJob } from '@/hooks/use-job';
+import { useJobLabel } from '@/hooks/use-job-label';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createApplicantQuery, findCachedApplicant } from '@/lib/api/applicants';
 import { findCachedConversation } from '@/lib/api/messages';
-import { useQueuedCorrections } from '@/lib/applicants/queued-changes';
+import { useQueuedApplicantChanges } from '@/lib/applicants/queued-changes';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
 import { KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { spacing } from '@/lib/theme/metrics';
@@ -32,19 +34,36 @@ interface Addressee {
   language?: Language;
   /** Undefined when it is not known. */
   email?: string | null;
+  jobId?: string;
+  isJobRemoved?: boolean;
+  applicant?: ApplicantSummary & { jobId: string };
 }
 
 /** Offline, an applicant whose details were never opened is known only from the Inbox, the write queue or a job's list. */
 function useAddressee(applicantId: string, listJobId = ''): Addressee | undefined {
-  const applyCorrections = useQueuedCorrections();
-  const { data } = useScreenQuery(createApplicantQuery(applicantId));
-  const applicant = data && applyCorrections(data);
+  const { data: detail } = useScreenQuery(createApplicantQuery(applicantId));
+  const jobId = detail?.jobId ?? listJobId;
+  const { applyToApplicant } = useQueuedApplicantChanges(jobId);
   const unsentMessage = useUnsentMessages().find((message) => message.applicantId === applicantId);
-  const listedApplicant = applicant ? undefined : findCachedApplicant(listJobId, applicantId);
-  const { job } = useJob(listJobId, { enabled: Boolean(listedApplicant) });
-  if (listedApplicant && job) return { ...listedApplicant, applicantName: listedApplicant.name, jobTitle: job.title };
-  if (applicant) return { ...applicant, applicantName: applicant.name };
+  const storedApplicant = detail ?? findCachedApplicant(listJobId, applicantId);
+  const { job } = useJob(jobId, { enabled: storedApplicant !== undefined });
+  const jobTitle = detail?.jobTitle ?? job?.title;
+  if (storedApplicant && jobTitle !== undefined) {
+    const applicant = { ...applyToApplicant(storedApplicant), jobId };
+    return {
+      ...applicant,
+      applicantName: applicant.name,
+      jobTitle,
+      isJobRemoved: Boolean(job?.removalReason),
+      applicant,
+    };
+  }
   return findCachedConversation(applicantId) ?? unsentMessage;
+}
+
+function findUnreachableReason({ email, isJobRemoved }: Addressee): string | undefined {
+  if (isJobRemoved) return 'Support removed this ad, so you can’t message its applicants.';
+  return email === null ? 'They have no email address. Open their application to text or call them.' : undefined;
 }
 
 export default function ConversationRoute() {
@@ -53,11 +72,13 @@ export default function ConversationRoute() {
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const addressee = useAddressee(applicantId, jobId);
   const { query, messages, isDeleted } = useThread(applicantId);
+  const getJobLabel = useJobLabel();
+  const unreachableReason = addressee && findUnreachableReason(addressee);
 
   const header = (
     <NavigationHeader
       title={addressee?.applicantName ?? 'Conversation'}
-      subtitle={addressee?.jobTitle}
+      subtitle={addressee && getJobLabel(addressee.jobId, addressee.jobTitle)}
       fallbackHref="/inbox"
       actions={
         addressee && (
@@ -91,17 +112,18 @@ export default function ConversationRoute() {
             )}
           </ScrollView>
         )}
-        {addressee?.email === null && (
+        {unreachableReason && (
           <BottomBar>
-            <Notice tone="info" text="They have no email address. Open their application to text or call them." />
+            <Notice tone="info" text={unreachableReason} />
           </BottomBar>
         )}
-        {addressee && addressee.email !== null && !isDeleted && (
+        {addressee && !unreachableReason && !isDeleted && (
           <MessageComposer
             applicantId={applicantId}
             applicantName={addressee.applicantName}
             jobTitle={addressee.jobTitle}
             language={addressee.language}
+            applicant={addressee.applicant}
             onQueued={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
           />
         )}
