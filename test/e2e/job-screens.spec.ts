@@ -51,7 +51,9 @@ test('two jobs with one title are told apart by their location', async ({ page, 
   await createTestApplicant(environment, await publishTestJob(owner, { location: 'Boulder, CO' }), {
     name: 'Ana Ruiz',
   });
+  await environment.advanceClock(72);
   await openApp(page, owner);
+  await expect(getVisibleText(page, 'Morning Barista (Denver) · See the check-up')).toBeVisible();
   await getButton(page, /Boulder, CO/).click();
   for (const target of [
     getButton(page, 'View applicants'),

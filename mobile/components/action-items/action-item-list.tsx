@@ -12,6 +12,7 @@ import { ListCaption, ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useCollapsedRows } from '@/components/ui/use-collapsed-rows';
 import { useMembership } from '@/context/session-provider';
+import { useJobLabel } from '@/hooks/use-job-label';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { useServerTime } from '@/hooks/use-server-time';
 import { actionItemsQuery } from '@/lib/api/action-items';
@@ -25,7 +26,7 @@ type ItemRow = Pick<ListRowProps, 'icon' | 'tone' | 'label' | 'description'> & {
 function createItemRow(item: ActionItem, now: Date, timeZone: string): ItemRow | null {
   switch (item.type) {
     case 'interviews_today':
-      return createInterviewItemRow(item.interviews, now, timeZone);
+      return createInterviewItemRow(item, now, timeZone);
     case 'payment_failed':
       return {
         icon: CreditCardIcon,
@@ -61,8 +62,11 @@ export function ActionItemList({ hasJobs }: { hasJobs: boolean }) {
   const { timeZone } = useMembership().company;
   const now = useServerTime();
   const { data: items = [] } = useScreenQuery(actionItemsQuery);
+  const getJobLabel = useJobLabel();
   const itemRows = items
-    .flatMap((item) => createItemRow(item, now, timeZone) ?? [])
+    .flatMap(
+      (item) => createItemRow({ ...item, jobTitle: getJobLabel(item.jobId, item.jobTitle) }, now, timeZone) ?? [],
+    )
     .map(({ href, ...rowProps }) => ({ ...rowProps, onPress: () => router.push(href) }));
   const otherTabRows = useOtherTabRows();
   const { visibleItems, expansionRow } = useCollapsedRows([...itemRows, ...otherTabRows]);

@@ -19,7 +19,7 @@ const COMMON_ERROR_TEXTS: ErrorTexts = {
   unauthenticated: 'Please sign in again.',
   payload_too_large: 'That’s too large to send. Make it smaller and try again.',
   company_suspended: 'Support has suspended your company. Contact support to restore it.',
-  job_removed: 'Support removed this ad, so it can’t be changed or posted again.',
+  job_removed: 'Support removed this ad, so you can’t change it, post it again or message its applicants.',
   ad_needs_review: 'Some of the wording isn’t allowed in an ad.',
   link_expired: 'This link has expired. Go back and open it again.',
 };
