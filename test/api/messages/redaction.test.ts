@@ -1,10 +1,13 @@
+import { applicationLinksMigrations } from '@hirebell/server/modules/application-links/migrations';
+import { messagesMigrations } from '@hirebell/server/modules/messages/migrations';
+import { sql } from 'kysely';
 import { simpleParser } from 'mailparser';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { afterAll, expect, test } from 'vitest';
 
 import { createReplyHeaders, deliverInboundMail, replyToMail } from '../../../dev/mail-reply';
 import { createTestConversation, listThread } from '../../support/message-factories';
-import { extractApplicationUrl, submitApplyForm } from '../../support/public-pages';
+import { extractApplicationUrl, fetchPage, submitApplyForm } from '../../support/public-pages';
 import { listTablesContaining } from '../../support/table-scan';
 import { startTestEnvironment } from '../../support/test-environment';
 
@@ -34,7 +37,7 @@ async function createConversation() {
     return { files, text: [body, text, ...(await Promise.all(files.map(decodeFile)))].join('\n') };
   }
   const deliverReply = (fields) => deliverInboundMail(environment, { ...headers, ...fields });
-  return { mail, url, replyAddress: headers.to, secrets, deliverReply, readLastMessage };
+  return { applicant, mail, url, replyAddress: headers.to, secrets, deliverReply, readLastMessage };
 }
 
 async function decodeFile({ filename, content }) {
@@ -120,4 +123,21 @@ test('an email with over 4 MB of text is attached in full without the secrets', 
   const { text } = await readLastMessage();
   expectNoSecrets(text, secrets);
   expect(text.includes('Can you come in this week?')).toBe(true);
+});
+
+test('the migrations mask a stored reply address, and revoke only a link that a stored email file may show', async () => {
+  const [quoting, attaching] = [await createConversation(), await createConversation()];
+  await quoting.deliverReply({ text: 'Yes' });
+  await attaching.deliverReply({ attachments: [{ filename: 'Forward.EML', content: 'Subject: Hello' }] });
+  const { database } = environment.server.context;
+  await database
+    .updateTable('messages')
+    .set({ body: quoting.replyAddress, fullEmailText: `José <${quoting.replyAddress}>` })
+    .where(({ and }) => and({ applicantId: quoting.applicant.id, direction: 'in' }))
+    .execute();
+
+  await sql.raw(messagesMigrations['2831_redact_quoted_reply_addresses']).execute(database);
+  await sql.raw(applicationLinksMigrations['2832_revoke_links_of_attached_emails']).execute(database);
+  expectNoSecrets((await quoting.readLastMessage()).text, quoting.secrets);
+  expect([(await fetchPage(quoting.url)).status, (await fetchPage(attaching.url)).status]).toEqual([200, 404]);
 });
