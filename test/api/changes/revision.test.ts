@@ -28,7 +28,7 @@ async function getRevision({ api }) {
 
 async function getSettledRevision(account) {
   await waitForIdleTasks(environment);
-  await context.revisionWriter.flushSubjects();
+  await context.revisionBuffer.flushItems();
   return getRevision(account);
 }
 
