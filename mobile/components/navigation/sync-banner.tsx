@@ -10,6 +10,7 @@ import { useIsOnline } from '@/lib/offline/connectivity';
 import { useHasUnstoredWrites } from '@/lib/offline/write-queue';
 import { createStylesHook } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/lib/theme/typography';
 
 import { FailedWritesSheet, useFailedWrites } from './failed-writes-sheet';
 import { WriteNoticeBanner } from './write-notice-banner';
@@ -24,7 +25,7 @@ export function SyncBanner() {
   if (isSheetOpen && failedWrites.length === 0) setIsSheetOpen(false);
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_FONT_SCALES.compact}>
       {!isOnline && (
         <Row role="status" justify="center" style={styles.offline}>
           <IconLabel icon={WifiSlashIcon} color="warning" label="Offline" />
@@ -55,7 +56,7 @@ export function SyncBanner() {
           <FailedWritesSheet visible={isSheetOpen} failedWrites={failedWrites} onClose={() => setIsSheetOpen(false)} />
         </>
       )}
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -71,7 +71,8 @@ interface ChipLayoutProps<Value> extends ChipOptionsProps<Value> {
 
 function ChipLayout<Value>({ label, options, role, values, onPress, ...props }: ChipLayoutProps<Value>) {
   const styles = useStyles();
-  const columnCount = useHasLargeText() ? (props.columnCount === 2 ? 1 : 2) : props.columnCount;
+  const largeTextColumnCount = props.columnCount === 2 || options.length % 2 === 1 ? 1 : 2;
+  const columnCount = useHasLargeText() ? largeTextColumnCount : props.columnCount;
   const groupProps = { role: role === 'radio' ? 'radiogroup' : 'group', 'aria-label': label } as const;
   const chips = options.map((option) => (
     <AppChip
