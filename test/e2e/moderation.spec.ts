@@ -16,7 +16,7 @@ test('the emailed link verifies the address after sign-in', async ({ page, envir
   await getButton(page, 'Sign in').click();
   await expect(getVisibleText(page, 'Email confirmed')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Jobs', exact: true })).toBeVisible();
-  await expect(getButton(page, 'Enter code')).toHaveCount(0);
+  await expect(getButton(page, /^Confirm your email/)).toHaveCount(0);
   await page.goto('/settings');
   await expect(getButton(page, 'Privacy policy')).toBeVisible();
 });
@@ -26,7 +26,7 @@ test('past the trial quota, checkout leads through verification and back', async
   const code = extractCode(await waitForMail(environment, owner.email));
   for (let index = 0; index < 3; index += 1) await publishTestJob(owner);
   await openApp(page, owner);
-  await expect(getButton(page, 'Resend the code')).toBeVisible();
+  await expect(getButton(page, /^Confirm your email/)).toBeVisible();
   await page.goto(`/jobs/${(await createTestDraft(owner)).id}/checkout`);
   await getButton(page, 'Confirm and publish for free').click();
   await expect(getVisibleText(page, 'The limit is 3 free posts a day')).toBeVisible();

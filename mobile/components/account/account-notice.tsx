@@ -1,27 +1,25 @@
 import { router } from 'expo-router';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useCodeResend } from '@/components/auth/use-code-resend';
 import { AppButton } from '@/components/ui/app-button';
 import { EnvelopeSimpleIcon } from '@/components/ui/icons';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { useMembership } from '@/context/session-provider';
-import { requestVerificationCode } from '@/lib/api/account';
 
 function VerificationNotice({ email }: { email: string }) {
-  const resendButton = useCodeResend(requestVerificationCode);
   return (
-    <Notice tone="neutral" icon={EnvelopeSimpleIcon} text={`Please confirm ${email}`}>
-      <AppButton compact variant="inverse" label="Enter code" onPress={() => router.push('/verify-email')} />
-      <AppButton compact variant="inverse" {...resendButton} label="Resend" aria-label="Resend the code" />
-      <AppButton
-        compact
-        variant="inverse"
-        label="Change"
-        aria-label="Change the address"
-        onPress={() => router.push('/change-email')}
+    <ListGroup>
+      <ListRow
+        icon={EnvelopeSimpleIcon}
+        tone="info"
+        label="Confirm your email"
+        description={email}
+        truncateDescription
+        onPress={() => router.push('/verify-email')}
       />
-    </Notice>
+    </ListGroup>
   );
 }
 
