@@ -32,7 +32,7 @@ export function LocationSuggestions({ location, excludedLabels, onSelect }: Loca
             icon={suggestion.isEarlierLocation ? ClockCounterClockwiseIcon : BuildingsIcon}
             tone="neutral"
             label={suggestion.label}
-            value={suggestion.isEarlierLocation ? 'Used before' : undefined}
+            description={suggestion.isEarlierLocation ? 'Used before' : undefined}
             trailing={false}
             onPress={() => onSelect(suggestion)}
           />

@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useDeclineOthersSheet } from '@/components/messages/decline-others';
 import { AppButton } from '@/components/ui/app-button';
-import { AppText } from '@/components/ui/app-text';
 import { CheckCircleIcon } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, flexStyles, Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ProgressTrack } from '@/components/ui/progress-track';
 import { StatusPill } from '@/components/ui/status-pill';
@@ -33,7 +32,7 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
   const hiredNames = (job.outcome?.hires ?? []).filter(({ id }) => hiredIds.has(id)).map(({ name }) => name);
   const canClose = isOwner && job.status === 'live';
   const canDecline = waitingCount > 0 && !job.removalReason;
-  const buttonProps = { compact: true, variant: 'secondary', style: styles.button } as const;
+  const buttonProps = { compact: true, variant: 'secondary', style: flexStyles.grow } as const;
 
   return (
     <ListGroup>
@@ -43,11 +42,11 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
             icon={CheckCircleIcon}
             tone="success"
             title={formatHiringProgress(hiredIds.size, job.openingCount)}
+            subtitle={hiredNames.length > 0 ? formatNameList(hiredNames) : undefined}
           >
             {isFilled && <StatusPill tone="success" label="Filled" />}
           </CardTitleRow>
           {!isFilled && <ProgressTrack height={6} color="success" fraction={hiredIds.size / job.openingCount} />}
-          {hiredNames.length > 0 && <AppText color="onSurfaceVariant">{formatNameList(hiredNames)}</AppText>}
         </SurfaceCard>
         {isFilled && (canClose || canDecline) && (
           <Row wrap style={styles.buttons}>
@@ -64,5 +63,4 @@ export function HiringProgressCard({ job, onCloseJob }: { job: Job; onCloseJob()
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  button: { flexGrow: 1, flexShrink: 1 },
 });
