@@ -104,7 +104,7 @@ for (const [name, [sessionName, firstPath, ...steps]] of Object.entries(JOURNEYS
 test('a sheet closes after a long downward drag, and stays after a short one', async ({ page }) => {
   await openSession(page, screenData.sessions.owner, `/jobs/${screenData.jobIds.live}/applicants`);
   await getButton(page, 'Filter and sort').click();
-  const heading = page.getByRole('dialog').getByRole('heading');
+  const heading = page.getByRole('heading', { name: 'Filter and sort' });
   await heading.hover();
   const initialBox = await heading.boundingBox();
 
