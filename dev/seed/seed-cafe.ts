@@ -74,6 +74,7 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   await advanceToDay(17);
   await sendApplicants(environment, endingSoon, 2);
   await seedFormApplicants(environment, owner, endingSoon);
+  await sendBouncingMessage(environment, owner, endingSoon);
   const [hiredApplicantId] = await sendApplicants(environment, closed, 1);
   await owner.put(`/applicants/${hiredApplicantId}/read`);
   await owner.patch(`/applicants/${hiredApplicantId}`, { stage: 'hired' });
@@ -103,7 +104,6 @@ export async function seedCafe(environment: Environment, logins: CafeLogins) {
   await seedInterviews(environment, owner, live, applicantIds.slice(4, 7));
   await scheduleRepost(owner, live);
   await owner.post(`/jobs/${endingSoon}/applicants`, { name: 'Teo Alvarado', phone: '720 555 0188' });
-  await sendBouncingMessage(environment, owner, endingSoon);
   await owner.post('/invites', { email: 'rosa@larkspur.test' });
   const requested = await createDraft(member, 'Catering Assistant', CAFE_JOB_FIELDS.cateringAssistant);
   await member.post(`/jobs/${requested}/publish-request`);

@@ -11,7 +11,7 @@ const DECLINE_TEXT = 'Thank you for applying. We’re pausing this hire for now,
 export async function reviewPastApplicants(owner: ApiClient, applicantIds: string[]): Promise<void> {
   for (const id of applicantIds) await owner.put(`/applicants/${id}/read`);
   await owner.put(`/applicants/${applicantIds[1]}/rating`, { stars: 5 });
-  await owner.put(`/applicants/${applicantIds[2]}/shortlist`);
+  await owner.put(`/applicants/${applicantIds[3]}/shortlist`);
   await owner.post('/messages/bulk', {
     body: DECLINE_TEXT,
     isDecline: true,
