@@ -13,6 +13,7 @@ import {
   inviteTestApplicants,
 } from '../../support/interview-factories';
 import { listThread } from '../../support/message-factories';
+import { createTestMember } from '../../support/team-factories';
 import { startTestEnvironment } from '../../support/test-environment';
 import { waitForMail } from '../../support/wait';
 
@@ -40,6 +41,17 @@ test('an invitation emails each applicant once, moves them to interview, and def
     expect((await owner.api.get(`/applicants/${applicant.id}`)).stage).toBe('interview');
     expect(await listFreeTimes(owner, applicant)).toEqual(startTimes);
   }
+});
+
+test('two members who invite one applicant at the same time send one email', async () => {
+  const { owner, applicants, startTimes } = await createInterviewScenario(environment, ['Ana Ruiz']);
+  const members = [owner, await createTestMember(environment, owner)];
+  await Promise.all(members.map((member) => inviteTestApplicants(member, applicants, startTimes)));
+  expect(await listThread(owner, applicants[0])).toHaveLength(1);
+
+  await environment.advanceClock(1);
+  for (const member of members) await inviteTestApplicants(member, applicants, startTimes);
+  expect(await listThread(owner, applicants[0])).toHaveLength(3);
 });
 
 test('a later invitation replaces the offered times, and skips a booking, a hire, a rejection and an unknown id', async () => {

@@ -11,6 +11,7 @@ import type {
   InvitationSkipReason,
 } from '@hirebell/contracts/interviews';
 import { FIRST_NAME_PLACEHOLDER } from '@hirebell/contracts/messages';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { max as findLatestDate } from 'date-fns/max';
 
 import type { Context } from '../../platform/context';
@@ -20,7 +21,9 @@ import { createNotFoundError, createValidationError } from '../../platform/http/
 import { changeStage } from '../applicants';
 import { getJobRow } from '../jobs';
 import { createBulkMessages, type MessageSender } from '../messages';
-import { listInterviewees, savePendingInterviews, type Interviewee } from './interview-rows';
+import { listInterviewees, savePendingInterviews, type Interviewee, type InterviewRow } from './interview-rows';
+
+const DUPLICATE_INVITATION_WINDOW_MS = 10 * millisecondsInMinute;
 
 /** Returns false for a replay. */
 async function insertInvitation(
@@ -46,6 +49,21 @@ function findSkipReason(
   if (stage === 'offer' || stage === 'hired') return 'offered_or_hired';
   if (fromStages && stage !== 'interview' && !fromStages.includes(stage)) return 'stage_changed';
   return isUpcomingBooking(interview, now) ? 'already_booked' : null;
+}
+
+/** Whether another member has just sent the same email, whose link also leads to the times of `offer`. */
+function isDuplicateInvitation(
+  { interview }: Interviewee,
+  offer: Pick<InterviewRow, 'interviewerId' | 'durationMinutes' | 'location'>,
+  now: Date,
+): boolean {
+  return (
+    interview?.status === 'invited' &&
+    interview.interviewerId !== offer.interviewerId &&
+    interview.durationMinutes === offer.durationMinutes &&
+    interview.location === offer.location &&
+    now.getTime() - interview.createdAt.getTime() < DUPLICATE_INVITATION_WINDOW_MS
+  );
 }
 
 /** The invitation is a message, so the team sees a bounce or a reply in the conversation. Its email has the link. */
@@ -103,7 +121,8 @@ export function inviteApplicants(
       applicantIds: invitees.map(({ id }) => id),
       stage: 'interview',
     });
-    await sendInvitations(transaction, sender, invitees, { ...details, jobTitle: job.title });
+    const recipients = invitees.filter((invitee) => !isDuplicateInvitation(invitee, offer, now));
+    await sendInvitations(transaction, sender, recipients, { ...details, jobTitle: job.title });
     return result;
   });
 }
