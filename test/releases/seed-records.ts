@@ -11,7 +11,6 @@ import { FORMAT_BOARD_IDS } from '../support/board-support';
 import { createPdf } from '../support/document-fixtures';
 import { createTestCompany, createTestDraft, createTestEmail, VALID_CARD } from '../support/factories';
 import { createInvitationRequest, createStartTimes } from '../support/interview-factories';
-import { createTestImage, uploadTestLogo } from '../support/logo-factories';
 import { applyOperatorCommand } from '../support/operator';
 import { extractApplicationUrl, submitApplyForm } from '../support/public-pages';
 import { createTestMember } from '../support/team-factories';
@@ -56,10 +55,7 @@ async function seedClosedCompany(environment) {
 /** Returns the URL of a candidate's private page. */
 export async function seedRecords(environment, { owner, jobIds }) {
   const { publicUrl } = await owner.get(`/jobs/${jobIds.live}`);
-  await uploadTestLogo({ api: owner }, await createTestImage().png().toBuffer());
-  await owner.patch('/billing/bookkeeping', { receiptEmail: createTestEmail() });
   await refundReceipt(environment, owner);
-  await owner.put(`/jobs/${jobIds.endingSoon}/scheduled-repost`, { expectedTotal: 4900 });
   await owner.post(`/jobs/${jobIds.draft}/review-request`, { title: 'Send us your Social Security number' });
   await owner.delete(`/jobs/${(await createTestDraft({ api: owner })).id}`);
   await postForm(`${publicUrl}/report`, { reason: 'impersonation', details: 'This is not the café’s address.' });
