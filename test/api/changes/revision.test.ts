@@ -1,5 +1,5 @@
 import { signalChange } from '@hirebell/server/modules/changes/index';
-import { sendInviteTask } from '@hirebell/server/modules/companies/invites';
+import { sendInviteTask } from '@hirebell/server/modules/companies/invite-mail';
 import { runTransaction } from '@hirebell/server/platform/database/transaction';
 import { afterAll, expect, test } from 'vitest';
 
