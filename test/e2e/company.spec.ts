@@ -43,6 +43,13 @@ test('Acceptance check 1: a new user signs up, creates a company and sees the em
 
   await expect(page.getByRole('heading', { name: 'No jobs yet' })).toBeVisible();
   await expect(getButton(page, 'Post a job')).toBeVisible();
+
+  await page.setViewportSize({ width: 320, height: 700 });
+  await expect(async () => {
+    const emptyStateButtonBox = await getButton(page, 'Post a job').boundingBox();
+    const tabBarButtonBox = await getButton(page, 'Post').boundingBox();
+    expect(emptyStateButtonBox.y + emptyStateButtonBox.height).toBeLessThan(tabBarButtonBox.y);
+  }).toPass({ timeout: 5000 });
 });
 
 test('Create Company names its missing fields, and saves a logo', async ({ page, environment }) => {

@@ -27,8 +27,8 @@ import {
   renderReceiptScene,
 } from './spot-scenes';
 
-/** In a shorter window, the full size would push an empty state's button out of view. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+/** In a shorter window, the full size would push an empty state's button behind the tab bar's Post button. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 760;
 const REDUCED_SCALE = 0.45;
 
 const SCENES_BY_ICON = new Map<IconComponent, (colors: ColorTokens) => ReactNode>([
