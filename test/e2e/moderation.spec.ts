@@ -68,4 +68,14 @@ test('a refused edit is reviewed and saved, and a removed job says why', async (
   await page.goto(`/applicants/${applicant.id}/conversation`);
   await expect(getVisibleText(page, 'you can’t message its applicants')).toBeVisible();
   await expect(getField(page, 'Message')).toBeHidden();
+  await expect(getVisibleText(page, 'No messages')).toBeVisible();
+});
+
+test('a suspended company’s conversation says why it has no composer', async ({ page, environment }) => {
+  const owner = await createTestCompany(environment);
+  const applicant = await createTestApplicant(environment, await publishTestJob(owner));
+  await applyOperatorCommand(environment, 'suspend-company', owner.company.id);
+  await openApp(page, owner, `/applicants/${applicant.id}/conversation`);
+  await expect(getVisibleText(page, 'Your company is suspended')).toBeVisible();
+  await expect(getField(page, 'Message')).toBeHidden();
 });

@@ -18,6 +18,7 @@ import { flexStyles } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
+import { useMembership } from '@/context/session-provider';
 import { useJob } from '@/hooks/use-job';
 import { useJobLabel } from '@/hooks/use-job-label';
 import { useScreenQuery } from '@/hooks/use-screen-query';
@@ -27,6 +28,11 @@ import { useQueuedApplicantChanges } from '@/lib/applicants/queued-changes';
 import { useUnsentMessages } from '@/lib/messages/unsent-messages';
 import { KeyboardAvoidingView } from '@/lib/platform/interaction';
 import { spacing } from '@/lib/theme/metrics';
+
+const FIRST_MESSAGE_PROMPT = {
+  title: 'Start the conversation',
+  text: 'Your message goes out by email. The reply comes back here, where your whole team can see it.',
+};
 
 interface Addressee {
   applicantName: string;
@@ -61,7 +67,8 @@ function useAddressee(applicantId: string, listJobId = ''): Addressee | undefine
   return findCachedConversation(applicantId) ?? unsentMessage;
 }
 
-function findUnreachableReason({ email, isJobRemoved }: Addressee): string | undefined {
+function findUnreachableReason({ email, isJobRemoved }: Addressee, isSuspended?: boolean): string | undefined {
+  if (isSuspended) return 'Your company is suspended, so you can’t message applicants. Contact support to restore it.';
   if (isJobRemoved) return 'Support removed this ad, so you can’t message its applicants.';
   return email === null ? 'They have no email address. Open their application to text or call them.' : undefined;
 }
@@ -73,7 +80,8 @@ export default function ConversationRoute() {
   const addressee = useAddressee(applicantId, jobId);
   const { query, messages, isDeleted } = useThread(applicantId);
   const getJobLabel = useJobLabel();
-  const unreachableReason = addressee && findUnreachableReason(addressee);
+  const { company } = useMembership();
+  const unreachableReason = addressee && findUnreachableReason(addressee, company.isSuspended);
 
   const header = (
     <NavigationHeader
@@ -104,8 +112,7 @@ export default function ConversationRoute() {
             {query.data && !isDeleted ? (
               <EmptyState
                 illustration={<SpotIllustration icon={EnvelopeSimpleIcon} />}
-                title="Start the conversation"
-                text="Your message goes out by email. The reply comes back here, where your whole team can see it."
+                {...(unreachableReason ? { title: 'No messages' } : FIRST_MESSAGE_PROMPT)}
               />
             ) : (
               <QueryFallback query={query} />
