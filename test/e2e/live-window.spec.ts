@@ -145,10 +145,10 @@ test('the pay of a repost can be changed before it is published', async ({ page,
   await openApp(page, owner, `/jobs/${job.id}`);
 
   await getButton(page, 'Repost').click();
-  await getButton(page, /\$18 an hour Edit$/).click();
+  await getButton(page, /\$18 an hour.* Edit$/s).click();
   await getField(page, 'Minimum pay').fill('19.50');
   await getButton(page, 'Next').click();
-  await expect(getButton(page, /\$19\.50 an hour Edit$/)).toBeVisible();
+  await expect(getButton(page, /\$19\.50 an hour.* Edit$/s)).toBeVisible();
   expect((await owner.api.get(`/jobs/${job.id}`)).payMin).toBe(1800);
 });
 

@@ -14,11 +14,12 @@ import { createResultsQuery } from '@/lib/api/live-window';
 export function RepostedAdRow({ job }: { job: Job }) {
   const { data: results } = useScreenQuery(createResultsQuery(job.repostOfJobId));
   const pay = formatJobPay(job);
+  const summary = [formatJobLocation(job), pay].filter(Boolean).join(' · ');
   const advice = results &&
     isUnderperforming(results) && {
       icon: LightbulbIcon,
       tone: 'warning' as const,
-      description: `Last time: ${formatCount(results.applicantCount, 'applicant')}. ${pay ? 'Check the title and pay' : 'Add the pay'} before you repost.`,
+      description: `${summary}\nLast time: ${formatCount(results.applicantCount, 'applicant')}. ${pay ? 'Check the title and pay' : 'Add the pay'} before you repost.`,
     };
 
   return (
@@ -26,7 +27,7 @@ export function RepostedAdRow({ job }: { job: Job }) {
       <ListRow
         icon={NotePencilIcon}
         label={formatJobTitle(job)}
-        description={[formatJobLocation(job), pay].filter(Boolean).join(' · ')}
+        description={summary}
         {...advice}
         actionLabel="Edit"
         onPress={() => router.dismissTo(`/jobs/${job.id}/edit`)}
