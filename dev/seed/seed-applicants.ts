@@ -62,6 +62,7 @@ export async function insertPageViews({ server }: Environment, jobIds: string[])
     .selectFrom('applicants')
     .select((eb) => ['jobId', 'sourceBoardId', eb(eb.fn.countAll(), '*', VIEWS_PER_APPLICANT).as('viewCount')])
     .where('jobId', 'in', jobIds)
+    .where('sourceBoardId', '!=', 'walk-in')
     .groupBy(['jobId', 'sourceBoardId']);
   await database
     .insertInto('page_views')
