@@ -1,5 +1,5 @@
 import { serverModules } from './modules';
-import { addTaskSignals, createRevisionBuffer, registerRequestSignals } from './modules/changes';
+import { addTaskSignals, registerRequestSignals, RevisionWriter } from './modules/changes';
 import type { Context, ServerDependencies } from './platform/context';
 import { createHttpApp } from './platform/http/http-app';
 import type { HttpApp } from './platform/server-module';
@@ -23,7 +23,7 @@ export function createContext(dependencies: ServerDependencies, notifyWorker: Co
     runAfterCommit: (callback) => callback(),
     notifyWorker,
     eventHandlers: serverModules.flatMap((module) => module.eventHandlers ?? []),
-    revisionBuffer: createRevisionBuffer(dependencies),
+    revisionWriter: new RevisionWriter(dependencies),
   };
 }
 
@@ -60,7 +60,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
       await app.close();
       await Promise.all(serviceStoppers.splice(0).map((stopService) => stopService()));
       await Promise.all([scheduler, ...workers.values()].map((runner) => runner.stop()));
-      await context.revisionBuffer.flushItems();
+      await context.revisionWriter.flushSubjects();
     },
     async runScheduledJobs() {
       await scheduler.runAllJobs();

@@ -28,7 +28,7 @@ async function getRevision({ api }) {
 
 async function getSettledRevision(account) {
   await waitForIdleTasks(environment);
-  await context.revisionBuffer.flushItems();
+  await context.revisionWriter.flushSubjects();
   return getRevision(account);
 }
 

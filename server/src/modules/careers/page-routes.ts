@@ -9,7 +9,7 @@ import { renderEndedPage, renderJobPage } from './job-pages';
 import { renderCompanyPage, renderListingPage } from './listing-pages';
 import { createPageContext, localizeUrl } from './page-context';
 import { sendPage } from './page-response';
-import { createPageViewBuffer, isVisitorRequest, resolveSourceId } from './page-views';
+import { isVisitorRequest, recordPageView, resolveSourceId } from './page-views';
 import { getCurrentRound, getPublicJob, getPublicJobByShortCode, isJobLive } from './public-jobs';
 import {
   companyParamsSchema,
@@ -26,8 +26,6 @@ const shortLinkParamsSchema = z.object({ shortCode: oneTimeCodeSchema.toLowerCas
 
 function registerJobPageRoute(app: HttpApp, context: Context): void {
   const { settings } = context;
-  const pageViews = createPageViewBuffer(context);
-  app.addHook('onClose', () => pageViews.flushItems());
 
   // A lower level misses the JSON-LD's repetition of a long description.
   const compress = { zlibOptions: { level: 6 } };
@@ -44,7 +42,7 @@ function registerJobPageRoute(app: HttpApp, context: Context): void {
       return reply.redirect(
         localizeUrl(pageContext, getJobPageUrl(settings, job.companySlug, job.id, source && sourceId)),
       );
-    if (!preview && isVisitorRequest(request)) pageViews.addItem({ jobId, sourceId });
+    if (!preview && isVisitorRequest(request)) await recordPageView(context, jobId, sourceId);
     return sendPage(settings, reply, renderJobPage(pageContext, job));
   });
 }

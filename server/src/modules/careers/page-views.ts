@@ -3,7 +3,6 @@ import type { FastifyRequest } from 'fastify';
 import { isbot } from 'isbot';
 
 import type { Context } from '../../platform/context';
-import { WriteBuffer } from '../../platform/database/write-buffer';
 
 /** Returns the source that a `?source=` value credits. An unknown value credits `defaultSourceId`. */
 export function resolveSourceId(
@@ -21,20 +20,15 @@ export function isVisitorRequest({ method, headers }: FastifyRequest): boolean {
   return method === 'GET' && !headers['sec-purpose'] && Boolean(userAgent) && !isbot(userAgent);
 }
 
-/** A page then waits for no commit, and a failed write loses views but no page. */
-export function createPageViewBuffer({ database, logger }: Context) {
-  return new WriteBuffer<{ jobId: string; sourceId: string }>('page views', logger, (views) =>
-    database
+/** A failure loses the view, but not the page. */
+export async function recordPageView({ database, logger }: Context, jobId: string, sourceId: string): Promise<void> {
+  try {
+    await database
       .insertInto('page_views')
-      // IGNORE covers a job that was deleted after its view.
-      .ignore()
-      .values(
-        views
-          .map(({ jobId, sourceId }) => ({ jobId, sourceId, viewCount: 1 }))
-          // Two instances then lock the jobs in the same order.
-          .sort((first, second) => first.jobId.localeCompare(second.jobId)),
-      )
+      .values({ jobId, sourceId, viewCount: 1 })
       .onDuplicateKeyUpdate((eb) => ({ viewCount: eb('viewCount', '+', 1) }))
-      .execute(),
-  );
+      .execute();
+  } catch (error) {
+    logger.warn({ err: error, jobId }, 'Writing a page view failed');
+  }
 }

@@ -1,12 +1,12 @@
 import type { Context } from '../../platform/context';
-import type { WriteBuffer } from '../../platform/database/write-buffer';
 import type { HttpApp } from '../../platform/server-module';
 import type { TaskDefinition } from '../../platform/tasks/task';
 import { changeSubjectSchema, type ChangeSubject } from './change-subjects';
+import type { RevisionWriter } from './revision-writer';
 
 declare module '../../platform/context' {
   interface Context {
-    revisionBuffer: WriteBuffer<ChangeSubject>;
+    revisionWriter: RevisionWriter;
   }
 }
 
@@ -17,7 +17,7 @@ const READ_METHODS = ['GET', 'HEAD', 'OPTIONS'];
  * tasks do this by themselves (below). Call it from a scheduled job, a listener, or a public route that has no id.
  */
 export function signalChange(context: Context, subject: ChangeSubject): void {
-  context.runAfterCommit(() => context.revisionBuffer.addItem(subject));
+  context.runAfterCommit(() => context.revisionWriter.addSubject(subject));
 }
 
 function signalNamedSubject(context: Context, input: unknown): void {

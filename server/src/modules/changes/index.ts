@@ -8,7 +8,7 @@ import type { Actor } from '../../platform/sessions/sessions';
 import { changesMigrations } from './migrations';
 
 export { addTaskSignals, registerRequestSignals, signalChange } from './change-signals';
-export { createRevisionBuffer } from './revision-buffer';
+export { RevisionWriter } from './revision-writer';
 
 /** Covers what changes without a signal: days left, page views, and signed URLs, which last at least 10 minutes. */
 const REFRESH_PERIOD_MS = 9 * millisecondsInMinute;

@@ -60,7 +60,7 @@ export function addSupportCommands(program: Command, runtime: OperatorRuntime): 
 
     const entry = { command: command.name(), target: command.processedArgs.join(' '), by, reason, ...entryOverrides };
     runtime.printRows([{ applied: await applyAction(context, entry, operation) }]);
-    await context.revisionBuffer.flushItems();
+    await context.revisionWriter.flushSubjects();
   }
 
   addCommand('remove-job', 'take a job off the listing and every board, for good', EMAILED_REASON_DESCRIPTION)
