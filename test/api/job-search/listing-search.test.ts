@@ -57,6 +57,8 @@ test.each([
   ['bookkeeping', 'Bookkeeper'],
   ['barista position', 'Barista'],
   ['hairstylist', 'Hair Stylist'],
+  ['hairdresser', 'Hair Stylist'],
+  ['babysitter', 'Nanny'],
 ])('the keyword %j lists %s', async (q, expectedTitle) => {
   expect(await searchTitles({ q })).toEqual([expectedTitle]);
 });

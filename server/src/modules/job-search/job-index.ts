@@ -10,6 +10,7 @@ import { COMPANY_ADDRESS_COLUMNS, getJobPostcode, parseJobTerms } from '../ads';
 import {
   ANY_JOB_TERM,
   extractCompoundTerms,
+  extractSynonymTerms,
   extractTerms,
   extractTermsWithPrefixes,
   getLocationTerm,
@@ -42,6 +43,7 @@ export function indexJob(context: Context, jobId: string): Promise<void> {
       getTypeTerm(job.employmentType),
       ...(job.remote ? [REMOTE_TERM] : []),
       ...extractTermsWithPrefixes(`${job.title} ${company.name}`),
+      ...extractSynonymTerms(job.title),
       ...[job.title, typeLabel].flatMap(extractCompoundTerms),
       ...extractTerms([typeLabel, extraPay, schedule, benefits, job.description].join(' ')),
       ...locationTerms,

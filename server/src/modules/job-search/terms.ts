@@ -1,4 +1,5 @@
 import type { EmploymentType } from '@hirebell/contracts/jobs';
+import { searchTemplates } from '@hirebell/contracts/templates/catalog';
 import { normalizeSearchText } from '@hirebell/contracts/text';
 import { stemmer } from 'stemmer';
 
@@ -51,4 +52,15 @@ export function extractCompoundTerms(text: string): string[] {
   const parts = words.flatMap(listSplits).filter((split) => split.every(isLongEnough));
   const pairs = words.slice(1).map((word, index) => words[index] + word);
   return stemWords([...parts.flat(), ...pairs.filter((pair) => pair.length <= MAX_WORD_LENGTH)]);
+}
+
+/** Returns the one-word names of the role that `title` names, so that "waiter" matches "Server". */
+export function extractSynonymTerms(title: string): string[] {
+  const [template] = searchTemplates(title);
+  if (!template) return [];
+  const names = [template.title, ...(template.aliases?.split(',') ?? [])].map(extractTerms);
+  const titleTerms = extractTerms(title);
+  // The search also suggests roles that the title does not name.
+  const isNamed = names.some((terms) => terms.every((term) => titleTerms.includes(term)));
+  return isNamed ? names.filter((terms) => terms.length === 1).flat() : [];
 }
