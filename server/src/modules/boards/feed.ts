@@ -32,8 +32,6 @@ async function* generateFeed(context: Context, board: FeedBoard, pendingBatches:
   while (cursor) {
     const { expiresAt, jobId }: NonNullable<typeof cursor> = cursor;
     const rows = await selectBoardAds(context, board.id, now)
-      // Starts from byExpiry of `jobs`. Starting from `companies`, each batch would sort every live job.
-      .modifyFront(sql`STRAIGHT_JOIN`)
       .where((eb) => eb('expiresAt', '>', expiresAt).or(eb('expiresAt', '=', expiresAt).and('jobs.id', '>', jobId)))
       .orderBy('expiresAt')
       .orderBy('jobs.id')

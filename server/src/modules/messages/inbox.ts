@@ -105,12 +105,9 @@ export async function listConversations(
     .orderBy('lastMessageAt', 'desc')
     .orderBy('conversations.applicantId', 'desc')
     .limit(limit + 1);
-  // Sorting by IS_UNREAD would read every conversation. STRAIGHT_JOIN takes the read ones in the order of byActivity.
+  // Sorting by IS_UNREAD would read every conversation.
   const unreadPage = query.where('unreadCount', 'is not', null).as('unreadPage');
-  const readPage = query
-    .where('unreadCount', 'is', null)
-    .modifyFront(sql`STRAIGHT_JOIN`)
-    .as('readPage');
+  const readPage = query.where('unreadCount', 'is', null).as('readPage');
 
   const [rows, retryableMessageCount, unansweredDeclineCount] = await Promise.all([
     database
