@@ -11,6 +11,7 @@ import { ShareJobSheet } from '@/components/share/share-job-sheet';
 import { AppButton, type AppButtonProps } from '@/components/ui/app-button';
 import { AppIconButton } from '@/components/ui/app-icon-button';
 import { AppText } from '@/components/ui/app-text';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { IconTile } from '@/components/ui/icon-tile';
 import { LightbulbIcon, XIcon } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
@@ -18,7 +19,6 @@ import { SurfaceCard } from '@/components/ui/surface-card';
 import { showToast } from '@/components/ui/toast';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { retryBoards } from '@/lib/api/boards';
-import { getErrorText } from '@/lib/api/error-text';
 import { alertDismissalWrite, createPerformanceAlertQuery } from '@/lib/api/performance-alerts';
 import { enqueueWrite, usePendingPayloads } from '@/lib/offline/write-queue';
 import { spacing } from '@/lib/theme/metrics';
@@ -46,7 +46,7 @@ function AlertActions({
   const retryMutation = useMutation({
     mutationFn: () => retryBoards(job.id, failedBoardIds),
     onSuccess: () => showToast('Sending your ad again.'),
-    onError: (error) => showToast(getErrorText(error)),
+    onError: showErrorToast,
   });
   const openEditor = () => router.push(`/jobs/${job.id}/edit`);
 
